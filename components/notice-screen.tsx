@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/layout';
+
+import { NoticeCard, type NoticeProps } from './notice-card';
+import { Backdrop } from './ui/backdrop';
+
+/** A whole screen that holds one `NoticeCard`, for errors and dead ends. */
+export function NoticeScreen(noticeProps: NoticeProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <Backdrop variant="stage" />
+      <ScrollView contentContainerStyle={styles.content}>
+        <NoticeCard {...noticeProps} />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { colorTokens, type ColorToken } from '@/constants/colors';
+import { MAX_FONT_SCALE, textStyles, type TextVariant } from '@/constants/fonts';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyles[variant], { color: colorTokens[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+export const colorTokens = {
+  page: '#FAFAFA',
+  card: '#FFFFFF',
+  border: '#E5E5EA',
+  inputBorder: '#8E8E93',
+  control: '#EFEFEF',
+  tile: '#F3F1EC',
+  text: '#1C1C1E',
+  textSecondary: '#636366',
+  textDisabled: '#B4B4B8',
+  textOnDark: '#FFFFFF',
+  overline: '#8A5A00',
+  error: '#C4281C',
+  errorBackground: '#FDEEEC',
+  success: '#1B7535',
+  successBackground: '#E4F3E8',
+  gold: '#FFB020',
+  goldLight: '#FFD95A',
+  goldBackground: '#FFF6DA',
+  silhouette: '#C7C7CA',
+  cameraPanel: '#141416CC',
+  scrim: '#00000080',
+  transparent: '#FFFFFF00',
+} as const;
+
+export type ColorToken = keyof typeof colorTokens;
+
+export const gradients = {
+  primary: ['#5E5E5E', '#3E3E3E', '#1F1F1F'],
+  activeDisc: ['#808080', '#606060', '#2D2D2D', '#131313'],
+  gold: [colorTokens.goldLight, colorTokens.gold],
+  stage: ['#FBF9F5', '#E9E3D8'],
+  presentation: ['#57534D', '#1B1A19'],
+} as const;
+
+/** Values for the `boxShadow` style. */
+export const shadows = {
+  card: '0px 2px 10px #0000000D',
+  floating: '0px 2px 25px #00000026',
+  disc: '0px 3px 8px #00000059',
+  goldGlow: '0px 0px 18px #FFB02080',
+} as const;

@@ -1,0 +1,23 @@
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 40 } as const;
+
+export const radii = { small: 14, medium: 20, large: 24, pill: 999 } as const;
+
+/** Heights that hold text are minimums. */
+export const sizes = {
+  touchTarget: 48,
+  button: 52,
+  iconButton: 44,
+  smallButton: 36,
+  tile: 60,
+  navigationBar: 62,
+  navigationDisc: 52,
+  /** Limits a content column on tablets. */
+  maxContentWidth: 600,
+} as const;
+
+/** Centres a full-width column and limits it to `sizes.maxContentWidth`. */
+export const contentColumn = {
+  width: '100%',
+  maxWidth: sizes.maxContentWidth,
+  alignSelf: 'center',
+} as const;

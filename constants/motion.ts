@@ -1,0 +1,8 @@
+export const durationsMs = { fast: 120, normal: 200, slow: 500, reward: 800 } as const;
+
+export const sheetSpring = { damping: 42, stiffness: 330, mass: 0.5 } as const;
+
+export const pressedStyles = {
+  button: { opacity: 0.7 },
+  tile: { transform: [{ scale: 0.95 }] },
+} as const;

@@ -1,0 +1,59 @@
+const ESM_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'three',
+  '@reactvision',
+  '@gorhom',
+  'lottie-react-native',
+];
+
+function createNativeProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+      '\\.(glb|hdr)$': require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    // Metro resolves the package to its native build; Jest has to be told.
+    moduleNameMapper: { '^@react-three/fiber$': '@react-three/fiber/native' },
+    setupFilesAfterEnv: ['<rootDir>/tests/support/mock-native-modules.ts'],
+  };
+}
+
+// The file name selects the environment:
+//   *.test.ts            plain Node
+//   *.test.tsx           React Native as iOS
+//   *.platform.test.tsx  React Native as iOS and as Android
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['**/*.test.ts'],
+      transform: {
+        '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+        '\\.(glb|hdr|jpg|png|webp)$':
+          require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
+      },
+      transformIgnorePatterns: ['/node_modules/(?!three/)'],
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    },
+    createNativeProject('ios', ['**/*.test.tsx']),
+    createNativeProject('android', ['**/*.platform.test.tsx']),
+  ],
+};

@@ -1,0 +1,22 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  appName: 'Findling',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  continue: 'Weiter',
+  done: 'Fertig',
+  skip: 'Überspringen',
+  retry: 'Erneut versuchen',
+  openSettings: 'Einstellungen öffnen',
+  home: 'Start',
+  hunt: 'Suche',
+  gallery: 'Galerie',
+  workshop: 'Werkstatt',
+  studio: 'Atelier',
+  settings: 'Einstellungen',
+  foundCount: '{{foundCount}}/12 gefunden',
+  collectedCount: '{{collectedCount}}/12 gesammelt',
+  allFound: 'Alles gefunden – ab in die Werkstatt',
+};

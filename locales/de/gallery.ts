@@ -1,0 +1,3 @@
+import type { gallery as english } from '../en/gallery';
+
+export const gallery: typeof english = {};

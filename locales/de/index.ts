@@ -1,0 +1,12 @@
+export { common } from './common';
+export { errors } from './errors';
+export { facts } from './facts';
+export { gallery } from './gallery';
+export { hintOrder } from './hint-order';
+export { home } from './home';
+export { hunt } from './hunt';
+export { onboarding } from './onboarding';
+export { settings } from './settings';
+export { studio } from './studio';
+export { tutorial } from './tutorial';
+export { workshop } from './workshop';

@@ -1,0 +1,25 @@
+import type { ContentPackage } from '@/domain/content';
+import type { Language } from '@/domain/language';
+
+import type { ArSession, ArViews } from './ar-session';
+import type { CameraPermission } from './camera-permission';
+import type { KeyValueStorage } from './key-value-storage';
+import type { ModelLibraryLoader } from './model-library';
+import type { DatabaseFile } from './sql-connection';
+import type { ThumbnailStorage } from './thumbnail-storage';
+
+/** Everything that the app takes from its host. Each entry point creates one value. */
+export interface AppDependencies {
+  content: ContentPackage;
+  deviceLanguage: Language;
+  arSession: ArSession;
+  arViews: ArViews;
+  cameraPermission: CameraPermission;
+  databaseFile: DatabaseFile;
+  keyValueStorage: KeyValueStorage;
+  thumbnailStorage: ThumbnailStorage;
+  loadModelLibrary: ModelLibraryLoader;
+  /** Returns milliseconds since the Unix epoch. */
+  getTimestamp: () => number;
+  generateId: () => string;
+}

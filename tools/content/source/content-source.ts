@@ -1,0 +1,71 @@
+import type { Finish, Museum, ObjectKind } from '@/domain/content';
+import type { Language, Localized } from '@/domain/language';
+
+import type { ProblemLocation } from '../problem';
+
+// The editor's sheets after parsing. Every `…Path` is absolute. While a source has problems, a
+// field whose cell is invalid holds an empty string or NaN, so that the other checks can go on.
+
+interface SourceRow {
+  location: ProblemLocation;
+}
+
+export type MarkerOrigin = 'generated' | 'supplied' | 'none';
+
+export interface SourceSculpture
+  extends SourceRow, Localized<'title' | 'date' | 'room' | 'altText'> {
+  id: string;
+  photoPath: string;
+  photoCredit: string;
+  markerOrigin: MarkerOrigin;
+  /** Empty unless `markerOrigin` is "supplied". */
+  suppliedMarkerPath: string;
+  markerWidthM: number;
+  facts: Localized<'text'>[];
+}
+
+export interface SourceObject extends SourceRow, Localized<'name' | 'hint' | 'clue'> {
+  id: string;
+  defaultOrder: number;
+  kind: ObjectKind;
+  modelPath: string;
+  texturePath: string;
+  finish: Finish;
+  sizeM: number;
+  sculptureId: string;
+}
+
+export interface SourceQuiz extends SourceRow, Localized<'question' | 'explanation'> {
+  sculptureId: string;
+  answers: Record<Language, string>[];
+  correctIndex: number;
+}
+
+export interface SourceSurface extends SourceRow, Localized<'name'> {
+  id: string;
+  texturePath: string;
+  finish: Finish;
+}
+
+export interface ContentSource<Sculpture = SourceSculpture> {
+  sculptures: Sculpture[];
+  /** Sorted by `defaultOrder`. */
+  objects: SourceObject[];
+  quizzes: SourceQuiz[];
+  surfaces: SourceSurface[];
+  museum: Museum;
+}
+
+export interface MarkerFiles {
+  /** An upright, opaque sRGB JPEG at print resolution. */
+  masterPath: string;
+  /** The downscaled JPEG that the AR session registers. */
+  bundledPath: string;
+}
+
+/** A sculpture with everything that its plaque shows. */
+export interface PlaqueSculpture extends SourceSculpture {
+  plaqueCode: string;
+  /** Null when the plaque carries only its code. */
+  marker: MarkerFiles | null;
+}

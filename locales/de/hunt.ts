@@ -1,3 +1,47 @@
 import type { hunt as english } from '../en/hunt';
 
-export const hunt: typeof english = {};
+export const hunt: typeof english = {
+  cameraAccess: {
+    hunt: {
+      title: 'Die Suche braucht deine Kamera',
+      message: 'Findling erkennt damit die Skulpturen. Kein Bild wird gespeichert oder verschickt.',
+    },
+    workshop: {
+      title: 'AR braucht deine Kamera',
+      message:
+        'Findling stellt damit deine Figur in den Raum. Kein Bild wird gespeichert oder verschickt.',
+    },
+    request: 'Kamera einschalten',
+  },
+  unsupported: {
+    title: 'Zum Scannen brauchst du ein unterstütztes Gerät',
+    message:
+      'Du kannst trotzdem alle 12 Objekte finden: Gib die Nummer vom Schild der Skulptur ein.',
+  },
+  startFailure: {
+    title: 'Die Kamera ist nicht gestartet',
+    message: 'Schließe andere Apps, die die Kamera nutzen, und versuche es noch einmal.',
+    messageAndroid:
+      'Installiere oder aktualisiere „Google Play-Dienste für AR“, schließe andere Kamera-Apps und versuche es noch einmal.',
+  },
+  starting: 'Kamera startet …',
+  searching: 'Ziele auf das Schild einer Skulptur',
+  stabilizing: 'Halte still …',
+  trackingWarning: 'Geh näher heran / mehr Licht',
+  tapObject: 'Tippe auf das Objekt',
+  objectAppeared: 'Bei {{title}} ist etwas versteckt. Tippe auf das Objekt.',
+  noObject: 'Hier ist kein Objekt – such weiter',
+  alreadyFound: 'Schon gefunden: {{name}}',
+  readMore: 'Weiterlesen',
+  changeHintOrder: 'Öffnet die Reihenfolge der Hinweise',
+  plaqueCode: {
+    open: 'Schildnummer eingeben',
+    title: 'Schildnummer',
+    instruction: 'Gib die vier Ziffern vom Schild der Skulptur ein.',
+    enteredDigits: 'Bisher eingegeben: {{digits}}',
+    noDigits: 'Noch nichts eingegeben',
+    deleteDigit: 'Letzte Ziffer löschen',
+    mistyped: 'Die Nummer stimmt nicht ganz. Prüfe sie und gib sie neu ein.',
+    unknown: 'Keine Skulptur hier hat diese Nummer. Versuche ein anderes Schild.',
+  },
+};

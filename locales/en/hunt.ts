@@ -1,1 +1,45 @@
-export const hunt = {};
+export const hunt = {
+  cameraAccess: {
+    hunt: {
+      title: 'The hunt needs your camera',
+      message:
+        'Findling uses it to recognise the sculptures. No picture is saved or sent anywhere.',
+    },
+    workshop: {
+      title: 'AR needs your camera',
+      message:
+        'Findling uses it to stand your figure in the room. No picture is saved or sent anywhere.',
+    },
+    request: 'Turn on the camera',
+  },
+  unsupported: {
+    title: 'Scanning needs a supported device',
+    message: 'You can still find all 12 objects: type the number on each sculpture’s plaque.',
+  },
+  startFailure: {
+    title: 'The camera didn’t start',
+    message: 'Close other apps that use the camera, then try again.',
+    messageAndroid:
+      'Install or update “Google Play Services for AR”, close other apps that use the camera, then try again.',
+  },
+  starting: 'Starting the camera …',
+  searching: 'Point at a sculpture’s plaque',
+  stabilizing: 'Hold still …',
+  trackingWarning: 'Move closer / more light',
+  tapObject: 'Tap the object',
+  objectAppeared: 'Something is hidden at {{title}}. Tap the object.',
+  noObject: 'No object here – keep looking',
+  alreadyFound: 'Already found: {{name}}',
+  readMore: 'Read more',
+  changeHintOrder: 'Opens the hint order',
+  plaqueCode: {
+    open: 'Type the plaque’s number',
+    title: 'Plaque number',
+    instruction: 'Type the four digits on the sculpture’s plaque.',
+    enteredDigits: 'Typed so far: {{digits}}',
+    noDigits: 'Nothing typed yet',
+    deleteDigit: 'Delete last digit',
+    mistyped: 'That number isn’t quite right. Check it and type it again.',
+    unknown: 'No sculpture here has this number. Try another plaque.',
+  },
+};

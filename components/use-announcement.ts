@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+
+import { announceMessage } from './feedback';
+
+/** Announces `message` to screen readers on mount and whenever it changes. Null is silent. */
+export function useAnnouncement(message: string | null): void {
+  useEffect(() => {
+    if (message !== null) {
+      announceMessage(message);
+    }
+  }, [message]);
+}

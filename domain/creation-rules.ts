@@ -1,0 +1,48 @@
+import { MAX_CREATION_COUNT, MAX_PART_COUNT, type Creation, type Part } from './creation';
+
+export function isAtCreationLimit(creations: readonly Creation[]): boolean {
+  return creations.length >= MAX_CREATION_COUNT;
+}
+
+export function createDraft(id: string, createdAt: number): Creation {
+  return {
+    id,
+    title: null,
+    artistName: null,
+    status: 'draft',
+    createdAt,
+    updatedAt: createdAt,
+    thumbnailPath: null,
+  };
+}
+
+/** Sorts by descending `updatedAt`. `id` breaks ties, so that a restart keeps the order. */
+export function sortNewestFirst(creations: readonly Creation[]): Creation[] {
+  return [...creations].sort(
+    (first, second) => second.updatedAt - first.updatedAt || (first.id < second.id ? 1 : -1),
+  );
+}
+
+export function assertPartCount({ status }: Creation, partCount: number): void {
+  if (partCount > MAX_PART_COUNT) {
+    throw new RangeError(`partCount ${partCount} exceeds MAX_PART_COUNT ${MAX_PART_COUNT}`);
+  }
+  if (partCount === 0 && status === 'finished') {
+    throw new RangeError('partCount 0 is invalid for status "finished"');
+  }
+}
+
+/** Copies `parts` into the creation `creationId`, with new ids and the same joins. */
+export function copyParts(
+  parts: readonly Part[],
+  creationId: string,
+  generateId: () => string,
+): Part[] {
+  const copyIds = Object.fromEntries(parts.map((part) => [part.id, generateId()]));
+  return parts.map((part) => ({
+    ...part,
+    id: copyIds[part.id],
+    creationId,
+    parentPartId: part.parentPartId === null ? null : copyIds[part.parentPartId],
+  }));
+}

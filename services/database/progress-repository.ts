@@ -1,0 +1,78 @@
+import type { ObjectState } from '@/domain/progress';
+import type { QuizResult } from '@/domain/quiz';
+import type { SqlConnection } from '@/services/sql-connection';
+
+import { runInTransaction } from './transaction';
+
+export interface ResetOptions {
+  deleteCreations: boolean;
+}
+
+export interface ProgressRepository {
+  /** Locked objects have no row. */
+  loadObjectStates(): Promise<ObjectState[]>;
+  saveObjectState(state: ObjectState): Promise<void>;
+  loadQuizResults(): Promise<QuizResult[]>;
+  saveQuizResult(result: QuizResult): Promise<void>;
+  resetProgress(options: ResetOptions): Promise<void>;
+}
+
+interface QuizResultRow {
+  quizId: string;
+  firstAnswerCorrect: number | null;
+  skipped: number;
+  answeredAt: number;
+}
+
+const UPSERT_OBJECT_STATE = `
+  INSERT INTO ObjectState (objectId, status, foundAt, collectedAt) VALUES (?, ?, ?, ?)
+  ON CONFLICT (objectId) DO UPDATE SET
+    status = excluded.status,
+    foundAt = excluded.foundAt,
+    collectedAt = excluded.collectedAt`;
+
+const UPSERT_QUIZ_RESULT = `
+  INSERT INTO QuizResult (quizId, firstAnswerCorrect, skipped, answeredAt) VALUES (?, ?, ?, ?)
+  ON CONFLICT (quizId) DO UPDATE SET
+    firstAnswerCorrect = excluded.firstAnswerCorrect,
+    skipped = excluded.skipped,
+    answeredAt = excluded.answeredAt`;
+
+export function createProgressRepository(connection: SqlConnection): ProgressRepository {
+  return {
+    loadObjectStates: () => connection.getAllAsync<ObjectState>('SELECT * FROM ObjectState', []),
+
+    saveObjectState: ({ objectId, status, foundAt, collectedAt }) =>
+      runInTransaction(connection, () =>
+        connection.runAsync(UPSERT_OBJECT_STATE, [objectId, status, foundAt, collectedAt]),
+      ),
+
+    async loadQuizResults() {
+      const rows = await connection.getAllAsync<QuizResultRow>('SELECT * FROM QuizResult', []);
+      return rows.map((row) => ({
+        ...row,
+        firstAnswerCorrect: row.firstAnswerCorrect === null ? null : row.firstAnswerCorrect === 1,
+        skipped: row.skipped === 1,
+      }));
+    },
+
+    saveQuizResult: ({ quizId, firstAnswerCorrect, skipped, answeredAt }) =>
+      runInTransaction(connection, () =>
+        connection.runAsync(UPSERT_QUIZ_RESULT, [
+          quizId,
+          firstAnswerCorrect === null ? null : Number(firstAnswerCorrect),
+          Number(skipped),
+          answeredAt,
+        ]),
+      ),
+
+    resetProgress: ({ deleteCreations }) =>
+      runInTransaction(connection, async () => {
+        await connection.execAsync('DELETE FROM ObjectState');
+        await connection.execAsync('DELETE FROM QuizResult');
+        if (deleteCreations) {
+          await connection.execAsync('DELETE FROM Creation');
+        }
+      }),
+  };
+}

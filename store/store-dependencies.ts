@@ -1,0 +1,10 @@
+import type { AppDependencies } from '@/services/app-dependencies';
+import type { AppStorage } from '@/services/open-storage';
+
+import type { EnqueueWrite } from './write-queue-store';
+
+/** What each store of saved data is created from. */
+export interface StoreDependencies extends Pick<AppDependencies, 'getTimestamp' | 'generateId'> {
+  storage: AppStorage;
+  enqueueWrite: EnqueueWrite;
+}

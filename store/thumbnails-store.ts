@@ -1,0 +1,72 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ThumbnailStorage } from '@/services/thumbnail-storage';
+
+import type { CreationsState } from './creations-store';
+
+export interface ThumbnailsState {
+  /** The URI of each file that is known to exist, keyed by `Creation.thumbnailPath`. */
+  thumbnailUris: Record<string, string | undefined>;
+  /** Deletes orphaned files, then renders missing ones until `signal` aborts. Never rejects. */
+  refreshThumbnails: (signal?: AbortSignal) => Promise<void>;
+}
+
+// A thumbnail is derived from parts, so a failed step loses nothing: the next refresh repeats it.
+function ignoreFailure(): void {}
+
+export function createThumbnailsStore(
+  thumbnailStorage: ThumbnailStorage,
+  creationsStore: StoreApi<CreationsState>,
+): StoreApi<ThumbnailsState> {
+  let lastRefresh = Promise.resolve();
+
+  return createStore<ThumbnailsState>((set, get) => {
+    function isReferenced(fileName: string): boolean {
+      return creationsStore.getState().creations.some((item) => item.thumbnailPath === fileName);
+    }
+
+    async function reconcileFiles(): Promise<void> {
+      const thumbnailUris: ThumbnailsState['thumbnailUris'] = {};
+      for (const fileName of await thumbnailStorage.listFileNames()) {
+        if (isReferenced(fileName)) {
+          thumbnailUris[fileName] = thumbnailStorage.getUri(fileName);
+        } else {
+          await thumbnailStorage.deleteThumbnail(fileName).catch(ignoreFailure);
+        }
+      }
+      set({ thumbnailUris });
+    }
+
+    async function renderThumbnail(
+      creationId: string,
+      fileName: string,
+      signal?: AbortSignal,
+    ): Promise<void> {
+      const parts = await creationsStore.getState().loadParts(creationId);
+      if (signal?.aborted || !isReferenced(fileName)) {
+        return;
+      }
+      await thumbnailStorage.writeThumbnail(fileName, parts);
+      const uri = thumbnailStorage.getUri(fileName);
+      set({ thumbnailUris: { ...get().thumbnailUris, [fileName]: uri } });
+    }
+
+    async function runRefresh(signal?: AbortSignal): Promise<void> {
+      await reconcileFiles();
+      for (const { id, thumbnailPath } of creationsStore.getState().creations) {
+        if (thumbnailPath && !get().thumbnailUris[thumbnailPath] && !signal?.aborted) {
+          await renderThumbnail(id, thumbnailPath, signal).catch(ignoreFailure);
+        }
+      }
+    }
+
+    return {
+      thumbnailUris: {},
+      refreshThumbnails(signal) {
+        // Serialised, so that no file is rendered twice and one GL context is open at a time.
+        lastRefresh = lastRefresh.then(() => runRefresh(signal)).catch(ignoreFailure);
+        return lastRefresh;
+      },
+    };
+  });
+}

@@ -40,3 +40,11 @@ export const shadows = {
   disc: '0px 3px 8px #00000059',
   goldGlow: '0px 0px 18px #FFB02080',
 } as const;
+
+/** Colours inside a 3D scene. */
+export const sceneColors = {
+  plinth: '#FFFFFF',
+  plinthShade: '#C4BCAE',
+  shadow: '#33281A',
+  neutralSurface: '#C9C5BD',
+} as const;

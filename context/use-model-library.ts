@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+
+import type { ModelLibrary } from '@/services/model-library';
+
+import { useDependencies } from './dependencies-context';
+
+export type ModelLibraryState =
+  | { status: 'loading' }
+  | { status: 'failed'; retry: () => void }
+  | { status: 'ready'; modelLibrary: ModelLibrary };
+
+export function useModelLibrary(): ModelLibraryState {
+  const { loadModelLibrary } = useDependencies();
+  const [state, setState] = useState<ModelLibraryState>({ status: 'loading' });
+  const isLoading = state.status === 'loading';
+
+  useEffect(() => {
+    if (isLoading) {
+      loadModelLibrary().then(
+        (modelLibrary) => setState({ status: 'ready', modelLibrary }),
+        () => setState({ status: 'failed', retry: () => setState({ status: 'loading' }) }),
+      );
+    }
+  }, [isLoading, loadModelLibrary]);
+
+  return state;
+}

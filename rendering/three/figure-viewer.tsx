@@ -1,0 +1,64 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import type { Part } from '@/domain/creation';
+import { frameBounds, getCameraPose } from '@/domain/orbit-camera';
+import type { ModelLibrary } from '@/services/model-library';
+
+import { FigureCanvas } from './figure-canvas';
+import { getExhibitBounds } from './scene/exhibit-bounds';
+import { useTurntable } from './use-turntable';
+
+interface FigureViewerProps {
+  modelLibrary: ModelLibrary;
+  parts: readonly Part[];
+  /** Describes the figure to screen readers. */
+  label: string;
+  /** False unmounts the canvas and keeps the viewing angle. */
+  isVisible: boolean;
+  /** Turns the figure once after mounting, unless motion is reduced. */
+  turnsOnce?: boolean;
+}
+
+/** Fills its parent with a figure on a tall plinth, which a drag turns. */
+export function FigureViewer({
+  modelLibrary,
+  parts,
+  label,
+  isVisible,
+  turnsOnce = false,
+}: FigureViewerProps): ReactElement {
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
+  const { angles, panGesture } = useTurntable(turnsOnce);
+  const bounds = useMemo(() => getExhibitBounds(parts, modelLibrary), [parts, modelLibrary]);
+  const cameraPose = useMemo(
+    () => (aspectRatio ? getCameraPose(frameBounds(bounds, aspectRatio, angles)) : null),
+    [bounds, aspectRatio, angles],
+  );
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setAspectRatio(layout.height > 0 ? layout.width / layout.height : null);
+  }
+
+  return (
+    <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        onLayout={handleLayout}
+        style={StyleSheet.absoluteFill}
+      >
+        {isVisible && cameraPose && (
+          <FigureCanvas
+            modelLibrary={modelLibrary}
+            parts={parts}
+            cameraPose={cameraPose}
+            plinth="tall"
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,91 @@
+import { useEffect, useMemo, useState } from 'react';
+import { Easing } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { FRONT_ANGLES, rotateOrbit, type OrbitAngles } from '@/domain/orbit-camera';
+
+/** A drag that starts vertically is left to the enclosing scroll view or sheet. */
+const ACTIVATION_OFFSET_X = 8;
+const FLING_DURATION_MS = 700;
+
+interface Spin {
+  azimuthDelta: number;
+  durationMs: number;
+  easing: (progress: number) => number;
+}
+
+const FULL_TURN: Spin = {
+  azimuthDelta: -2 * Math.PI,
+  durationMs: 3200,
+  easing: Easing.inOut(Easing.cubic),
+};
+
+interface Turntable {
+  angles: OrbitAngles;
+  panGesture: PanGesture;
+}
+
+/** Camera angles that follow a drag and coast after it. `turnsOnce` starts with one full turn. */
+export function useTurntable(turnsOnce: boolean): Turntable {
+  const isMotionReduced = useReducedMotion();
+  const [angles, setAngles] = useState(FRONT_ANGLES);
+  const [spin, setSpin] = useState(turnsOnce ? FULL_TURN : null);
+
+  useEffect(() => {
+    if (spin && !isMotionReduced) {
+      return runSpin(spin, (step) =>
+        setAngles((current) => ({ ...current, azimuth: current.azimuth + step })),
+      );
+    }
+  }, [spin, isMotionReduced]);
+
+  const panGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('turntable-pan')
+        .runOnJS(true)
+        .activeOffsetX([-ACTIVATION_OFFSET_X, ACTIVATION_OFFSET_X])
+        .onStart(() => setSpin(null))
+        .onChange(({ changeX, changeY }) =>
+          setAngles((current) => rotateOrbit(current, changeX, changeY)),
+        )
+        .onEnd(({ velocityX }) => setSpin(createFling(velocityX))),
+    [],
+  );
+
+  return { angles, panGesture };
+}
+
+/** `velocityX` is in points per second. A cubic ease-out starts at three times its mean speed. */
+function createFling(velocityX: number): Spin {
+  const translationX = (velocityX * (FLING_DURATION_MS / 1000)) / 3;
+  return {
+    azimuthDelta: rotateOrbit(FRONT_ANGLES, translationX, 0).azimuth - FRONT_ANGLES.azimuth,
+    durationMs: FLING_DURATION_MS,
+    easing: Easing.out(Easing.cubic),
+  };
+}
+
+/** Calls `onStep` with each frame's share of `azimuthDelta`. Returns a function that stops it. */
+function runSpin(
+  { azimuthDelta, durationMs, easing }: Spin,
+  onStep: (azimuthStep: number) => void,
+): () => void {
+  let startMs: number | undefined;
+  let appliedDelta = 0;
+  let frameId = requestAnimationFrame(advanceSpin);
+
+  function advanceSpin(frameMs: number): void {
+    startMs ??= frameMs;
+    const progress = Math.min((frameMs - startMs) / durationMs, 1);
+    const delta = azimuthDelta * easing(progress);
+    onStep(delta - appliedDelta);
+    appliedDelta = delta;
+    if (progress < 1) {
+      frameId = requestAnimationFrame(advanceSpin);
+    }
+  }
+
+  return () => cancelAnimationFrame(frameId);
+}

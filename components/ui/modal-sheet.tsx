@@ -1,12 +1,13 @@
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
+import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colorTokens, shadows } from '@/constants/colors';
 import { contentColumn, radii, spacing } from '@/constants/layout';
@@ -21,6 +22,7 @@ interface ModalSheetProps {
   isDismissible?: boolean;
   /** Replaces the dimming scrim. Null leaves the screen behind the sheet undimmed. */
   backdrop?: ReactNode;
+  scrollViewRef?: Ref<BottomSheetScrollViewMethods>;
   children: ReactNode;
 }
 
@@ -32,10 +34,11 @@ export function ModalSheet({
   onClose,
   isDismissible = true,
   backdrop = <View style={styles.scrim} />,
+  scrollViewRef,
   children,
 }: ModalSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
+  const frame = useSafeAreaFrame();
   const topInset = insets.top + spacing.sm;
   useOpenSheetRegistration();
 
@@ -76,10 +79,10 @@ export function ModalSheet({
           enableOverDrag={false}
           keyboardBlurBehavior="restore"
           topInset={topInset}
-          maxDynamicContentSize={windowHeight - topInset}
+          maxDynamicContentSize={frame.height - topInset}
           onClose={isDismissible ? onClose : undefined}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
               {children}
             </View>

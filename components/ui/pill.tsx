@@ -10,18 +10,28 @@ import { GradientFill, type GradientName } from './gradient-fill';
 import { Icon, type IconName } from './icon';
 
 export type PillVariant =
-  'primary' | 'secondary' | 'gold' | 'raised' | 'overlay' | 'destructive' | 'success' | 'plain';
+  | 'primary'
+  | 'secondary'
+  | 'outlined'
+  | 'gold'
+  | 'raised'
+  | 'overlay'
+  | 'destructive'
+  | 'success'
+  | 'plain';
 
 interface PillAppearance {
   background: ColorToken;
   foreground: ColorToken;
   gradient?: GradientName;
   boxShadow?: string;
+  isOutlined?: boolean;
 }
 
 const APPEARANCES: Record<PillVariant, PillAppearance> = {
   primary: { background: 'transparent', foreground: 'textOnDark', gradient: 'primary' },
   secondary: { background: 'control', foreground: 'text' },
+  outlined: { background: 'card', foreground: 'text', isOutlined: true },
   gold: { background: 'transparent', foreground: 'text', gradient: 'gold' },
   raised: { background: 'card', foreground: 'text', boxShadow: shadows.card },
   overlay: { background: 'cameraPanel', foreground: 'textOnDark' },
@@ -50,10 +60,17 @@ export function Pill({
   iconColor,
   style,
 }: PillProps): ReactElement {
-  const { background, foreground, gradient, boxShadow } = APPEARANCES[variant];
+  const { background, foreground, gradient, boxShadow, isOutlined } = APPEARANCES[variant];
 
   return (
-    <View style={[styles.pill, { backgroundColor: colorTokens[background], boxShadow }, style]}>
+    <View
+      style={[
+        styles.pill,
+        { backgroundColor: colorTokens[background], boxShadow },
+        isOutlined && styles.outlined,
+        style,
+      ]}
+    >
       {gradient && (
         <View style={[StyleSheet.absoluteFill, styles.gradientClip]}>
           <GradientFill name={gradient} />
@@ -77,6 +94,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     borderRadius: radii.pill,
   },
+  outlined: { borderWidth: 2, borderColor: colorTokens.text },
   gradientClip: { borderRadius: radii.pill, overflow: 'hidden' },
   label: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { common as english } from '../en/common';
 
 export const common: typeof english = {
   appName: 'Findling',
+  language: 'Sprache',
   back: 'Zurück',
   cancel: 'Abbrechen',
   close: 'Schließen',

@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Findling',
+  language: 'Language',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

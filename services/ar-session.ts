@@ -34,7 +34,7 @@ export interface HuntViewProps {
 }
 
 export interface WorkshopViewProps {
-  /** Drawn on a plinth while `floorStatus` is "confirmed". Unchanged parts keep their identity. */
+  /** Drawn on the floor while `floorStatus` is "confirmed". Unchanged parts keep their identity. */
   parts: readonly Part[];
   /**
    * Called on confirmation and then up to once a frame. `cameraPose` is in figure space, and its

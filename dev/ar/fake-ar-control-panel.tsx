@@ -1,0 +1,141 @@
+import { usePathname } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Touchable } from '@/components/ui/touchable';
+import { colorTokens, shadows } from '@/constants/colors';
+import { radii, spacing } from '@/constants/layout';
+import type { Sculpture } from '@/domain/content';
+
+import type { FakeCamera, FakeCameraState } from './fake-camera';
+
+const WALK_STEP_RADIANS = Math.PI / 4;
+
+interface FakeArControlPanelProps {
+  fakeCamera: FakeCamera;
+  sculptures: readonly Sculpture[];
+}
+
+/**
+ * Steers the fake camera on the Hunt and Workshop routes, and lists the plaque codes. It uses no
+ * app context, so the dev entry can draw it above the app.
+ */
+export function FakeArControlPanel({
+  fakeCamera,
+  sculptures,
+}: FakeArControlPanelProps): ReactElement | null {
+  const isHunt = usePathname() === '/hunt';
+  const { isTrackingLost, isLightLow, isFloorVisible, azimuth } = useStore(fakeCamera);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const applyChange = (change: Partial<FakeCameraState>): void => {
+    fakeCamera.setState(change);
+    setIsOpen(false);
+  };
+
+  if (!isHunt && !isFloorVisible) {
+    return null;
+  }
+  if (!isOpen) {
+    return (
+      <Touchable label="Simulated camera" onPress={() => setIsOpen(true)} style={styles.tabTarget}>
+        <View style={styles.tab}>
+          <Icon name="flask" size={14} color="textOnDark" />
+        </View>
+      </Touchable>
+    );
+  }
+
+  const sortedSculptures = [
+    ...sculptures.filter(({ hiddenObjectId }) => hiddenObjectId !== null),
+    ...sculptures.filter(({ hiddenObjectId }) => hiddenObjectId === null),
+  ];
+
+  return (
+    <Card style={styles.panel}>
+      <View style={styles.row}>
+        <AppText role="heading" variant="headline" style={styles.flexibleText}>
+          Simulated camera
+        </AppText>
+        <IconButton icon="close" label="Close simulated camera" onPress={() => setIsOpen(false)} />
+      </View>
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          size="small"
+          label={isTrackingLost ? 'Restore tracking' : 'Lose tracking'}
+          onPress={() => applyChange({ isTrackingLost: !isTrackingLost })}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          label={isLightLow ? 'Restore the light' : 'Dim the light'}
+          onPress={() => applyChange({ isLightLow: !isLightLow })}
+        />
+        {!isHunt && (
+          <Button
+            variant="secondary"
+            size="small"
+            label="Walk around"
+            onPress={() => applyChange({ azimuth: azimuth + WALK_STEP_RADIANS })}
+          />
+        )}
+      </View>
+      {isHunt && (
+        <ScrollView>
+          <AppText variant="overline" color="overline">
+            Aim at a sculpture · plaque number
+          </AppText>
+          {sortedSculptures.map(({ id, titleEn, plaqueCode, hiddenObjectId }) => (
+            <Touchable
+              key={id}
+              label={`Aim at ${titleEn}, plaque ${plaqueCode}`}
+              onPress={() => applyChange({ aimedSculptureId: id, isTrackingLost: false })}
+              style={styles.row}
+            >
+              <AppText variant="callout" numberOfLines={1} style={styles.flexibleText}>
+                {titleEn}
+              </AppText>
+              {hiddenObjectId !== null && <Icon name="sparkles" size={16} color="overline" />}
+              <AppText variant="label" color="textSecondary">
+                {plaqueCode}
+              </AppText>
+            </Touchable>
+          ))}
+        </ScrollView>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabTarget: { position: 'absolute', left: 0, top: '24%', justifyContent: 'center' },
+  tab: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 20,
+    height: 36,
+    borderTopRightRadius: radii.small,
+    borderBottomRightRadius: radii.small,
+    backgroundColor: colorTokens.cameraPanel,
+  },
+  panel: {
+    position: 'absolute',
+    top: '16%',
+    left: spacing.sm,
+    width: 300,
+    maxHeight: '64%',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    boxShadow: shadows.floating,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  flexibleText: { flex: 1 },
+});

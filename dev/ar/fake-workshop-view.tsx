@@ -1,0 +1,58 @@
+import { memo, useEffect, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useArState } from '@/context/use-ar-state';
+import { useModelLibrary } from '@/context/use-model-library';
+import type { CameraPose } from '@/domain/camera-pose';
+import { FigureCanvas } from '@/rendering/three/figure-canvas';
+import { useCameraPoseReports } from '@/rendering/viro/session/use-frame-reports';
+import type { WorkshopViewProps } from '@/services/ar-session';
+
+import { FakeArHost, type FakeDevice } from './fake-ar-host';
+import { FakeRoom } from './fake-room';
+
+const FLOOR_DETECTION_DELAY_MS = 1000;
+
+const MemoizedFakeRoom = memo(FakeRoom);
+
+interface FakeWorkshopViewProps extends WorkshopViewProps {
+  device: FakeDevice;
+}
+
+/** Draws the figure with three over a drawn room. */
+export function FakeWorkshopView({
+  device,
+  parts,
+  onCameraPoseChange,
+}: FakeWorkshopViewProps): ReactElement {
+  const { trackingStore, fakeCamera, isAutomatic } = device;
+  const camera = useStore(trackingStore, (state) => state.camera);
+  const { floorStatus } = useArState();
+  const models = useModelLibrary();
+  const [cameraPose, setCameraPose] = useState<CameraPose | null>(null);
+  useCameraPoseReports(trackingStore, onCameraPoseChange);
+  useCameraPoseReports(trackingStore, setCameraPose);
+
+  useEffect(() => {
+    if (!isAutomatic) {
+      return;
+    }
+    const detectFloor = (): void => fakeCamera.setState({ isFloorVisible: true });
+    const timeoutId = setTimeout(detectFloor, FLOOR_DETECTION_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [fakeCamera, isAutomatic]);
+
+  return (
+    <FakeArHost device={device} view="workshop">
+      {camera && <MemoizedFakeRoom camera={camera} hasReticle={floorStatus !== 'searching'} />}
+      {floorStatus === 'confirmed' && cameraPose && models.status === 'ready' && (
+        <FigureCanvas
+          modelLibrary={models.modelLibrary}
+          parts={parts}
+          cameraPose={cameraPose}
+          plinth="none"
+        />
+      )}
+    </FakeArHost>
+  );
+}

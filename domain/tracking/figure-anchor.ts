@@ -1,0 +1,33 @@
+import { Vector3, type Vector3Tuple } from 'three';
+
+import type { CameraPose } from '@/domain/camera-pose';
+
+const Y_AXIS = new Vector3(0, 1, 0);
+
+/** The ring on the floor that marks where the figure will stand, and then where it stands. */
+export const RETICLE_RADIUS_M = 0.16;
+
+/** The origin of figure space in world space, and its rotation about the vertical. */
+export interface FigureAnchor {
+  position: Vector3Tuple;
+  yawRadians: number;
+}
+
+/** Turns the figure's front, +Z, towards the camera. */
+export function createFigureAnchor(floorPoint: Vector3Tuple, cameraPose: CameraPose): FigureAnchor {
+  const [x, , z] = floorPoint;
+  const [cameraX, , cameraZ] = cameraPose.position;
+  return { position: floorPoint, yawRadians: Math.atan2(cameraX - x, cameraZ - z) };
+}
+
+export function convertPoseToFigureSpace(worldPose: CameraPose, anchor: FigureAnchor): CameraPose {
+  const removeYaw = (vector: Vector3): Vector3Tuple =>
+    vector.applyAxisAngle(Y_AXIS, -anchor.yawRadians).toArray();
+
+  return {
+    position: removeYaw(new Vector3(...worldPose.position).sub(new Vector3(...anchor.position))),
+    forward: removeYaw(new Vector3(...worldPose.forward)),
+    up: removeYaw(new Vector3(...worldPose.up)),
+    verticalFovDegrees: worldPose.verticalFovDegrees,
+  };
+}

@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+
+import { convertPoseToFigureSpace } from '@/domain/tracking/figure-anchor';
+import { getOverlayCircle } from '@/domain/tracking/marker-geometry';
+import type { TrackingState } from '@/domain/tracking/tracking-state';
+import type { HuntViewProps, WorkshopViewProps } from '@/services/ar-session';
+
+import type { TrackingStore } from './tracking-store';
+
+// These hooks subscribe to the store directly, so a camera frame causes no React render.
+
+export function useOverlayCircleReports(
+  trackingStore: TrackingStore,
+  sculptureId: string | undefined,
+  onOverlayMove: HuntViewProps['onOverlayMove'],
+): void {
+  useEffect(
+    () =>
+      subscribeToFrames(trackingStore, ({ anchors, camera }) => {
+        const anchor = anchors.find((candidate) => candidate.sculptureId === sculptureId);
+        if (anchor && camera) {
+          onOverlayMove(getOverlayCircle(anchor, camera));
+        }
+      }),
+    [trackingStore, sculptureId, onOverlayMove],
+  );
+}
+
+export function useCameraPoseReports(
+  trackingStore: TrackingStore,
+  onCameraPoseChange: WorkshopViewProps['onCameraPoseChange'],
+): void {
+  useEffect(
+    () =>
+      subscribeToFrames(trackingStore, ({ camera, figureAnchor }) => {
+        if (camera && figureAnchor) {
+          onCameraPoseChange(convertPoseToFigureSpace(camera.pose, figureAnchor));
+        }
+      }),
+    [trackingStore, onCameraPoseChange],
+  );
+}
+
+/** Calls `listener` now, and whenever the camera or the figure moves. */
+function subscribeToFrames(
+  trackingStore: TrackingStore,
+  listener: (state: TrackingState) => void,
+): () => void {
+  listener(trackingStore.getState());
+  return trackingStore.subscribe((state, { camera, figureAnchor }) => {
+    if (state.camera !== camera || state.figureAnchor !== figureAnchor) {
+      listener(state);
+    }
+  });
+}

@@ -1,5 +1,7 @@
 import type { Language } from './language';
 
+export type TutorialTopic = 'search' | 'build';
+
 /** The small values that are read often and stored outside SQLite. */
 export interface Preferences {
   /** Null until Welcome is confirmed. */

@@ -2,13 +2,13 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { moveHint } from '@/domain/hint-order';
 import type { Language } from '@/domain/language';
-import type { Preferences } from '@/domain/preferences';
+import type { Preferences, TutorialTopic } from '@/domain/preferences';
 
 import type { StoreDependencies } from './store-dependencies';
 
 export interface PreferencesState extends Preferences {
   setLanguage: (language: Language) => void;
-  completeTutorial: (topic: 'search' | 'build') => void;
+  completeTutorial: (topic: TutorialTopic) => void;
   moveHint: (objectId: string, toIndex: number) => void;
   updatePreferences: (changes: Partial<Preferences>) => void;
 }

@@ -1,0 +1,81 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { announceMessage } from '@/components/feedback';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { contentColumn, spacing } from '@/constants/layout';
+import type { TutorialTopic } from '@/domain/preferences';
+
+import { PageIndicator } from './page-indicator';
+import { TUTORIAL_CARDS } from './tutorial-cards';
+import { TutorialPager, type TutorialPagerHandle } from './tutorial-pager';
+
+interface TutorialScreenProps {
+  topic: TutorialTopic;
+  /** Called on Skip and on Done. */
+  onFinish: () => void;
+}
+
+export function TutorialScreen({ topic, onFinish }: TutorialScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const pagerRef = useRef<TutorialPagerHandle>(null);
+  const [currentIndex, setCurrentIndex] = useState(0);
+  const cards = TUTORIAL_CARDS[topic];
+  const isLastCard = currentIndex === cards.length - 1;
+
+  function showNextCard(): void {
+    const nextIndex = currentIndex + 1;
+    const cardKey = `tutorial.cards.${cards[nextIndex].textKey}` as const;
+    setCurrentIndex(nextIndex);
+    pagerRef.current?.scrollToPage(nextIndex);
+    announceMessage(`${t(`${cardKey}.title`)}. ${t(`${cardKey}.text`)}`);
+  }
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="headline" style={styles.title}>
+          {t(`tutorial.titles.${topic}`)}
+        </AppText>
+        <Button variant="secondary" size="medium" label={t('common.skip')} onPress={onFinish} />
+      </View>
+      <TutorialPager
+        ref={pagerRef}
+        cards={cards}
+        currentIndex={currentIndex}
+        onIndexChange={setCurrentIndex}
+      />
+      <View style={styles.footer}>
+        <PageIndicator pageCount={cards.length} currentIndex={currentIndex} />
+        <Button
+          label={isLastCard ? t('common.done') : t('tutorial.next')}
+          onPress={isLastCard ? onFinish : showNextCard}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    ...contentColumn,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  title: { flexGrow: 1 },
+  footer: {
+    ...contentColumn,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+});

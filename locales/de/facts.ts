@@ -1,3 +1,11 @@
 import type { facts as english } from '../en/facts';
 
-export const facts: typeof english = {};
+export const facts: typeof english = {
+  found: 'Dein Fund: {{name}}',
+  about: 'Über dieses Werk',
+  quiz: 'Quiz · {{title}}',
+  correct: 'Richtig!',
+  incorrect: 'Nicht ganz – versuch es noch einmal',
+  correctAnswer: 'Richtige Antwort',
+  incorrectAnswer: 'Falsche Antwort',
+};

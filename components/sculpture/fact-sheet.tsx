@@ -1,0 +1,83 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { GradientFill } from '@/components/ui/gradient-fill';
+import { radii, spacing } from '@/constants/layout';
+import type { CollectibleObject, Fact, Sculpture } from '@/domain/content';
+import { useLocalizeField } from '@/locales/use-language';
+
+import { SculptureSheet } from './sculpture-sheet';
+
+interface FactSheetProps {
+  sculpture: Sculpture;
+  facts: readonly Fact[];
+  /** The object that the visitor has just found at `sculpture`. */
+  foundObject?: CollectibleObject;
+  onContinue: () => void;
+}
+
+export function FactSheet({
+  sculpture,
+  facts,
+  foundObject,
+  onContinue,
+}: FactSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const localizeField = useLocalizeField();
+  const dateAndRoom = [localizeField(sculpture, 'date'), localizeField(sculpture, 'room')]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <SculptureSheet sculpture={sculpture} onBack={onContinue}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText variant="overline" color="overline">
+            {foundObject
+              ? t('facts.found', { name: localizeField(foundObject, 'name') })
+              : t('facts.about')}
+          </AppText>
+          <AppText role="heading" variant="display">
+            {localizeField(sculpture, 'title')}
+          </AppText>
+          {dateAndRoom !== '' && (
+            <AppText variant="callout" color="textSecondary">
+              {dateAndRoom}
+            </AppText>
+          )}
+        </View>
+        {foundObject && (
+          <View style={styles.objectDisc}>
+            <GradientFill name="gold" />
+            <Image source={foundObject.image} contentFit="contain" style={styles.objectImage} />
+          </View>
+        )}
+      </View>
+      <View style={styles.facts}>
+        {facts.map((fact) => (
+          <AppText key={fact.id}>{localizeField(fact, 'text')}</AppText>
+        ))}
+      </View>
+      <Button label={t('common.continue')} onPress={onContinue} style={styles.continueButton} />
+    </SculptureSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', gap: spacing.md },
+  titles: { flex: 1, gap: 2 },
+  objectDisc: {
+    width: 72,
+    height: 72,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
+  objectImage: { flex: 1 },
+  facts: { gap: spacing.md },
+  continueButton: { marginTop: spacing.sm },
+});

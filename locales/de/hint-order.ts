@@ -1,3 +1,13 @@
 import type { hintOrder as english } from '../en/hint-order';
 
-export const hintOrder: typeof english = {};
+export const hintOrder: typeof english = {
+  title: 'Reihenfolge der Hinweise',
+  instruction: 'Verschiebe die Hinweise und plane deinen Weg.',
+  statuses: { locked: 'Versteckt', found: 'Gefunden', collected: 'Gesammelt' },
+  next: 'Jetzt dran',
+  makeNext: 'Vorziehen',
+  makeNextLabel: 'Vorziehen: {{title}}',
+  handleLabel: 'Position von {{title}}',
+  position: '{{position}} von 12',
+  moved: 'Auf Platz {{position}} verschoben',
+};

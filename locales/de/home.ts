@@ -1,3 +1,15 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  foundSuffix: '/12 gefunden',
+  collectedSuffix: '/12 gesammelt',
+  opensGallery: 'Öffnet die Galerie',
+  uncollected_one: 'Ein Fund wartet in der Galerie',
+  uncollected_other: '{{count}} Funde warten in der Galerie',
+  nextFind: 'Dein nächster Fund',
+  changeOrder: 'Reihenfolge',
+  lookFor: 'Gesucht: {{clue}}',
+  startScanning: 'Jetzt scannen',
+  allFoundMessage: 'Du hast ein Auge für Kunst. Was machst du aus deinen zwölf Fundstücken?',
+  openWorkshop: 'Bau deine Figur',
+};

@@ -1,1 +1,11 @@
-export const hintOrder = {};
+export const hintOrder = {
+  title: 'Hint order',
+  instruction: 'Drag to plan your own way through the museum.',
+  statuses: { locked: 'Hidden', found: 'Found', collected: 'Collected' },
+  next: 'Next',
+  makeNext: 'Make next',
+  makeNextLabel: 'Make next: {{title}}',
+  handleLabel: 'Position of {{title}}',
+  position: '{{position}} of 12',
+  moved: 'Moved to position {{position}}',
+};

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import allFoundImage from '@/assets/images/all_found.webp';
+import { Notice } from '@/components/notice-card';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { useTabScreenInsets } from '@/components/use-tab-screen-insets';
+import { contentColumn, spacing } from '@/constants/layout';
+import { useProgressSummary } from '@/context/use-progress-summary';
+
+import { BrandHeader } from './brand-header';
+import { HintCard } from './hint-card';
+import { ProgressCard } from './progress-card';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useTabScreenInsets();
+  const { nextObject } = useProgressSummary();
+
+  return (
+    <ScrollView
+      style={{ marginTop: insets.top }}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+    >
+      <BrandHeader />
+      <ProgressCard />
+      {nextObject ? (
+        <>
+          <View style={styles.sectionHeader}>
+            <AppText role="heading" variant="title">
+              {t('home.nextFind')}
+            </AppText>
+            <Button
+              variant="secondary"
+              size="small"
+              icon="swap-vertical"
+              label={t('home.changeOrder')}
+              onPress={() => router.navigate('/hint-order')}
+            />
+          </View>
+          <HintCard object={nextObject} />
+        </>
+      ) : (
+        <Card style={styles.allFoundCard}>
+          <Notice
+            image={allFoundImage}
+            title={t('common.allFound')}
+            message={t('home.allFoundMessage')}
+          >
+            <Button
+              icon="hammer-outline"
+              label={t('home.openWorkshop')}
+              onPress={() => router.navigate('/workshop')}
+            />
+          </Notice>
+        </Card>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...contentColumn, flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
+  sectionHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginBottom: -spacing.xs,
+  },
+  allFoundCard: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    marginTop: spacing.sm,
+    padding: spacing.xl,
+  },
+});

@@ -1,3 +1,32 @@
 import type { settings as english } from '../en/settings';
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  tutorials: 'Anleitungen',
+  privacy: 'Datenschutz',
+  privacyTitle: 'Deine Werke bleiben bei dir',
+  privacyNote:
+    'Findling sammelt keine Daten und sendet nichts. Deine Funde, Quizantworten, Figuren und eingetippten Namen bleiben auf diesem Gerät. Das Kamerabild wird nie gespeichert.',
+  arCoreNotice:
+    'Diese App nutzt die Google Play-Dienste für AR (ARCore). Sie werden von Google bereitgestellt und unterliegen der Datenschutzerklärung von Google: policies.google.com/privacy',
+  aboutSection: 'Über die App',
+  about: 'Museum und Impressum',
+  imprint: 'Impressum',
+  accessibility: 'Erklärung zur Barrierefreiheit',
+  imageCredits: 'Bildnachweise',
+  licenses: 'Lizenzen',
+  licensesIntroduction: 'Findling nutzt diese Open-Source-Bibliotheken und Schriften.',
+  version: 'Version {{version}}',
+  reset: {
+    action: 'Fortschritt zurücksetzen',
+    progressTitle: 'Fortschritt zurücksetzen?',
+    progressMessage:
+      'Alle zwölf Objekte verstecken sich wieder, und deine Quizantworten werden gelöscht.',
+    progressConfirm: 'Zurücksetzen',
+    creationsTitle: 'Auch deine Werke löschen?',
+    creationsMessage:
+      'Das Löschen lässt sich nicht rückgängig machen. Danach ist das Gerät bereit für den nächsten Besuch.',
+    deleteCreations: 'Werke löschen',
+    keepCreations: 'Werke behalten',
+    completed: 'Fortschritt zurückgesetzt. Deine Werke sind noch im Atelier.',
+  },
+};

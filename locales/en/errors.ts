@@ -1,1 +1,22 @@
-export const errors = {};
+export const errors = {
+  writeFailed: 'Not saved yet. Is your device’s storage full?',
+  goHome: 'Back to Home',
+  unknownRoute: {
+    title: 'Nothing hidden here',
+    message: 'This page does not exist. Your finds and figures are safe.',
+  },
+  render: {
+    title: 'Something went wrong',
+    message: 'This screen could not be shown. Your saved finds and figures are safe.',
+  },
+  storage: {
+    title: 'Your saved work could not be opened',
+    unreadable: 'Nothing has been deleted. Free some storage on this device, then try again.',
+    tooNew:
+      'It was saved by a newer version of Findling. Update the app to get it back. Nothing has been deleted.',
+    erase: 'Erase and start again',
+    eraseTitle: 'Erase all finds and figures?',
+    eraseMessage: 'This cannot be undone.',
+    eraseConfirm: 'Erase everything',
+  },
+};

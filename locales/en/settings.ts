@@ -1,1 +1,29 @@
-export const settings = {};
+export const settings = {
+  tutorials: 'Tutorials',
+  privacy: 'Privacy',
+  privacyTitle: 'Your work stays with you',
+  privacyNote:
+    'Findling collects no data and sends nothing. Your finds, quiz answers, figures and the names you type stay on this device. The camera picture is never saved.',
+  arCoreNotice:
+    'This app runs on Google Play Services for AR (ARCore), which is provided by Google and governed by the Google Privacy Policy: policies.google.com/privacy',
+  aboutSection: 'About the app',
+  about: 'Museum and imprint',
+  imprint: 'Imprint',
+  accessibility: 'Accessibility statement',
+  imageCredits: 'Image credits',
+  licenses: 'Licences',
+  licensesIntroduction: 'Findling is built with these open-source libraries and typefaces.',
+  version: 'Version {{version}}',
+  reset: {
+    action: 'Reset progress',
+    progressTitle: 'Reset your progress?',
+    progressMessage: 'All twelve objects go back into hiding, and your quiz answers are deleted.',
+    progressConfirm: 'Reset',
+    creationsTitle: 'Delete your artworks too?',
+    creationsMessage:
+      'Deleting them cannot be undone, and gets this device ready for the next visitor.',
+    deleteCreations: 'Delete artworks',
+    keepCreations: 'Keep artworks',
+    completed: 'Progress reset. Your artworks are still in the Studio.',
+  },
+};

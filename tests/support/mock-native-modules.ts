@@ -1,10 +1,14 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { AppState } from 'react-native';
+import { installDeviceEventMocks } from './device-events';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
@@ -18,6 +22,4 @@ jest.mock('react-native-reanimated/mock', () => ({
   useFrameCallback: () => ({ setActive: () => undefined }),
 }));
 
-beforeEach(() => {
-  AppState.currentState = 'active';
-});
+beforeEach(installDeviceEventMocks);

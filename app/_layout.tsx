@@ -1,0 +1,30 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { SheetHost } from '@/components/ui/sheet-host';
+import { ToastHost } from '@/components/ui/toast';
+import { WriteFailureBanner } from '@/features/errors/write-failure-banner';
+import { AppStack } from '@/features/navigation/app-stack';
+
+export { RenderErrorScreen as ErrorBoundary } from '@/features/errors/render-error-screen';
+
+export default function AppStackLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <StatusBar style="dark" />
+        <WriteFailureBanner />
+        {/* Measures the insets below the banner, which takes over the status bar's. */}
+        <SafeAreaProvider>
+          <SheetHost>
+            <AppStack />
+          </SheetHost>
+          <ToastHost />
+        </SafeAreaProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,1 @@
+export { HintOrderScreen as default } from '@/features/hint-order/hint-order-screen';

@@ -1,0 +1,13 @@
+import { setWasmUrl } from '@lottiefiles/dotlottie-react';
+import lottiePlayerWasm from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
+import { Asset } from 'expo-asset';
+import { TextInput } from 'react-native';
+
+/** Supplies what the app's native libraries lack in a browser. */
+export function installBrowserAccommodations(): void {
+  // The default is a CDN.
+  setWasmUrl(Asset.fromModule(lottiePlayerWasm).uri);
+
+  // The bottom sheet's input calls this on blur, and react-native-web does not define it.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+}

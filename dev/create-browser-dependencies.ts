@@ -1,0 +1,36 @@
+import { randomUUID } from 'expo-crypto';
+
+import { createModelLibraryLoader } from '@/rendering/three/model-library-loader';
+import type { AppDependencies } from '@/services/app-dependencies';
+import { bundledContent } from '@/services/bundled-content';
+import { deviceDatabaseFile } from '@/services/device/database-file';
+import { getDeviceLanguage } from '@/services/device/language';
+
+import { createFakeAr } from './ar/create-fake-ar';
+import { browserAssetReader } from './rendering/browser-asset-reader';
+import { createBrowserThumbnailStorage } from './rendering/browser-thumbnail-storage';
+import type { Scenario } from './scenarios/scenarios';
+import { createBrowserKeyValueStorage } from './storage/browser-key-value-storage';
+import { createFakeCameraPermission } from './storage/fake-camera-permission';
+
+export async function createBrowserDependencies(scenario: Scenario): Promise<AppDependencies> {
+  const loadModelLibrary = createModelLibraryLoader(bundledContent, browserAssetReader);
+  const { arSession, arViews } = createFakeAr(bundledContent, {
+    isSupported: scenario.isArSupported,
+    canStart: scenario.canArStart,
+  });
+
+  return {
+    content: bundledContent,
+    deviceLanguage: getDeviceLanguage(),
+    arSession,
+    arViews,
+    cameraPermission: createFakeCameraPermission(scenario.cameraStatus),
+    databaseFile: deviceDatabaseFile,
+    keyValueStorage: createBrowserKeyValueStorage(),
+    thumbnailStorage: await createBrowserThumbnailStorage(loadModelLibrary),
+    loadModelLibrary,
+    getTimestamp: Date.now,
+    generateId: randomUUID,
+  };
+}

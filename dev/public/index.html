@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <link rel="icon" href="data:," />
+    <title>Findling</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+        overflow: clip;
+        background: #fafafa;
+        user-select: none;
+      }
+      /* A wide desktop window shows the app at phone size. */
+      @media (min-width: 600px) and (not (pointer: coarse)) {
+        html {
+          width: 390px;
+          height: min(844px, 100vh);
+          margin: max(0px, 50vh - 422px) auto 0;
+          background: #dcdbd7;
+        }
+        #root {
+          border-radius: 28px;
+          box-shadow: 0 12px 48px #00000033;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,36 @@
+import { defineScreenshots } from '../support/screenshots';
+import { openApp, tapButton } from '../support/test';
+import { getCenter, startTouch } from '../support/touch';
+
+defineScreenshots('onboarding', async ({ page, t, captureScreen }) => {
+  await openApp(page, 'first_launch');
+  await captureScreen('welcome');
+  await tapButton(page, t('onboarding.start'));
+
+  for (const topic of ['search', 'build']) {
+    for (const cardNumber of [1, 2, 3, 4]) {
+      await captureScreen(`tutorial-${topic}-${cardNumber}`, 2000);
+      await tapButton(page, cardNumber === 4 ? t('common.done') : t('tutorial.next'));
+    }
+    if (topic === 'search') {
+      await captureScreen('home-nothing-found');
+      await tapButton(page, t('common.workshop'));
+    }
+  }
+});
+
+defineScreenshots('home', async ({ page, t, captureScreen }) => {
+  await openApp(page, 'in_progress');
+  await captureScreen('home-in-progress');
+  await tapButton(page, t('home.changeOrder'));
+  await captureScreen('hint-order');
+
+  const handleCenter = await getCenter(page.getByRole('slider').nth(2));
+  const touch = await startTouch(page, [handleCenter]);
+  await touch.moveTo([{ x: handleCenter.x, y: handleCenter.y - 65 }]);
+  await captureScreen('hint-order-dragging');
+  await touch.release();
+
+  await openApp(page, 'all_found');
+  await captureScreen('home-all-found');
+});

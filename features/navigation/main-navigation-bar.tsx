@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useTabScreenInsets } from '@/components/use-tab-screen-insets';
+import { colorTokens, shadows } from '@/constants/colors';
+import { radii, sizes, spacing } from '@/constants/layout';
+
+import { NavigationBarButton } from './navigation-bar-button';
+
+// Hunt and Workshop are full-screen routes, so they are never the active tab.
+const DESTINATIONS = [
+  { routeName: 'hunt', href: '/hunt', labelKey: 'common.hunt', icon: 'scan' },
+  { routeName: 'gallery', href: '/gallery', labelKey: 'common.gallery', icon: 'grid' },
+  { routeName: 'index', href: '/', labelKey: 'common.home', icon: 'home' },
+  { routeName: 'workshop', href: '/workshop', labelKey: 'common.workshop', icon: 'hammer' },
+  { routeName: 'studio', href: '/studio', labelKey: 'common.studio', icon: 'easel' },
+] as const;
+
+interface MainNavigationBarProps {
+  activeRouteName: string;
+}
+
+export function MainNavigationBar({ activeRouteName }: MainNavigationBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { navigationBarOffset } = useTabScreenInsets();
+
+  return (
+    <View role="navigation" style={[styles.bar, { bottom: navigationBarOffset }]}>
+      {DESTINATIONS.map(({ routeName, href, labelKey, icon }) => (
+        <NavigationBarButton
+          key={routeName}
+          label={t(labelKey)}
+          icon={`${icon}-outline`}
+          activeIcon={icon}
+          isActive={routeName === activeRouteName}
+          onPress={() => router.navigate(href)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    width: '92%',
+    maxWidth: 480,
+    minHeight: sizes.navigationBar,
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderColor: colorTokens.border,
+    borderRadius: radii.pill,
+    backgroundColor: colorTokens.card,
+    boxShadow: shadows.floating,
+  },
+});

@@ -1,0 +1,33 @@
+import './polyfills';
+
+import { randomUUID } from 'expo-crypto';
+
+import { createModelLibraryLoader } from '@/rendering/three/model-library-loader';
+import { renderDeviceThumbnail } from '@/rendering/three/render-device-thumbnail';
+import { createViroAr } from '@/rendering/viro/create-viro-ar';
+import { bundledContent } from '@/services/bundled-content';
+import { deviceAssetReader } from '@/services/device-asset-reader';
+import { deviceCameraPermission } from '@/services/device/camera-permission';
+import { deviceDatabaseFile } from '@/services/device/database-file';
+import { createDeviceKeyValueStorage } from '@/services/device/key-value-storage';
+import { getDeviceLanguage } from '@/services/device/language';
+import { createDeviceThumbnailStorage } from '@/services/device/thumbnail-storage';
+
+import { registerApp } from './register-app';
+
+const loadModelLibrary = createModelLibraryLoader(bundledContent, deviceAssetReader);
+
+registerApp({
+  content: bundledContent,
+  deviceLanguage: getDeviceLanguage(),
+  ...createViroAr(bundledContent),
+  cameraPermission: deviceCameraPermission,
+  databaseFile: deviceDatabaseFile,
+  keyValueStorage: createDeviceKeyValueStorage(),
+  thumbnailStorage: createDeviceThumbnailStorage(async (parts) =>
+    renderDeviceThumbnail(await loadModelLibrary(), parts),
+  ),
+  loadModelLibrary,
+  getTimestamp: Date.now,
+  generateId: randomUUID,
+});

@@ -1,0 +1,101 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { useEffect } from 'react';
+
+import { AppRoot } from '@/app-root';
+import { useStores } from '@/context/stores-context';
+import { createFakeAr } from '@/dev/ar/create-fake-ar';
+import { injectFailure } from '@/dev/scenarios/inject-failure';
+import { getScenario, type Scenario } from '@/dev/scenarios/scenarios';
+import { seedStorage } from '@/dev/scenarios/seed-storage';
+import { createFakeCameraPermission } from '@/dev/storage/fake-camera-permission';
+import { createMemoryKeyValueStorage } from '@/dev/storage/memory-key-value-storage';
+import { createMemoryThumbnailStorage } from '@/dev/storage/memory-thumbnail-storage';
+import type { AppDependencies } from '@/services/app-dependencies';
+import { bundledContent } from '@/services/bundled-content';
+import type { AppStores } from '@/store/create-app-stores';
+
+import { loadTestModelLibrary } from './load-test-model-library';
+import { createSqliteDatabaseFile } from './sqlite-database-file';
+
+interface RenderAppOptions extends Partial<Scenario> {
+  url?: string;
+  dependencies?: Partial<AppDependencies>;
+}
+
+/** Starts the app on its real routes and real SQLite, in a scenario of dev/, with fake timers. */
+export async function renderApp(scenarioName: string, options: RenderAppOptions = {}) {
+  const { url = '/', dependencies: replacedDependencies, ...overrides } = options;
+  const scenario = getScenario(scenarioName, overrides);
+  const { arSession, arViews, arControls } = createFakeAr(bundledContent, {
+    isSupported: scenario.isArSupported,
+    canStart: scenario.canArStart,
+    isAutomatic: false,
+  });
+  const cameraPermission = createFakeCameraPermission(scenario.cameraStatus);
+  let idCount = 0;
+  const healthyDependencies: AppDependencies = {
+    content: bundledContent,
+    deviceLanguage: 'en',
+    arSession,
+    arViews,
+    cameraPermission,
+    databaseFile: createSqliteDatabaseFile(),
+    keyValueStorage: createMemoryKeyValueStorage(),
+    thumbnailStorage: createMemoryThumbnailStorage(),
+    loadModelLibrary: loadTestModelLibrary,
+    getTimestamp: () => Date.now(),
+    generateId: () => `id-${++idCount}`,
+    ...replacedDependencies,
+  };
+  await seedStorage(healthyDependencies, scenario);
+  const dependencies = injectFailure(healthyDependencies, scenario.failure);
+
+  /** Starts the app again on the same storage, and returns the new stores. */
+  async function restartApp(restartUrl = '/') {
+    screen.unmount();
+    return mountApp(dependencies, restartUrl);
+  }
+
+  const stores = await mountApp(dependencies, url);
+  return {
+    stores,
+    dependencies,
+    faults: dependencies.faults,
+    arControls,
+    cameraPermission,
+    restartApp,
+  };
+}
+
+async function mountApp(dependencies: AppDependencies, initialUrl: string): Promise<AppStores> {
+  const receiveStores = jest.fn();
+
+  function StoresProbe() {
+    const stores = useStores();
+    useEffect(() => void receiveStores(stores), [stores]);
+    return null;
+  }
+
+  renderRouter('app', {
+    initialUrl,
+    wrapper: ({ children }) => (
+      <AppRoot dependencies={dependencies}>
+        <StoresProbe />
+        {children}
+      </AppRoot>
+    ),
+  });
+  await advanceTime(0);
+  return receiveStores.mock.lastCall?.[0];
+}
+
+/** Advances the fake timers and settles the promises and renders that follow. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(0);
+}

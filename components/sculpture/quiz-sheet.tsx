@@ -37,6 +37,7 @@ export function QuizSheet({
   const language = useLanguage();
   const localizeField = useLocalizeField();
   const [pickedIndices, setPickedIndices] = useState<readonly number[]>([]);
+  const hasFeedback = pickedIndices.length > 0;
   const isSolved = pickedIndices.includes(quiz.correctIndex);
   const explanation = localizeField(quiz, 'explanation');
   const feedbackColor = isSolved ? 'success' : 'error';
@@ -57,7 +58,11 @@ export function QuizSheet({
   };
 
   return (
-    <SculptureSheet sculpture={sculpture} onBack={isSolved ? onContinue : onSkip}>
+    <SculptureSheet
+      sculpture={sculpture}
+      onBack={isSolved ? onContinue : onSkip}
+      followsEnd={hasFeedback}
+    >
       <View>
         <View style={styles.header}>
           <AppText
@@ -88,7 +93,7 @@ export function QuizSheet({
           />
         ))}
       </View>
-      {pickedIndices.length > 0 && (
+      {hasFeedback && (
         <View style={styles.feedback}>
           <View style={styles.verdict}>
             <Icon

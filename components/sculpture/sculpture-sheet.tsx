@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,13 +15,21 @@ interface SculptureSheetProps {
   sculpture: Sculpture;
   /** Called on Android's back button and VoiceOver's escape gesture. */
   onBack: () => void;
+  /** True scrolls to the end of `children` whenever their height changes. */
+  followsEnd?: boolean;
   children: ReactNode;
 }
 
 /** A sheet below the sculpture's photo that neither a swipe nor a tap beside it closes. */
-export function SculptureSheet({ sculpture, onBack, children }: SculptureSheetProps): ReactElement {
+export function SculptureSheet({
+  sculpture,
+  onBack,
+  followsEnd = false,
+  children,
+}: SculptureSheetProps): ReactElement {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const [contentHeight, setContentHeight] = useState(frame.height);
   const photoHeight = Math.max(
     frame.height - insets.bottom - contentHeight - spacing.lg,
@@ -31,10 +40,16 @@ export function SculptureSheet({ sculpture, onBack, children }: SculptureSheetPr
     <ModalSheet
       isDismissible={false}
       onClose={onBack}
+      scrollViewRef={scrollViewRef}
       backdrop={<SculptureBackdrop sculpture={sculpture} photoHeight={photoHeight} />}
     >
       <View
-        onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => {
+          setContentHeight(nativeEvent.layout.height);
+          if (followsEnd) {
+            scrollViewRef.current?.scrollToEnd();
+          }
+        }}
         style={styles.content}
       >
         {children}

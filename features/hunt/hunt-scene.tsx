@@ -1,0 +1,84 @@
+import { useCallback, type ReactElement } from 'react';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { SculptureBackdrop } from '@/components/sculpture/sculpture-backdrop';
+import { useDependencies } from '@/context/dependencies-context';
+import { findById, type Sculpture } from '@/domain/content';
+import type { ScreenCircle } from '@/domain/tracking/ar-state';
+import type { ScanResult } from '@/domain/tracking/scan-result';
+
+import { ObjectOverlay } from './overlay/object-overlay';
+import type { HuntCamera } from './use-hunt-camera';
+
+// Fractions of the screen's height.
+const PHOTO_HEIGHT_RATIO = 0.7;
+const PHOTO_CIRCLE_Y_RATIO = 0.57;
+const PHOTO_CIRCLE_RADIUS_RATIO = 0.11;
+
+interface HuntSceneProps {
+  camera: HuntCamera;
+  hintedSculptureId: string | null;
+  result: ScanResult | null;
+  /** The sculpture whose plaque code the visitor typed. */
+  typedSculpture: Sculpture | null;
+  onTapObject: (circle: ScreenCircle | null) => void;
+}
+
+/** The camera image with the hidden object. A photo stands in wherever the camera is not used. */
+export function HuntScene({
+  camera,
+  hintedSculptureId,
+  result,
+  typedSculpture,
+  onTapObject,
+}: HuntSceneProps): ReactElement {
+  const { arViews, content } = useDependencies();
+  const { width, height } = useSafeAreaFrame();
+  const markerCircle = useSharedValue<ScreenCircle | null>(null);
+  const photoCircle = useDerivedValue<ScreenCircle | null>(() => ({
+    x: width / 2,
+    y: height * PHOTO_CIRCLE_Y_RATIO,
+    radius: height * PHOTO_CIRCLE_RADIUS_RATIO,
+  }));
+  const moveOverlay = useCallback(
+    (circle: ScreenCircle | null) => markerCircle.set(circle),
+    [markerCircle],
+  );
+
+  const circle = typedSculpture ? photoCircle : markerCircle;
+  const isTappable = result?.type === 'tappable';
+  const lockedObject = isTappable || result?.type === 'stabilizing' ? result.object : null;
+  const hintedSculpture = findById(content.sculptures, hintedSculptureId) ?? content.sculptures[0];
+  const tapObject = (): void => onTapObject(circle.get());
+
+  return (
+    <>
+      {camera.viewKey !== null && (
+        <arViews.HuntView
+          key={camera.viewKey}
+          hintedSculptureId={hintedSculptureId}
+          overlayObject={typedSculpture ? null : lockedObject}
+          onOverlayPress={tapObject}
+          onOverlayMove={moveOverlay}
+        />
+      )}
+      {(typedSculpture || !camera.isRunning) && (
+        <SculptureBackdrop
+          sculpture={typedSculpture ?? hintedSculpture}
+          photoHeight={height * PHOTO_HEIGHT_RATIO}
+          isBlurred={!typedSculpture}
+        />
+      )}
+      {lockedObject && (
+        <ObjectOverlay
+          key={lockedObject.id}
+          circle={circle}
+          isTappable={isTappable}
+          image={typedSculpture ? lockedObject.image : undefined}
+          onPress={tapObject}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { Image } from 'expo-image';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  Easing,
+  FadeIn,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import sparkleBurst from '@/assets/lottie/collect_burst.json';
+import { LottieAnimation } from '@/components/lottie-animation';
+import { colorTokens } from '@/constants/colors';
+import { durationsMs } from '@/constants/motion';
+import type { CollectibleObject } from '@/domain/content';
+import type { ScreenCircle } from '@/domain/tracking/ar-state';
+
+const OBJECT_SIZE = 240;
+const BURST_SIZE = 480;
+const START_SCALE = 0.5;
+const START_TILT_DEGREES = -14;
+
+interface FoundRewardProps {
+  object: CollectibleObject;
+  /** Where the jump starts. Null starts it at the centre. */
+  origin: ScreenCircle | null;
+}
+
+/** The object jumps forward among sparkles. Covers the screen, so a second tap does nothing. */
+export function FoundReward({ object, origin }: FoundRewardProps): ReactElement {
+  const frame = useSafeAreaFrame();
+  const offsetX = origin ? origin.x - frame.width / 2 : 0;
+  const offsetY = origin ? origin.y - frame.height / 2 : 0;
+  const remaining = useSharedValue(1);
+
+  useEffect(() => {
+    remaining.set(
+      withTiming(0, { duration: durationsMs.slow, easing: Easing.out(Easing.back(1.8)) }),
+    );
+  }, [remaining]);
+
+  const jumpStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: offsetX * remaining.get() },
+      { translateY: offsetY * remaining.get() },
+      { scale: 1 - (1 - START_SCALE) * remaining.get() },
+      { rotate: `${START_TILT_DEGREES * remaining.get()}deg` },
+    ],
+  }));
+
+  return (
+    <Animated.View
+      aria-hidden
+      testID="found-reward"
+      entering={FadeIn.duration(durationsMs.fast)}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
+      <LottieAnimation source={sparkleBurst} style={styles.burst} />
+      <Animated.View style={jumpStyle}>
+        <Image source={object.image} contentFit="contain" style={styles.object} />
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colorTokens.scrim },
+  burst: { position: 'absolute', width: BURST_SIZE, height: BURST_SIZE },
+  object: { width: OBJECT_SIZE, height: OBJECT_SIZE },
+});

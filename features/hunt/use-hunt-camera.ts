@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { useIsScreenVisible } from '@/components/use-is-screen-visible';
+import { useArState } from '@/context/use-ar-state';
+import { useArSupport } from '@/context/use-ar-support';
+import { useCameraAccess } from '@/context/use-camera-access';
+
+export type CameraProblem = 'unsupported' | 'undetermined' | 'denied' | 'startFailure';
+
+export interface HuntCamera {
+  /** The React key of the AR view, or null while that view must not be mounted. */
+  viewKey: number | null;
+  isRunning: boolean;
+  problem: CameraProblem | null;
+  requestAccess: () => void;
+  openSettings: () => void;
+  restartView: () => void;
+}
+
+export function useHuntCamera(): HuntCamera {
+  const isScreenVisible = useIsScreenVisible();
+  const arSupport = useArSupport();
+  const { status: accessStatus, requestAccess, openSettings } = useCameraAccess();
+  const { status: arStatus } = useArState();
+  const [restartCount, setRestartCount] = useState(0);
+  const canMountView = isScreenVisible && arSupport === 'supported' && accessStatus === 'granted';
+
+  // Support comes first: a phone that cannot scan is never asked for its camera.
+  function getProblem(): CameraProblem | null {
+    if (arSupport !== 'supported') {
+      return arSupport === 'unsupported' ? 'unsupported' : null;
+    }
+    if (accessStatus === 'undetermined' || accessStatus === 'denied') {
+      return accessStatus;
+    }
+    return arStatus === 'failed' ? 'startFailure' : null;
+  }
+
+  return {
+    viewKey: canMountView ? restartCount : null,
+    isRunning: canMountView && arStatus === 'running',
+    problem: getProblem(),
+    requestAccess,
+    openSettings,
+    restartView: () => setRestartCount(restartCount + 1),
+  };
+}

@@ -43,8 +43,9 @@ function FigureSceneUpdater({ figureScene, parts, cameraPose }: FigureSceneUpdat
   const invalidate = useThree((state) => state.invalidate);
   const aspectRatio = useThree(({ size }) => size.width / size.height);
 
+  useLayoutEffect(() => figureScene.setParts(parts), [figureScene, parts]);
+
   useLayoutEffect(() => {
-    figureScene.setParts(parts);
     figureScene.setCameraPose(cameraPose, aspectRatio);
     invalidate();
   }, [figureScene, parts, cameraPose, aspectRatio, invalidate]);

@@ -19,18 +19,20 @@ interface FigureViewerProps {
   isVisible: boolean;
   /** Turns the figure once after mounting, unless motion is reduced. */
   turnsOnce?: boolean;
+  hasPlinth?: boolean;
 }
 
-/** Fills its parent with a figure on a tall plinth, which a drag turns. */
+/** Fills its parent with a figure on a tall plinth, which a drag or a tap turns. */
 export function FigureViewer({
   modelLibrary,
   parts,
   label,
   isVisible,
   turnsOnce = false,
+  hasPlinth = true,
 }: FigureViewerProps): ReactElement {
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
-  const { angles, panGesture } = useTurntable(turnsOnce);
+  const { angles, gesture } = useTurntable(turnsOnce);
   const bounds = useMemo(() => getExhibitBounds(parts, modelLibrary), [parts, modelLibrary]);
   const cameraPose = useMemo(
     () => (aspectRatio ? getCameraPose(frameBounds(bounds, aspectRatio, angles)) : null),
@@ -42,7 +44,7 @@ export function FigureViewer({
   }
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
         role="img"
@@ -55,7 +57,7 @@ export function FigureViewer({
             modelLibrary={modelLibrary}
             parts={parts}
             cameraPose={cameraPose}
-            plinth="tall"
+            plinth={hasPlinth ? 'tall' : 'none'}
           />
         )}
       </View>

@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Easing } from 'react-native';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { durationsMs } from '@/constants/motion';
 import { FRONT_ANGLES, rotateOrbit, type OrbitAngles } from '@/domain/orbit-camera';
 
 /** A drag that starts vertically is left to the enclosing scroll view or sheet. */
@@ -23,38 +24,49 @@ const FULL_TURN: Spin = {
 
 interface Turntable {
   angles: OrbitAngles;
-  panGesture: PanGesture;
+  gesture: ComposedGesture;
 }
 
-/** Camera angles that follow a drag and coast after it. `turnsOnce` starts with one full turn. */
+/**
+ * Camera angles that follow a drag and decelerate after it. A tap turns one step, for visitors who
+ * cannot drag. `turnsOnce` starts with one full turn.
+ */
 export function useTurntable(turnsOnce: boolean): Turntable {
   const isMotionReduced = useReducedMotion();
   const [angles, setAngles] = useState(FRONT_ANGLES);
-  const [spin, setSpin] = useState(turnsOnce ? FULL_TURN : null);
+  const [spin, setSpin] = useState(turnsOnce && !isMotionReduced ? FULL_TURN : null);
 
   useEffect(() => {
-    if (spin && !isMotionReduced) {
+    if (spin) {
       return runSpin(spin, (step) =>
         setAngles((current) => ({ ...current, azimuth: current.azimuth + step })),
       );
     }
-  }, [spin, isMotionReduced]);
+  }, [spin]);
 
-  const panGesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('turntable-pan')
-        .runOnJS(true)
-        .activeOffsetX([-ACTIVATION_OFFSET_X, ACTIVATION_OFFSET_X])
-        .onStart(() => setSpin(null))
-        .onChange(({ changeX, changeY }) =>
-          setAngles((current) => rotateOrbit(current, changeX, changeY)),
-        )
-        .onEnd(({ velocityX }) => setSpin(createFling(velocityX))),
-    [],
-  );
+  const gesture = useMemo(() => {
+    const pan = Gesture.Pan()
+      .withTestId('turntable-pan')
+      .runOnJS(true)
+      .activeOffsetX([-ACTIVATION_OFFSET_X, ACTIVATION_OFFSET_X])
+      .onStart(() => setSpin(null))
+      .onChange(({ changeX, changeY }) =>
+        setAngles((current) => rotateOrbit(current, changeX, changeY)),
+      )
+      .onEnd(({ velocityX }) => setSpin(isMotionReduced ? null : createFling(velocityX)));
+    const tap = Gesture.Tap()
+      .withTestId('turntable-tap')
+      .runOnJS(true)
+      .maxDistance(ACTIVATION_OFFSET_X)
+      .onStart(() => setSpin(createStep(isMotionReduced ? 0 : durationsMs.slow)));
+    return Gesture.Race(pan, tap);
+  }, [isMotionReduced]);
 
-  return { angles, panGesture };
+  return { angles, gesture };
+}
+
+function createStep(durationMs: number): Spin {
+  return { azimuthDelta: -Math.PI / 3, durationMs, easing: Easing.out(Easing.cubic) };
 }
 
 /** `velocityX` is in points per second. A cubic ease-out starts at three times its mean speed. */
@@ -78,7 +90,8 @@ function runSpin(
 
   function advanceSpin(frameMs: number): void {
     startMs ??= frameMs;
-    const progress = Math.min((frameMs - startMs) / durationMs, 1);
+    const elapsedMs = frameMs - startMs;
+    const progress = elapsedMs < durationMs ? elapsedMs / durationMs : 1;
     const delta = azimuthDelta * easing(progress);
     onStep(delta - appliedDelta);
     appliedDelta = delta;

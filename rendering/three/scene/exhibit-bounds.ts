@@ -1,27 +1,30 @@
 import { Box3, Vector3 } from 'three';
 
 import type { Part } from '@/domain/creation';
-import { getFigureBounds } from '@/domain/figure/figure-bounds';
+import { getModelVertices } from '@/domain/figure/model-index';
+import { getPartMatrix } from '@/domain/figure/part-matrix';
 import type { ModelLibrary } from '@/services/model-library';
 
+import { estimatePartBounds } from './part-bounds';
 import { getPlinthRadius } from './plinth';
 
-/** The part of the plinth's side that a frame includes, relative to the plinth's radius. */
-const VISIBLE_PLINTH_HEIGHT_RATIO = 0.2;
+/** Returns the bounds for `frameBounds` that keep `parts` and the plinth's top in view as they turn. */
+export function getExhibitBounds(parts: readonly Part[], { getGeometry }: ModelLibrary): Box3 {
+  const partBounds = parts.map((part) => estimatePartBounds(part, getGeometry(part.objectId)));
+  const point = new Vector3();
+  let radius = getPlinthRadius(partBounds, 'tall');
+  let height = 0;
 
-/** Returns the bounds to frame for `parts` with the top of a tall plinth, around its axis. */
-export function getExhibitBounds(parts: readonly Part[], modelLibrary: ModelLibrary): Box3 {
-  const partBounds = parts.map((part) => getFigureBounds([part], modelLibrary.getGeometry));
-  const plinthRadius = getPlinthRadius(partBounds, 'tall');
-  const partRadii = partBounds.map(({ min, max }) =>
-    Math.hypot(Math.max(-min.x, max.x), Math.max(-min.z, max.z)),
-  );
-  const height = Math.max(0, ...partBounds.map(({ max }) => max.y));
-  // frameBounds frames the cylinder around the box, so the box is inscribed in the figure's.
-  const halfSide = Math.max(plinthRadius, ...partRadii) / Math.SQRT2;
+  for (const part of parts) {
+    const matrix = getPartMatrix(part);
+    for (const vertex of getModelVertices(getGeometry(part.objectId))) {
+      point.copy(vertex).applyMatrix4(matrix);
+      radius = Math.max(radius, Math.hypot(point.x, point.z));
+      height = Math.max(height, point.y);
+    }
+  }
 
-  return new Box3(
-    new Vector3(-halfSide, -plinthRadius * VISIBLE_PLINTH_HEIGHT_RATIO, -halfSide),
-    new Vector3(halfSide, height, halfSide),
-  );
+  // frameBounds frames the cylinder around the box, and this box is inscribed in the figure's.
+  const halfSide = radius / Math.SQRT2;
+  return new Box3(new Vector3(-halfSide, 0, -halfSide), new Vector3(halfSide, height, halfSide));
 }

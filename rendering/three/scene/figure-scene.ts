@@ -2,11 +2,11 @@ import { Box3, Group, Mesh, PerspectiveCamera, Scene, Vector3 } from 'three';
 
 import type { CameraPose } from '@/domain/camera-pose';
 import type { Part } from '@/domain/creation';
-import { getFigureBounds } from '@/domain/figure/figure-bounds';
 import { getPartMatrix } from '@/domain/figure/part-matrix';
 import type { ModelLibrary } from '@/services/model-library';
 
 import { createContactShadow } from './contact-shadow';
+import { estimatePartBounds } from './part-bounds';
 import { createPlinth, getPlinthRadius, type PlinthVariant } from './plinth';
 import { createSceneResources } from './scene-resources';
 
@@ -46,7 +46,7 @@ export function createFigureScene(
     mesh.matrix = getPartMatrix(part);
     mesh.matrixAutoUpdate = false;
     scene.add(mesh);
-    drawnParts.set(part, { mesh, bounds: getFigureBounds([part], modelLibrary.getGeometry) });
+    drawnParts.set(part, { mesh, bounds: estimatePartBounds(part, mesh.geometry) });
   }
 
   function setParts(parts: readonly Part[]): void {
@@ -61,8 +61,7 @@ export function createFigureScene(
     const partBounds = [...drawnParts.values()].map(({ bounds }) => bounds);
     shadow.setPartBounds(partBounds);
     ground.scale.setScalar(getPlinthRadius(partBounds, plinthVariant));
-    sceneBounds.setFromObject(ground);
-    partBounds.forEach((bounds) => sceneBounds.union(bounds));
+    sceneBounds.setFromObject(scene);
   }
 
   function setCameraPose(cameraPose: CameraPose, aspectRatio: number): void {

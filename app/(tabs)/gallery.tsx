@@ -1,0 +1,1 @@
+export { ObjectGalleryScreen as default } from '@/features/gallery/object-gallery-screen';

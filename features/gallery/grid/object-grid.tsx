@@ -1,0 +1,107 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import collectBurst from '@/assets/lottie/collect_burst.json';
+import { LottieAnimation } from '@/components/lottie-animation';
+import { useIsScreenVisible } from '@/components/use-is-screen-visible';
+import { useContent } from '@/context/dependencies-context';
+import { useProgressStore } from '@/context/stores-context';
+import { useProgressSummary } from '@/context/use-progress-summary';
+import type { CollectibleObject } from '@/domain/content';
+import type { ObjectStatus } from '@/domain/progress';
+import { ObjectGridCanvas } from '@/rendering/three/object-grid-canvas';
+import type { ModelLibrary } from '@/services/model-library';
+
+import { getGridLayout, getPreviewCenter, type GridLayout } from './grid-layout';
+import { ObjectSlot } from './object-slot';
+
+const BURST_TO_SLOT_WIDTH_RATIO = 2.2;
+
+interface ObjectGridProps {
+  width: number;
+  /** While it is null, collected objects show their images. */
+  modelLibrary: ModelLibrary | null;
+  /** The object whose Collect animation is running. */
+  collectingObject: CollectibleObject | null;
+  isPaused: boolean;
+  onSlotPress: (object: CollectibleObject, status: ObjectStatus) => void;
+}
+
+export function ObjectGrid({
+  width,
+  modelLibrary,
+  collectingObject,
+  isPaused,
+  onSlotPress,
+}: ObjectGridProps): ReactElement {
+  const { objects } = useContent();
+  const objectStates = useProgressStore((state) => state.objectStates);
+  const { collectedObjects, foundCount } = useProgressSummary();
+  const isScreenVisible = useIsScreenVisible();
+  const isMotionReduced = useReducedMotion();
+  const { fontScale } = useWindowDimensions();
+  const [isCanvasDrawn, setIsCanvasDrawn] = useState(false);
+  const isAnimating = isScreenVisible && !isPaused && !isMotionReduced;
+
+  const layout = useMemo(() => getGridLayout(width, fontScale), [width, fontScale]);
+  const previews = useMemo(
+    () =>
+      collectedObjects.map((object) => ({
+        objectId: object.id,
+        size: layout.previewSize,
+        ...getPreviewCenter(layout, objects.indexOf(object)),
+      })),
+    [collectedObjects, objects, layout],
+  );
+
+  return (
+    <View style={{ height: layout.height }}>
+      {objects.map((object, index) => (
+        <ObjectSlot
+          key={object.id}
+          object={object}
+          status={objectStates[object.id].status}
+          index={index}
+          layout={layout}
+          isCanvasDrawn={isCanvasDrawn}
+          isAnimating={isAnimating}
+          onPress={() => onSlotPress(object, objectStates[object.id].status)}
+        />
+      ))}
+      {collectingObject && isAnimating && (
+        <CollectBurst
+          key={`burst-${collectingObject.id}`}
+          layout={layout}
+          index={objects.indexOf(collectingObject)}
+        />
+      )}
+      {/* Mounted from the first find on, so that it is ready for the first Collect animation. */}
+      {modelLibrary && isScreenVisible && foundCount > 0 && (
+        <ObjectGridCanvas
+          modelLibrary={modelLibrary}
+          previews={previews}
+          isTurning={isAnimating && previews.length > 0}
+          onDrawnChange={setIsCanvasDrawn}
+        />
+      )}
+    </View>
+  );
+}
+
+interface CollectBurstProps {
+  layout: GridLayout;
+  index: number;
+}
+
+function CollectBurst({ layout, index }: CollectBurstProps): ReactElement {
+  const { centerX, centerY } = getPreviewCenter(layout, index);
+  const size = layout.slotWidth * BURST_TO_SLOT_WIDTH_RATIO;
+  const frame = { left: centerX - size / 2, top: centerY - size / 2, width: size, height: size };
+
+  return <LottieAnimation source={collectBurst} style={[styles.burst, frame]} />;
+}
+
+const styles = StyleSheet.create({
+  burst: { position: 'absolute' },
+});

@@ -1,0 +1,120 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import celebration from '@/assets/lottie/celebration.json';
+import { playSuccessHaptic } from '@/components/feedback';
+import { LottieAnimation } from '@/components/lottie-animation';
+import { Notice } from '@/components/notice-card';
+import { Button } from '@/components/ui/button';
+import { GradientFill } from '@/components/ui/gradient-fill';
+import { Icon } from '@/components/ui/icon';
+import { ModalSheet } from '@/components/ui/modal-sheet';
+import { useAnnouncement } from '@/components/use-announcement';
+import { colorTokens, shadows } from '@/constants/colors';
+import { radii } from '@/constants/layout';
+import { durationsMs } from '@/constants/motion';
+import { useContent } from '@/context/dependencies-context';
+import type { CollectibleObject } from '@/domain/content';
+
+const RING_TO_SCREEN_HEIGHT_RATIO = 0.36;
+const OBJECT_TO_RING_SIZE_RATIO = 0.19;
+const MEDAL_TO_RING_SIZE_RATIO = 0.34;
+const OBJECT_STAGGER_MS = 60;
+
+interface CelebrationSheetProps {
+  onClose: () => void;
+}
+
+export function CelebrationSheet({ onClose }: CelebrationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { objects } = useContent();
+  const frame = useSafeAreaFrame();
+  useAnnouncement(t('gallery.celebrationTitle'));
+  useEffect(() => playSuccessHaptic(), []);
+
+  function openWorkshop(): void {
+    onClose();
+    router.navigate('/workshop');
+  }
+
+  return (
+    <ModalSheet onClose={onClose}>
+      <ObjectRing objects={objects} size={frame.height * RING_TO_SCREEN_HEIGHT_RATIO} />
+      <Notice title={t('gallery.celebrationTitle')} message={t('gallery.celebrationMessage')}>
+        <Button
+          icon="hammer-outline"
+          label={t('gallery.celebrationAction')}
+          onPress={openWorkshop}
+        />
+        <Button
+          variant="plain"
+          size="medium"
+          label={t('gallery.celebrationDismiss')}
+          onPress={onClose}
+        />
+      </Notice>
+    </ModalSheet>
+  );
+}
+
+interface ObjectRingProps {
+  objects: readonly CollectibleObject[];
+  size: number;
+}
+
+/** The objects appear one after another around a medal, clockwise from the top. */
+function ObjectRing({ objects, size }: ObjectRingProps): ReactElement {
+  const objectSize = size * OBJECT_TO_RING_SIZE_RATIO;
+  const medalSize = size * MEDAL_TO_RING_SIZE_RATIO;
+  const radius = (size - objectSize) / 2;
+
+  return (
+    <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
+      <View style={[styles.halo, { width: 2 * radius, height: 2 * radius }]} />
+      <LottieAnimation source={celebration} style={styles.confetti} />
+      <View style={[styles.medal, { width: medalSize, height: medalSize }]}>
+        <GradientFill name="gold" />
+        <Icon name="trophy" size={medalSize / 2} />
+      </View>
+      {objects.map((object, index) => {
+        const angle = (2 * Math.PI * index) / objects.length;
+        const position = {
+          left: radius * (1 + Math.sin(angle)),
+          top: radius * (1 - Math.cos(angle)),
+        };
+        return (
+          <Animated.View
+            key={object.id}
+            entering={ZoomIn.delay(durationsMs.normal + index * OBJECT_STAGGER_MS)}
+            style={[styles.object, position]}
+          >
+            <Image source={object.image} style={{ width: objectSize, height: objectSize }} />
+          </Animated.View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  halo: {
+    position: 'absolute',
+    borderRadius: radii.pill,
+    backgroundColor: colorTokens.goldBackground,
+  },
+  confetti: { position: 'absolute', width: '130%', height: '130%' },
+  medal: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+    boxShadow: shadows.goldGlow,
+  },
+  object: { position: 'absolute' },
+});

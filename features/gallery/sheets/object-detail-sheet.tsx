@@ -1,0 +1,123 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import type { IconName } from '@/components/ui/icon';
+import { ModalSheet } from '@/components/ui/modal-sheet';
+import { useIsScreenVisible } from '@/components/use-is-screen-visible';
+import { spacing } from '@/constants/layout';
+import type { ModelLibraryState } from '@/context/use-model-library';
+import type { CollectibleObject, ObjectKind, Sculpture } from '@/domain/content';
+import { ModelFailureRow } from '@/features/gallery/model-failure-row';
+import { useLocalizeField } from '@/locales/use-language';
+import { ObjectViewer } from '@/rendering/three/object-viewer';
+
+import { ObjectStage } from './object-stage';
+import { SculptureCard } from './sculpture-card';
+
+const KIND_ICONS: Record<ObjectKind, IconName> = {
+  everyday: 'cafe',
+  natural: 'leaf',
+  geometric: 'shapes',
+};
+
+interface ObjectDetailSheetProps {
+  object: CollectibleObject;
+  sculpture: Sculpture;
+  libraryState: ModelLibraryState;
+  onOpenFacts: () => void;
+  onOpenQuiz: () => void;
+  onClose: () => void;
+}
+
+export function ObjectDetailSheet({
+  object,
+  sculpture,
+  libraryState,
+  onOpenFacts,
+  onOpenQuiz,
+  onClose,
+}: ObjectDetailSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const localizeField = useLocalizeField();
+  const isScreenVisible = useIsScreenVisible();
+  const name = localizeField(object, 'name');
+
+  return (
+    <ModalSheet onClose={onClose}>
+      <ObjectStage heightRatio={0.36} onClose={onClose}>
+        {libraryState.status === 'ready' ? (
+          <>
+            <ObjectViewer
+              modelLibrary={libraryState.modelLibrary}
+              object={object}
+              label={t('gallery.viewerLabel', { name })}
+              isVisible={isScreenVisible}
+            />
+            <View aria-hidden style={styles.dragHint}>
+              <Badge variant="raised" icon="sync" label={t('gallery.dragToTurn')} />
+            </View>
+          </>
+        ) : (
+          <Image source={object.image} contentFit="contain" style={styles.image} />
+        )}
+      </ObjectStage>
+      {libraryState.status === 'failed' && <ModelFailureRow onRetry={libraryState.retry} />}
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="display">
+          {name}
+        </AppText>
+        <Badge
+          variant={object.kind === 'natural' ? 'success' : 'secondary'}
+          icon={KIND_ICONS[object.kind]}
+          label={t(`gallery.kinds.${object.kind}`)}
+        />
+      </View>
+      <SculptureCard
+        photo={sculpture.photo}
+        overline={t('gallery.foundAt')}
+        title={localizeField(sculpture, 'title')}
+        details={[localizeField(sculpture, 'date'), localizeField(sculpture, 'room')]}
+      >
+        <View style={styles.actions}>
+          <Button
+            variant="secondary"
+            size="medium"
+            icon="book-outline"
+            label={t('gallery.facts')}
+            onPress={onOpenFacts}
+            style={styles.action}
+          />
+          {sculpture.quizId !== null && (
+            <Button
+              variant="secondary"
+              size="medium"
+              icon="help-circle-outline"
+              label={t('gallery.quiz')}
+              onPress={onOpenQuiz}
+              style={styles.action}
+            />
+          )}
+        </View>
+      </SculptureCard>
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  dragHint: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, pointerEvents: 'none' },
+  image: { flex: 1, margin: spacing.xxl },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  action: { flexGrow: 1 },
+});

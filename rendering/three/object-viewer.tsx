@@ -1,0 +1,42 @@
+import { useMemo, type ReactElement } from 'react';
+
+import type { CollectibleObject } from '@/domain/content';
+import type { Part } from '@/domain/creation';
+import { getFigureBounds } from '@/domain/figure/figure-bounds';
+import type { ModelLibrary } from '@/services/model-library';
+
+import { FigureViewer } from './figure-viewer';
+
+interface ObjectViewerProps {
+  modelLibrary: ModelLibrary;
+  object: CollectibleObject;
+  label: string;
+  isVisible: boolean;
+}
+
+/** A `FigureViewer` for one object, which stands on its shadow. */
+export function ObjectViewer({ object, ...viewerProps }: ObjectViewerProps): ReactElement {
+  const { modelLibrary } = viewerProps;
+  const parts = useMemo(
+    () => [createStandingPart(object.id, modelLibrary)],
+    [object, modelLibrary],
+  );
+
+  return <FigureViewer parts={parts} turnsOnce hasPlinth={false} {...viewerProps} />;
+}
+
+function createStandingPart(objectId: string, modelLibrary: ModelLibrary): Part {
+  const centeredPart: Part = {
+    id: objectId,
+    creationId: '',
+    objectId,
+    surfaceId: null,
+    parentPartId: null,
+    position: [0, 0, 0],
+    rotation: [0, 0, 0, 1],
+    scale: 1,
+    order: 0,
+  };
+  const { min } = getFigureBounds([centeredPart], modelLibrary.getGeometry);
+  return { ...centeredPart, position: [0, -min.y, 0] };
+}

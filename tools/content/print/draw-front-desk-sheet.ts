@@ -1,0 +1,94 @@
+import {
+  drawDivider,
+  drawText,
+  drawWordmark,
+  getBilingualTexts,
+  type Paragraph,
+  type PdfDocument,
+} from './drawing';
+import { MM, PAGE_WIDTH } from './plaque-size';
+import type { PrintJob } from './print-job';
+
+const MARGIN = 15 * MM;
+const CONTENT_COLUMN = { x: MARGIN, width: PAGE_WIDTH - 2 * MARGIN };
+const TABLE_TOP = 52 * MM;
+const HEADER_ROW_HEIGHT = 10 * MM;
+const ROW_HEIGHT = 18.5 * MM;
+const CELL_PADDING = 1.2 * MM;
+const COLUMN_GAP = 4 * MM;
+
+const COLUMNS = [
+  { title: '', width: 6 * MM },
+  { title: 'Objekt · Object', width: 35 * MM },
+  { title: 'Skulptur · Sculpture', width: 74 * MM },
+  { title: 'Raum · Room', width: 30 * MM },
+  { title: 'Nr. · No.', width: 19 * MM },
+];
+
+function createBilingualCell([text = '', translatedText = '']: string[]): Paragraph[] {
+  return [
+    { text, font: 'semibold', fontSize: 11, color: 'text' },
+    { text: translatedText, font: 'regular', fontSize: 11, color: 'textSecondary' },
+  ];
+}
+
+function drawRow(document: PdfDocument, cells: Paragraph[][], y: number, height: number): void {
+  let x = MARGIN;
+  COLUMNS.forEach(({ width }, index) => {
+    const box = { x, y: y + CELL_PADDING, width, height: height - 2 * CELL_PADDING };
+    drawText(document, cells[index], box);
+    x += width + COLUMN_GAP;
+  });
+  drawDivider(document, MARGIN, y + height, CONTENT_COLUMN.width);
+}
+
+function drawHeading(document: PdfDocument, museum: PrintJob['museum']): void {
+  const brandBox = { ...CONTENT_COLUMN, y: 12 * MM, height: 18 * MM };
+  drawWordmark(document, brandBox, 28);
+  drawText(
+    document,
+    createBilingualCell(getBilingualTexts(museum, 'name')).map((paragraph) => ({
+      ...paragraph,
+      align: 'right',
+    })),
+    { ...brandBox, x: PAGE_WIDTH / 2, width: CONTENT_COLUMN.width / 2 },
+  );
+  drawText(
+    document,
+    [
+      { text: 'Für den Empfang · For the front desk', font: 'bold', fontSize: 20, color: 'text' },
+      {
+        text: 'Verrät alle Verstecke: bitte nicht aushängen. · Reveals every hiding place: please do not display.',
+        font: 'regular',
+        fontSize: 10,
+        color: 'textSecondary',
+      },
+    ],
+    { ...CONTENT_COLUMN, y: 32 * MM, height: 18 * MM },
+  );
+}
+
+/** Adds the page with which staff help a visitor who cannot find an object. */
+export function drawFrontDeskSheet(document: PdfDocument, job: PrintJob): void {
+  document.addPage();
+  drawHeading(document, job.museum);
+  const headerCells = COLUMNS.map(({ title }): Paragraph[] => [
+    { text: title, font: 'semibold', fontSize: 9, color: 'overline' },
+  ]);
+  drawRow(document, headerCells, TABLE_TOP, HEADER_ROW_HEIGHT);
+
+  job.objects.forEach((object, index) => {
+    const plaque = job.plaques.find(({ sculptureId }) => sculptureId === object.sculptureId);
+    if (!plaque) {
+      throw new Error(`sculptureId "${object.sculptureId}" matches no plaque`);
+    }
+    const cells: Paragraph[][] = [
+      [{ text: String(index + 1), font: 'regular', fontSize: 11, color: 'textSecondary' }],
+      createBilingualCell(getBilingualTexts(object, 'name')),
+      createBilingualCell(getBilingualTexts(plaque, 'title')),
+      createBilingualCell(getBilingualTexts(plaque, 'room')),
+      [{ text: plaque.plaqueCode, font: 'bold', fontSize: 18, color: 'text' }],
+    ];
+    drawRow(document, cells, TABLE_TOP + HEADER_ROW_HEIGHT + index * ROW_HEIGHT, ROW_HEIGHT);
+  });
+}

@@ -12,6 +12,8 @@ import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import type { AssetId } from '@/domain/content';
 import type { ScreenCircle } from '@/domain/tracking/ar-state';
 
+import { StabilityRing } from './stability-ring';
+
 // The overlay is laid out once at this radius, and follows the object by transform alone.
 const LAYOUT_RADIUS = 100;
 const MIN_RADIUS = 44;

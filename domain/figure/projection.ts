@@ -10,6 +10,13 @@ export interface ScreenPoint {
   y: number;
 }
 
+export interface ScreenRect {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
 export interface ProjectedSphere extends ScreenPoint {
   radius: number;
 }

@@ -10,3 +10,9 @@ export function applySurface(
     partId === null || part.id === partId ? { ...part, surfaceId } : part,
   );
 }
+
+/** Returns the surface that all of `parts` have, or undefined when they differ. */
+export function getSharedSurfaceId(parts: readonly Part[]): string | null | undefined {
+  const surfaceIds = new Set(parts.map((part) => part.surfaceId));
+  return surfaceIds.size === 1 ? parts[0].surfaceId : undefined;
+}

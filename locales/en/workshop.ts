@@ -1,1 +1,70 @@
-export const workshop = {};
+export const workshop = {
+  undo: 'Undo',
+  redo: 'Redo',
+  finish: 'Finish',
+  finishNeedsPart: 'Add at least one part before you finish.',
+  mode: { label: 'View', stage: '3D', ar: 'AR' },
+  useStage: 'Build in 3D',
+  saveStatus: { idle: 'Saved', writing: 'Saving', failed: 'Not saved' },
+  partCount: '{{partCount}}/{{maxPartCount}} parts',
+  firstPartHint: 'Tap an object to start your work',
+
+  parts: 'Parts',
+  duplicate: 'Duplicate',
+  mirror: 'Mirror',
+  surface: 'Surface',
+  delete: 'Delete',
+  enlarge: 'Enlarge',
+  shrink: 'Shrink',
+  scale: '{{scale, number}}×',
+  addObject: 'Add {{name}}',
+  originalSurface: 'Original',
+  wholeFigure: 'Use for the whole figure',
+
+  removedObject: 'Shape',
+  partAdded: '{{name}} added',
+  partRemoved: '{{name}} removed',
+  joinedTo: 'Joined to {{name}}',
+  notJoined: 'Stands on its own',
+
+  tools: { label: 'Tool', move: 'Move', rotate: 'Rotate', join: 'Put on' },
+  stackOn: 'Put on {{name}}',
+  noJoinTarget: 'There is no other part to put this one on.',
+  reachLimit: 'This part can’t go any further that way.',
+  steps: {
+    right: { caption: 'Left · right', decrease: 'Move left', increase: 'Move right' },
+    up: { caption: 'Down · up', decrease: 'Move down', increase: 'Move up' },
+    forward: { caption: 'Near · far', decrease: 'Move nearer', increase: 'Move further away' },
+    roll: { caption: 'Lean', decrease: 'Lean left', increase: 'Lean right' },
+    pitch: { caption: 'Tip', decrease: 'Tip backwards', increase: 'Tip forwards' },
+    yaw: { caption: 'Turn', decrease: 'Turn left', increase: 'Turn right' },
+  },
+
+  refusals: {
+    noSelection: 'Choose a part first.',
+    partLimit: 'Your figure has 40 parts. Remove one to add another.',
+    objectLocked: 'This object is not in your collection, so you can’t copy it.',
+    ownReflection: 'This part is in the middle. Move it to one side, then mirror it.',
+    lastPart: 'A signed work keeps at least one part. You can delete the work in the Studio.',
+    minScale: 'This part is as small as it can be.',
+    maxScale: 'This part is as big as it can be.',
+  },
+
+  emptyTray: {
+    title: 'Find objects first',
+    find: 'Every artist needs material. Yours is hidden in the sculptures.',
+    collect: 'You have found something already. Collect it in the Gallery to build with it.',
+  },
+  floor: {
+    searching: {
+      title: 'Point the camera at the floor',
+      message: 'Move your device slowly until a ring appears.',
+    },
+    detected: {
+      title: 'There is room here',
+      message: 'Your figure will stand inside the ring.',
+    },
+    confirm: 'Build here',
+    replace: 'Choose another spot',
+  },
+};

@@ -11,13 +11,17 @@ export type EditRefusal =
   | 'minScale'
   | 'maxScale';
 
+export function isAtPartLimit(parts: readonly Part[]): boolean {
+  return parts.length >= MAX_PART_COUNT;
+}
+
 /** Applies to the tray, Duplicate and Mirror. */
 export function getAddRefusal(
   parts: readonly Part[],
   objectId: string,
   objectStates: ProgressState['objectStates'],
 ): EditRefusal | null {
-  if (parts.length >= MAX_PART_COUNT) {
+  if (isAtPartLimit(parts)) {
     return 'partLimit';
   }
   // A saved part can refer to an object that a content update removed.

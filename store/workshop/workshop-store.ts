@@ -139,7 +139,7 @@ export function createWorkshopStore(options: WorkshopStoreOptions): WorkshopStor
       isAutosavePending: false,
 
       getFigure: () => ({ parts: get().history.present, getGeometry }),
-      selectPart: (selectedPartId) => set({ selectedPartId }),
+      selectPart: (partId) => set({ selectedPartId: findById(get().parts, partId)?.id ?? null }),
       commitParts,
 
       beginTransaction() {

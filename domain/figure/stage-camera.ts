@@ -1,0 +1,80 @@
+import { Box3, MathUtils, Vector3 } from 'three';
+
+import type { CameraPose } from '@/domain/camera-pose';
+import { frameBounds, getCameraPose, zoomOrbit, type OrbitCamera } from '@/domain/orbit-camera';
+
+import type { Figure } from './figure';
+import { getFigureBounds } from './figure-bounds';
+import { getScreenRay, type ScreenRect } from './projection';
+
+/** The plinth, and room for a first part to grow without the camera backing away from it. */
+const MIN_FRAMED_RADIUS_M = 0.165;
+const MIN_FRAMED_HEIGHT_M = 0.3;
+
+/** An orbit camera whose target appears above the viewport's centre, clear of the panels. */
+export interface StageCamera extends OrbitCamera {
+  /** Where `target` appears, in points from the top of the viewport. */
+  targetScreenY: number;
+}
+
+export type StageFraming = Pick<StageCamera, 'target' | 'distance' | 'targetScreenY'>;
+
+/** Fits the figure and its plinth into `area`, at every azimuth around the plinth's axis. */
+export function frameFigure(
+  { parts, getGeometry }: Figure,
+  area: ScreenRect,
+  viewportHeight: number,
+): StageFraming {
+  const { min, max } = getFigureBounds(parts, getGeometry).expandByPoint(new Vector3());
+  const figureRadius = Math.hypot(Math.max(-min.x, max.x), Math.max(-min.z, max.z));
+  const radius = Math.max(figureRadius, MIN_FRAMED_RADIUS_M);
+  const height = Math.max(max.y, MIN_FRAMED_HEIGHT_M);
+  const bounds = new Box3(new Vector3(-radius, 0, 0), new Vector3(radius, height, 0));
+
+  // A sheet with very large text can cover all of `area`.
+  const areaHeight = Math.max(area.bottom - area.top, viewportHeight / 8);
+  const { target, distance } = frameBounds(bounds, (area.right - area.left) / areaHeight);
+  return {
+    target,
+    distance: (distance * viewportHeight) / areaHeight,
+    targetScreenY: area.top + areaHeight / 2,
+  };
+}
+
+export function interpolateFraming(
+  from: StageFraming,
+  to: StageFraming,
+  progress: number,
+): StageFraming {
+  return {
+    target: new Vector3(...from.target).lerp(new Vector3(...to.target), progress).toArray(),
+    distance: MathUtils.lerp(from.distance, to.distance, progress),
+    targetScreenY: MathUtils.lerp(from.targetScreenY, to.targetScreenY, progress),
+  };
+}
+
+/** Zooms in towards `focus`, or back out as far as `overview`. */
+export function zoomStage(
+  camera: StageCamera,
+  overview: StageFraming,
+  focus: Vector3,
+  pinchScale: number,
+): StageFraming {
+  const { distance } = zoomOrbit(camera, pinchScale);
+  if (distance >= overview.distance) {
+    return overview;
+  }
+  const destination =
+    distance > camera.distance ? overview : { ...camera, target: focus.toArray(), distance: 0 };
+  const progress = MathUtils.inverseLerp(camera.distance, destination.distance, distance);
+  return interpolateFraming(camera, destination, progress);
+}
+
+export function getStagePose(camera: StageCamera, viewportHeight: number): CameraPose {
+  const cameraPose = getCameraPose(camera);
+  // Aiming as far below the target as it should appear above the centre pitches it into position.
+  const aimPoint = { x: 0, y: viewportHeight - camera.targetScreenY };
+  const { direction } = getScreenRay({ cameraPose, width: 0, height: viewportHeight }, aimPoint);
+  const up = new Vector3(...cameraPose.up).projectOnPlane(direction).normalize();
+  return { ...cameraPose, forward: direction.toArray(), up: up.toArray() };
+}

@@ -1,0 +1,99 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
+
+import type { ScreenPoint } from '@/domain/figure/projection';
+import { useEditorStores, type EditorStores } from '@/features/workshop/workshop-context';
+import { getViewport } from '@/store/workshop/view-store';
+
+import type { GestureSession } from './gesture-session';
+import { handleTap, startPan, startPinch, type CanvasTouch } from './touch-routing';
+
+const PAN_ACTIVATION_DISTANCE = 8;
+/** Children press for longer than the default of 500 ms. */
+const MAX_TAP_DURATION_MS = 2000;
+
+interface GestureLayerProps {
+  canMoveCamera: boolean;
+  onMoveHandleTap: () => void;
+}
+
+/** Receives every touch on the figure, above either renderer. */
+export function GestureLayer({ canMoveCamera, onMoveHandleTap }: GestureLayerProps): ReactElement {
+  const stores = useEditorStores();
+  const gesture = useMemo(
+    () => createCanvasGesture(stores, { canMoveCamera, onMoveHandleTap }),
+    [stores, canMoveCamera, onMoveHandleTap],
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+}
+
+function createCanvasGesture(
+  stores: EditorStores,
+  { canMoveCamera, onMoveHandleTap }: GestureLayerProps,
+): ComposedGesture {
+  let touchDownPoint: ScreenPoint = { x: 0, y: 0 };
+  let panSession: GestureSession<ScreenPoint> | null = null;
+  let pinchSession: GestureSession<number> | null = null;
+
+  function createTouch(point: ScreenPoint): CanvasTouch | null {
+    const viewport = getViewport(stores.viewStore.getState());
+    return viewport && { stores, viewport, point, canMoveCamera };
+  }
+
+  function endPan(isCompleted: boolean): void {
+    panSession?.end?.(isCompleted);
+    panSession = null;
+  }
+
+  const tap = Gesture.Tap()
+    .withTestId('workshop-tap')
+    .runOnJS(true)
+    .maxDistance(PAN_ACTIVATION_DISTANCE)
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .onStart((event) => {
+      const touch = createTouch(event);
+      if (touch) {
+        handleTap(touch, onMoveHandleTap);
+      }
+    });
+
+  const pan = Gesture.Pan()
+    .withTestId('workshop-pan')
+    .runOnJS(true)
+    .minDistance(PAN_ACTIVATION_DISTANCE)
+    .maxPointers(1)
+    // Both platforms reset the translation on activation, when the finger may have left the part.
+    .onBegin(({ x, y }) => {
+      touchDownPoint = { x, y };
+    })
+    .onStart(() => {
+      const touch = pinchSession ? null : createTouch(touchDownPoint);
+      panSession = touch && startPan(touch);
+    })
+    .onUpdate((event) => panSession?.update(event))
+    .onEnd((_, isCompleted) => endPan(isCompleted));
+
+  const pinch = Gesture.Pinch()
+    .withTestId('workshop-pinch')
+    .runOnJS(true)
+    .onStart(({ focalX, focalY }) => {
+      // Android cancels the pan at the second finger, but iOS lets it continue with the first.
+      endPan(false);
+      const touch = createTouch({ x: focalX, y: focalY });
+      pinchSession = touch && startPinch(touch);
+    })
+    .onUpdate(({ scale }) => pinchSession?.update(scale))
+    .onEnd((_, isCompleted) => {
+      pinchSession?.end?.(isCompleted);
+      pinchSession = null;
+    });
+
+  // Simultaneous, because the first finger of a pinch often moves before the second one lands.
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
+}

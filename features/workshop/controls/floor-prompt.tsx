@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TrackingWarningPill } from '@/components/camera-status-pill';
+import { playTickHaptic } from '@/components/feedback';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { useAnnouncement } from '@/components/use-announcement';
+import { colorTokens } from '@/constants/colors';
+import { contentColumn, radii, spacing } from '@/constants/layout';
+import { useDependencies } from '@/context/dependencies-context';
+import { useArState } from '@/context/use-ar-state';
+
+/** Guides the visitor until the figure stands on the floor. The AR view draws the reticle. */
+export function FloorPrompt(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { arSession } = useDependencies();
+  const { status, floorStatus, trackingWarning } = useArState();
+  const isDetected = floorStatus === 'detected';
+  const step = isDetected ? 'detected' : 'searching';
+  const title = status === 'starting' ? t('hunt.starting') : t(`workshop.floor.${step}.title`);
+  useAnnouncement(title);
+
+  function confirmFloor(): void {
+    arSession.confirmFloorPlane();
+    playTickHaptic();
+  }
+
+  return (
+    <View style={[styles.column, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+      {trackingWarning !== null && <TrackingWarningPill />}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.panel}
+        contentContainerStyle={styles.content}
+      >
+        <AppText role="heading" variant="headline" color="textOnDark" align="center">
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textOnDark" align="center">
+          {t(`workshop.floor.${step}.message`)}
+        </AppText>
+        <Button
+          variant="gold"
+          label={t('workshop.floor.confirm')}
+          disabled={!isDetected}
+          onPress={confirmFloor}
+          style={styles.button}
+        />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { ...contentColumn, flex: 1, padding: spacing.lg, pointerEvents: 'box-none' },
+  panel: {
+    flexGrow: 0,
+    marginTop: 'auto',
+    borderRadius: radii.large,
+    backgroundColor: colorTokens.cameraPanel,
+  },
+  content: { gap: spacing.xs, padding: spacing.lg },
+  button: { marginTop: spacing.sm },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '@/components/ui/icon';
+import { Pill } from '@/components/ui/pill';
+import { spacing } from '@/constants/layout';
+import { useWriteQueueStore } from '@/context/stores-context';
+import { MAX_PART_COUNT } from '@/domain/creation';
+import { useWorkshopStore } from '@/features/workshop/workshop-context';
+
+const STATUS_ICONS = {
+  idle: 'checkmark-circle',
+  writing: 'ellipsis-horizontal-circle',
+  failed: 'alert-circle',
+} satisfies Record<string, IconName>;
+
+interface SaveIndicatorProps {
+  isOverCamera: boolean;
+}
+
+export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElement | null {
+  const { t } = useTranslation();
+  const partCount = useWorkshopStore((state) => state.parts.length);
+  const isAutosavePending = useWorkshopStore((state) => state.isAutosavePending);
+  const writeStatus = useWriteQueueStore((state) => state.status);
+  const status = writeStatus === 'idle' && isAutosavePending ? 'writing' : writeStatus;
+
+  if (partCount === 0) {
+    return null;
+  }
+  const partCountLabel = t('workshop.partCount', { partCount, maxPartCount: MAX_PART_COUNT });
+  return (
+    <Pill
+      variant={isOverCamera ? 'overlay' : 'plain'}
+      icon={STATUS_ICONS[status]}
+      iconSize={14}
+      iconColor={isOverCamera ? undefined : 'textSecondary'}
+      label={`${t(`workshop.saveStatus.${status}`)} · ${partCountLabel}`}
+      textVariant="caption"
+      style={styles.indicator}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 3,
+    pointerEvents: 'none',
+  },
+});

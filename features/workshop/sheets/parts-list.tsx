@@ -1,0 +1,142 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ScrollView } from 'react-native-gesture-handler';
+
+import { AppText } from '@/components/ui/app-text';
+import { IconButton } from '@/components/ui/icon-button';
+import { sizes, spacing } from '@/constants/layout';
+import { findById } from '@/domain/content';
+import type { Part } from '@/domain/creation';
+import { getJoinCandidates } from '@/domain/figure/part-tree';
+import { stackPart } from '@/domain/figure/placement';
+import { ObjectTile } from '@/features/workshop/controls/object-tile';
+import { SegmentedControl } from '@/features/workshop/controls/segmented-control';
+import { usePartName } from '@/features/workshop/use-part-name';
+import { useWorkshopStore } from '@/features/workshop/workshop-context';
+import { getSelectedPart } from '@/store/workshop/workshop-store';
+
+import { SHEET_ROW_GAP, SheetRow } from './sheet-row';
+import { StepButtons } from './step-buttons';
+import { WorkshopSheet } from './workshop-sheet';
+
+const TOOLS = ['move', 'rotate', 'join'] as const;
+
+interface PartsListProps {
+  onClose: () => void;
+}
+
+/** Selects, moves, rotates and joins any part with taps alone, including a hidden part. */
+export function PartsList({ onClose }: PartsListProps): ReactElement {
+  const { t } = useTranslation();
+  const getPartName = usePartName();
+  const parts = useWorkshopStore((state) => state.parts);
+  const selectedPart = useWorkshopStore(getSelectedPart);
+  const selectPart = useWorkshopStore((state) => state.selectPart);
+  const [tool, setTool] = useState<(typeof TOOLS)[number]>('move');
+  const rowRef = useRef<ScrollView>(null);
+
+  function describeJoin(part: Part): string {
+    const parent = findById(parts, part.parentPartId);
+    return parent
+      ? t('workshop.joinedTo', { name: getPartName(parent, parts) })
+      : t('workshop.notJoined');
+  }
+
+  function scrollToSelectedPart(): void {
+    const firstVisibleIndex = selectedPart ? Math.max(parts.indexOf(selectedPart) - 2, 0) : 0;
+    const x = firstVisibleIndex * (sizes.tile + SHEET_ROW_GAP);
+    rowRef.current?.scrollTo({ x, animated: false });
+  }
+
+  return (
+    <WorkshopSheet onClose={onClose}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText role="heading" variant="title">
+            {selectedPart ? getPartName(selectedPart, parts) : t('workshop.parts')}
+          </AppText>
+          {selectedPart && (
+            <AppText variant="caption" color="textSecondary">
+              {describeJoin(selectedPart)}
+            </AppText>
+          )}
+        </View>
+        <IconButton variant="primary" icon="checkmark" label={t('common.done')} onPress={onClose} />
+      </View>
+      <View role="radiogroup" aria-label={t('workshop.parts')}>
+        <SheetRow ref={rowRef} onLayout={scrollToSelectedPart}>
+          {parts.map((part) => (
+            <ObjectTile
+              key={part.id}
+              role="radio"
+              objectId={part.objectId}
+              label={getPartName(part, parts)}
+              accessibilityHint={describeJoin(part)}
+              aria-checked={part === selectedPart}
+              onPress={() => selectPart(part.id)}
+            />
+          ))}
+        </SheetRow>
+      </View>
+      <SegmentedControl
+        variant="inset"
+        label={t('workshop.tools.label')}
+        options={TOOLS.map((value) => ({ value, label: t(`workshop.tools.${value}`) }))}
+        value={tool}
+        onChange={setTool}
+      />
+      <View style={styles.tool}>
+        {!selectedPart && <ToolHint message={t('workshop.refusals.noSelection')} />}
+        {selectedPart && tool === 'join' && <JoinTargets partId={selectedPart.id} />}
+        {selectedPart && tool !== 'join' && <StepButtons partId={selectedPart.id} tool={tool} />}
+      </View>
+    </WorkshopSheet>
+  );
+}
+
+interface JoinTargetsProps {
+  partId: string;
+}
+
+function JoinTargets({ partId }: JoinTargetsProps): ReactElement {
+  const { t } = useTranslation();
+  const getPartName = usePartName();
+  const { parts, getFigure, commitParts } = useWorkshopStore((state) => state);
+  const targets = getJoinCandidates(parts, partId);
+
+  if (targets.length === 0) {
+    return <ToolHint message={t('workshop.noJoinTarget')} />;
+  }
+  return (
+    <SheetRow>
+      {targets.map((target) => (
+        <ObjectTile
+          key={target.id}
+          objectId={target.objectId}
+          label={t('workshop.stackOn', { name: getPartName(target, parts) })}
+          onPress={() => commitParts(stackPart(getFigure(), partId, target.id))}
+        />
+      ))}
+    </SheetRow>
+  );
+}
+
+interface ToolHintProps {
+  message: string;
+}
+
+function ToolHint({ message }: ToolHintProps): ReactElement {
+  return (
+    <AppText variant="callout" color="textSecondary" align="center">
+      {message}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1 },
+  // The height of the tallest tool, so that switching tools does not move the figure.
+  tool: { justifyContent: 'center', minHeight: 68 },
+});

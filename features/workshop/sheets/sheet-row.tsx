@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet } from 'react-native';
+// React Native's own ScrollView loses its touches to the sheet's pan gesture on Android.
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { spacing } from '@/constants/layout';
+
+export const SHEET_ROW_GAP = spacing.sm;
+
+interface SheetRowProps {
+  ref?: Ref<ScrollView>;
+  onLayout?: () => void;
+  children: ReactNode;
+}
+
+/** A row that scrolls sideways from one edge of a sheet to the other. */
+export function SheetRow(scrollViewProps: SheetRowProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.content}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -spacing.xl },
+  content: { gap: SHEET_ROW_GAP, paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,138 @@
+import { Image } from 'expo-image';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/app-text';
+import { SheetTitleBar } from '@/components/ui/sheet-title-bar';
+import { Touchable } from '@/components/ui/touchable';
+import { colorTokens } from '@/constants/colors';
+import { radii, spacing } from '@/constants/layout';
+import { useContent } from '@/context/dependencies-context';
+import { findById, type AssetId } from '@/domain/content';
+import { applySurface, getSharedSurfaceId } from '@/domain/figure/surfaces';
+import { useWorkshopStore } from '@/features/workshop/workshop-context';
+import { useLocalizeField } from '@/locales/use-language';
+import { getSelectedPart, type EditTransaction } from '@/store/workshop/workshop-store';
+
+import { SheetRow } from './sheet-row';
+import { SwitchRow } from './switch-row';
+import { WorkshopSheet } from './workshop-sheet';
+
+/** On a lower screen the swatches form one row, which leaves room for the figure. */
+const MIN_GRID_SCREEN_HEIGHT = 700;
+const SWATCH_SIZE = 52;
+
+interface SurfacePickerProps {
+  onClose: () => void;
+}
+
+/** Previews surfaces on the selected part, or on the whole figure when none is selected. */
+export function SurfacePicker({ onClose }: SurfacePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const localizeField = useLocalizeField();
+  const { objects, surfaces } = useContent();
+  const isGrid = useSafeAreaFrame().height >= MIN_GRID_SCREEN_HEIGHT;
+  const parts = useWorkshopStore((state) => state.parts);
+  const selectedPart = useWorkshopStore(getSelectedPart);
+  const beginTransaction = useWorkshopStore((state) => state.beginTransaction);
+  const transactionRef = useRef<EditTransaction>(null);
+  const [isForWholeFigure, setIsForWholeFigure] = useState(false);
+  const checkedSurfaceId = getSharedSurfaceId(selectedPart ? [selectedPart] : parts);
+
+  // Only Cancel discards the preview: a swipe or a tap on the figure keeps what the visitor sees.
+  useEffect(() => {
+    transactionRef.current = beginTransaction();
+    return transactionRef.current.commit;
+  }, [beginTransaction]);
+
+  function previewSurface(surfaceId: string | null, includesEveryPart: boolean): void {
+    const partId = selectedPart && !includesEveryPart ? selectedPart.id : null;
+    const transaction = transactionRef.current;
+    transaction?.preview(applySurface(transaction.figure.parts, partId, surfaceId));
+    setIsForWholeFigure(includesEveryPart);
+  }
+
+  function cancelPreview(): void {
+    transactionRef.current?.cancel();
+    onClose();
+  }
+
+  const originalImage = findById(objects, (selectedPart ?? parts[0])?.objectId)?.image;
+  const swatches = [
+    { id: null, label: t('workshop.originalSurface'), image: originalImage },
+    ...surfaces.map((surface) => ({
+      id: surface.id,
+      label: localizeField(surface, 'name'),
+      image: surface.swatch,
+    })),
+  ].map(({ id, label, image }) => (
+    <Swatch
+      key={id ?? ''}
+      label={label}
+      image={image}
+      isChecked={id === checkedSurfaceId}
+      isInGrid={isGrid}
+      onPress={() => previewSurface(id, isForWholeFigure)}
+    />
+  ));
+
+  return (
+    <WorkshopSheet onClose={onClose}>
+      <SheetTitleBar title={t('workshop.surface')} onClose={cancelPreview} onConfirm={onClose} />
+      <View role="radiogroup" aria-label={t('workshop.surface')} style={isGrid && styles.grid}>
+        {isGrid ? swatches : <SheetRow>{swatches}</SheetRow>}
+      </View>
+      {selectedPart && (
+        <SwitchRow
+          label={t('workshop.wholeFigure')}
+          isChecked={isForWholeFigure}
+          onChange={(isChecked) => previewSurface(selectedPart.surfaceId, isChecked)}
+        />
+      )}
+    </WorkshopSheet>
+  );
+}
+
+interface SwatchProps {
+  label: string;
+  image: AssetId | undefined;
+  isChecked: boolean;
+  isInGrid: boolean;
+  onPress: () => void;
+}
+
+function Swatch({ label, image, isChecked, isInGrid, onPress }: SwatchProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isChecked}
+      feedback="tile"
+      onPress={onPress}
+      style={[styles.swatch, isInGrid && styles.gridCell]}
+    >
+      <View style={[styles.outline, isChecked && styles.checkedOutline]}>
+        <Image source={image} contentFit="contain" style={styles.image} />
+      </View>
+      <AppText variant="small" align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginBottom: spacing.sm },
+  gridCell: { minWidth: '20%', paddingHorizontal: 1 },
+  swatch: { alignItems: 'center', gap: 2 },
+  outline: {
+    padding: 2,
+    borderWidth: 2,
+    borderColor: colorTokens.transparent,
+    borderRadius: radii.pill,
+  },
+  checkedOutline: { borderColor: colorTokens.text },
+  image: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: radii.pill },
+});

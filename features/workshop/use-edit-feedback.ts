@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { announceMessage, playTickHaptic } from '@/components/feedback';
+import { showToast } from '@/components/ui/toast';
+import { findById } from '@/domain/content';
+import type { EditRefusal } from '@/store/workshop/edit-refusals';
+
+import { usePartName } from './use-part-name';
+import { useEditorStores } from './workshop-context';
+
+/** Announces added, removed, joined and detached parts, whichever control caused the change. */
+export function useEditFeedback(): void {
+  const { t } = useTranslation();
+  const { workshopStore } = useEditorStores();
+  const getPartName = usePartName();
+
+  useEffect(
+    () =>
+      workshopStore.subscribe(({ parts, selectedPartId }, { parts: previousParts }) => {
+        if (parts.length !== previousParts.length) {
+          const isAdded = parts.length > previousParts.length;
+          const [longer, shorter] = isAdded ? [parts, previousParts] : [previousParts, parts];
+          const [changedPart] = longer.filter(({ id }) => !findById(shorter, id));
+          const name = getPartName(changedPart, longer);
+          announceMessage(t(isAdded ? 'workshop.partAdded' : 'workshop.partRemoved', { name }));
+          playTickHaptic();
+          return;
+        }
+
+        const parentPartId = findById(parts, selectedPartId)?.parentPartId;
+        if (parentPartId === findById(previousParts, selectedPartId)?.parentPartId) {
+          return;
+        }
+        const parent = findById(parts, parentPartId ?? null);
+        if (parent) {
+          announceMessage(t('workshop.joinedTo', { name: getPartName(parent, parts) }));
+          playTickHaptic();
+        } else {
+          announceMessage(t('workshop.notJoined'));
+        }
+      }),
+    [t, workshopStore, getPartName],
+  );
+}
+
+/** Returns a function that explains the result of an edit when the edit was refused. */
+export function useRefusalToast(): (refusal: EditRefusal | null) => void {
+  const { t } = useTranslation();
+
+  return (refusal) => {
+    if (refusal) {
+      showToast({ message: t(`workshop.refusals.${refusal}`) });
+    }
+  };
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { useArSupport } from '@/context/use-ar-support';
+import { useCameraAccess, type CameraAccess } from '@/context/use-camera-access';
+
+export type WorkshopMode = 'stage' | 'ar';
+
+export interface WorkshopModeState {
+  /** Null until AR support and camera access are known. */
+  mode: WorkshopMode | null;
+  isArSupported: boolean;
+  /** True when AR is requested but the stage is shown for lack of camera access. */
+  needsCameraAccess: boolean;
+  cameraAccess: CameraAccess;
+  requestMode: (mode: WorkshopMode) => void;
+}
+
+/** Starts in AR, unless there is nothing to show or the system has yet to ask for the camera. */
+export function useWorkshopMode(hasContent: boolean): WorkshopModeState {
+  const arSupport = useArSupport();
+  const cameraAccess = useCameraAccess();
+  const [requestedMode, requestMode] = useState<WorkshopMode | null>(hasContent ? null : 'stage');
+
+  const isArSupported = arSupport === 'supported';
+  const isGranted = cameraAccess.status === 'granted';
+  const isChecking = arSupport === 'checking' || cameraAccess.status === 'checking';
+  const defaultMode = cameraAccess.status === 'undetermined' ? 'stage' : 'ar';
+  const isArRequested = !isChecking && isArSupported && (requestedMode ?? defaultMode) === 'ar';
+  const mode = isArRequested && isGranted ? 'ar' : 'stage';
+
+  return {
+    mode: isChecking ? null : mode,
+    isArSupported,
+    needsCameraAccess: isArRequested && !isGranted,
+    cameraAccess,
+    requestMode,
+  };
+}

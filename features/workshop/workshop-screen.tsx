@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import notFoundImage from '@/assets/images/not_found.webp';
+import { ModelLoadNotice } from '@/components/model-load-notice';
+import { navigateBack } from '@/components/navigate-back';
+import { NoticeScreen } from '@/components/notice-screen';
+import { ScreenHeader } from '@/components/screen-header';
+import { Backdrop } from '@/components/ui/backdrop';
+import { Button } from '@/components/ui/button';
+import { useModelLibrary } from '@/context/use-model-library';
+import { MAX_CREATION_COUNT } from '@/domain/creation';
+
+import { useOpenedCreation, type CreationRequest } from './use-opened-creation';
+import { WorkshopEditor } from './workshop-editor';
+import { WorkshopProvider } from './workshop-provider';
+
+export function WorkshopScreen(request: CreationRequest): ReactElement {
+  const { t } = useTranslation();
+  const creation = useOpenedCreation(request);
+  const models = useModelLibrary();
+  const backButton = <Button variant="secondary" label={t('common.back')} onPress={navigateBack} />;
+  const studioButton = (
+    <Button label={t('studio.backToStudio')} onPress={() => router.dismissTo('/studio')} />
+  );
+
+  if (creation.status === 'creationLimit') {
+    return (
+      <NoticeScreen
+        icon="albums"
+        title={t('studio.limit.title')}
+        message={t('studio.limit.message', { maxCount: MAX_CREATION_COUNT })}
+      >
+        {studioButton}
+        {backButton}
+      </NoticeScreen>
+    );
+  }
+  if (creation.status === 'unknown') {
+    return (
+      <NoticeScreen
+        image={notFoundImage}
+        title={t('studio.notFound.title')}
+        message={t('studio.notFound.message')}
+      >
+        {studioButton}
+      </NoticeScreen>
+    );
+  }
+  if (creation.status === 'failed') {
+    return (
+      <NoticeScreen
+        icon="alert"
+        title={t('studio.readFailure.title')}
+        message={t('studio.readFailure.message')}
+      >
+        <Button icon="refresh" label={t('common.retry')} onPress={creation.retry} />
+        {backButton}
+      </NoticeScreen>
+    );
+  }
+  if (creation.status !== 'ready' || models.status !== 'ready') {
+    return (
+      <View style={styles.fill}>
+        <Backdrop variant="stage" />
+        <ScreenHeader title={t('common.workshop')} />
+        <View style={styles.fill}>
+          <ModelLoadNotice state={models.status === 'failed' ? models : { status: 'loading' }} />
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <WorkshopProvider
+      creationId={creation.creationId}
+      initialParts={creation.parts}
+      getGeometry={models.modelLibrary.getGeometry}
+    >
+      <WorkshopEditor modelLibrary={models.modelLibrary} />
+    </WorkshopProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

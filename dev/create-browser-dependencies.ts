@@ -6,19 +6,18 @@ import { bundledContent } from '@/services/bundled-content';
 import { deviceDatabaseFile } from '@/services/device/database-file';
 import { getDeviceLanguage } from '@/services/device/language';
 
-import { createFakeAr } from './ar/create-fake-ar';
+import type { FakeAr } from './ar/create-fake-ar';
 import { browserAssetReader } from './rendering/browser-asset-reader';
 import { createBrowserThumbnailStorage } from './rendering/browser-thumbnail-storage';
 import type { Scenario } from './scenarios/scenarios';
 import { createBrowserKeyValueStorage } from './storage/browser-key-value-storage';
 import { createFakeCameraPermission } from './storage/fake-camera-permission';
 
-export async function createBrowserDependencies(scenario: Scenario): Promise<AppDependencies> {
+export async function createBrowserDependencies(
+  scenario: Scenario,
+  { arSession, arViews }: FakeAr,
+): Promise<AppDependencies> {
   const loadModelLibrary = createModelLibraryLoader(bundledContent, browserAssetReader);
-  const { arSession, arViews } = createFakeAr(bundledContent, {
-    isSupported: scenario.isArSupported,
-    canStart: scenario.canArStart,
-  });
 
   return {
     content: bundledContent,

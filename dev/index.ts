@@ -1,7 +1,11 @@
 import '@/polyfills';
 
-import { registerApp } from '@/register-app';
+import { AppRegistry } from 'react-native';
 
+import { registerApp } from '@/register-app';
+import { bundledContent } from '@/services/bundled-content';
+
+import { createFakeAr } from './ar/create-fake-ar';
 import { installBrowserAccommodations } from './browser-accommodations';
 import { createBrowserDependencies } from './create-browser-dependencies';
 import { injectFailure } from './scenarios/inject-failure';
@@ -23,7 +27,11 @@ async function startPreview(): Promise<void> {
   installBrowserAccommodations();
   const requestedScenario = takeScenarioFromUrl();
   const scenario = requestedScenario ?? getScenario('nothing_found');
-  const dependencies = await createBrowserDependencies(scenario);
+  const fakeAr = createFakeAr(bundledContent, {
+    isSupported: scenario.isArSupported,
+    canStart: scenario.canArStart,
+  });
+  const dependencies = await createBrowserDependencies(scenario, fakeAr);
 
   if (requestedScenario) {
     localStorage.clear();
@@ -31,6 +39,9 @@ async function startPreview(): Promise<void> {
     await seedStorage(dependencies, requestedScenario);
   }
   registerApp(injectFailure(dependencies, scenario.failure));
+
+  AppRegistry.registerComponent('ar-controls', () => fakeAr.ArControlPanel);
+  AppRegistry.runApplication('ar-controls', { rootTag: document.getElementById('ar-controls') });
 }
 
 void startPreview();

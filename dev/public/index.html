@@ -12,6 +12,7 @@
         height: 100%;
       }
       body {
+        position: relative;
         margin: 0;
         overflow: hidden;
       }
@@ -20,6 +21,12 @@
         overflow: clip;
         background: #fafafa;
         user-select: none;
+      }
+      #ar-controls {
+        position: absolute;
+        inset: 0;
+        display: flex;
+        pointer-events: none;
       }
       /* A wide desktop window shows the app at phone size. */
       @media (min-width: 600px) and (not (pointer: coarse)) {
@@ -38,5 +45,6 @@
   </head>
   <body>
     <div id="root"></div>
+    <div id="ar-controls"></div>
   </body>
 </html>

@@ -11,7 +11,7 @@ defineScreenshots('settings', async ({ page, t, captureScreen }) => {
   await captureScreen('settings-licenses');
   await tapButton(page, /^@gorhom\/portal/);
   await captureScreen('settings-license-text');
-  await page.touchscreen.tap(100, 5);
+  await tapButton(page, t('common.close'));
   await tapButton(page, t('common.back'));
   await tapButton(page, t('settings.reset.action'));
   await captureScreen('settings-reset-progress');

@@ -6,6 +6,21 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { colorTokens } from '@/constants/colors';
 import { usePreferencesStore } from '@/context/stores-context';
 
+const ROUTES_AFTER_WELCOME = [
+  '(tabs)',
+  'hunt',
+  'hint-order',
+  'workshop',
+  'sign/[creationId]',
+  'rename/[creationId]',
+  'creation/[creationId]',
+  'settings/index',
+  'settings/about',
+  'settings/licenses',
+  'tutorial/search',
+  'tutorial/build',
+];
+
 export function AppStack(): ReactElement {
   const hasLanguage = usePreferencesStore((state) => state.language !== null);
   const isMotionReduced = useReducedMotion();
@@ -21,9 +36,9 @@ export function AppStack(): ReactElement {
       }}
     >
       <Stack.Protected guard={hasLanguage}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="hint-order" />
-        <Stack.Screen name="settings/index" />
+        {ROUTES_AFTER_WELCOME.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
       </Stack.Protected>
       <Stack.Protected guard={!hasLanguage}>
         <Stack.Screen name="welcome" options={{ animation: 'fade' }} />

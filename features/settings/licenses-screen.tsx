@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import licenses from '@/assets/licenses.json';
+import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
+import { ModalSheet } from '@/components/ui/modal-sheet';
+import { SheetTitleBar } from '@/components/ui/sheet-title-bar';
+import { Touchable } from '@/components/ui/touchable';
+import { spacing } from '@/constants/layout';
+
+import { SettingsPage } from './settings-page';
+import { SettingsSection } from './settings-section';
+
+type LicensedPackage = (typeof licenses.packages)[number];
+
+const LICENSE_TEXTS: Record<string, string> = licenses.licenseTexts;
+
+export function LicensesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [selectedPackage, setSelectedPackage] = useState<LicensedPackage | null>(null);
+  const closeSheet = (): void => setSelectedPackage(null);
+
+  return (
+    <SettingsPage title={t('settings.licenses')}>
+      <AppText variant="callout" color="textSecondary" style={styles.introduction}>
+        {t('settings.licensesIntroduction')}
+      </AppText>
+      <SettingsSection padding={spacing.sm}>
+        {licenses.packages.map((licensedPackage) => (
+          <Touchable
+            key={licensedPackage.name}
+            label={`${licensedPackage.name}, ${licensedPackage.license}`}
+            onPress={() => setSelectedPackage(licensedPackage)}
+            style={styles.row}
+          >
+            <AppText variant="callout" style={styles.packageName}>
+              {licensedPackage.name}
+            </AppText>
+            <Badge label={licensedPackage.license} style={styles.badge} />
+          </Touchable>
+        ))}
+      </SettingsSection>
+      {selectedPackage && (
+        <ModalSheet onClose={closeSheet}>
+          <SheetTitleBar title={selectedPackage.name} onClose={closeSheet} />
+          <AppText variant="label">{selectedPackage.copyright}</AppText>
+          <AppText variant="caption" color="textSecondary" accessibilityLanguage="en">
+            {LICENSE_TEXTS[selectedPackage.license]}
+          </AppText>
+        </ModalSheet>
+      )}
+    </SettingsPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
+  packageName: { flex: 1 },
+  badge: { maxWidth: '45%' },
+});

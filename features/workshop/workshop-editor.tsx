@@ -14,6 +14,7 @@ import { spacing } from '@/constants/layout';
 import { useArState } from '@/context/use-ar-state';
 import { useProgressSummary } from '@/context/use-progress-summary';
 import type { ModelLibrary } from '@/services/model-library';
+import type { EditTransaction } from '@/store/workshop/workshop-store';
 
 import { ArView } from './canvas/ar-view';
 import { GestureLayer } from './canvas/gesture-layer';
@@ -21,7 +22,6 @@ import { SelectionOverlay } from './canvas/selection-overlay';
 import { StageView } from './canvas/stage-view';
 import { EditingControls } from './controls/editing-controls';
 import { FloorPrompt } from './controls/floor-prompt';
-import type { SheetName } from './controls/part-action-bar';
 import { WorkshopToolbar } from './controls/workshop-toolbar';
 import { PartsList } from './sheets/parts-list';
 import { SurfacePicker } from './sheets/surface-picker';
@@ -42,10 +42,11 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
   const hasParts = useWorkshopStore((state) => state.parts.length > 0);
   const hasContent = useProgressSummary().collectedCount > 0 || hasParts;
   const modeState = useWorkshopMode(hasContent);
-  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const beginTransaction = useWorkshopStore((state) => state.beginTransaction);
+  const [surfaceTransaction, setSurfaceTransaction] = useState<EditTransaction | null>(null);
+  const [isPartsListOpen, setIsPartsListOpen] = useState(false);
   const [arAttemptCount, setArAttemptCount] = useState(0);
-  const openPartsList = useCallback(() => setSheetName('parts'), []);
-  const closeSheet = useCallback(() => setSheetName(null), []);
+  const openPartsList = useCallback(() => setIsPartsListOpen(true), []);
   useEditFeedback();
 
   const { mode, needsCameraAccess, cameraAccess, requestMode } = modeState;
@@ -86,7 +87,14 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
       return <FloorPrompt />;
     }
     return (
-      mode && <EditingControls isAr={isAr} hasContent={hasContent} onOpenSheet={setSheetName} />
+      mode && (
+        <EditingControls
+          isAr={isAr}
+          hasContent={hasContent}
+          onOpenPartsList={openPartsList}
+          onOpenSurfacePicker={() => setSurfaceTransaction(beginTransaction())}
+        />
+      )
     );
   }
 
@@ -104,11 +112,16 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
         {isVisible && mode === 'stage' && hasContent && <StageView modelLibrary={modelLibrary} />}
       </View>
       <GestureLayer canMoveCamera={!isAr} onMoveHandleTap={openPartsList} />
-      {sheetName !== 'surface' && !needsCameraAccess && <SelectionOverlay />}
+      {!surfaceTransaction && !needsCameraAccess && <SelectionOverlay />}
       <WorkshopToolbar modeState={modeState} />
       {renderControls()}
-      {sheetName === 'surface' && <SurfacePicker onClose={closeSheet} />}
-      {sheetName === 'parts' && <PartsList onClose={closeSheet} />}
+      {surfaceTransaction && (
+        <SurfacePicker
+          transaction={surfaceTransaction}
+          onClose={() => setSurfaceTransaction(null)}
+        />
+      )}
+      {isPartsListOpen && <PartsList onClose={() => setIsPartsListOpen(false)} />}
     </View>
   );
 }

@@ -15,22 +15,21 @@ import { useViewStore, useWorkshopStore } from '@/features/workshop/workshop-con
 import { isAtPartLimit } from '@/store/workshop/edit-refusals';
 
 import { ObjectTray } from './object-tray';
-import { PartActionBar, type SheetName } from './part-action-bar';
+import { PartActionBar, type PartActionBarProps } from './part-action-bar';
 import { SaveIndicator } from './save-indicator';
 import { ScaleControl } from './scale-control';
 
-interface EditingControlsProps {
+interface EditingControlsProps extends PartActionBarProps {
   isAr: boolean;
   /** False when there is neither a part to edit nor an object to add. */
   hasContent: boolean;
-  onOpenSheet: (sheetName: SheetName) => void;
 }
 
 /** Everything below the toolbar while the figure can be edited. */
 export function EditingControls({
   isAr,
   hasContent,
-  onOpenSheet,
+  ...actionBarProps
 }: EditingControlsProps): ReactElement {
   const insets = useSafeAreaInsets();
   const updateLayout = useViewStore((state) => state.updateLayout);
@@ -50,7 +49,7 @@ export function EditingControls({
           alwaysBounceVertical={false}
           contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, spacing.md) }}
         >
-          {hasContent && <PartActionBar onOpenSheet={onOpenSheet} />}
+          {hasContent && <PartActionBar {...actionBarProps} />}
           <View style={[styles.separator, hasContent && styles.divider]} />
           <ObjectTray />
         </ScrollView>

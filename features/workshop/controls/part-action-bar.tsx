@@ -10,13 +10,15 @@ import { useRefusalToast } from '@/features/workshop/use-edit-feedback';
 import { useEditorStores, useWorkshopStore } from '@/features/workshop/workshop-context';
 import { isAtPartLimit } from '@/store/workshop/edit-refusals';
 
-export type SheetName = 'parts' | 'surface';
-
-interface PartActionBarProps {
-  onOpenSheet: (sheetName: SheetName) => void;
+export interface PartActionBarProps {
+  onOpenPartsList: () => void;
+  onOpenSurfacePicker: () => void;
 }
 
-export function PartActionBar({ onOpenSheet }: PartActionBarProps): ReactElement {
+export function PartActionBar({
+  onOpenPartsList,
+  onOpenSurfacePicker,
+}: PartActionBarProps): ReactElement {
   const { t } = useTranslation();
   const { workshopStore } = useEditorStores();
   const hasParts = useWorkshopStore((state) => state.parts.length > 0);
@@ -35,7 +37,7 @@ export function PartActionBar({ onOpenSheet }: PartActionBarProps): ReactElement
         icon="list-outline"
         label={t('workshop.parts')}
         isEnabled={hasParts}
-        onPress={() => onOpenSheet('parts')}
+        onPress={onOpenPartsList}
       />
       <ActionButton
         icon="copy-outline"
@@ -53,7 +55,7 @@ export function PartActionBar({ onOpenSheet }: PartActionBarProps): ReactElement
         icon="color-palette-outline"
         label={t('workshop.surface')}
         isEnabled={hasParts}
-        onPress={() => onOpenSheet('surface')}
+        onPress={onOpenSurfacePicker}
       />
       <ActionButton
         icon="trash-outline"

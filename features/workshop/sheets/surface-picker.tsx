@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -25,37 +25,34 @@ const MIN_GRID_SCREEN_HEIGHT = 700;
 const SWATCH_SIZE = 52;
 
 interface SurfacePickerProps {
+  transaction: EditTransaction;
   onClose: () => void;
 }
 
 /** Previews surfaces on the selected part, or on the whole figure when none is selected. */
-export function SurfacePicker({ onClose }: SurfacePickerProps): ReactElement {
+export function SurfacePicker({ transaction, onClose }: SurfacePickerProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
   const { objects, surfaces } = useContent();
   const isGrid = useSafeAreaFrame().height >= MIN_GRID_SCREEN_HEIGHT;
   const parts = useWorkshopStore((state) => state.parts);
   const selectedPart = useWorkshopStore(getSelectedPart);
-  const beginTransaction = useWorkshopStore((state) => state.beginTransaction);
-  const transactionRef = useRef<EditTransaction>(null);
   const [isForWholeFigure, setIsForWholeFigure] = useState(false);
   const checkedSurfaceId = getSharedSurfaceId(selectedPart ? [selectedPart] : parts);
 
-  // Only Cancel discards the preview: a swipe or a tap on the figure keeps what the visitor sees.
-  useEffect(() => {
-    transactionRef.current = beginTransaction();
-    return transactionRef.current.commit;
-  }, [beginTransaction]);
-
   function previewSurface(surfaceId: string | null, includesEveryPart: boolean): void {
     const partId = selectedPart && !includesEveryPart ? selectedPart.id : null;
-    const transaction = transactionRef.current;
-    transaction?.preview(applySurface(transaction.figure.parts, partId, surfaceId));
+    transaction.preview(applySurface(transaction.figure.parts, partId, surfaceId));
     setIsForWholeFigure(includesEveryPart);
   }
 
+  function commitPreview(): void {
+    transaction.commit();
+    onClose();
+  }
+
   function cancelPreview(): void {
-    transactionRef.current?.cancel();
+    transaction.cancel();
     onClose();
   }
 
@@ -79,8 +76,13 @@ export function SurfacePicker({ onClose }: SurfacePickerProps): ReactElement {
   ));
 
   return (
-    <WorkshopSheet onClose={onClose}>
-      <SheetTitleBar title={t('workshop.surface')} onClose={cancelPreview} onConfirm={onClose} />
+    // Only Cancel discards the preview: a swipe or a tap on the figure keeps what the visitor sees.
+    <WorkshopSheet onClose={commitPreview}>
+      <SheetTitleBar
+        title={t('workshop.surface')}
+        onClose={cancelPreview}
+        onConfirm={commitPreview}
+      />
       <View role="radiogroup" aria-label={t('workshop.surface')} style={isGrid && styles.grid}>
         {isGrid ? swatches : <SheetRow>{swatches}</SheetRow>}
       </View>

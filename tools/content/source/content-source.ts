@@ -6,11 +6,11 @@ import type { ProblemLocation } from '../problem';
 // The editor's sheets after parsing. Every `…Path` is absolute. While a source has problems, a
 // field whose cell is invalid holds an empty string or NaN, so that the other checks can go on.
 
-interface SourceRow {
+export interface SourceRow {
   location: ProblemLocation;
 }
 
-export type MarkerOrigin = 'generated' | 'supplied' | 'none';
+type MarkerOrigin = 'generated' | 'supplied' | 'none';
 
 export interface SourceSculpture
   extends SourceRow, Localized<'title' | 'date' | 'room' | 'altText'> {
@@ -56,16 +56,9 @@ export interface ContentSource<Sculpture = SourceSculpture> {
   museum: Museum;
 }
 
-export interface MarkerFiles {
-  /** An upright, opaque sRGB JPEG at print resolution. */
-  masterPath: string;
-  /** The downscaled JPEG that the AR session registers. */
-  bundledPath: string;
-}
-
 /** A sculpture with everything that its plaque shows. */
 export interface PlaqueSculpture extends SourceSculpture {
   plaqueCode: string;
-  /** Null when the plaque carries only its code. */
-  marker: MarkerFiles | null;
+  /** The supplied or generated image at print resolution; null for a plaque with only a code. */
+  markerPath: string | null;
 }

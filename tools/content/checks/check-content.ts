@@ -1,0 +1,50 @@
+import type { CommandContext } from '../command-context';
+import { resolvePlaques, type ResolvedPlaques } from '../pipeline/plaques';
+import { LimitError, type Problem } from '../problem';
+import type { ContentSource, PlaqueSculpture } from '../source/content-source';
+import { readSource } from '../source/read-source';
+import { MAX_MARKER_COUNT } from '../source/sheet-rules';
+import { checkFiles, findOversizedImages } from './check-files';
+import { checkMarkers, type MarkerCheckResult } from './check-markers';
+
+export interface CheckResult extends MarkerCheckResult {
+  source: ContentSource<PlaqueSculpture>;
+  plaques: ResolvedPlaques;
+}
+
+/** Runs every check on whatever is readable, and changes nothing in the source directory. */
+export async function checkContent(context: CommandContext): Promise<CheckResult> {
+  const { source, problems: sheetProblems } = await readSource(context.sourceDirectory);
+  const sizeProblems = await findOversizedImages(source);
+  if (sizeProblems.length > 0) {
+    throw new LimitError(sortProblems([...sheetProblems, ...sizeProblems]));
+  }
+
+  const files = await checkFiles(source, context);
+  const omitInvalidPath = (path: string): string => (files.invalidPaths.has(path) ? '' : path);
+  // Markers above the limit are already a problem; generating them would only delay its report.
+  const excessSculptures = source.sculptures.filter(({ markerOrigin }) => markerOrigin !== 'none').slice(MAX_MARKER_COUNT);
+  const plaques = await resolvePlaques(
+    source.sculptures.map((sculpture) => ({
+      ...sculpture,
+      photoPath: omitInvalidPath(sculpture.photoPath),
+      suppliedMarkerPath: omitInvalidPath(sculpture.suppliedMarkerPath),
+      markerOrigin: excessSculptures.includes(sculpture) ? 'none' : sculpture.markerOrigin,
+    })),
+    context,
+  );
+  const markerResult = await checkMarkers(plaques.sculptures, context);
+
+  return {
+    ...markerResult,
+    problems: sortProblems([...sheetProblems, ...files.problems, ...plaques.problems, ...markerResult.problems]),
+    source: { ...source, sculptures: plaques.sculptures },
+    plaques,
+  };
+}
+
+function sortProblems(problems: Problem[]): Problem[] {
+  return problems.sort(
+    (first, second) => first.file.localeCompare(second.file, 'en') || (first.row ?? 0) - (second.row ?? 0),
+  );
+}

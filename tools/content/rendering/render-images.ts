@@ -1,0 +1,108 @@
+import { join } from 'node:path';
+
+import sharp, { type Sharp } from 'sharp';
+import { Box3, Color, SphereGeometry, Vector3, type BufferGeometry } from 'three';
+
+import type { Finish } from '@/domain/content';
+import { getObjectImageRotation, OBJECT_IMAGE_FILL_RATIO } from '@/domain/object-image';
+
+import { createOcclusionEstimator } from './ambient-occlusion';
+import { createImageSampler } from './image-sampler';
+import { rasterizeGeometry, type GeometryBuffer } from './rasterize';
+
+const OBJECT_IMAGE_SIDE_PX = 384;
+const SWATCH_SIDE_PX = 192;
+const SWATCH_FILL_RATIO = 0.99;
+const SUPERSAMPLING_FACTOR = 2;
+
+
+export interface Material {
+  texture: Buffer;
+  finish: Finish;
+}
+
+export function getMatcapPath(finish: Finish): string {
+  return join(__dirname, `../../../assets/matcaps/matcap_${finish}.png`);
+}
+
+export function renderObjectImage(geometry: BufferGeometry, material: Material): Promise<Buffer> {
+  return renderShadedImage(rasterizeObject(geometry), material);
+}
+
+export function renderSilhouette(geometry: BufferGeometry): Promise<Buffer> {
+  const { depths, sidePx } = rasterizeObject(geometry);
+  const pixels = new Uint8ClampedArray(depths.length * 4);
+  depths.forEach((depth, pixel) => {
+    pixels[pixel * 4 + 3] = depth === -Infinity ? 0 : 255;
+  });
+  return downsamplePixels(pixels, sidePx).webp({ lossless: true }).toBuffer();
+}
+
+export function renderSwatch(material: Material): Promise<Buffer> {
+  const hemisphere = new SphereGeometry(SWATCH_FILL_RATIO / 2, 48, 48, 0, Math.PI);
+  // A stereographic projection has no poles at which the texture would pinch.
+  const { normal, uv } = hemisphere.attributes;
+  for (let index = 0; index < uv.count; index++) {
+    const scale = 0.5 / (1 + normal.getZ(index));
+    uv.setXY(index, 0.5 + normal.getX(index) * scale, 0.5 - normal.getY(index) * scale);
+  }
+  return renderShadedImage(rasterizeGeometry(hemisphere, SWATCH_SIDE_PX * SUPERSAMPLING_FACTOR), material);
+}
+
+function measureGeometry({ attributes }: BufferGeometry): Vector3 {
+  return new Box3().setFromArray(attributes.position.array).getSize(new Vector3());
+}
+
+function rasterizeObject(geometry: BufferGeometry): GeometryBuffer {
+  const rotation = getObjectImageRotation(measureGeometry(geometry));
+  const posedGeometry = geometry.clone().applyQuaternion(rotation).center();
+  const size = measureGeometry(posedGeometry);
+  const scale = OBJECT_IMAGE_FILL_RATIO / Math.max(size.x, size.y);
+  return rasterizeGeometry(
+    posedGeometry.scale(scale, scale, scale),
+    OBJECT_IMAGE_SIDE_PX * SUPERSAMPLING_FACTOR,
+  );
+}
+
+function downsamplePixels(pixels: Uint8ClampedArray, sidePx: number): Sharp {
+  return sharp(pixels, { raw: { width: sidePx, height: sidePx, channels: 4 } }).resize(
+    sidePx / SUPERSAMPLING_FACTOR,
+  );
+}
+
+/** The formula of the stage's SurfaceMaterial, for one linear colour channel. */
+function shadeChannel(texture: number, matcap: number): number {
+  const light = 2 * matcap;
+  const highlight = Math.max(light - 1, 0);
+  return texture * light + highlight * highlight;
+}
+
+async function renderShadedImage(buffer: GeometryBuffer, material: Material): Promise<Buffer> {
+  const { sidePx, depths, normals, uvs } = buffer;
+  const sampleTexture = await createImageSampler(material.texture);
+  const sampleMatcap = await createImageSampler(getMatcapPath(material.finish));
+  const estimateOcclusion = createOcclusionEstimator(buffer);
+  const pixels = new Uint8ClampedArray(depths.length * 4);
+  const normal = new Vector3();
+  const color = new Color();
+  const matcap = new Color();
+
+  for (let pixel = 0; pixel < depths.length; pixel++) {
+    if (depths[pixel] === -Infinity) {
+      continue;
+    }
+    normal.fromArray(normals, pixel * 3).normalize();
+    sampleTexture(uvs[pixel * 2], uvs[pixel * 2 + 1], color);
+    sampleMatcap(0.5 + normal.x * 0.495, 0.5 - normal.y * 0.495, matcap);
+    color
+      .setRGB(shadeChannel(color.r, matcap.r), shadeChannel(color.g, matcap.g), shadeChannel(color.b, matcap.b))
+      .multiplyScalar(1 - estimateOcclusion(pixel, normal))
+      .convertLinearToSRGB();
+    pixels[pixel * 4] = color.r * 255;
+    pixels[pixel * 4 + 1] = color.g * 255;
+    pixels[pixel * 4 + 2] = color.b * 255;
+    pixels[pixel * 4 + 3] = 255;
+  }
+  return downsamplePixels(pixels, sidePx).webp({ quality: 86, smartSubsample: true }).toBuffer();
+}
+

@@ -1,0 +1,147 @@
+import { FINISHES, OBJECT_COUNT, OBJECT_KINDS, type Museum } from '@/domain/content';
+import { LANGUAGES, type Language } from '@/domain/language';
+
+import type {
+  SourceObject,
+  SourceQuiz,
+  SourceRow,
+  SourceSculpture,
+  SourceSurface,
+} from './content-source';
+import type { RowReader } from './row-reader';
+import { ANSWER_FIELDS, FACT_FIELDS } from './sheet-schemas';
+import { findMatchingNames } from './source-files';
+
+export const MUSEUM_KEYS = ['name', 'about', 'imprint', 'accessibility'] as const;
+
+const DEFAULT_MARKER_WIDTH_M = 0.15;
+// The ranges exclude a usual size that was entered in metres or millimetres.
+const MARKER_WIDTH_RANGE_CM = { min: 5, max: 99 };
+const OBJECT_SIZE_RANGE_CM = { min: 2, max: 99 };
+const MIN_ANSWER_COUNT = 3;
+
+export interface MuseumText extends SourceRow, Record<Language, string> {
+  key: string;
+}
+
+export function parseSculpture(row: RowReader): SourceSculpture {
+  return {
+    location: row.location,
+    id: row.readText('id', 'Enter the inventory number.'),
+    ...row.readLocalized('title'),
+    ...row.readLocalized('date'),
+    ...row.readLocalized('room'),
+    photoPath: row.readFilePath('photo', 'photos'),
+    photoCredit: row.readText('photo_credit'),
+    ...row.readLocalized('altText', 'alt_text'),
+    ...parseMarker(row),
+    markerWidthM: row.getCell('marker_width_cm')
+      ? row.readLength('marker_width_cm', MARKER_WIDTH_RANGE_CM)
+      : DEFAULT_MARKER_WIDTH_M,
+    facts: FACT_FIELDS.map((field) => row.readLocalized('text', field)).filter(
+      (fact) => fact.textDe || fact.textEn,
+    ),
+  };
+}
+
+function parseMarker(row: RowReader): Pick<SourceSculpture, 'markerOrigin' | 'suppliedMarkerPath'> {
+  switch (row.getCell('marker').toLowerCase()) {
+    case '':
+      return { markerOrigin: 'generated', suppliedMarkerPath: '' };
+    case 'none':
+      return { markerOrigin: 'none', suppliedMarkerPath: '' };
+    default:
+      return { markerOrigin: 'supplied', suppliedMarkerPath: row.readFilePath('marker', 'markers') };
+  }
+}
+
+/** `sculptureIds` is undefined when the sculptures sheet is unreadable, and then any id passes. */
+function parseSculptureId(row: RowReader, sculptureIds: string[] | undefined): string {
+  const remedy = 'Copy the id from the sculptures sheet.';
+  const id = row.readText('sculpture_id', remedy);
+  if (!id || !sculptureIds) {
+    return id;
+  }
+  const matches = findMatchingNames(sculptureIds, id);
+  if (matches.length !== 1) {
+    row.reportProblem('sculpture_id', `No sculpture has the id "${id}".`, remedy);
+    return '';
+  }
+  return matches[0];
+}
+
+export function parseObject(row: RowReader, sculptureIds: string[] | undefined): SourceObject {
+  return {
+    location: row.location,
+    id: row.readText('id', 'Enter a short name, such as "spoon".'),
+    defaultOrder: row.readInteger('default_order', { min: 1, max: OBJECT_COUNT }),
+    ...row.readLocalized('name'),
+    kind: row.readChoice('kind', OBJECT_KINDS) ?? 'everyday',
+    modelPath: row.readFilePath('model', 'models'),
+    ...parseMaterial(row),
+    sizeM: row.readLength('size_cm', OBJECT_SIZE_RANGE_CM),
+    sculptureId: parseSculptureId(row, sculptureIds),
+    ...row.readLocalized('hint'),
+    ...row.readLocalized('clue'),
+  };
+}
+
+export function parseSurface(row: RowReader): SourceSurface {
+  return {
+    location: row.location,
+    id: row.readText('id', 'Enter a short name, such as "bronze".'),
+    ...row.readLocalized('name'),
+    ...parseMaterial(row),
+  };
+}
+
+function parseMaterial(row: RowReader): Pick<SourceSurface, 'texturePath' | 'finish'> {
+  return {
+    texturePath: row.readFilePath('texture', 'textures'),
+    finish: row.readChoice('finish', FINISHES) ?? 'matte',
+  };
+}
+
+export function parseQuiz(row: RowReader, sculptureIds: string[] | undefined): SourceQuiz {
+  const sculptureId = parseSculptureId(row, sculptureIds);
+  const question = row.readLocalized('question');
+  const answers = ANSWER_FIELDS.map((field) => row.readTranslations(field)).filter(
+    (answer, index) => index < MIN_ANSWER_COUNT || answer.de || answer.en,
+  );
+  for (const language of LANGUAGES) {
+    const texts = answers.map((answer) => answer[language]);
+    texts.forEach((text, index) => {
+      if (text && texts.indexOf(text) < index) {
+        const message = `"${text}" is already answer ${texts.indexOf(text) + 1}.`;
+        row.reportProblem(`${ANSWER_FIELDS[index]}_${language}`, message, 'Write another answer.');
+      }
+    });
+  }
+  return {
+    location: row.location,
+    sculptureId,
+    ...question,
+    answers,
+    correctIndex: row.readInteger('correct_answer', { min: 1, max: answers.length }) - 1,
+    ...row.readLocalized('explanation'),
+  };
+}
+
+export function parseMuseumText(row: RowReader): MuseumText {
+  return {
+    location: row.location,
+    key: row.readChoice('key', MUSEUM_KEYS) ?? '',
+    ...row.readTranslations('text'),
+  };
+}
+
+export function createMuseum(texts: MuseumText[]): Museum {
+  const entries = MUSEUM_KEYS.flatMap((key) => {
+    const text = texts.find((candidate) => candidate.key === key);
+    return [
+      [`${key}De`, text?.de ?? ''],
+      [`${key}En`, text?.en ?? ''],
+    ];
+  });
+  return Object.fromEntries(entries);
+}

@@ -1,0 +1,144 @@
+import { parse } from 'node:path/posix';
+
+import { LANGUAGES, type Language, type Localized } from '@/domain/language';
+
+import { formatList, type Problem, type ProblemLocation } from '../problem';
+import { unescapeCell } from '../sheets/csv';
+import type { TableRecord, TableSchema } from '../sheets/read-table';
+import { findMatchingNames, type MediaDirectory, type MediaIndex } from './source-files';
+
+const LANGUAGE_NAMES: Record<Language, string> = { de: 'German', en: 'English' };
+const SPREADSHEET_ERROR_PATTERN = /^#(NAME\?|N\/A|NV|(REF|BEZUG|VALUE|WERT|DIV\/0)!)$/;
+
+interface SheetContext {
+  file: string;
+  schema: TableSchema;
+  mediaIndex: MediaIndex;
+  problems: Problem[];
+}
+
+interface NumberRange {
+  min: number;
+  max: number;
+}
+
+function parseDecimal(text: string): number {
+  return /^\d+([.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+}
+
+/** Reads typed values from one row. An invalid cell adds one problem and yields '' or NaN. */
+export class RowReader {
+  readonly location: ProblemLocation;
+
+  constructor(
+    private readonly record: TableRecord,
+    private readonly context: SheetContext,
+  ) {
+    this.location = { file: context.file, row: record.rowNumber };
+  }
+
+  reportProblem(column: string, message: string, remedy: string): void {
+    this.context.problems.push({ ...this.location, column, message, remedy });
+  }
+
+  /** The cell's text, unchecked. */
+  getCell(column: string): string {
+    return unescapeCell(this.record.cells[column]);
+  }
+
+  readText(column: string, remedyIfEmpty = 'Fill it in.'): string {
+    const text = this.getCell(column);
+    if (!text && !this.context.schema.optionalColumns?.includes(column)) {
+      this.reportProblem(column, 'The cell is empty.', remedyIfEmpty);
+    } else if (SPREADSHEET_ERROR_PATTERN.test(text)) {
+      const remedy = `Type the text again. If it starts with =, + or -, type an apostrophe (') first.`;
+      this.reportProblem(column, `The cell holds the spreadsheet error ${text}.`, remedy);
+    } else if (text.includes('\uFFFD')) {
+      const remedy = 'Type the letter again, and save the sheet as "CSV UTF-8" or .xlsx.';
+      this.reportProblem(column, `A letter is damaged in "${text}".`, remedy);
+    }
+    return text;
+  }
+
+  /** An optional field may be empty in both languages, but not in one. */
+  readTranslations(field: string): Record<Language, string> {
+    const hasText = LANGUAGES.some((language) => this.getCell(`${field}_${language}`));
+    const readTranslation = (language: Language): string => {
+      const column = `${field}_${language}`;
+      const remedy = `Add the ${LANGUAGE_NAMES[language]} text.`;
+      if (hasText && !this.getCell(column)) {
+        this.reportProblem(column, `The ${LANGUAGE_NAMES[language]} translation is missing.`, remedy);
+        return '';
+      }
+      return this.readText(column, remedy);
+    };
+    return { de: readTranslation('de'), en: readTranslation('en') };
+  }
+
+  readLocalized<Key extends string>(key: Key, field: string = key): Localized<Key> {
+    const { de, en } = this.readTranslations(field);
+    return { [`${key}De`]: de, [`${key}En`]: en } as Localized<Key>;
+  }
+
+  readChoice<Choice extends string>(column: string, choices: readonly Choice[]): Choice | undefined {
+    const remedy = `Enter ${formatList(choices, 'disjunction')}.`;
+    const text = this.readText(column, remedy);
+    const choice = choices.find((candidate) => candidate === text.toLowerCase());
+    if (text && !choice) {
+      this.reportProblem(column, `"${text}" is not one of the choices.`, remedy);
+    }
+    return choice;
+  }
+
+  readInteger(column: string, { min, max }: NumberRange): number {
+    const remedy = `Enter a whole number from ${min} to ${max}.`;
+    const text = this.readText(column, remedy);
+    const value = parseDecimal(text);
+    if (Number.isInteger(value) && value >= min && value <= max) {
+      return value;
+    }
+    if (text) {
+      this.reportProblem(column, `"${text}" is not possible here.`, remedy);
+    }
+    return NaN;
+  }
+
+  /** Reads a length in centimetres and returns it in metres. */
+  readLength(column: string, { min, max }: NumberRange): number {
+    const remedy = `Enter centimetres, from ${min} to ${max}, such as 15 or 12.5.`;
+    const text = this.readText(column, remedy);
+    const lengthCm = parseDecimal(text.replace(/\s*cm$/i, ''));
+    if (lengthCm >= min && lengthCm <= max) {
+      return Math.round(lengthCm * 100) / 10_000;
+    }
+    if (text) {
+      this.reportProblem(column, `"${text}" is not a plausible size in centimetres.`, remedy);
+    }
+    return NaN;
+  }
+
+  readFilePath(column: string, directory: MediaDirectory): string {
+    const text = this.readText(column, `Enter the name of a file in the folder "${directory}".`);
+    if (!text) {
+      return '';
+    }
+    const paths = this.context.mediaIndex[directory];
+    const names = [...paths.keys()];
+    const name = text.replaceAll('\\', '/').replace(new RegExp(`^${directory}/`, 'i'), '');
+    const matches = findMatchingNames(names, name);
+    if (matches.length === 1) {
+      return paths.get(matches[0]) ?? '';
+    }
+
+    const stem = parse(name).name.toLowerCase();
+    const similarNames = names.filter((candidate) => parse(candidate).name.toLowerCase() === stem);
+    this.reportProblem(
+      column,
+      `There is no file "${name}" in the folder "${directory}".`,
+      similarNames.length > 0
+        ? `If you mean ${formatList(similarNames, 'disjunction')}, enter exactly that.`
+        : 'Copy the file into that folder, or correct the name.',
+    );
+    return '';
+  }
+}

@@ -1,1 +1,76 @@
-export const studio = {};
+export const studio = {
+  creationCount: '{{creationCount}} of {{maxCount}} works',
+  newFigure: 'New figure',
+  emptyTitle: 'No artworks yet – build your first figure',
+  emptyMessage: 'Join the objects you collect, sign your work and it goes on show here.',
+  draft: 'Draft',
+  untitled: 'Untitled',
+  unsigned: 'Unsigned',
+  figureLabel: 'The figure on its plinth',
+  backToStudio: 'Go to Studio',
+  actions: {
+    menu: 'Actions for {{title}}',
+    open: 'Open',
+    openInWorkshop: 'Open in Workshop',
+    duplicate: 'Duplicate',
+    rename: 'Rename',
+    delete: 'Delete',
+    duplicated: 'A copy is now in your Studio',
+    duplicateFailed: 'This work could not be copied. Please try again.',
+    deleted: 'Work deleted',
+  },
+  deleteConfirmation: {
+    title: 'Delete “{{title}}”?',
+    message: 'This cannot be undone. You keep all the objects you collected.',
+  },
+  limit: {
+    title: 'Your Studio is full',
+    message: 'There is room for {{maxCount}} works. Delete one first to make space for another.',
+    confirm: 'OK',
+  },
+  form: {
+    signTitle: 'Sign your work',
+    signSubmit: 'Save to Studio',
+    renameTitle: 'Rename your work',
+    renameSubmit: 'Save',
+    signaturePlaceholder: 'Your name',
+    characterCount: '{{length}} of {{maxLength}} characters',
+    artistName: {
+      label: 'Artist name',
+      placeholder: 'Real or made up',
+      empty: 'Sign with an artist name.',
+      tooLong: 'Shorten your name to {{maxLength}} characters.',
+    },
+    title: {
+      label: 'Title',
+      placeholder: 'What is your figure called?',
+      empty: 'Give your work a title.',
+      tooLong: 'Shorten the title to {{maxLength}} characters.',
+    },
+  },
+  discardConfirmation: {
+    title: 'Discard what you typed?',
+    message: 'Your figure stays as it is. Only the new text is lost.',
+    keepEditing: 'Keep writing',
+    discard: 'Discard',
+  },
+  detail: {
+    justSigned: 'Now on show',
+    foundObjects: 'Found objects',
+    mixedMedia: 'Mixed media',
+    partCount_one: '{{count}} part',
+    partCount_other: '{{count}} parts',
+  },
+  notFound: {
+    title: 'This work is not in your Studio',
+    message: 'It may have been deleted.',
+  },
+  readFailure: {
+    title: 'This work could not be opened',
+    message: 'Nothing was deleted. Please try again.',
+  },
+  noParts: {
+    title: 'Nothing to sign yet',
+    message: 'Your figure needs at least one part.',
+  },
+};

@@ -1,0 +1,40 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ModelLoadNotice } from '@/components/model-load-notice';
+import { useIsScreenVisible } from '@/components/use-is-screen-visible';
+import { useModelLibrary } from '@/context/use-model-library';
+import type { Part } from '@/domain/creation';
+import { FigureViewer } from '@/rendering/three/figure-viewer';
+
+interface CreationFigureProps {
+  /** Null while loading. */
+  parts: readonly Part[] | null;
+  turnsOnce?: boolean;
+}
+
+/** Fills its parent with the rotatable figure. Memoised, so that typing a name draws no frame. */
+export const CreationFigure = memo(function CreationFigure({
+  parts,
+  turnsOnce,
+}: CreationFigureProps): ReactElement {
+  const { t } = useTranslation();
+  const modelState = useModelLibrary();
+  const isVisible = useIsScreenVisible();
+
+  if (modelState.status !== 'ready') {
+    return <ModelLoadNotice state={modelState} />;
+  }
+  if (!parts) {
+    return <ModelLoadNotice state={{ status: 'loading' }} />;
+  }
+  return (
+    <FigureViewer
+      modelLibrary={modelState.modelLibrary}
+      parts={parts}
+      label={t('studio.figureLabel')}
+      isVisible={isVisible}
+      turnsOnce={turnsOnce}
+    />
+  );
+});

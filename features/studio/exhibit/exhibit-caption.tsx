@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { spacing } from '@/constants/layout';
+import { useContent } from '@/context/dependencies-context';
+import { findById } from '@/domain/content';
+import type { Creation, Part } from '@/domain/creation';
+import { openSignForm } from '@/features/studio/studio-navigation';
+import { useDateFormat } from '@/features/studio/use-date-format';
+import { useLocalizeField } from '@/locales/use-language';
+
+import { Signature } from './signature';
+
+const MAX_DISPLAY_TITLE_LENGTH = 20;
+
+interface ExhibitCaptionProps {
+  creation: Creation;
+  /** Null while loading. */
+  parts: readonly Part[] | null;
+}
+
+/** The museum label of a creation: title, date, material and signature. */
+export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactElement {
+  const { t } = useTranslation();
+  const date = useDateFormat('long').format(creation.updatedAt);
+  const materialText = useMaterialText(parts ?? []);
+  const title = creation.title ?? t('studio.untitled');
+
+  return (
+    <View>
+      <AppText
+        role="heading"
+        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+      >
+        {title}
+      </AppText>
+      <AppText variant="callout" color="textSecondary">
+        {materialText ? `${date} · ${materialText}` : date}
+      </AppText>
+      {creation.artistName !== null && (
+        <Signature artistName={creation.artistName} fullSizeLength={20} />
+      )}
+      {creation.status === 'draft' && (
+        <Button
+          variant="gold"
+          size="small"
+          icon="create-outline"
+          label={t('studio.form.signTitle')}
+          onPress={() => openSignForm(creation.id)}
+          style={styles.signButton}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Returns, for example, "Bronze, 12 parts", or null when `parts` is empty. */
+function useMaterialText(parts: readonly Part[]): string | null {
+  const { t } = useTranslation();
+  const { surfaces } = useContent();
+  const localizeField = useLocalizeField();
+
+  function getMaterialName(): string {
+    if (parts.every((part) => part.surfaceId === null)) {
+      return t('studio.detail.foundObjects');
+    }
+    const surface = findById(surfaces, parts[0].surfaceId);
+    return surface && parts.every((part) => part.surfaceId === surface.id)
+      ? localizeField(surface, 'name')
+      : t('studio.detail.mixedMedia');
+  }
+
+  if (parts.length === 0) {
+    return null;
+  }
+  return `${getMaterialName()}, ${t('studio.detail.partCount', { count: parts.length })}`;
+}
+
+const styles = StyleSheet.create({
+  signButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
+});

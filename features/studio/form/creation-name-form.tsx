@@ -1,0 +1,134 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { playErrorHaptic, playSuccessHaptic } from '@/components/feedback';
+import { ScreenHeader } from '@/components/screen-header';
+import { Backdrop } from '@/components/ui/backdrop';
+import { Button } from '@/components/ui/button';
+import { contentColumn, radii, spacing } from '@/constants/layout';
+import { useDependencies } from '@/context/dependencies-context';
+import { usePreferencesStore } from '@/context/stores-context';
+import type { Creation, Part } from '@/domain/creation';
+import { validateName, type CreationNames, type NameError, type NameField } from '@/domain/names';
+import { CreationFigure } from '@/features/studio/exhibit/creation-figure';
+
+import { DiscardGuard } from './discard-guard';
+import { LabelPreview } from './label-preview';
+import { NameInput } from './name-input';
+
+// Points between the caret and the keyboard: room for the error row and the control below it.
+const KEYBOARD_OFFSET = 124;
+const MIN_PREVIEW_HEIGHT = 180;
+
+interface CreationNameFormProps {
+  heading: string;
+  submitLabel: string;
+  creation: Creation;
+  /** Null while loading. */
+  parts: readonly Part[] | null;
+  /** Called at most once, with valid names. It must navigate away from the form. */
+  onSubmit: (names: CreationNames) => void;
+}
+
+/** A whole screen: the figure with its live label, above the two name fields. */
+export function CreationNameForm({
+  heading,
+  submitLabel,
+  creation,
+  parts,
+  onSubmit,
+}: CreationNameFormProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { getTimestamp } = useDependencies();
+  const [year] = useState(() => new Date(getTimestamp()).getFullYear());
+  const lastArtistName = usePreferencesStore((state) => state.lastArtistName);
+  const initialNames = {
+    title: creation.title ?? '',
+    artistName: creation.artistName ?? lastArtistName,
+  };
+  const [names, setNames] = useState(initialNames);
+  const [status, setStatus] = useState<'editing' | 'rejected' | 'submitted'>('editing');
+  const artistNameRef = useRef<TextInput>(null);
+  const titleRef = useRef<TextInput>(null);
+  const hasChanges =
+    names.artistName !== initialNames.artistName || names.title !== initialNames.title;
+
+  // An empty field is an error only after an attempt to submit it.
+  function getVisibleError(field: NameField): NameError | null {
+    const error = validateName(field, names[field]);
+    return error === 'empty' && status === 'editing' ? null : error;
+  }
+
+  function rejectSubmission(invalidInput: TextInput | null): void {
+    setStatus('rejected');
+    playErrorHaptic();
+    invalidInput?.focus();
+  }
+
+  function submitForm(): void {
+    if (validateName('artistName', names.artistName)) {
+      rejectSubmission(artistNameRef.current);
+    } else if (validateName('title', names.title)) {
+      rejectSubmission(titleRef.current);
+    } else if (status !== 'submitted') {
+      setStatus('submitted');
+      playSuccessHaptic();
+      Keyboard.dismiss();
+      onSubmit(names);
+    }
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader title={heading} />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+      >
+        <View style={styles.preview}>
+          <Backdrop variant="stage" />
+          <CreationFigure parts={parts} />
+          <LabelPreview names={names} year={year} />
+        </View>
+        <NameInput
+          ref={artistNameRef}
+          field="artistName"
+          value={names.artistName}
+          error={getVisibleError('artistName')}
+          autoCapitalize="words"
+          returnKeyType="next"
+          onChangeText={(artistName) => setNames((current) => ({ ...current, artistName }))}
+          onSubmitEditing={() => titleRef.current?.focus()}
+        />
+        <NameInput
+          ref={titleRef}
+          field="title"
+          value={names.title}
+          error={getVisibleError('title')}
+          returnKeyType="done"
+          onChangeText={(title) => setNames((current) => ({ ...current, title }))}
+          onSubmitEditing={submitForm}
+        />
+        <Button label={submitLabel} onPress={submitForm} style={styles.submitButton} />
+      </KeyboardAwareScrollView>
+      <DiscardGuard hasUnsavedText={hasChanges && status !== 'submitted'} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: { ...contentColumn, flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
+  preview: {
+    flexGrow: 1,
+    minHeight: MIN_PREVIEW_HEIGHT,
+    marginBottom: spacing.md,
+    borderRadius: radii.large,
+    overflow: 'hidden',
+  },
+  submitButton: { marginTop: spacing.xs },
+});

@@ -1,0 +1,104 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import emptyStudioImage from '@/assets/images/empty_studio.webp';
+import { NoticeCard } from '@/components/notice-card';
+import { TabScreenHeader } from '@/components/tab-screen-header';
+import { Button } from '@/components/ui/button';
+import { useTabScreenInsets } from '@/components/use-tab-screen-insets';
+import { colorTokens } from '@/constants/colors';
+import { useCreationsStore } from '@/context/stores-context';
+import { MAX_CREATION_COUNT, type Creation } from '@/domain/creation';
+
+import { CreationMenuSheet } from './actions/creation-menu-sheet';
+import { useCreationActions } from './actions/use-creation-actions';
+import { CreationCard } from './list/creation-card';
+import { GRID_GAP, GRID_GUTTER, useCardGrid } from './list/use-card-grid';
+import { useThumbnailRefresh } from './list/use-thumbnail-refresh';
+import { useDateFormat } from './use-date-format';
+
+const INITIAL_ROW_COUNT = 3;
+// In screen heights. Each mounted card holds a decoded thumbnail.
+const RENDER_WINDOW_SIZE = 5;
+
+export function StudioScreen(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useTabScreenInsets();
+  const { columnCount, cardWidth } = useCardGrid();
+  const dateFormat = useDateFormat('short');
+  const creations = useCreationsStore((state) => state.creations);
+  const listRef = useRef<FlatList<Creation>>(null);
+  const [menuCreation, setMenuCreation] = useState<Creation | null>(null);
+  const { requestNewFigure, requestDuplicate, requestDelete, actionSheets } = useCreationActions({
+    onDuplicated: () => listRef.current?.scrollToOffset({ offset: 0 }),
+  });
+  useThumbnailRefresh();
+
+  const newFigureProps = {
+    icon: 'add',
+    label: t('studio.newFigure'),
+    onPress: requestNewFigure,
+  } as const;
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <FlatList
+        // FlatList cannot change `numColumns` while mounted.
+        key={columnCount}
+        ref={listRef}
+        data={creations}
+        numColumns={columnCount}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={RENDER_WINDOW_SIZE}
+        columnWrapperStyle={columnCount > 1 && styles.row}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+        ListHeaderComponent={
+          <TabScreenHeader
+            title={t('common.studio')}
+            subtitle={t('studio.creationCount', {
+              creationCount: creations.length,
+              maxCount: MAX_CREATION_COUNT,
+            })}
+            accessory={creations.length > 0 && <Button size="medium" {...newFigureProps} />}
+          />
+        }
+        ListEmptyComponent={
+          <View style={styles.emptyState}>
+            <NoticeCard
+              image={emptyStudioImage}
+              title={t('studio.emptyTitle')}
+              message={t('studio.emptyMessage')}
+            >
+              <Button {...newFigureProps} />
+            </NoticeCard>
+          </View>
+        }
+        renderItem={({ item }) => (
+          <CreationCard
+            creation={item}
+            width={cardWidth}
+            dateFormat={dateFormat}
+            onOpenMenu={setMenuCreation}
+          />
+        )}
+      />
+      {menuCreation && (
+        <CreationMenuSheet
+          creation={menuCreation}
+          onDuplicate={() => requestDuplicate(menuCreation)}
+          onDelete={() => requestDelete(menuCreation)}
+          onClose={() => setMenuCreation(null)}
+        />
+      )}
+      {actionSheets}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colorTokens.page },
+  content: { flexGrow: 1, gap: GRID_GAP, paddingHorizontal: GRID_GUTTER },
+  row: { gap: GRID_GAP },
+  emptyState: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -3,6 +3,7 @@ import { DoubleSide, Quaternion, Sphere, Vector3, type BufferGeometry, type Ray 
 import type { Part } from '@/domain/creation';
 
 import type { GetGeometry } from './figure';
+import { memoizeByIdentity } from './memoize-by-identity';
 import { getModelBvh, getModelRadius, getModelSamples, getModelVertices } from './model-index';
 import { getPartMatrix } from './part-matrix';
 
@@ -13,6 +14,8 @@ export interface Collider {
   /** Encloses the part, centred on `part.position`. */
   sphere: Sphere;
 }
+
+const getInverseMatrix = memoizeByIdentity((part: Part) => getPartMatrix(part).invert());
 
 export function createCollider(part: Part, getGeometry: GetGeometry): Collider {
   const geometry = getGeometry(part.objectId);
@@ -26,22 +29,23 @@ export function createColliders(parts: readonly Part[], getGeometry: GetGeometry
 
 /** Returns the distance along `ray` to the surface, or Infinity when `ray` misses. */
 export function getHitDistance({ part, geometry }: Collider, ray: Ray): number {
-  const modelRay = ray.clone().applyMatrix4(getPartMatrix(part).invert());
+  const modelRay = ray.clone().applyMatrix4(getInverseMatrix(part));
   const hit = getModelBvh(geometry).raycastFirst(modelRay, DoubleSide);
   return hit ? hit.distance * part.scale : Infinity;
 }
 
 export function getClosestSurfacePoint({ part, geometry }: Collider, point: Vector3): Vector3 {
-  const matrix = getPartMatrix(part);
-  const modelPoint = point.clone().applyMatrix4(matrix.clone().invert());
+  const modelPoint = point.clone().applyMatrix4(getInverseMatrix(part));
   // The result is null only when a maximum distance is passed.
-  return getModelBvh(geometry).closestPointToPoint(modelPoint)!.point.applyMatrix4(matrix);
+  return getModelBvh(geometry)
+    .closestPointToPoint(modelPoint)!
+    .point.applyMatrix4(getPartMatrix(part));
 }
 
-export function getSurfaceSamples({ part, geometry }: Collider): Vector3[] {
+export const getSurfaceSamples = memoizeByIdentity(({ part, geometry }: Collider) => {
   const matrix = getPartMatrix(part);
   return getModelSamples(geometry).map((sample) => sample.clone().applyMatrix4(matrix));
-}
+});
 
 /** Returns how far the surface extends from the part's centre along the unit vector `direction`. */
 export function getExtent({ part, geometry }: Collider, direction: Vector3): number {

@@ -10,6 +10,8 @@ export const SNAP_DISTANCE_M = 0.018;
 /** The distance from any surface point to the nearest sample, relative to the part's radius. */
 const SAMPLE_SPACING_RATIO = 0.25;
 const MAX_REFINEMENT_COUNT = 4;
+/** Refinement stops when a round leaves more than this share of the gap. */
+const CONVERGENCE_RATIO = 0.8;
 
 export interface Contact {
   targetPartId: string;
@@ -73,7 +75,7 @@ export function findContact(collider: Collider, target: Collider, maxGapM: numbe
     }
     partPoint = getClosestSurfacePoint(collider, point);
     point = getClosestSurfacePoint(target, partPoint);
-    if (point.distanceTo(partPoint) > 0.9 * previousGapM) {
+    if (point.distanceTo(partPoint) > CONVERGENCE_RATIO * previousGapM) {
       break;
     }
   }
@@ -93,8 +95,13 @@ function findNearestSample(
   let nearestSample: Vector3 | null = null;
   let nearestDistanceSquared = maxDistanceM ** 2;
   for (const sample of filterNearbyPoints(samples, nearbyTargetSamples, maxDistanceM)) {
-    for (const targetSample of nearbyTargetSamples) {
-      const distanceSquared = sample.distanceToSquared(targetSample);
+    const { x, y, z } = sample;
+    for (const target of nearbyTargetSamples) {
+      // Inlined: this is the innermost loop of a drag update.
+      const deltaX = target.x - x;
+      const deltaY = target.y - y;
+      const deltaZ = target.z - z;
+      const distanceSquared = deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ;
       if (distanceSquared < nearestDistanceSquared) {
         nearestSample = sample;
         nearestDistanceSquared = distanceSquared;

@@ -15,6 +15,7 @@ const HANDLE_TOUCH_RADIUS = 24;
 /** Leaves a fingertip of room between the handles of a tiny part. */
 const MIN_RING_RADIUS = 52;
 const RING_PADDING = 12;
+const RING_GROWTHS = [0, 24, 48, 72];
 /** Degrees, clockwise from the right. */
 const PREFERRED_ANGLES: Record<HandleKind, number> = { rotate: 0, move: 180, tilt: 270 };
 const ANGLE_DEVIATIONS = [0, -30, 30, -60, 60, -90, 90, -120, 120, -150, 150, 180];
@@ -25,12 +26,23 @@ export interface SelectionLayout {
   handles: Partial<Record<HandleKind, ScreenPoint>>;
 }
 
-/** Slides each handle along the ring around `part` until it is inside `area` and overlaps none. */
 export function getSelectionLayout(part: ProjectedSphere, area: ScreenRect): SelectionLayout {
   const maxRadius =
     Math.min(area.right - area.left, area.bottom - area.top) / 2 - HANDLE_TOUCH_RADIUS;
   const radius = Math.max(Math.min(part.radius + RING_PADDING, maxRadius), MIN_RING_RADIUS);
 
+  // In a corner, only a larger ring has enough of its arc inside `area`.
+  for (const growth of RING_GROWTHS) {
+    const layout = placeHandles({ ...part, radius: radius + growth }, area);
+    if (HANDLE_KINDS.every((kind) => layout.handles[kind])) {
+      return layout;
+    }
+  }
+  return placeHandles({ ...part, radius }, area);
+}
+
+/** Slides each handle along `ring` until it is inside `area` and overlaps no other. */
+function placeHandles(ring: ProjectedSphere, area: ScreenRect): SelectionLayout {
   const handles: SelectionLayout['handles'] = {};
   const isFree = (point: ScreenPoint): boolean =>
     getEdgeDistance(point, area) >= HANDLE_TOUCH_RADIUS &&
@@ -39,10 +51,13 @@ export function getSelectionLayout(part: ProjectedSphere, area: ScreenRect): Sel
   for (const kind of HANDLE_KINDS) {
     handles[kind] = ANGLE_DEVIATIONS.map((deviation) => {
       const angle = MathUtils.degToRad(PREFERRED_ANGLES[kind] + deviation);
-      return { x: part.x + radius * Math.cos(angle), y: part.y + radius * Math.sin(angle) };
+      return {
+        x: ring.x + ring.radius * Math.cos(angle),
+        y: ring.y + ring.radius * Math.sin(angle),
+      };
     }).find(isFree);
   }
-  return { ring: { ...part, radius }, handles };
+  return { ring, handles };
 }
 
 export function findHandle(

@@ -21,3 +21,6 @@ export const contentColumn = {
   maxWidth: sizes.maxContentWidth,
   alignSelf: 'center',
 } as const;
+
+/** The sphere that stands in for an object that the content package no longer holds. */
+export const NEUTRAL_SHAPE_RADIUS_M = 0.06;

@@ -3,7 +3,8 @@ import type { ComponentType } from 'react';
 import type { CameraPose } from '@/domain/camera-pose';
 import type { CollectibleObject } from '@/domain/content';
 import type { Part } from '@/domain/creation';
-import type { ArState, ScreenCircle } from '@/domain/tracking/ar-state';
+import type { ProjectedSphere } from '@/domain/figure/projection';
+import type { ArState } from '@/domain/tracking/ar-state';
 
 type Unsubscribe = () => void;
 
@@ -30,7 +31,7 @@ export interface HuntViewProps {
   overlayObject: CollectibleObject | null;
   onOverlayPress: () => void;
   /** Called up to once a frame. `circle` encloses the object; null when it is behind the camera. */
-  onOverlayMove: (circle: ScreenCircle | null) => void;
+  onOverlayMove: (circle: ProjectedSphere | null) => void;
 }
 
 export interface WorkshopViewProps {

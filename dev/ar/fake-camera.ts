@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { CameraPose } from '@/domain/camera-pose';
 import { getCameraPose } from '@/domain/orbit-camera';
-import type { ArCamera } from '@/domain/tracking/marker-geometry';
 import type { TrackingStore } from '@/rendering/viro/session/tracking-store';
 
 const HUNT_POSE: CameraPose = {
@@ -20,7 +19,7 @@ export interface FakeCameraState {
   isFloorVisible: boolean;
   /** Where the visitor stands on a circle around the floor point, in radians. */
   azimuth: number;
-  viewSize: ArCamera['viewSize'];
+  viewSize: { width: number; height: number };
 }
 
 export type FakeCamera = StoreApi<FakeCameraState>;
@@ -62,10 +61,10 @@ export function connectFakeCamera(
 
   function sendFrame(state: FakeCameraState, previousState: FakeCameraState): void {
     const { aimedSculptureId, viewSize } = state;
-    const pose = view === 'hunt' ? HUNT_POSE : getWorkshopPose(state.azimuth);
+    const cameraPose = view === 'hunt' ? HUNT_POSE : getWorkshopPose(state.azimuth);
 
     dispatch({ type: 'cameraTrackingChanged', isTracking: !state.isTrackingLost });
-    dispatch({ type: 'cameraMoved', camera: { pose, viewSize } });
+    dispatch({ type: 'cameraMoved', viewport: { cameraPose, ...viewSize } });
     dispatch({ type: 'lightMeasured', isPoor: state.isLightLow });
     dispatch({ type: 'floorHitTested', position: state.isFloorVisible ? [0, 0, 0] : null });
     if (previousState.aimedSculptureId && previousState.aimedSculptureId !== aimedSculptureId) {

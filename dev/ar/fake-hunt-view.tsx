@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { SculptureBackdrop } from '@/components/sculpture/sculpture-backdrop';
 import { useContent } from '@/context/dependencies-context';
 import { findById } from '@/domain/content';
-import type { ScreenCircle } from '@/domain/tracking/ar-state';
+import type { ProjectedSphere } from '@/domain/figure/projection';
 import { useOverlayCircleReports } from '@/rendering/viro/session/use-frame-reports';
 import type { HuntViewProps } from '@/services/ar-session';
 
@@ -31,7 +31,7 @@ export function FakeHuntView({
   const { trackingStore, fakeCamera, isAutomatic } = device;
   const { sculptures } = useContent();
   const { aimedSculptureId, isTrackingLost, viewSize } = useStore(fakeCamera);
-  const [circle, setCircle] = useState<ScreenCircle | null>(null);
+  const [circle, setCircle] = useState<ProjectedSphere | null>(null);
   useOverlayCircleReports(trackingStore, overlayObject?.sculptureId, onOverlayMove);
   useOverlayCircleReports(trackingStore, overlayObject?.sculptureId, setCircle);
 

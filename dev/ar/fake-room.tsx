@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Polygon, Svg } from 'react-native-svg';
-import type { Vector3Tuple } from 'three';
+import { Vector3, type Vector3Tuple } from 'three';
 
 import { colorTokens } from '@/constants/colors';
-import { RETICLE_RADIUS_M } from '@/domain/tracking/figure-anchor';
-import { projectSphere, type ArCamera } from '@/domain/tracking/marker-geometry';
+import { projectPoint, type Viewport } from '@/domain/figure/projection';
+import { FLOOR_RING_POINTS } from '@/domain/tracking/figure-anchor';
 
 const WALL_COLOR = '#CFC7BA';
 const TILE_COLORS = ['#8A6A4A', '#7F6143', '#937252', '#785A3E', '#866647'];
 const TILE_SIZE_M = 0.25;
 const TILES_PER_SIDE = 14;
-const RETICLE_SEGMENT_COUNT = 48;
 
 const TILES = Array.from({ length: TILES_PER_SIDE ** 2 }, (_, index): Vector3Tuple[] => {
   const x = ((index % TILES_PER_SIDE) - TILES_PER_SIDE / 2) * TILE_SIZE_M;
@@ -24,21 +23,18 @@ const TILES = Array.from({ length: TILES_PER_SIDE ** 2 }, (_, index): Vector3Tup
   ];
 });
 
-const RETICLE = Array.from({ length: RETICLE_SEGMENT_COUNT }, (_, index): Vector3Tuple => {
-  const angle = (2 * Math.PI * index) / RETICLE_SEGMENT_COUNT;
-  return [RETICLE_RADIUS_M * Math.cos(angle), 0, RETICLE_RADIUS_M * Math.sin(angle)];
-});
-
 interface FakeRoomProps {
-  camera: ArCamera;
+  viewport: Viewport;
   hasReticle: boolean;
 }
 
-/** A parquet floor in the perspective of `camera`, with the reticle at the world's origin. */
-export function FakeRoom({ camera, hasReticle }: FakeRoomProps): ReactElement {
+/** A parquet floor in the perspective of `viewport`, with the reticle at the world's origin. */
+export function FakeRoom({ viewport, hasReticle }: FakeRoomProps): ReactElement {
   // A polygon with a vertex behind the camera is left out.
   const projectPolygon = (vertices: Vector3Tuple[]): string => {
-    const points = vertices.flatMap((vertex) => projectSphere(vertex, 0, camera) ?? []);
+    const points = vertices.flatMap(
+      (vertex) => projectPoint(viewport, new Vector3(...vertex)) ?? [],
+    );
     return points.length === vertices.length ? points.map(({ x, y }) => `${x},${y}`).join(' ') : '';
   };
 
@@ -50,7 +46,7 @@ export function FakeRoom({ camera, hasReticle }: FakeRoomProps): ReactElement {
       })}
       {hasReticle && (
         <Polygon
-          points={projectPolygon(RETICLE)}
+          points={projectPolygon(FLOOR_RING_POINTS)}
           fill="none"
           stroke={colorTokens.goldLight}
           strokeWidth={4}

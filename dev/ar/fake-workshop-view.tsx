@@ -26,7 +26,7 @@ export function FakeWorkshopView({
   onCameraPoseChange,
 }: FakeWorkshopViewProps): ReactElement {
   const { trackingStore, fakeCamera, isAutomatic } = device;
-  const camera = useStore(trackingStore, (state) => state.camera);
+  const viewport = useStore(trackingStore, (state) => state.viewport);
   const { floorStatus } = useArState();
   const models = useModelLibrary();
   const [cameraPose, setCameraPose] = useState<CameraPose | null>(null);
@@ -44,7 +44,9 @@ export function FakeWorkshopView({
 
   return (
     <FakeArHost device={device} view="workshop">
-      {camera && <MemoizedFakeRoom camera={camera} hasReticle={floorStatus !== 'searching'} />}
+      {viewport && (
+        <MemoizedFakeRoom viewport={viewport} hasReticle={floorStatus !== 'searching'} />
+      )}
       {floorStatus === 'confirmed' && cameraPose && models.status === 'ready' && (
         <FigureCanvas
           modelLibrary={models.modelLibrary}

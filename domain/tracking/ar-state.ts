@@ -10,10 +10,3 @@ export interface ArState {
   /** `detected`: the reticle lies on a horizontal plane. `confirmed`: the figure stands there. */
   floorStatus: 'searching' | 'detected' | 'confirmed';
 }
-
-/** A circle in an AR view, in points from its top left corner. */
-export interface ScreenCircle {
-  x: number;
-  y: number;
-  radius: number;
-}

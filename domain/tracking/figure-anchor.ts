@@ -3,9 +3,15 @@ import { Vector3, type Vector3Tuple } from 'three';
 import type { CameraPose } from '@/domain/camera-pose';
 
 const Y_AXIS = new Vector3(0, 1, 0);
+const FLOOR_RING_RADIUS_M = 0.16;
+const FLOOR_RING_SEGMENT_COUNT = 48;
 
-/** The ring on the floor that marks where the figure will stand, and then where it stands. */
-export const RETICLE_RADIUS_M = 0.16;
+/** A closed line around the origin. It marks where the figure will stand, then where it stands. */
+export const FLOOR_RING_POINTS = Array.from({ length: FLOOR_RING_SEGMENT_COUNT + 1 }, (_, index) =>
+  new Vector3(FLOOR_RING_RADIUS_M, 0, 0)
+    .applyAxisAngle(Y_AXIS, (2 * Math.PI * index) / FLOOR_RING_SEGMENT_COUNT)
+    .toArray(),
+);
 
 /** The origin of figure space in world space, and its rotation about the vertical. */
 export interface FigureAnchor {

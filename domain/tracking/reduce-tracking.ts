@@ -1,7 +1,9 @@
 import type { Vector3Tuple } from 'three';
 
+import type { Viewport } from '@/domain/figure/projection';
+
 import { createFigureAnchor } from './figure-anchor';
-import { selectAimedMarker, type ArCamera, type MarkerAnchor } from './marker-geometry';
+import { selectAimedMarker, type MarkerAnchor } from './marker-geometry';
 import {
   getFloorPoint,
   getRetainedMarker,
@@ -16,7 +18,7 @@ export type TrackingEvent =
   | { type: 'deadlineReached' }
   /** Also proves that the camera delivers frames. */
   | { type: 'cameraTrackingChanged'; isTracking: boolean }
-  | { type: 'cameraMoved'; camera: ArCamera }
+  | { type: 'cameraMoved'; viewport: Viewport }
   | { type: 'lightMeasured'; isPoor: boolean }
   | { type: 'registrationChanged'; isRegistering: boolean }
   | { type: 'anchorUpdated'; anchor: MarkerAnchor }
@@ -47,7 +49,7 @@ function applyEvent(state: TrackingState, event: TrackingEvent): TrackingState {
     case 'cameraTrackingChanged':
       return setCameraTracking(state, event.isTracking);
     case 'cameraMoved':
-      return { ...state, camera: event.camera };
+      return { ...state, viewport: event.viewport };
     case 'lightMeasured':
       return { ...state, poorLightSince: event.isPoor ? (state.poorLightSince ?? now) : null };
     case 'registrationChanged':
@@ -97,17 +99,17 @@ function setFloorHit(state: TrackingState, position: Vector3Tuple | null): Track
 
 function confirmFloor(state: TrackingState): TrackingState {
   const floorPoint = getFloorPoint(state);
-  if (!floorPoint || !state.camera) {
+  if (!floorPoint || !state.viewport) {
     return state;
   }
-  const figureAnchor = createFigureAnchor(floorPoint, state.camera.pose);
+  const figureAnchor = createFigureAnchor(floorPoint, state.viewport.cameraPose);
   return { ...state, figureAnchor, floorHit: null };
 }
 
 function updateAimedMarker(state: TrackingState): TrackingState {
   const previousSculptureId = state.aimedMarker?.sculptureId ?? null;
   const sculptureId = state.isCameraTracking
-    ? selectAimedMarker(state.anchors, state.camera, previousSculptureId)
+    ? selectAimedMarker(state.anchors, state.viewport, previousSculptureId)
     : null;
   if (sculptureId === previousSculptureId) {
     return state;

@@ -1,8 +1,10 @@
 import type { Vector3Tuple } from 'three';
 
+import type { Viewport } from '@/domain/figure/projection';
+
 import type { ArState, TrackingWarning } from './ar-state';
 import type { FigureAnchor } from './figure-anchor';
-import type { ArCamera, MarkerAnchor } from './marker-geometry';
+import type { MarkerAnchor } from './marker-geometry';
 
 export const STABLE_TRACKING_MS = 500;
 /** How long a stable marker stays recognised after its loss, because people walk past. */
@@ -27,7 +29,8 @@ export interface TrackingState {
   hasCameraFrames: boolean;
   isCameraTracking: boolean;
   isRegisteringMarkers: boolean;
-  camera: ArCamera | null;
+  /** Its camera is in world space. */
+  viewport: Viewport | null;
   anchors: readonly MarkerAnchor[];
   aimedMarker: MarkerTrack | null;
   lastStableMarker: (MarkerTrack & { lostAt: number }) | null;
@@ -43,7 +46,7 @@ export const INITIAL_TRACKING_STATE: TrackingState = {
   hasCameraFrames: false,
   isCameraTracking: false,
   isRegisteringMarkers: false,
-  camera: null,
+  viewport: null,
   anchors: [],
   aimedMarker: null,
   lastStableMarker: null,

@@ -10,7 +10,7 @@ import { durationsMs } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
 import { useProgressStore } from '@/context/stores-context';
 import { getById, type CollectibleObject, type Quiz, type Sculpture } from '@/domain/content';
-import type { ScreenCircle } from '@/domain/tracking/ar-state';
+import type { ProjectedSphere } from '@/domain/figure/projection';
 
 import { FoundReward } from './overlay/found-reward';
 
@@ -18,7 +18,7 @@ export interface Discovery {
   sculpture: Sculpture;
   quiz: Quiz | undefined;
   /** Set when the visitor has just tapped `object`, which was shown at `circle`. */
-  find?: { object: CollectibleObject; circle: ScreenCircle | null };
+  find?: { object: CollectibleObject; circle: ProjectedSphere | null };
 }
 
 interface DiscoveryFlowProps {

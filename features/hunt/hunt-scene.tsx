@@ -5,7 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { SculptureBackdrop } from '@/components/sculpture/sculpture-backdrop';
 import { useDependencies } from '@/context/dependencies-context';
 import { findById, type Sculpture } from '@/domain/content';
-import type { ScreenCircle } from '@/domain/tracking/ar-state';
+import type { ProjectedSphere } from '@/domain/figure/projection';
 import type { ScanResult } from '@/domain/tracking/scan-result';
 
 import { ObjectOverlay } from './overlay/object-overlay';
@@ -22,7 +22,7 @@ interface HuntSceneProps {
   result: ScanResult | null;
   /** The sculpture whose plaque code the visitor typed. */
   typedSculpture: Sculpture | null;
-  onTapObject: (circle: ScreenCircle | null) => void;
+  onTapObject: (circle: ProjectedSphere | null) => void;
 }
 
 /** The camera image with the hidden object. A photo stands in wherever the camera is not used. */
@@ -35,14 +35,14 @@ export function HuntScene({
 }: HuntSceneProps): ReactElement {
   const { arViews, content } = useDependencies();
   const { width, height } = useSafeAreaFrame();
-  const markerCircle = useSharedValue<ScreenCircle | null>(null);
-  const photoCircle = useDerivedValue<ScreenCircle | null>(() => ({
+  const markerCircle = useSharedValue<ProjectedSphere | null>(null);
+  const photoCircle = useDerivedValue<ProjectedSphere | null>(() => ({
     x: width / 2,
     y: height * PHOTO_CIRCLE_Y_RATIO,
     radius: height * PHOTO_CIRCLE_RADIUS_RATIO,
   }));
   const moveOverlay = useCallback(
-    (circle: ScreenCircle | null) => markerCircle.set(circle),
+    (circle: ProjectedSphere | null) => markerCircle.set(circle),
     [markerCircle],
   );
 

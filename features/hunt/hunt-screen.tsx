@@ -13,7 +13,7 @@ import { useContent } from '@/context/dependencies-context';
 import { useProgressStore } from '@/context/stores-context';
 import { useProgressSummary } from '@/context/use-progress-summary';
 import { findById } from '@/domain/content';
-import type { ScreenCircle } from '@/domain/tracking/ar-state';
+import type { ProjectedSphere } from '@/domain/figure/projection';
 import type { ScanResult } from '@/domain/tracking/scan-result';
 import { useLocalizeField } from '@/locales/use-language';
 
@@ -52,7 +52,7 @@ export function HuntScreen(): ReactElement {
   const isSearching = hasPrompt && camera.isRunning && !result;
   const openKeypad = (): void => setIsKeypadOpen(true);
 
-  const tapObject = (circle: ScreenCircle | null): void => {
+  const tapObject = (circle: ProjectedSphere | null): void => {
     if (result?.type !== 'tappable') {
       return;
     }

@@ -15,7 +15,7 @@ import { LottieAnimation } from '@/components/lottie-animation';
 import { colorTokens } from '@/constants/colors';
 import { durationsMs } from '@/constants/motion';
 import type { CollectibleObject } from '@/domain/content';
-import type { ScreenCircle } from '@/domain/tracking/ar-state';
+import type { ProjectedSphere } from '@/domain/figure/projection';
 
 const OBJECT_SIZE = 240;
 const BURST_SIZE = 480;
@@ -25,7 +25,7 @@ const START_TILT_DEGREES = -14;
 interface FoundRewardProps {
   object: CollectibleObject;
   /** Where the jump starts. Null starts it at the centre. */
-  origin: ScreenCircle | null;
+  origin: ProjectedSphere | null;
 }
 
 /** The object jumps forward among sparkles. Covers the screen, so a second tap does nothing. */

@@ -10,7 +10,7 @@ import { LottieAnimation } from '@/components/lottie-animation';
 import { Touchable } from '@/components/ui/touchable';
 import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import type { AssetId } from '@/domain/content';
-import type { ScreenCircle } from '@/domain/tracking/ar-state';
+import type { ProjectedSphere } from '@/domain/figure/projection';
 
 import { StabilityRing } from './stability-ring';
 
@@ -19,7 +19,7 @@ const LAYOUT_RADIUS = 100;
 const MIN_RADIUS = 44;
 
 interface ObjectOverlayProps {
-  circle: DerivedValue<ScreenCircle | null>;
+  circle: DerivedValue<ProjectedSphere | null>;
   isTappable: boolean;
   /** A picture of the object, for when no AR view draws it. */
   image?: AssetId;

@@ -16,10 +16,10 @@ export function useOverlayCircleReports(
 ): void {
   useEffect(
     () =>
-      subscribeToFrames(trackingStore, ({ anchors, camera }) => {
+      subscribeToFrames(trackingStore, ({ anchors, viewport }) => {
         const anchor = anchors.find((candidate) => candidate.sculptureId === sculptureId);
-        if (anchor && camera) {
-          onOverlayMove(getOverlayCircle(anchor, camera));
+        if (anchor && viewport) {
+          onOverlayMove(getOverlayCircle(anchor, viewport));
         }
       }),
     [trackingStore, sculptureId, onOverlayMove],
@@ -32,9 +32,9 @@ export function useCameraPoseReports(
 ): void {
   useEffect(
     () =>
-      subscribeToFrames(trackingStore, ({ camera, figureAnchor }) => {
-        if (camera && figureAnchor) {
-          onCameraPoseChange(convertPoseToFigureSpace(camera.pose, figureAnchor));
+      subscribeToFrames(trackingStore, ({ viewport, figureAnchor }) => {
+        if (viewport && figureAnchor) {
+          onCameraPoseChange(convertPoseToFigureSpace(viewport.cameraPose, figureAnchor));
         }
       }),
     [trackingStore, onCameraPoseChange],
@@ -47,8 +47,8 @@ function subscribeToFrames(
   listener: (state: TrackingState) => void,
 ): () => void {
   listener(trackingStore.getState());
-  return trackingStore.subscribe((state, { camera, figureAnchor }) => {
-    if (state.camera !== camera || state.figureAnchor !== figureAnchor) {
+  return trackingStore.subscribe((state, { viewport, figureAnchor }) => {
+    if (state.viewport !== viewport || state.figureAnchor !== figureAnchor) {
       listener(state);
     }
   });

@@ -1,0 +1,82 @@
+import { ViroARSceneNavigator } from '@reactvision/react-viro';
+import { useKeepAwake } from 'expo-keep-awake';
+import { createContext, use, useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ContentPackage } from '@/domain/content';
+import { registerMaterials } from '@/rendering/viro/materials';
+import type { TrackingStore } from '@/rendering/viro/session/tracking-store';
+
+import type { Unproject } from './field-of-view';
+import type { AcquireLock } from './navigator-lock';
+import { TrackedScene, type TrackedSceneProps } from './tracked-scene';
+
+/** What all Viro views of the app share. */
+export interface ViroRuntime {
+  content: ContentPackage;
+  trackingStore: TrackingStore;
+  acquireNavigatorLock: AcquireLock;
+}
+
+// The navigator reads `initialScene` once, so later props reach the scene through this context.
+const ScenePropsContext = createContext<Omit<TrackedSceneProps, 'unproject'> | null>(null);
+
+interface InitialSceneProps {
+  arSceneNavigator: { unproject: Unproject };
+}
+
+function InitialScene({ arSceneNavigator }: InitialSceneProps): ReactElement {
+  return <TrackedScene unproject={arSceneNavigator.unproject} {...use(ScenePropsContext)!} />;
+}
+
+// Viro's type for a scene omits the props that its navigator passes.
+const INITIAL_SCENE = { scene: InitialScene as () => ReactElement };
+
+interface ArHostProps extends Pick<
+  TrackedSceneProps,
+  'anchorDetectionTypes' | 'onCameraARHitTest' | 'children'
+> {
+  runtime: ViroRuntime;
+}
+
+/** The only component that mounts a Viro navigator. `children` are the nodes of its scene. */
+export function ArHost({ runtime, ...sceneProps }: ArHostProps): ReactElement {
+  const { content, trackingStore, acquireNavigatorLock } = runtime;
+  const [hasLock, setHasLock] = useState(false);
+  const [viewSize, setViewSize] = useState<TrackedSceneProps['viewSize'] | null>(null);
+
+  // Walking between works involves no touch, and a locked screen would end the session.
+  useKeepAwake();
+
+  useEffect(
+    () =>
+      acquireNavigatorLock(() => {
+        registerMaterials(content);
+        setHasLock(true);
+      }),
+    [acquireNavigatorLock, content],
+  );
+
+  return (
+    <View
+      aria-hidden
+      testID="ar-host"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setViewSize({ width: layout.width, height: layout.height })
+      }
+      style={StyleSheet.absoluteFill}
+    >
+      {hasLock && viewSize && (
+        <ScenePropsContext value={{ trackingStore, viewSize, ...sceneProps }}>
+          <ViroARSceneNavigator
+            initialScene={INITIAL_SCENE}
+            provider="none"
+            autofocus
+            numberOfTrackedImages={2}
+            bloomEnabled={false}
+          />
+        </ScenePropsContext>
+      )}
+    </View>
+  );
+}

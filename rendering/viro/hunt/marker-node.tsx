@@ -1,0 +1,45 @@
+import { ViroARImageMarker, type ViroAnchor } from '@reactvision/react-viro';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { Vector3 } from 'three';
+
+import type { Sculpture } from '@/domain/content';
+import { convertFromViroRotation } from '@/rendering/viro/euler-angles';
+import type { TrackingStore } from '@/rendering/viro/session/tracking-store';
+
+import { getTargetName } from './marker-targets';
+
+interface MarkerNodeProps {
+  sculpture: Sculpture;
+  trackingStore: TrackingStore;
+  children: ReactNode;
+}
+
+/** Registers the marker of `sculpture` while mounted, and translates its anchor events. */
+export const MarkerNode = memo(function MarkerNode({
+  sculpture,
+  trackingStore: { dispatch },
+  children,
+}: MarkerNodeProps): ReactElement {
+  const updateAnchor = ({ position, rotation, trackingMethod }: ViroAnchor): void =>
+    dispatch({
+      type: 'anchorUpdated',
+      anchor: {
+        sculptureId: sculpture.id,
+        widthM: sculpture.markerWidthM,
+        position,
+        normal: new Vector3(0, 1, 0).applyEuler(convertFromViroRotation(rotation)).toArray(),
+        isTracked: trackingMethod === undefined ? null : trackingMethod === 'tracking',
+      },
+    });
+
+  return (
+    <ViroARImageMarker
+      target={getTargetName(sculpture)}
+      onAnchorFound={updateAnchor}
+      onAnchorUpdated={updateAnchor}
+      onAnchorRemoved={() => dispatch({ type: 'anchorRemoved', sculptureId: sculpture.id })}
+    >
+      {children}
+    </ViroARImageMarker>
+  );
+});

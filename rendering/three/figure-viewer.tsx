@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Part } from '@/domain/creation';
 import { frameBounds, getCameraPose } from '@/domain/orbit-camera';
@@ -32,7 +33,7 @@ export function FigureViewer({
   hasPlinth = true,
 }: FigureViewerProps): ReactElement {
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
-  const { angles, gesture } = useTurntable(turnsOnce);
+  const { angles, gesture } = useTurntable({ turnsOnce, isMotionReduced: useReducedMotion() });
   const bounds = useMemo(() => getExhibitBounds(parts, modelLibrary), [parts, modelLibrary]);
   const cameraPose = useMemo(
     () => (aspectRatio ? getCameraPose(frameBounds(bounds, aspectRatio, angles)) : null),

@@ -4,11 +4,10 @@ import { GLTFLoader } from 'three/examples/jsm/loaders/GLTFLoader.js';
 import glossyMatcap from '@/assets/matcaps/matcap_glossy.png';
 import matteMatcap from '@/assets/matcaps/matcap_matte.png';
 import metalMatcap from '@/assets/matcaps/matcap_metal.png';
+import { NEUTRAL_SHAPE_RADIUS_M } from '@/constants/layout';
 import type { CollectibleObject, ContentPackage, Surface } from '@/domain/content';
 import type { AssetReader } from '@/services/asset-reader';
 import type { ModelLibrary, ModelLibraryLoader, SurfaceAppearance } from '@/services/model-library';
-
-const NEUTRAL_SHAPE_RADIUS_M = 0.06;
 
 export function createModelLibraryLoader(
   content: ContentPackage,

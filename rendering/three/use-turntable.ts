@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Easing } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { durationsMs } from '@/constants/motion';
 import { FRONT_ANGLES, rotateOrbit, type OrbitAngles } from '@/domain/orbit-camera';
@@ -22,6 +21,11 @@ const FULL_TURN: Spin = {
   easing: Easing.inOut(Easing.cubic),
 };
 
+interface TurntableOptions {
+  turnsOnce: boolean;
+  isMotionReduced: boolean;
+}
+
 interface Turntable {
   angles: OrbitAngles;
   gesture: ComposedGesture;
@@ -31,8 +35,7 @@ interface Turntable {
  * Camera angles that follow a drag and decelerate after it. A tap turns one step, for visitors who
  * cannot drag. `turnsOnce` starts with one full turn.
  */
-export function useTurntable(turnsOnce: boolean): Turntable {
-  const isMotionReduced = useReducedMotion();
+export function useTurntable({ turnsOnce, isMotionReduced }: TurntableOptions): Turntable {
   const [angles, setAngles] = useState(FRONT_ANGLES);
   const [spin, setSpin] = useState(turnsOnce && !isMotionReduced ? FULL_TURN : null);
 

@@ -45,6 +45,7 @@ export function createFigureScene(
     mesh.name = part.id;
     mesh.matrix = getPartMatrix(part);
     mesh.matrixAutoUpdate = false;
+    mesh.matrixWorldNeedsUpdate = true;
     scene.add(mesh);
     drawnParts.set(part, { mesh, bounds: estimatePartBounds(part, mesh.geometry) });
   }

@@ -42,6 +42,8 @@ interface DrawnPreview {
   /** Carries the preview's motion. */
   pivot: Group;
   addedAtS: number;
+  /** True when the object was collected while the scene was on screen. */
+  isNew: boolean;
 }
 
 export function createObjectGridScene(modelLibrary: ModelLibrary): ObjectGridScene {
@@ -51,16 +53,16 @@ export function createObjectGridScene(modelLibrary: ModelLibrary): ObjectGridSce
   camera.position.z = CAMERA_DISTANCE;
   camera.near = CAMERA_DISTANCE - DEPTH_RANGE;
   camera.far = CAMERA_DISTANCE + DEPTH_RANGE;
-  let drawnPreviews = new Map<string, DrawnPreview>();
+  let drawnPreviews: Map<string, DrawnPreview> | null = null;
   let elapsedS = 0;
 
-  function createDrawnPreview(objectId: string): DrawnPreview {
+  function createDrawnPreview(objectId: string, isNew: boolean): DrawnPreview {
     const mesh = new Mesh(getGeometry(objectId), getMaterial(objectId, null));
     applyImagePose(mesh);
     const pivot = new Group().add(mesh);
     const square = new Group().add(pivot);
     square.name = objectId;
-    return { square, pivot, addedAtS: elapsedS };
+    return { square, pivot, addedAtS: elapsedS, isNew };
   }
 
   return {
@@ -71,7 +73,9 @@ export function createObjectGridScene(modelLibrary: ModelLibrary): ObjectGridSce
       drawnPreviews = new Map();
       scene.clear();
       for (const { objectId, centerX, centerY, size } of previews) {
-        const drawnPreview = previousPreviews.get(objectId) ?? createDrawnPreview(objectId);
+        const drawnPreview =
+          previousPreviews?.get(objectId) ??
+          createDrawnPreview(objectId, previousPreviews !== null);
         drawnPreview.square.position.set(centerX - width / 2, height / 2 - centerY, 0);
         drawnPreview.square.scale.setScalar(size);
         drawnPreviews.set(objectId, drawnPreview);
@@ -80,10 +84,9 @@ export function createObjectGridScene(modelLibrary: ModelLibrary): ObjectGridSce
     },
     advanceTime(deltaS) {
       elapsedS += deltaS;
-      drawnPreviews.forEach(({ square, pivot, addedAtS }) => {
+      drawnPreviews?.forEach(({ square, pivot, addedAtS, isNew }) => {
         const ageS = elapsedS - addedAtS;
-        // A preview that joins a running scene has just been collected.
-        const arrival = getArrivalPose(addedAtS > 0 ? ageS : 0);
+        const arrival = getArrivalPose(isNew ? ageS : 0);
         const angle = getTurnAngle(ageS, square.position.x - square.position.y) + arrival.angle;
         pivot.quaternion.setFromAxisAngle(TURN_AXIS, angle);
         pivot.scale.setScalar(arrival.scale);

@@ -1,0 +1,53 @@
+import content from '../../content/generated/content.json';
+import { getLocalizedText } from '../../domain/language';
+import { defineScreenshots } from '../support/screenshots';
+import { openApp, tapButton } from '../support/test';
+
+const url = '/gallery';
+const CANVAS_START_MS = 2500;
+const FULL_TURN_MS = 4000;
+
+defineScreenshots('gallery hidden objects', async ({ page, language, t, captureScreen }) => {
+  const clue = getLocalizedText(content.objects[4], 'clue', language);
+
+  await openApp(page, 'nothing_found', { url });
+  await captureScreen('gallery-nothing-found');
+  await tapButton(page, t('gallery.lockedLabel', { number: 5, clue }));
+  await captureScreen('gallery-hint');
+  await tapButton(page, t('gallery.makeNext'));
+  await captureScreen('gallery-hint-next');
+});
+
+defineScreenshots('gallery collecting', async ({ page, language, t, captureScreen }) => {
+  const getName = (index: number) => getLocalizedText(content.objects[index], 'name', language);
+
+  await openApp(page, 'in_progress', { url, foundCount: 6, collectedCount: 4 });
+  await captureScreen('gallery-in-progress', CANVAS_START_MS);
+  await tapButton(page, t('gallery.collectLabel', { name: getName(4) }));
+  await captureScreen('gallery-collecting', 150);
+  await tapButton(page, getName(3));
+  await captureScreen('gallery-detail', FULL_TURN_MS);
+  await tapButton(page, t('gallery.facts'));
+  await captureScreen('gallery-facts');
+  await tapButton(page, t('common.continue'));
+  await tapButton(page, t('gallery.quiz'));
+  await captureScreen('gallery-quiz');
+});
+
+defineScreenshots('gallery completion', async ({ page, language, t, captureScreen }) => {
+  const name = getLocalizedText(content.objects[11], 'name', language);
+
+  await openApp(page, 'all_found', { url });
+  await tapButton(page, t('gallery.collectLabel', { name }));
+  await page.getByRole('heading', { name: t('gallery.celebrationTitle') }).waitFor();
+  await captureScreen('gallery-celebration', 1300);
+  await tapButton(page, t('gallery.celebrationDismiss'));
+  await captureScreen('gallery-complete');
+});
+
+defineScreenshots('gallery without models', async ({ page, language, captureScreen }) => {
+  await openApp(page, 'model_load_failure', { url });
+  await captureScreen('gallery-model-failure');
+  await tapButton(page, getLocalizedText(content.objects[0], 'name', language));
+  await captureScreen('gallery-detail-model-failure');
+});

@@ -1,0 +1,31 @@
+import { OBJECT_COUNT } from '@/domain/content';
+
+import { getGridLayout, getSlotPosition } from './grid-layout';
+
+test('has three columns at the default font scale', () => {
+  expect(getGridLayout(358, 1).columnCount).toBe(3);
+});
+
+test('has two columns at font scale 2', () => {
+  expect(getGridLayout(358, 2).columnCount).toBe(2);
+});
+
+test('makes slots taller for larger text', () => {
+  expect(getGridLayout(358, 1.3).slotHeight).toBeGreaterThan(getGridLayout(358, 1).slotHeight);
+});
+
+test.each([
+  [288, 1],
+  [568, 1],
+  [358, 2],
+])(
+  'ends the last slot at the corner of the grid for width %d and fontScale %d',
+  (width, fontScale) => {
+    const layout = getGridLayout(width, fontScale);
+
+    const { left, top } = getSlotPosition(layout, OBJECT_COUNT - 1);
+
+    expect(left + layout.slotWidth).toBeCloseTo(width);
+    expect(top + layout.slotHeight).toBeCloseTo(layout.height);
+  },
+);

@@ -1,0 +1,215 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { durationsMs } from '@/constants/motion';
+import { bundledContent } from '@/services/bundled-content';
+import { setAppState } from '@/tests/support/device-events';
+import { glRecord, layOutCanvas, resetGlRecord } from '@/tests/support/mock-expo-gl';
+import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+
+jest.mock('expo-gl', () => require('@/tests/support/mock-expo-gl'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+const { objects } = bundledContent;
+const [collectedObject, foundObject] = objects;
+const lastObject = objects[11];
+const CELEBRATION_TITLE = 'All twelve are yours!';
+const HIDDEN = { includeHiddenElements: true };
+
+function renderGallery(foundCount = 2, collectedCount = 1) {
+  return renderApp('in_progress', { url: '/gallery', foundCount, collectedCount });
+}
+
+async function renderGalleryWithCanvas(foundCount?: number, collectedCount?: number) {
+  await renderGallery(foundCount, collectedCount);
+  await screen.findByTestId('scene-canvas', HIDDEN);
+  layOutCanvas();
+  await advanceTime(100);
+  await advanceTime(100);
+}
+
+async function countUpcomingFrames() {
+  await advanceTime(100);
+  resetGlRecord();
+  await advanceTime(500);
+  return glRecord.drawCallCountsByFrame.length;
+}
+
+async function navigateTo(url: '/' | '/gallery') {
+  act(() => router.navigate(url));
+  await advanceTime(0);
+}
+
+beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
+
+describe('slots', () => {
+  test('are all locked before the first find', async () => {
+    await renderGallery(0, 0);
+
+    expect(screen.getAllByRole('button', { name: /^Hidden object/ })).toHaveLength(12);
+  });
+
+  test('do not name a locked object', async () => {
+    await renderGallery();
+
+    expect(screen.queryByText(lastObject.nameEn)).toBeNull();
+  });
+});
+
+test.each([
+  [0, 0, 'Tap a shape to see its hint.'],
+  [2, 1, 'One find is waiting for you.'],
+  [4, 1, '3 finds are waiting for you.'],
+  [5, 5, '7 objects are still hidden.'],
+  [12, 12, 'Your collection is complete.'],
+])('summarises %d found and %d collected as "%s"', async (foundCount, collectedCount, subtitle) => {
+  await renderGallery(foundCount, collectedCount);
+
+  expect(screen.getByText(subtitle)).toBeOnTheScreen();
+});
+
+describe('Collect', () => {
+  test('is still done after a restart', async () => {
+    const { restartApp } = await renderGallery();
+
+    await pressButton(`Collect ${foundObject.nameEn}`);
+    await restartApp('/gallery');
+
+    expect(screen.getByText('2/12 collected')).toBeOnTheScreen();
+  });
+
+  test('is announced', async () => {
+    await renderGallery();
+
+    await pressButton(`Collect ${foundObject.nameEn}`);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining(`${foundObject.nameEn} collected`),
+    );
+  });
+
+  test('ignores the second tap of a double tap', async () => {
+    await renderGallery();
+
+    await pressButton(`Collect ${foundObject.nameEn}`);
+    await pressButton(foundObject.nameEn);
+
+    expect(screen.queryByText('Found at')).toBeNull();
+  });
+});
+
+describe('the celebration', () => {
+  async function collectLastObject() {
+    await renderGallery(12, 11);
+    await pressButton(`Collect ${lastObject.nameEn}`);
+  }
+
+  test('follows the twelfth object and leads to the Workshop', async () => {
+    await collectLastObject();
+    await advanceTime(durationsMs.reward);
+
+    await pressButton('Open the Workshop');
+
+    expect(screen).toHavePathname('/workshop');
+  });
+
+  test('does not follow the eleventh object', async () => {
+    await renderGallery(12, 10);
+
+    await pressButton(`Collect ${lastObject.nameEn}`);
+    await advanceTime(durationsMs.reward);
+
+    expect(screen.queryByText(CELEBRATION_TITLE)).toBeNull();
+  });
+
+  test('does not repeat when a complete Gallery opens', async () => {
+    await renderGallery(12, 12);
+
+    await advanceTime(durationsMs.reward);
+
+    expect(screen.queryByText(CELEBRATION_TITLE)).toBeNull();
+  });
+
+  test('waits until a visitor who changed tabs returns', async () => {
+    await collectLastObject();
+
+    await navigateTo('/');
+    await advanceTime(durationsMs.reward);
+    expect(screen.queryByText(CELEBRATION_TITLE)).toBeNull();
+
+    await navigateTo('/gallery');
+    expect(screen.getByText(CELEBRATION_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('previews', () => {
+  const getImage = () => screen.getByTestId(`object-image-${collectedObject.id}`, HIDDEN);
+
+  test('are drawn by one canvas with one draw call each', async () => {
+    await renderGalleryWithCanvas(12, 12);
+
+    expect(screen.getAllByTestId('scene-canvas', HIDDEN)).toHaveLength(1);
+    expect(glRecord.drawCallCountsByFrame.at(-1)).toBe(12);
+  });
+
+  test('are images until the canvas has drawn', async () => {
+    await renderGallery();
+
+    expect(getImage()).not.toHaveStyle({ opacity: 0 });
+  });
+
+  test('replace the images once the canvas has drawn', async () => {
+    await renderGalleryWithCanvas();
+
+    expect(getImage()).toHaveStyle({ opacity: 0 });
+  });
+
+  test('become images again in the background', async () => {
+    await renderGalleryWithCanvas();
+
+    await setAppState('background');
+    await advanceTime(100);
+
+    expect(getImage()).not.toHaveStyle({ opacity: 0 });
+  });
+
+  test('keep turning', async () => {
+    await renderGalleryWithCanvas();
+
+    expect(await countUpcomingFrames()).toBeGreaterThan(0);
+  });
+
+  test('draw no frame behind a sheet', async () => {
+    await renderGalleryWithCanvas();
+
+    await pressButton(/^Hidden object 12/);
+
+    expect(await countUpcomingFrames()).toBe(0);
+  });
+
+  test('do not turn with reduced motion', async () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+
+    await renderGalleryWithCanvas();
+
+    expect(await countUpcomingFrames()).toBe(0);
+  });
+
+  test('lose their canvas when the tab loses focus', async () => {
+    await renderGalleryWithCanvas();
+
+    await navigateTo('/');
+
+    expect(screen.queryByTestId('scene-canvas', HIDDEN)).toBeNull();
+  });
+
+  test('get their canvas on Retry after the models failed to load', async () => {
+    await renderApp('model_load_failure', { url: '/gallery' });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByTestId('scene-canvas', HIDDEN)).toBeOnTheScreen();
+  });
+});

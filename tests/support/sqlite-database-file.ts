@@ -5,7 +5,7 @@ import type { DatabaseFile, SqlConnection, SqlValue } from '@/services/sql-conne
 // Compiled once, before any test installs fake timers.
 const sqlJsPromise = initSqlJs();
 
-export interface SqliteDatabaseFile extends DatabaseFile {
+interface SqliteDatabaseFile extends DatabaseFile {
   /** Closes the open connection and returns the committed file content. */
   exportBytes(): Uint8Array | undefined;
 }
@@ -17,39 +17,33 @@ export interface SqliteDatabaseFile extends DatabaseFile {
 export function createSqliteDatabaseFile(initialBytes?: Uint8Array): SqliteDatabaseFile {
   let fileBytes = initialBytes;
   let openDatabase: Database | null = null;
+  let hasRunStatement = false;
 
   function closeDatabase(): void {
-    if (openDatabase) {
+    // A corrupt file runs no statement, and sql.js cannot export it.
+    if (openDatabase && hasRunStatement) {
+      // SAVEPOINT opens a transaction if none is open, so ROLLBACK is valid in either case.
+      openDatabase.exec('SAVEPOINT closing; ROLLBACK');
       fileBytes = openDatabase.export();
-      openDatabase.close();
-      openDatabase = null;
     }
+    openDatabase?.close();
+    openDatabase = null;
+    hasRunStatement = false;
   }
 
   function createConnection(database: Database): SqlConnection {
-    function getDatabase(): Database {
-      if (database !== openDatabase) {
-        throw new Error('connection is closed');
-      }
-      return database;
+    async function runStatement<Row>(source: string, parameters?: SqlValue[]): Promise<Row[]> {
+      const [{ columns, values } = { columns: [], values: [] }] = database.exec(source, parameters);
+      hasRunStatement = true;
+      return values.map(
+        (row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])) as Row,
+      );
     }
 
     return {
-      async execAsync(source) {
-        getDatabase().exec(source);
-      },
-      async runAsync(source, parameters) {
-        getDatabase().run(source, parameters);
-      },
-      async getAllAsync<Row>(source: string, parameters: SqlValue[]) {
-        const statement = getDatabase().prepare(source, parameters);
-        const rows: Row[] = [];
-        while (statement.step()) {
-          rows.push(statement.getAsObject() as Row);
-        }
-        statement.free();
-        return rows;
-      },
+      execAsync: async (source) => void (await runStatement(source)),
+      runAsync: runStatement,
+      getAllAsync: runStatement,
       closeAsync: async () => closeDatabase(),
     };
   }

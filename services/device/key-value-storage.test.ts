@@ -1,0 +1,21 @@
+import { createDeviceKeyValueStorage } from './key-value-storage';
+
+const mockMmkv = { getString: jest.fn(), setString: jest.fn(() => true) };
+
+jest.mock('react-native-mmkv-storage', () => ({
+  MMKVLoader: jest.fn(() => ({ initialize: () => mockMmkv })),
+}));
+
+test('throws when MMKV reports success without storing the value', () => {
+  mockMmkv.getString.mockReturnValue('old');
+
+  expect(() => createDeviceKeyValueStorage().setString('key', 'new')).toThrow('key "key"');
+});
+
+test('accepts a value that reads back equal', () => {
+  mockMmkv.getString.mockReturnValue('new');
+
+  createDeviceKeyValueStorage().setString('key', 'new');
+
+  expect(mockMmkv.setString).toHaveBeenLastCalledWith('key', 'new');
+});

@@ -1,0 +1,52 @@
+import {
+  createTestDevice,
+  readState,
+  readStateAfterRestart,
+  startSeededApp,
+} from '@/tests/storage/storage-harness';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function resetSeededApp(deleteCreations: boolean) {
+  const { device, stores } = await startSeededApp();
+  const oldState = await readState(stores);
+  stores.resetProgress({ deleteCreations });
+  await jest.runAllTimersAsync();
+  return {
+    device,
+    oldState,
+    newState: await readStateAfterRestart(device),
+    firstLaunchState: await readStateAfterRestart(createTestDevice()),
+  };
+}
+
+describe('a reset that keeps creations', () => {
+  test('clears only object states and quiz results from the database', async () => {
+    const { oldState, newState, firstLaunchState } = await resetSeededApp(false);
+
+    const { objectStates, quizResults } = firstLaunchState.database;
+    expect(newState.database).toEqual({ ...oldState.database, objectStates, quizResults });
+  });
+
+  test('restores only the hint order among the preferences', async () => {
+    const { oldState, newState, firstLaunchState } = await resetSeededApp(false);
+
+    const { hintOrder } = firstLaunchState.preferences;
+    expect(newState.preferences).toEqual({ ...oldState.preferences, hintOrder });
+  });
+});
+
+describe('a reset that deletes creations', () => {
+  test('restores the state of a first launch', async () => {
+    const { newState, firstLaunchState } = await resetSeededApp(true);
+
+    expect(newState).toEqual(firstLaunchState);
+  });
+
+  test('deletes every thumbnail', async () => {
+    const { device } = await resetSeededApp(true);
+
+    expect(await device.thumbnailStorage.listFileNames()).toEqual([]);
+  });
+});

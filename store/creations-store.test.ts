@@ -1,0 +1,163 @@
+import { waitForWrites } from '@/dev/storage/wait-for-writes';
+import { getById } from '@/domain/content';
+import { MAX_CREATION_COUNT, MAX_PART_COUNT } from '@/domain/creation';
+import {
+  buildParts,
+  failOperations,
+  fillWithCopies,
+  getCreationIds,
+  NAMES,
+  queryDatabase,
+  recordOperations,
+  startApp,
+  startSeededApp,
+} from '@/tests/storage/storage-harness';
+
+async function setUpStore() {
+  const { device, stores } = await startSeededApp();
+  const getCreation = (id: string) => getById(stores.creations.getState().creations, id);
+  return { device, stores, getCreation, ...stores.creations.getState() };
+}
+
+describe('saveParts', () => {
+  test('creates a draft from the first part', async () => {
+    const { saveParts, getCreation } = await setUpStore();
+
+    saveParts('new', buildParts('new', 1));
+
+    expect(getCreation('new')).toMatchObject({ status: 'draft', title: null, artistName: null });
+  });
+
+  test('creates no draft without a part', async () => {
+    const { stores, saveParts } = await setUpStore();
+
+    saveParts('new', []);
+
+    expect(getCreationIds(stores)).not.toContain('new');
+  });
+
+  test('keeps a finished creation finished', async () => {
+    const { saveParts, getCreation } = await setUpStore();
+
+    saveParts('finished', buildParts('finished', 1));
+
+    expect(getCreation('finished')).toMatchObject({ status: 'finished', ...NAMES });
+  });
+
+  test('moves the creation to index 0', async () => {
+    const { stores, saveParts } = await setUpStore();
+
+    saveParts('finished', buildParts('finished', 1));
+
+    expect(getCreationIds(stores)).toEqual(['finished', 'draft']);
+  });
+
+  test('writes MAX_PART_COUNT parts with three statements in one transaction', async () => {
+    const { device, stores, saveParts } = await setUpStore();
+    const operations = recordOperations(device);
+
+    saveParts('draft', buildParts('draft', MAX_PART_COUNT));
+    await waitForWrites(stores);
+
+    const keywords = operations.map(({ target }) => target.trim().split(' ')[0]);
+    expect(keywords).toEqual(['BEGIN', 'INSERT', 'DELETE', 'INSERT', 'COMMIT']);
+  });
+
+  test.each([0, MAX_PART_COUNT + 1])(
+    'rejects %i parts for a finished creation and keeps its parts',
+    async (partCount) => {
+      const { saveParts, loadParts } = await setUpStore();
+
+      expect(() => saveParts('finished', buildParts('finished', partCount))).toThrow(RangeError);
+
+      expect(await loadParts('finished')).toEqual(buildParts('finished', 3));
+    },
+  );
+
+  test('rejects a new creation at MAX_CREATION_COUNT', async () => {
+    const { stores, saveParts } = await setUpStore();
+    await fillWithCopies(stores, MAX_CREATION_COUNT);
+
+    expect(() => saveParts('new', buildParts('new', 1))).toThrow('MAX_CREATION_COUNT');
+  });
+});
+
+describe('finishCreation', () => {
+  test('stores the trimmed names', async () => {
+    const { finishCreation, getCreation } = await setUpStore();
+
+    finishCreation('draft', { title: '  Owl ', artistName: ' Mia\n' });
+
+    expect(getCreation('draft')).toMatchObject({
+      status: 'finished',
+      title: 'Owl',
+      artistName: 'Mia',
+    });
+  });
+
+  test('sets lastArtistName', async () => {
+    const { stores, finishCreation } = await setUpStore();
+
+    finishCreation('draft', { title: 'Owl', artistName: 'Mia' });
+
+    expect(stores.preferences.getState().lastArtistName).toBe('Mia');
+  });
+
+  test('rejects an empty title and keeps the draft', async () => {
+    const { finishCreation, getCreation } = await setUpStore();
+
+    expect(() => finishCreation('draft', { title: ' ', artistName: 'Mia' })).toThrow('title');
+
+    expect(getCreation('draft').status).toBe('draft');
+  });
+});
+
+test('renameCreation keeps the stored parts', async () => {
+  const { device, stores, renameCreation } = await setUpStore();
+
+  renameCreation('finished', { title: 'Owl', artistName: 'Mia' });
+  await waitForWrites(stores);
+
+  const { loadParts } = (await startApp(device)).creations.getState();
+  expect(await loadParts('finished')).toEqual(buildParts('finished', 3));
+});
+
+describe('duplicateCreation', () => {
+  test('gives the copy the same names and its own thumbnail', async () => {
+    const { duplicateCreation, getCreation } = await setUpStore();
+
+    const copy = getCreation(await duplicateCreation('finished'));
+
+    expect(copy).toMatchObject({ status: 'finished', ...NAMES });
+    expect(copy.thumbnailPath).not.toBe(getCreation('finished').thumbnailPath);
+  });
+
+  test('joins the copied parts by their new ids', async () => {
+    const { duplicateCreation, loadParts } = await setUpStore();
+
+    const parts = await loadParts(await duplicateCreation('finished'));
+
+    expect(parts[0].id).not.toBe(buildParts('finished', 1)[0].id);
+    expect(parts.map((part) => part.parentPartId)).toEqual([null, parts[0].id, parts[1].id]);
+  });
+
+  test('creates no copy when the parts cannot be read', async () => {
+    const { device, stores, duplicateCreation } = await setUpStore();
+    failOperations(device, 'read');
+
+    await expect(duplicateCreation('finished')).rejects.toThrow('injected fault');
+
+    expect(getCreationIds(stores)).toEqual(['draft', 'finished']);
+  });
+});
+
+test('deleteCreation deletes only the Part rows of its creation', async () => {
+  const { device, stores, deleteCreation } = await setUpStore();
+
+  deleteCreation('finished');
+  await waitForWrites(stores);
+
+  expect(await queryDatabase(device, 'SELECT DISTINCT creationId FROM Part')).toEqual([
+    { creationId: 'draft' },
+  ]);
+});

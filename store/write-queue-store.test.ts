@@ -1,0 +1,72 @@
+import { createWriteQueueStore } from './write-queue-store';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function runSlowWrite() {
+  return new Promise<void>((resolve) => setTimeout(resolve, 100));
+}
+
+async function createFailedQueue() {
+  const queue = createWriteQueueStore();
+  const failedWrite = jest.fn(runSlowWrite).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  queue.getState().enqueueWrite('failed', failedWrite);
+  await jest.runAllTimersAsync();
+  return { queue, failedWrite };
+}
+
+test('starts a write only after the previous one has ended', async () => {
+  const { enqueueWrite } = createWriteQueueStore().getState();
+  const secondWrite = jest.fn();
+  enqueueWrite('first', runSlowWrite);
+  enqueueWrite('second', secondWrite);
+
+  await jest.advanceTimersByTimeAsync(99);
+  expect(secondWrite).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(secondWrite).toHaveBeenCalledTimes(1);
+});
+
+test('replaces a pending write with a later one of the same key, at the end', async () => {
+  const { enqueueWrite } = createWriteQueueStore().getState();
+  const recordWrite = jest.fn();
+
+  enqueueWrite('running', runSlowWrite);
+  enqueueWrite('repeated', () => recordWrite('old'));
+  enqueueWrite('other', () => recordWrite('other'));
+  enqueueWrite('repeated', () => recordWrite('new'));
+  await jest.runAllTimersAsync();
+
+  expect(recordWrite.mock.calls).toEqual([['other'], ['new']]);
+});
+
+test('runs no write behind a failed one', async () => {
+  const { enqueueWrite } = createWriteQueueStore().getState();
+  const laterWrite = jest.fn();
+
+  enqueueWrite('failed', () => Promise.reject(new Error('SQLITE_FULL')));
+  enqueueWrite('later', laterWrite);
+  await jest.runAllTimersAsync();
+
+  expect(laterWrite).not.toHaveBeenCalled();
+});
+
+test('repeats a failed write once for a double tap on Retry', async () => {
+  const { queue, failedWrite } = await createFailedQueue();
+
+  queue.getState().retryWrites();
+  queue.getState().retryWrites();
+  await jest.runAllTimersAsync();
+
+  expect(failedWrite).toHaveBeenCalledTimes(2);
+});
+
+test('retries on the next write, with status "failed" until that succeeds', async () => {
+  const { queue } = await createFailedQueue();
+
+  queue.getState().enqueueWrite('later', runSlowWrite);
+
+  expect(queue.getState().status).toBe('failed');
+  await jest.runAllTimersAsync();
+  expect(queue.getState().status).toBe('idle');
+});

@@ -1,0 +1,258 @@
+import fc from 'fast-check';
+import { Euler, Quaternion, Vector3 } from 'three';
+
+import { findById } from '@/domain/content';
+import { MAX_CREATION_COUNT, MAX_PART_COUNT, type Creation, type Part } from '@/domain/creation';
+import { isAtCreationLimit } from '@/domain/creation-rules';
+import type { Figure } from '@/domain/figure/figure';
+import { getJoinCandidates } from '@/domain/figure/part-tree';
+import { stackPart } from '@/domain/figure/placement';
+import type { Viewport } from '@/domain/figure/projection';
+import { rotatePart } from '@/domain/figure/rotation';
+import { scalePart } from '@/domain/figure/scaling';
+import { applySurface } from '@/domain/figure/surfaces';
+import { beginPartDrag, dragPart, translatePart } from '@/domain/figure/translation';
+import { LANGUAGES } from '@/domain/language';
+import { validateName } from '@/domain/names';
+import type { AppStores } from '@/store/create-app-stores';
+import { AUTOSAVE_DEBOUNCE_MS, type WorkshopStore } from '@/store/workshop/workshop-store';
+
+import {
+  failNthOperation,
+  failOperations,
+  OBJECT_IDS,
+  openWorkshop,
+  retryWrites,
+  type TestDevice,
+} from './storage-harness';
+
+/** One run of the app, from start to termination. */
+export interface Session {
+  device: TestDevice;
+  stores: AppStores;
+  workshop: WorkshopStore | null;
+}
+
+export interface Action {
+  name: string;
+  run: (session: Session) => unknown;
+}
+
+const VIEWPORT: Viewport = {
+  width: 390,
+  height: 844,
+  cameraPose: {
+    position: [0, 0.3, 1.5],
+    forward: [0, 0, -1],
+    up: [0, 1, 0],
+    verticalFovDegrees: 30,
+  },
+};
+
+const anyIndex = fc.nat({ max: MAX_CREATION_COUNT });
+const anyObjectId = fc.constantFrom(...OBJECT_IDS);
+const anyQuizId = fc.constantFrom('answered', 'first', 'second');
+const anyCoordinate = fc.integer({ min: -2000, max: 2000 }).map((value) => value / 1000);
+const anyVector = fc.tuple(anyCoordinate, anyCoordinate, anyCoordinate);
+const anyPoint = fc.record({ x: fc.nat(VIEWPORT.width), y: fc.nat(VIEWPORT.height) });
+const anyName = fc
+  .string({ unit: 'grapheme', minLength: 1 })
+  .filter((name) => validateName('artistName', name) === null);
+const anyNames = fc.record({ title: anyName, artistName: anyName });
+
+function defineAction<Values extends unknown[]>(
+  name: string,
+  arbitraries: { [Index in keyof Values]: fc.Arbitrary<Values[Index]> },
+  run: (session: Session, ...values: Values) => unknown,
+): fc.Arbitrary<Action> {
+  return fc.tuple<Values>(...arbitraries).map((values) => ({
+    name,
+    run: (session: Session) => run(session, ...values),
+    // fast-check prints a counterexample with this.
+    toString: () => `${name} ${JSON.stringify(values)}`,
+  }));
+}
+
+function pickItem<Item>(items: readonly Item[], index: number): Item | undefined {
+  return items[index % items.length];
+}
+
+export function closeWorkshop(session: Session) {
+  session.workshop?.getState().closeCreation();
+  session.workshop = null;
+}
+
+/** Returns the open Workshop. Otherwise opens the newest creation, or a new one. */
+async function getWorkshop(session: Session) {
+  const { device, stores } = session;
+  const creationId = stores.creations.getState().creations.at(0)?.id ?? device.generateId();
+  session.workshop ??= await openWorkshop(device, stores, creationId);
+  return session.workshop.getState();
+}
+
+/** An edit of a random part of the open creation. */
+function definePartEdit<Value>(
+  name: string,
+  arbitrary: fc.Arbitrary<Value>,
+  editPart: (figure: Figure, partId: string, value: Value) => readonly Part[],
+) {
+  return defineAction(name, [anyIndex, arbitrary], async (session, index, value) => {
+    const workshop = await getWorkshop(session);
+    const part = pickItem(workshop.parts, index);
+    if (part) {
+      workshop.selectPart(part.id);
+      workshop.commitParts(editPart(workshop.getFigure(), part.id, value));
+    }
+  });
+}
+
+function pickCreation({ stores }: Session, index: number): Creation | undefined {
+  return pickItem(stores.creations.getState().creations, index);
+}
+
+const anyProgressAction = fc.oneof(
+  defineAction('find', [anyObjectId], ({ stores }, id) =>
+    stores.progress.getState().markObjectFound(id),
+  ),
+  defineAction('collect', [anyObjectId], ({ stores }, id) =>
+    stores.progress.getState().collectObject(id),
+  ),
+  defineAction('answerQuiz', [anyQuizId, fc.boolean()], ({ stores }, id, isCorrect) =>
+    stores.progress.getState().recordQuizAnswer(id, isCorrect),
+  ),
+  defineAction('skipQuiz', [anyQuizId], ({ stores }, id) =>
+    stores.progress.getState().skipQuiz(id),
+  ),
+  defineAction(
+    'moveHint',
+    [anyObjectId, fc.integer({ min: -2, max: 6 })],
+    ({ stores }, id, index) => stores.preferences.getState().moveHint(id, index),
+  ),
+  defineAction('setLanguage', [fc.constantFrom(...LANGUAGES)], ({ stores }, language) =>
+    stores.preferences.getState().setLanguage(language),
+  ),
+);
+
+/** Mostly 1, and sometimes enough repetitions to reach `limit`. */
+function anyRepetitionCount(limit: number) {
+  return fc.oneof({ arbitrary: fc.constant(1), weight: 9 }, fc.constant(limit));
+}
+
+const anyWorkshopAction = fc.oneof(
+  defineAction(
+    'addParts',
+    [anyObjectId, anyRepetitionCount(MAX_PART_COUNT + 1)],
+    async (session, objectId, count) => {
+      session.stores.progress.getState().markObjectFound(objectId);
+      session.stores.progress.getState().collectObject(objectId);
+      const { addPart } = await getWorkshop(session);
+      for (let index = 0; index < count; index++) {
+        addPart(objectId);
+      }
+    },
+  ),
+  ...(
+    ['duplicateSelectedPart', 'mirrorSelectedPart', 'deleteSelectedPart', 'undo', 'redo'] as const
+  ).map((name) => defineAction(name, [], async (session) => (await getWorkshop(session))[name]())),
+  definePartEdit('translate', anyVector, (figure, partId, offset) =>
+    translatePart(figure, partId, new Vector3(...offset)),
+  ),
+  definePartEdit('rotate', anyVector, (figure, partId, angles) =>
+    rotatePart(figure, partId, new Quaternion().setFromEuler(new Euler(...angles))),
+  ),
+  definePartEdit('pinch', fc.nat(600), (figure, partId, percent) =>
+    scalePart(figure, partId, percent / 100),
+  ),
+  definePartEdit(
+    'drag',
+    anyPoint,
+    (figure, partId, point) => dragPart(beginPartDrag(figure, partId), VIEWPORT, point).parts,
+  ),
+  definePartEdit('join', anyIndex, (figure, partId, index) => {
+    const supportPart = pickItem(getJoinCandidates(figure.parts, partId), index);
+    return supportPart ? stackPart(figure, partId, supportPart.id) : figure.parts;
+  }),
+  definePartEdit('applySurface', fc.constantFrom('bronze', null), ({ parts }, partId, surfaceId) =>
+    applySurface(parts, partId, surfaceId),
+  ),
+);
+
+const anyStudioAction = fc.oneof(
+  defineAction('openNewFigure', [], async (session) => {
+    const { device, stores } = session;
+    closeWorkshop(session);
+    if (!isAtCreationLimit(stores.creations.getState().creations)) {
+      session.workshop = await openWorkshop(device, stores, device.generateId());
+    }
+  }),
+  defineAction('open', [anyIndex], async (session, index) => {
+    closeWorkshop(session);
+    const creation = pickCreation(session, index);
+    if (creation) {
+      session.workshop = await openWorkshop(session.device, session.stores, creation.id);
+    }
+  }),
+  defineAction('finish', [anyNames], async (session, names) => {
+    const { creationId } = await getWorkshop(session);
+    closeWorkshop(session);
+    const { creations, finishCreation } = session.stores.creations.getState();
+    if (findById(creations, creationId)) {
+      finishCreation(creationId, names);
+    }
+  }),
+  defineAction('rename', [anyIndex, anyNames], (session, index, names) => {
+    const creation = pickCreation(session, index);
+    if (creation) {
+      session.stores.creations.getState().renameCreation(creation.id, names);
+    }
+  }),
+  defineAction(
+    'duplicate',
+    [anyIndex, anyRepetitionCount(MAX_CREATION_COUNT)],
+    async (session, index, count) => {
+      closeWorkshop(session);
+      const creation = pickCreation(session, index);
+      if (creation) {
+        const { duplicateCreation } = session.stores.creations.getState();
+        // Copies beyond MAX_CREATION_COUNT reject.
+        await Promise.allSettled(
+          Array.from({ length: count }, () => duplicateCreation(creation.id)),
+        );
+      }
+    },
+  ),
+  // Leaves the Workshop open, so that the deletion can race its autosave.
+  defineAction('delete', [anyIndex], (session, index) => {
+    const creation = pickCreation(session, index);
+    if (creation) {
+      session.stores.creations.getState().deleteCreation(creation.id);
+    }
+  }),
+);
+
+const anyDeviceAction = fc.oneof(
+  defineAction('advanceTime', [fc.nat(2 * AUTOSAVE_DEBOUNCE_MS)], (_session, durationMs) =>
+    jest.advanceTimersByTimeAsync(durationMs),
+  ),
+  defineAction('background', [], ({ workshop }) => workshop?.getState().flushAutosave()),
+  defineAction('failNthWrite', [fc.nat(8)], ({ device }, index) =>
+    failNthOperation(device, 'write', index),
+  ),
+  defineAction('failAllWrites', [], ({ device }) => failOperations(device, 'write')),
+  defineAction('retry', [], ({ device, stores }) => {
+    device.faults.clearFaults();
+    return retryWrites(stores);
+  }),
+);
+
+const anyReset = defineAction('reset', [fc.boolean()], ({ stores }, deleteCreations) =>
+  stores.resetProgress({ deleteCreations }),
+);
+
+export const anyAction = fc.oneof(
+  { arbitrary: anyWorkshopAction, weight: 30 },
+  { arbitrary: anyProgressAction, weight: 12 },
+  { arbitrary: anyStudioAction, weight: 9 },
+  { arbitrary: anyDeviceAction, weight: 8 },
+  { arbitrary: anyReset, weight: 1 },
+);

@@ -27,10 +27,14 @@ export function createColliders(parts: readonly Part[], getGeometry: GetGeometry
   return parts.map((part) => createCollider(part, getGeometry));
 }
 
-/** Returns the distance along `ray` to the surface, or Infinity when `ray` misses. */
-export function getHitDistance({ part, geometry }: Collider, ray: Ray): number {
+/** Returns the distance along `ray` to the surface, or Infinity when it exceeds `maxDistance`. */
+export function getHitDistance(
+  { part, geometry }: Collider,
+  ray: Ray,
+  maxDistance = Infinity,
+): number {
   const modelRay = ray.clone().applyMatrix4(getInverseMatrix(part));
-  const hit = getModelBvh(geometry).raycastFirst(modelRay, DoubleSide);
+  const hit = getModelBvh(geometry).raycastFirst(modelRay, DoubleSide, 0, maxDistance / part.scale);
   return hit ? hit.distance * part.scale : Infinity;
 }
 

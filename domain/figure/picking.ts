@@ -29,7 +29,7 @@ export function pickPart(colliders: readonly Collider[], ray: Ray): PartHit | nu
     if (candidate.distance >= nearestDistance) {
       break;
     }
-    const distance = getHitDistance(candidate.collider, ray);
+    const distance = getHitDistance(candidate.collider, ray, nearestDistance);
     if (distance < nearestDistance) {
       nearestCollider = candidate.collider;
       nearestDistance = distance;

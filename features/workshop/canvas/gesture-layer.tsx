@@ -33,13 +33,22 @@ export function GestureLayer({ canMoveCamera, onMoveHandleTap }: GestureLayerPro
   );
 }
 
+interface TouchState {
+  touchDownPoint: ScreenPoint;
+  panSession: GestureSession<ScreenPoint> | null;
+  pinchSession: GestureSession<number> | null;
+}
+
 function createCanvasGesture(
   stores: EditorStores,
   { canMoveCamera, onMoveHandleTap }: GestureLayerProps,
 ): ComposedGesture {
-  let touchDownPoint: ScreenPoint = { x: 0, y: 0 };
-  let panSession: GestureSession<ScreenPoint> | null = null;
-  let pinchSession: GestureSession<number> | null = null;
+  // An object, because the worklets Babel plugin gives each callback a copy of a captured variable.
+  const state: TouchState = {
+    touchDownPoint: { x: 0, y: 0 },
+    panSession: null,
+    pinchSession: null,
+  };
 
   function createTouch(point: ScreenPoint): CanvasTouch | null {
     const viewport = getViewport(stores.viewStore.getState());
@@ -47,8 +56,8 @@ function createCanvasGesture(
   }
 
   function endPan(isCompleted: boolean): void {
-    panSession?.end?.(isCompleted);
-    panSession = null;
+    state.panSession?.end?.(isCompleted);
+    state.panSession = null;
   }
 
   const tap = Gesture.Tap()
@@ -70,13 +79,13 @@ function createCanvasGesture(
     .maxPointers(1)
     // Both platforms reset the translation on activation, when the finger may have left the part.
     .onBegin(({ x, y }) => {
-      touchDownPoint = { x, y };
+      state.touchDownPoint = { x, y };
     })
     .onStart(() => {
-      const touch = pinchSession ? null : createTouch(touchDownPoint);
-      panSession = touch && startPan(touch);
+      const touch = state.pinchSession ? null : createTouch(state.touchDownPoint);
+      state.panSession = touch && startPan(touch);
     })
-    .onUpdate((event) => panSession?.update(event))
+    .onUpdate((event) => state.panSession?.update(event))
     .onEnd((_, isCompleted) => endPan(isCompleted));
 
   const pinch = Gesture.Pinch()
@@ -86,12 +95,12 @@ function createCanvasGesture(
       // Android cancels the pan at the second finger, but iOS lets it continue with the first.
       endPan(false);
       const touch = createTouch({ x: focalX, y: focalY });
-      pinchSession = touch && startPinch(touch);
+      state.pinchSession = touch && startPinch(touch);
     })
-    .onUpdate(({ scale }) => pinchSession?.update(scale))
+    .onUpdate(({ scale }) => state.pinchSession?.update(scale))
     .onEnd((_, isCompleted) => {
-      pinchSession?.end?.(isCompleted);
-      pinchSession = null;
+      state.pinchSession?.end?.(isCompleted);
+      state.pinchSession = null;
     });
 
   // Simultaneous, because the first finger of a pinch often moves before the second one lands.

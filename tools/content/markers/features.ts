@@ -1,4 +1,4 @@
-import type { Feature2D, Mat } from '@techstark/opencv-js';
+import type { Feature2D, KeyPointVector, Mat } from '@techstark/opencv-js';
 
 import { PAPER_LUMINANCE, type GrayImage } from './gray-image';
 import type { Point } from './homography';
@@ -6,8 +6,8 @@ import { runOpenCv, type OpenCv } from './opencv';
 
 export interface Features {
   points: Point[];
-  /** One binary descriptor for each point, concatenated. */
-  descriptors: Uint8Array;
+  /** `DESCRIPTOR_WORD_COUNT` words for each point. */
+  descriptors: Int32Array;
 }
 
 export interface FeatureMatch {
@@ -15,6 +15,9 @@ export interface FeatureMatch {
   secondPoint: Point;
 }
 
+export const DESCRIPTOR_BIT_COUNT = 256;
+export const DESCRIPTOR_WORD_COUNT = DESCRIPTOR_BIT_COUNT / 32;
+export const MAX_FEATURE_COUNT = 500;
 export const MAX_REPROJECTION_ERROR_PX = 4;
 
 // Lowe's ratio test: the nearest descriptor must be clearly nearer than the second nearest.
@@ -26,13 +29,30 @@ const PADDING_PX = 64;
 // The outline of the image is the same for all markers, so it must yield no feature.
 const OUTLINE_INSET_PX = 3;
 
+function getDescriptor(descriptors: Int32Array, index: number): Int32Array {
+  return descriptors.subarray(index * DESCRIPTOR_WORD_COUNT, (index + 1) * DESCRIPTOR_WORD_COUNT);
+}
+
+function selectStrongestFeatures(keypoints: KeyPointVector, descriptors: Int32Array): Features {
+  const strongest = Array.from({ length: keypoints.size() }, (_, index) => ({
+    ...keypoints.get(index),
+    descriptor: getDescriptor(descriptors, index),
+  }))
+    .sort((a, b) => b.response - a.response)
+    .slice(0, MAX_FEATURE_COUNT);
+  return {
+    points: strongest.map(({ pt }) => [Math.round(pt.x - PADDING_PX), Math.round(pt.y - PADDING_PX)]),
+    descriptors: Int32Array.from(strongest.flatMap(({ descriptor }) => [...descriptor])),
+  };
+}
+
 export async function detectFeatures(
   image: GrayImage,
   createDetector: (cv: OpenCv) => Feature2D,
 ): Promise<Features> {
   const { widthPx, heightPx } = image;
   if (Math.min(widthPx, heightPx) <= 2 * OUTLINE_INSET_PX) {
-    return { points: [], descriptors: new Uint8Array() };
+    return { points: [], descriptors: new Int32Array() };
   }
   return runOpenCv((cv, track) => {
     const paddedSize = new cv.Size(widthPx + 2 * PADDING_PX, heightPx + 2 * PADDING_PX);
@@ -52,38 +72,54 @@ export async function detectFeatures(
     const keypoints = track(new cv.KeyPointVector());
     const descriptors = track(new cv.Mat());
     track(createDetector(cv)).detectAndCompute(paddedImage, mask, keypoints, descriptors);
-    const points = Array.from({ length: keypoints.size() }, (_, index): Point => {
-      const { x, y } = keypoints.get(index).pt;
-      return [Math.round(x - PADDING_PX), Math.round(y - PADDING_PX)];
-    });
-    return { points, descriptors: descriptors.data.slice() };
+    return selectStrongestFeatures(keypoints, new Int32Array(descriptors.data.slice().buffer));
   });
 }
 
-/** Pairs each feature of `first` with the most similar one of `second`, where that is unambiguous. */
-export async function matchFeatures(first: Features, second: Features): Promise<FeatureMatch[]> {
-  if (first.points.length === 0 || second.points.length < 2) {
-    return [];
+function countSetBits(word: number): number {
+  const pairCounts = (word - ((word >>> 1) & 0x55555555)) | 0;
+  const nibbleCounts = (pairCounts & 0x33333333) + ((pairCounts >>> 2) & 0x33333333);
+  const byteCounts = (nibbleCounts + (nibbleCounts >>> 4)) & 0x0f0f0f0f;
+  const halfCounts = byteCounts + (byteCounts >>> 8);
+  return (halfCounts + (halfCounts >>> 16)) & 0x3f;
+}
+
+/** Returns the index of the candidate at the least Hamming distance, or null if it is ambiguous. */
+function findNearestDescriptor(descriptor: Int32Array, candidates: Int32Array): number | null {
+  let nearestOffset = 0;
+  let nearestDistance = DESCRIPTOR_BIT_COUNT;
+  let secondDistance = DESCRIPTOR_BIT_COUNT;
+  for (let offset = 0; offset < candidates.length; offset += DESCRIPTOR_WORD_COUNT) {
+    let distance = 0;
+    for (let word = 0; word < DESCRIPTOR_WORD_COUNT && distance < secondDistance; word += 1) {
+      distance += countSetBits(descriptor[word] ^ candidates[offset + word]);
+    }
+    if (distance < nearestDistance) {
+      secondDistance = nearestDistance;
+      nearestDistance = distance;
+      nearestOffset = offset;
+    } else if (distance < secondDistance) {
+      secondDistance = distance;
+    }
   }
-  return runOpenCv((cv, track) => {
-    const createMatrix = ({ points, descriptors }: Features): Mat =>
-      track(
-        cv.matFromArray(points.length, descriptors.length / points.length, cv.CV_8UC1, descriptors),
-      );
-    const neighborLists = track(new cv.DMatchVectorVector());
-    const matcher = track(new cv.BFMatcher(cv.NORM_HAMMING));
-    matcher.knnMatch(createMatrix(first), createMatrix(second), neighborLists, 2);
-    return first.points.flatMap((firstPoint, index) => {
-      const neighbors = track(neighborLists.get(index));
-      const nearest = neighbors.get(0);
-      return nearest.distance < MAX_DISTANCE_RATIO * neighbors.get(1).distance
-        ? [{ firstPoint, secondPoint: second.points[nearest.trainIdx] }]
-        : [];
-    });
+  return nearestDistance < MAX_DISTANCE_RATIO * secondDistance
+    ? nearestOffset / DESCRIPTOR_WORD_COUNT
+    : null;
+}
+
+/**
+ * Pairs each feature of `first` with the most similar one of `second`, where that is unambiguous.
+ * OpenCV's BFMatcher does the same, but its WebAssembly build takes about three times as long.
+ */
+export function matchFeatures(first: Features, second: Features): FeatureMatch[] {
+  return first.points.flatMap((firstPoint, index) => {
+    const descriptor = getDescriptor(first.descriptors, index);
+    const nearestIndex = findNearestDescriptor(descriptor, second.descriptors);
+    return nearestIndex === null ? [] : [{ firstPoint, secondPoint: second.points[nearestIndex] }];
   });
 }
 
-/** Returns the largest subset of `matches` that one perspective transform explains (RANSAC). */
+/** Returns the largest subset of `matches` that one perspective transform explains. */
 export async function findHomographyInliers(matches: FeatureMatch[]): Promise<FeatureMatch[]> {
   if (matches.length < MIN_HOMOGRAPHY_MATCH_COUNT) {
     return [];
@@ -96,7 +132,7 @@ export async function findHomographyInliers(matches: FeatureMatch[]): Promise<Fe
       cv.findHomography(
         createMatrix(matches.map((match) => match.firstPoint)),
         createMatrix(matches.map((match) => match.secondPoint)),
-        cv.RANSAC,
+        cv.RHO,
         MAX_REPROJECTION_ERROR_PX,
         inlierMask,
       ),

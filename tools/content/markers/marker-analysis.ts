@@ -7,6 +7,7 @@ import {
   countOccupiedCells,
   detectFeatures,
   matchFeatures,
+  MAX_FEATURE_COUNT,
   MAX_REPROJECTION_ERROR_PX,
   type Features,
 } from './features';
@@ -20,7 +21,7 @@ export interface MarkerAnalysis extends ImageSize {
   /** The size of the scaled copy that was analysed: the coordinate system of all points. */
   analysisSize: ImageSize;
   featurePoints: Point[];
-  featureDescriptorsBase64: string;
+  featureDescriptors: number[];
   /** The feature points that were matched correctly in a simulated camera frame. */
   stablePoints: Point[];
 }
@@ -29,7 +30,6 @@ export const MIN_MARKER_SCORE = 75;
 export const ANALYSIS_CELL_SIDE_PX = 16;
 
 const ANALYSIS_LONG_SIDE_PX = 320;
-const ORB_FEATURE_COUNT = 500;
 const REGION_GRID_SIZE = 6;
 const FULL_SCORE_CELL_COUNT = 75;
 const FULL_SCORE_REGION_COUNT = 30;
@@ -45,7 +45,7 @@ const SCORE_VIEWS: CameraView[] = [
 }));
 
 function detectOrbFeatures(image: GrayImage): Promise<Features> {
-  return detectFeatures(image, (cv) => new cv.ORB(ORB_FEATURE_COUNT));
+  return detectFeatures(image, (cv) => new cv.ORB(MAX_FEATURE_COUNT));
 }
 
 async function findStablePoints(marker: GrayImage, features: Features): Promise<Point[]> {
@@ -53,7 +53,7 @@ async function findStablePoints(marker: GrayImage, features: Features): Promise<
   const stablePoints = new Set<Point>();
   for (const view of SCORE_VIEWS) {
     const frame = await renderCameraFrame(marker, view, random);
-    const matches = await matchFeatures(features, await detectOrbFeatures(frame));
+    const matches = matchFeatures(features, await detectOrbFeatures(frame));
     for (const { firstPoint, secondPoint } of matches) {
       const [expectedX, expectedY] = transformPoint(frame.markerToFrame, firstPoint);
       const errorPx = Math.hypot(secondPoint[0] - expectedX, secondPoint[1] - expectedY);
@@ -90,7 +90,7 @@ export async function analyzeMarker(bundledImage: Buffer): Promise<MarkerAnalysi
     heightPx: height,
     analysisSize: { widthPx: marker.widthPx, heightPx: marker.heightPx },
     featurePoints: features.points,
-    featureDescriptorsBase64: Buffer.from(features.descriptors).toString('base64'),
+    featureDescriptors: [...features.descriptors],
     stablePoints,
   };
 }

@@ -1,5 +1,6 @@
 import {
   countMatchedCells,
+  DESCRIPTOR_WORD_COUNT,
   findHomographyInliers,
   matchFeatures,
   type FeatureMatch,
@@ -22,17 +23,12 @@ export interface ConfusablePair {
 
 const MIN_SHARED_CELL_COUNT = 15;
 const CANDIDATE_COUNT = 3;
-const DESCRIPTOR_BYTE_COUNT = 32;
-const HASH_BYTE_COUNT = 4;
 
-/** Splits each descriptor into segments. Near-identical descriptors share at least one. */
-function hashDescriptors(descriptors: Buffer): Set<number> {
-  const hashes = new Set<number>();
-  for (let offset = 0; offset < descriptors.length; offset += HASH_BYTE_COUNT) {
-    const segment = descriptors.readUIntBE(offset, HASH_BYTE_COUNT);
-    hashes.add(segment * DESCRIPTOR_BYTE_COUNT + (offset % DESCRIPTOR_BYTE_COUNT));
-  }
-  return hashes;
+/** Hashes each word with its position. Near-identical descriptors share at least one word. */
+function hashDescriptors(descriptors: number[]): Set<number> {
+  return new Set(
+    descriptors.map((word, index) => word * DESCRIPTOR_WORD_COUNT + (index % DESCRIPTOR_WORD_COUNT)),
+  );
 }
 
 /** Pairs each marker with the `CANDIDATE_COUNT` others that share the most hashes with it. */
@@ -66,15 +62,15 @@ function findCandidatePairs(hashSets: Set<number>[]): [number, number][] {
 
 /** Finds markers that a camera could mistake for each other. Pairs keep the order of `markers`. */
 export async function findConfusablePairs(markers: AnalyzedMarker[]): Promise<ConfusablePair[]> {
-  const features = markers.map(({ analysis }) => ({
+  const features = markers.map(({ analysis }): Features => ({
     points: analysis.featurePoints,
-    descriptors: Buffer.from(analysis.featureDescriptorsBase64, 'base64'),
-  })) satisfies Features[];
-  const hashSets = features.map(({ descriptors }) => hashDescriptors(descriptors));
+    descriptors: Int32Array.from(analysis.featureDescriptors),
+  }));
+  const hashSets = markers.map(({ analysis }) => hashDescriptors(analysis.featureDescriptors));
 
   const confusablePairs: ConfusablePair[] = [];
   for (const [firstIndex, secondIndex] of findCandidatePairs(hashSets)) {
-    const matches = await matchFeatures(features[firstIndex], features[secondIndex]);
+    const matches = matchFeatures(features[firstIndex], features[secondIndex]);
     const sharedFeatures = await findHomographyInliers(matches);
     const sharedCellCount = countMatchedCells(sharedFeatures, ANALYSIS_CELL_SIDE_PX);
     if (sharedCellCount >= MIN_SHARED_CELL_COUNT) {

@@ -1,4 +1,18 @@
-const ESM_PACKAGES = [
+const NODE_ESM_PACKAGES = [
+  'three',
+  'property-graph',
+  'iconv-lite',
+  'saxen',
+  '@noble',
+  'fontkit',
+  'brotli',
+  'dfa',
+  'unicode-properties',
+  'unicode-trie',
+  'linebreak',
+];
+
+const NATIVE_ESM_PACKAGES = [
   'react-native',
   '@react-native',
   'expo',
@@ -23,7 +37,7 @@ function createNativeProject(platform, testMatch) {
       '\\.(glb|hdr)$': require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
     },
     transformIgnorePatterns: [
-      `/node_modules/(?!(${ESM_PACKAGES.join('|')}))`,
+      `/node_modules/(?!(${NATIVE_ESM_PACKAGES.join('|')}))`,
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
@@ -46,11 +60,12 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
       transform: {
+        '/node_modules/.*\\.m?js$': '<rootDir>/tests/support/esbuild-transformer.js',
         '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
         '\\.(glb|hdr|jpg|png|webp)$':
           require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
       },
-      transformIgnorePatterns: ['/node_modules/(?!three/)'],
+      transformIgnorePatterns: [`/node_modules/(?!(${NODE_ESM_PACKAGES.join('|')})/)`],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     },
     createNativeProject('ios', ['**/*.test.tsx']),

@@ -19,7 +19,10 @@ export default defineConfig({
     isMobile: true,
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath(), args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: ['--disable-gpu', '--enable-unsafe-swiftshader'],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },

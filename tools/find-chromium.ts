@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+// The headless shell comes first because it starts faster.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 export function findChromiumPath(): string {
   const executablePath =

@@ -45,6 +45,12 @@ export function injectFailure(
       ({ kind, target }) => kind === 'write' && !target.startsWith('PRAGMA') && shouldWriteFail(),
     );
   }
+  if (failure === 'readParts') {
+    let readCount = 0;
+    faults.failWhen(
+      ({ kind, target }) => kind === 'read' && target.includes('FROM Part') && readCount++ === 0,
+    );
+  }
   if (failure === 'openDatabase') {
     dependencies.databaseFile = {
       ...databaseFile,

@@ -17,7 +17,7 @@ export interface Scenario {
   isArSupported: boolean;
   canArStart: boolean;
   /** Retry succeeds after each failure except `newerDatabase`. */
-  failure: 'write' | 'openDatabase' | 'newerDatabase' | 'loadModels' | null;
+  failure: 'write' | 'openDatabase' | 'newerDatabase' | 'readParts' | 'loadModels' | null;
 }
 
 const DEFAULT_SCENARIO: Scenario = {

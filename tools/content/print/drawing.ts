@@ -50,7 +50,7 @@ function applyTextStyle(
 export function drawText(document: PdfDocument, paragraphs: Paragraph[], box: Box): void {
   const { x, width } = box;
   const visibleParagraphs = paragraphs
-    .map((paragraph) => ({ ...paragraph, text: paragraph.text.replace(/[\t\r\n]+/g, ' ') }))
+    .map((paragraph) => ({ ...paragraph, text: paragraph.text.replace(/\s+/g, ' ') }))
     .filter(({ text }) => text !== '');
   const measureHeights = (fontScale: number): number[] =>
     visibleParagraphs.map((paragraph) =>

@@ -7,9 +7,8 @@ import type { Figure } from './figure';
 import { getFigureBounds } from './figure-bounds';
 import { getScreenRay, type ScreenRect } from './projection';
 
-/** The plinth, and room for a first part to grow without the camera backing away from it. */
-const MIN_FRAMED_RADIUS_M = 0.165;
-const MIN_FRAMED_HEIGHT_M = 0.3;
+/** Its diagonal spans the plinth. A first part can grow in it without the camera backing away. */
+const MIN_FRAMED_BOUNDS = new Box3(new Vector3(-0.15, 0, -0.07), new Vector3(0.15, 0.3, 0.07));
 
 /** An orbit camera whose target appears above the viewport's centre, clear of the panels. */
 export interface StageCamera extends OrbitCamera {
@@ -19,18 +18,13 @@ export interface StageCamera extends OrbitCamera {
 
 export type StageFraming = Pick<StageCamera, 'target' | 'distance' | 'targetScreenY'>;
 
-/** Fits the figure and its plinth into `area`, at every azimuth around the plinth's axis. */
+/** Fits the figure and its plinth into `area`, at every azimuth. */
 export function frameFigure(
   { parts, getGeometry }: Figure,
   area: ScreenRect,
   viewportHeight: number,
 ): StageFraming {
-  const { min, max } = getFigureBounds(parts, getGeometry).expandByPoint(new Vector3());
-  const figureRadius = Math.hypot(Math.max(-min.x, max.x), Math.max(-min.z, max.z));
-  const radius = Math.max(figureRadius, MIN_FRAMED_RADIUS_M);
-  const height = Math.max(max.y, MIN_FRAMED_HEIGHT_M);
-  const bounds = new Box3(new Vector3(-radius, 0, 0), new Vector3(radius, height, 0));
-
+  const bounds = getFigureBounds(parts, getGeometry).union(MIN_FRAMED_BOUNDS);
   // A sheet with very large text can cover all of `area`.
   const areaHeight = Math.max(area.bottom - area.top, viewportHeight / 8);
   const { target, distance } = frameBounds(bounds, (area.right - area.left) / areaHeight);

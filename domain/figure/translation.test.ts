@@ -25,12 +25,14 @@ function dragTo(figure: Figure, partId: string, position: Vector3Tuple) {
 
 describe('dragPart', () => {
   test('joins a part to the surface under its centre', () => {
-    const { part } = dragTo(buildTower(), 'top', [0.02, 0.06, 0.05]);
+    expect(dragTo(buildTower(), 'top', [0.02, 0.06, 0.05]).part.parentPartId).toBe('base');
+  });
 
-    expect(part).toMatchObject({
-      parentPartId: 'base',
-      position: matchCloseTo([0.02, 0.06, 0.05]),
-    });
+  test('centres a large part around a thin target', () => {
+    const rod = buildCube('rod', [0, 0.2, 0], { objectId: 'rod', scale: 0.8 });
+    const figure = buildFigure([rod, buildCube('body', [0.2, 0.2, 0.1])]);
+
+    expect(dragTo(figure, 'body', rod.position).part.position).toEqual(matchCloseTo(rod.position));
   });
 
   test('lets a small part protrude from the surface', () => {

@@ -1,8 +1,14 @@
-import { Plane, Ray, Vector3, type Box3 } from 'three';
+import { MathUtils, Plane, Ray, Vector3, type Box3 } from 'three';
 
 import type { Part } from '@/domain/creation';
 
-import { createCollider, createColliders, getHitDistance, type Collider } from './collider';
+import {
+  createCollider,
+  createColliders,
+  getExtent,
+  getHitDistance,
+  type Collider,
+} from './collider';
 import { CONTACT_TOLERANCE_M, findJoinTarget, SNAP_DISTANCE_M, type Contact } from './contact';
 import type { Figure } from './figure';
 import { updateParent } from './joining';
@@ -21,6 +27,9 @@ import { getOffsetLimits, MIN_OFFSET_M } from './reach';
 const CENTER_SNAP_DISTANCE_M = 0.007;
 /** The sine of the camera pitch beyond which a vertical drag plane is too oblique to use. */
 const MAX_LEVEL_PITCH_SINE = 0.85;
+const SMALL_PART_RADIUS_RATIO = 0.3;
+/** Below 1, so that a part neither loses contact with a surface nor disappears under it. */
+const MAX_SINK_RATIO = 0.75;
 
 /** What stays constant during one drag. */
 export interface PartDrag {
@@ -88,16 +97,26 @@ export function translatePart(figure: Figure, partId: string, offset: Vector3): 
   return updateParent({ ...figure, parts }, partId, CONTACT_TOLERANCE_M);
 }
 
-/** A part as large as its target is centred on the hit. A smaller one sits further out on it. */
+/** A small part, such as an eye, sits on the surface. A large one sinks in around its target. */
 function getCenterOnSurface(collider: Collider, ray: Ray, hit: PartHit): Vector3 {
+  const { radius } = collider.sphere;
+  const target = hit.collider.sphere;
+  const halfThicknessM = getHalfThickness(collider, ray.direction);
+  const sizeWeight = MathUtils.smoothstep(radius / target.radius, SMALL_PART_RADIUS_RATIO, 1);
+  const sinkDepthM = MathUtils.lerp(-1, 1, sizeWeight) * MAX_SINK_RATIO * halfThicknessM;
+  const targetCenterDepthM = Math.max(0, ray.origin.distanceTo(target.center) - hit.distance);
+  return ray.at(hit.distance + Math.min(sinkDepthM, targetCenterDepthM), new Vector3());
+}
+
+/** Returns the distance from the centre to the surface behind it, or to the far side of a ring. */
+function getHalfThickness(collider: Collider, direction: Vector3): number {
   const { center, radius } = collider.sphere;
   const rayFromBehind = new Ray(
-    center.clone().addScaledVector(ray.direction, radius),
-    ray.direction.clone().negate(),
+    center.clone().addScaledVector(direction, radius),
+    direction.clone().negate(),
   );
-  const rearDepthM = Math.max(0, radius - getHitDistance(collider, rayFromBehind));
-  const protrusionRatio = Math.max(0, 1 - radius / hit.collider.sphere.radius);
-  return ray.at(hit.distance - protrusionRatio * rearDepthM, new Vector3());
+  const surfaceDistanceM = radius - getHitDistance(collider, rayFromBehind);
+  return surfaceDistanceM > 0 ? surfaceDistanceM : getExtent(collider, direction);
 }
 
 /** Intersects `ray` with a plane that faces the camera at the depth of the nearest part. */

@@ -22,9 +22,10 @@ interface Softbox {
   halfHeight: number;
 }
 
-// Both reach below the horizon, so that upright cylinders seen from above reflect them too.
-const KEY_SOFTBOX: Softbox = { azimuth: -0.85, elevation: 0.42, halfWidth: 0.24, halfHeight: 0.55 };
-const RIM_SOFTBOX: Softbox = { azimuth: 1.7, elevation: 0.1, halfWidth: 0.22, halfHeight: 0.7 };
+const KEY_SOFTBOX: Softbox = { azimuth: -0.85, elevation: 0.55, halfWidth: 0.3, halfHeight: 0.34 };
+// The strips reach below the horizon, so that upright cylinders seen from above reflect them too.
+const KEY_STRIP: Softbox = { azimuth: -0.85, elevation: -0.05, halfWidth: 0.26, halfHeight: 0.8 };
+const RIM_STRIP: Softbox = { azimuth: 2, elevation: 0.1, halfWidth: 0.22, halfHeight: 0.7 };
 
 function getSoftboxCoverage(direction: Vector3, softbox: Softbox, blur: number): number {
   const horizontal = Math.abs(Math.atan2(direction.x, direction.z) - softbox.azimuth);
@@ -36,31 +37,40 @@ function getSoftboxCoverage(direction: Vector3, softbox: Softbox, blur: number):
 }
 
 function getMatteLight(normal: Vector3): number {
-  const key = getRamp(normal.dot(KEY_LIGHT), -0.35, 1.15);
+  const key = getRamp(normal.dot(KEY_LIGHT), -0.2, 1.15);
   const ceiling = Math.max(0, normal.y) ** 2;
   const fill = Math.max(0, normal.dot(FILL_LIGHT)) ** 2;
   const floorBounce = Math.max(0, -normal.y) ** 2;
-  return 0.2 + 0.86 * key + 0.15 * ceiling + 0.12 * fill + 0.08 * floorBounce;
+  return 0.18 + 0.95 * key + 0.15 * ceiling + 0.12 * fill + 0.08 * floorBounce;
+}
+
+function getKeyCoverage(direction: Vector3, blur: number): number {
+  const softbox = getSoftboxCoverage(direction, KEY_SOFTBOX, blur);
+  return softbox + 0.62 * (1 - softbox) * getSoftboxCoverage(direction, KEY_STRIP, blur);
 }
 
 function getGlossyLight(normal: Vector3): number {
   const reflection = getReflection(normal);
-  const glow = getSoftboxCoverage(reflection, KEY_SOFTBOX, 0.5);
-  const rim = getSoftboxCoverage(reflection, RIM_SOFTBOX, 0.2);
-  const key = getSoftboxCoverage(reflection, KEY_SOFTBOX, 0.14);
+  const rim = getSoftboxCoverage(reflection, RIM_STRIP, 0.2);
   const fresnel = (1 - normal.z) ** 3;
-  return 0.95 * getMatteLight(normal) + 0.15 * glow + 0.5 * rim + 0.7 * key + 0.3 * fresnel;
+  return (
+    1.04 * getMatteLight(normal) +
+    0.82 * getKeyCoverage(reflection, 0.14) +
+    0.5 * rim +
+    0.25 * fresnel
+  );
 }
 
+/** The sharp horizon between a bright ceiling and a dark floor is what makes it read as metal. */
 function getMetalLight(normal: Vector3): number {
   const reflection = getReflection(normal);
-  const ceiling = getRamp(reflection.y, -0.2, 0.9);
-  const floor = getPulse(reflection.y, -0.9, 0.5);
-  const front = getRamp(reflection.z, 0.3, 1);
-  const glow = getSoftboxCoverage(reflection, KEY_SOFTBOX, 0.7);
-  const key = getSoftboxCoverage(reflection, KEY_SOFTBOX, 0.25);
-  const rim = getSoftboxCoverage(reflection, RIM_SOFTBOX, 0.35);
-  return 0.1 + 0.5 * ceiling + 0.26 * floor + 0.3 * front + 0.8 * glow + 0.6 * key + 0.8 * rim;
+  const ceiling = getRamp(reflection.y, -0.15, 0.2) * getRamp(reflection.z, -0.8, 0.5);
+  const skylight = getRamp(reflection.y, 0.72, 0.92);
+  const floor = getRamp(reflection.y, -0.8, -0.98);
+  const front = getRamp(reflection.z, 0.45, 0.9);
+  const rim = getSoftboxCoverage(reflection, RIM_STRIP, 0.3);
+  const key = 0.5 * getKeyCoverage(reflection, 0.6) + 0.8 * getKeyCoverage(reflection, 0.22);
+  return 0.13 + 0.36 * ceiling + 0.6 * skylight + 0.34 * floor + 0.42 * front + 0.95 * rim + key;
 }
 
 const LIGHT_FUNCTIONS: Record<Finish, (normal: Vector3) => number> = {

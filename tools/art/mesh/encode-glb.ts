@@ -1,4 +1,4 @@
-import { Document, NodeIO } from '@gltf-transform/core';
+import { Document, WebIO } from '@gltf-transform/core';
 import type { BufferGeometry } from 'three';
 
 const ATTRIBUTES = [
@@ -30,5 +30,5 @@ export function encodeGlb(modelName: string, geometry: BufferGeometry): Promise<
     .createNode(modelName)
     .setMesh(document.createMesh(modelName).addPrimitive(primitive));
   document.getRoot().setDefaultScene(document.createScene().addChild(node));
-  return new NodeIO().writeBinary(document);
+  return new WebIO().writeBinary(document);
 }

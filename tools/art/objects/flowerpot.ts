@@ -1,5 +1,3 @@
-import { MathUtils } from 'three';
-
 import { createProfile, revolveDisc, revolveWall } from '../mesh/lathe';
 import { sampleCells, sampleNoise } from '../texture/noise';
 import { blendLayers, getPulse, getRamp } from '../texture/paint';
@@ -39,7 +37,9 @@ const FLOOR = createProfile([
   [0, 0.8],
 ]);
 
-// Texture rows, in centimetres. The inner wall alternates between the two of INNER_ROWS.
+// Texture rows, in centimetres. The inner wall alternates between the two INNER_ROWS, which
+// enclose a shaded band.
+const DISC_CENTER_ROW = -4.5;
 const COLLAR_ROW = 2.4;
 const RIM_ROW = 6;
 const INNER_ROWS = [7.3, 9.6];
@@ -52,7 +52,11 @@ export const flowerpot: SampleObject = {
     wall.slice(OUTER_WALL.length).forEach((row, index) => {
       row.forEach(({ texturePoint }) => texturePoint.setY(INNER_ROWS[(index + 1) % 2]));
     });
-    return [revolveDisc(BASE, SEGMENT_COUNT), wall, revolveDisc(FLOOR, SEGMENT_COUNT)];
+    const discs = [BASE, FLOOR].map((profile) => revolveDisc(profile, SEGMENT_COUNT));
+    discs
+      .flat(2)
+      .forEach(({ texturePoint }) => texturePoint.setY(texturePoint.y + DISC_CENTER_ROW));
+    return [wall, ...discs];
   },
   paintTexture(point) {
     const cloud = sampleNoise(point, {
@@ -72,13 +76,13 @@ export const flowerpot: SampleObject = {
       getRamp(point.y, COLLAR_ROW - 1.5, COLLAR_ROW) *
       getRamp(point.y, COLLAR_ROW + 0.5, COLLAR_ROW + 0.2);
     return blendLayers(
-      0xdb703c,
+      0xe67a44,
       [0xbd5429, 0.3 - 0.4 * cloud + 0.2 * groove],
       [0xf0b995, 0.3 * getRamp(cloud, 0.1, 1.2)],
-      [0xf3d0b0, grit.value < 0.12 ? 0.5 * getRamp(grit.distance, 0.22, 0.05) : 0],
+      [0xf3d0b0, grit.value < 0.12 ? 0.3 * getRamp(grit.distance, 0.22, 0.05) : 0],
       [0xf09a66, 0.5 * getPulse(point.y, RIM_ROW, 0.8)],
       [0x6e2a12, 0.7 * collarShadow],
-      [0x7c3216, 0.68 * MathUtils.smoothstep(point.y, RIM_ROW + 0.3, INNER_ROWS[0])],
+      [0x7c3216, 0.68 * getRamp(point.y, RIM_ROW + 0.3, INNER_ROWS[0])],
     );
   },
 };

@@ -81,7 +81,7 @@ export const ring: SampleObject = {
       return createTubeRow({ center, direction: new Vector2(-y, x), radius: 1.5 }, 24);
     }),
   ],
-  paintTexture: createMetalPainter(32, 0xd98a4e, 0x7d4522),
+  paintTexture: createMetalPainter(32, 0xe08c52, 0x94502a),
 };
 
 export const crescent: SampleObject = {
@@ -104,5 +104,5 @@ export const crescent: SampleObject = {
       }),
     ];
   },
-  paintTexture: createMetalPainter(33, 0xffcd4a, 0xd2961f),
+  paintTexture: createMetalPainter(33, 0xffc445, 0xdb8f1c),
 };

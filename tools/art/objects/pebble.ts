@@ -25,8 +25,8 @@ export const pebble: SampleObject = {
     const veinOffset =
       point.x + 1.6 * Math.sin((point.y * Math.PI) / 10) + 0.16 * cloud + 0.06 * grain;
     return blendLayers(
-      0x7d828c,
-      [0x565b66, 0.35 + 0.45 * cloud],
+      0x9297a0,
+      [0x666b76, 0.35 + 0.45 * cloud],
       [0xc2c4c8, 0.4 * getRamp(grain, 0.2, 1)],
       [0x33363d, 0.45 * getRamp(grain, -0.2, -1)],
       [0xeeeae0, 0.85 * getRamp(Math.abs(veinOffset - 2.2), 0.32, 0.16)],

@@ -65,7 +65,7 @@ export const snailShell: SampleObject = {
   createPatches: () => [
     [
       createRow(0.034, 0),
-      ...sampleRange(86, (fraction) => createRow((0.33 + 0.66 * fraction) ** 3)),
+      ...sampleRange(86, (fraction) => createRow((0.435 + 0.557 * fraction) ** 4)),
       createRow(0.992, 1.06),
       createRow(1, 1.03),
       createRow(0.998, 0.92, 1.007),
@@ -96,7 +96,7 @@ export const snailShell: SampleObject = {
       [0x8a5526, 0.3 * growthLine],
       [0x4f2810, 0.85 * getRamp(latitude, -0.25, -0.95)],
       [0xfff2dc, getRamp(growth, 0.975, 0.992)],
-      [0x4a2414, getRamp(growth, 1.002, 1.05)],
+      [0x5a2c16, getRamp(growth, 1, 1.03)],
     );
   },
 };

@@ -47,6 +47,6 @@ export function encodeTexture(paintTexture: TexturePainter): Promise<Buffer> {
   return rasterizeImage(TEXTURE_SIZE_PX, (point) =>
     paintTexture(point.multiplyScalar(TILE_SIZE_CM / 2)),
   )
-    .jpeg({ quality: 80, trellisQuantisation: true })
+    .jpeg({ quality: 84, trellisQuantisation: true })
     .toBuffer();
 }

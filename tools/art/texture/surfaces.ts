@@ -19,7 +19,7 @@ function paintBronze(point: Vector2): Color {
 }
 
 function paintPatina(point: Vector2): Color {
-  const crust = sampleNoise(point, { seed: 3, frequency: 5, octaveCount: 6 });
+  const crust = sampleNoise(point, { seed: 3, frequency: 8, octaveCount: 6 });
   const streak = sampleNoise(point, {
     seed: 4,
     frequency: 12,
@@ -27,10 +27,10 @@ function paintPatina(point: Vector2): Color {
     octaveCount: 5,
   });
   return blendLayers(
-    0x469c88,
+    0x509f8c,
     [0x93d2b9, 0.55 * getRamp(streak - crust, 0, 1.5)],
-    [0x266558, 0.7 * getRamp(crust, 0, 0.8)],
-    [0x54472c, 0.8 * getRamp(crust, 0.6, 1)],
+    [0x2a7060, 0.6 * getRamp(crust, 0, 0.8)],
+    [0x54472c, 0.7 * getRamp(crust, 0.7, 1.15)],
   );
 }
 
@@ -38,9 +38,9 @@ function paintGold(point: Vector2): Color {
   const dent = sampleCells(point, { seed: 5, frequency: 22 });
   const cloud = sampleNoise(point, { seed: 6, frequency: 5, octaveCount: 4 });
   return blendLayers(
-    0xf7c548,
-    [0xffdc78, 0.35 * dent.value],
-    [0xd2941f, 0.3 * dent.distance ** 2 + 0.2 * cloud],
+    0xffc247,
+    [0xffd574, 0.35 * dent.value],
+    [0xdb8f1c, 0.3 * dent.distance ** 2 + 0.2 * cloud],
   );
 }
 
@@ -65,20 +65,22 @@ function paintPlaster(point: Vector2): Color {
   const height = sampleHeight(0);
   const pore = sampleCells(point, { seed: 10, frequency: 40 });
   return blendLayers(
-    0xf8f3e8,
+    0xf1ebde,
     [0xcfc4ae, 0.22 - 0.12 * height + 0.55 * (height - sampleHeight(0.06))],
     [0xb0a48e, pore.value < 0.12 ? 0.6 * getRamp(pore.distance, 0.18, 0.05) : 0],
   );
 }
 
-const GRANITE_MINERALS = [0x34353a, 0x707178, 0x85868c, 0x97979b, 0xa5a4a6, 0xb9a9a2, 0xd6d4d0];
+const GRANITE_MINERALS = [
+  0x45464b, 0x88898f, 0x9a9ba0, 0xa4a4a8, 0xacabad, 0xb5b4b5, 0xc0b5b0, 0xdddbd7,
+];
 
 function paintGranite(point: Vector2): Color {
   const warpedPoint = {
-    x: point.x + 0.16 * sampleNoise(point, { seed: 11, frequency: 50 }),
-    y: point.y + 0.16 * sampleNoise(point, { seed: 12, frequency: 50 }),
+    x: point.x + 0.1 * sampleNoise(point, { seed: 11, frequency: 90 }),
+    y: point.y + 0.1 * sampleNoise(point, { seed: 12, frequency: 90 }),
   };
-  const crystal = sampleCells(warpedPoint, { seed: 13, frequency: 60 });
+  const crystal = sampleCells(warpedPoint, { seed: 13, frequency: 84 });
   const cloud = sampleNoise(point, { seed: 14, frequency: 9, octaveCount: 2 });
   return blendLayers(GRANITE_MINERALS[Math.floor(crystal.value * GRANITE_MINERALS.length)], [
     0x7e7f85,

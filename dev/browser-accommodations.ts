@@ -1,7 +1,7 @@
 import { setWasmUrl } from '@lottiefiles/dotlottie-react';
 import lottiePlayerWasm from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
 import { Asset } from 'expo-asset';
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 
 /** Supplies what the app's native libraries lack in a browser. */
 export function installBrowserAccommodations(): void {
@@ -10,4 +10,22 @@ export function installBrowserAccommodations(): void {
 
   // The bottom sheet's input calls this on blur, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  mapEscapeKeyToBackButton();
+}
+
+/** Replaces react-native-web's BackHandler, which only logs an error. */
+function mapEscapeKeyToBackButton(): void {
+  const listeners = new Set<() => boolean | null | undefined>();
+  Object.assign(BackHandler, {
+    addEventListener: (_eventName: string, listener: () => boolean) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+  });
+  document.addEventListener('keydown', (event) => {
+    if (event.key === 'Escape') {
+      [...listeners].reverse().some((listener) => listener());
+    }
+  });
 }

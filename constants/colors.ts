@@ -44,7 +44,7 @@ export const shadows = {
 /** Colours inside a 3D scene. */
 export const sceneColors = {
   plinth: '#FFFFFF',
-  plinthShade: '#C4BCAE',
+  plinthShade: '#AFA696',
   shadow: '#33281A',
   neutralSurface: '#C9C5BD',
 } as const;

@@ -4,7 +4,7 @@ import type { Part } from '@/domain/creation';
 import { frameBounds, getCameraPose } from '@/domain/orbit-camera';
 import type { ModelLibrary } from '@/services/model-library';
 
-import { getExhibitBounds } from './scene/exhibit-bounds';
+import { EXHIBIT_ANGLES, getExhibitBounds } from './scene/exhibit-framing';
 import { createFigureScene } from './scene/figure-scene';
 
 /**
@@ -20,7 +20,7 @@ export function drawThumbnail(
   parts: readonly Part[],
 ): WebGLFramebuffer {
   const aspectRatio = THUMBNAIL_SIZE.width / THUMBNAIL_SIZE.height;
-  const orbit = frameBounds(getExhibitBounds(parts, modelLibrary), aspectRatio);
+  const orbit = frameBounds(getExhibitBounds(parts, modelLibrary), aspectRatio, EXHIBIT_ANGLES);
   const { scene, camera, setParts, setCameraPose } = createFigureScene(modelLibrary, 'tall');
   setParts(parts);
   setCameraPose(getCameraPose(orbit), aspectRatio);

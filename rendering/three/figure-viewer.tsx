@@ -8,7 +8,7 @@ import { frameBounds, getCameraPose } from '@/domain/orbit-camera';
 import type { ModelLibrary } from '@/services/model-library';
 
 import { FigureCanvas } from './figure-canvas';
-import { getExhibitBounds } from './scene/exhibit-bounds';
+import { getExhibitBounds } from './scene/exhibit-framing';
 import { useTurntable } from './use-turntable';
 
 interface FigureViewerProps {

@@ -16,7 +16,13 @@ interface SceneCanvasProps {
 /** A transparent GL view that fills its parent, ignores touches and draws only on request. */
 export function SceneCanvas({ scene, camera, children }: SceneCanvasProps): ReactElement {
   return (
-    <View aria-hidden testID="scene-canvas" style={[StyleSheet.absoluteFill, CANVAS_STYLE]}>
+    // Not collapsable: expo-gl on iOS destroys the context of a view that is re-parented.
+    <View
+      aria-hidden
+      collapsable={false}
+      testID="scene-canvas"
+      style={[StyleSheet.absoluteFill, CANVAS_STYLE]}
+    >
       {/* fiber reads `scene` once, so another scene needs another Canvas. */}
       <Canvas
         key={scene.uuid}

@@ -3,7 +3,9 @@ import { Easing } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { durationsMs } from '@/constants/motion';
-import { FRONT_ANGLES, rotateOrbit, type OrbitAngles } from '@/domain/orbit-camera';
+import { rotateOrbit, type OrbitAngles } from '@/domain/orbit-camera';
+
+import { EXHIBIT_ANGLES } from './scene/exhibit-framing';
 
 /** A drag that starts vertically is left to the enclosing scroll view or sheet. */
 const ACTIVATION_OFFSET_X = 8;
@@ -36,7 +38,7 @@ interface Turntable {
  * cannot drag. `turnsOnce` starts with one full turn.
  */
 export function useTurntable({ turnsOnce, isMotionReduced }: TurntableOptions): Turntable {
-  const [angles, setAngles] = useState(FRONT_ANGLES);
+  const [angles, setAngles] = useState(EXHIBIT_ANGLES);
   const [spin, setSpin] = useState(turnsOnce && !isMotionReduced ? FULL_TURN : null);
 
   useEffect(() => {
@@ -76,7 +78,7 @@ function createStep(durationMs: number): Spin {
 function createFling(velocityX: number): Spin {
   const translationX = (velocityX * (FLING_DURATION_MS / 1000)) / 3;
   return {
-    azimuthDelta: rotateOrbit(FRONT_ANGLES, translationX, 0).azimuth - FRONT_ANGLES.azimuth,
+    azimuthDelta: rotateOrbit(EXHIBIT_ANGLES, translationX, 0).azimuth - EXHIBIT_ANGLES.azimuth,
     durationMs: FLING_DURATION_MS,
     easing: Easing.out(Easing.cubic),
   };

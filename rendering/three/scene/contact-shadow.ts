@@ -1,58 +1,54 @@
-import { CircleGeometry, Color, Mesh, ShaderMaterial, type Box3 } from 'three';
+import { Color, Mesh, RingGeometry, ShaderMaterial, Vector3, type Box3 } from 'three';
 
 import { sceneColors } from '@/constants/colors';
 import { MAX_PART_COUNT } from '@/domain/creation';
 
-const MAX_OPACITY = 0.55;
-/** How far a shadow reaches beyond a part that stands on the ground, relative to its radius. */
-const SPREAD_FACTOR = 0.42;
-/** How much a shadow widens for each metre between its part and the ground. */
-const SPREAD_PER_HEIGHT = 0.3;
+const MAX_OPACITY = 0.7;
 
+// Ambient occlusion of the ground, with each part taken as an ellipsoid.
 const VERTEX_SHADER = /* glsl */ `
-  varying vec2 groundPosition;
-  varying vec2 discPosition;
+  uniform int partCount;
+  uniform vec3 partCenters[${MAX_PART_COUNT}];
+  uniform vec3 partRadii[${MAX_PART_COUNT}];
+  varying float shadowOpacity;
 
   void main() {
-    groundPosition = (modelMatrix * vec4(position, 1.0)).xz;
-    discPosition = position.xz;
+    vec3 groundPosition = (modelMatrix * vec4(position, 1.0)).xyz;
+    float light = 1.0;
+    for (int index = 0; index < partCount; index++) {
+      // Dividing by the radii gives a unit sphere, which covers cosine / distance^2 of the sky.
+      vec3 offset = (partCenters[index] - groundPosition) / partRadii[index];
+      light *= 1.0 - max(offset.y, 0.0) / pow(max(length(offset), 1.0), 3.0);
+    }
+    float edgeFade = 1.0 - smoothstep(0.45, 1.0, length(position));
+    shadowOpacity = ${MAX_OPACITY} * edgeFade * (1.0 - light);
     gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
   }
 `;
 
 const FRAGMENT_SHADER = /* glsl */ `
-  uniform vec3 color;
-  uniform int ellipseCount;
-  uniform vec4 ellipses[${MAX_PART_COUNT}]; // Centre in xy, radii in zw.
-  uniform float strengths[${MAX_PART_COUNT}];
-  varying vec2 groundPosition;
-  varying vec2 discPosition;
+  uniform vec3 shadowColor;
+  varying float shadowOpacity;
 
   void main() {
-    float light = 1.0;
-    for (int index = 0; index < ellipseCount; index++) {
-      float offset = length((groundPosition - ellipses[index].xy) / ellipses[index].zw);
-      light *= 1.0 - strengths[index] * (1.0 - smoothstep(0.1, 1.0, offset));
-    }
-    float edgeFade = 1.0 - smoothstep(0.8, 1.0, length(discPosition));
-    gl_FragColor = vec4(color, ${MAX_OPACITY} * (1.0 - light) * edgeFade);
+    gl_FragColor = vec4(shadowColor, shadowOpacity);
     #include <colorspace_fragment>
   }
 `;
 
 interface ContactShadow {
-  /** A disc of radius 1 on the ground. */
+  /** A transparent disc of radius 1 on the ground. */
   mesh: Mesh;
   setPartBounds: (partBounds: readonly Box3[]) => void;
 }
 
-/** Draws one soft ellipse below each part, in one draw call and without a shadow map. */
+/** Draws the soft shadow of all parts in one draw call and without a shadow map. */
 export function createContactShadow(): ContactShadow {
   const uniforms = {
-    color: { value: new Color(sceneColors.shadow) },
-    ellipseCount: { value: 0 },
-    ellipses: { value: new Float32Array(MAX_PART_COUNT * 4) },
-    strengths: { value: new Float32Array(MAX_PART_COUNT) },
+    shadowColor: { value: new Color(sceneColors.shadow) },
+    partCount: { value: 0 },
+    partCenters: { value: new Float32Array(MAX_PART_COUNT * 3) },
+    partRadii: { value: new Float32Array(MAX_PART_COUNT * 3) },
   };
   const material = new ShaderMaterial({
     vertexShader: VERTEX_SHADER,
@@ -67,19 +63,16 @@ export function createContactShadow(): ContactShadow {
   });
 
   function setPartBounds(partBounds: readonly Box3[]): void {
-    uniforms.ellipseCount.value = partBounds.length;
-    partBounds.forEach(({ min, max }, index) => {
-      const radiusX = (max.x - min.x) / 2;
-      const radiusZ = (max.z - min.z) / 2;
-      const meanRadius = (radiusX + radiusZ) / 2;
-      const height = Math.max(min.y, 0);
-      const spread = meanRadius * SPREAD_FACTOR + height * SPREAD_PER_HEIGHT;
-      const ellipse = [min.x + radiusX, min.z + radiusZ, radiusX + spread, radiusZ + spread];
-      uniforms.ellipses.value.set(ellipse, index * 4);
-      uniforms.strengths.value[index] = (meanRadius / (meanRadius + height)) ** 2;
+    uniforms.partCount.value = partBounds.length;
+    partBounds.forEach((bounds, index) => {
+      const center = bounds.getCenter(new Vector3());
+      const radii = bounds.max.clone().sub(center);
+      center.toArray(uniforms.partCenters.value, index * 3);
+      radii.toArray(uniforms.partRadii.value, index * 3);
     });
   }
 
-  const geometry = new CircleGeometry(1, 48).rotateX(-Math.PI / 2);
+  // The shadow is computed for each vertex, so the disc is finely divided.
+  const geometry = new RingGeometry(0, 1, 72, 32).rotateX(-Math.PI / 2);
   return { mesh: new Mesh(geometry, material), setPartBounds };
 }

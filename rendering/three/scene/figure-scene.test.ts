@@ -8,7 +8,7 @@ import { bundledContent } from '@/services/bundled-content';
 import { buildPart } from '@/tests/support/build-part';
 import { loadTestModelLibrary } from '@/tests/support/load-test-model-library';
 
-import { getExhibitBounds } from './exhibit-bounds';
+import { getExhibitBounds } from './exhibit-framing';
 import { createFigureScene } from './figure-scene';
 
 const objectId = bundledContent.objects[0].id;

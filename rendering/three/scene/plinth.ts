@@ -8,8 +8,8 @@ export type PlinthVariant = 'low' | 'tall' | 'none';
 const MIN_RADII_M: Record<PlinthVariant, number> = { low: 0.16, tall: 0.04, none: 0.04 };
 const HEIGHT_TO_RADIUS_RATIOS: Record<PlinthVariant, number> = { low: 0.16, tall: 8, none: 0 };
 const BEVEL_TO_RADIUS_RATIO = 0.025;
-const FOOTPRINT_MARGIN_FACTOR = 1.45;
-const MIN_RADIUS_TO_FIGURE_HEIGHT_RATIO = 0.2;
+const FOOTPRINT_MARGIN_FACTOR = 1.55;
+const MIN_RADIUS_TO_FIGURE_HEIGHT_RATIO = 0.24;
 /** A part whose lowest point is below this height stands on the plinth. */
 const CONTACT_HEIGHT_M = 0.02;
 
@@ -33,7 +33,7 @@ const FRAGMENT_SHADER = /* glsl */ `
 
   void main() {
     float incidence = dot(normalize(viewNormal), normalize(vec3(-0.6, 0.0, 0.8)));
-    float sideLight = 0.8 * smoothstep(-0.5, 1.0, incidence);
+    float sideLight = 0.82 * pow(0.5 + 0.5 * incidence, 4.0);
     gl_FragColor = vec4(mix(shadedColor, litColor, mix(sideLight, 1.0, upwardness)), 1.0);
     #include <colorspace_fragment>
   }

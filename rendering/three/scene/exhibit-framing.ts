@@ -3,10 +3,14 @@ import { Box3, Vector3 } from 'three';
 import type { Part } from '@/domain/creation';
 import { getModelVertices } from '@/domain/figure/model-index';
 import { getPartMatrix } from '@/domain/figure/part-matrix';
+import type { OrbitAngles } from '@/domain/orbit-camera';
 import type { ModelLibrary } from '@/services/model-library';
 
 import { estimatePartBounds } from './part-bounds';
 import { getPlinthRadius } from './plinth';
+
+/** Almost at eye level, as a visitor sees a work on a tall plinth. */
+export const EXHIBIT_ANGLES: OrbitAngles = { azimuth: 0, elevation: 0.16 };
 
 /** Returns the bounds for `frameBounds` that keep `parts` and the plinth's top in view as they turn. */
 export function getExhibitBounds(parts: readonly Part[], { getGeometry }: ModelLibrary): Box3 {

@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast';
@@ -16,14 +15,12 @@ export default function AppStackLayout(): ReactElement {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="dark" />
-        <WriteFailureBanner />
-        {/* Measures the insets below the banner, which takes over the status bar's. */}
-        <SafeAreaProvider>
+        <WriteFailureBanner>
           <SheetHost>
             <AppStack />
           </SheetHost>
           <ToastHost />
-        </SafeAreaProvider>
+        </WriteFailureBanner>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

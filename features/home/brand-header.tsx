@@ -25,5 +25,5 @@ export function BrandHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  wordmark: { flex: 1, paddingLeft: 2 },
+  wordmark: { flex: 1, paddingLeft: 2, top: 4 },
 });

@@ -12,6 +12,9 @@ import { useLocalizeField } from '@/locales/use-language';
 
 import { SculptureSheet } from './sculpture-sheet';
 
+/** Longer titles use smaller type. */
+const MAX_DISPLAY_LENGTH = 32;
+
 interface FactSheetProps {
   sculpture: Sculpture;
   facts: readonly Fact[];
@@ -28,6 +31,7 @@ export function FactSheet({
 }: FactSheetProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
+  const title = localizeField(sculpture, 'title');
   const dateAndRoom = [localizeField(sculpture, 'date'), localizeField(sculpture, 'room')]
     .filter(Boolean)
     .join(' · ');
@@ -41,8 +45,8 @@ export function FactSheet({
               ? t('facts.found', { name: localizeField(foundObject, 'name') })
               : t('facts.about')}
           </AppText>
-          <AppText role="heading" variant="display">
-            {localizeField(sculpture, 'title')}
+          <AppText role="heading" variant={title.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}>
+            {title}
           </AppText>
           {dateAndRoom !== '' && (
             <AppText variant="callout" color="textSecondary">

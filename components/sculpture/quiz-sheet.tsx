@@ -61,7 +61,7 @@ export function QuizSheet({
     <SculptureSheet
       sculpture={sculpture}
       onBack={isSolved ? onContinue : onSkip}
-      followsEnd={hasFeedback}
+      scrollsToEnd={hasFeedback}
     >
       <View>
         <View style={styles.header}>

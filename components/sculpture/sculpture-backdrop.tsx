@@ -1,46 +1,59 @@
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Backdrop } from '@/components/ui/backdrop';
+import { colorTokens, photoWallFade } from '@/constants/colors';
 import type { Sculpture } from '@/domain/content';
 import { useLocalizeField } from '@/locales/use-language';
 
-const BLUR_RADIUS = 12;
+const BLUR_RADIUS = 16;
 
 interface SculptureBackdropProps {
   sculpture: Sculpture;
-  /** The photo ends this many points below the top of the screen. */
-  photoHeight: number;
-  /** A blurred photo is decoration, and hidden from screen readers. */
-  isBlurred?: boolean;
 }
 
-/** The sculpture's photo on a dark wall. Fills its parent. */
-export function SculptureBackdrop({
-  sculpture,
-  photoHeight,
-  isBlurred = false,
-}: SculptureBackdropProps): ReactElement {
+/** The whole photo at the top of a dark wall. Fills its parent. */
+export function SculptureBackdrop({ sculpture }: SculptureBackdropProps): ReactElement {
   const localizeField = useLocalizeField();
   const insets = useSafeAreaInsets();
+  const description = localizeField(sculpture, 'altText') || localizeField(sculpture, 'title');
 
   return (
-    <View aria-hidden={isBlurred} style={StyleSheet.absoluteFill}>
-      <Backdrop variant="presentation" />
-      <Image
-        accessible
-        role="img"
-        accessibilityLabel={
-          localizeField(sculpture, 'altText') || localizeField(sculpture, 'title')
-        }
-        source={sculpture.photo}
-        contentFit="contain"
-        contentPosition="bottom"
-        blurRadius={isBlurred ? BLUR_RADIUS : 0}
-        style={{ marginTop: insets.top, height: photoHeight - insets.top }}
-      />
+    <View style={[StyleSheet.absoluteFill, styles.wall]}>
+      <View style={[styles.photoFrame, { marginTop: insets.top / 2 }]}>
+        {/* Fills the frame beside a photo of another shape. */}
+        <Image source={sculpture.photo} blurRadius={BLUR_RADIUS} style={StyleSheet.absoluteFill} />
+        <Image
+          accessible
+          accessibilityLabel={description}
+          source={sculpture.photo}
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
+        <LinearGradient colors={photoWallFade} style={[styles.fade, styles.topFade]} />
+        <LinearGradient colors={photoWallFade} style={[styles.fade, styles.bottomFade]} />
+      </View>
     </View>
   );
 }
+
+/** The photo as a dim, unfocused background. Fills its parent. */
+export function BlurredSculptureBackdrop({ sculpture }: SculptureBackdropProps): ReactElement {
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.wall]}>
+      <Image source={sculpture.photo} blurRadius={BLUR_RADIUS} style={StyleSheet.absoluteFill} />
+      <View style={styles.scrim} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wall: { overflow: 'hidden', backgroundColor: photoWallFade[0] },
+  photoFrame: { width: '100%', aspectRatio: 4 / 5 },
+  fade: { position: 'absolute', left: 0, right: 0, height: '14%' },
+  topFade: { top: -1 },
+  bottomFade: { bottom: -1, transform: [{ scaleY: -1 }] },
+  scrim: { flex: 1, backgroundColor: colorTokens.scrim },
+});

@@ -1,5 +1,4 @@
-import { usePathname } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -16,6 +15,13 @@ import type { Sculpture } from '@/domain/content';
 import type { FakeCamera, FakeCameraState } from './fake-camera';
 
 const WALK_STEP_RADIANS = Math.PI / 4;
+const LOCATION_POLL_INTERVAL_MS = 250;
+
+// The panel is outside the router's React tree, and `history.pushState` fires no event.
+function subscribeToLocation(onChange: () => void): () => void {
+  const intervalId = setInterval(onChange, LOCATION_POLL_INTERVAL_MS);
+  return () => clearInterval(intervalId);
+}
 
 interface FakeArControlPanelProps {
   fakeCamera: FakeCamera;
@@ -30,7 +36,7 @@ export function FakeArControlPanel({
   fakeCamera,
   sculptures,
 }: FakeArControlPanelProps): ReactElement | null {
-  const isHunt = usePathname() === '/hunt';
+  const isHunt = useSyncExternalStore(subscribeToLocation, () => location.pathname === '/hunt');
   const { isTrackingLost, isLightLow, isFloorVisible, azimuth } = useStore(fakeCamera);
   const [isOpen, setIsOpen] = useState(false);
 
@@ -115,7 +121,13 @@ export function FakeArControlPanel({
 }
 
 const styles = StyleSheet.create({
-  tabTarget: { position: 'absolute', left: 0, top: '24%', justifyContent: 'center' },
+  tabTarget: {
+    position: 'absolute',
+    left: 0,
+    top: '24%',
+    justifyContent: 'center',
+    pointerEvents: 'auto',
+  },
   tab: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -134,6 +146,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     boxShadow: shadows.floating,
+    pointerEvents: 'auto',
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },

@@ -3,7 +3,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { SculptureBackdrop } from '@/components/sculpture/sculpture-backdrop';
+import {
+  BlurredSculptureBackdrop,
+  SculptureBackdrop,
+} from '@/components/sculpture/sculpture-backdrop';
 import { useContent } from '@/context/dependencies-context';
 import { findById } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
@@ -30,7 +33,7 @@ export function FakeHuntView({
 }: FakeHuntViewProps): ReactElement {
   const { trackingStore, fakeCamera, isAutomatic } = device;
   const { sculptures } = useContent();
-  const { aimedSculptureId, isTrackingLost, viewSize } = useStore(fakeCamera);
+  const { aimedSculptureId, isTrackingLost } = useStore(fakeCamera);
   const [circle, setCircle] = useState<ProjectedSphere | null>(null);
   useOverlayCircleReports(trackingStore, overlayObject?.sculptureId, onOverlayMove);
   useOverlayCircleReports(trackingStore, overlayObject?.sculptureId, setCircle);
@@ -51,15 +54,16 @@ export function FakeHuntView({
     return () => clearTimeout(timeoutId);
   }, [fakeCamera, isAutomatic, hintedSculptureId]);
 
+  const sculpture = findById(sculptures, aimedSculptureId ?? hintedSculptureId) ?? sculptures[0];
   const objectRadius = (circle?.radius ?? 0) * OBJECT_TO_RING_RATIO;
 
   return (
     <FakeArHost device={device} view="hunt">
-      <SculptureBackdrop
-        sculpture={findById(sculptures, aimedSculptureId ?? hintedSculptureId) ?? sculptures[0]}
-        photoHeight={viewSize.height * 0.7}
-        isBlurred={aimedSculptureId === null || isTrackingLost}
-      />
+      {aimedSculptureId === null || isTrackingLost ? (
+        <BlurredSculptureBackdrop sculpture={sculpture} />
+      ) : (
+        <SculptureBackdrop sculpture={sculpture} />
+      )}
       {overlayObject && circle && (
         <Image
           source={overlayObject.image}

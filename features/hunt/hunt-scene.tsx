@@ -2,7 +2,10 @@ import { useCallback, type ReactElement } from 'react';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { SculptureBackdrop } from '@/components/sculpture/sculpture-backdrop';
+import {
+  BlurredSculptureBackdrop,
+  SculptureBackdrop,
+} from '@/components/sculpture/sculpture-backdrop';
 import { useDependencies } from '@/context/dependencies-context';
 import { findById, type Sculpture } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
@@ -12,7 +15,6 @@ import { ObjectOverlay } from './overlay/object-overlay';
 import type { HuntCamera } from './use-hunt-camera';
 
 // Fractions of the screen's height.
-const PHOTO_HEIGHT_RATIO = 0.7;
 const PHOTO_CIRCLE_Y_RATIO = 0.57;
 const PHOTO_CIRCLE_RADIUS_RATIO = 0.11;
 
@@ -63,13 +65,8 @@ export function HuntScene({
           onOverlayMove={moveOverlay}
         />
       )}
-      {(typedSculpture || !camera.isRunning) && (
-        <SculptureBackdrop
-          sculpture={typedSculpture ?? hintedSculpture}
-          photoHeight={height * PHOTO_HEIGHT_RATIO}
-          isBlurred={!typedSculpture}
-        />
-      )}
+      {!camera.isRunning && <BlurredSculptureBackdrop sculpture={hintedSculpture} />}
+      {typedSculpture && <SculptureBackdrop sculpture={typedSculpture} />}
       {lockedObject && (
         <ObjectOverlay
           key={lockedObject.id}

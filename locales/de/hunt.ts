@@ -45,7 +45,7 @@ export const hunt: typeof english = {
     enteredDigits: 'Bisher eingegeben: {{digits}}',
     noDigits: 'Noch nichts eingegeben',
     deleteDigit: 'Letzte Ziffer löschen',
-    mistyped: 'Die Nummer stimmt nicht ganz. Prüfe sie und gib sie neu ein.',
-    unknown: 'Keine Skulptur hier hat diese Nummer. Versuche ein anderes Schild.',
+    mistyped: 'Die Nummer stimmt nicht ganz.\nPrüfe sie und gib sie neu ein.',
+    unknown: 'Keine Skulptur hat diese Nummer.\nVersuche ein anderes Schild.',
   },
 };

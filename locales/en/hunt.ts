@@ -43,7 +43,7 @@ export const hunt = {
     enteredDigits: 'Typed so far: {{digits}}',
     noDigits: 'Nothing typed yet',
     deleteDigit: 'Delete last digit',
-    mistyped: 'That number isn’t quite right. Check it and type it again.',
-    unknown: 'No sculpture here has this number. Try another plaque.',
+    mistyped: 'That number isn’t quite right.\nCheck it and type it again.',
+    unknown: 'No sculpture here has this number.\nTry another plaque.',
   },
 };

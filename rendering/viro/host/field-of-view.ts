@@ -4,7 +4,7 @@ import { MathUtils, Vector3, type Vector3Tuple } from 'three';
 import type { Viewport } from '@/domain/figure/projection';
 
 export const DEFAULT_VERTICAL_FOV_DEGREES = 60;
-const PLAUSIBLE_FOV_DEGREES = { min: 35, max: 90 };
+const PLAUSIBLE_FOV_DEGREES = { min: 35, max: 85 };
 
 // The far plane, where the camera's own movement between frames no longer changes the angle.
 const UNPROJECTION_DEPTH = 1;

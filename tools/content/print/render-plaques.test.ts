@@ -6,13 +6,6 @@ import type { Plaque, PrintJob } from './print-job';
 import { renderPlaques } from './render-plaques';
 import { findUnprintableCharacters } from './unprintable-characters';
 
-// These are the real libraries. They need ES modules, which Node can require and Jest cannot.
-function mockWithNodeLoader(packageName: string): unknown {
-  return process.getBuiltinModule('module').createRequire(__filename)(packageName);
-}
-jest.mock('pdfkit', () => mockWithNodeLoader('pdfkit'));
-jest.mock('fontkit', () => mockWithNodeLoader('fontkit'));
-
 const POINTS_PER_CM = 72 / 2.54;
 
 function buildJob(...plaqueOverrides: Partial<Plaque>[]): PrintJob {

@@ -15,6 +15,7 @@ import {
 export type TrackingEvent =
   | { type: 'sessionStarted' }
   | { type: 'sessionStopped' }
+  | { type: 'startInterrupted' }
   | { type: 'deadlineReached' }
   /** Also proves that the camera delivers frames. */
   | { type: 'cameraTrackingChanged'; isTracking: boolean }
@@ -44,6 +45,8 @@ function applyEvent(state: TrackingState, event: TrackingEvent): TrackingState {
       return { ...INITIAL_TRACKING_STATE, now, startedAt: now };
     case 'sessionStopped':
       return INITIAL_TRACKING_STATE;
+    case 'startInterrupted':
+      return { ...INITIAL_TRACKING_STATE, wasStartInterrupted: true };
     case 'deadlineReached':
       return state;
     case 'cameraTrackingChanged':

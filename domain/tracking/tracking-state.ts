@@ -15,7 +15,7 @@ export const START_TIMEOUT_MS = 10_000;
 export const WARNING_DEBOUNCE_MS = 1000;
 export const WARNING_DURATION_MS = 4000;
 
-export interface MarkerTrack {
+interface MarkerTrack {
   sculptureId: string;
   trackedSince: number;
 }
@@ -26,6 +26,8 @@ export interface TrackingState {
   now: number;
   /** Null while no AR view is mounted. */
   startedAt: number | null;
+  /** The previous session was closed by a system prompt before its first frame. */
+  wasStartInterrupted: boolean;
   hasCameraFrames: boolean;
   isCameraTracking: boolean;
   isRegisteringMarkers: boolean;
@@ -43,6 +45,7 @@ export interface TrackingState {
 export const INITIAL_TRACKING_STATE: TrackingState = {
   now: 0,
   startedAt: null,
+  wasStartInterrupted: false,
   hasCameraFrames: false,
   isCameraTracking: false,
   isRegisteringMarkers: false,
@@ -85,11 +88,12 @@ export function getFloorPoint({ floorHit, now }: TrackingState): Vector3Tuple | 
   return floorHit && now - (floorHit.lostAt ?? now) < FLOOR_RETENTION_MS ? floorHit.position : null;
 }
 
-function getStatus({ hasCameraFrames, startedAt, now }: TrackingState): ArState['status'] {
-  if (hasCameraFrames) {
+function getStatus(state: TrackingState): ArState['status'] {
+  if (state.hasCameraFrames) {
     return 'running';
   }
-  return startedAt !== null && now - startedAt >= START_TIMEOUT_MS ? 'failed' : 'starting';
+  const hasTimedOut = state.startedAt !== null && state.now - state.startedAt >= START_TIMEOUT_MS;
+  return hasTimedOut || state.wasStartInterrupted ? 'failed' : 'starting';
 }
 
 function getTrackingWarning(state: TrackingState): TrackingWarning | null {

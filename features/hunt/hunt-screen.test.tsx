@@ -77,6 +77,15 @@ describe('hint', () => {
     expect(screen).toHavePathname('/hint-order');
   });
 
+  test('announces nothing about the camera while Hint Order is open', async () => {
+    await openHunt('nothing_found');
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    fireEvent.press(screen.getByHintText('Opens the hint order'));
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+
   test.each([
     ['Workshop', '/workshop'],
     ['Collect finds', '/gallery'],

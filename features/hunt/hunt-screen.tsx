@@ -48,7 +48,8 @@ export function HuntScreen(): ReactElement {
   const result = isCovered ? null : scanner.currentResult;
   const cardResult = isCovered ? null : scanner.cardResult;
   const hasNotice = camera.problem !== null && !scanner.typedSculpture;
-  const hasPrompt = !isCovered && !hasNotice && !cardResult;
+  const isScanning = camera.viewKey !== null || scanner.typedSculpture !== null;
+  const hasPrompt = isScanning && !isCovered && !hasNotice && !cardResult;
   const isSearching = hasPrompt && camera.isRunning && !result;
   const openKeypad = (): void => setIsKeypadOpen(true);
 

@@ -17,6 +17,7 @@ import { StabilityRing } from './stability-ring';
 // The overlay is laid out once at this radius, and follows the object by transform alone.
 const LAYOUT_RADIUS = 100;
 const MIN_RADIUS = 44;
+const MAX_RADIUS = 300;
 
 interface ObjectOverlayProps {
   circle: DerivedValue<ProjectedSphere | null>;
@@ -42,7 +43,7 @@ export function ObjectOverlay({
       transform: [
         { translateX: x - LAYOUT_RADIUS },
         { translateY: y - LAYOUT_RADIUS },
-        { scale: Math.max(radius, MIN_RADIUS) / LAYOUT_RADIUS },
+        { scale: Math.min(Math.max(radius, MIN_RADIUS), MAX_RADIUS) / LAYOUT_RADIUS },
       ],
     };
   });

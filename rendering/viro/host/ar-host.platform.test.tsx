@@ -116,6 +116,31 @@ describe('start', () => {
   });
 });
 
+if (Platform.OS === 'android') {
+  describe('after the ARCore install prompt', () => {
+    beforeEach(async () => {
+      await renderViroHunt();
+      layOutArHost();
+      await setAppState('background');
+      await setAppState('active');
+      layOutArHost();
+      await advanceTime(NAVIGATOR_TEARDOWN_MS);
+    });
+
+    test('shows the failure notice and mounts no navigator, which would prompt again', () => {
+      expect(screen.getByText(/Google Play Services for AR/)).toBeVisible();
+      expect(getNativeViews('VRTARSceneNavigator')).toHaveLength(0);
+    });
+
+    test('Retry mounts a navigator', async () => {
+      await pressButton('Retry');
+      layOutArHost();
+
+      expect(getNativeViews('VRTARSceneNavigator')).toHaveLength(1);
+    });
+  });
+}
+
 describe('lifecycle', () => {
   test('unmounts the navigator in the background', async () => {
     await startViroHunt(1);

@@ -48,14 +48,16 @@ export function ArHost({ runtime, ...sceneProps }: ArHostProps): ReactElement {
   // Walking between works involves no touch, and a locked screen would end the session.
   useKeepAwake();
 
-  useEffect(
-    () =>
-      acquireNavigatorLock(() => {
-        registerMaterials(content);
-        setHasLock(true);
-      }),
-    [acquireNavigatorLock, content],
-  );
+  useEffect(() => {
+    // Waits for Retry. A navigator would reopen the install prompt that the visitor has just left.
+    if (trackingStore.getState().wasStartInterrupted) {
+      return () => trackingStore.dispatch({ type: 'sessionStopped' });
+    }
+    return acquireNavigatorLock(() => {
+      registerMaterials(content);
+      setHasLock(true);
+    });
+  }, [acquireNavigatorLock, content, trackingStore]);
 
   return (
     <View

@@ -8,7 +8,7 @@ import {
   type ViroTrackingState,
 } from '@reactvision/react-viro';
 import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { TrackingStore } from '@/rendering/viro/session/tracking-store';
@@ -48,8 +48,15 @@ export function TrackedScene({
 
   useLayoutEffect(() => {
     dispatch({ type: 'sessionStarted' });
-    return () => dispatch({ type: 'sessionStopped' });
-  }, [dispatch]);
+    return () => {
+      // Without ARCore, each new navigator opens an install prompt, which backgrounds the app.
+      const isInterrupted =
+        Platform.OS === 'android' &&
+        AppState.currentState !== 'active' &&
+        !getState().hasCameraFrames;
+      dispatch({ type: isInterrupted ? 'startInterrupted' : 'sessionStopped' });
+    };
+  }, [dispatch, getState]);
 
   // `unproject` can reject or never settle. Nothing waits for it, and the previous value stays.
   useEffect(() => {

@@ -1,7 +1,11 @@
 import { Argument, program } from 'commander';
 
+import { generateAnimations } from './animations/generate-animations';
 import { generateLighting } from './lighting/generate-lighting';
 import { generateObjects } from './objects/generate-objects';
+import { generateIcons } from './pictures/generate-icons';
+import { generatePictures } from './pictures/generate-pictures';
+import { generatePhotos } from './sculptures/generate-photos';
 import { generateSurfaces } from './texture/generate-surfaces';
 
 /** In dependency order: later steps render the files that earlier steps write. */
@@ -9,6 +13,10 @@ const STEPS: Record<string, () => Promise<void>> = {
   objects: generateObjects,
   surfaces: generateSurfaces,
   lighting: generateLighting,
+  photos: generatePhotos,
+  icons: generateIcons,
+  pictures: generatePictures,
+  animations: generateAnimations,
 };
 
 async function runSteps(selectedNames: string[]): Promise<void> {

@@ -13,6 +13,7 @@ import { getMaxMarkerWidthCm } from '../print/plaque-size';
 import { InvalidFileError, type Problem } from '../problem';
 import { mapWithProgress } from '../progress';
 import type { PlaqueSculpture } from '../source/content-source';
+import { RESTORE_REMEDY } from '../source/plaque-registry';
 
 export interface CheckedMarker {
   sculpture: PlaqueSculpture;
@@ -74,7 +75,7 @@ async function analyzeSculptureMarker(
       throw error;
     }
     const message = `The saved marker "${basename(sculpture.markerPath)}" ${error.predicate}`;
-    return { ...sculpture.location, column: 'marker', message, remedy: 'Restore it from a backup.' };
+    return { ...sculpture.location, column: 'marker', message, remedy: RESTORE_REMEDY };
   }
 }
 

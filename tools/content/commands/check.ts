@@ -1,27 +1,34 @@
 import { readFileSync } from 'node:fs';
 
 import { checkContent } from '../checks/check-content';
+import type { MarkerCheckResult } from '../checks/check-markers';
 import type { CommandContext } from '../command-context';
-import { assertNoProblems, formatCount } from '../problem';
+import { assertNoProblems, ContentError, formatCount } from '../problem';
 import { renderReport } from '../report/render-report';
 import { writeFilesAtomically } from '../write-files';
 
-/** Returns the summary for the editor. The report is written also when there are problems. */
+/** Returns the summary for the editor. The report is also written when there are problems. */
 export async function runCheck(reportPath: string | undefined, context: CommandContext): Promise<string> {
-  const { problems, source, markers, confusablePairs } = await checkContent(context);
+  const result = await checkContent(context).catch((error: unknown) => {
+    // A check that ends early must not leave an earlier report standing.
+    if (reportPath && error instanceof ContentError) {
+      writeReport(reportPath, { problems: error.problems, markers: [], confusablePairs: [] });
+    }
+    throw error;
+  });
   if (reportPath) {
-    const html = renderReport({
-      problems,
-      markers: markers.map(({ sculpture, imagePath, analysis }) => ({
-        sculptureId: sculpture.id,
-        title: sculpture.titleEn || sculpture.titleDe,
-        image: readFileSync(imagePath),
-        analysis,
-      })),
-      confusablePairs,
-    });
-    writeFilesAtomically([{ path: reportPath, data: html }]);
+    writeReport(reportPath, result);
   }
-  assertNoProblems(problems);
-  return `No problems in ${formatCount(source.sculptures.length, 'sculpture')} with ${formatCount(markers.length, 'marker')}.`;
+  assertNoProblems(result.problems);
+  return `No problems in ${formatCount(result.source.sculptures.length, 'sculpture')} with ${formatCount(result.markers.length, 'marker')}.`;
+}
+
+function writeReport(path: string, { problems, markers, confusablePairs }: MarkerCheckResult): void {
+  const reportMarkers = markers.map(({ sculpture, imagePath, analysis }) => ({
+    sculptureId: sculpture.id,
+    title: sculpture.titleEn || sculpture.titleDe,
+    image: readFileSync(imagePath),
+    analysis,
+  }));
+  writeFilesAtomically([{ path, data: renderReport({ problems, markers: reportMarkers, confusablePairs }) }]);
 }

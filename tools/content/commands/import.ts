@@ -1,27 +1,17 @@
-import { statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import type { Language } from '@/domain/language';
 
-import { assertNoProblems, ContentError, formatCount, LimitError, type Problem } from '../problem';
+import { ContentError, formatCount, LimitError } from '../problem';
 import { formatCsv, getExcelDelimiter, unescapeCell } from '../sheets/csv';
+import { readCatalogue, type CatalogueColumns, type CatalogueWork } from '../sheets/read-catalogue';
 import { findColumnIndex, MAX_ROW_COUNT, readTable, type Table } from '../sheets/read-table';
 import { SHEET_SCHEMAS } from '../source/sheet-schemas';
 import { findSheetPath } from '../source/source-files';
 import { writeFilesAtomically } from '../write-files';
 
-export interface ImportOptions {
-  idColumn: string;
-  titleColumn: string;
-  dateColumn?: string;
+export interface ImportOptions extends CatalogueColumns {
   language: Language;
-}
-
-interface CatalogueWork {
-  rowNumber: number;
-  id: string;
-  title: string;
-  date: string;
 }
 
 /** Creates or updates sculptures.csv by id, and returns the summary for the editor. */
@@ -44,36 +34,6 @@ export async function runImport(cataloguePath: string, sourceDirectory: string, 
   writeFilesAtomically([{ path, data: formatCsv(rows, delimiter) }]);
   const unchangedCount = works.length - addedCount - changedCount;
   return `Imported ${formatCount(works.length, 'sculpture')} into ${path}: ${addedCount} new, ${changedCount} changed, ${unchangedCount} unchanged.`;
-}
-
-async function readCatalogue(path: string, { idColumn, titleColumn, dateColumn }: ImportOptions): Promise<CatalogueWork[]> {
-  if (!statSync(path, { throwIfNoEntry: false })?.isFile()) {
-    const remedy = 'Check the name. Put quotation marks around it if it contains spaces.';
-    throw new ContentError([{ file: path, message: 'There is no such file.', remedy }]);
-  }
-  const columns = dateColumn ? [idColumn, titleColumn, dateColumn] : [idColumn, titleColumn];
-  const { file, records } = await readTable(path, { columns });
-
-  const worksById = new Map<string, CatalogueWork>();
-  const problems: Problem[] = [];
-  for (const { rowNumber, cells } of records) {
-    const work = { rowNumber, id: cells[idColumn], title: cells[titleColumn], date: dateColumn ? cells[dateColumn] : '' };
-    const location = { file, row: rowNumber, column: idColumn };
-    const firstWork = worksById.get(work.id);
-    if (!work.id) {
-      problems.push({ ...location, message: 'The row has no id.', remedy: 'Enter one, or delete the row.' });
-    } else if (!firstWork) {
-      worksById.set(work.id, work);
-    } else if (firstWork.title !== work.title || firstWork.date !== work.date) {
-      const message = `"${work.id}" is already used in row ${firstWork.rowNumber}, with another title or date.`;
-      problems.push({ ...location, message, remedy: 'Give each work its own id, or delete one row.' });
-    }
-  }
-  if (records.length === 0) {
-    problems.push({ file, message: 'The sheet lists no works.', remedy: 'Export it again with the works on display.' });
-  }
-  assertNoProblems(problems);
-  return [...worksById.values()];
 }
 
 function createSculptureSheet(): Table {

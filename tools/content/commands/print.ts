@@ -1,11 +1,15 @@
+import { getLocalizedText, LANGUAGES } from '@/domain/language';
+
 import { checkContent } from '../checks/check-content';
 import { fitsOnPlaque } from '../checks/check-markers';
 import type { CommandContext } from '../command-context';
 import { createPrintedMarkerStep } from '../pipeline/build-steps';
 import { savePlaques } from '../pipeline/plaques';
 import { renderPlaques } from '../print/render-plaques';
-import { assertNoProblems, formatCount } from '../problem';
+import { findUnprintableCharacters } from '../print/unprintable-characters';
+import { assertNoProblems, formatCount, type Problem } from '../problem';
 import { mapWithProgress } from '../progress';
+import type { ContentSource } from '../source/content-source';
 import { writeFilesAtomically } from '../write-files';
 
 /** Returns the summary for the editor. */
@@ -14,7 +18,7 @@ export async function runPrint(outputPath: string, context: CommandContext): Pro
   assertNoProblems(problems);
 
   const oversizedIds = markers.filter((marker) => !fitsOnPlaque(marker)).map(({ sculpture }) => sculpture.id);
-  const pages = await mapWithProgress(source.sculptures, 'Laying out plaques', context.onProgress, async (sculpture) => {
+  const printedPlaques = await mapWithProgress(source.sculptures, 'Laying out plaques', context.onProgress, async (sculpture) => {
     const { id, markerPath, markerWidthM } = sculpture;
     const marker =
       markerPath && !oversizedIds.includes(id)
@@ -25,12 +29,36 @@ export async function runPrint(outputPath: string, context: CommandContext): Pro
         : null;
     return { ...sculpture, sculptureId: id, marker };
   });
-  const pdf = await renderPlaques({ museum: source.museum, plaques: pages, objects: source.objects });
+  const job = { museum: source.museum, plaques: printedPlaques, objects: source.objects };
+  assertNoProblems(findUnprintableCharacters(job).map((character) => describeUnprintableCharacter(character, source)));
+  const pdf = await renderPlaques(job);
   savePlaques(context.sourceDirectory, plaques);
   writeFilesAtomically([{ path: outputPath, data: pdf }]);
 
   return [
-    `Wrote ${formatCount(pages.length, 'plaque')} to ${outputPath}. Print it at 100% ("Actual size").`,
+    `Wrote ${formatCount(printedPlaques.length, 'plaque')} to ${outputPath}. Print it at 100% ("Actual size").`,
     ...oversizedIds.map((id) => `The marker of "${id}" is larger than A4, so its plaque shows only the code.`),
   ].join('\n');
+}
+
+function describeUnprintableCharacter(character: string, { sculptures, objects }: ContentSource): Problem {
+  const printedCells = LANGUAGES.flatMap((language) => [
+    ...(['title', 'date', 'room'] as const).flatMap((field) =>
+      sculptures.map((row) => ({
+        location: { ...row.location, column: `${field}_${language}` },
+        text: getLocalizedText(row, field, language),
+      })),
+    ),
+    ...objects.map((row) => ({
+      location: { ...row.location, column: `name_${language}` },
+      text: getLocalizedText(row, 'name', language),
+    })),
+  ]);
+  // The museum's name is the only other printed text.
+  const location = printedCells.find(({ text }) => text.includes(character))?.location ?? { file: 'museum.csv' };
+  return {
+    ...location,
+    message: `The typeface of the plaques has no "${character}".`,
+    remedy: 'Write it in Latin letters.',
+  };
 }

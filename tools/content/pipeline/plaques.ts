@@ -14,6 +14,7 @@ import {
   PLAQUE_DIRECTORY,
   readPlaqueRecords,
   REGISTRY_FILE,
+  RESTORE_REMEDY,
   type PlaqueRecord,
 } from '../source/plaque-registry';
 import { writeFilesAtomically } from '../write-files';
@@ -41,17 +42,17 @@ export async function resolvePlaques(
   const newMarkers: ResolvedPlaques['newMarkers'] = [];
 
   async function resolveGeneratedMarker(sculpture: SourceSculpture, recordIndex: number): Promise<string | null> {
-    const record = records[recordIndex];
-    if (record.markerFile) {
-      const path = join(sourceDirectory, PLAQUE_DIRECTORY, record.markerFile);
+    const savedMarkerFile = savedRecords.at(recordIndex)?.markerFile;
+    if (savedMarkerFile) {
+      const path = join(sourceDirectory, PLAQUE_DIRECTORY, savedMarkerFile);
       if (existsSync(path)) {
         return path;
       }
       problems.push({
         ...sculpture.location,
         column: 'marker',
-        message: `The marker on this sculpture's plaque, "${PLAQUE_DIRECTORY}/${record.markerFile}", is missing.`,
-        remedy: `Restore it from a backup. If no plaque is printed yet, delete the folder "${PLAQUE_DIRECTORY}" instead.`,
+        message: `The marker on this sculpture's plaque, "${PLAQUE_DIRECTORY}/${savedMarkerFile}", is missing.`,
+        remedy: RESTORE_REMEDY,
       });
       return null;
     }
@@ -60,7 +61,7 @@ export async function resolvePlaques(
     }
     const markerFile = `${createFileStem(sculpture.id)}${MARKER_MASTER_EXTENSION}`;
     const cachePath = await cache.getResultPath(createMarkerMasterStep(sculpture));
-    records[recordIndex] = { ...record, markerFile };
+    records[recordIndex] = { ...records[recordIndex], markerFile };
     newMarkers.push({ markerFile, cachePath });
     return cachePath;
   }

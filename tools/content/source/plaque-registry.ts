@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 
 import { z } from 'zod';
 
@@ -14,7 +14,9 @@ import type { SourceSculpture } from './content-source';
 
 export const PLAQUE_DIRECTORY = 'plaques';
 export const REGISTRY_FILE = `${PLAQUE_DIRECTORY}/plaques.json`;
+export const RESTORE_REMEDY = `Restore it from a backup. If no plaque is printed yet, delete the folder "${PLAQUE_DIRECTORY}" instead.`;
 
+const MARKER_FILE_PATTERN = /^[a-z0-9_]+\.\w+$/;
 const RANDOM_DIGIT_COUNT = PLAQUE_CODE_LENGTH - 1;
 const CODE_COUNT = 10 ** RANDOM_DIGIT_COUNT;
 
@@ -22,7 +24,7 @@ const recordSchema = z.object({
   sculptureId: z.string(),
   code: z.string().refine(isValidPlaqueCode),
   /** The generated marker's file in PLAQUE_DIRECTORY, once there is one. */
-  markerFile: z.string().regex(/^\w+\.\w+$/).nullable(),
+  markerFile: z.string().regex(MARKER_FILE_PATTERN).nullable(),
 });
 
 export type PlaqueRecord = z.infer<typeof recordSchema>;
@@ -41,6 +43,11 @@ function isUniqueBy(records: PlaqueRecord[], key: keyof PlaqueRecord): boolean {
 export function readPlaqueRecords(sourceDirectory: string): PlaqueRecord[] {
   const path = join(sourceDirectory, REGISTRY_FILE);
   if (!existsSync(path)) {
+    const directory = dirname(path);
+    if (existsSync(directory) && readdirSync(directory).some((name) => MARKER_FILE_PATTERN.test(name))) {
+      const message = 'This file records the codes on your printed plaques, and it is missing.';
+      throw new ContentError([{ file: REGISTRY_FILE, message, remedy: RESTORE_REMEDY }]);
+    }
     return [];
   }
   const text = readFileSync(path, 'utf8');
@@ -48,7 +55,7 @@ export function readPlaqueRecords(sourceDirectory: string): PlaqueRecord[] {
     return registrySchema.parse(JSON.parse(text.trim())).plaques;
   } catch {
     const message = 'This file records the codes on your printed plaques, and it is damaged.';
-    throw new ContentError([{ file: REGISTRY_FILE, message, remedy: 'Restore it from a backup.' }]);
+    throw new ContentError([{ file: REGISTRY_FILE, message, remedy: RESTORE_REMEDY }]);
   }
 }
 

@@ -4,11 +4,11 @@ import { LANGUAGES, type Language, type Localized } from '@/domain/language';
 
 import { formatList, type Problem, type ProblemLocation } from '../problem';
 import { unescapeCell } from '../sheets/csv';
+import { findDamagedText } from '../sheets/damaged-text';
 import type { TableRecord, TableSchema } from '../sheets/read-table';
 import { findMatchingNames, type MediaDirectory, type MediaIndex } from './source-files';
 
 const LANGUAGE_NAMES: Record<Language, string> = { de: 'German', en: 'English' };
-const SPREADSHEET_ERROR_PATTERN = /^#(NAME\?|N\/A|NV|(REF|BEZUG|VALUE|WERT|DIV\/0)!)$/;
 
 interface SheetContext {
   file: string;
@@ -23,7 +23,7 @@ interface NumberRange {
 }
 
 function parseDecimal(text: string): number {
-  return /^\d+([.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
+  return /^\d+([.,]\d+)?(E[+-]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
 /** Reads typed values from one row. An invalid cell adds one problem and yields '' or NaN. */
@@ -50,13 +50,8 @@ export class RowReader {
     const text = this.getCell(column);
     if (!text && !this.context.schema.optionalColumns?.includes(column)) {
       this.reportProblem(column, 'The cell is empty.', remedyIfEmpty);
-    } else if (SPREADSHEET_ERROR_PATTERN.test(text)) {
-      const remedy = `Type the text again. If it starts with =, + or -, type an apostrophe (') first.`;
-      this.reportProblem(column, `The cell holds the spreadsheet error ${text}.`, remedy);
-    } else if (text.includes('\uFFFD')) {
-      const remedy = 'Type the letter again, and save the sheet as "CSV UTF-8" or .xlsx.';
-      this.reportProblem(column, `A letter is damaged in "${text}".`, remedy);
     }
+    this.context.problems.push(...findDamagedText(text, { ...this.location, column }));
     return text;
   }
 

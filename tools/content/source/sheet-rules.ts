@@ -1,6 +1,7 @@
 import { OBJECT_COUNT } from '@/domain/content';
 
 import { formatCount, type Problem } from '../problem';
+import { findDateSerial } from '../sheets/damaged-text';
 import type {
   SourceObject,
   SourceQuiz,
@@ -40,7 +41,13 @@ function findDuplicates<Row extends SourceRow>(
 }
 
 export function checkSculptures({ rows }: ParsedSheet<SourceSculpture>): Problem[] {
-  const problems = findDuplicates(rows, 'id', 'id', 'Give each sculpture its own id.');
+  const problems = [
+    ...findDuplicates(rows, 'id', 'id', 'Give each sculpture its own id.'),
+    ...rows.flatMap(({ location, dateDe, dateEn }) => [
+      ...findDateSerial(dateDe, { ...location, column: 'date_de' }),
+      ...findDateSerial(dateEn, { ...location, column: 'date_en' }),
+    ]),
+  ];
   const rowsWithMarker = rows.filter((row) => row.markerOrigin !== 'none');
   const excessCount = rowsWithMarker.length - MAX_MARKER_COUNT;
   if (excessCount > 0) {

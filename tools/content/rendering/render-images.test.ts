@@ -1,0 +1,38 @@
+import sharp from 'sharp';
+import { ConeGeometry, PlaneGeometry, TorusGeometry } from 'three';
+
+import { renderObjectImage, renderSilhouette } from './render-images';
+
+/** `x` and `y` are fractions of the image's side, from the top left. */
+async function readPixel(image: Buffer, x: number, y: number) {
+  const { data, info } = await sharp(image).raw().toBuffer({ resolveWithObject: true });
+  const offset = (Math.floor(y * info.height) * info.width + Math.floor(x * info.width)) * 4;
+  const [red, , blue, alpha] = data.subarray(offset);
+  return { red, blue, alpha };
+}
+
+test('a silhouette keeps the hole of a ring', async () => {
+  const silhouette = await renderSilhouette(new TorusGeometry(1, 0.3));
+
+  expect(await readPixel(silhouette, 0.5, 0.5)).toMatchObject({ alpha: 0 });
+  expect(await readPixel(silhouette, 0.5, 0.15)).toEqual({ red: 0, blue: 0, alpha: 255 });
+});
+
+test('draws +Y at the top', async () => {
+  const silhouette = await renderSilhouette(new ConeGeometry(1, 2));
+
+  expect(await readPixel(silhouette, 0.25, 0.2)).toMatchObject({ alpha: 0 });
+  expect(await readPixel(silhouette, 0.25, 0.8)).toMatchObject({ alpha: 255 });
+});
+
+test('maps v = 0 to the top of the texture, as glTF does', async () => {
+  const texture = Buffer.from(
+    '<svg width="8" height="8"><rect width="8" height="8" fill="blue"/><rect width="8" height="4" fill="red"/></svg>',
+  );
+
+  // PlaneGeometry has v = 0 at its bottom edge.
+  const image = await renderObjectImage(new PlaneGeometry(0.5, 1), { texture, finish: 'matte' });
+
+  const { red, blue } = await readPixel(image, 0.5, 0.75);
+  expect(red - blue).toBeGreaterThan(100);
+});

@@ -1,0 +1,98 @@
+import { truncateSync } from 'node:fs';
+
+import iconv from 'iconv-lite';
+
+import { getFixturePath, writeTestFile } from '../testing/test-files';
+import { readTable } from './read-table';
+
+const SCHEMA = { columns: ['id', 'title', 'date'] };
+const CLEAN_CSV = `id,title,date
+69.140,Der König spielt mit der Königin,"1943, gegossen 1944–5"
+B 585 a-c,"Die große ""Eule""; ein Entwurf",um 1950
+`;
+const EXPECTED_CELLS = [
+  { id: '69.140', title: 'Der König spielt mit der Königin', date: '1943, gegossen 1944–5' },
+  { id: 'B 585 a-c', title: 'Die große "Eule"; ein Entwurf', date: 'um 1950' },
+];
+
+function readCsv(data: Buffer | string) {
+  return readTable(writeTestFile('works.csv', data), SCHEMA);
+}
+
+function replaceDelimiter(delimiter: string) {
+  return CLEAN_CSV.replace(/,(?! )/g, delimiter);
+}
+
+test.each<[string, Buffer | string]>([
+  ['commas', CLEAN_CSV],
+  ['semicolons', replaceDelimiter(';')],
+  ['tabs', replaceDelimiter('\t')],
+  ['a byte order mark', `\uFEFF${CLEAN_CSV}`],
+  ['Windows-1252', iconv.encode(CLEAN_CSV, 'windows-1252')],
+  ['UTF-16', iconv.encode(CLEAN_CSV, 'utf-16')],
+  ['decomposed umlauts', CLEAN_CSV.normalize('NFD')],
+  ['mixed line endings', CLEAN_CSV.replace('\n', '\r\n')],
+  ['header case and spaces', CLEAN_CSV.replace('id,title,date', ' ID ,Title, DATE')],
+  ['empty rows', CLEAN_CSV.replaceAll('\n', '\n\n,,\n')],
+  ['a title above the header', `Werke, Stand Mai, ohne Depot\n\n${replaceDelimiter(';')}`],
+  ['a repeated header', `${CLEAN_CSV}id,title,date\n`],
+])('reads a CSV file with %s', async (_, data) => {
+  const { records } = await readCsv(data);
+
+  expect(records.map(({ cells }) => cells)).toEqual(EXPECTED_CELLS);
+});
+
+test('numbers rows as a spreadsheet program does', async () => {
+  const { records } = await readCsv('Works\n\nid,title,date\n1,"two\nlines",\n\n2,Owl,\n');
+
+  expect(records.map(({ rowNumber }) => rowNumber)).toEqual([4, 6]);
+});
+
+test('reads every cell of the matching worksheet as text', async () => {
+  const { records } = await readTable(getFixturePath('notes-and-works.xlsx'), SCHEMA);
+
+  expect(records).toEqual([
+    { rowNumber: 4, cells: { id: '69.140', title: 'Große Eule', date: '1950' } },
+    { rowNumber: 5, cells: { id: '75.27', title: 'Bird', date: '1961-03-04' } },
+  ]);
+});
+
+test('refuses a workbook in which two worksheets match', async () => {
+  await expect(readTable(getFixturePath('two-work-lists.xlsx'), SCHEMA)).rejects.toThrow(
+    'The tabs "Hall" and "Garden" have the same columns',
+  );
+});
+
+test('refuses a file that only has the name of a workbook', async () => {
+  await expect(readTable(writeTestFile('works.xlsx', CLEAN_CSV), SCHEMA)).rejects.toThrow(
+    'cannot be read as an Excel workbook',
+  );
+});
+
+test.each([
+  ['an empty file', '', 'The sheet is empty.'],
+  ['a missing column', 'id;name;date\n', 'no column "title". The columns are "id", "name" and "date"'],
+  ['a duplicate column', 'id,title,Title,date\n', 'More than one column has this name.'],
+  ['an unquoted delimiter', 'id,title,date\n1,Owl, small,1950\n', 'row 2\n  The row has more cells'],
+  ['an unclosed quotation mark', 'id,title,date\n1,"Owl,1950\n2,Bird,\n', 'row 2\n  A cell opens'],
+  ['binary data', 'PK\x03\x04\0\0workbook.xml', 'This is not a CSV file.'],
+])('names the cause for %s', async (_, data, expectedMessage) => {
+  await expect(readCsv(data)).rejects.toThrow(expectedMessage);
+});
+
+test('accepts 1,000 rows', async () => {
+  const { records } = await readCsv(`id,title,date\n${'1,Owl,\n'.repeat(1000)}`);
+
+  expect(records).toHaveLength(1000);
+});
+
+test('refuses 1,001 rows', async () => {
+  await expect(readCsv(`id,title,date\n${'1,Owl,\n'.repeat(1001)}`)).rejects.toThrow('The limit is 1,000 rows.');
+});
+
+test('refuses a sheet above 20 MB', async () => {
+  const path = writeTestFile('works.csv', CLEAN_CSV);
+  truncateSync(path, 20_000_001);
+
+  await expect(readTable(path, SCHEMA)).rejects.toThrow('The limit for a sheet is 20 MB.');
+});

@@ -1,0 +1,145 @@
+import { rmSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { buildSheets, writeSheets, type SheetRow, type Sheets } from '../testing/synthetic-source';
+import { createTestDirectory, writeTestFile } from '../testing/test-files';
+import { readSource } from './read-source';
+import type { SheetName } from './sheet-schemas';
+
+let directory: string;
+
+beforeEach(() => {
+  directory = createTestDirectory();
+  for (const path of ['photos/photo.jpg', 'models/model.glb', 'textures/texture.jpg']) {
+    writeTestFile(path, '', directory);
+  }
+});
+
+function readSheets(sheets: Sheets) {
+  writeSheets(directory, sheets);
+  return readSource(directory);
+}
+
+function readWithLastRow(sheetName: SheetName, cells: SheetRow) {
+  const sheets = buildSheets();
+  Object.assign(sheets[sheetName][sheets[sheetName].length - 1], cells);
+  return readSheets(sheets);
+}
+
+test('finds no problem in a valid source', async () => {
+  expect((await readSheets(buildSheets())).problems).toEqual([]);
+});
+
+test.each<[SheetName, string, string, string]>([
+  ['sculptures', 'id', 'S1', '"S1" is already used in row 2.'],
+  ['sculptures', 'id', '', 'The cell is empty.'],
+  ['sculptures', 'title_de', '', 'The German translation is missing.'],
+  ['sculptures', 'title_en', '#NAME?', 'The cell holds the spreadsheet error #NAME?.'],
+  ['sculptures', 'fact_2_en', '', 'The English translation is missing.'],
+  ['sculptures', 'photo', 'owl.jpg', 'There is no file "owl.jpg" in the folder "photos".'],
+  ['sculptures', 'photo', '../objects.csv', 'There is no file "../objects.csv" in the folder "photos".'],
+  ['sculptures', 'marker', 'owl.jpg', 'There is no file "owl.jpg" in the folder "markers".'],
+  ['sculptures', 'marker_width_cm', '0,15', '"0,15" is not a plausible size in centimetres.'],
+  ['sculptures', 'marker_width_cm', '150', '"150" is not a plausible size in centimetres.'],
+  ['objects', 'default_order', '1', '"1" is already used in row 2.'],
+  ['objects', 'default_order', '13', '"13" is not possible here.'],
+  ['objects', 'kind', 'plastic', '"plastic" is not one of the choices.'],
+  ['objects', 'sculpture_id', 'S99', 'No sculpture has the id "S99".'],
+  ['objects', 'sculpture_id', 'S1', '"S1" is already used in row 2.'],
+  ['objects', 'sculpture_id', 'S13', 'The sculpture "S13" hides an object but has no quiz.'],
+  ['quizzes', 'correct_answer', '4', '"4" is not possible here.'],
+  ['quizzes', 'answer_3_en', 'answer_1 12', '"answer_1 12" is already answer 1.'],
+  ['surfaces', 'finish', 'shiny', '"shiny" is not one of the choices.'],
+])('reports %s, %s = "%s" at its cell', async (sheetName, column, text, message) => {
+  const { problems } = await readWithLastRow(sheetName, { [column]: text });
+
+  const row = buildSheets()[sheetName].length + 1;
+  expect(problems).toEqual([{ file: `${sheetName}.csv`, row, column, message, remedy: expect.any(String) }]);
+});
+
+test('requires the translation of an optional text', async () => {
+  const { problems } = await readWithLastRow('sculptures', { room_de: 'Garten' });
+
+  expect(problems).toMatchObject([{ column: 'room_en' }]);
+});
+
+test.each<[SheetName, string]>([
+  ['objects', 'The hunt needs exactly 12 objects, but the sheet has 11.'],
+  ['museum', 'There is no row with the key "accessibility".'],
+])('reports a missing row in %s', async (sheetName, message) => {
+  const sheets = buildSheets();
+  sheets[sheetName].pop();
+
+  expect((await readSheets(sheets)).problems).toMatchObject([{ message }]);
+});
+
+test('names "none" as the remedy for more than 100 markers', async () => {
+  const { problems } = await readSheets(buildSheets(120, 101));
+
+  expect(problems).toMatchObject([
+    { row: 102, column: 'marker', remedy: expect.stringContaining('"none" in this column for 1 more') },
+  ]);
+});
+
+test.each(['marker_width', 'fact_5_de'])('does not silently ignore a column "%s"', async (column) => {
+  const { problems } = await readWithLastRow('sculptures', { [column]: '12' });
+
+  expect(problems).toMatchObject([{ row: 1, column }]);
+});
+
+test("ignores a column of the editor's own", async () => {
+  expect((await readWithLastRow('sculptures', { notes: 'ask Jo' })).problems).toEqual([]);
+});
+
+test('suggests the file whose name differs only in its extension', async () => {
+  const { problems } = await readWithLastRow('sculptures', { photo: 'photo.jpeg' });
+
+  expect(problems[0].remedy).toContain('"photo.jpg"');
+});
+
+test('checks the other sheets without follow-up problems when one is missing', async () => {
+  await readWithLastRow('surfaces', { finish: 'shiny' });
+  rmSync(join(directory, 'sculptures.csv'));
+
+  const { problems } = await readSource(directory);
+
+  expect(problems).toMatchObject([{ message: 'The sheet is missing.' }, { column: 'finish' }]);
+});
+
+test('does not choose between a .csv and an .xlsx of one sheet', async () => {
+  writeTestFile('museum.xlsx', '', directory);
+
+  const { problems } = await readSheets(buildSheets());
+
+  expect(problems).toMatchObject([{ message: expect.stringContaining('both exist') }]);
+});
+
+test.each([
+  ['12,5', 0.125],
+  ['12.5 cm', 0.125],
+  ['1.25E+01', 0.125],
+  ['', 0.15],
+])('reads marker_width_cm "%s" as %d m', async (text, expectedWidthM) => {
+  const { source } = await readWithLastRow('sculptures', { marker_width_cm: text });
+
+  expect(source.sculptures.at(-1)?.markerWidthM).toBe(expectedWidthM);
+});
+
+test.each(['Photo.JPG', 'photos\\photo.jpg'])('finds photo.jpg for "%s"', async (photo) => {
+  const { source } = await readWithLastRow('sculptures', { photo });
+
+  expect(source.sculptures.at(-1)?.photoPath).toBe(join(directory, 'photos/photo.jpg'));
+});
+
+test('ignores letter case in choices and references', async () => {
+  const { source } = await readWithLastRow('objects', { kind: 'Natural', sculpture_id: 's12' });
+
+  expect(source.objects.at(-1)).toMatchObject({ kind: 'natural', sculptureId: 'S12' });
+});
+
+test('sorts objects by default_order', async () => {
+  const sheets = buildSheets();
+  sheets.objects.reverse();
+
+  expect((await readSheets(sheets)).source.objects[0].defaultOrder).toBe(1);
+});

@@ -18,13 +18,11 @@ defineScreenshots('gallery hidden objects', async ({ page, language, t, captureS
   await captureScreen('gallery-hint-next');
 });
 
-defineScreenshots('gallery collecting', async ({ page, language, t, captureScreen }) => {
+defineScreenshots('gallery collected object', async ({ page, language, t, captureScreen }) => {
   const getName = (index: number) => getLocalizedText(content.objects[index], 'name', language);
 
   await openApp(page, 'in_progress', { url, foundCount: 6, collectedCount: 4 });
   await captureScreen('gallery-in-progress', CANVAS_START_MS);
-  await tapButton(page, t('gallery.collectLabel', { name: getName(4) }));
-  await captureScreen('gallery-collecting', 150);
   await tapButton(page, getName(3));
   await captureScreen('gallery-detail', FULL_TURN_MS);
   await tapButton(page, t('gallery.facts'));
@@ -37,8 +35,17 @@ defineScreenshots('gallery collecting', async ({ page, language, t, captureScree
 defineScreenshots('gallery completion', async ({ page, language, t, captureScreen }) => {
   const name = getLocalizedText(content.objects[11], 'name', language);
 
+  await page.clock.install();
   await openApp(page, 'all_found', { url });
+  await captureScreen('gallery-last-find', CANVAS_START_MS);
+
+  // A screenshot takes longer than the Collect animation, so the clock stops inside it.
+  await page.clock.pauseAt(Date.now() + 60_000);
   await tapButton(page, t('gallery.collectLabel', { name }));
+  await page.clock.runFor(300);
+  await captureScreen('gallery-collecting', 0);
+  await page.clock.resume();
+
   await page.getByRole('heading', { name: t('gallery.celebrationTitle') }).waitFor();
   await captureScreen('gallery-celebration', 1300);
   await tapButton(page, t('gallery.celebrationDismiss'));

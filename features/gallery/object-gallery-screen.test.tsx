@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { durationsMs } from '@/constants/motion';
 import { bundledContent } from '@/services/bundled-content';
@@ -16,6 +17,8 @@ const { objects } = bundledContent;
 const [collectedObject, foundObject] = objects;
 const lastObject = objects[11];
 const CELEBRATION_TITLE = 'All twelve are yours!';
+const FRAMES_DURATION_MS = 50;
+const PHONE_FRAME = { x: 0, y: 0, width: 390, height: 844 };
 const HIDDEN = { includeHiddenElements: true };
 
 function renderGallery(foundCount = 2, collectedCount = 1) {
@@ -25,15 +28,14 @@ function renderGallery(foundCount = 2, collectedCount = 1) {
 async function renderGalleryWithCanvas(foundCount?: number, collectedCount?: number) {
   await renderGallery(foundCount, collectedCount);
   await screen.findByTestId('scene-canvas', HIDDEN);
-  layOutCanvas();
-  await advanceTime(100);
-  await advanceTime(100);
+  layOutCanvas(PHONE_FRAME.width, 2 * PHONE_FRAME.height);
+  await advanceTime(FRAMES_DURATION_MS);
 }
 
 async function countUpcomingFrames() {
-  await advanceTime(100);
+  await advanceTime(FRAMES_DURATION_MS);
   resetGlRecord();
-  await advanceTime(500);
+  await advanceTime(FRAMES_DURATION_MS);
   return glRecord.drawCallCountsByFrame.length;
 }
 
@@ -42,7 +44,10 @@ async function navigateTo(url: '/' | '/gallery') {
   await advanceTime(0);
 }
 
-beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
+beforeEach(() => {
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+  jest.mocked(useSafeAreaFrame).mockReturnValue(PHONE_FRAME);
+});
 
 describe('slots', () => {
   test('are all locked before the first find', async () => {
@@ -147,6 +152,12 @@ describe('the celebration', () => {
 describe('previews', () => {
   const getImage = () => screen.getByTestId(`object-image-${collectedObject.id}`, HIDDEN);
 
+  // fiber has one frame loop, which would never restart if the next test discarded its timer.
+  afterEach(async () => {
+    screen.unmount();
+    await advanceTime(FRAMES_DURATION_MS);
+  });
+
   test('are drawn by one canvas with one draw call each', async () => {
     await renderGalleryWithCanvas(12, 12);
 
@@ -170,7 +181,7 @@ describe('previews', () => {
     await renderGalleryWithCanvas();
 
     await setAppState('background');
-    await advanceTime(100);
+    await advanceTime(FRAMES_DURATION_MS);
 
     expect(getImage()).not.toHaveStyle({ opacity: 0 });
   });

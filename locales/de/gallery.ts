@@ -15,7 +15,6 @@ export const gallery: typeof english = {
   showsDetails: 'Zeigt das Objekt und seinen Fundort',
   lockedTitle: 'Noch versteckt',
   isNext: 'Das ist dein nächster Fund',
-  lookFor: 'Gesucht',
   makeNext: 'Als Nächstes suchen',
   kinds: {
     everyday: 'Alltagsgegenstand',

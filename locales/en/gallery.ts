@@ -13,7 +13,6 @@ export const gallery = {
   showsDetails: 'Shows the object and where you found it',
   lockedTitle: 'Still hidden',
   isNext: 'This is your next find',
-  lookFor: 'Look for',
   makeNext: 'Make next',
   kinds: { everyday: 'Everyday item', natural: 'Natural material', geometric: 'Geometric form' },
   viewerLabel: '{{name}} in 3D',

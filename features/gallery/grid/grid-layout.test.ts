@@ -2,12 +2,16 @@ import { OBJECT_COUNT } from '@/domain/content';
 
 import { getGridLayout, getSlotPosition } from './grid-layout';
 
-test('has three columns at the default font scale', () => {
-  expect(getGridLayout(358, 1).columnCount).toBe(3);
+test('has three columns on the smallest phone', () => {
+  expect(getGridLayout(288, 1).columnCount).toBe(3);
 });
 
 test('has two columns at font scale 2', () => {
   expect(getGridLayout(358, 2).columnCount).toBe(2);
+});
+
+test('keeps three columns at font scale 2 on a tablet', () => {
+  expect(getGridLayout(568, 2).columnCount).toBe(3);
 });
 
 test('makes slots taller for larger text', () => {

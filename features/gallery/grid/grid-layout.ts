@@ -2,8 +2,9 @@ import { MAX_FONT_SCALE, textStyles } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { OBJECT_COUNT } from '@/domain/content';
 
-/** From this font scale on, a long name no longer fits a third of a phone's width. */
-const TWO_COLUMN_FONT_SCALE = 1.5;
+/** The width that three labels need at font scale 1. Every phone has it until the text grows. */
+const MIN_THREE_COLUMN_WIDTH = 245;
+const GAP_TO_GRID_WIDTH_RATIO = 0.025;
 const LABEL_LINE_COUNT = 2;
 const PREVIEW_TO_SLOT_WIDTH_RATIO = 0.74;
 
@@ -20,12 +21,12 @@ export interface GridLayout {
 }
 
 export function getGridLayout(width: number, fontScale: number): GridLayout {
-  const columnCount = fontScale < TWO_COLUMN_FONT_SCALE ? 3 : 2;
+  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const columnCount = width >= MIN_THREE_COLUMN_WIDTH * textScale ? 3 : 2;
   const rowCount = OBJECT_COUNT / columnCount;
-  const gap = Math.round(width / 40);
+  const gap = Math.round(width * GAP_TO_GRID_WIDTH_RATIO);
   const slotWidth = (width - gap * (columnCount - 1)) / columnCount;
   const previewSize = Math.round(slotWidth * PREVIEW_TO_SLOT_WIDTH_RATIO);
-  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const labelHeight = LABEL_LINE_COUNT * textStyles.captionStrong.lineHeight * textScale;
   const slotHeight = SLOT_PADDING.top + previewSize + labelHeight + SLOT_PADDING.bottom;
   const height = rowCount * (slotHeight + gap) - gap;

@@ -64,7 +64,7 @@ export function ObjectGrid({
           status={objectStates[object.id].status}
           index={index}
           layout={layout}
-          isCanvasDrawn={isCanvasDrawn}
+          isCanvasDrawn={isCanvasDrawn && isScreenVisible}
           isAnimating={isAnimating}
           onPress={() => onSlotPress(object, objectStates[object.id].status)}
         />

@@ -128,5 +128,5 @@ const styles = StyleSheet.create({
   halo: { width: '100%', aspectRatio: 1 },
   hiddenImage: { opacity: 0 },
   label: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  collectPill: { minHeight: 30, marginHorizontal: spacing.sm, paddingHorizontal: spacing.xs },
+  collectPill: { minHeight: 30, marginHorizontal: spacing.sm, paddingHorizontal: 0 },
 });

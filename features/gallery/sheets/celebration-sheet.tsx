@@ -16,14 +16,15 @@ import { Icon } from '@/components/ui/icon';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { useAnnouncement } from '@/components/use-announcement';
 import { colorTokens, shadows } from '@/constants/colors';
-import { radii } from '@/constants/layout';
+import { radii, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
 import type { CollectibleObject } from '@/domain/content';
 
-const RING_TO_SCREEN_HEIGHT_RATIO = 0.36;
-const OBJECT_TO_RING_SIZE_RATIO = 0.19;
-const MEDAL_TO_RING_SIZE_RATIO = 0.34;
+const RING_TO_SCREEN_HEIGHT_RATIO = 0.38;
+const OBJECT_TO_RING_SIZE_RATIO = 0.165;
+const RADIUS_TO_RING_SIZE_RATIO = 0.37;
+const MEDAL_TO_RING_SIZE_RATIO = 0.3;
 const OBJECT_STAGGER_MS = 60;
 
 interface CelebrationSheetProps {
@@ -34,6 +35,10 @@ export function CelebrationSheet({ onClose }: CelebrationSheetProps): ReactEleme
   const { t } = useTranslation();
   const { objects } = useContent();
   const frame = useSafeAreaFrame();
+  const ringSize = Math.min(
+    frame.height * RING_TO_SCREEN_HEIGHT_RATIO,
+    frame.width - 2 * spacing.xl,
+  );
   useAnnouncement(t('gallery.celebrationTitle'));
   useEffect(() => playSuccessHaptic(), []);
 
@@ -44,7 +49,7 @@ export function CelebrationSheet({ onClose }: CelebrationSheetProps): ReactEleme
 
   return (
     <ModalSheet onClose={onClose}>
-      <ObjectRing objects={objects} size={frame.height * RING_TO_SCREEN_HEIGHT_RATIO} />
+      <ObjectRing objects={objects} size={ringSize} />
       <Notice title={t('gallery.celebrationTitle')} message={t('gallery.celebrationMessage')}>
         <Button
           icon="hammer-outline"
@@ -71,11 +76,11 @@ interface ObjectRingProps {
 function ObjectRing({ objects, size }: ObjectRingProps): ReactElement {
   const objectSize = size * OBJECT_TO_RING_SIZE_RATIO;
   const medalSize = size * MEDAL_TO_RING_SIZE_RATIO;
-  const radius = (size - objectSize) / 2;
+  const radius = size * RADIUS_TO_RING_SIZE_RATIO;
+  const centerOffset = (size - objectSize) / 2;
 
   return (
     <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
-      <View style={[styles.halo, { width: 2 * radius, height: 2 * radius }]} />
       <LottieAnimation source={celebration} style={styles.confetti} />
       <View style={[styles.medal, { width: medalSize, height: medalSize }]}>
         <GradientFill name="gold" />
@@ -84,8 +89,8 @@ function ObjectRing({ objects, size }: ObjectRingProps): ReactElement {
       {objects.map((object, index) => {
         const angle = (2 * Math.PI * index) / objects.length;
         const position = {
-          left: radius * (1 + Math.sin(angle)),
-          top: radius * (1 - Math.cos(angle)),
+          left: centerOffset + radius * Math.sin(angle),
+          top: centerOffset - radius * Math.cos(angle),
         };
         return (
           <Animated.View
@@ -102,9 +107,10 @@ function ObjectRing({ objects, size }: ObjectRingProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
-  halo: {
-    position: 'absolute',
+  ring: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.pill,
     backgroundColor: colorTokens.goldBackground,
   },

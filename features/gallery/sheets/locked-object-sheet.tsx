@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { announceMessage, playTickHaptic } from '@/components/feedback';
 import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { colorTokens } from '@/constants/colors';
@@ -17,7 +18,6 @@ import { getById, type CollectibleObject } from '@/domain/content';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { ObjectStage } from './object-stage';
-import { SculptureCard } from './sculpture-card';
 
 interface LockedObjectSheetProps {
   object: CollectibleObject;
@@ -31,6 +31,8 @@ export function LockedObjectSheet({ object, onClose }: LockedObjectSheetProps): 
   const sculpture = getById(useContent().sculptures, object.sculptureId);
   const moveHint = usePreferencesStore((state) => state.moveHint);
   const isNext = useProgressSummary().nextObject === object;
+  const clue = localizeField(object, 'clue');
+  const room = localizeField(sculpture, 'room');
 
   function makeNext(): void {
     moveHint(object.id, 0);
@@ -45,26 +47,34 @@ export function LockedObjectSheet({ object, onClose }: LockedObjectSheetProps): 
 
   return (
     <ModalSheet onClose={onClose}>
-      <ObjectStage heightRatio={0.2} onClose={onClose}>
-        <Image
-          source={object.silhouette}
-          tintColor={colorTokens.text}
-          contentFit="contain"
-          style={styles.silhouette}
-        />
+      <ObjectStage heightRatio={0.28} onClose={onClose}>
+        <View style={styles.pictures}>
+          <View style={styles.silhouetteFrame}>
+            <Image
+              source={object.silhouette}
+              tintColor={colorTokens.text}
+              contentFit="contain"
+              style={styles.silhouette}
+            />
+          </View>
+          <Image
+            source={sculpture.photo}
+            accessible
+            accessibilityLabel={localizeField(sculpture, 'altText') || clue}
+            style={styles.photo}
+          />
+        </View>
+        {room !== '' && <Badge variant="raised" icon="location" label={room} style={styles.room} />}
       </ObjectStage>
       <View style={styles.hint}>
-        <AppText role="heading" variant="title">
+        <AppText variant="overline" color="overline">
           {t(isNext ? 'gallery.isNext' : 'gallery.lockedTitle')}
+        </AppText>
+        <AppText role="heading" variant="title">
+          {t('home.lookFor', { clue })}
         </AppText>
         <AppText>{localizeField(object, 'hint')}</AppText>
       </View>
-      <SculptureCard
-        photo={sculpture.photo}
-        overline={t('gallery.lookFor')}
-        title={localizeField(object, 'clue')}
-        details={[localizeField(sculpture, 'room')]}
-      />
       {isNext ? (
         <Button icon="scan" label={t('home.startScanning')} onPress={openHunt} />
       ) : (
@@ -75,6 +85,10 @@ export function LockedObjectSheet({ object, onClose }: LockedObjectSheetProps): 
 }
 
 const styles = StyleSheet.create({
-  silhouette: { flex: 1, margin: spacing.lg },
+  pictures: { flex: 1, flexDirection: 'row' },
+  silhouetteFrame: { flex: 1, paddingHorizontal: spacing.xxl, paddingVertical: spacing.section },
+  silhouette: { flex: 1 },
+  photo: { width: '50%' },
+  room: { position: 'absolute', left: spacing.sm, bottom: spacing.sm, maxWidth: '90%' },
   hint: { gap: spacing.xs },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { useIsScreenVisible } from '@/components/use-is-screen-visible';
@@ -77,33 +76,7 @@ export function ObjectDetailSheet({
           label={t(`gallery.kinds.${object.kind}`)}
         />
       </View>
-      <SculptureCard
-        photo={sculpture.photo}
-        overline={t('gallery.foundAt')}
-        title={localizeField(sculpture, 'title')}
-        details={[localizeField(sculpture, 'date'), localizeField(sculpture, 'room')]}
-      >
-        <View style={styles.actions}>
-          <Button
-            variant="secondary"
-            size="medium"
-            icon="book-outline"
-            label={t('gallery.facts')}
-            onPress={onOpenFacts}
-            style={styles.action}
-          />
-          {sculpture.quizId !== null && (
-            <Button
-              variant="secondary"
-              size="medium"
-              icon="help-circle-outline"
-              label={t('gallery.quiz')}
-              onPress={onOpenQuiz}
-              style={styles.action}
-            />
-          )}
-        </View>
-      </SculptureCard>
+      <SculptureCard sculpture={sculpture} onOpenFacts={onOpenFacts} onOpenQuiz={onOpenQuiz} />
     </ModalSheet>
   );
 }
@@ -118,6 +91,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  action: { flexGrow: 1 },
 });

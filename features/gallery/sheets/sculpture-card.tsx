@@ -1,39 +1,42 @@
 import { Image } from 'expo-image';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import type { AssetId } from '@/domain/content';
+import type { Sculpture } from '@/domain/content';
+import { useLocalizeField } from '@/locales/use-language';
 
 interface SculptureCardProps {
-  photo: AssetId;
-  overline: string;
-  title: string;
-  /** Empty strings are left out. */
-  details: readonly string[];
-  children?: ReactNode;
+  sculpture: Sculpture;
+  onOpenFacts: () => void;
+  onOpenQuiz: () => void;
 }
 
+/** The sculpture at which an object was found. */
 export function SculptureCard({
-  photo,
-  overline,
-  title,
-  details,
-  children,
+  sculpture,
+  onOpenFacts,
+  onOpenQuiz,
 }: SculptureCardProps): ReactElement {
-  const detailText = details.filter(Boolean).join(' · ');
+  const { t } = useTranslation();
+  const localizeField = useLocalizeField();
+  const detailText = [localizeField(sculpture, 'date'), localizeField(sculpture, 'room')]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <View style={styles.card}>
       <View accessible style={styles.summary}>
-        <Image source={photo} style={styles.photo} />
+        <Image source={sculpture.photo} style={styles.photo} />
         <View style={styles.texts}>
           <AppText variant="overline" color="overline">
-            {overline}
+            {t('gallery.foundAt')}
           </AppText>
-          <AppText variant="headline">{title}</AppText>
+          <AppText variant="headline">{localizeField(sculpture, 'title')}</AppText>
           {detailText !== '' && (
             <AppText variant="caption" color="textSecondary">
               {detailText}
@@ -41,7 +44,26 @@ export function SculptureCard({
           )}
         </View>
       </View>
-      {children}
+      <View style={styles.actions}>
+        <Button
+          variant="secondary"
+          size="medium"
+          icon="book-outline"
+          label={t('gallery.facts')}
+          onPress={onOpenFacts}
+          style={styles.action}
+        />
+        {sculpture.quizId !== null && (
+          <Button
+            variant="secondary"
+            size="medium"
+            icon="help-circle-outline"
+            label={t('gallery.quiz')}
+            onPress={onOpenQuiz}
+            style={styles.action}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -57,4 +79,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   photo: { width: 68, height: 84, borderRadius: radii.small, backgroundColor: colorTokens.tile },
   texts: { flex: 1, gap: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  action: { flexGrow: 1 },
 });

@@ -54,8 +54,8 @@ export async function checkMarkers(
   return { problems, markers, confusablePairs };
 }
 
-export function fitsOnPlaque({ sculpture, analysis }: CheckedMarker): boolean {
-  return sculpture.markerWidthM <= getMaxMarkerWidthCm(analysis) / 100;
+export function exceedsPageSize({ sculpture, analysis }: CheckedMarker): boolean {
+  return sculpture.markerWidthM > getMaxMarkerWidthCm(analysis) / 100;
 }
 
 async function analyzeSculptureMarker(
@@ -96,7 +96,7 @@ function checkRecognition({ sculpture, analysis }: CheckedMarker): Problem[] {
 
 /** A supplied marker may be wider: it can be a panel that already hangs in the museum. */
 function checkPrintedWidth(marker: CheckedMarker): Problem[] {
-  if (marker.sculpture.markerOrigin === 'supplied' || fitsOnPlaque(marker)) {
+  if (marker.sculpture.markerOrigin === 'supplied' || !exceedsPageSize(marker)) {
     return [];
   }
   const message = 'A generated marker of this width does not fit on an A4 page.';

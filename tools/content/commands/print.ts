@@ -1,7 +1,7 @@
 import { getLocalizedText, LANGUAGES } from '@/domain/language';
 
 import { checkContent } from '../checks/check-content';
-import { fitsOnPlaque } from '../checks/check-markers';
+import { exceedsPageSize } from '../checks/check-markers';
 import type { CommandContext } from '../command-context';
 import { createPrintedMarkerStep } from '../pipeline/build-steps';
 import { savePlaques } from '../pipeline/plaques';
@@ -17,7 +17,7 @@ export async function runPrint(outputPath: string, context: CommandContext): Pro
   const { problems, source, plaques, markers } = await checkContent(context);
   assertNoProblems(problems);
 
-  const oversizedIds = markers.filter((marker) => !fitsOnPlaque(marker)).map(({ sculpture }) => sculpture.id);
+  const oversizedIds = markers.filter(exceedsPageSize).map(({ sculpture }) => sculpture.id);
   const printedPlaques = await mapWithProgress(source.sculptures, 'Laying out plaques', context.onProgress, async (sculpture) => {
     const { id, markerPath, markerWidthM } = sculpture;
     const marker =

@@ -8,7 +8,7 @@ import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js
 import { formatCount, InvalidFileError } from '../problem';
 
 // Keeps a figure of 40 parts within 200,000 triangles.
-export const MAX_TRIANGLE_COUNT = 5000;
+const MAX_TRIANGLE_COUNT = 5000;
 
 const EXPORT_REMEDY =
   'Export it again from the 3D program as "glTF Binary (.glb)", with normals and UVs and without compression.';

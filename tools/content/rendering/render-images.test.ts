@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { ConeGeometry, PlaneGeometry, TorusGeometry } from 'three';
+import { ConeGeometry, PlaneGeometry, SphereGeometry, TorusGeometry } from 'three';
+import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 
 import { renderObjectImage, renderSilhouette } from './render-images';
 
@@ -16,6 +17,16 @@ test('a silhouette keeps the hole of a ring', async () => {
 
   expect(await readPixel(silhouette, 0.5, 0.5)).toMatchObject({ alpha: 0 });
   expect(await readPixel(silhouette, 0.5, 0.15)).toEqual({ red: 0, blue: 0, alpha: 255 });
+});
+
+test('a silhouette is lighter along a crease', async () => {
+  const touchingSpheres = [-1, 1].map((y) => new SphereGeometry(1.1).translate(0, y, 0));
+
+  const silhouette = await renderSilhouette(mergeGeometries(touchingSpheres));
+
+  const centerLine = { left: 192, top: 100, width: 1, height: 184 };
+  const alphas = await sharp(silhouette).extract(centerLine).extractChannel('alpha').raw().toBuffer();
+  expect(Math.min(...alphas) / Math.max(...alphas)).toBeCloseTo(0.45, 1);
 });
 
 test('draws +Y at the top', async () => {

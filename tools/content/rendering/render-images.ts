@@ -7,6 +7,7 @@ import type { Finish } from '@/domain/content';
 import { getObjectImageRotation, OBJECT_IMAGE_FILL_RATIO } from '@/domain/object-image';
 
 import { createOcclusionEstimator } from './ambient-occlusion';
+import { measureCrease } from './creases';
 import { createImageSampler } from './image-sampler';
 import { rasterizeGeometry, type GeometryBuffer } from './rasterize';
 
@@ -14,6 +15,7 @@ const OBJECT_IMAGE_SIDE_PX = 384;
 const SWATCH_SIDE_PX = 192;
 const SWATCH_FILL_RATIO = 0.99;
 const SUPERSAMPLING_FACTOR = 2;
+const CREASE_TRANSPARENCY = 0.55;
 
 
 export interface Material {
@@ -29,13 +31,16 @@ export function renderObjectImage(geometry: BufferGeometry, material: Material):
   return renderShadedImage(rasterizeObject(geometry), material);
 }
 
+/** Creases are lighter, because a plate, a shell and a sphere have nearly the same outline. */
 export function renderSilhouette(geometry: BufferGeometry): Promise<Buffer> {
-  const { depths, sidePx } = rasterizeObject(geometry);
-  const pixels = new Uint8ClampedArray(depths.length * 4);
-  depths.forEach((depth, pixel) => {
-    pixels[pixel * 4 + 3] = depth === -Infinity ? 0 : 255;
+  const buffer = rasterizeObject(geometry);
+  const pixels = new Uint8ClampedArray(buffer.depths.length * 4);
+  buffer.depths.forEach((depth, pixel) => {
+    if (depth > -Infinity) {
+      pixels[pixel * 4 + 3] = 255 * (1 - CREASE_TRANSPARENCY * measureCrease(buffer, pixel));
+    }
   });
-  return downsamplePixels(pixels, sidePx).webp({ lossless: true }).toBuffer();
+  return downsamplePixels(pixels, buffer.sidePx).webp({ lossless: true }).toBuffer();
 }
 
 export function renderSwatch(material: Material): Promise<Buffer> {

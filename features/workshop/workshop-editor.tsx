@@ -100,6 +100,7 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
 
   return (
     <View
+      testID="workshop-editor"
       onLayout={({ nativeEvent: { layout } }) =>
         updateLayout({ width: layout.width, height: layout.height })
       }

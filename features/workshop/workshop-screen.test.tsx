@@ -1,0 +1,232 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { SAMPLE_FIGURES } from '@/dev/sample-figures';
+import { studio, workshop } from '@/locales/en';
+import { bundledContent } from '@/services/bundled-content';
+import { AUTOSAVE_DEBOUNCE_MS } from '@/store/workshop/workshop-store';
+import {
+  getDeviceListenerCount,
+  pressHardwareBack,
+  setAppState,
+} from '@/tests/support/device-events';
+import { advanceTime, pressButton } from '@/tests/support/render-app';
+import {
+  getDrawnFigure,
+  OBJECT_NAMES,
+  openWorkshop,
+  pressRadio,
+} from '@/tests/support/workshop-driver';
+
+const [surface] = bundledContent.surfaces;
+
+function getSurfaceIds() {
+  return getDrawnFigure().parts.map((part) => part.surfaceId);
+}
+
+describe('opening', () => {
+  test('continues the latest draft', async () => {
+    await openWorkshop(0, { draftCount: 1 });
+
+    expect(getDrawnFigure().parts).toHaveLength(SAMPLE_FIGURES[0].parts.length);
+  });
+
+  test('starts empty for a new figure although a draft exists', async () => {
+    await openWorkshop(0, { url: '/workshop?new=1', draftCount: 1 });
+
+    expect(getDrawnFigure().parts).toEqual([]);
+  });
+
+  test('asks to delete a work at the creation limit', async () => {
+    await openWorkshop(0, { finishedCreationCount: 50 });
+
+    expect(screen.getByRole('heading', { name: studio.limit.title })).toBeOnTheScreen();
+  });
+
+  test('explains an unknown creation id', async () => {
+    await openWorkshop(0, { url: '/workshop?creationId=missing' });
+
+    expect(screen.getByRole('heading', { name: studio.notFound.title })).toBeOnTheScreen();
+  });
+
+  test.each(['readParts', 'loadModels'] as const)(
+    'recovers from a %s failure with Retry',
+    async (failure) => {
+      await openWorkshop(0, { draftCount: 1, failure });
+
+      await pressButton('Retry');
+
+      expect(getDrawnFigure().parts).toHaveLength(SAMPLE_FIGURES[0].parts.length);
+    },
+  );
+
+  test('links the empty tray to the Gallery while an object is uncollected', async () => {
+    await openWorkshop(0, { foundCount: 1, collectedCount: 0 });
+
+    await pressButton('Gallery');
+
+    expect(screen).toHavePathname('/gallery');
+  });
+
+  test('leaves no timer or listener after 50 visits', async () => {
+    await openWorkshop(0, { url: '/' });
+    async function visitWorkshop() {
+      await act(async () => router.push('/workshop'));
+      fireEvent.press(await screen.findByLabelText(`Add ${OBJECT_NAMES[0]}`));
+      fireEvent.press(screen.getByLabelText('Undo'));
+      await act(async () => router.back());
+      await advanceTime(100);
+      return { timerCount: jest.getTimerCount(), listenerCount: getDeviceListenerCount() };
+    }
+    const expectedCounts = {
+      timerCount: jest.getTimerCount(),
+      listenerCount: getDeviceListenerCount(),
+    };
+
+    for (let visitCount = 0; visitCount < 50; visitCount++) {
+      expect(await visitWorkshop()).toEqual(expectedCounts);
+    }
+  });
+});
+
+describe('limits', () => {
+  test('disables the tray, Duplicate and Mirror at 40 parts, with a message', async () => {
+    await openWorkshop(0, { draftCount: 1, hasFullCreations: true });
+    await pressButton('Parts');
+    fireEvent.press(screen.getAllByRole('radio')[0]);
+    await pressButton('Done');
+
+    expect(screen.getByText(workshop.refusals.partLimit)).toBeOnTheScreen();
+    for (const name of [`Add ${OBJECT_NAMES[0]}`, 'Duplicate', 'Mirror']) {
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+    }
+  });
+
+  test('explains why a part shrinks no further', async () => {
+    await openWorkshop(1);
+
+    for (let pressCount = 0; pressCount < 9; pressCount++) {
+      await pressButton('Shrink');
+    }
+
+    expect(screen.getByText('0.25×')).toBeOnTheScreen();
+    expect(screen.getByText(workshop.refusals.minScale)).toBeOnTheScreen();
+  });
+
+  test('explains why an empty figure cannot be finished', async () => {
+    await openWorkshop(0);
+
+    await pressButton('Finish');
+
+    expect(screen.getByText(workshop.finishNeedsPart)).toBeOnTheScreen();
+  });
+});
+
+describe('saving', () => {
+  test('shows Saving until the autosave is written', async () => {
+    await openWorkshop(2);
+    expect(screen.getByText('Saving · 2/40 parts')).toBeOnTheScreen();
+
+    await advanceTime(AUTOSAVE_DEBOUNCE_MS);
+
+    expect(screen.getByText('Saved · 2/40 parts')).toBeOnTheScreen();
+  });
+
+  test('keeps the figure when the autosave fails', async () => {
+    await openWorkshop(2, { failure: 'write' });
+
+    await advanceTime(AUTOSAVE_DEBOUNCE_MS);
+
+    expect(screen.getByText('Not saved · 2/40 parts')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['backgrounding', () => setAppState('background')],
+    ['leaving', () => pressButton('Back')],
+    ['Finish', () => pressButton('Finish')],
+  ])('flushes the autosave on %s', async (_, triggerFlush) => {
+    const { stores } = await openWorkshop(1);
+
+    await triggerFlush();
+
+    expect(stores.creations.getState().creations).toHaveLength(1);
+  });
+});
+
+describe('surface picker', () => {
+  async function previewSurface() {
+    await openWorkshop(2);
+    await pressButton('Surface');
+    await pressRadio(surface.nameEn);
+  }
+
+  test('previews a surface on the selected part', async () => {
+    await previewSurface();
+
+    expect(getSurfaceIds()).toEqual([null, surface.id]);
+  });
+
+  test('discards the preview on Cancel', async () => {
+    await previewSurface();
+
+    await pressButton('Cancel');
+
+    expect(getSurfaceIds()).toEqual([null, null]);
+  });
+
+  test('keeps the preview when the sheet is dismissed', async () => {
+    await previewSurface();
+
+    await pressHardwareBack();
+    await pressButton('Undo');
+    await pressButton('Redo');
+
+    expect(getSurfaceIds()).toEqual([null, surface.id]);
+  });
+
+  test('applies a surface to the whole figure in one undo step', async () => {
+    await previewSurface();
+    fireEvent.press(screen.getByRole('switch', { name: workshop.wholeFigure }));
+    await pressButton('Done');
+    expect(getSurfaceIds()).toEqual([surface.id, surface.id]);
+
+    await pressButton('Undo');
+
+    expect(getSurfaceIds()).toEqual([null, null]);
+  });
+});
+
+describe('parts list', () => {
+  beforeEach(async () => {
+    await openWorkshop(3);
+    await pressButton('Parts');
+  });
+
+  test('moves a chosen part and its descendants by a step', async () => {
+    await pressRadio(OBJECT_NAMES[1]);
+
+    await pressButton('Move right');
+
+    expect(getDrawnFigure().parts.map(({ position }) => position[0] > 0.005)).toEqual([
+      false,
+      true,
+      true,
+    ]);
+  });
+
+  test('rotates a part by a step', async () => {
+    await pressRadio('Rotate');
+
+    await pressButton('Lean left');
+
+    expect(getDrawnFigure().parts[2].rotation[2]).toBeCloseTo(Math.sin(Math.PI / 24));
+  });
+
+  test('joins a part to another without a drag', async () => {
+    await pressRadio('Put on');
+
+    await pressButton(`Put on ${OBJECT_NAMES[0]}`);
+
+    expect(screen.getByText(`Joined to ${OBJECT_NAMES[0]}`)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,91 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Vector3, type Vector3Tuple } from 'three';
+
+import type { CameraPose } from '@/domain/camera-pose';
+import type { Part } from '@/domain/creation';
+import { projectPoint, type ScreenPoint } from '@/domain/figure/projection';
+import { bundledContent } from '@/services/bundled-content';
+
+import { getTestGeometry } from './build-figure';
+import { loadTestModelLibrary } from './load-test-model-library';
+import { advanceTime, pressButton, renderApp } from './render-app';
+
+const SCREEN_SIZE = { width: 320, height: 640 };
+const CAMERA_SETTLE_MS = 400;
+
+export const OBJECT_NAMES = bundledContent.objects.map((object) => object.nameEn);
+
+/** Opens a new figure on the stage and stacks `partCount` objects. Every model is a 10 cm cube. */
+export async function openWorkshop(
+  partCount: number,
+  options: Parameters<typeof renderApp>[1] = {},
+) {
+  const modelLibrary = {
+    ...(await loadTestModelLibrary()),
+    getGeometry: () => getTestGeometry('cube'),
+  };
+  const app = await renderApp('all_collected', {
+    url: '/workshop',
+    isArSupported: false,
+    dependencies: { loadModelLibrary: async () => modelLibrary },
+    ...options,
+  });
+  for (const editor of screen.queryAllByTestId('workshop-editor')) {
+    fireEvent(editor, 'layout', { nativeEvent: { layout: SCREEN_SIZE } });
+  }
+  for (const name of OBJECT_NAMES.slice(0, partCount)) {
+    await pressButton(`Add ${name}`);
+  }
+  await advanceTime(CAMERA_SETTLE_MS);
+  return app;
+}
+
+export async function pressRadio(name: string) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+  await advanceTime(0);
+}
+
+/** Returns what the stage or the fake AR view is given to draw. */
+export function getDrawnFigure() {
+  const canvas = screen.UNSAFE_root.find(({ props }) => props.cameraPose && props.plinth);
+  return canvas.props as { parts: Part[]; cameraPose: CameraPose };
+}
+
+export function getScreenPoint(position: Vector3Tuple): ScreenPoint {
+  const { cameraPose } = getDrawnFigure();
+  return projectPoint({ cameraPose, ...SCREEN_SIZE }, new Vector3(...position))!;
+}
+
+/** Unlike `fireGestureHandler`, this leaves the gesture active until `end` is called. */
+export function startGesture(kind: 'tap' | 'pan' | 'pinch', startEvent: object) {
+  const { handlerTag } = getByGestureTestId(`workshop-${kind}`);
+  const emit = (eventName: string, event: object) =>
+    act(() => DeviceEventEmitter.emit(eventName, { handlerTag, ...startEvent, ...event }));
+
+  emit('onGestureHandlerStateChange', { oldState: State.UNDETERMINED, state: State.BEGAN });
+  emit('onGestureHandlerStateChange', { oldState: State.BEGAN, state: State.ACTIVE });
+  return {
+    update: (event: object) => emit('onGestureHandlerEvent', { state: State.ACTIVE, ...event }),
+    end: (state: State = State.END) =>
+      emit('onGestureHandlerStateChange', { oldState: State.ACTIVE, state }),
+  };
+}
+
+export function tapCanvas(point: ScreenPoint) {
+  startGesture('tap', point).end();
+}
+
+export function dragCanvas(from: ScreenPoint, to: ScreenPoint) {
+  const pan = startGesture('pan', from);
+  pan.update(to);
+  pan.end();
+}
+
+export function pinchCanvas(scale: number) {
+  const pinch = startGesture('pinch', { focalX: 160, focalY: 320 });
+  pinch.update({ scale });
+  pinch.end();
+}

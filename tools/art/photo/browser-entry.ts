@@ -1,0 +1,116 @@
+// Runs in Chromium: figure-renderer.ts bundles this file and calls `window.figureApi`.
+import {
+  Box3,
+  MathUtils,
+  Mesh,
+  MeshStandardMaterial,
+  NeutralToneMapping,
+  PMREMGenerator,
+  RepeatWrapping,
+  Scene,
+  Sphere,
+  SRGBColorSpace,
+  TextureLoader,
+  Vector2,
+  Vector3,
+  WebGLRenderer,
+} from 'three';
+import { RoomEnvironment } from 'three/addons/environments/RoomEnvironment.js';
+
+import { projectContactShadow } from './contact-shadow';
+import type { FigureView, MeshData, PlacedPart, Plinth } from './figure-view';
+import { createFramingCamera } from './framing';
+import { createGalleryLights } from './gallery-lights';
+import { MATERIALS } from './materials';
+import { createGeometryLookup, type GeometryLookup } from './mesh-geometry';
+import { createPlinthGeometry } from './plinth';
+import { getVertices } from './vertices';
+
+const TALL_PLINTH_FILL_RATIO = new Vector2(0.86, 0.8);
+const CUTOUT_FILL_RATIO = new Vector2(0.96, 0.96);
+
+const renderer = new WebGLRenderer({ alpha: true, antialias: true });
+renderer.toneMapping = NeutralToneMapping;
+renderer.shadowMap.enabled = true;
+
+const environment = new PMREMGenerator(renderer).fromScene(new RoomEnvironment(), 0.03, 0.1, 100, {
+  size: 64,
+}).texture;
+const plinthMaterial = new MeshStandardMaterial({
+  color: '#e8e7e4',
+  envMap: environment,
+  envMapIntensity: 0.26,
+});
+const materials = new Map<string, MeshStandardMaterial>();
+let getGeometry: GeometryLookup;
+
+async function loadAssets(
+  meshes: Record<string, MeshData>,
+  textureUrls: Record<string, string>,
+): Promise<void> {
+  getGeometry = createGeometryLookup(meshes);
+  for (const [materialId, { texture, ...settings }] of Object.entries(MATERIALS)) {
+    const textureUrl = textureUrls[texture];
+    if (!textureUrl) {
+      throw new Error(`texture "${texture}" has no file in content/source/textures`);
+    }
+    const map = await new TextureLoader().loadAsync(textureUrl);
+    map.colorSpace = SRGBColorSpace;
+    map.wrapS = map.wrapT = RepeatWrapping;
+    // glTF texture coordinates start at the top left.
+    map.flipY = false;
+    // Metals show little but their surroundings, so they need more of them.
+    const envMapIntensity = MathUtils.lerp(0.32, 0.72, settings.metalness);
+    materials.set(
+      materialId,
+      new MeshStandardMaterial({ ...settings, map, envMap: environment, envMapIntensity }),
+    );
+  }
+}
+
+function createPartMesh({ objectId, materialId, matrix }: PlacedPart): Mesh {
+  const mesh = new Mesh(getGeometry(objectId), materials.get(materialId));
+  mesh.matrix.fromArray(matrix);
+  mesh.matrixAutoUpdate = false;
+  mesh.castShadow = true;
+  mesh.receiveShadow = true;
+  return mesh;
+}
+
+function createPlinthMesh(plinth: Plinth, figurePoints: Vector3[]): Mesh {
+  const figureSize = Math.max(...new Box3().setFromPoints(figurePoints).getSize(new Vector3()));
+  const geometry = createPlinthGeometry(plinth, figurePoints, figureSize);
+  plinthMaterial.map?.dispose();
+  plinthMaterial.map = projectContactShadow(geometry, figurePoints, figureSize);
+  return new Mesh(geometry, plinthMaterial);
+}
+
+function drawFigure(view: FigureView): string {
+  const partMeshes = view.parts.map(createPartMesh);
+  const figurePoints = partMeshes.flatMap(({ geometry, matrix }) =>
+    getVertices(geometry).map((vertex) => vertex.applyMatrix4(matrix)),
+  );
+  const plinthMesh = view.plinth === 'none' ? null : createPlinthMesh(view.plinth, figurePoints);
+  const isPlinthTall = view.plinth === 'column' || view.plinth === 'block';
+  const framedPoints =
+    plinthMesh && !isPlinthTall
+      ? figurePoints.concat(getVertices(plinthMesh.geometry))
+      : figurePoints;
+  const fillRatio = isPlinthTall ? TALL_PLINTH_FILL_RATIO : CUTOUT_FILL_RATIO;
+  const lights = createGalleryLights(new Sphere().setFromPoints(framedPoints), view.azimuthDegrees);
+
+  const scene = new Scene().add(...partMeshes, ...lights);
+  if (plinthMesh) {
+    plinthMesh.receiveShadow = true;
+    scene.add(plinthMesh);
+  }
+
+  renderer.setSize(view.widthPx, view.heightPx, false);
+  renderer.render(scene, createFramingCamera(framedPoints, view, fillRatio));
+  const dataUrl = renderer.domElement.toDataURL('image/png');
+  plinthMesh?.geometry.dispose();
+  lights.forEach((light) => light.dispose());
+  return dataUrl;
+}
+
+window.figureApi = { loadAssets, drawFigure };

@@ -1,0 +1,41 @@
+/** A figure part in centimetres. Y is up, +Z faces the viewer and the plinth's top is y = 0. */
+export interface PlacedPart {
+  objectId: string;
+  /** A key of `MATERIALS`. */
+  materialId: string;
+  /** Column-major transform of the object's mesh in content/source/models. */
+  matrix: number[];
+}
+
+/** `column` and `block` run out of the bottom of the image; `disc` is shown whole. */
+export type Plinth = 'column' | 'block' | 'disc';
+
+export interface FigureView {
+  parts: PlacedPart[];
+  widthPx: number;
+  heightPx: number;
+  plinth: Plinth | 'none';
+  /** Positive values move the camera to the viewer's right. */
+  azimuthDegrees: number;
+  elevationDegrees: number;
+}
+
+export interface MeshData {
+  positions: number[];
+  normals: number[];
+  uvs: number[];
+  indices: number[];
+}
+
+/** The functions that browser-entry.ts exposes to figure-renderer.ts. */
+export interface BrowserApi {
+  loadAssets(meshes: Record<string, MeshData>, textureUrls: Record<string, string>): Promise<void>;
+  /** Returns a PNG data URL. */
+  drawFigure(view: FigureView): string;
+}
+
+declare global {
+  interface Window {
+    figureApi: BrowserApi;
+  }
+}

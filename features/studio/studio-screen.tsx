@@ -1,9 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import emptyStudioImage from '@/assets/images/empty_studio.webp';
-import { NoticeCard } from '@/components/notice-card';
 import { TabScreenHeader } from '@/components/tab-screen-header';
 import { Button } from '@/components/ui/button';
 import { useTabScreenInsets } from '@/components/use-tab-screen-insets';
@@ -13,8 +12,9 @@ import { MAX_CREATION_COUNT, type Creation } from '@/domain/creation';
 
 import { CreationMenuSheet } from './actions/creation-menu-sheet';
 import { useCreationActions } from './actions/use-creation-actions';
+import { getCardGrid, GRID_GAP, GRID_GUTTER } from './list/card-grid';
 import { CreationCard } from './list/creation-card';
-import { GRID_GAP, GRID_GUTTER, useCardGrid } from './list/use-card-grid';
+import { EmptyStudio } from './list/empty-studio';
 import { useThumbnailRefresh } from './list/use-thumbnail-refresh';
 import { useDateFormat } from './use-date-format';
 
@@ -25,7 +25,9 @@ const RENDER_WINDOW_SIZE = 5;
 export function StudioScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useTabScreenInsets();
-  const { columnCount, cardWidth } = useCardGrid();
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
+  const { columnCount, cardWidth } = getCardGrid(width, fontScale);
   const dateFormat = useDateFormat('short');
   const creations = useCreationsStore((state) => state.creations);
   const listRef = useRef<FlatList<Creation>>(null);
@@ -34,12 +36,6 @@ export function StudioScreen(): ReactElement {
     onDuplicated: () => listRef.current?.scrollToOffset({ offset: 0 }),
   });
   useThumbnailRefresh();
-
-  const newFigureProps = {
-    icon: 'add',
-    label: t('studio.newFigure'),
-    onPress: requestNewFigure,
-  } as const;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -60,20 +56,19 @@ export function StudioScreen(): ReactElement {
               creationCount: creations.length,
               maxCount: MAX_CREATION_COUNT,
             })}
-            accessory={creations.length > 0 && <Button size="medium" {...newFigureProps} />}
+            accessory={
+              creations.length > 0 && (
+                <Button
+                  size="medium"
+                  icon="add"
+                  label={t('studio.newFigure')}
+                  onPress={requestNewFigure}
+                />
+              )
+            }
           />
         }
-        ListEmptyComponent={
-          <View style={styles.emptyState}>
-            <NoticeCard
-              image={emptyStudioImage}
-              title={t('studio.emptyTitle')}
-              message={t('studio.emptyMessage')}
-            >
-              <Button {...newFigureProps} />
-            </NoticeCard>
-          </View>
-        }
+        ListEmptyComponent={EmptyStudio}
         renderItem={({ item }) => (
           <CreationCard
             creation={item}
@@ -100,5 +95,4 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colorTokens.page },
   content: { flexGrow: 1, gap: GRID_GAP, paddingHorizontal: GRID_GUTTER },
   row: { gap: GRID_GAP },
-  emptyState: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import type { Creation } from '@/domain/creation';
 import { CreationThumbnail } from '@/features/studio/list/creation-thumbnail';
+import { useThumbnailRefresh } from '@/features/studio/list/use-thumbnail-refresh';
 
 interface DeleteCreationSheetProps {
   creation: Creation;
@@ -21,6 +22,7 @@ export function DeleteCreationSheet({
 }: DeleteCreationSheetProps): ReactElement {
   const { t } = useTranslation();
   const title = creation.title ?? t('studio.untitled');
+  useThumbnailRefresh();
 
   return (
     <ModalSheet onClose={onClose}>

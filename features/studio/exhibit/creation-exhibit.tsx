@@ -16,8 +16,9 @@ import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { useAnnouncement } from '@/components/use-announcement';
 import { colorTokens } from '@/constants/colors';
-import { contentColumn, radii, spacing } from '@/constants/layout';
+import { contentColumn, radii, sizes, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
+import { useModelLibrary } from '@/context/use-model-library';
 import type { Creation, Part } from '@/domain/creation';
 import { returnToStudio } from '@/features/studio/studio-navigation';
 
@@ -46,6 +47,7 @@ export function CreationExhibit({
 }: CreationExhibitProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const modelState = useModelLibrary();
   const isFocused = useIsFocused();
   const captionAnimation = useReducedMotion() ? CAPTION_FADE : CAPTION_SLIDE;
   const justSignedMessage = t('studio.detail.justSigned');
@@ -65,8 +67,8 @@ export function CreationExhibit({
         {isJustSigned && <Badge variant="gold" icon="sparkles" label={justSignedMessage} />}
         {creation.status === 'draft' && <Badge variant="raised" label={t('studio.draft')} />}
       </View>
-      <View style={styles.stage}>
-        <CreationFigure parts={parts} turnsOnce={isJustSigned} />
+      <View style={[styles.stage, modelState.status === 'failed' && styles.failedStage]}>
+        <CreationFigure modelState={modelState} parts={parts} turnsOnce={isJustSigned} />
       </View>
       <View style={styles.panel}>
         <ScrollView
@@ -98,7 +100,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  stage: { flex: 1, marginTop: spacing.lg },
+  stage: { flex: 1, marginTop: spacing.xxl },
+  // Unlike a figure, the failure notice is wide enough to reach the back button.
+  failedStage: { marginTop: sizes.iconButton },
   panel: {
     maxHeight: '60%',
     borderTopLeftRadius: radii.large,

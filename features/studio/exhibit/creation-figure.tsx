@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ModelLoadNotice } from '@/components/model-load-notice';
 import { useIsScreenVisible } from '@/components/use-is-screen-visible';
-import { useModelLibrary } from '@/context/use-model-library';
+import type { ModelLibraryState } from '@/context/use-model-library';
 import type { Part } from '@/domain/creation';
 import { FigureViewer } from '@/rendering/three/figure-viewer';
 
 interface CreationFigureProps {
+  modelState: ModelLibraryState;
   /** Null while loading. */
   parts: readonly Part[] | null;
   turnsOnce?: boolean;
@@ -15,11 +16,11 @@ interface CreationFigureProps {
 
 /** Fills its parent with the rotatable figure. Memoised, so that typing a name draws no frame. */
 export const CreationFigure = memo(function CreationFigure({
+  modelState,
   parts,
   turnsOnce,
 }: CreationFigureProps): ReactElement {
   const { t } = useTranslation();
-  const modelState = useModelLibrary();
   const isVisible = useIsScreenVisible();
 
   if (modelState.status !== 'ready') {

@@ -39,5 +39,5 @@ export function Signature({ artistName, fullSizeLength, color }: SignatureProps)
 
 const styles = StyleSheet.create({
   // The script's swashes extend beyond their advance width, where native text views clip.
-  text: { paddingHorizontal: spacing.sm, marginHorizontal: -spacing.sm },
+  text: { paddingLeft: spacing.xs, paddingRight: spacing.sm },
 });

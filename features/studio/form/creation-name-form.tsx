@@ -5,22 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playErrorHaptic, playSuccessHaptic } from '@/components/feedback';
 import { ScreenHeader } from '@/components/screen-header';
-import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
-import { contentColumn, radii, spacing } from '@/constants/layout';
-import { useDependencies } from '@/context/dependencies-context';
+import { contentColumn, spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
 import type { Creation, Part } from '@/domain/creation';
 import { validateName, type CreationNames, type NameError, type NameField } from '@/domain/names';
-import { CreationFigure } from '@/features/studio/exhibit/creation-figure';
 
 import { DiscardGuard } from './discard-guard';
-import { LabelPreview } from './label-preview';
+import { ExhibitPreview } from './exhibit-preview';
 import { NameInput } from './name-input';
 
 // Points between the caret and the keyboard: room for the error row and the control below it.
 const KEYBOARD_OFFSET = 124;
-const MIN_PREVIEW_HEIGHT = 180;
 
 interface CreationNameFormProps {
   heading: string;
@@ -41,8 +37,6 @@ export function CreationNameForm({
   onSubmit,
 }: CreationNameFormProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { getTimestamp } = useDependencies();
-  const [year] = useState(() => new Date(getTimestamp()).getFullYear());
   const lastArtistName = usePreferencesStore((state) => state.lastArtistName);
   const initialNames = {
     title: creation.title ?? '',
@@ -89,11 +83,7 @@ export function CreationNameForm({
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
       >
-        <View style={styles.preview}>
-          <Backdrop variant="stage" />
-          <CreationFigure parts={parts} />
-          <LabelPreview names={names} year={year} />
-        </View>
+        <ExhibitPreview parts={parts} names={names} />
         <NameInput
           ref={artistNameRef}
           field="artistName"
@@ -113,7 +103,7 @@ export function CreationNameForm({
           onChangeText={(title) => setNames((current) => ({ ...current, title }))}
           onSubmitEditing={submitForm}
         />
-        <Button label={submitLabel} onPress={submitForm} style={styles.submitButton} />
+        <Button label={submitLabel} onPress={submitForm} />
       </KeyboardAwareScrollView>
       <DiscardGuard hasUnsavedText={hasChanges && status !== 'submitted'} />
     </View>
@@ -122,13 +112,5 @@ export function CreationNameForm({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { ...contentColumn, flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.lg },
-  preview: {
-    flexGrow: 1,
-    minHeight: MIN_PREVIEW_HEIGHT,
-    marginBottom: spacing.md,
-    borderRadius: radii.large,
-    overflow: 'hidden',
-  },
-  submitButton: { marginTop: spacing.xs },
+  content: { ...contentColumn, flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -5,17 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { colorTokens, shadows } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
+import { useDependencies } from '@/context/dependencies-context';
 import { normalizeName, type CreationNames } from '@/domain/names';
 import { Signature } from '@/features/studio/exhibit/signature';
 
 interface LabelPreviewProps {
   names: CreationNames;
-  year: number;
 }
 
-/** The label on the plinth. It repeats the fields, so it is decorative and does not scale. */
-export function LabelPreview({ names, year }: LabelPreviewProps): ReactElement {
+/** The label on the plinth. It repeats the fields, so it is decorative. */
+export function LabelPreview({ names }: LabelPreviewProps): ReactElement {
   const { t } = useTranslation();
+  const { getTimestamp } = useDependencies();
+  const year = new Date(getTimestamp()).getFullYear();
   const artistName = normalizeName(names.artistName);
 
   return (
@@ -45,12 +47,17 @@ const styles = StyleSheet.create({
     maxWidth: '56%',
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderRadius: spacing.xs,
     backgroundColor: colorTokens.card,
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
   title: { flexShrink: 1 },
 });

@@ -41,8 +41,10 @@ export const CreationCard = memo(function CreationCard({
         onPress={() => openCreationDetail(creation.id)}
         style={styles.body}
       >
-        <CreationThumbnail creation={creation} style={styles.thumbnail} />
-        {isDraft && <Badge variant="raised" label={t('studio.draft')} style={styles.badge} />}
+        <View>
+          <CreationThumbnail creation={creation} style={styles.thumbnail} />
+          {isDraft && <Badge variant="raised" label={t('studio.draft')} style={styles.badge} />}
+        </View>
         <AppText variant="label" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
@@ -69,7 +71,7 @@ export const CreationCard = memo(function CreationCard({
 const styles = StyleSheet.create({
   body: { flexGrow: 1, padding: spacing.sm, paddingBottom: spacing.md },
   thumbnail: { borderRadius: radii.large - spacing.sm },
-  badge: { position: 'absolute', top: spacing.lg, left: spacing.lg },
+  badge: { position: 'absolute', bottom: spacing.xs, left: spacing.xs },
   title: { flexGrow: 1, marginTop: spacing.sm, paddingHorizontal: spacing.xs },
   details: { paddingLeft: spacing.xs, paddingRight: spacing.xxl },
   menuButton: { position: 'absolute', right: 0, bottom: spacing.xs },

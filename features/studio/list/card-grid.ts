@@ -1,6 +1,3 @@
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
-
 import { spacing } from '@/constants/layout';
 
 export const GRID_GUTTER = spacing.lg;
@@ -15,9 +12,8 @@ interface CardGrid {
 }
 
 /** Two columns on a phone, more on a tablet, and fewer with large text. */
-export function useCardGrid(): CardGrid {
-  const gridWidth = useSafeAreaFrame().width - 2 * GRID_GUTTER;
-  const { fontScale } = useWindowDimensions();
+export function getCardGrid(screenWidth: number, fontScale: number): CardGrid {
+  const gridWidth = screenWidth - 2 * GRID_GUTTER;
   const minColumnCount = fontScale < SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
   const fittingColumnCount = Math.floor(gridWidth / (TABLET_CARD_WIDTH * fontScale));
   const columnCount = Math.max(minColumnCount, fittingColumnCount);

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ModelLoadNotice } from '@/components/model-load-notice';
+import { Backdrop } from '@/components/ui/backdrop';
+import { radii, spacing } from '@/constants/layout';
+import { useModelLibrary } from '@/context/use-model-library';
+import type { Part } from '@/domain/creation';
+import type { CreationNames } from '@/domain/names';
+import { CreationFigure } from '@/features/studio/exhibit/creation-figure';
+
+import { LabelPreview } from './label-preview';
+
+interface ExhibitPreviewProps {
+  /** Null while loading. */
+  parts: readonly Part[] | null;
+  names: CreationNames;
+}
+
+/** The figure and its label, in the height that the form leaves free. */
+export function ExhibitPreview({ parts, names }: ExhibitPreviewProps): ReactElement {
+  const modelState = useModelLibrary();
+  const hasFailed = modelState.status === 'failed';
+
+  return (
+    <View style={[styles.preview, hasFailed && styles.failedPreview]}>
+      <Backdrop variant="stage" />
+      {hasFailed ? (
+        <ModelLoadNotice state={modelState} />
+      ) : (
+        <>
+          <View style={styles.figure}>
+            <CreationFigure modelState={modelState} parts={parts} />
+          </View>
+          <LabelPreview names={names} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    flexGrow: 1,
+    minHeight: 168,
+    marginBottom: spacing.sm,
+    borderRadius: radii.large,
+    overflow: 'hidden',
+  },
+  failedPreview: { minHeight: 248 },
+  // Left of centre, so that the label does not cover the figure.
+  figure: { position: 'absolute', height: '100%', aspectRatio: 0.85, maxWidth: '80%' },
+});

@@ -1,0 +1,40 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import emptyStudioImage from '@/assets/images/empty_studio.webp';
+import { Notice } from '@/components/notice-card';
+import { Backdrop } from '@/components/ui/backdrop';
+import { Button } from '@/components/ui/button';
+import { radii, spacing } from '@/constants/layout';
+import { openNewFigure } from '@/features/studio/studio-navigation';
+
+export function EmptyStudio(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View style={styles.panel}>
+      <Backdrop variant="stage" />
+      <Image source={emptyStudioImage} contentFit="contain" style={styles.image} />
+      <View style={styles.notice}>
+        <Notice title={t('studio.emptyTitle')} message={t('studio.emptyMessage')}>
+          <Button icon="add" label={t('studio.newFigure')} onPress={openNewFigure} />
+        </Notice>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: spacing.lg,
+    borderRadius: radii.large,
+    overflow: 'hidden',
+  },
+  // Takes only the free height, so that the button stays above the navigation bar.
+  image: { flexGrow: 1, flexBasis: 96, maxHeight: 360 },
+  notice: { alignSelf: 'center', width: '100%', maxWidth: 272 },
+});

@@ -68,6 +68,15 @@ test('a drag that starts on a preview scrolls the grid', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Gallery' })).not.toBeInViewport();
 });
 
+test('a small phone opens the Gallery at the find that is waiting', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openApp(page, 'all_found', { url });
+
+  const slot = page.getByRole('button', { name: `Collect ${objects[11].nameEn}` });
+  await expect(slot).toBeInViewport({ ratio: 0.99 });
+});
+
 test('leaving the Gallery releases its GL context', async ({ page }) => {
   await openApp(page, 'all_collected', { url });
   await waitForContextCount(page, 1);

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { announceMessage, playSuccessHaptic } from '@/components/feedback';
@@ -16,11 +16,13 @@ import type { ObjectStatus } from '@/domain/progress';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { GalleryHeader } from './gallery-header';
+import { getGridLayout } from './grid/grid-layout';
 import { ObjectGrid } from './grid/object-grid';
 import { ModelFailureRow } from './model-failure-row';
 import { CelebrationSheet } from './sheets/celebration-sheet';
 import { CollectedObjectSheets } from './sheets/collected-object-sheets';
 import { LockedObjectSheet } from './sheets/locked-object-sheet';
+import { useScrollToFoundSlot } from './use-scroll-to-found-slot';
 
 type OpenSheet =
   { name: 'locked' | 'collected'; object: CollectibleObject } | { name: 'celebration' };
@@ -29,7 +31,10 @@ export function ObjectGalleryScreen(): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
   const insets = useTabScreenInsets();
-  const frame = useSafeAreaFrame();
+  const gridWidth = Math.min(useSafeAreaFrame().width, sizes.maxContentWidth) - 2 * spacing.lg;
+  const { fontScale } = useWindowDimensions();
+  const layout = useMemo(() => getGridLayout(gridWidth, fontScale), [gridWidth, fontScale]);
+  const scrollViewRef = useScrollToFoundSlot(layout);
   const isFocused = useIsFocused();
   const libraryState = useModelLibrary();
   const collectObject = useProgressStore((state) => state.collectObject);
@@ -71,13 +76,14 @@ export function ObjectGalleryScreen(): ReactElement {
   return (
     <>
       <ScrollView
+        ref={scrollViewRef}
         style={{ marginTop: insets.top }}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
       >
         <GalleryHeader />
         {libraryState.status === 'failed' && <ModelFailureRow onRetry={libraryState.retry} />}
         <ObjectGrid
-          width={Math.min(frame.width, sizes.maxContentWidth) - 2 * spacing.lg}
+          layout={layout}
           modelLibrary={libraryState.status === 'ready' ? libraryState.modelLibrary : null}
           collectingObject={collectingObject}
           isPaused={sheet !== null}

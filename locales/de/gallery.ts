@@ -1,7 +1,7 @@
 import type { gallery as english } from '../en/gallery';
 
 export const gallery: typeof english = {
-  nothingFound: 'Tipp eine Form an: Sie verrät mehr.',
+  nothingFound: 'Tippe für einen Hinweis auf eine Form.',
   uncollected_one: 'Ein Fund wartet auf dich.',
   uncollected_other: '{{count}} Funde warten auf dich.',
   stillHidden_one: 'Nur noch ein Objekt ist versteckt.',

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import collectBurst from '@/assets/lottie/collect_burst.json';
@@ -13,13 +13,13 @@ import type { ObjectStatus } from '@/domain/progress';
 import { ObjectGridCanvas } from '@/rendering/three/object-grid-canvas';
 import type { ModelLibrary } from '@/services/model-library';
 
-import { getGridLayout, getPreviewCenter, type GridLayout } from './grid-layout';
+import { getPreviewCenter, type GridLayout } from './grid-layout';
 import { ObjectSlot } from './object-slot';
 
 const BURST_TO_SLOT_WIDTH_RATIO = 2.2;
 
 interface ObjectGridProps {
-  width: number;
+  layout: GridLayout;
   /** While it is null, collected objects show their images. */
   modelLibrary: ModelLibrary | null;
   /** The object whose Collect animation is running. */
@@ -29,7 +29,7 @@ interface ObjectGridProps {
 }
 
 export function ObjectGrid({
-  width,
+  layout,
   modelLibrary,
   collectingObject,
   isPaused,
@@ -40,11 +40,9 @@ export function ObjectGrid({
   const { collectedObjects, foundCount } = useProgressSummary();
   const isScreenVisible = useIsScreenVisible();
   const isMotionReduced = useReducedMotion();
-  const { fontScale } = useWindowDimensions();
   const [isCanvasDrawn, setIsCanvasDrawn] = useState(false);
   const isAnimating = isScreenVisible && !isPaused && !isMotionReduced;
 
-  const layout = useMemo(() => getGridLayout(width, fontScale), [width, fontScale]);
   const previews = useMemo(
     () =>
       collectedObjects.map((object) => ({

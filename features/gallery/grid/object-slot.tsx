@@ -18,7 +18,7 @@ import { useLocalizeField } from '@/locales/use-language';
 
 import { getSlotPosition, SLOT_PADDING, type GridLayout } from './grid-layout';
 
-const NARROW_SLOT_WIDTH = 104;
+const NARROW_SLOT_WIDTH = 108;
 
 interface ObjectSlotProps {
   object: CollectibleObject;
@@ -82,11 +82,12 @@ export function ObjectSlot({
               <Badge variant="primary" label={t('gallery.collect')} style={styles.collectPill} />
             ) : (
               <AppText
-                variant={layout.slotWidth < NARROW_SLOT_WIDTH ? 'small' : 'captionStrong'}
+                variant="captionStrong"
                 align="center"
                 // A single word shrinks to fit. With a second line, it would break in the middle.
                 numberOfLines={name.includes(' ') ? 2 : 1}
                 adjustsFontSizeToFit
+                style={layout.slotWidth < NARROW_SLOT_WIDTH && styles.narrowName}
               >
                 {name}
               </AppText>
@@ -128,5 +129,6 @@ const styles = StyleSheet.create({
   halo: { width: '100%', aspectRatio: 1 },
   hiddenImage: { opacity: 0 },
   label: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  narrowName: { fontSize: 11, letterSpacing: -0.2 },
   collectPill: { minHeight: 30, marginHorizontal: spacing.sm, paddingHorizontal: 0 },
 });

@@ -35,6 +35,6 @@ export function ObjectStage({ heightRatio, onClose, children }: ObjectStageProps
 }
 
 const styles = StyleSheet.create({
-  stage: { borderRadius: radii.large, overflow: 'hidden' },
+  stage: { minHeight: 200, borderRadius: radii.large, overflow: 'hidden' },
   closeButton: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

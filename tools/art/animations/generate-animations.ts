@@ -3,19 +3,15 @@ import type { Scene } from '../lottie/encode-animation';
 import { runWithCutoutRenderer } from '../pictures/cutout-renderer';
 import type { CutoutRenderer } from '../pictures/cutout-renderer';
 import { writeProjectFile } from '../write-project-file';
-import {
-  createAddScene,
-  createFinishScene,
-  createJoinScene,
-  createTransformScene,
-} from './build-tutorial';
+import { createAddScene } from './build-tutorial/add-scene';
+import { createFinishScene } from './build-tutorial/finish-scene';
+import { createJoinScene } from './build-tutorial/join-scene';
+import { createTransformScene } from './build-tutorial/transform-scene';
 import { createCelebrationScene, createCollectBurstScene, createFoundGlowScene } from './effects';
-import {
-  createCollectScene,
-  createHiddenObjectScene,
-  createHintScene,
-  createScanScene,
-} from './search-tutorial';
+import { createCollectScene } from './search-tutorial/collect-scene';
+import { createHiddenObjectScene } from './search-tutorial/hidden-object-scene';
+import { createHintScene } from './search-tutorial/hint-scene';
+import { createScanScene } from './search-tutorial/scan-scene';
 
 const SCENES: Record<string, (renderer: CutoutRenderer) => Scene | Promise<Scene>> = {
   found_glow: createFoundGlowScene,

@@ -31,7 +31,6 @@ const NECK_FLOOR = createProfile([
 ]);
 
 export const bottle: SampleObject = {
-  finish: 'glossy',
   sizeCm: 18,
   createPatches: () => [
     revolveDisc(BASE, SEGMENT_COUNT),

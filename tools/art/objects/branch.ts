@@ -107,7 +107,6 @@ function createLimb({ path, baseRadius, tipRadius, textureX }: Limb): Patch {
 }
 
 export const branch: SampleObject = {
-  finish: 'matte',
   sizeCm: 18,
   createPatches: () => LIMBS.map(createLimb),
   paintTexture(point) {

@@ -45,7 +45,6 @@ const RIM_ROW = 6;
 const INNER_ROWS = [7.3, 9.6];
 
 export const flowerpot: SampleObject = {
-  finish: 'matte',
   sizeCm: 15,
   createPatches() {
     const wall = revolveWall([...OUTER_WALL, ...INNER_WALL.slice(1)], SEGMENT_COUNT, 2);

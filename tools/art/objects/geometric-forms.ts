@@ -22,7 +22,6 @@ function createMetalPainter(
 }
 
 export const sphere: SampleObject = {
-  finish: 'glossy',
   sizeCm: 9,
   createPatches: () => [createSpheroid(new Vector3(4.5, 4.5, 4.5))],
   paintTexture(point) {
@@ -36,7 +35,6 @@ export const sphere: SampleObject = {
 };
 
 export const cone: SampleObject = {
-  finish: 'glossy',
   sizeCm: 14,
   createPatches() {
     const segmentCount = 56;
@@ -71,7 +69,6 @@ export const cone: SampleObject = {
 };
 
 export const ring: SampleObject = {
-  finish: 'metal',
   sizeCm: 12,
   createPatches: () => [
     sampleRange(60, (fraction) => {
@@ -85,7 +82,6 @@ export const ring: SampleObject = {
 };
 
 export const crescent: SampleObject = {
-  finish: 'metal',
   sizeCm: 14,
   createPatches() {
     const outerRadius = 7;

@@ -15,7 +15,6 @@ function getRelief({ x, y, z }: Vector3): number {
 }
 
 export const pebble: SampleObject = {
-  finish: 'matte',
   sizeCm: 14,
   createPatches: () => [createSpheroid(new Vector3(7, 4.7, 4.2), getRelief)],
   paintTexture(point) {

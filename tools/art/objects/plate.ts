@@ -40,7 +40,6 @@ function getWreathCoverage(point: Vector2): number {
 }
 
 export const plate: SampleObject = {
-  finish: 'glossy',
   sizeCm: 15,
   createPatches() {
     const patch = revolveDisc(PROFILE, SEGMENT_COUNT);

@@ -1,10 +1,7 @@
-import type { Finish } from '@/domain/content';
-
 import type { Patch } from '../mesh/patch';
 import type { TexturePainter } from '../texture/paint';
 
 export interface SampleObject {
-  finish: Finish;
   /** The longest side of the bounding box. */
   sizeCm: number;
   /** Y is up and the most recognisable side faces +Z. */

@@ -74,7 +74,6 @@ function createAuricles(): Patch {
 }
 
 export const scallopShell: SampleObject = {
-  finish: 'matte',
   sizeCm: 14,
   createPatches: () => [createFan(), createAuricles()],
   paintTexture(point) {

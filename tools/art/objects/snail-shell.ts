@@ -60,7 +60,6 @@ function getShellCoordinates(point: Vector2): { growth: number; latitude: number
 }
 
 export const snailShell: SampleObject = {
-  finish: 'glossy',
   sizeCm: 11,
   createPatches: () => [
     [

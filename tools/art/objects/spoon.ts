@@ -44,7 +44,6 @@ function createRow(y: number): PatchVertex[] {
 }
 
 export const spoon: SampleObject = {
-  finish: 'metal',
   sizeCm: 18,
   createPatches() {
     const neckY = BOWL.centerY - BOWL.halfLength;

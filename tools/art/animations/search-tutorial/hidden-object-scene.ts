@@ -1,0 +1,45 @@
+import type { Scene, SceneNode } from '../../lottie/encode-animation';
+import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import {
+  createGlow,
+  createPlinth,
+  createSparkle,
+  createTrail,
+  createTutorialScene,
+  popBetween,
+  showBetween,
+} from '../scene-elements';
+import { renderBird } from './bird';
+
+/** A shell lights up in the bronze bird and floats out of it. */
+export async function createHiddenObjectScene(renderer: CutoutRenderer): Promise<Scene> {
+  const { body, tail, shell } = await renderBird(renderer, 3.6);
+  const floatingShell: SceneNode = {
+    position: { 26: shell.position, 52: [-108, -322], 76: [-108, -314], 100: [-108, -322] },
+    opacity: showBetween(8, 116),
+    shapes: [createGlow(100)],
+    children: [{ sprite: shell.sprite, rotation: { 26: 0, 54: 42 } }],
+  };
+  return createTutorialScene([
+    {
+      position: [222, 430],
+      shapes: createPlinth(210, 22),
+      children: [
+        createTrail(
+          [
+            [-112, -226],
+            [-118, -246],
+            [-116, -266],
+          ],
+          showBetween(44, 112),
+        ),
+        tail,
+        floatingShell,
+        body,
+      ],
+    },
+    createSparkle([196, 52], 19, popBetween(44, 106)),
+    createSparkle([34, 160], 13, popBetween(48, 110)),
+    createSparkle([42, 44], 9, popBetween(52, 102)),
+  ]);
+}

@@ -4,7 +4,7 @@ import { sampleRange } from './patch';
 import type { PatchVertex } from './patch';
 
 /** An elliptical cross-section of a tube that runs roughly parallel to the XY plane. */
-export interface TubeSection {
+interface TubeSection {
   center: Vector3;
   /** The unit direction in which the rows of the tube advance. */
   direction: Vector2;

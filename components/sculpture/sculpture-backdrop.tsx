@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colorTokens, photoWallFade } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
 import type { Sculpture } from '@/domain/content';
 import { useLocalizeField } from '@/locales/use-language';
 
@@ -12,17 +13,23 @@ const BLUR_RADIUS = 16;
 
 interface SculptureBackdropProps {
   sculpture: Sculpture;
+  /** True lowers the photo, so that a header does not cover the sculpture's top. */
+  isBelowHeader?: boolean;
 }
 
 /** The whole photo at the top of a dark wall. Fills its parent. */
-export function SculptureBackdrop({ sculpture }: SculptureBackdropProps): ReactElement {
+export function SculptureBackdrop({
+  sculpture,
+  isBelowHeader = false,
+}: SculptureBackdropProps): ReactElement {
   const localizeField = useLocalizeField();
   const insets = useSafeAreaInsets();
+  const marginTop = isBelowHeader ? insets.top + spacing.xl : insets.top / 2;
   const description = localizeField(sculpture, 'altText') || localizeField(sculpture, 'title');
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.wall]}>
-      <View style={[styles.photoFrame, { marginTop: insets.top / 2 }]}>
+      <View style={[styles.photoFrame, { marginTop }]}>
         {/* Fills the frame beside a photo of another shape. */}
         <Image source={sculpture.photo} blurRadius={BLUR_RADIUS} style={StyleSheet.absoluteFill} />
         <Image
@@ -40,7 +47,9 @@ export function SculptureBackdrop({ sculpture }: SculptureBackdropProps): ReactE
 }
 
 /** The photo as a dim, unfocused background. Fills its parent. */
-export function BlurredSculptureBackdrop({ sculpture }: SculptureBackdropProps): ReactElement {
+export function BlurredSculptureBackdrop({
+  sculpture,
+}: Pick<SculptureBackdropProps, 'sculpture'>): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.wall]}>
       <Image source={sculpture.photo} blurRadius={BLUR_RADIUS} style={StyleSheet.absoluteFill} />

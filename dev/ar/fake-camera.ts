@@ -4,6 +4,8 @@ import type { CameraPose } from '@/domain/camera-pose';
 import { getCameraPose } from '@/domain/orbit-camera';
 import type { TrackingStore } from '@/rendering/viro/session/tracking-store';
 
+const SHORT_VIEW_HEIGHT = 720;
+
 const HUNT_POSE: CameraPose = {
   position: [0, 0, 0],
   forward: [0, 0, -1],
@@ -47,13 +49,15 @@ export function connectFakeCamera(
   view: 'hunt' | 'workshop',
 ): () => void {
   function updateMarker(sculptureId: string, isTracked: boolean): void {
+    // The plaque is on the plinth in the photo, unless the bottom panels would cover it there.
+    const isViewShort = fakeCamera.getState().viewSize.height < SHORT_VIEW_HEIGHT;
     dispatch({
       type: 'anchorUpdated',
       anchor: {
         sculptureId,
         isTracked,
         widthM: 0.15,
-        position: [0, -0.06, -0.85],
+        position: [0, isViewShort ? -0.01 : -0.095, -0.85],
         normal: [0, 0, 1],
       },
     });

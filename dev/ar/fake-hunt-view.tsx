@@ -62,7 +62,7 @@ export function FakeHuntView({
       {aimedSculptureId === null || isTrackingLost ? (
         <BlurredSculptureBackdrop sculpture={sculpture} />
       ) : (
-        <SculptureBackdrop sculpture={sculpture} />
+        <SculptureBackdrop isBelowHeader sculpture={sculpture} />
       )}
       {overlayObject && circle && (
         <Image

@@ -31,6 +31,7 @@ defineScreenshots('hunt find', async ({ page, language, t, captureScreen }) => {
   await page.clock.fastForward(1500);
   await captureScreen('hunt-tracking-warning');
   await page.clock.fastForward(5000);
+  await page.clock.runFor(100);
   await captureScreen('hunt-searching');
   await controlFakeCamera(page, 'Restore tracking');
   await page.clock.runFor(320);
@@ -80,9 +81,8 @@ defineScreenshots('hunt without camera', async ({ page, t, captureScreen }) => {
   await openApp(page, 'camera_denied', { url: '/hunt' });
   await captureScreen('hunt-camera-denied');
   await tapButton(page, t('hunt.plaqueCode.open'));
-  await tapDigits(page, MISTYPED_PLAQUE_CODE.slice(0, 2));
   await captureScreen('hunt-code-entry');
-  await tapDigits(page, MISTYPED_PLAQUE_CODE.slice(2));
+  await tapDigits(page, MISTYPED_PLAQUE_CODE);
   await captureScreen('hunt-code-mistyped');
   await tapDigits(page, UNKNOWN_PLAQUE_CODE);
   await captureScreen('hunt-code-unknown');

@@ -14,9 +14,9 @@ import type { ScanResult } from '@/domain/tracking/scan-result';
 import { ObjectOverlay } from './overlay/object-overlay';
 import type { HuntCamera } from './use-hunt-camera';
 
-// Fractions of the screen's height.
-const PHOTO_CIRCLE_Y_RATIO = 0.57;
-const PHOTO_CIRCLE_RADIUS_RATIO = 0.11;
+// Over a photo, the object floats above the bottom panels.
+const PHOTO_CIRCLE_BOTTOM_OFFSET = 330;
+const PHOTO_CIRCLE_RADIUS_TO_HEIGHT_RATIO = 0.11;
 
 interface HuntSceneProps {
   camera: HuntCamera;
@@ -40,8 +40,8 @@ export function HuntScene({
   const markerCircle = useSharedValue<ProjectedSphere | null>(null);
   const photoCircle = useDerivedValue<ProjectedSphere | null>(() => ({
     x: width / 2,
-    y: height * PHOTO_CIRCLE_Y_RATIO,
-    radius: height * PHOTO_CIRCLE_RADIUS_RATIO,
+    y: Math.max(height / 2, height - PHOTO_CIRCLE_BOTTOM_OFFSET),
+    radius: height * PHOTO_CIRCLE_RADIUS_TO_HEIGHT_RATIO,
   }));
   const moveOverlay = useCallback(
     (circle: ProjectedSphere | null) => markerCircle.set(circle),
@@ -66,7 +66,7 @@ export function HuntScene({
         />
       )}
       {!camera.isRunning && <BlurredSculptureBackdrop sculpture={hintedSculpture} />}
-      {typedSculpture && <SculptureBackdrop sculpture={typedSculpture} />}
+      {typedSculpture && <SculptureBackdrop isBelowHeader sculpture={typedSculpture} />}
       {lockedObject && (
         <ObjectOverlay
           key={lockedObject.id}

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TrackingWarningPill } from '@/components/camera-status-pill';
 import { announceMessage, playSuccessHaptic } from '@/components/feedback';
 import { colorTokens } from '@/constants/colors';
-import { contentColumn, spacing } from '@/constants/layout';
+import { contentColumn, sizes, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { useProgressStore } from '@/context/stores-context';
 import { useProgressSummary } from '@/context/use-progress-summary';
@@ -151,7 +151,7 @@ export function HuntScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.text },
   panels: { flex: 1, pointerEvents: 'box-none' },
-  cameraArea: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
+  cameraArea: { flex: 1, minHeight: sizes.tile, justifyContent: 'center', pointerEvents: 'none' },
   warning: { position: 'absolute', top: spacing.sm, left: spacing.lg, right: spacing.lg },
   // No taller than its content, so that touches above it reach the object.
   compactScrollView: { flexGrow: 0 },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   FadeIn,
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -54,7 +55,7 @@ export function FoundReward({ object, origin }: FoundRewardProps): ReactElement 
     <Animated.View
       aria-hidden
       testID="found-reward"
-      entering={FadeIn.duration(durationsMs.fast)}
+      entering={FadeIn.duration(durationsMs.fast).reduceMotion(ReduceMotion.Never)}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
       <LottieAnimation source={sparkleBurst} style={styles.burst} />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -13,6 +14,9 @@ import { useContent } from '@/context/dependencies-context';
 import { getById, type CollectibleObject } from '@/domain/content';
 import { useLocalizeField } from '@/locales/use-language';
 
+/** On narrower screens the panel shrinks, to leave room for the camera image. */
+const MIN_REGULAR_WIDTH = 360;
+
 interface HintPanelProps {
   object: CollectibleObject;
 }
@@ -21,6 +25,7 @@ interface HintPanelProps {
 export function HintPanel({ object }: HintPanelProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
+  const isCompact = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
   const sculpture = getById(useContent().sculptures, object.sculptureId);
   const hint = localizeField(object, 'hint');
   const clue = [localizeField(sculpture, 'room'), localizeField(object, 'clue')]
@@ -34,15 +39,15 @@ export function HintPanel({ object }: HintPanelProps): ReactElement {
       onPress={() => router.push('/hint-order')}
       style={styles.panel}
     >
-      <Image source={sculpture.photo} style={styles.photo} />
+      <Image source={sculpture.photo} style={[styles.photo, isCompact && styles.compactPhoto]} />
       <View style={styles.texts}>
         <View style={styles.clueRow}>
-          <AppText variant="overline" color="goldLight" style={styles.clue}>
+          <AppText variant={isCompact ? 'small' : 'overline'} color="goldLight" style={styles.clue}>
             {clue}
           </AppText>
           <Icon name="swap-vertical" size={16} color="textOnDark" />
         </View>
-        <AppText variant="callout" color="textOnDark">
+        <AppText variant={isCompact ? 'caption' : 'callout'} color="textOnDark">
           {hint}
         </AppText>
       </View>
@@ -60,6 +65,7 @@ const styles = StyleSheet.create({
     backgroundColor: colorTokens.cameraPanel,
   },
   photo: { alignSelf: 'flex-start', width: 72, height: 90, borderRadius: radii.small },
+  compactPhoto: { width: 58, height: 72 },
   texts: { flex: 1, gap: spacing.xs, paddingRight: spacing.xs },
   clueRow: { flexDirection: 'row', gap: spacing.sm },
   clue: { flex: 1 },

@@ -29,6 +29,7 @@ export const gradients = {
   primary: ['#5E5E5E', '#3E3E3E', '#1F1F1F'],
   activeDisc: ['#808080', '#606060', '#2D2D2D', '#131313'],
   gold: [colorTokens.goldLight, colorTokens.gold],
+  pageFade: [`${colorTokens.page}00`, colorTokens.page],
   stage: ['#FBF9F5', '#E9E3D8'],
   presentation: ['#57534D', '#1B1A19'],
 } as const;

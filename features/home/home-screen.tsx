@@ -8,6 +8,7 @@ import { Notice } from '@/components/notice-card';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
 import { useTabScreenInsets } from '@/components/use-tab-screen-insets';
 import { contentColumn, spacing } from '@/constants/layout';
 import { useProgressSummary } from '@/context/use-progress-summary';
@@ -15,11 +16,18 @@ import { useProgressSummary } from '@/context/use-progress-summary';
 import { BrandHeader } from './brand-header';
 import { HintCard } from './hint-card';
 import { ProgressCard } from './progress-card';
+import { useIsCompactLayout } from './use-is-compact-layout';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useTabScreenInsets();
   const { nextObject } = useProgressSummary();
+  const isCompact = useIsCompactLayout();
+  const changeOrderProps = {
+    icon: 'swap-vertical',
+    label: t('home.changeOrder'),
+    onPress: () => router.navigate('/hint-order'),
+  } as const;
 
   return (
     <ScrollView
@@ -34,20 +42,18 @@ export function HomeScreen(): ReactElement {
             <AppText role="heading" variant="title">
               {t('home.nextFind')}
             </AppText>
-            <Button
-              variant="secondary"
-              size="small"
-              icon="swap-vertical"
-              label={t('home.changeOrder')}
-              onPress={() => router.navigate('/hint-order')}
-            />
+            {isCompact ? (
+              <IconButton {...changeOrderProps} />
+            ) : (
+              <Button variant="secondary" size="small" {...changeOrderProps} />
+            )}
           </View>
           <HintCard object={nextObject} />
         </>
       ) : (
         <Card style={styles.allFoundCard}>
           <Notice
-            image={allFoundImage}
+            image={isCompact ? undefined : allFoundImage}
             title={t('common.allFound')}
             message={t('home.allFoundMessage')}
           >

@@ -15,10 +15,12 @@ import { useProgressSummary } from '@/context/use-progress-summary';
 import type { CollectibleObject } from '@/domain/content';
 
 import { ProgressRings } from './progress-rings';
+import { useIsCompactLayout } from './use-is-compact-layout';
 
 export function ProgressCard(): ReactElement {
   const { t } = useTranslation();
   const { foundCount, collectedCount, uncollectedCount } = useProgressSummary();
+  const isCompact = useIsCompactLayout();
   const latestFoundObject = useLatestFoundObject();
   const uncollectedText =
     uncollectedCount > 0 && t('home.uncollected', { count: uncollectedCount });
@@ -35,8 +37,9 @@ export function ProgressCard(): ReactElement {
       onPress={() => router.navigate('/gallery')}
     >
       <Card>
-        <View style={styles.summary}>
+        <View style={[styles.summary, isCompact && styles.compactSummary]}>
           <ProgressRings
+            size={isCompact ? 72 : 104}
             foundCount={foundCount}
             collectedCount={collectedCount}
             centerImage={latestFoundObject?.image}
@@ -98,6 +101,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
   },
+  compactSummary: { paddingVertical: spacing.sm, paddingLeft: spacing.md },
   legend: { flexShrink: 1 },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   legendDot: { width: 10, height: 10, borderRadius: radii.pill },

@@ -9,24 +9,26 @@ import { colorTokens } from '@/constants/colors';
 import { radii } from '@/constants/layout';
 import { OBJECT_COUNT, type AssetId } from '@/domain/content';
 
-const SIZE = 104;
+const VIEW_BOX_SIZE = 104;
 const STROKE_WIDTH = 9;
 
 interface ProgressRingsProps {
+  size: number;
   foundCount: number;
   collectedCount: number;
   centerImage?: AssetId;
 }
 
 export function ProgressRings({
+  size,
   foundCount,
   collectedCount,
   centerImage,
 }: ProgressRingsProps): ReactElement {
   return (
-    <View aria-hidden style={styles.container}>
+    <View aria-hidden style={[styles.container, { width: size, height: size }]}>
       <View style={styles.rings}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
           <Ring radius={47} color={colorTokens.gold} count={foundCount} />
           <Ring radius={34} color={colorTokens.text} count={collectedCount} />
         </Svg>
@@ -50,7 +52,13 @@ interface RingProps {
 
 function Ring({ radius, color, count }: RingProps): ReactElement {
   const circumference = 2 * Math.PI * radius;
-  const circle = { cx: SIZE / 2, cy: SIZE / 2, r: radius, fill: 'none', strokeWidth: STROKE_WIDTH };
+  const circle = {
+    cx: VIEW_BOX_SIZE / 2,
+    cy: VIEW_BOX_SIZE / 2,
+    r: radius,
+    fill: 'none',
+    strokeWidth: STROKE_WIDTH,
+  };
 
   return (
     <>
@@ -68,15 +76,15 @@ function Ring({ radius, color, count }: RingProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  container: { alignItems: 'center', justifyContent: 'center' },
   // An SVG stroke starts at three o'clock.
   rings: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
   center: {
-    width: 52,
-    height: 52,
+    width: '50%',
+    height: '50%',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  centerImage: { width: 40, height: 40 },
+  centerImage: { width: '76%', height: '76%' },
 });

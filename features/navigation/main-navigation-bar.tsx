@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTabScreenInsets } from '@/components/use-tab-screen-insets';
-import { colorTokens, shadows } from '@/constants/colors';
+import { colorTokens, gradients, shadows } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 
 import { NavigationBarButton } from './navigation-bar-button';
@@ -27,22 +28,31 @@ export function MainNavigationBar({ activeRouteName }: MainNavigationBarProps): 
   const { navigationBarOffset } = useTabScreenInsets();
 
   return (
-    <View role="navigation" style={[styles.bar, { bottom: navigationBarOffset }]}>
-      {DESTINATIONS.map(({ routeName, href, labelKey, icon }) => (
-        <NavigationBarButton
-          key={routeName}
-          label={t(labelKey)}
-          icon={`${icon}-outline`}
-          activeIcon={icon}
-          isActive={routeName === activeRouteName}
-          onPress={() => router.navigate(href)}
-        />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        colors={gradients.pageFade}
+        locations={[0, 0.5]}
+        style={[styles.fade, { height: navigationBarOffset + sizes.navigationBar }]}
+      />
+      <View role="navigation" style={[styles.bar, { bottom: navigationBarOffset }]}>
+        {DESTINATIONS.map(({ routeName, href, labelKey, icon }) => (
+          <NavigationBarButton
+            key={routeName}
+            label={t(labelKey)}
+            icon={`${icon}-outline`}
+            activeIcon={icon}
+            isActive={routeName === activeRouteName}
+            onPress={() => router.navigate(href)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Hides the content that scrolls below the bar.
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
     position: 'absolute',
     alignSelf: 'center',

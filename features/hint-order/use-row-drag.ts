@@ -46,6 +46,8 @@ export function useRowDrag({ rowCount, rowPitch, onDrop }: RowDragOptions): RowD
   const dragStart = useSharedValue<{ id: string; index: number; scrollOffset: number } | null>(
     null,
   );
+  // The event's own translation omits the distance moved before the gesture activates.
+  const touchDownY = useSharedValue(0);
   const translationY = useSharedValue(0);
   const draggedRow = useSharedValue<DraggedRow | null>(null);
 
@@ -90,12 +92,13 @@ export function useRowDrag({ rowCount, rowPitch, onDrop }: RowDragOptions): RowD
     return Gesture.Pan()
       .withTestId(`hint-drag-${rowId}`)
       .minDistance(1)
+      .onBegin((event) => touchDownY.set(event.absoluteY))
       .onStart(() => {
         dragStart.set({ id: rowId, index, scrollOffset: scrollOffset.get() });
         translationY.set(0);
         scheduleOnRN(setIsDragging, true);
       })
-      .onUpdate((event) => translationY.set(event.translationY))
+      .onUpdate((event) => translationY.set(event.absoluteY - touchDownY.get()))
       .onEnd((_event, isCompleted) =>
         scheduleOnRN(finishDrag, isCompleted ? getDraggedRow() : null),
       );

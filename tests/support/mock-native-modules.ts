@@ -15,11 +15,18 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
 }));
 
-// expo-router's testing library installs Reanimated's own mock, which lacks these two hooks.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: jest.fn(() => false),
-  useFrameCallback: () => ({ setActive: () => undefined }),
-}));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+// Completes Reanimated's own mock at its path, because expo-router's testing library loads it too.
+jest.mock('react-native-reanimated/mock', () => {
+  const reanimatedMock = jest.requireActual('react-native-reanimated/mock');
+  return {
+    ...reanimatedMock,
+    clamp: (value: number, min: number, max: number) => Math.min(Math.max(value, min), max),
+    useReducedMotion: jest.fn(() => false),
+    useFrameCallback: () => ({ setActive: () => undefined }),
+    useScrollOffset: () => reanimatedMock.useSharedValue(0),
+  };
+});
 
 beforeEach(installDeviceEventMocks);

@@ -1,0 +1,72 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { bundledContent } from '@/services/bundled-content';
+import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+
+const { objects } = bundledContent;
+
+async function dragFirstRow(translationY: number, finalState: State = State.END) {
+  act(() =>
+    fireGestureHandler(getByGestureTestId(`hint-drag-${objects[0].id}`), [
+      { state: State.BEGAN, absoluteY: 0 },
+      { state: State.ACTIVE, absoluteY: 0 },
+      { state: State.ACTIVE, absoluteY: translationY },
+      { state: finalState, absoluteY: translationY },
+    ]),
+  );
+  await advanceTime(20);
+}
+
+test('lists all 12 objects, found ones included', async () => {
+  await renderApp('in_progress', { url: '/hint-order' });
+
+  expect(screen.getAllByRole('adjustable')).toHaveLength(12);
+});
+
+test('hides the name of a locked object', async () => {
+  await renderApp('nothing_found', { url: '/hint-order' });
+
+  expect(screen.queryByText(objects[0].nameEn)).not.toBeOnTheScreen();
+});
+
+test('offers "Make next" only for the locked objects that are not next', async () => {
+  await renderApp('in_progress', { url: '/hint-order', foundCount: 4 });
+
+  expect(screen.getAllByRole('button', { name: /^Make next/ })).toHaveLength(7);
+});
+
+test('keeps the order after a restart', async () => {
+  const { restartApp } = await renderApp('nothing_found', { url: '/hint-order' });
+
+  await pressButton(`Make next: ${objects[7].clueEn}`);
+
+  expect((await restartApp()).preferences.getState().hintOrder[0]).toBe(objects[7].id);
+});
+
+test('clamps a drag beyond the list to the last index', async () => {
+  const { stores } = await renderApp('nothing_found', { url: '/hint-order' });
+
+  await dragFirstRow(5000);
+
+  expect(stores.preferences.getState().hintOrder.at(-1)).toBe(objects[0].id);
+});
+
+test('keeps the order when a drag is cancelled', async () => {
+  const { stores } = await renderApp('nothing_found', { url: '/hint-order' });
+
+  await dragFirstRow(300, State.CANCELLED);
+
+  expect(stores.preferences.getState().hintOrder[0]).toBe(objects[0].id);
+});
+
+test('moves a row one step by a screen reader action', async () => {
+  const { stores } = await renderApp('nothing_found', { url: '/hint-order' });
+  const handle = screen.getByRole('adjustable', { name: `Position of ${objects[0].clueEn}` });
+
+  fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  await advanceTime(0);
+
+  expect(stores.preferences.getState().hintOrder[1]).toBe(objects[0].id);
+});

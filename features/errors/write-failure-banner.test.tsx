@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import { bundledContent } from '@/services/bundled-content';
+import { pressButton, renderApp } from '@/tests/support/render-app';
+
+const lastObject = bundledContent.objects[11];
+
+async function failHintOrderWrite() {
+  const app = await renderApp('write_failure', { url: '/hint-order' });
+  await pressButton(`Make next: ${lastObject.clueEn}`);
+  return app;
+}
+
+test('appears when a write fails', async () => {
+  await failHintOrderWrite();
+
+  expect(screen.getByRole('alert', { name: /Not saved yet/ })).toBeOnTheScreen();
+});
+
+test('disappears after a successful Retry', async () => {
+  await failHintOrderWrite();
+
+  await pressButton('Retry');
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+test('completes the write on Retry', async () => {
+  const { restartApp } = await failHintOrderWrite();
+
+  await pressButton('Retry');
+
+  expect((await restartApp()).preferences.getState().hintOrder[0]).toBe(lastObject.id);
+});

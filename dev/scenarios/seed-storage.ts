@@ -9,6 +9,7 @@ import { createAppStores, type AppStores } from '@/store/create-app-stores';
 import type { Scenario } from './scenarios';
 
 const FUTURE_SCHEMA_VERSION = 999;
+const SEED_AGE_MS = 60_000;
 const REPETITION_OFFSET_M = 0.04;
 
 /** Writes `scenario` into empty storage through the app's own stores. */
@@ -21,7 +22,9 @@ export async function seedStorage(
     ...dependencies,
     databaseFile: { ...dependencies.databaseFile, openConnection: async () => connection },
   });
-  const stores = createAppStores(dependencies, storage);
+  // Distinct timestamps in the recent past give the seeded records a fixed order.
+  let timestamp = dependencies.getTimestamp() - SEED_AGE_MS;
+  const stores = createAppStores({ ...dependencies, getTimestamp: () => ++timestamp }, storage);
 
   seedPreferences(stores, dependencies, scenario);
   seedProgress(stores, dependencies, scenario);

@@ -68,7 +68,10 @@ export async function renderApp(scenarioName: string, options: RenderAppOptions 
   };
 }
 
-async function mountApp(dependencies: AppDependencies, initialUrl: string): Promise<AppStores> {
+export async function mountApp(
+  dependencies: AppDependencies,
+  initialUrl: string,
+): Promise<AppStores> {
   const receiveStores = jest.fn();
 
   function StoresProbe() {

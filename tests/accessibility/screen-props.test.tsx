@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
+
+import { sizes } from '@/constants/layout';
+import { SAMPLE_FIGURES } from '@/dev/sample-figures';
+import { bundledContent } from '@/services/bundled-content';
+import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+
+const objectName = bundledContent.objects[0].nameEn;
+const menuButtonName = `Actions for ${SAMPLE_FIGURES[0].title}`;
+
+const SCREENS: [name: string, scenario: string, url: string, buttonNames?: (string | RegExp)[]][] =
+  [
+    ['Welcome', 'first_launch', '/'],
+    ['tutorial', 'in_progress', '/tutorial/search'],
+    ['Home', 'in_progress', '/'],
+    ['Home with all found', 'all_found', '/'],
+    ['Hint Order', 'in_progress', '/hint-order'],
+    ['Hunt', 'in_progress', '/hunt'],
+    ['Hunt with the camera denied', 'camera_denied', '/hunt'],
+    ['plaque code sheet', 'in_progress', '/hunt', ['Type the plaque’s number']],
+    ['Gallery', 'in_progress', '/gallery'],
+    ['locked object sheet', 'in_progress', '/gallery', [/^Hidden object 12/]],
+    ['object detail sheet', 'in_progress', '/gallery', [objectName]],
+    ['Fact sheet', 'in_progress', '/gallery', [objectName, 'Facts']],
+    ['Quiz', 'in_progress', '/gallery', [objectName, 'Quiz']],
+    ['empty Workshop', 'nothing_found', '/workshop'],
+    ['Workshop in AR', 'in_progress', '/workshop'],
+    ['Workshop on the stage', 'ar_unsupported', '/workshop', [`Add ${objectName}`]],
+    ['Surface sheet', 'ar_unsupported', '/workshop', [`Add ${objectName}`, 'Surface']],
+    ['parts list', 'ar_unsupported', '/workshop', [`Add ${objectName}`, 'Parts']],
+    ['Sign & Title', 'with_creations', '/sign/creation-4'],
+    ['empty Studio', 'in_progress', '/studio'],
+    ['Studio', 'with_creations', '/studio'],
+    ['Studio menu', 'with_creations', '/studio', [menuButtonName]],
+    ['Studio detail', 'with_creations', '/creation/creation-1'],
+    ['Settings', 'in_progress', '/settings'],
+    ['reset sheet', 'in_progress', '/settings', ['Reset progress']],
+    ['About', 'in_progress', '/settings/about'],
+    ['Licences', 'in_progress', '/settings/licenses'],
+    ['unknown route', 'in_progress', '/missing'],
+    ['storage failure', 'database_too_new', '/'],
+  ];
+
+const NARROWEST_COLUMN_WIDTH = 272;
+
+function convertToPoints(length: number | string = 0) {
+  return typeof length === 'string' ? (parseFloat(length) / 100) * NARROWEST_COLUMN_WIDTH : length;
+}
+
+function listControlViolations({ props }: ReactTestInstance) {
+  const label = props.accessibilityLabel ?? props['aria-label'];
+  const { width, minWidth, height, minHeight } = StyleSheet.flatten(props.style) ?? {};
+  const isLargeEnough = [
+    [width, minWidth],
+    [height, minHeight],
+  ].every((lengths) => lengths.some((length) => convertToPoints(length) >= sizes.touchTarget));
+  const role = props.role ?? props.accessibilityRole;
+  const needsCheckedState = role === 'radio' || role === 'switch';
+
+  return [
+    !label && `${role} has no label`,
+    !role && `"${label}" has no role`,
+    needsCheckedState &&
+      props.accessibilityState.checked === undefined &&
+      `"${label}" has no checked state`,
+    !isLargeEnough && `"${label}" is smaller than ${sizes.touchTarget} points`,
+  ].filter(Boolean);
+}
+
+test.each(
+  SCREENS.map(([name, scenario, url, buttonNames = []]) => ({ name, scenario, url, buttonNames })),
+)(
+  '$name gives every control a role, a label, its state and a full touch target',
+  async ({ scenario, url, buttonNames }) => {
+    await renderApp(scenario, { url });
+    await advanceTime(1000);
+    for (const buttonName of buttonNames) {
+      await pressButton(buttonName);
+    }
+
+    // Pressable passes onClick to its host view.
+    const controls = screen.UNSAFE_root.findAll(
+      ({ type, props }) => typeof type === 'string' && props.onClick && props.accessible,
+    );
+
+    expect(controls).not.toHaveLength(0);
+    expect(controls.flatMap(listControlViolations)).toEqual([]);
+  },
+);

@@ -3,6 +3,10 @@ import lottiePlayerWasm from '@lottiefiles/dotlottie-web/dist/dotlottie-player.w
 import { Asset } from 'expo-asset';
 import { BackHandler, TextInput } from 'react-native';
 
+import { simulateFontScale } from './simulate-font-scale';
+
+const DEFAULT_ROOT_FONT_SIZE = 16;
+
 /** Supplies what the app's native libraries lack in a browser. */
 export function installBrowserAccommodations(): void {
   // The default is a CDN.
@@ -12,6 +16,12 @@ export function installBrowserAccommodations(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
   mapEscapeKeyToBackButton();
+
+  // The browser's font size setting stands in for the phone's.
+  const rootFontSize = parseFloat(getComputedStyle(document.documentElement).fontSize);
+  if (rootFontSize !== DEFAULT_ROOT_FONT_SIZE) {
+    simulateFontScale(rootFontSize / DEFAULT_ROOT_FONT_SIZE);
+  }
 }
 
 /** Replaces react-native-web's BackHandler, which only logs an error. */

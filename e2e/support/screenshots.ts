@@ -5,10 +5,16 @@ import { LANGUAGES, type Language } from '../../domain/language';
 import { createI18n } from '../../locales/create-i18n';
 import { test } from './test';
 
+const PHONE = {
+  viewport: { width: 390, height: 844 },
+  insets: { top: 47, bottom: 34 },
+  fontScale: 1,
+};
 const DEVICES = {
-  small: { viewport: { width: 320, height: 568 }, insets: { top: 24, bottom: 16 } },
-  phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
-  tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
+  small: { viewport: { width: 320, height: 568 }, insets: { top: 24, bottom: 16 }, fontScale: 1 },
+  phone: PHONE,
+  tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 }, fontScale: 1 },
+  'large-text': { ...PHONE, fontScale: 2 },
 };
 
 const DEFAULT_SETTLE_MS = 900;
@@ -26,7 +32,7 @@ export function defineScreenshots(
   title: string,
   visitStates: (context: ScreenshotContext) => Promise<void>,
 ) {
-  for (const [deviceName, { viewport, insets }] of Object.entries(DEVICES)) {
+  for (const [deviceName, { viewport, insets, fontScale }] of Object.entries(DEVICES)) {
     for (const language of LANGUAGES) {
       const variantName = `${deviceName}-${language}`;
 
@@ -40,6 +46,8 @@ export function defineScreenshots(
         test(`${title} ${variantName}`, async ({ page }) => {
           const session = await page.context().newCDPSession(page);
           await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+          await session.send('Page.enable');
+          await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * fontScale } });
 
           async function captureScreen(name: string, settleMs = DEFAULT_SETTLE_MS) {
             await page.waitForTimeout(settleMs);

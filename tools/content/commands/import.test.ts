@@ -112,6 +112,16 @@ test.each([
   expect(readSheetLines()).toEqual(['id,title_en', 'A,Owl']);
 });
 
+test('does not save over a sheet whose letters it reads as garbled', async () => {
+  writeSheet('id,title_de\nA,KÃ¶nig und KÃ¶nigin\n');
+  const expectedHashes = hashDirectory(sourceDirectory);
+
+  const { output } = await importRows('B,Owl,\n');
+
+  expect(output).toContain('sculptures.csv, row 2, column title_de');
+  expect(hashDirectory(sourceDirectory)).toEqual(expectedHashes);
+});
+
 test('does not create sculptures.csv beside sculptures.xlsx', async () => {
   writeTestFile('sculptures.xlsx', '', sourceDirectory);
 

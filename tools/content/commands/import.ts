@@ -2,8 +2,9 @@ import { basename, join } from 'node:path';
 
 import type { Language } from '@/domain/language';
 
-import { ContentError, formatCount, LimitError } from '../problem';
+import { assertNoProblems, ContentError, formatCount, LimitError } from '../problem';
 import { formatCsv, getExcelDelimiter, unescapeCell } from '../sheets/csv';
+import { findDamagedText } from '../sheets/damaged-text';
 import { readCatalogue, type CatalogueColumns, type CatalogueWork } from '../sheets/read-catalogue';
 import { findColumnIndex, MAX_ROW_COUNT, readTable, type Table } from '../sheets/read-table';
 import { SHEET_SCHEMAS } from '../source/sheet-schemas';
@@ -41,14 +42,22 @@ function createSculptureSheet(): Table {
   return { file: 'sculptures.csv', rows, headerIndex: 0, records: [], delimiter: null };
 }
 
-function readSculptureSheet(path: string): Promise<Table> {
+async function readSculptureSheet(path: string): Promise<Table> {
   if (/\.xlsx$/i.test(path)) {
     const message = 'An import can update sculptures.csv, but not an Excel workbook.';
     const remedy = 'Save it as "CSV UTF-8" under the name sculptures.csv, and move the workbook to another folder.';
     throw new ContentError([{ file: basename(path), message, remedy }]);
   }
   const { columns } = SHEET_SCHEMAS.sculptures;
-  return readTable(path, { columns, optionalColumns: columns.filter((column) => column !== 'id') });
+  const optionalColumns = columns.filter((column) => column !== 'id');
+  const sheet = await readTable(path, { columns, optionalColumns });
+  // Saving a sheet whose encoding was misread would make the damage permanent.
+  assertNoProblems(
+    sheet.records.flatMap(({ rowNumber: row, cells }) =>
+      columns.flatMap((column) => findDamagedText(cells[column], { file: sheet.file, row, column })),
+    ),
+  );
+  return sheet;
 }
 
 /** Keeps every other row, column and cell. An empty catalogue cell erases nothing. */

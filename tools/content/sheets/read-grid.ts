@@ -12,6 +12,8 @@ import { compareHeaderMatches, findHeader, HEADER_SEARCH_ROW_COUNT } from './hea
 const MAX_SHEET_MEGABYTES = 20;
 const ENCODING_SAMPLE_BYTE_COUNT = 1e6;
 const DELIMITERS = [',', ';', '\t', '|'];
+// Excel does not show this line as a row.
+const DELIMITER_HINT_PATTERN = /^sep=.\n/i;
 const SAVE_AS_REMEDY =
   'Open it in your spreadsheet program and save it as "CSV UTF-8" (.csv) or as an Excel workbook (.xlsx) without a password.';
 
@@ -38,7 +40,7 @@ export async function readGrid(path: string, columns: readonly string[]): Promis
 }
 
 function parseCsv(file: string, bytes: Buffer, columns: readonly string[]): Grid {
-  const text = iconv.decode(bytes, chardet.detect(bytes.subarray(0, ENCODING_SAMPLE_BYTE_COUNT)) ?? 'utf-8').replace(/\r\n?/g, '\n');
+  const text = iconv.decode(bytes, chardet.detect(bytes.subarray(0, ENCODING_SAMPLE_BYTE_COUNT)) ?? 'utf-8').replace(/\r\n?/g, '\n').replace(DELIMITER_HINT_PATTERN, '');
   if (text.includes('\0')) {
     throw new ContentError([{ file, message: 'This is not a CSV file.', remedy: SAVE_AS_REMEDY }]);
   }

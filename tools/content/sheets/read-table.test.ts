@@ -43,7 +43,7 @@ test.each<[string, Buffer | string]>([
 });
 
 test('numbers rows as a spreadsheet program does', async () => {
-  const { records } = await readCsv('Works\n\nid,title,date\n1,"two\nlines",\n\n2,Owl,\n');
+  const { records } = await readCsv('sep=,\nWorks\n\nid,title,date\n1,"two\nlines",\n\n2,Owl,\n');
 
   expect(records.map(({ rowNumber }) => rowNumber)).toEqual([4, 6]);
 });

@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
   panel: {
     flexGrow: 1,
     justifyContent: 'center',
+    gap: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.large,
     overflow: 'hidden',

@@ -13,7 +13,7 @@ import { createPreferencesRepository, type PreferencesRepository } from './prefe
 export { DatabaseTooNewError } from './database/migrations';
 
 /** The stored state at start-up, reconciled with the content package. Parts load on demand. */
-export interface SavedData {
+interface SavedData {
   preferences: Preferences;
   objectStates: ObjectStates;
   quizResults: QuizResults;

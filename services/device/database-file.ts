@@ -2,11 +2,9 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { DatabaseFile } from '@/services/sql-connection';
 
-export function createDatabaseFile(fileName: string): DatabaseFile {
-  return {
-    openConnection: () => openDatabaseAsync(fileName),
-    deleteFile: () => deleteDatabaseAsync(fileName),
-  };
-}
+const DATABASE_FILE_NAME = 'findling.db';
 
-export const deviceDatabaseFile = createDatabaseFile('findling.db');
+export const deviceDatabaseFile: DatabaseFile = {
+  openConnection: () => openDatabaseAsync(DATABASE_FILE_NAME),
+  deleteFile: () => deleteDatabaseAsync(DATABASE_FILE_NAME),
+};

@@ -37,7 +37,7 @@ export const ROOM_1: Room = {
         { shape: 'spoon', from: [10, 42, 3], to: [39, 17, 8] },
         ...createRingEye([5, 70], 7.5, { mirror: 'x' }),
         { shape: 'cone', from: [0, 65, 0], to: [0, 64, 9], width: 5 },
-        { shape: 'crescent', on: [0, 60], size: [8, 3.5, 4] },
+        { shape: 'crescent', on: [0, 60], size: [8, 3.5, 4], material: 'iron' },
       ],
     },
     jester: {

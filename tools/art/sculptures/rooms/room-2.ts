@@ -242,7 +242,7 @@ export const ROOM_2: Room = {
         {
           shape: 'scallop_shell',
           from: [-8, 52, 10],
-          to: [-17, 32, 10],
+          to: [-17, 32, 12.5],
           width: 16,
           material: 'blue',
         },

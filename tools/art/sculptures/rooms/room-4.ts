@@ -91,7 +91,7 @@ export const ROOM_4: Room = {
       material: 'plaster',
       parts: [
         { shape: 'crescent', at: [-9, 12], size: [34, 26, 14], roll: 10 },
-        { shape: 'cone', from: [5.7, 45], to: [1, 3], width: 32.6 },
+        { shape: 'cone', from: [5.3, 42], to: [1, 3], width: 29.6 },
         { shape: 'sphere', at: [6.3, 51], size: [34, 42, 34], roll: -6 },
         { shape: 'sphere', from: [-5, 38, 5], to: [-24, 52, 8], width: 9 },
         { shape: 'sphere', from: [14, 36, 5], to: [36, 40, 8], width: 9 },
@@ -100,7 +100,7 @@ export const ROOM_4: Room = {
         { shape: 'pebble', at: [34, 60, 8], size: 7, roll: 90, material: 'gold' },
         { shape: 'sphere', on: [1, 57], size: [6, 10, 4], row: [2, 11, 0], material: 'iron' },
         { shape: 'sphere', on: [0, 56], size: 2, row: [2, 11, 0] },
-        ...createRingEye([6, 45], 7),
+        ...createRingEye([6, 47], 7),
       ],
     },
     day_sleeper: {

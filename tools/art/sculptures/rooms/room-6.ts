@@ -102,7 +102,7 @@ export const ROOM_6: Room = {
         { shape: 'snail_shell', at: [-3, 21], size: 22, roll: 175 },
         { shape: 'cone', from: [2, 50], to: [6, 18], width: 16 },
         { shape: 'pebble', at: [-3, 49], size: [31, 25, 17], roll: 75 },
-        { shape: 'bottle', from: [0, 54], to: [5, 77], width: 13 },
+        { shape: 'sphere', from: [0, 48], to: [5, 83], width: 13 },
         { shape: 'sphere', at: [1, 78], size: 16 },
         { shape: 'bottle', from: [1, 79], to: [-23, 70], width: 11 },
         { shape: 'cone', from: [7, 76], to: [15, 73], fan: [5, 30, 1, 78], material: 'red' },

@@ -1,4 +1,4 @@
-import { createBallEye, createRingEye, createWhiskers } from './face-parts';
+import { createBallEye, createWhiskers } from './face-parts';
 import type { Room } from './room';
 
 /** The circus. */

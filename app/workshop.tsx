@@ -13,14 +13,13 @@ export default function WorkshopRoute(): ReactElement {
   return (
     <TutorialGate topic="build">
       <>
-        {' '}
         <Stack.Screen options={SCREEN_OPTIONS} />
         <WorkshopScreen
           key={parameters.creationId}
           creationId={parameters.creationId}
           isNewFigure={parameters.new === '1'}
         />
-      </>{' '}
+      </>
     </TutorialGate>
   );
 }

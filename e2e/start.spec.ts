@@ -43,3 +43,12 @@ test.describe('in a wide desktop window', () => {
     expect(buttonBox!.width).toBeLessThan(390);
   });
 });
+
+test('opens a sheet with reduced motion', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, 'in_progress', { url: '/settings' });
+
+  await tapButton(page, 'Reset progress');
+
+  await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
+});

@@ -15,6 +15,8 @@ import { durationsMs, sheetSpring } from '@/constants/motion';
 
 import { useOpenSheetRegistration } from './sheet-host';
 
+const ACTIVATION_OFFSET_Y: [number, number] = [-10, 10];
+
 interface ModalSheetProps {
   /** Called on Android's back button, VoiceOver's escape gesture, a swipe and a backdrop tap. */
   onClose: () => void;
@@ -53,7 +55,7 @@ export function ModalSheet({
   return (
     <Portal>
       <Animated.View
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         entering={FadeIn.duration(durationsMs.normal)}
         exiting={FadeOut.duration(durationsMs.fast)}
@@ -72,6 +74,8 @@ export function ModalSheet({
           accessible={false}
           accessibilityLabel={null}
           accessibilityRole={null}
+          // Leaves sideways drags to the content.
+          activeOffsetY={ACTIVATION_OFFSET_Y}
           animationConfigs={sheetSpring}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}

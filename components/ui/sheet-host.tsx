@@ -21,7 +21,11 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
     <SetOpenSheetCountContext value={setOpenSheetCount}>
       <PortalProvider>
         {/* Not collapsable: a change of aria-hidden would otherwise re-parent the navigator. */}
-        <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.content}>
+        <View
+          aria-hidden={openSheetCount > 0}
+          collapsable={false}
+          style={[styles.content, openSheetCount > 0 && styles.coveredContent]}
+        >
           {children}
         </View>
       </PortalProvider>
@@ -40,4 +44,6 @@ export function useOpenSheetRegistration(): void {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  // On Android, gesture handlers receive touches through a backdrop that has no background.
+  coveredContent: { pointerEvents: 'none' },
 });

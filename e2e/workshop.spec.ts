@@ -85,6 +85,24 @@ test('builds a bird by touch alone', async ({ page }, testInfo) => {
   );
 });
 
+test('joins an object that is dragged out of the scrolled tray', async ({ page }) => {
+  const builder = await openStage(page);
+  await builder.addObject('plate');
+  const plateCenter = await getCenter(page.getByTestId('selection-ring'));
+  await builder.addObject('ring');
+  const tile = page.getByRole('button', { name: `Add ${getObjectName('sphere')}` });
+
+  await dragTouch(page, await getCenter(tile), plateCenter);
+
+  expect(await readJoins(page)).toEqual(
+    getExpectedJoins([
+      ['plate', null],
+      ['ring', 'plate'],
+      ['sphere', 'plate'],
+    ]),
+  );
+});
+
 test('orbits the figure when a drag starts in empty space', async ({ page }) => {
   const builder = await openStage(page);
   await builder.addObject('sphere');

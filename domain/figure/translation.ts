@@ -41,7 +41,7 @@ export interface PartDrag {
   offsetLimits: Box3;
 }
 
-export interface DragResult {
+interface DragResult {
   parts: readonly Part[];
   contact: Contact | null;
 }

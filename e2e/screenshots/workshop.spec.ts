@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { defineScreenshots } from '../support/screenshots';
-import { openApp, tapButton } from '../support/test';
+import { expect, openApp, tapButton } from '../support/test';
 import { getCenter, startTouch } from '../support/touch';
 
 const url = '/workshop';
@@ -12,6 +12,8 @@ async function tapRadio(page: Page, name: string) {
 }
 
 async function tapRadioAt(page: Page, groupName: string, index: number) {
+  // Tapping into a sheet that is still rising would scroll the whole page.
+  await expect(page.getByRole('radiogroup', { name: groupName })).toBeInViewport({ ratio: 1 });
   await page.getByRole('radiogroup', { name: groupName }).getByRole('radio').nth(index).tap();
 }
 

@@ -51,6 +51,7 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
 
   const { mode, needsCameraAccess, cameraAccess, requestMode } = modeState;
   const isAr = mode === 'ar';
+  const hasStage = mode === 'stage' && hasContent && !needsCameraAccess;
 
   function renderControls(): ReactElement | null {
     const stageButton = (
@@ -110,10 +111,10 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
       {isVisible && isAr && <StatusBar style="light" />}
       <View style={[StyleSheet.absoluteFill, styles.renderer]}>
         {isVisible && isAr && <ArView key={arAttemptCount} />}
-        {isVisible && mode === 'stage' && hasContent && <StageView modelLibrary={modelLibrary} />}
+        {isVisible && hasStage && <StageView modelLibrary={modelLibrary} />}
       </View>
       <GestureLayer canMoveCamera={!isAr} onMoveHandleTap={openPartsList} />
-      {!surfaceTransaction && !needsCameraAccess && <SelectionOverlay />}
+      {!surfaceTransaction && <SelectionOverlay />}
       <WorkshopToolbar modeState={modeState} />
       {renderControls()}
       {surfaceTransaction && (

@@ -90,14 +90,14 @@ describe('opening', () => {
 });
 
 describe('limits', () => {
-  test('disables the tray, Duplicate and Mirror at 40 parts, with a message', async () => {
+  test('disables Duplicate and Mirror at 40 parts, with a message in the tray', async () => {
     await openWorkshop(0, { draftCount: 1, hasFullCreations: true });
     await pressButton('Parts');
     fireEvent.press(screen.getAllByRole('radio')[0]);
     await pressButton('Done');
 
     expect(screen.getByText(workshop.refusals.partLimit)).toBeOnTheScreen();
-    for (const name of [`Add ${OBJECT_NAMES[0]}`, 'Duplicate', 'Mirror']) {
+    for (const name of ['Duplicate', 'Mirror']) {
       expect(screen.getByRole('button', { name })).toBeDisabled();
     }
   });

@@ -9,7 +9,7 @@ export const workshop: typeof english = {
   useStage: 'In 3D bauen',
   saveStatus: { idle: 'Gespeichert', writing: 'Speichert', failed: 'Nicht gespeichert' },
   partCount: '{{partCount}}/{{maxPartCount}} Teile',
-  firstPartHint: 'Tippe auf ein Objekt und leg los',
+  firstPartHint: 'Tippe unten auf ein Objekt',
 
   parts: 'Teile',
   duplicate: 'Kopieren',
@@ -75,6 +75,6 @@ export const workshop: typeof english = {
       message: 'Deine Figur steht gleich in diesem Ring.',
     },
     confirm: 'Hier bauen',
-    replace: 'Anderen Platz wählen',
+    replace: 'Umstellen',
   },
 };

@@ -7,7 +7,7 @@ export const workshop = {
   useStage: 'Build in 3D',
   saveStatus: { idle: 'Saved', writing: 'Saving', failed: 'Not saved' },
   partCount: '{{partCount}}/{{maxPartCount}} parts',
-  firstPartHint: 'Tap an object to start your work',
+  firstPartHint: 'Tap an object below to begin',
 
   parts: 'Parts',
   duplicate: 'Duplicate',
@@ -65,6 +65,6 @@ export const workshop = {
       message: 'Your figure will stand inside the ring.',
     },
     confirm: 'Build here',
-    replace: 'Choose another spot',
+    replace: 'Place again',
   },
 };

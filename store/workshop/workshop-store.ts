@@ -52,6 +52,8 @@ export interface WorkshopState {
   /** The only action that adds history. */
   commitParts: (parts: readonly Part[]) => void;
 
+  /** Returns a part for a transaction to add, or the reason why none may be added. */
+  createPart: (objectId: string) => Part | EditRefusal;
   addPart: (objectId: string) => EditRefusal | null;
   duplicateSelectedPart: () => EditRefusal | null;
   mirrorSelectedPart: () => EditRefusal | null;
@@ -106,21 +108,36 @@ export function createWorkshopStore(options: WorkshopStoreOptions): WorkshopStor
       return applyHistory(recordEdit(get().history, parts));
     }
 
-    /** Gives `template` an id and an order, commits what `insertPart` returns, and selects it. */
+    function createPart(objectId: string): Part | EditRefusal {
+      const parts = get().history.present;
+      return (
+        getAddRefusal(parts, objectId, stores.progress.getState().objectStates) ?? {
+          id: generateId(),
+          creationId,
+          objectId,
+          surfaceId: null,
+          parentPartId: null,
+          position: [0, 0, 0],
+          rotation: [0, 0, 0, 1],
+          scale: 1,
+          order: Math.max(-1, ...parts.map((part) => part.order)) + 1,
+        }
+      );
+    }
+
+    /** Creates a part with the fields of `template`, commits what `insertPart` returns, and selects it. */
     function commitNewPart(
-      template: Omit<Part, 'id' | 'order'>,
+      template: Pick<Part, 'objectId'> & Partial<Part>,
       insertPart: (figure: Figure, part: Part) => readonly Part[],
     ): EditRefusal | null {
-      const figure = get().getFigure();
-      const { objectStates } = stores.progress.getState();
-      const refusal = getAddRefusal(figure.parts, template.objectId, objectStates);
-      if (!refusal) {
-        const order = Math.max(-1, ...figure.parts.map((part) => part.order)) + 1;
-        const part = { ...template, id: generateId(), order };
-        commitParts(insertPart(figure, part));
-        set({ selectedPartId: part.id });
+      const part = createPart(template.objectId);
+      if (typeof part === 'string') {
+        return part;
       }
-      return refusal;
+      const { id, order } = part;
+      commitParts(insertPart(get().getFigure(), { ...part, ...template, id, order }));
+      set({ selectedPartId: id });
+      return null;
     }
 
     function editSelectedPart(
@@ -141,6 +158,7 @@ export function createWorkshopStore(options: WorkshopStoreOptions): WorkshopStor
       getFigure: () => ({ parts: get().history.present, getGeometry }),
       selectPart: (partId) => set({ selectedPartId: findById(get().parts, partId)?.id ?? null }),
       commitParts,
+      createPart,
 
       beginTransaction() {
         openTransaction?.cancel();
@@ -160,18 +178,7 @@ export function createWorkshopStore(options: WorkshopStoreOptions): WorkshopStor
       },
 
       addPart: (objectId) =>
-        commitNewPart(
-          {
-            creationId,
-            objectId,
-            surfaceId: null,
-            parentPartId: null,
-            position: [0, 0, 0],
-            rotation: [0, 0, 0, 1],
-            scale: 1,
-          },
-          (figure, part) => addPart(figure, part, get().selectedPartId),
-        ),
+        commitNewPart({ objectId }, (figure, part) => addPart(figure, part, get().selectedPartId)),
 
       duplicateSelectedPart: () =>
         editSelectedPart((_, original) =>

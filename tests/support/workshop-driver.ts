@@ -60,15 +60,19 @@ export function getScreenPoint(position: Vector3Tuple): ScreenPoint {
 }
 
 /** Unlike `fireGestureHandler`, this leaves the gesture active until `end` is called. */
-export function startGesture(kind: 'tap' | 'pan' | 'pinch', startEvent: object) {
+export function startGesture(kind: 'tap' | 'pan' | 'pinch' | `add-${string}`, startEvent: object) {
   const { handlerTag } = getByGestureTestId(`workshop-${kind}`);
-  const emit = (eventName: string, event: object) =>
-    act(() => DeviceEventEmitter.emit(eventName, { handlerTag, ...startEvent, ...event }));
+  let latestEvent = startEvent;
+  const emit = (eventName: string, states: object) =>
+    act(() => DeviceEventEmitter.emit(eventName, { handlerTag, ...latestEvent, ...states }));
 
   emit('onGestureHandlerStateChange', { oldState: State.UNDETERMINED, state: State.BEGAN });
   emit('onGestureHandlerStateChange', { oldState: State.BEGAN, state: State.ACTIVE });
   return {
-    update: (event: object) => emit('onGestureHandlerEvent', { state: State.ACTIVE, ...event }),
+    update(event: object) {
+      latestEvent = { ...latestEvent, ...event };
+      emit('onGestureHandlerEvent', { state: State.ACTIVE });
+    },
     end: (state: State = State.END) =>
       emit('onGestureHandlerStateChange', { oldState: State.ACTIVE, state }),
   };

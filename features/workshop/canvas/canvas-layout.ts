@@ -33,7 +33,7 @@ export function getCurrentSelectionLayout(stores: EditorStores): SelectionLayout
     return null;
   }
 
-  const { width, height, toolbarHeight, panelHeight } = view.layout;
+  const { width, height, toolbarHeight, panelHeight, sheetHeight } = view.layout;
   const area = {
     left: 0,
     top: toolbarHeight + SAVE_INDICATOR_HEIGHT,
@@ -42,5 +42,9 @@ export function getCurrentSelectionLayout(stores: EditorStores): SelectionLayout
   };
   const { sphere } = createCollider(part, workshop.getFigure().getGeometry);
   const projectedPart = projectSphere(viewport, sphere);
+  // A sheet blocks touches on the figure, so the ring only marks the part.
+  if (projectedPart && sheetHeight !== null) {
+    return { ring: { ...projectedPart, radius: projectedPart.radius + spacing.sm }, handles: {} };
+  }
   return projectedPart && getSelectionLayout(projectedPart, area);
 }

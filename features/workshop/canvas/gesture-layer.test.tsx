@@ -3,6 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
+import { bundledContent } from '@/services/bundled-content';
 import { matchCloseTo } from '@/tests/support/build-figure';
 import { pressButton } from '@/tests/support/render-app';
 import {
@@ -126,6 +127,8 @@ describe('drag', () => {
     const renderedButtons = screen
       .getAllByRole('button')
       .filter(({ props }) => !previousProps.includes(props));
+    const { parts } = getDrawnFigure();
+    expect(parts[2].parentPartId).toBe(parts[0].id);
     expect(renderedButtons).toHaveLength(0);
   });
 
@@ -154,6 +157,33 @@ describe('drag', () => {
     dragCanvas(EMPTY_POINT, { ...EMPTY_POINT, x: 150 });
 
     expect(getDrawnFigure().cameraPose.position[0]).toBeLessThan(-0.5);
+  });
+});
+
+describe('drag out of the tray', () => {
+  async function dragFirstTile() {
+    await openWorkshop(1);
+    const pan = startGesture(`add-${bundledContent.objects[0].id}`, { x: 30, y: 20 });
+    pan.update({ x: 160, y: -200 });
+    return pan;
+  }
+
+  test('adds a part in one undo step', async () => {
+    (await dragFirstTile()).end();
+    expect(getDrawnFigure().parts).toHaveLength(2);
+
+    await pressButton('Undo');
+
+    expect(getDrawnFigure().parts).toHaveLength(1);
+  });
+
+  test('adds nothing when it ends on the tray again', async () => {
+    const pan = await dragFirstTile();
+
+    pan.update({ x: 30, y: 100 });
+    pan.end();
+
+    expect(getDrawnFigure().parts).toHaveLength(1);
   });
 });
 

@@ -7,7 +7,7 @@ import type { Figure } from '@/domain/figure/figure';
 import { projectSphere, type ScreenPoint, type Viewport } from '@/domain/figure/projection';
 import { getViewRotation, rotatePart, snapAngle } from '@/domain/figure/rotation';
 import { scalePart } from '@/domain/figure/scaling';
-import { beginPartDrag, dragPart } from '@/domain/figure/translation';
+import { beginPartDrag, dragPart, type PartDrag } from '@/domain/figure/translation';
 import type { EditorStores } from '@/features/workshop/workshop-context';
 import { getViewport } from '@/store/workshop/view-store';
 
@@ -27,12 +27,49 @@ export function startMove(start: PartGestureStart): GestureSession<ScreenPoint> 
   const drag = beginPartDrag(stores.workshopStore.getState().getFigure(), partId);
   const center = projectSphere(viewport, drag.collider.sphere) ?? startPoint;
 
+  return startDrag(start, drag, { x: center.x - startPoint.x, y: center.y - startPoint.y });
+}
+
+/** Drags a new part out of the tray. It exists only in the preview until the finger lifts. */
+export function startAdd(
+  stores: EditorStores,
+  objectId: string,
+  startPoint: ScreenPoint,
+): GestureSession<ScreenPoint> | null {
+  const { createPart, getFigure, selectPart } = stores.workshopStore.getState();
+  const viewport = getViewport(stores.viewStore.getState());
+  const part = createPart(objectId);
+  if (!viewport || typeof part === 'string') {
+    return null;
+  }
+
+  const figure = getFigure();
+  const drag = beginPartDrag({ ...figure, parts: [...figure.parts, part] }, part.id);
+  const session = startDrag({ stores, viewport, partId: part.id, startPoint }, drag, {
+    x: 0,
+    y: 0,
+  });
+  session.update(startPoint);
+  selectPart(part.id);
+  return session;
+}
+
+/** `grabOffset` leads from the finger to the centre of the part. */
+function startDrag(
+  start: PartGestureStart,
+  drag: PartDrag,
+  grabOffset: ScreenPoint,
+): GestureSession<ScreenPoint> {
+  const { viewStore } = start.stores;
+
   return startPartEdit(start, (_, { x, y }) => {
     // In AR the camera keeps moving during the drag.
-    const currentViewport = getViewport(stores.viewStore.getState()) ?? viewport;
-    const point = { x: center.x + x - startPoint.x, y: center.y + y - startPoint.y };
-    const { parts, contact } = dragPart(drag, currentViewport, point);
-    stores.viewStore.setState({ dragContactPoint: contact?.point ?? null });
+    const viewport = getViewport(viewStore.getState()) ?? start.viewport;
+    const { parts, contact } = dragPart(drag, viewport, {
+      x: x + grabOffset.x,
+      y: y + grabOffset.y,
+    });
+    viewStore.setState({ dragContactPoint: contact?.point ?? null });
     return parts;
   });
 }

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
+import { findById } from '@/domain/content';
 import { getParentContact } from '@/domain/figure/joining';
 import { projectPoint, type ScreenPoint } from '@/domain/figure/projection';
 import type { SelectionLayout } from '@/domain/figure/selection-handles';
@@ -20,7 +21,8 @@ export function useSelectionMarks(partId: string): SharedValue<SelectionMarks> {
   const parts = useWorkshopStore((state) => state.history.present);
   const getGeometry = useWorkshopStore((state) => state.getFigure().getGeometry);
   const joinPoint = useMemo(
-    () => getParentContact({ parts, getGeometry }, partId)?.point,
+    // A part that is being dragged out of the tray is not committed yet.
+    () => findById(parts, partId) && getParentContact({ parts, getGeometry }, partId)?.point,
     [parts, getGeometry, partId],
   );
 
@@ -30,10 +32,9 @@ export function useSelectionMarks(partId: string): SharedValue<SelectionMarks> {
       const viewport = getViewport(view);
       const selection = getCurrentSelectionLayout(stores);
       const contactPoint = view.isEditGestureActive ? view.dragContactPoint : joinPoint;
-      const hasHandles = !view.isEditGestureActive && view.layout.sheetHeight === null;
       marks.set({
         ring: selection?.ring,
-        handles: hasHandles ? selection?.handles : undefined,
+        handles: view.isEditGestureActive ? undefined : selection?.handles,
         contactPoint: viewport && contactPoint && projectPoint(viewport, contactPoint),
       });
     }

@@ -25,11 +25,13 @@ export function useStageFraming(): void {
 
       function drawFrame(): void {
         const progress = isAnimated ? (performance.now() - startTime) / FRAMING_DURATION_MS : 1;
+        if (progress >= 1) {
+          updateStageCamera(overview);
+          return;
+        }
         const easedProgress = MathUtils.smoothstep(progress, 0, 1);
         updateStageCamera(interpolateFraming(stageCamera, overview, easedProgress));
-        if (progress < 1) {
-          frameRequestId = requestAnimationFrame(drawFrame);
-        }
+        frameRequestId = requestAnimationFrame(drawFrame);
       }
 
       cancelAnimationFrame(frameRequestId);

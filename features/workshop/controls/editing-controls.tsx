@@ -12,7 +12,6 @@ import { radii, spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
 import { useArState } from '@/context/use-ar-state';
 import { useViewStore, useWorkshopStore } from '@/features/workshop/workshop-context';
-import { isAtPartLimit } from '@/store/workshop/edit-refusals';
 
 import { ObjectTray } from './object-tray';
 import { PartActionBar, type PartActionBarProps } from './part-action-bar';
@@ -31,7 +30,7 @@ export function EditingControls({
   hasContent,
   ...actionBarProps
 }: EditingControlsProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const bottomOffset = Math.max(useSafeAreaInsets().bottom, spacing.md);
   const updateLayout = useViewStore((state) => state.updateLayout);
 
   return (
@@ -47,11 +46,11 @@ export function EditingControls({
       >
         <ScrollView
           alwaysBounceVertical={false}
-          contentContainerStyle={{ paddingBottom: Math.max(insets.bottom, spacing.md) }}
+          contentContainerStyle={{ paddingBottom: bottomOffset }}
         >
           {hasContent && <PartActionBar {...actionBarProps} />}
           <View style={[styles.separator, hasContent && styles.divider]} />
-          <ObjectTray />
+          <ObjectTray bottomOffset={bottomOffset} />
         </ScrollView>
       </View>
     </>
@@ -63,42 +62,36 @@ function FloatingControls({ isAr }: Pick<EditingControlsProps, 'isAr'>): ReactEl
   const { arSession } = useDependencies();
   const { trackingWarning } = useArState();
   const isEmpty = useWorkshopStore((state) => state.parts.length === 0);
-  const isFull = useWorkshopStore((state) => isAtPartLimit(state.parts));
   const isSheetOpen = useViewStore((state) => state.layout.sheetHeight !== null);
 
   return (
     // Not collapsable: a change of opacity would otherwise re-parent the controls.
     <View collapsable={false} style={[styles.floatingControls, isSheetOpen && styles.hidden]}>
-      <SaveIndicator isOverCamera={isAr} />
-      {isAr && trackingWarning !== null && <TrackingWarningPill />}
-      <View style={[StyleSheet.absoluteFill, styles.scaleColumn]}>
-        <ScaleControl />
-      </View>
-      <View style={styles.footer}>
-        {isEmpty && (
+      {isEmpty ? (
+        <View style={styles.hint}>
           <CameraStatusPill
             variant="raised"
             icon="arrow-down"
             message={t('workshop.firstPartHint')}
           />
-        )}
-        {isFull && (
-          <CameraStatusPill
-            variant="raised"
-            icon="information-circle"
-            message={t('workshop.refusals.partLimit')}
-          />
-        )}
-        {isAr && (
-          <Button
-            variant="overlay"
-            size="small"
-            icon="locate"
-            label={t('workshop.floor.replace')}
-            onPress={() => arSession.requestFloorPlane()}
-          />
-        )}
+        </View>
+      ) : (
+        <SaveIndicator isOverCamera={isAr} />
+      )}
+      {isAr && trackingWarning !== null && <TrackingWarningPill />}
+      <View style={[StyleSheet.absoluteFill, styles.scaleColumn]}>
+        <ScaleControl />
       </View>
+      {isAr && (
+        <Button
+          variant="overlay"
+          size="small"
+          icon="locate"
+          label={t('workshop.floor.replace')}
+          onPress={() => arSession.requestFloorPlane()}
+          style={styles.replaceButton}
+        />
+      )}
     </View>
   );
 }
@@ -111,8 +104,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: 160,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
   hidden: { opacity: 0 },
@@ -122,7 +114,8 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     pointerEvents: 'box-none',
   },
-  footer: { alignItems: 'center', maxWidth: '100%', marginTop: 'auto', pointerEvents: 'box-none' },
+  hint: { marginTop: spacing.section, pointerEvents: 'none' },
+  replaceButton: { alignSelf: 'flex-start', marginTop: 'auto' },
   panel: {
     flexShrink: 1,
     paddingTop: spacing.sm,

@@ -44,7 +44,7 @@ export function FloorPrompt(): ReactElement {
           {t(`workshop.floor.${step}.message`)}
         </AppText>
         <Button
-          variant="gold"
+          variant={isDetected ? 'gold' : 'secondary'}
           label={t('workshop.floor.confirm')}
           disabled={!isDetected}
           onPress={confirmFloor}

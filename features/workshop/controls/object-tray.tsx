@@ -2,45 +2,78 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { contentColumn, spacing } from '@/constants/layout';
+import { Icon } from '@/components/ui/icon';
+import { useAnnouncement } from '@/components/use-announcement';
+import { colorTokens } from '@/constants/colors';
+import { contentColumn, radii, sizes, spacing } from '@/constants/layout';
 import { useProgressSummary } from '@/context/use-progress-summary';
-import { useRefusalToast } from '@/features/workshop/use-edit-feedback';
+import type { CollectibleObject } from '@/domain/content';
 import { useWorkshopStore } from '@/features/workshop/workshop-context';
-import { useLocalizeField } from '@/locales/use-language';
 import { isAtPartLimit } from '@/store/workshop/edit-refusals';
 
-import { ObjectTile } from './object-tile';
+import { TrayTile } from './tray-tile';
 
-export function ObjectTray(): ReactElement {
-  const { t } = useTranslation();
-  const localizeField = useLocalizeField();
+interface ObjectTrayProps {
+  /** The distance from the tray to the bottom of the screen. */
+  bottomOffset: number;
+}
+
+export function ObjectTray({ bottomOffset }: ObjectTrayProps): ReactElement {
   const { collectedObjects, uncollectedCount } = useProgressSummary();
-  const addPart = useWorkshopStore((state) => state.addPart);
-  const isFull = useWorkshopStore((state) => isAtPartLimit(state.parts));
-  const showRefusal = useRefusalToast();
+  const isFull = useWorkshopStore((state) => isAtPartLimit(state.history.present));
 
   if (collectedObjects.length === 0) {
     return <EmptyTray hasUncollectedObject={uncollectedCount > 0} />;
   }
+  return isFull ? (
+    <PartLimitNotice />
+  ) : (
+    <TileRow objects={collectedObjects} bottomOffset={bottomOffset} />
+  );
+}
+
+interface TileRowProps extends ObjectTrayProps {
+  objects: CollectibleObject[];
+}
+
+function TileRow({ objects, bottomOffset }: TileRowProps): ReactElement {
+  const scrollX = useSharedValue(0);
+
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => scrollX.set(nativeEvent.contentOffset.x)}
       contentContainerStyle={styles.tiles}
     >
-      {collectedObjects.map((object) => (
-        <ObjectTile
+      {objects.map((object) => (
+        <TrayTile
           key={object.id}
-          objectId={object.id}
-          label={t('workshop.addObject', { name: localizeField(object, 'name') })}
-          disabled={isFull}
-          onPress={() => showRefusal(addPart(object.id))}
+          object={object}
+          trayScrollX={scrollX}
+          bottomOffset={bottomOffset}
         />
       ))}
     </ScrollView>
+  );
+}
+
+function PartLimitNotice(): ReactElement {
+  const message = useTranslation().t('workshop.refusals.partLimit');
+  useAnnouncement(message);
+
+  return (
+    <View style={styles.limitNotice}>
+      <Icon name="information-circle" color="overline" />
+      <AppText variant="captionStrong" style={styles.limitMessage}>
+        {message}
+      </AppText>
+    </View>
   );
 }
 
@@ -89,6 +122,18 @@ const styles = StyleSheet.create({
     gap: spacing.sm - 2,
     paddingHorizontal: spacing.lg,
   },
+  limitNotice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.tile,
+    marginHorizontal: spacing.lg,
+    padding: spacing.md,
+    borderRadius: radii.medium,
+    backgroundColor: colorTokens.goldBackground,
+  },
+  limitMessage: { flexShrink: 1 },
   emptyTray: { ...contentColumn, gap: spacing.xs, paddingHorizontal: spacing.xl },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.sm },
   link: { flexGrow: 1 },

@@ -19,16 +19,13 @@ interface SaveIndicatorProps {
   isOverCamera: boolean;
 }
 
-export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElement | null {
+export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElement {
   const { t } = useTranslation();
   const partCount = useWorkshopStore((state) => state.parts.length);
   const isAutosavePending = useWorkshopStore((state) => state.isAutosavePending);
   const writeStatus = useWriteQueueStore((state) => state.status);
   const status = writeStatus === 'idle' && isAutosavePending ? 'writing' : writeStatus;
 
-  if (partCount === 0) {
-    return null;
-  }
   const partCountLabel = t('workshop.partCount', { partCount, maxPartCount: MAX_PART_COUNT });
   return (
     <Pill

@@ -27,6 +27,8 @@ export function drawThumbnail(
 
   const renderer = new WebGLRenderer({ canvas: createCanvasAdapter(gl), alpha: true });
   const framebuffer = bindNewFramebuffer(gl);
+  // The viewport of a headless context does not follow the size of its framebuffer.
+  renderer.setViewport(0, 0, THUMBNAIL_SIZE.width, THUMBNAIL_SIZE.height);
   renderer.render(scene, camera);
   renderer.dispose();
   return framebuffer;

@@ -43,6 +43,13 @@ test('requests a PNG of an explicit framebuffer', async () => {
   expect(options).toMatchObject({ format: 'png', framebuffer: expect.any(Object) });
 });
 
+test('draws into the whole rectangle of the snapshot', async () => {
+  await renderThumbnail();
+
+  const [, { rect }] = GLView.takeSnapshotAsync.mock.lastCall;
+  expect(glRecord.viewport).toEqual([rect.x, rect.y, rect.width, rect.height]);
+});
+
 test('requests a size that is whole in points at screen scales 2 and 3', async () => {
   await renderThumbnail();
 

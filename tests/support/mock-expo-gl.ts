@@ -20,11 +20,13 @@ setConsoleFunction((level, message, ...details) => {
 export const glRecord = {
   /** One entry for each `endFrameEXP` call. */
   drawCallCountsByFrame: [] as number[],
+  viewport: [] as number[],
   contextRefs: [] as WeakRef<object>[],
 };
 
 export function resetGlRecord() {
   glRecord.drawCallCountsByFrame = [];
+  glRecord.viewport = [];
   glRecord.contextRefs = [];
 }
 
@@ -52,6 +54,7 @@ function createStubContext() {
     getShaderPrecisionFormat: () => ({ precision: 23 }),
     getProgramInfoLog: () => '',
     getShaderInfoLog: () => '',
+    viewport: (...rectangle: number[]) => (glRecord.viewport = rectangle),
     drawElements: () => (drawCallCount += 1),
     endFrameEXP() {
       glRecord.drawCallCountsByFrame.push(drawCallCount);

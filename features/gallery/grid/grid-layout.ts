@@ -1,3 +1,5 @@
+import { MathUtils } from 'three';
+
 import { MAX_FONT_SCALE, textStyles } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { OBJECT_COUNT } from '@/domain/content';
@@ -7,6 +9,9 @@ const MIN_THREE_COLUMN_WIDTH = 245;
 const GAP_TO_GRID_WIDTH_RATIO = 0.025;
 const LABEL_LINE_COUNT = 2;
 const PREVIEW_TO_SLOT_WIDTH_RATIO = 0.74;
+/** Fits a word of about 13 letters into a slot. */
+const FONT_SIZE_TO_SLOT_WIDTH_RATIO = 0.112;
+const NAME_FONT_SIZE_RANGE = [11, 15] as const;
 
 export const SLOT_PADDING = { top: spacing.md, bottom: spacing.xs } as const;
 
@@ -17,20 +22,26 @@ export interface GridLayout {
   slotWidth: number;
   slotHeight: number;
   previewSize: number;
+  /** Before the system's font scale is applied. */
+  nameFontSize: number;
   height: number;
 }
 
 export function getGridLayout(width: number, fontScale: number): GridLayout {
-  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const textScale = MathUtils.clamp(fontScale, 1, MAX_FONT_SCALE);
   const columnCount = width >= MIN_THREE_COLUMN_WIDTH * textScale ? 3 : 2;
   const rowCount = OBJECT_COUNT / columnCount;
   const gap = Math.round(width * GAP_TO_GRID_WIDTH_RATIO);
   const slotWidth = (width - gap * (columnCount - 1)) / columnCount;
   const previewSize = Math.round(slotWidth * PREVIEW_TO_SLOT_WIDTH_RATIO);
+  const nameFontSize = MathUtils.clamp(
+    (slotWidth * FONT_SIZE_TO_SLOT_WIDTH_RATIO) / textScale,
+    ...NAME_FONT_SIZE_RANGE,
+  );
   const labelHeight = LABEL_LINE_COUNT * textStyles.captionStrong.lineHeight * textScale;
   const slotHeight = SLOT_PADDING.top + previewSize + labelHeight + SLOT_PADDING.bottom;
   const height = rowCount * (slotHeight + gap) - gap;
-  return { columnCount, gap, slotWidth, slotHeight, previewSize, height };
+  return { columnCount, gap, slotWidth, slotHeight, previewSize, nameFontSize, height };
 }
 
 export function getSlotPosition(layout: GridLayout, index: number): { left: number; top: number } {

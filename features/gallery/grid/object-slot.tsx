@@ -18,8 +18,6 @@ import { useLocalizeField } from '@/locales/use-language';
 
 import { getSlotPosition, SLOT_PADDING, type GridLayout } from './grid-layout';
 
-const NARROW_SLOT_WIDTH = 108;
-
 interface ObjectSlotProps {
   object: CollectibleObject;
   status: ObjectStatus;
@@ -87,7 +85,7 @@ export function ObjectSlot({
                 // A single word shrinks to fit. With a second line, it would break in the middle.
                 numberOfLines={name.includes(' ') ? 2 : 1}
                 adjustsFontSizeToFit
-                style={layout.slotWidth < NARROW_SLOT_WIDTH && styles.narrowName}
+                style={{ fontSize: layout.nameFontSize }}
               >
                 {name}
               </AppText>
@@ -129,6 +127,5 @@ const styles = StyleSheet.create({
   halo: { width: '100%', aspectRatio: 1 },
   hiddenImage: { opacity: 0 },
   label: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  narrowName: { fontSize: 11, letterSpacing: -0.2 },
   collectPill: { minHeight: 30, marginHorizontal: spacing.sm, paddingHorizontal: 0 },
 });

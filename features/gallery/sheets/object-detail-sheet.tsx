@@ -18,6 +18,9 @@ import { ObjectViewer } from '@/rendering/three/object-viewer';
 import { ObjectStage } from './object-stage';
 import { SculptureCard } from './sculpture-card';
 
+/** Keeps a long German name in one piece, and still larger than any other text on the sheet. */
+const MAX_NAME_FONT_SCALE = 1.4;
+
 const KIND_ICONS: Record<ObjectKind, IconName> = {
   everyday: 'cafe',
   natural: 'leaf',
@@ -67,7 +70,12 @@ export function ObjectDetailSheet({
       </ObjectStage>
       {libraryState.status === 'failed' && <ModelFailureRow onRetry={libraryState.retry} />}
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="display">
+        <AppText
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          style={styles.name}
+        >
           {name}
         </AppText>
         <Badge
@@ -84,6 +92,7 @@ export function ObjectDetailSheet({
 const styles = StyleSheet.create({
   dragHint: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, pointerEvents: 'none' },
   image: { flex: 1, margin: spacing.xxl },
+  name: { flexShrink: 1 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,6 +6,9 @@ import { pressButton, renderApp } from '@/tests/support/render-app';
 import { firstFact, object, quiz, sculpture, signWork, tapObject } from '@/tests/support/visit';
 
 describe('11. offline', () => {
+  const { fetch, XMLHttpRequest, WebSocket } = globalThis;
+  afterEach(() => void Object.assign(globalThis, { fetch, XMLHttpRequest, WebSocket }));
+
   test('completes find, collect, build and save without a network call', async () => {
     const openConnection = jest.fn(() => {
       throw new Error('network is unavailable');
@@ -15,8 +18,11 @@ describe('11. offline', () => {
       XMLHttpRequest: openConnection,
       WebSocket: openConnection,
     });
-    const { scanSculpture, restartApp } = await openHunt('nothing_found');
+    const { scanSculpture, restartApp } = await openHunt('first_launch');
 
+    for (const buttonName of ['Let’s go', 'Skip', 'Start scanning', 'Turn on the camera']) {
+      await pressButton(buttonName);
+    }
     await scanSculpture(sculpture.id);
     await tapObject();
     await pressButton('Continue');
@@ -24,6 +30,7 @@ describe('11. offline', () => {
     await pressButton('Gallery');
     await pressButton(`Collect ${object.nameEn}`);
     await pressButton('Workshop');
+    await pressButton('Skip');
     fireEvent.press(await screen.findByRole('radio', { name: '3D' }));
     await pressButton(`Add ${object.nameEn}`);
     await pressButton('Finish');

@@ -13,11 +13,11 @@ export const errors: typeof english = {
       'Diese Seite ließ sich nicht anzeigen. Deine gespeicherten Funde und Figuren sind sicher.',
   },
   storage: {
-    title: 'Dein Spielstand lässt sich nicht öffnen',
+    title: 'Deine Funde und Figuren lassen sich nicht öffnen',
     unreadable:
       'Es wurde nichts gelöscht. Gib auf dem Gerät etwas Speicher frei und versuch es noch einmal.',
     tooNew:
-      'Er stammt aus einer neueren Version von Findling. Aktualisiere die App, dann ist er wieder da. Es wurde nichts gelöscht.',
+      'Sie stammen aus einer neueren Version von Findling. Aktualisiere die App, dann sind sie wieder da. Es wurde nichts gelöscht.',
     erase: 'Löschen und neu anfangen',
     eraseTitle: 'Alle Funde und Figuren löschen?',
     eraseMessage: 'Das lässt sich nicht rückgängig machen.',

@@ -15,7 +15,7 @@ interface LicenseList {
   licenseTexts: Record<string, string>;
 }
 
-const NODE_MODULES_DIRECTORY = path.join(__dirname, '../../node_modules');
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 const FONT_PACKAGE_SCOPE = '@expo-google-fonts/';
 const COPYRIGHT_LINE_PATTERN = /^ *Copyright (\(c\)|©|\d).*$/gim;
 
@@ -41,8 +41,21 @@ const FONT_LICENSES: PackageLicense[] = [
   },
 ];
 
+// Includes the packages that npm nests inside another package.
+const INSTALLED_PACKAGE_PATHS = Object.keys(
+  JSON.parse(readFileSync(path.join(PROJECT_DIRECTORY, 'package-lock.json'), 'utf8')).packages,
+);
+
+function findPackageDirectory(name: string): string {
+  const packagePath = INSTALLED_PACKAGE_PATHS.find((key) => key.endsWith(`node_modules/${name}`));
+  if (!packagePath) {
+    throw new Error(`"${name}" is in SHIPPED_PACKAGE_NAMES but not in package-lock.json`);
+  }
+  return path.join(PROJECT_DIRECTORY, packagePath);
+}
+
 function readPackageLicense(name: string): PackageLicense {
-  const directory = path.join(NODE_MODULES_DIRECTORY, name);
+  const directory = findPackageDirectory(name);
   const readText = (file: string): string => readFileSync(path.join(directory, file), 'utf8');
   const { license }: { license: string } = JSON.parse(readText('package.json'));
   const copyrightLines = readdirSync(directory)

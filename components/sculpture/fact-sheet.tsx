@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { GradientFill } from '@/components/ui/gradient-fill';
+import { useIsNarrowScreen } from '@/components/use-is-narrow-screen';
 import { radii, spacing } from '@/constants/layout';
 import type { CollectibleObject, Fact, Sculpture } from '@/domain/content';
 import { useLocalizeField } from '@/locales/use-language';
@@ -32,6 +33,7 @@ export function FactSheet({
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
   const title = localizeField(sculpture, 'title');
+  const isTitleCompact = useIsNarrowScreen() || title.length > MAX_DISPLAY_LENGTH;
   const dateAndRoom = [localizeField(sculpture, 'date'), localizeField(sculpture, 'room')]
     .filter(Boolean)
     .join(' · ');
@@ -45,7 +47,7 @@ export function FactSheet({
               ? t('facts.found', { name: localizeField(foundObject, 'name') })
               : t('facts.about')}
           </AppText>
-          <AppText role="heading" variant={title.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}>
+          <AppText role="heading" variant={isTitleCompact ? 'title' : 'display'}>
             {title}
           </AppText>
           {dateAndRoom !== '' && (

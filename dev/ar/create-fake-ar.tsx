@@ -41,10 +41,18 @@ export function createFakeAr(
 ): FakeAr {
   const trackingStore = createTrackingStore();
   const fakeCamera = createFakeCamera();
+  const arSession = createArSession(trackingStore, () => Promise.resolve(isSupported));
   const device = { trackingStore, fakeCamera, canStart, isAutomatic };
 
   return {
-    arSession: createArSession(trackingStore, () => Promise.resolve(isSupported)),
+    arSession: {
+      ...arSession,
+      requestFloorPlane: () => {
+        arSession.requestFloorPlane();
+        // A phone sends frames continuously; the fake camera sends one for each `setState`.
+        fakeCamera.setState({});
+      },
+    },
     arViews: {
       HuntView: (props) => <FakeHuntView device={device} {...props} />,
       WorkshopView: (props) => <FakeWorkshopView device={device} {...props} />,

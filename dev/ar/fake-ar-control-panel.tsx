@@ -52,7 +52,7 @@ export function FakeArControlPanel({
     return (
       <Touchable label="Simulated camera" onPress={() => setIsOpen(true)} style={styles.tabTarget}>
         <View style={styles.tab}>
-          <Icon name="flask" size={14} color="textOnDark" />
+          <Icon name="flask" size={12} color="textOnDark" />
         </View>
       </Touchable>
     );
@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
   tab: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 20,
+    width: 16,
     height: 36,
     borderTopRightRadius: radii.small,
     borderBottomRightRadius: radii.small,

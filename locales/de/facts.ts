@@ -5,7 +5,7 @@ export const facts: typeof english = {
   about: 'Über dieses Werk',
   quiz: 'Quiz · {{title}}',
   correct: 'Richtig!',
-  incorrect: 'Nicht ganz – versuch es noch einmal',
+  incorrect: 'Nicht ganz – noch ein Versuch',
   correctAnswer: 'Richtige Antwort',
   incorrectAnswer: 'Falsche Antwort',
 };

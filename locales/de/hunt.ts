@@ -25,7 +25,7 @@ export const hunt: typeof english = {
       'Installiere oder aktualisiere „Google Play-Dienste für AR“, schließe andere Kamera-Apps und versuche es noch einmal.',
   },
   starting: 'Kamera startet …',
-  searching: 'Ziele auf das Schild einer Skulptur',
+  searching: 'Ziele aufs Schild am Sockel',
   stabilizing: 'Halte still …',
   trackingWarning: 'Geh näher heran / mehr Licht',
   glowingObject: 'Leuchtendes Objekt',
@@ -35,7 +35,7 @@ export const hunt: typeof english = {
   alreadyFound: 'Schon gefunden: {{name}}',
   readMore: 'Weiterlesen',
   dismissCard: 'Alles klar',
-  readyToCollect: 'Objekt liegt in der Galerie zum Einsammeln bereit',
+  readyToCollect: 'Sammle das Objekt in der Galerie ein',
   collectFirst: 'Einsammeln',
   changeHintOrder: 'Öffnet die Reihenfolge der Hinweise',
   plaqueCode: {

@@ -9,6 +9,7 @@ import { playTickHaptic } from '@/components/feedback';
 import { LottieAnimation } from '@/components/lottie-animation';
 import { Touchable } from '@/components/ui/touchable';
 import { useIsScreenVisible } from '@/components/use-is-screen-visible';
+import { colorTokens } from '@/constants/colors';
 import type { AssetId } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
 
@@ -69,7 +70,7 @@ export function ObjectOverlay({
         feedback="tile"
         disabled={!isTappable}
         onPress={onPress}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, image !== undefined && styles.imageDisc]}
       >
         <StabilityRing isComplete={isTappable} />
         {image !== undefined && <Image source={image} contentFit="contain" style={styles.image} />}
@@ -87,5 +88,6 @@ const styles = StyleSheet.create({
     height: 2 * LAYOUT_RADIUS,
   },
   glow: { position: 'absolute', inset: -0.6 * LAYOUT_RADIUS },
+  imageDisc: { borderRadius: LAYOUT_RADIUS, backgroundColor: colorTokens.cameraPanel },
   image: { position: 'absolute', inset: 0.24 * LAYOUT_RADIUS },
 });

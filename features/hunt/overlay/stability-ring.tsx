@@ -10,10 +10,10 @@ import { Path, Svg } from 'react-native-svg';
 import { colorTokens } from '@/constants/colors';
 import { STABLE_TRACKING_MS } from '@/domain/tracking/tracking-state';
 
-// A circle of radius 48 that starts at the top and runs clockwise.
-const RING_PATH = 'M 50 2 a 48 48 0 0 1 0 96 a 48 48 0 0 1 0 -96';
-const RING_LENGTH = 2 * Math.PI * 48;
-const STROKE_WIDTH = 2.6;
+// A circle of radius 48.5 that starts at the top and runs clockwise.
+const RING_PATH = 'M 50 1.5 a 48.5 48.5 0 0 1 0 97 a 48.5 48.5 0 0 1 0 -97';
+const RING_LENGTH = 2 * Math.PI * 48.5;
+const STROKE_WIDTH = 3;
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

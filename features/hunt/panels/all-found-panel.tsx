@@ -32,7 +32,6 @@ export function AllFoundPanel(): ReactElement {
           <Button
             variant="raised"
             size="medium"
-            icon="grid"
             label={t('hunt.collectFirst')}
             onPress={() => router.dismissTo('/gallery')}
             style={styles.action}
@@ -41,7 +40,6 @@ export function AllFoundPanel(): ReactElement {
         <Button
           variant="gold"
           size="medium"
-          icon="hammer"
           label={t('common.workshop')}
           onPress={() => router.replace('/workshop')}
           style={styles.action}

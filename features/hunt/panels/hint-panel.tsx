@@ -3,19 +3,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
+import { useIsNarrowScreen } from '@/components/use-is-narrow-screen';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { getById, type CollectibleObject } from '@/domain/content';
 import { useLocalizeField } from '@/locales/use-language';
-
-/** On narrower screens the panel shrinks, to leave room for the camera image. */
-const MIN_REGULAR_WIDTH = 360;
 
 interface HintPanelProps {
   object: CollectibleObject;
@@ -25,7 +22,7 @@ interface HintPanelProps {
 export function HintPanel({ object }: HintPanelProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
-  const isCompact = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
+  const isCompact = useIsNarrowScreen();
   const sculpture = getById(useContent().sculptures, object.sculptureId);
   const hint = localizeField(object, 'hint');
   const clue = [localizeField(sculpture, 'room'), localizeField(object, 'clue')]

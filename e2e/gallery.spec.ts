@@ -68,7 +68,7 @@ test('a drag that starts on a preview scrolls the grid', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Gallery' })).not.toBeInViewport();
 });
 
-test('a small phone opens the Gallery at the find that is waiting', async ({ page }) => {
+test('a small phone opens the Gallery at the first uncollected slot', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
 
   await openApp(page, 'all_found', { url });

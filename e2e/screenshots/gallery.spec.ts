@@ -14,7 +14,7 @@ defineScreenshots('gallery hidden objects', async ({ page, language, t, captureS
   await captureScreen('gallery-nothing-found');
   await tapButton(page, t('gallery.lockedLabel', { number: 5, clue }));
   await captureScreen('gallery-hint');
-  await tapButton(page, t('gallery.makeNext'));
+  await tapButton(page, t('hintOrder.makeNext'));
   await captureScreen('gallery-hint-next');
 });
 

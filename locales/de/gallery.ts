@@ -1,7 +1,7 @@
 import type { gallery as english } from '../en/gallery';
 
 export const gallery: typeof english = {
-  nothingFound: 'Tippe für einen Hinweis auf eine Form.',
+  nothingFound: 'Tippe eine Form an, um ihren Hinweis zu sehen.',
   uncollected_one: 'Ein Fund wartet auf dich.',
   uncollected_other: '{{count}} Funde warten auf dich.',
   stillHidden_one: 'Nur noch ein Objekt ist versteckt.',
@@ -15,7 +15,6 @@ export const gallery: typeof english = {
   showsDetails: 'Zeigt das Objekt und seinen Fundort',
   lockedTitle: 'Noch versteckt',
   isNext: 'Das ist dein nächster Fund',
-  makeNext: 'Als Nächstes suchen',
   kinds: {
     everyday: 'Alltagsgegenstand',
     natural: 'Naturmaterial',

@@ -13,7 +13,6 @@ export const gallery = {
   showsDetails: 'Shows the object and where you found it',
   lockedTitle: 'Still hidden',
   isNext: 'This is your next find',
-  makeNext: 'Make next',
   kinds: { everyday: 'Everyday item', natural: 'Natural material', geometric: 'Geometric form' },
   viewerLabel: '{{name}} in 3D',
   dragToTurn: 'Drag to turn',
@@ -21,8 +20,7 @@ export const gallery = {
   facts: 'Facts',
   quiz: 'Quiz',
   celebrationTitle: 'All twelve are yours!',
-  celebrationMessage:
-    'You have seen what the artist saw. Now make something nobody has seen before.',
+  celebrationMessage: 'You have found every shape. Now make something nobody has seen before.',
   celebrationAction: 'Open the Workshop',
   celebrationDismiss: 'See my collection',
   modelsLoading: 'Loading the 3D view',

@@ -78,7 +78,7 @@ export function LockedObjectSheet({ object, onClose }: LockedObjectSheetProps): 
       {isNext ? (
         <Button icon="scan" label={t('home.startScanning')} onPress={openHunt} />
       ) : (
-        <Button variant="gold" icon="arrow-up" label={t('gallery.makeNext')} onPress={makeNext} />
+        <Button variant="gold" icon="arrow-up" label={t('hintOrder.makeNext')} onPress={makeNext} />
       )}
     </ModalSheet>
   );

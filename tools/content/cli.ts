@@ -38,15 +38,20 @@ function createProgram({ stdout, stderr }: Terminal): Command {
     cache: new BuildCache(options.cache),
     onProgress: createProgressPrinter(stderr),
   });
-  const sourceOption = new Option('--source <folder>', 'your sheets, photos and models').default('content/source');
-  const cacheOption = new Option('--cache <folder>', 'where converted files are kept for the next run').default(
-    DEFAULT_CACHE_DIRECTORY,
-    'inside node_modules',
+  const sourceOption = new Option('--source <folder>', 'your sheets, photos and models').default(
+    'content/source',
   );
+  const cacheOption = new Option(
+    '--cache <folder>',
+    'where converted files are kept for the next run',
+  ).default(DEFAULT_CACHE_DIRECTORY, 'inside node_modules');
 
   const program = new Command('npm run content --')
     .description("Puts a museum's collection into Findling. The guide is docs/content.md.")
-    .configureOutput({ writeOut: (text) => stdout.write(text), writeErr: (text) => stderr.write(text) })
+    .configureOutput({
+      writeOut: (text) => stdout.write(text),
+      writeErr: (text) => stderr.write(text),
+    })
     .showHelpAfterError()
     .exitOverride();
 
@@ -57,7 +62,11 @@ function createProgram({ stdout, stderr }: Terminal): Command {
     .requiredOption('--id-column <name>', 'the column with the inventory numbers')
     .requiredOption('--title-column <name>', 'the column with the titles')
     .option('--date-column <name>', 'the column with the dates')
-    .addOption(new Option('--language <language>', 'the language of the export').choices(LANGUAGES).makeOptionMandatory())
+    .addOption(
+      new Option('--language <language>', 'the language of the export')
+        .choices(LANGUAGES)
+        .makeOptionMandatory(),
+    )
     .addOption(sourceOption)
     .action(async (file: string, options: ImportOptions & { source: string }) =>
       printSummary(await runImport(file, options.source, options)),
@@ -67,7 +76,11 @@ function createProgram({ stdout, stderr }: Terminal): Command {
     .command('check')
     .description('list every problem and how to fix it')
     .addOption(sourceOption)
-    .option('--report <file.html>', 'also write a page that shows every marker', requireExtension('.html'))
+    .option(
+      '--report <file.html>',
+      'also write a page that shows every marker',
+      requireExtension('.html'),
+    )
     .addOption(cacheOption)
     .action(async (options: SourceOptions & { report?: string }) =>
       printSummary(await runCheck(options.report, createContext(options))),
@@ -110,12 +123,17 @@ export async function runCli(args: string[], terminal: Terminal): Promise<number
       return error.exitCode;
     }
     if (error instanceof ContentError) {
-      terminal.stderr.write(`\n${error.message}\n\n${formatCount(error.problems.length, 'problem')} to fix.\n`);
+      terminal.stderr.write(
+        `\n${error.message}\n\n${formatCount(error.problems.length, 'problem')} to fix.\n`,
+      );
       return 1;
     }
     if (isFileSystemError(error)) {
-      const remedy = 'Check the path, close the file in other programs, and make sure that the disk is not full.';
-      terminal.stderr.write(`\nA file could not be read or saved.\n  ${error.message}\n  To fix: ${remedy}\n`);
+      const remedy =
+        'Check the path, close the file in other programs, and make sure that the disk is not full.';
+      terminal.stderr.write(
+        `\nA file could not be read or saved.\n  ${error.message}\n  To fix: ${remedy}\n`,
+      );
       return 1;
     }
     throw error;

@@ -34,9 +34,7 @@ export interface OutputStream {
 const LOG_INTERVAL_MS = 2000;
 
 /** Rewrites one line per phase on a terminal, and logs a line at intervals elsewhere. */
-export function createProgressPrinter(
-  stream: OutputStream,
-): ProgressListener {
+export function createProgressPrinter(stream: OutputStream): ProgressListener {
   let lastLogTime = Date.now();
   return (label, doneCount, totalCount) => {
     const line = `${label}: ${doneCount} of ${totalCount}`;

@@ -6,6 +6,7 @@ import { readSource } from '../source/read-source';
 import { MAX_MARKER_COUNT } from '../source/sheet-rules';
 import { checkFiles, findOversizedImages } from './check-files';
 import { checkMarkers, type MarkerCheckResult } from './check-markers';
+import { checkPlaqueTexts } from './check-plaque-texts';
 
 export interface CheckResult extends MarkerCheckResult {
   source: ContentSource<PlaqueSculpture>;
@@ -23,7 +24,9 @@ export async function checkContent(context: CommandContext): Promise<CheckResult
   const files = await checkFiles(source, context);
   const omitInvalidPath = (path: string): string => (files.invalidPaths.has(path) ? '' : path);
   // Markers above the limit are already a problem; generating them would only delay its report.
-  const excessSculptures = source.sculptures.filter(({ markerOrigin }) => markerOrigin !== 'none').slice(MAX_MARKER_COUNT);
+  const excessSculptures = source.sculptures
+    .filter(({ markerOrigin }) => markerOrigin !== 'none')
+    .slice(MAX_MARKER_COUNT);
   const plaques = await resolvePlaques(
     source.sculptures.map((sculpture) => ({
       ...sculpture,
@@ -33,18 +36,26 @@ export async function checkContent(context: CommandContext): Promise<CheckResult
     })),
     context,
   );
+  const checkedSource = { ...source, sculptures: plaques.sculptures };
   const markerResult = await checkMarkers(plaques.sculptures, context);
 
   return {
     ...markerResult,
-    problems: sortProblems([...sheetProblems, ...files.problems, ...plaques.problems, ...markerResult.problems]),
-    source: { ...source, sculptures: plaques.sculptures },
+    problems: sortProblems([
+      ...sheetProblems,
+      ...files.problems,
+      ...plaques.problems,
+      ...checkPlaqueTexts(checkedSource),
+      ...markerResult.problems,
+    ]),
+    source: checkedSource,
     plaques,
   };
 }
 
 function sortProblems(problems: Problem[]): Problem[] {
   return problems.sort(
-    (first, second) => first.file.localeCompare(second.file, 'en') || (first.row ?? 0) - (second.row ?? 0),
+    (first, second) =>
+      first.file.localeCompare(second.file, 'en') || (first.row ?? 0) - (second.row ?? 0),
   );
 }

@@ -3,7 +3,12 @@ import { basename } from 'node:path';
 import type { CommandContext } from '../command-context';
 import { countMegapixels, MAX_MEGAPIXELS } from '../images/convert-image';
 import type { BuildStep } from '../pipeline/build-cache';
-import { createMarkerStep, createModelStep, createPhotoStep, createTextureStep } from '../pipeline/build-steps';
+import {
+  createMarkerStep,
+  createModelStep,
+  createPhotoStep,
+  createTextureStep,
+} from '../pipeline/build-steps';
 import { InvalidFileError, type Problem, type ProblemLocation } from '../problem';
 import { mapWithProgress } from '../progress';
 import type { ContentSource, SourceRow } from '../source/content-source';
@@ -27,10 +32,16 @@ function listFileReferences({ sculptures, objects, surfaces }: ContentSource): F
   });
   return [
     ...sculptures.map((row) => createReference(row, 'photo', createPhotoStep(row))),
-    ...sculptures.map((row) => createReference(row, 'marker', createMarkerStep(row.suppliedMarkerPath))),
+    ...sculptures.map((row) =>
+      createReference(row, 'marker', createMarkerStep(row.suppliedMarkerPath)),
+    ),
     // A model is checked even when its size_cm cell is invalid.
-    ...objects.map((row) => createReference(row, 'model', createModelStep({ ...row, sizeM: row.sizeM || 1 }))),
-    ...[...objects, ...surfaces].map((row) => createReference(row, 'texture', createTextureStep(row))),
+    ...objects.map((row) =>
+      createReference(row, 'model', createModelStep({ ...row, sizeM: row.sizeM || 1 })),
+    ),
+    ...[...objects, ...surfaces].map((row) =>
+      createReference(row, 'texture', createTextureStep(row)),
+    ),
   ].filter(({ path }) => path);
 }
 
@@ -53,7 +64,10 @@ export async function findOversizedImages(source: ContentSource): Promise<Proble
 }
 
 /** Converts every file, which is the only proof that it can be. A build reuses the results. */
-export async function checkFiles(source: ContentSource, { cache, onProgress }: CommandContext): Promise<FileCheckResult> {
+export async function checkFiles(
+  source: ContentSource,
+  { cache, onProgress }: CommandContext,
+): Promise<FileCheckResult> {
   const invalidPaths = new Set<string>();
   const problems = await mapWithProgress(
     listFileReferences(source),
@@ -68,7 +82,11 @@ export async function checkFiles(source: ContentSource, { cache, onProgress }: C
           throw error;
         }
         invalidPaths.add(path);
-        return { ...location, message: `"${basename(path)}" ${error.predicate}`, remedy: error.remedy };
+        return {
+          ...location,
+          message: `"${basename(path)}" ${error.predicate}`,
+          remedy: error.remedy,
+        };
       }
     },
   );

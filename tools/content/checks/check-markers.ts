@@ -33,7 +33,9 @@ export async function checkMarkers(
   { cache, onProgress }: CommandContext,
 ): Promise<MarkerCheckResult> {
   const results = await mapWithProgress(
-    sculptures.flatMap(({ markerPath, ...fields }) => (markerPath ? { ...fields, markerPath } : [])),
+    sculptures.flatMap(({ markerPath, ...fields }) =>
+      markerPath ? { ...fields, markerPath } : [],
+    ),
     'Testing markers',
     onProgress,
     (sculpture) => analyzeSculptureMarker(sculpture, cache),
@@ -43,7 +45,10 @@ export async function checkMarkers(
     name: 'confusion',
     inputPaths: markers.map(({ imagePath }) => imagePath),
     parameters: markers.map(({ sculpture }) => sculpture.id),
-    run: () => findConfusablePairs(markers.map(({ sculpture, analysis }) => ({ sculptureId: sculpture.id, analysis }))),
+    run: () =>
+      findConfusablePairs(
+        markers.map(({ sculpture, analysis }) => ({ sculptureId: sculpture.id, analysis })),
+      ),
   });
   const problems = [
     ...results.filter((result) => 'remedy' in result),
@@ -88,7 +93,10 @@ function checkRecognition({ sculpture, analysis }: CheckedMarker): Problem[] {
   }
   if (score < MIN_MARKER_SCORE) {
     const message = `The marker scores ${score} out of 100. Below ${MIN_MARKER_SCORE}, phones often fail to recognise it.`;
-    const remedy = getMarkerRemedy(sculpture, 'a picture with sharp, irregular detail from edge to edge');
+    const remedy = getMarkerRemedy(
+      sculpture,
+      'a picture with sharp, irregular detail from edge to edge',
+    );
     return [{ ...location, message, remedy }];
   }
   return [];
@@ -112,7 +120,10 @@ function describeConfusion(pair: ConfusablePair, sculptures: PlaqueSculpture[]):
     return [];
   }
   const message = `A phone could mistake this marker for the one of "${first.id}" in row ${first.location.row}.`;
-  const remedy = getMarkerRemedy(second, 'a picture that shares no frame, logo or photo with the other');
+  const remedy = getMarkerRemedy(
+    second,
+    'a picture that shares no frame, logo or photo with the other',
+  );
   return [{ ...second.location, column: 'marker', message, remedy }];
 }
 

@@ -14,14 +14,22 @@ export async function runBuild(outputDirectory: string, context: CommandContext)
   assertNoProblems(problems);
 
   const { content, assetSteps } = planPackage(source, context.cache);
-  const assets = await mapWithProgress([...assetSteps], 'Packing files', context.onProgress, async ([path, step]) => ({
-    path,
-    data: await context.cache.getResult(step),
-  }));
+  const assets = await mapWithProgress(
+    [...assetSteps],
+    'Packing files',
+    context.onProgress,
+    async ([path, step]) => ({
+      path,
+      data: await context.cache.getResult(step),
+    }),
+  );
   savePlaques(context.sourceDirectory, plaques);
   installPackage(outputDirectory, content, assets);
 
-  const byteCount = assets.reduce((sum, { data }) => sum + data.length, JSON.stringify(content).length);
+  const byteCount = assets.reduce(
+    (sum, { data }) => sum + data.length,
+    JSON.stringify(content).length,
+  );
   const lines = [
     `Built ${formatCount(source.sculptures.length, 'sculpture')} with ${formatCount(markers.length, 'marker')} (${(byteCount / 1e6).toFixed(1)} MB) in ${outputDirectory}.`,
   ];

@@ -8,7 +8,10 @@ import { renderReport } from '../report/render-report';
 import { writeFilesAtomically } from '../write-files';
 
 /** Returns the summary for the editor. The report is also written when there are problems. */
-export async function runCheck(reportPath: string | undefined, context: CommandContext): Promise<string> {
+export async function runCheck(
+  reportPath: string | undefined,
+  context: CommandContext,
+): Promise<string> {
   const result = await checkContent(context).catch((error: unknown) => {
     // A check that ends early must not leave an earlier report standing.
     if (reportPath && error instanceof ContentError) {
@@ -23,12 +26,17 @@ export async function runCheck(reportPath: string | undefined, context: CommandC
   return `No problems in ${formatCount(result.source.sculptures.length, 'sculpture')} with ${formatCount(result.markers.length, 'marker')}.`;
 }
 
-function writeReport(path: string, { problems, markers, confusablePairs }: MarkerCheckResult): void {
+function writeReport(
+  path: string,
+  { problems, markers, confusablePairs }: MarkerCheckResult,
+): void {
   const reportMarkers = markers.map(({ sculpture, imagePath, analysis }) => ({
     sculptureId: sculpture.id,
     title: sculpture.titleEn || sculpture.titleDe,
     image: readFileSync(imagePath),
     analysis,
   }));
-  writeFilesAtomically([{ path, data: renderReport({ problems, markers: reportMarkers, confusablePairs }) }]);
+  writeFilesAtomically([
+    { path, data: renderReport({ problems, markers: reportMarkers, confusablePairs }) },
+  ]);
 }

@@ -15,7 +15,15 @@ beforeEach(() => {
 
 function importRows(rows: string, language = 'en') {
   const path = writeTestFile('export.csv', `Nr,Name,Made\n${rows}`);
-  return runCommand('import', path, ...COLUMN_OPTIONS, '--language', language, '--source', sourceDirectory);
+  return runCommand(
+    'import',
+    path,
+    ...COLUMN_OPTIONS,
+    '--language',
+    language,
+    '--source',
+    sourceDirectory,
+  );
 }
 
 function writeSheet(text: string) {
@@ -49,7 +57,9 @@ test('fills the second language into the same row', async () => {
   await importRows('69.140,Owl,c. 1950\n');
   await importRows('69.140,Eule,um 1950\n', 'de');
 
-  expect(await readSculptures()).toMatchObject([{ titleEn: 'Owl', titleDe: 'Eule', dateDe: 'um 1950' }]);
+  expect(await readSculptures()).toMatchObject([
+    { titleEn: 'Owl', titleDe: 'Eule', dateDe: 'um 1950' },
+  ]);
 });
 
 test("keeps the editor's delimiter, title, rows, columns and other cells", async () => {

@@ -4,10 +4,10 @@ import type { Language } from '@/domain/language';
 
 import { assertNoProblems, ContentError, formatCount, LimitError } from '../problem';
 import { formatCsv, getExcelDelimiter, unescapeCell } from '../sheets/csv';
-import { findDamagedText } from '../sheets/damaged-text';
+import { findDamagedCells } from '../sheets/damaged-cells';
 import { readCatalogue, type CatalogueColumns, type CatalogueWork } from '../sheets/read-catalogue';
 import { findColumnIndex, MAX_ROW_COUNT, readTable, type Table } from '../sheets/read-table';
-import { SHEET_SCHEMAS } from '../source/sheet-schemas';
+import { DATE_COLUMNS, SHEET_SCHEMAS } from '../source/sheet-schemas';
 import { findSheetPath } from '../source/source-files';
 import { writeFilesAtomically } from '../write-files';
 
@@ -16,7 +16,11 @@ export interface ImportOptions extends CatalogueColumns {
 }
 
 /** Creates or updates sculptures.csv by id, and returns the summary for the editor. */
-export async function runImport(cataloguePath: string, sourceDirectory: string, options: ImportOptions): Promise<string> {
+export async function runImport(
+  cataloguePath: string,
+  sourceDirectory: string,
+  options: ImportOptions,
+): Promise<string> {
   const works = await readCatalogue(cataloguePath, options);
   const existingPath = findSheetPath(sourceDirectory, 'sculptures');
   const sheet = existingPath ? await readSculptureSheet(existingPath) : createSculptureSheet();
@@ -30,7 +34,8 @@ export async function runImport(cataloguePath: string, sourceDirectory: string, 
   }
 
   // Excel does not split a UTF-8 .csv at any other delimiter.
-  const delimiter = sheet.delimiter === ',' || sheet.delimiter === ';' ? sheet.delimiter : getExcelDelimiter();
+  const delimiter =
+    sheet.delimiter === ',' || sheet.delimiter === ';' ? sheet.delimiter : getExcelDelimiter();
   const path = join(sourceDirectory, sheet.file);
   writeFilesAtomically([{ path, data: formatCsv(rows, delimiter) }]);
   const unchangedCount = works.length - addedCount - changedCount;
@@ -45,18 +50,15 @@ function createSculptureSheet(): Table {
 async function readSculptureSheet(path: string): Promise<Table> {
   if (/\.xlsx$/i.test(path)) {
     const message = 'An import can update sculptures.csv, but not an Excel workbook.';
-    const remedy = 'Save it as "CSV UTF-8" under the name sculptures.csv, and move the workbook to another folder.';
+    const remedy =
+      'Save it as "CSV UTF-8" under the name sculptures.csv, and move the workbook to another folder.';
     throw new ContentError([{ file: basename(path), message, remedy }]);
   }
   const { columns } = SHEET_SCHEMAS.sculptures;
   const optionalColumns = columns.filter((column) => column !== 'id');
   const sheet = await readTable(path, { columns, optionalColumns });
   // Saving a sheet whose encoding was misread would make the damage permanent.
-  assertNoProblems(
-    sheet.records.flatMap(({ rowNumber: row, cells }) =>
-      columns.flatMap((column) => findDamagedText(cells[column], { file: sheet.file, row, column })),
-    ),
-  );
+  assertNoProblems(findDamagedCells(sheet, DATE_COLUMNS));
   return sheet;
 }
 
@@ -70,7 +72,9 @@ function mergeWorks(
     .slice(0, sheet.rows.findLastIndex((cells) => cells.some(Boolean)) + 1)
     .map((cells) => cells.map(unescapeCell));
   const header = rows[sheet.headerIndex];
-  const rowsById = new Map(sheet.records.map(({ cells, rowNumber }) => [unescapeCell(cells.id), rows[rowNumber - 1]]));
+  const rowsById = new Map(
+    sheet.records.map(({ cells, rowNumber }) => [unescapeCell(cells.id), rows[rowNumber - 1]]),
+  );
 
   /** Returns whether the cell changed. */
   function setCell(row: string[], column: string, text: string): boolean {
@@ -90,7 +94,11 @@ function mergeWorks(
   let changedCount = 0;
   for (const { id, title, date } of works) {
     const row = rowsById.get(id) ?? [];
-    const changes = [setCell(row, 'id', id), setCell(row, `title_${language}`, title), setCell(row, `date_${language}`, date)];
+    const changes = [
+      setCell(row, 'id', id),
+      setCell(row, `title_${language}`, title),
+      setCell(row, `date_${language}`, date),
+    ];
     if (!rowsById.has(id)) {
       rows.push(row);
       addedCount += 1;

@@ -1,15 +1,11 @@
-import { getLocalizedText, LANGUAGES } from '@/domain/language';
-
 import { checkContent } from '../checks/check-content';
 import { exceedsPageSize } from '../checks/check-markers';
 import type { CommandContext } from '../command-context';
 import { createPrintedMarkerStep } from '../pipeline/build-steps';
 import { savePlaques } from '../pipeline/plaques';
 import { renderPlaques } from '../print/render-plaques';
-import { findUnprintableCharacters } from '../print/unprintable-characters';
-import { assertNoProblems, formatCount, type Problem } from '../problem';
+import { assertNoProblems, formatCount } from '../problem';
 import { mapWithProgress } from '../progress';
-import type { ContentSource } from '../source/content-source';
 import { writeFilesAtomically } from '../write-files';
 
 /** Returns the summary for the editor. */
@@ -18,47 +14,34 @@ export async function runPrint(outputPath: string, context: CommandContext): Pro
   assertNoProblems(problems);
 
   const oversizedIds = markers.filter(exceedsPageSize).map(({ sculpture }) => sculpture.id);
-  const printedPlaques = await mapWithProgress(source.sculptures, 'Laying out plaques', context.onProgress, async (sculpture) => {
-    const { id, markerPath, markerWidthM } = sculpture;
-    const marker =
-      markerPath && !oversizedIds.includes(id)
-        ? {
-            image: await context.cache.getResult(createPrintedMarkerStep(markerPath)),
-            widthCm: Math.round(markerWidthM * 10_000) / 100,
-          }
-        : null;
-    return { ...sculpture, sculptureId: id, marker };
+  const printedPlaques = await mapWithProgress(
+    source.sculptures,
+    'Laying out plaques',
+    context.onProgress,
+    async (sculpture) => {
+      const { id, markerPath, markerWidthM } = sculpture;
+      const marker =
+        markerPath && !oversizedIds.includes(id)
+          ? {
+              image: await context.cache.getResult(createPrintedMarkerStep(markerPath)),
+              widthCm: Math.round(markerWidthM * 10_000) / 100,
+            }
+          : null;
+      return { ...sculpture, sculptureId: id, marker };
+    },
+  );
+  const pdf = await renderPlaques({
+    museum: source.museum,
+    plaques: printedPlaques,
+    objects: source.objects,
   });
-  const job = { museum: source.museum, plaques: printedPlaques, objects: source.objects };
-  assertNoProblems(findUnprintableCharacters(job).map((character) => describeUnprintableCharacter(character, source)));
-  const pdf = await renderPlaques(job);
   savePlaques(context.sourceDirectory, plaques);
   writeFilesAtomically([{ path: outputPath, data: pdf }]);
 
   return [
     `Wrote ${formatCount(printedPlaques.length, 'plaque')} to ${outputPath}. Print it at 100% ("Actual size").`,
-    ...oversizedIds.map((id) => `The marker of "${id}" is larger than A4, so its plaque shows only the code.`),
-  ].join('\n');
-}
-
-function describeUnprintableCharacter(character: string, { sculptures, objects }: ContentSource): Problem {
-  const printedCells = LANGUAGES.flatMap((language) => [
-    ...(['title', 'date', 'room'] as const).flatMap((field) =>
-      sculptures.map((row) => ({
-        location: { ...row.location, column: `${field}_${language}` },
-        text: getLocalizedText(row, field, language),
-      })),
+    ...oversizedIds.map(
+      (id) => `The marker of "${id}" is larger than A4, so its plaque shows only the code.`,
     ),
-    ...objects.map((row) => ({
-      location: { ...row.location, column: `name_${language}` },
-      text: getLocalizedText(row, 'name', language),
-    })),
-  ]);
-  // The museum's name is the only other printed text.
-  const location = printedCells.find(({ text }) => text.includes(character))?.location ?? { file: 'museum.csv' };
-  return {
-    ...location,
-    message: `The typeface of the plaques has no "${character}".`,
-    remedy: 'Write it in Latin letters.',
-  };
+  ].join('\n');
 }

@@ -39,11 +39,17 @@ test('downscales HEIC and keeps its colours', async () => {
 test('applies the EXIF orientation', async () => {
   const path = await writeRedBlueImage((image) => image.withMetadata({ orientation: 8 }).jpeg());
 
-  expect(await describeImage(await decodeImage(path, 500))).toEqual({ width: 64, height: 128, startsRed: false });
+  expect(await describeImage(await decodeImage(path, 500))).toEqual({
+    width: 64,
+    height: 128,
+    startsRed: false,
+  });
 });
 
 test('removes metadata', async () => {
-  const path = await writeRedBlueImage((image) => image.withExif({ IFD0: { Artist: 'Jo' } }).jpeg());
+  const path = await writeRedBlueImage((image) =>
+    image.withExif({ IFD0: { Artist: 'Jo' } }).jpeg(),
+  );
 
   expect((await sharp(await decodeImage(path, 500)).metadata()).exif).toBeUndefined();
 });

@@ -19,7 +19,9 @@ export async function encodeModel(geometry: BufferGeometry): Promise<Buffer> {
     .setAttribute('POSITION', createAttribute('position', 'VEC3'))
     .setAttribute('NORMAL', createAttribute('normal', 'VEC3'))
     .setAttribute('TEXCOORD_0', createAttribute('uv', 'VEC2'))
-    .setIndices(document.createAccessor('', buffer).setArray(new IndexArray(getVertexIndices(geometry))))
+    .setIndices(
+      document.createAccessor('', buffer).setArray(new IndexArray(getVertexIndices(geometry))),
+    )
     .setMaterial(document.createMaterial('surface').setMetallicFactor(0));
   const node = document.createNode().setMesh(document.createMesh().addPrimitive(primitive));
   document.getRoot().setDefaultScene(document.createScene().addChild(node));

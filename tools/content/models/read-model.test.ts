@@ -33,7 +33,9 @@ test('encodes a baked model as valid glTF', async () => {
 });
 
 test('keeps triangles facing outwards under a negative scale', async () => {
-  const path = await writeUnitCube((document) => document.getRoot().listNodes()[0].setScale([-1, 1, 1]));
+  const path = await writeUnitCube((document) =>
+    document.getRoot().listNodes()[0].setScale([-1, 1, 1]),
+  );
 
   const geometry = await readModel(path, 1);
 
@@ -66,7 +68,9 @@ test('rejects a model with too many triangles', async () => {
 });
 
 test.each(['', 'v 0 0 0\nv 1 0 0\n'])('rejects %j, which is not a GLB', async (text) => {
-  await expect(readModel(writeTestFile('model.glb', text), 1)).rejects.toThrow('is not a valid GLB');
+  await expect(readModel(writeTestFile('model.glb', text), 1)).rejects.toThrow(
+    'is not a valid GLB',
+  );
 });
 
 test('names a required extension', async () => {

@@ -56,7 +56,10 @@ async function parseGlb(bytes: Uint8Array): Promise<Document> {
   const { issues, info } = await validateBytes(bytes, { format: 'glb' });
   if (info?.extensionsRequired) {
     const extensions = info.extensionsRequired.join(', ');
-    throw new InvalidFileError(`needs ${extensions}, which the camera view cannot load.`, EXPORT_REMEDY);
+    throw new InvalidFileError(
+      `needs ${extensions}, which the camera view cannot load.`,
+      EXPORT_REMEDY,
+    );
   }
   const error = issues.messages.find(({ severity }) => severity === 0);
   if (error) {

@@ -18,7 +18,8 @@ const HASH_LENGTH = 10;
 export const ASSET_DIRECTORIES = Object.values(ASSET_KINDS).map(({ directory }) => directory);
 
 const ASSET_PATH_PATTERNS = Object.entries(ASSET_KINDS).map(
-  ([kind, { directory }]) => new RegExp(`^${directory}/${kind}_\\w*_[0-9a-f]{${HASH_LENGTH}}\\.\\w+$`),
+  ([kind, { directory }]) =>
+    new RegExp(`^${directory}/${kind}_\\w*_[0-9a-f]{${HASH_LENGTH}}\\.\\w+$`),
 );
 
 /**
@@ -26,7 +27,10 @@ const ASSET_PATH_PATTERNS = Object.entries(ASSET_KINDS).map(
  * apart that differ only in other characters or in letter case.
  */
 export function createFileStem(id: string, inputHash = ''): string {
-  const slug = id.toLowerCase().replace(/[^a-z0-9]+/g, '_').slice(0, MAX_SLUG_LENGTH);
+  const slug = id
+    .toLowerCase()
+    .replace(/[^a-z0-9]+/g, '_')
+    .slice(0, MAX_SLUG_LENGTH);
   const hash = createHash('sha256').update(`${inputHash}${id}`).digest('hex').slice(0, HASH_LENGTH);
   return `${slug}_${hash}`;
 }

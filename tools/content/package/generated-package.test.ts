@@ -8,7 +8,12 @@ import { resolvePlaques } from '../pipeline/plaques';
 import { assertNoProblems } from '../problem';
 import { readSource } from '../source/read-source';
 import { createTestDirectory } from '../testing/test-files';
-import { ASSET_MODULE_FILE, CONTENT_FILE, formatAssetModule, listPackageFiles } from './install-package';
+import {
+  ASSET_MODULE_FILE,
+  CONTENT_FILE,
+  formatAssetModule,
+  listPackageFiles,
+} from './install-package';
 import { planPackage, type PackagePlan } from './plan-package';
 
 // Asset paths contain a hash of their source files, so comparing paths detects a changed photo or
@@ -33,7 +38,11 @@ describe('content/generated is current (else run `npm run content -- build`)', (
     const cache = new BuildCache(createTestDirectory());
     const { source, problems } = await readSource(sourceDirectory);
     assertNoProblems(problems);
-    const { sculptures } = await resolvePlaques(source.sculptures, { sourceDirectory, cache, onProgress: jest.fn() });
+    const { sculptures } = await resolvePlaques(source.sculptures, {
+      sourceDirectory,
+      cache,
+      onProgress: jest.fn(),
+    });
     plan = planPackage({ ...source, sculptures }, cache);
   });
 
@@ -54,15 +63,23 @@ describe('content/generated is current (else run `npm run content -- build`)', (
   });
 
   test('one image of each kind looks as the current code renders it', async () => {
-    const samplesByKind = new Map([...plan.assetSteps].map(([path, step]) => [step.name, { path, step }]));
+    const samplesByKind = new Map(
+      [...plan.assetSteps].map(([path, step]) => [step.name, { path, step }]),
+    );
     samplesByKind.delete('model');
 
     const stalePaths = [];
     for (const { path, step } of samplesByKind.values()) {
       const pixels = await decodePixels(readPackageFile(path));
       const expectedPixels = await decodePixels(await step.run());
-      const difference = pixels.reduce((sum, value, index) => sum + Math.abs(value - expectedPixels[index]), 0);
-      if (pixels.length !== expectedPixels.length || difference / pixels.length > MAX_MEAN_CHANNEL_DIFFERENCE) {
+      const difference = pixels.reduce(
+        (sum, value, index) => sum + Math.abs(value - expectedPixels[index]),
+        0,
+      );
+      if (
+        pixels.length !== expectedPixels.length ||
+        difference / pixels.length > MAX_MEAN_CHANNEL_DIFFERENCE
+      ) {
         stalePaths.push(path);
       }
     }

@@ -70,15 +70,21 @@ export function installPackage(
   const previousPaths = listPackageFiles(outputDirectory);
   const assetPaths = assets.map(({ path }) => path);
   const isChanged = ({ path, data }: OutputFile): boolean =>
-    !previousPaths.includes(path) || !readFileSync(join(outputDirectory, path)).equals(Buffer.from(data));
+    !previousPaths.includes(path) ||
+    !readFileSync(join(outputDirectory, path)).equals(Buffer.from(data));
 
   const files = [
     ...assets.filter(isChanged),
-    { path: ASSET_MODULE_FILE, data: formatAssetModule([...previousPaths.filter(isAssetPath), ...assetPaths]) },
+    {
+      path: ASSET_MODULE_FILE,
+      data: formatAssetModule([...previousPaths.filter(isAssetPath), ...assetPaths]),
+    },
     { path: CONTENT_FILE, data: `${JSON.stringify(content, null, 2)}\n` },
     { path: ASSET_MODULE_FILE, data: formatAssetModule(assetPaths) },
   ];
-  writeFilesAtomically(files.map(({ path, data }) => ({ path: join(outputDirectory, path), data })));
+  writeFilesAtomically(
+    files.map(({ path, data }) => ({ path: join(outputDirectory, path), data })),
+  );
 
   const currentPaths = new Set([...assetPaths, ASSET_MODULE_FILE, CONTENT_FILE]);
   for (const path of previousPaths.filter((previousPath) => !currentPaths.has(previousPath))) {

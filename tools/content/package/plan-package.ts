@@ -1,4 +1,11 @@
-import type { CollectibleObject, ContentPackage, Fact, Quiz, Sculpture, Surface } from '@/domain/content';
+import type {
+  CollectibleObject,
+  ContentPackage,
+  Fact,
+  Quiz,
+  Sculpture,
+  Surface,
+} from '@/domain/content';
 
 import type { BuildCache, BuildStep } from '../pipeline/build-cache';
 import {
@@ -29,7 +36,10 @@ export interface PackagePlan {
 type AssetRegistrar = (kind: AssetKind, id: string, step: BuildStep) => string;
 
 /** Describes the package for a source without problems. It runs no step. */
-export function planPackage(source: ContentSource<PlaqueSculpture>, cache: BuildCache): PackagePlan {
+export function planPackage(
+  source: ContentSource<PlaqueSculpture>,
+  cache: BuildCache,
+): PackagePlan {
   const assetSteps = new Map<string, BuildStep>();
   const registerAsset: AssetRegistrar = (kind, id, step) => {
     const path = getAssetPath(kind, id, cache.hashInputs(step));
@@ -38,7 +48,9 @@ export function planPackage(source: ContentSource<PlaqueSculpture>, cache: Build
   };
 
   const content = {
-    sculptures: source.sculptures.map((sculpture) => createSculpture(sculpture, source, registerAsset)),
+    sculptures: source.sculptures.map((sculpture) =>
+      createSculpture(sculpture, source, registerAsset),
+    ),
     objects: source.objects.map((object) => createObject(object, registerAsset)),
     facts: source.sculptures.flatMap(createFacts),
     quizzes: source.quizzes.map(createQuiz),
@@ -73,7 +85,8 @@ function createSculpture(
   { objects, quizzes }: ContentSource,
   registerAsset: AssetRegistrar,
 ): Sculpture<string> {
-  const { location, photoPath, markerOrigin, suppliedMarkerPath, markerPath, facts, ...fields } = sculpture;
+  const { location, photoPath, markerOrigin, suppliedMarkerPath, markerPath, facts, ...fields } =
+    sculpture;
   const { id } = sculpture;
   const quiz = quizzes.find(({ sculptureId }) => sculptureId === id);
   return {
@@ -87,7 +100,10 @@ function createSculpture(
   };
 }
 
-function createObject(object: SourceObject, registerAsset: AssetRegistrar): CollectibleObject<string> {
+function createObject(
+  object: SourceObject,
+  registerAsset: AssetRegistrar,
+): CollectibleObject<string> {
   const { location, modelPath, texturePath, ...fields } = object;
   return {
     ...fields,

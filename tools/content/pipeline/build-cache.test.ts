@@ -20,5 +20,7 @@ test('runs again when an input changes', async () => {
 });
 
 test('runs again when the parameters change', async () => {
-  expect(await countRuns({ inputText: 'a', parameters: 1 }, { inputText: 'a', parameters: 2 })).toBe(2);
+  expect(
+    await countRuns({ inputText: 'a', parameters: 1 }, { inputText: 'a', parameters: 2 }),
+  ).toBe(2);
 });

@@ -9,7 +9,10 @@ import { writeFilesAtomically } from '../write-files';
 
 const PROJECT_DIRECTORY = join(__dirname, '../../..');
 
-export const DEFAULT_CACHE_DIRECTORY = join(PROJECT_DIRECTORY, 'node_modules/.cache/findling-content');
+export const DEFAULT_CACHE_DIRECTORY = join(
+  PROJECT_DIRECTORY,
+  'node_modules/.cache/findling-content',
+);
 
 // The code that decides what a step returns.
 const STEP_CODE_PATHS = [
@@ -41,7 +44,10 @@ function hashStepCode(): string {
   const paths = STEP_CODE_PATHS.map((path) => join(PROJECT_DIRECTORY, path)).flatMap((path) =>
     path.endsWith('.ts') ? path : readdirSync(path).map((file) => join(path, file)),
   );
-  return hashJson([paths.filter((path) => /(?<!\.test)\.ts$/.test(path)).map(hashFile), sharp.versions]);
+  return hashJson([
+    paths.filter((path) => /(?<!\.test)\.ts$/.test(path)).map(hashFile),
+    sharp.versions,
+  ]);
 }
 
 /** Stores each step's result under a hash of its inputs and code. An instance serves one command. */
@@ -64,7 +70,10 @@ export class BuildCache {
   async getResultPath(step: BuildStep): Promise<string> {
     const path = join(this.directory, hashJson([this.codeHash, this.hashInputs(step)]));
     if (!this.runsByPath.has(path) && !existsSync(path)) {
-      this.runsByPath.set(path, step.run().then((data) => writeFilesAtomically([{ path, data }])));
+      this.runsByPath.set(
+        path,
+        step.run().then((data) => writeFilesAtomically([{ path, data }])),
+      );
     }
     await this.runsByPath.get(path);
     return path;
@@ -74,8 +83,13 @@ export class BuildCache {
     return readFile(await this.getResultPath(step));
   }
 
-  async getJsonResult<Result>(step: Omit<BuildStep, 'run'> & { run: () => Promise<Result> }): Promise<Result> {
-    const json = await this.getResult({ ...step, run: async () => JSON.stringify(await step.run()) });
+  async getJsonResult<Result>(
+    step: Omit<BuildStep, 'run'> & { run: () => Promise<Result> },
+  ): Promise<Result> {
+    const json = await this.getResult({
+      ...step,
+      run: async () => JSON.stringify(await step.run()),
+    });
     return JSON.parse(json.toString());
   }
 }

@@ -46,7 +46,10 @@ export function createPrintedMarkerStep(markerPath: string): BuildStep {
   return {
     name: 'printed marker',
     inputPaths: [markerPath],
-    run: () => convertImage(markerPath, MARKER_PRINT_SIDE_PX, (image) => image.jpeg({ quality: 97, chromaSubsampling: '4:4:4' })),
+    run: () =>
+      convertImage(markerPath, MARKER_PRINT_SIDE_PX, (image) =>
+        image.jpeg({ quality: 97, chromaSubsampling: '4:4:4' }),
+      ),
   };
 }
 
@@ -55,7 +58,9 @@ export function createTextureStep({ texturePath }: SourceSurface): BuildStep {
     name: 'texture',
     inputPaths: [texturePath],
     run: () =>
-      convertImage(texturePath, TEXTURE_SIDE_PX, (image) => image.jpeg({ quality: 80, mozjpeg: true })),
+      convertImage(texturePath, TEXTURE_SIDE_PX, (image) =>
+        image.jpeg({ quality: 80, mozjpeg: true }),
+      ),
   };
 }
 
@@ -72,7 +77,8 @@ export function createObjectImageStep(object: SourceObject): BuildStep {
   return {
     name: 'image',
     inputPaths: [object.modelPath, object.texturePath, getMatcapPath(object.finish)],
-    run: async () => renderObjectImage(await readModel(object.modelPath, 1), await readMaterial(object)),
+    run: async () =>
+      renderObjectImage(await readModel(object.modelPath, 1), await readMaterial(object)),
   };
 }
 

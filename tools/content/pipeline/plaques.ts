@@ -37,11 +37,17 @@ export async function resolvePlaques(
   { sourceDirectory, cache, onProgress }: CommandContext,
 ): Promise<ResolvedPlaques> {
   const savedRecords = readPlaqueRecords(sourceDirectory);
-  const records = assignPlaqueCodes(savedRecords, sourceSculptures.map(({ id }) => id));
+  const records = assignPlaqueCodes(
+    savedRecords,
+    sourceSculptures.map(({ id }) => id),
+  );
   const problems = findAlteredIds(savedRecords, sourceSculptures);
   const newMarkers: ResolvedPlaques['newMarkers'] = [];
 
-  async function resolveGeneratedMarker(sculpture: SourceSculpture, recordIndex: number): Promise<string | null> {
+  async function resolveGeneratedMarker(
+    sculpture: SourceSculpture,
+    recordIndex: number,
+  ): Promise<string | null> {
     const savedMarkerFile = savedRecords.at(recordIndex)?.markerFile;
     if (savedMarkerFile) {
       const path = join(sourceDirectory, PLAQUE_DIRECTORY, savedMarkerFile);
@@ -66,20 +72,30 @@ export async function resolvePlaques(
     return cachePath;
   }
 
-  const sculptures = await mapWithProgress(sourceSculptures, 'Preparing plaques', onProgress, async (sculpture) => {
-    const recordIndex = records.findIndex(({ sculptureId }) => sculptureId === sculpture.id);
-    const markerPath =
-      sculpture.markerOrigin === 'generated'
-        ? await resolveGeneratedMarker(sculpture, recordIndex)
-        : sculpture.suppliedMarkerPath || null;
-    return { ...sculpture, plaqueCode: records[recordIndex].code, markerPath };
-  });
-  const newPlaqueIds = records.filter((record) => !savedRecords.includes(record)).map(({ sculptureId }) => sculptureId);
+  const sculptures = await mapWithProgress(
+    sourceSculptures,
+    'Preparing plaques',
+    onProgress,
+    async (sculpture) => {
+      const recordIndex = records.findIndex(({ sculptureId }) => sculptureId === sculpture.id);
+      const markerPath =
+        sculpture.markerOrigin === 'generated'
+          ? await resolveGeneratedMarker(sculpture, recordIndex)
+          : sculpture.suppliedMarkerPath || null;
+      return { ...sculpture, plaqueCode: records[recordIndex].code, markerPath };
+    },
+  );
+  const newPlaqueIds = records
+    .filter((record) => !savedRecords.includes(record))
+    .map(({ sculptureId }) => sculptureId);
   return { sculptures, problems, records, newMarkers, newPlaqueIds };
 }
 
 /** Must run before a code or marker leaves the tool in a package or a PDF. */
-export function savePlaques(sourceDirectory: string, { records, newMarkers, newPlaqueIds }: ResolvedPlaques): void {
+export function savePlaques(
+  sourceDirectory: string,
+  { records, newMarkers, newPlaqueIds }: ResolvedPlaques,
+): void {
   if (newPlaqueIds.length > 0) {
     writeFilesAtomically([
       ...newMarkers.map(({ markerFile, cachePath }) => ({

@@ -15,7 +15,10 @@ function wrapIndex(index: number, length: number): number {
 
 /** Samples bilinearly and repeats the image in both directions. */
 export async function createImageSampler(image: Buffer | string): Promise<ImageSampler> {
-  const { data, info } = await sharp(image).removeAlpha().raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await sharp(image)
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
   const { width, height } = info;
   const lowerColor = new Color();
   const rightColor = new Color();

@@ -42,7 +42,8 @@ function drawTriangle({ sidePx, depths, normals, uvs }: GeometryBuffer, [a, b, c
       }
       depths[pixel] = depth;
       for (let axis = 0; axis < 3; axis++) {
-        normals[pixel * 3 + axis] = weightA * a.normal[axis] + weightB * b.normal[axis] + weightC * c.normal[axis];
+        normals[pixel * 3 + axis] =
+          weightA * a.normal[axis] + weightB * b.normal[axis] + weightC * c.normal[axis];
       }
       for (let axis = 0; axis < 2; axis++) {
         uvs[pixel * 2 + axis] = weightA * a.uv[axis] + weightB * b.uv[axis] + weightC * c.uv[axis];

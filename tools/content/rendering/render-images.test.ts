@@ -25,7 +25,11 @@ test('a silhouette is lighter along a crease', async () => {
   const silhouette = await renderSilhouette(mergeGeometries(touchingSpheres));
 
   const centerLine = { left: 192, top: 100, width: 1, height: 184 };
-  const alphas = await sharp(silhouette).extract(centerLine).extractChannel('alpha').raw().toBuffer();
+  const alphas = await sharp(silhouette)
+    .extract(centerLine)
+    .extractChannel('alpha')
+    .raw()
+    .toBuffer();
   expect(Math.min(...alphas) / Math.max(...alphas)).toBeCloseTo(0.45, 1);
 });
 

@@ -17,7 +17,6 @@ const SWATCH_FILL_RATIO = 0.99;
 const SUPERSAMPLING_FACTOR = 2;
 const CREASE_TRANSPARENCY = 0.55;
 
-
 export interface Material {
   texture: Buffer;
   finish: Finish;
@@ -51,7 +50,10 @@ export function renderSwatch(material: Material): Promise<Buffer> {
     const scale = 0.5 / (1 + normal.getZ(index));
     uv.setXY(index, 0.5 + normal.getX(index) * scale, 0.5 - normal.getY(index) * scale);
   }
-  return renderShadedImage(rasterizeGeometry(hemisphere, SWATCH_SIDE_PX * SUPERSAMPLING_FACTOR), material);
+  return renderShadedImage(
+    rasterizeGeometry(hemisphere, SWATCH_SIDE_PX * SUPERSAMPLING_FACTOR),
+    material,
+  );
 }
 
 function measureGeometry({ attributes }: BufferGeometry): Vector3 {
@@ -100,7 +102,11 @@ async function renderShadedImage(buffer: GeometryBuffer, material: Material): Pr
     sampleTexture(uvs[pixel * 2], uvs[pixel * 2 + 1], color);
     sampleMatcap(0.5 + normal.x * 0.495, 0.5 - normal.y * 0.495, matcap);
     color
-      .setRGB(shadeChannel(color.r, matcap.r), shadeChannel(color.g, matcap.g), shadeChannel(color.b, matcap.b))
+      .setRGB(
+        shadeChannel(color.r, matcap.r),
+        shadeChannel(color.g, matcap.g),
+        shadeChannel(color.b, matcap.b),
+      )
       .multiplyScalar(1 - estimateOcclusion(pixel, normal))
       .convertLinearToSRGB();
     pixels[pixel * 4] = color.r * 255;
@@ -110,4 +116,3 @@ async function renderShadedImage(buffer: GeometryBuffer, material: Material): Pr
   }
   return downsamplePixels(pixels, sidePx).webp({ quality: 86, smartSubsample: true }).toBuffer();
 }
-

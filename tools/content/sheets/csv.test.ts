@@ -6,7 +6,8 @@ import { formatCsv, getExcelDelimiter, unescapeCell } from './csv';
 const textArbitrary = fc.string({ unit: fc.constantFrom(...`=+-@'",;\t\n 01.a`) });
 
 function getWrittenCell(text: string) {
-  return Papa.parse<string[]>(formatCsv([[text]], ','), { delimiter: ',', newline: '\r\n' }).data[0][0];
+  return Papa.parse<string[]>(formatCsv([[text]], ','), { delimiter: ',', newline: '\r\n' })
+    .data[0][0];
 }
 
 test('writes no cell that starts a formula', () => {
@@ -32,9 +33,12 @@ test.each(['69.140', '007', '12E3', '3.12', '1944-5', '(1950)', 'May 1950', '123
   },
 );
 
-test.each(['1950', '75.27', '83.36.4.1', 'B 585 a-c', '1926-1931', "'Owl'"])('writes %s as is', (text) => {
-  expect(getWrittenCell(text)).toBe(text);
-});
+test.each(['1950', '75.27', '83.36.4.1', 'B 585 a-c', '1926-1931', "'Owl'"])(
+  'writes %s as is',
+  (text) => {
+    expect(getWrittenCell(text)).toBe(text);
+  },
+);
 
 test.each([
   ['de-DE', ';'],

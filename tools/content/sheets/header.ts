@@ -31,5 +31,7 @@ export function findHeader(rows: string[][], columns: readonly string[]): Header
       filledCellCount: names.filter(Boolean).length,
     };
   });
-  return matches.sort(compareHeaderMatches)[0] ?? { rowIndex: 0, matchCount: 0, filledCellCount: 0 };
+  return (
+    matches.sort(compareHeaderMatches)[0] ?? { rowIndex: 0, matchCount: 0, filledCellCount: 0 }
+  );
 }

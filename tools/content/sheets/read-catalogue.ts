@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 
 import { assertNoProblems, ContentError, type Problem } from '../problem';
-import { findDamagedText, findDateSerial } from './damaged-text';
+import { findDamagedCells } from './damaged-cells';
 import { readTable } from './read-table';
 
 export interface CatalogueColumns {
@@ -18,15 +18,18 @@ export interface CatalogueWork {
 }
 
 /** Reads a collection database's export. A work that is listed twice identically counts once. */
-export async function readCatalogue(path: string, columns: CatalogueColumns): Promise<CatalogueWork[]> {
+export async function readCatalogue(
+  path: string,
+  columns: CatalogueColumns,
+): Promise<CatalogueWork[]> {
   if (!statSync(path, { throwIfNoEntry: false })?.isFile()) {
     const remedy = 'Check the name. Put quotation marks around it if it contains spaces.';
     throw new ContentError([{ file: path, message: 'There is no such file.', remedy }]);
   }
   const { idColumn, titleColumn, dateColumn } = columns;
-  const { file, records } = await readTable(path, {
-    columns: dateColumn ? [idColumn, titleColumn, dateColumn] : [idColumn, titleColumn],
-  });
+  const dateColumns = dateColumn ? [dateColumn] : [];
+  const table = await readTable(path, { columns: [idColumn, titleColumn, ...dateColumns] });
+  const { file, records } = table;
   const works = records.map(({ rowNumber, cells }) => ({
     rowNumber,
     id: cells[idColumn],
@@ -36,9 +39,11 @@ export async function readCatalogue(path: string, columns: CatalogueColumns): Pr
 
   if (!works.some(({ title }) => title)) {
     const remedy = 'Name the column that holds the titles, or export the works again.';
-    throw new ContentError([{ file, column: titleColumn, message: 'The sheet lists no works.', remedy }]);
+    throw new ContentError([
+      { file, column: titleColumn, message: 'The sheet lists no works.', remedy },
+    ]);
   }
-  assertNoProblems(checkWorks(works, file, columns));
+  assertNoProblems([...findDamagedCells(table, dateColumns), ...checkWorks(works, file, columns)]);
   return [...new Map(works.map((work) => [work.id, work])).values()];
 }
 
@@ -46,28 +51,25 @@ function checkWorks(works: CatalogueWork[], file: string, columns: CatalogueColu
   const lastWorkIndex = works.findLastIndex(({ title, date }) => title || date);
 
   return works.flatMap(({ rowNumber: row, id, title, date }, index) => {
-    const idLocation = { file, row, column: columns.idColumn };
-    const titleLocation = { file, row, column: columns.titleColumn };
-    const dateLocation = { file, row, column: columns.dateColumn };
-    const problems = [
-      ...findDamagedText(id, idLocation),
-      ...findDamagedText(title, titleLocation),
-      ...findDamagedText(date, dateLocation),
-      ...findDateSerial(date, dateLocation),
-    ];
+    const location = { file, row, column: columns.idColumn };
+    if (!id) {
+      return {
+        ...location,
+        message: 'The row has no id.',
+        remedy: 'Enter one, or delete the row.',
+      };
+    }
     const conflictingWork = works
       .slice(0, index)
       .find((work) => work.id === id && (work.title !== title || work.date !== date));
-
-    if (!id) {
-      problems.push({ ...idLocation, message: 'The row has no id.', remedy: 'Enter one, or delete the row.' });
-    } else if (conflictingWork) {
+    if (conflictingWork) {
       const message = `"${id}" is already used in row ${conflictingWork.rowNumber}, with another title or date.`;
-      problems.push({ ...idLocation, message, remedy: 'Give each work its own id, or delete one row.' });
-    } else if (index > lastWorkIndex) {
-      const message = `"${id}" has no title, and looks like a total or a note below the list.`;
-      problems.push({ ...titleLocation, message, remedy: 'Delete the row, or enter a title.' });
+      return { ...location, message, remedy: 'Give each work its own id, or delete one row.' };
     }
-    return problems;
+    if (index > lastWorkIndex) {
+      const message = `"${id}" has no title, and looks like a total or a note below the list.`;
+      return { ...location, message, remedy: 'Delete the row, or enter a title.' };
+    }
+    return [];
   });
 }

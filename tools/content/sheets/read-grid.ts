@@ -22,6 +22,8 @@ export interface Grid {
   rows: string[][];
   /** Null for a workbook. */
   delimiter: string | null;
+  /** Whether a workbook stores the cell as a date. Its text is then the ISO date. */
+  isDateCell: (rowIndex: number, columnIndex: number) => boolean;
 }
 
 /** `columns` selects the delimiter or worksheet: the one under which they form a header. */
@@ -40,7 +42,10 @@ export async function readGrid(path: string, columns: readonly string[]): Promis
 }
 
 function parseCsv(file: string, bytes: Buffer, columns: readonly string[]): Grid {
-  const text = iconv.decode(bytes, chardet.detect(bytes.subarray(0, ENCODING_SAMPLE_BYTE_COUNT)) ?? 'utf-8').replace(/\r\n?/g, '\n').replace(DELIMITER_HINT_PATTERN, '');
+  const text = iconv
+    .decode(bytes, chardet.detect(bytes.subarray(0, ENCODING_SAMPLE_BYTE_COUNT)) ?? 'utf-8')
+    .replace(/\r\n?/g, '\n')
+    .replace(DELIMITER_HINT_PATTERN, '');
   if (text.includes('\0')) {
     throw new ContentError([{ file, message: 'This is not a CSV file.', remedy: SAVE_AS_REMEDY }]);
   }
@@ -56,10 +61,14 @@ function parseCsv(file: string, bytes: Buffer, columns: readonly string[]): Grid
     const remedy = 'Open the file in a text editor and remove that mark, or export the file again.';
     throw new ContentError([{ file, row: (errors[0].row ?? 0) + 1, message, remedy }]);
   }
-  return { rows, delimiter };
+  return { rows, delimiter, isDateCell: () => false };
 }
 
-async function parseWorkbook(file: string, bytes: Buffer, columns: readonly string[]): Promise<Grid> {
+async function parseWorkbook(
+  file: string,
+  bytes: Buffer,
+  columns: readonly string[],
+): Promise<Grid> {
   const workbook = await readXlsxFile(bytes).catch(() => {
     const message = 'The file cannot be read as an Excel workbook.';
     throw new ContentError([{ file, message, remedy: SAVE_AS_REMEDY }]);
@@ -67,7 +76,7 @@ async function parseWorkbook(file: string, bytes: Buffer, columns: readonly stri
   const worksheets = workbook
     .map(({ sheet: name, data }) => {
       const rows = data.map((cells) => cells.map(formatWorkbookCell));
-      return { name, rows, ...findHeader(rows, columns) };
+      return { name, data, rows, ...findHeader(rows, columns) };
     })
     .sort(compareHeaderMatches);
 
@@ -79,7 +88,12 @@ async function parseWorkbook(file: string, bytes: Buffer, columns: readonly stri
     const remedy = 'Put all rows on one tab, and move the other tabs to another file.';
     throw new ContentError([{ file, message, remedy }]);
   }
-  return { rows: worksheets[0].rows, delimiter: null };
+  const [{ rows, data }] = worksheets;
+  return {
+    rows,
+    delimiter: null,
+    isDateCell: (rowIndex, columnIndex) => data[rowIndex][columnIndex] instanceof Date,
+  };
 }
 
 function formatWorkbookCell(value: unknown): string {

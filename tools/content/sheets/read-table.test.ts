@@ -52,8 +52,16 @@ test('reads every cell of the matching worksheet as text', async () => {
   const { records } = await readTable(getFixturePath('notes-and-works.xlsx'), SCHEMA);
 
   expect(records).toEqual([
-    { rowNumber: 4, cells: { id: '69.140', title: 'Große Eule', date: '1950' } },
-    { rowNumber: 5, cells: { id: '75.27', title: 'Bird', date: '1961-03-04' } },
+    {
+      rowNumber: 4,
+      cells: { id: '69.140', title: 'Große Eule', date: '1950' },
+      dateCellColumns: [],
+    },
+    {
+      rowNumber: 5,
+      cells: { id: '75.27', title: 'Bird', date: '1961-03-04' },
+      dateCellColumns: ['date'],
+    },
   ]);
 });
 
@@ -71,9 +79,17 @@ test('refuses a file that only has the name of a workbook', async () => {
 
 test.each([
   ['an empty file', '', 'The sheet is empty.'],
-  ['a missing column', 'id;name;date\n', 'no column "title". The columns are "id", "name" and "date"'],
+  [
+    'a missing column',
+    'id;name;date\n',
+    'no column "title". The columns are "id", "name" and "date"',
+  ],
   ['a duplicate column', 'id,title,Title,date\n', 'More than one column has this name.'],
-  ['an unquoted delimiter', 'id,title,date\n1,Owl, small,1950\n', 'row 2\n  The row has more cells'],
+  [
+    'an unquoted delimiter',
+    'id,title,date\n1,Owl, small,1950\n',
+    'row 2\n  The row has more cells',
+  ],
   ['an unclosed quotation mark', 'id,title,date\n1,"Owl,1950\n2,Bird,\n', 'row 2\n  A cell opens'],
   ['binary data', 'PK\x03\x04\0\0workbook.xml', 'This is not a CSV file.'],
 ])('names the cause for %s', async (_, data, expectedMessage) => {
@@ -87,7 +103,9 @@ test('accepts 1,000 rows', async () => {
 });
 
 test('refuses 1,001 rows', async () => {
-  await expect(readCsv(`id,title,date\n${'1,Owl,\n'.repeat(1001)}`)).rejects.toThrow('The limit is 1,000 rows.');
+  await expect(readCsv(`id,title,date\n${'1,Owl,\n'.repeat(1001)}`)).rejects.toThrow(
+    'The limit is 1,000 rows.',
+  );
 });
 
 test('refuses a sheet above 20 MB', async () => {

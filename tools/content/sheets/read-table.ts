@@ -16,9 +16,11 @@ export interface TableRecord {
   rowNumber: number;
   /** Trimmed text by schema column; empty where the file lacks an optional column. */
   cells: Record<string, string>;
+  /** The columns whose cell a workbook stores as a date. */
+  dateCellColumns: string[];
 }
 
-export interface Table extends Grid {
+export interface Table extends Pick<Grid, 'rows' | 'delimiter'> {
   file: string;
   headerIndex: number;
   records: TableRecord[];
@@ -32,7 +34,7 @@ export function findColumnIndex(header: string[], column: string): number {
 export async function readTable(path: string, schema: TableSchema): Promise<Table> {
   const grid = await readGrid(path, schema.columns);
   const headerIndex = findHeader(grid.rows, schema.columns).rowIndex;
-  const records = getRecords(grid.rows, headerIndex, schema);
+  const records = getRecords(grid, headerIndex, schema);
   const table = { ...grid, file: basename(path), headerIndex, records };
 
   assertNoProblems(checkHeader(table, schema));
@@ -47,10 +49,17 @@ export async function readTable(path: string, schema: TableSchema): Promise<Tabl
 
 // Text pasted from web pages and PDFs brings zero-width spaces and decomposed umlauts.
 function cleanCell(cell = ''): string {
-  return cell.replace(/[\u200B\uFEFF]/g, '').normalize('NFC').trim();
+  return cell
+    .replace(/[\u200B\uFEFF]/g, '')
+    .normalize('NFC')
+    .trim();
 }
 
-function getRecords(rows: string[][], headerIndex: number, { columns }: TableSchema): TableRecord[] {
+function getRecords(
+  { rows, isDateCell }: Grid,
+  headerIndex: number,
+  { columns }: TableSchema,
+): TableRecord[] {
   const header = rows[headerIndex] ?? [];
   const columnIndexes = columns.map((column) => findColumnIndex(header, column));
   return rows.flatMap((cells, rowIndex) => {
@@ -59,8 +68,14 @@ function getRecords(rows: string[][], headerIndex: number, { columns }: TableSch
     if (rowIndex < headerIndex || isHeader || isEmpty) {
       return [];
     }
-    const entries = columns.map((column, index) => [column, cleanCell(cells[columnIndexes[index]])]);
-    return { rowNumber: rowIndex + 1, cells: Object.fromEntries(entries) };
+    const entries = columns.map((column, index) => [
+      column,
+      cleanCell(cells[columnIndexes[index]]),
+    ]);
+    const dateCellColumns = columns.filter((_, index) =>
+      isDateCell(rowIndex, columnIndexes[index]),
+    );
+    return { rowNumber: rowIndex + 1, cells: Object.fromEntries(entries), dateCellColumns };
   });
 }
 

@@ -51,7 +51,10 @@ function parseMarker(row: RowReader): Pick<SourceSculpture, 'markerOrigin' | 'su
     case 'none':
       return { markerOrigin: 'none', suppliedMarkerPath: '' };
     default:
-      return { markerOrigin: 'supplied', suppliedMarkerPath: row.readFilePath('marker', 'markers') };
+      return {
+        markerOrigin: 'supplied',
+        suppliedMarkerPath: row.readFilePath('marker', 'markers'),
+      };
   }
 }
 

@@ -1,7 +1,12 @@
 import { isValidPlaqueCode } from '@/domain/plaque-code';
 
 import { createTestDirectory, writeTestFile } from '../testing/test-files';
-import { assignPlaqueCodes, findAlteredIds, readPlaqueRecords, REGISTRY_FILE } from './plaque-registry';
+import {
+  assignPlaqueCodes,
+  findAlteredIds,
+  readPlaqueRecords,
+  REGISTRY_FILE,
+} from './plaque-registry';
 
 const THOUSAND_IDS = Array.from({ length: 1000 }, (_, index) => `S${index}`);
 
@@ -16,7 +21,9 @@ test('gives 1,000 sculptures distinct, valid codes', () => {
 });
 
 test('assigns the same codes in any row order', () => {
-  expect(assignPlaqueCodes([], [...THOUSAND_IDS].reverse())).toEqual(assignPlaqueCodes([], THOUSAND_IDS));
+  expect(assignPlaqueCodes([], [...THOUSAND_IDS].reverse())).toEqual(
+    assignPlaqueCodes([], THOUSAND_IDS),
+  );
 });
 
 test('does not reuse the code of a removed sculpture', () => {
@@ -24,11 +31,15 @@ test('does not reuse the code of a removed sculpture', () => {
 
   const records = assignPlaqueCodes([{ sculptureId: 'removed', code, markerFile: null }], ['new']);
 
-  expect(records.filter((record) => record.code === code)).toMatchObject([{ sculptureId: 'removed' }]);
+  expect(records.filter((record) => record.code === code)).toMatchObject([
+    { sculptureId: 'removed' },
+  ]);
 });
 
 test('reports when no code is left', () => {
-  expect(() => assignPlaqueCodes(assignPlaqueCodes([], THOUSAND_IDS), ['new'])).toThrow('All 1,000 plaque codes are taken');
+  expect(() => assignPlaqueCodes(assignPlaqueCodes([], THOUSAND_IDS), ['new'])).toThrow(
+    'All 1,000 plaque codes are taken',
+  );
 });
 
 test('refuses a damaged registry instead of assigning new codes', () => {
@@ -56,5 +67,7 @@ test.each([
 });
 
 test('accepts 69.14 as a new work beside 69.140', () => {
-  expect(findAlteredIds(assignPlaqueCodes([], ['69.140']), buildRows('69.140', '69.14'))).toEqual([]);
+  expect(findAlteredIds(assignPlaqueCodes([], ['69.140']), buildRows('69.140', '69.14'))).toEqual(
+    [],
+  );
 });

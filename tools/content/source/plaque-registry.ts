@@ -44,7 +44,10 @@ export function readPlaqueRecords(sourceDirectory: string): PlaqueRecord[] {
   const path = join(sourceDirectory, REGISTRY_FILE);
   if (!existsSync(path)) {
     const directory = dirname(path);
-    if (existsSync(directory) && readdirSync(directory).some((name) => MARKER_FILE_PATTERN.test(name))) {
+    if (
+      existsSync(directory) &&
+      readdirSync(directory).some((name) => MARKER_FILE_PATTERN.test(name))
+    ) {
       const message = 'This file records the codes on your printed plaques, and it is missing.';
       throw new ContentError([{ file: REGISTRY_FILE, message, remedy: RESTORE_REMEDY }]);
     }
@@ -67,7 +70,10 @@ export function formatPlaqueRegistry(plaques: PlaqueRecord[]): string {
  * Returns `savedRecords` plus a record for each new id. The digits come from a hash of the id, so
  * they follow no sequence that a visitor could guess, and yet a build is repeatable.
  */
-export function assignPlaqueCodes(savedRecords: PlaqueRecord[], sculptureIds: string[]): PlaqueRecord[] {
+export function assignPlaqueCodes(
+  savedRecords: PlaqueRecord[],
+  sculptureIds: string[],
+): PlaqueRecord[] {
   const savedIds = new Set(savedRecords.map(({ sculptureId }) => sculptureId));
   const newIds = [...new Set(sculptureIds)].filter((id) => !savedIds.has(id)).sort();
   if (savedRecords.length + newIds.length > CODE_COUNT) {
@@ -94,7 +100,10 @@ function formatCode(codeIndex: number): string {
 }
 
 /** Excel saves "69.140" as "69.14". Treating that as a new id would orphan the printed plaque. */
-export function findAlteredIds(savedRecords: PlaqueRecord[], sculptures: SourceSculpture[]): Problem[] {
+export function findAlteredIds(
+  savedRecords: PlaqueRecord[],
+  sculptures: SourceSculpture[],
+): Problem[] {
   const savedIds = savedRecords.map(({ sculptureId }) => sculptureId);
   const currentIds = new Set(sculptures.map(({ id }) => id));
   const removedIds = savedIds.filter((id) => !currentIds.has(id));
@@ -103,7 +112,8 @@ export function findAlteredIds(savedRecords: PlaqueRecord[], sculptures: SourceS
     .filter(({ id }) => id && !savedIds.includes(id))
     .flatMap(({ id, location }) => {
       const previousId = removedIds.find(
-        (removedId) => removedId.toLowerCase() === id.toLowerCase() || Number(removedId) === Number(id),
+        (removedId) =>
+          removedId.toLowerCase() === id.toLowerCase() || Number(removedId) === Number(id),
       );
       if (previousId === undefined) {
         return [];

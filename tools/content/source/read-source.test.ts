@@ -37,7 +37,12 @@ test.each<[SheetName, string, string, string]>([
   ['sculptures', 'title_en', '#NAME?', 'The cell holds the spreadsheet error #NAME?.'],
   ['sculptures', 'fact_2_en', '', 'The English translation is missing.'],
   ['sculptures', 'photo', 'owl.jpg', 'There is no file "owl.jpg" in the folder "photos".'],
-  ['sculptures', 'photo', '../objects.csv', 'There is no file "../objects.csv" in the folder "photos".'],
+  [
+    'sculptures',
+    'photo',
+    '../objects.csv',
+    'There is no file "../objects.csv" in the folder "photos".',
+  ],
   ['sculptures', 'marker', 'owl.jpg', 'There is no file "owl.jpg" in the folder "markers".'],
   ['sculptures', 'marker_width_cm', '0,15', '"0,15" is not a plausible size in centimetres.'],
   ['sculptures', 'marker_width_cm', '150', '"150" is not a plausible size in centimetres.'],
@@ -54,7 +59,9 @@ test.each<[SheetName, string, string, string]>([
   const { problems } = await readWithLastRow(sheetName, { [column]: text });
 
   const row = buildSheets()[sheetName].length + 1;
-  expect(problems).toEqual([{ file: `${sheetName}.csv`, row, column, message, remedy: expect.any(String) }]);
+  expect(problems).toEqual([
+    { file: `${sheetName}.csv`, row, column, message, remedy: expect.any(String) },
+  ]);
 });
 
 test('requires the translation of an optional text', async () => {
@@ -77,15 +84,22 @@ test('names "none" as the remedy for more than 100 markers', async () => {
   const { problems } = await readSheets(buildSheets(120, 101));
 
   expect(problems).toMatchObject([
-    { row: 102, column: 'marker', remedy: expect.stringContaining('"none" in this column for 1 more') },
+    {
+      row: 102,
+      column: 'marker',
+      remedy: expect.stringContaining('"none" in this column for 1 more'),
+    },
   ]);
 });
 
-test.each(['marker_width', 'fact_5_de'])('does not silently ignore a column "%s"', async (column) => {
-  const { problems } = await readWithLastRow('sculptures', { [column]: '12' });
+test.each(['room', 'marker_width_mm', 'photo_credits', 'fact_5_de'])(
+  'does not silently ignore a column "%s"',
+  async (column) => {
+    const { problems } = await readWithLastRow('sculptures', { [column]: '12' });
 
-  expect(problems).toMatchObject([{ row: 1, column }]);
-});
+    expect(problems).toMatchObject([{ row: 1, column }]);
+  },
+);
 
 test("ignores a column of the editor's own", async () => {
   expect((await readWithLastRow('sculptures', { notes: 'ask Jo' })).problems).toEqual([]);

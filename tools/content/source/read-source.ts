@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { ContentError, formatList, LimitError, type Problem } from '../problem';
+import { findDamagedCells } from '../sheets/damaged-cells';
 import { normalizeColumnName } from '../sheets/header';
 import { findColumnIndex, readTable, type Table, type TableSchema } from '../sheets/read-table';
 import type { ContentSource } from './content-source';
@@ -22,7 +23,7 @@ import {
   checkSurfaces,
   type ParsedSheet,
 } from './sheet-rules';
-import { SHEET_SCHEMAS, type SheetName } from './sheet-schemas';
+import { DATE_COLUMNS, SHEET_SCHEMAS, type SheetName } from './sheet-schemas';
 import { findSheetPath, indexMediaFiles } from './source-files';
 
 interface SourceResult {
@@ -34,7 +35,9 @@ interface SourceResult {
 export async function readSource(sourceDirectory: string): Promise<SourceResult> {
   if (!statSync(sourceDirectory, { throwIfNoEntry: false })?.isDirectory()) {
     const remedy = 'After --source, name the folder that holds your sheets.';
-    throw new ContentError([{ file: sourceDirectory, message: 'There is no such folder.', remedy }]);
+    throw new ContentError([
+      { file: sourceDirectory, message: 'There is no such folder.', remedy },
+    ]);
   }
   const mediaIndex = indexMediaFiles(resolve(sourceDirectory));
   const problems: Problem[] = [];
@@ -50,7 +53,11 @@ export async function readSource(sourceDirectory: string): Promise<SourceResult>
       const table = await readTable(getSheetPath(sourceDirectory, sheetName), schema);
       const context = { file: table.file, schema, mediaIndex, problems };
       const rows = table.records.map((record) => parseRow(new RowReader(record, context)));
-      problems.push(...findMisnamedColumns(table, schema), ...checkSheet({ file: table.file, rows }));
+      problems.push(
+        ...findMisnamedColumns(table, schema),
+        ...findDamagedCells(table, DATE_COLUMNS),
+        ...checkSheet({ file: table.file, rows }),
+      );
       return rows;
     } catch (error) {
       if (!(error instanceof ContentError) || error instanceof LimitError) {
@@ -63,7 +70,11 @@ export async function readSource(sourceDirectory: string): Promise<SourceResult>
 
   const sculptures = await parseSheet('sculptures', parseSculpture, checkSculptures);
   const sculptureIds = sculptures?.map(({ id }) => id);
-  const objects = await parseSheet('objects', (row) => parseObject(row, sculptureIds), checkObjects);
+  const objects = await parseSheet(
+    'objects',
+    (row) => parseObject(row, sculptureIds),
+    checkObjects,
+  );
   const quizzes = await parseSheet(
     'quizzes',
     (row) => parseQuiz(row, sculptureIds),
@@ -86,7 +97,9 @@ function getSheetPath(sourceDirectory: string, sheetName: SheetName): string {
   const path = findSheetPath(sourceDirectory, sheetName);
   if (!path) {
     const remedy = `Add ${sheetName}.csv or ${sheetName}.xlsx. The sample collection has one to copy.`;
-    throw new ContentError([{ file: `${sheetName}.csv`, message: 'The sheet is missing.', remedy }]);
+    throw new ContentError([
+      { file: `${sheetName}.csv`, message: 'The sheet is missing.', remedy },
+    ]);
   }
   return path;
 }
@@ -103,14 +116,21 @@ function findMisnamedColumns({ file, rows, headerIndex }: Table, schema: TableSc
       return [];
     }
     const problem = { file, row: headerIndex + 1, column, message: 'The app has no such column.' };
-    const completions = absentColumns.filter((absentColumn) =>
-      normalizeColumnName(absentColumn).startsWith(name),
+    const similarColumns = absentColumns.filter((absentColumn) =>
+      isSimilarName(name, absentColumn),
     );
-    if (completions.length > 0) {
-      return { ...problem, remedy: `Rename it to ${formatList(completions, 'disjunction')}.` };
+    if (similarColumns.length > 0) {
+      const remedy = `Rename it to ${formatList(similarColumns, 'disjunction')}. If it is only for you, start its name with "note".`;
+      return { ...problem, remedy };
     }
     return /^(fact|answer)\d+(de|en)$/.test(name)
       ? { ...problem, remedy: 'Delete it. There is room for four facts and four answers.' }
       : [];
   });
+}
+
+/** Whether `normalizedName` abbreviates `column`, or differs from it only in its ending. */
+function isSimilarName(normalizedName: string, column: string): boolean {
+  const stem = normalizeColumnName(column.replace(/_(de|en|cm)$/, ''));
+  return stem.startsWith(normalizedName) || normalizedName.startsWith(stem);
 }

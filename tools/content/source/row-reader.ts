@@ -4,7 +4,6 @@ import { LANGUAGES, type Language, type Localized } from '@/domain/language';
 
 import { formatList, type Problem, type ProblemLocation } from '../problem';
 import { unescapeCell } from '../sheets/csv';
-import { findDamagedText } from '../sheets/damaged-text';
 import type { TableRecord, TableSchema } from '../sheets/read-table';
 import { findMatchingNames, type MediaDirectory, type MediaIndex } from './source-files';
 
@@ -51,7 +50,6 @@ export class RowReader {
     if (!text && !this.context.schema.optionalColumns?.includes(column)) {
       this.reportProblem(column, 'The cell is empty.', remedyIfEmpty);
     }
-    this.context.problems.push(...findDamagedText(text, { ...this.location, column }));
     return text;
   }
 
@@ -62,7 +60,11 @@ export class RowReader {
       const column = `${field}_${language}`;
       const remedy = `Add the ${LANGUAGE_NAMES[language]} text.`;
       if (hasText && !this.getCell(column)) {
-        this.reportProblem(column, `The ${LANGUAGE_NAMES[language]} translation is missing.`, remedy);
+        this.reportProblem(
+          column,
+          `The ${LANGUAGE_NAMES[language]} translation is missing.`,
+          remedy,
+        );
         return '';
       }
       return this.readText(column, remedy);
@@ -75,7 +77,10 @@ export class RowReader {
     return { [`${key}De`]: de, [`${key}En`]: en } as Localized<Key>;
   }
 
-  readChoice<Choice extends string>(column: string, choices: readonly Choice[]): Choice | undefined {
+  readChoice<Choice extends string>(
+    column: string,
+    choices: readonly Choice[],
+  ): Choice | undefined {
     const remedy = `Enter ${formatList(choices, 'disjunction')}.`;
     const text = this.readText(column, remedy);
     const choice = choices.find((candidate) => candidate === text.toLowerCase());

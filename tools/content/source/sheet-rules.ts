@@ -1,7 +1,6 @@
 import { OBJECT_COUNT } from '@/domain/content';
 
 import { formatCount, type Problem } from '../problem';
-import { findDateSerial } from '../sheets/damaged-text';
 import type {
   SourceObject,
   SourceQuiz,
@@ -41,13 +40,7 @@ function findDuplicates<Row extends SourceRow>(
 }
 
 export function checkSculptures({ rows }: ParsedSheet<SourceSculpture>): Problem[] {
-  const problems = [
-    ...findDuplicates(rows, 'id', 'id', 'Give each sculpture its own id.'),
-    ...rows.flatMap(({ location, dateDe, dateEn }) => [
-      ...findDateSerial(dateDe, { ...location, column: 'date_de' }),
-      ...findDateSerial(dateEn, { ...location, column: 'date_en' }),
-    ]),
-  ];
+  const problems = findDuplicates(rows, 'id', 'id', 'Give each sculpture its own id.');
   const rowsWithMarker = rows.filter((row) => row.markerOrigin !== 'none');
   const excessCount = rowsWithMarker.length - MAX_MARKER_COUNT;
   if (excessCount > 0) {
@@ -79,7 +72,10 @@ export function checkObjects({ file, rows }: ParsedSheet<SourceObject>): Problem
   return problems;
 }
 
-export function checkQuizzes({ file, rows }: ParsedSheet<SourceQuiz>, objects: SourceObject[]): Problem[] {
+export function checkQuizzes(
+  { file, rows }: ParsedSheet<SourceQuiz>,
+  objects: SourceObject[],
+): Problem[] {
   const objectsWithoutQuiz = objects.filter(
     ({ sculptureId }) => sculptureId && !rows.some((quiz) => quiz.sculptureId === sculptureId),
   );

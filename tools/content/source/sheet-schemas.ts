@@ -11,6 +11,8 @@ function expandLanguages(...fields: string[]): string[] {
   return fields.flatMap((field) => LANGUAGES.map((language) => `${field}_${language}`));
 }
 
+export const DATE_COLUMNS = expandLanguages('date');
+
 export const SHEET_SCHEMAS = {
   sculptures: {
     columns: [

@@ -56,7 +56,9 @@ export function buildSheets(sculptureCount = OBJECT_COUNT + 1, markerCount = 0):
       ...buildTranslations(number, 'question', 'answer_1', 'answer_2', 'answer_3', 'explanation'),
       correct_answer: '2',
     })),
-    surfaces: [{ id: 'bronze', ...buildTranslations(1, 'name'), texture: 'texture.jpg', finish: 'metal' }],
+    surfaces: [
+      { id: 'bronze', ...buildTranslations(1, 'name'), texture: 'texture.jpg', finish: 'metal' },
+    ],
     museum: MUSEUM_KEYS.map((key, index) => ({ key, ...buildTranslations(index + 1, 'text') })),
   };
 }
@@ -78,7 +80,11 @@ function createModel(seed: string): Promise<Buffer> {
 }
 
 /** Writes the sheets, and each photo, texture and model that they name and that does not exist. */
-export async function writeSource(directory: string, sheets: Sheets, photoSidePx = 200): Promise<void> {
+export async function writeSource(
+  directory: string,
+  sheets: Sheets,
+  photoSidePx = 200,
+): Promise<void> {
   async function createFile(path: string, createData: () => Promise<Buffer>): Promise<void> {
     if (!existsSync(join(directory, path))) {
       writeFilesAtomically([{ path: join(directory, path), data: await createData() }]);
@@ -102,7 +108,10 @@ export function writeSheets(directory: string, sheets: Sheets): void {
     Object.entries(sheets).map(([sheetName, rows]) => {
       const columns = [...new Set(rows.flatMap(Object.keys))];
       const cells = rows.map((row) => columns.map((column) => row[column] ?? ''));
-      return { path: join(directory, `${sheetName}.csv`), data: formatCsv([columns, ...cells], ',') };
+      return {
+        path: join(directory, `${sheetName}.csv`),
+        data: formatCsv([columns, ...cells], ','),
+      };
     }),
   );
 }

@@ -14,7 +14,11 @@ export function createTestDirectory(): string {
   return mkdtempSync(join(rootDirectory, 'test-'));
 }
 
-export function writeTestFile(name: string, data: Buffer | string, directory = createTestDirectory()): string {
+export function writeTestFile(
+  name: string,
+  data: Buffer | string,
+  directory = createTestDirectory(),
+): string {
   const path = join(directory, name);
   writeFilesAtomically([{ path, data }]);
   return path;
@@ -29,7 +33,11 @@ export function hashDirectory(directory: string): Record<string, string> {
   return Object.fromEntries(
     readdirSync(directory, { recursive: true, encoding: 'utf8' })
       .filter((path) => statSync(join(directory, path)).isFile())
-      .map((path) => [path, createHash('sha256').update(readFileSync(join(directory, path))).digest('hex')]),
+      .map((path) => [
+        path,
+        createHash('sha256')
+          .update(readFileSync(join(directory, path)))
+          .digest('hex'),
+      ]),
   );
 }
-

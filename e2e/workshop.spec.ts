@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createFigureBuilder, getObjectName, readJoins } from './support/figure-builder';
 import { expect, openApp, tapButton, test } from './support/test';
-import { dragTouch, getCenter } from './support/touch';
+import { dragTouch, getCenter, startTouch } from './support/touch';
 
 const MAX_GESTURE_COUNT = 40;
 
@@ -11,7 +11,7 @@ function getExpectedJoins(pairs: [string, string | null][]) {
   return Object.fromEntries(
     pairs.map(([objectId, parentId]) => [
       getObjectName(objectId),
-      parentId ? `Joined to ${getObjectName(parentId)}` : 'Stands on its own',
+      parentId ? `Joined to ${getObjectName(parentId)}` : 'Not joined',
     ]),
   );
 }
@@ -92,7 +92,11 @@ test('joins an object that is dragged out of the scrolled tray', async ({ page }
   await builder.addObject('ring');
   const tile = page.getByRole('button', { name: `Add ${getObjectName('sphere')}` });
 
-  await dragTouch(page, await getCenter(tile), plateCenter);
+  const touch = await startTouch(page, [await getCenter(tile)]);
+  await touch.moveTo([plateCenter]);
+  // The finger rests before it lifts: Chromium ignores the first tap after a fling.
+  await touch.moveTo([plateCenter]);
+  await touch.release();
 
   expect(await readJoins(page)).toEqual(
     getExpectedJoins([

@@ -8,7 +8,7 @@ import { CONTACT_TOLERANCE_M, findContact, findJoinTarget, type Contact } from '
 import type { Figure } from './figure';
 import { getClearance } from './figure-bounds';
 import { getJoinCandidates, getSubtree, offsetSubtree, setParent } from './part-tree';
-import { confinePart } from './reach';
+import { clampPartToBounds } from './reach';
 
 /** Returns where the part `partId` is nearest to its parent, or null when it has none. */
 export function getParentContact({ parts, getGeometry }: Figure, partId: string): Contact | null {
@@ -27,7 +27,7 @@ export function closeParentGap(figure: Figure, partId: string): readonly Part[] 
   if (!gap || gap.length() <= CONTACT_TOLERANCE_M) {
     return figure.parts;
   }
-  return confinePart({ ...figure, parts: offsetSubtree(figure.parts, partId, gap) }, partId);
+  return clampPartToBounds({ ...figure, parts: offsetSubtree(figure.parts, partId, gap) }, partId);
 }
 
 /** Joins the part `partId` to a part within `maxGapM`, or detaches it. Moves nothing. */
@@ -46,10 +46,10 @@ export function updateParent(
 }
 
 /**
- * Confines the subtree of `partId` in `editedParts`. If it has no parent and stood on the plinth in
+ * Clamps the subtree of `partId` in `editedParts`. If it has no parent and stood on the plinth in
  * `figure`, it stands there again.
  */
-export function restoreFooting(
+export function restorePlinthContact(
   figure: Figure,
   editedParts: readonly Part[],
   partId: string,
@@ -63,5 +63,5 @@ export function restoreFooting(
   const parts = wasStanding
     ? offsetSubtree(editedParts, partId, new Vector3(0, -getSubtreeClearance(editedParts), 0))
     : editedParts;
-  return confinePart({ ...figure, parts }, partId);
+  return clampPartToBounds({ ...figure, parts }, partId);
 }

@@ -1,26 +1,40 @@
-import { Quaternion } from 'three';
+import { Quaternion, Vector3 } from 'three';
 
 import type { Part } from '@/domain/creation';
 
 import { SNAP_DISTANCE_M } from './contact';
 import type { Figure } from './figure';
-import { updateParent } from './joining';
+import { closeParentGap, restorePlinthContact, updateParent } from './joining';
 
-const MIN_VISIBLE_DISTANCE_M = 0.01;
+/** At scale 1. */
+const MIN_VISIBLE_DISTANCE_M = 0.025;
 const MIN_VISIBLE_ANGLE_RADIANS = 0.05;
 
-/** Returns whether the reflection of `part` would be hidden inside `part`. */
-export function isOwnReflection(part: Part): boolean {
+/** Returns whether the reflection of `part` would coincide with `part` or an earlier reflection. */
+export function isReflectionHidden(parts: readonly Part[], part: Part): boolean {
   const reflection = reflectPart(part);
-  const distanceM = Math.abs(reflection.position[0] - part.position[0]);
-  const angle = new Quaternion(...part.rotation).angleTo(new Quaternion(...reflection.rotation));
-  return distanceM < MIN_VISIBLE_DISTANCE_M && angle < MIN_VISIBLE_ANGLE_RADIANS;
+  const position = new Vector3(...reflection.position);
+  const rotation = new Quaternion(...reflection.rotation);
+
+  return parts.some(
+    (other) =>
+      other.objectId === part.objectId &&
+      other.scale === part.scale &&
+      position.distanceTo(new Vector3(...other.position)) < MIN_VISIBLE_DISTANCE_M * part.scale &&
+      rotation.angleTo(new Quaternion(...other.rotation)) < MIN_VISIBLE_ANGLE_RADIANS,
+  );
 }
 
 /** Adds `copy` reflected in the plane x = 0, joined to the part that it meets there. */
 export function addReflection(figure: Figure, copy: Part): readonly Part[] {
-  const parts = [...figure.parts, reflectPart(copy)];
-  return updateParent({ ...figure, parts }, copy.id, SNAP_DISTANCE_M);
+  // An asymmetric model needs a small correction to touch its support as the original does.
+  const reflectedParts = restorePlinthContact(
+    { ...figure, parts: [...figure.parts, copy] },
+    [...figure.parts, reflectPart(copy)],
+    copy.id,
+  );
+  const parts = updateParent({ ...figure, parts: reflectedParts }, copy.id, SNAP_DISTANCE_M);
+  return closeParentGap({ ...figure, parts }, copy.id);
 }
 
 // The mesh itself is not reflected: Viro cannot draw a negative scale.

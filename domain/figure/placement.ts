@@ -15,7 +15,7 @@ import {
 import { DOWN, UP, type Figure } from './figure';
 import { findExtremePart, getClearance } from './figure-bounds';
 import { offsetSubtree, setParent } from './part-tree';
-import { confinePart, REACH_BOUNDS } from './reach';
+import { clampPartToBounds, REACH_BOUNDS } from './reach';
 
 const FRONT = new Vector3(0, 0, 1);
 /** How far stacked parts overlap, relative to the smaller one's half height. */
@@ -52,12 +52,15 @@ export function addPart(figure: Figure, part: Part, supportPartId: string | null
 
 /** Joins the subtree of `partId` to the top of `supportPartId`, one of its join candidates. */
 export function stackPart(figure: Figure, partId: string, supportPartId: string): readonly Part[] {
-  return confinePart({ ...figure, parts: getStackedParts(figure, partId, supportPartId) }, partId);
+  return clampPartToBounds(
+    { ...figure, parts: getStackedParts(figure, partId, supportPartId) },
+    partId,
+  );
 }
 
 function getStackedParts(figure: Figure, partId: string, supportPartId: string): Part[] {
   const { parts, getGeometry } = figure;
-  const offset = getLandingOffset(
+  const offset = getStackingOffset(
     createCollider(getById(parts, partId), getGeometry),
     createCollider(getById(parts, supportPartId), getGeometry),
   );
@@ -65,7 +68,7 @@ function getStackedParts(figure: Figure, partId: string, supportPartId: string):
 }
 
 /** Centres the bottom of `collider` over the top of `support` and lowers it until they overlap. */
-function getLandingOffset(collider: Collider, support: Collider): Vector3 {
+function getStackingOffset(collider: Collider, support: Collider): Vector3 {
   const topVertices = getExtremeVertices(support, UP, FACE_DEPTH_M);
   const bottomVertices = getExtremeVertices(collider, DOWN, FACE_DEPTH_M);
   const halfHeightM = getExtent(collider, UP);

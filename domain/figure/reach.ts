@@ -22,7 +22,7 @@ export function getOffsetLimits(parts: readonly Part[], getGeometry: GetGeometry
 }
 
 /** Moves the subtree of `partId` by the smallest offset that brings it into reach. */
-export function confinePart({ parts, getGeometry }: Figure, partId: string): readonly Part[] {
+export function clampPartToBounds({ parts, getGeometry }: Figure, partId: string): readonly Part[] {
   const limits = getOffsetLimits(getSubtree(parts, partId), getGeometry);
   const offset = new Vector3().clamp(limits.min, limits.max);
   return offset.length() < MIN_OFFSET_M ? parts : offsetSubtree(parts, partId, offset);

@@ -4,7 +4,7 @@ import type { CameraPose } from '@/domain/camera-pose';
 import type { Part } from '@/domain/creation';
 
 import type { Figure } from './figure';
-import { closeParentGap, restoreFooting } from './joining';
+import { closeParentGap, restorePlinthContact } from './joining';
 import { getSubtree, replaceParts } from './part-tree';
 import { getLevelAxes } from './projection';
 
@@ -57,6 +57,6 @@ export function rotatePart(figure: Figure, partId: string, rotation: Quaternion)
     };
   });
 
-  const parts = restoreFooting(figure, replaceParts(figure.parts, rotatedParts), partId);
+  const parts = restorePlinthContact(figure, replaceParts(figure.parts, rotatedParts), partId);
   return closeParentGap({ ...figure, parts }, partId);
 }

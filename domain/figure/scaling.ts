@@ -5,7 +5,7 @@ import type { Part } from '@/domain/creation';
 
 import { createCollider, getClosestSurfacePoint } from './collider';
 import type { Figure } from './figure';
-import { closeParentGap, restoreFooting } from './joining';
+import { closeParentGap, restorePlinthContact } from './joining';
 import { getChildren, getSubtree, offsetPart, replaceParts } from './part-tree';
 
 export const MIN_SCALE = 0.25;
@@ -44,7 +44,7 @@ export function scalePart(figure: Figure, partId: string, requestedScale: number
   const scaledParts = replaceParts(figure.parts, [scaledPart, ...descendants]);
   return [part, ...children].reduce(
     (parts, { id }) => closeParentGap({ ...figure, parts }, id),
-    restoreFooting(figure, scaledParts, partId),
+    restorePlinthContact(figure, scaledParts, partId),
   );
 }
 

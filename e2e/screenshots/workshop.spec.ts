@@ -11,9 +11,13 @@ async function tapRadio(page: Page, name: string) {
   await page.getByRole('radio', { name, exact: true }).tap();
 }
 
+/** Waits until the sheet has risen: a tap into a rising sheet would scroll the whole page. */
+async function openSheet(page: Page, name: string) {
+  await tapButton(page, name);
+  await expect(page.getByRole('radiogroup', { name })).toBeInViewport({ ratio: 1 });
+}
+
 async function tapRadioAt(page: Page, groupName: string, index: number) {
-  // Tapping into a sheet that is still rising would scroll the whole page.
-  await expect(page.getByRole('radiogroup', { name: groupName })).toBeInViewport({ ratio: 1 });
   await page.getByRole('radiogroup', { name: groupName }).getByRole('radio').nth(index).tap();
 }
 
@@ -23,7 +27,7 @@ defineScreenshots('workshop editing', async ({ page, t, captureScreen }) => {
   await page.getByText(t('workshop.floor.detected.title')).waitFor();
   await captureScreen('workshop-ar-floor-detected');
   await tapButton(page, t('workshop.floor.confirm'));
-  await tapButton(page, t('workshop.parts'));
+  await openSheet(page, t('workshop.parts'));
   await tapRadioAt(page, t('workshop.parts'), 3);
   await tapButton(page, t('common.done'));
   await captureScreen('workshop-ar-editing');
@@ -31,7 +35,7 @@ defineScreenshots('workshop editing', async ({ page, t, captureScreen }) => {
   await tapRadio(page, t('workshop.mode.stage'));
   await captureScreen('workshop-selected');
 
-  await tapButton(page, t('workshop.parts'));
+  await openSheet(page, t('workshop.parts'));
   await captureScreen('workshop-parts-move');
   await tapRadio(page, t('workshop.tools.rotate'));
   await captureScreen('workshop-parts-rotate');
@@ -39,7 +43,7 @@ defineScreenshots('workshop editing', async ({ page, t, captureScreen }) => {
   await captureScreen('workshop-parts-join');
   await tapButton(page, t('common.done'));
 
-  await tapButton(page, t('workshop.surface'));
+  await openSheet(page, t('workshop.surface'));
   await tapRadioAt(page, t('workshop.surface'), 2);
   await page.getByRole('switch').tap();
   await captureScreen('workshop-surface');

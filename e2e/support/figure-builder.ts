@@ -111,7 +111,7 @@ export async function readJoins(page: Page) {
     const name = (await tile.getAttribute('aria-label'))!;
     await tile.tap();
     await page.getByRole('heading', { name, exact: true }).waitFor();
-    joins[name] = await page.getByText(/^(Joined to|Stands on)/).innerText();
+    joins[name] = await page.getByText(/^(Joined to|Not joined)/).innerText();
   }
   await tapButton(page, 'Done');
   return joins;

@@ -2,9 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { announceMessage, playTickHaptic } from '@/components/feedback';
-import { showToast } from '@/components/ui/toast';
 import { findById } from '@/domain/content';
-import type { EditRefusal } from '@/store/workshop/edit-refusals';
 
 import { usePartName } from './use-part-name';
 import { useEditorStores } from './workshop-context';
@@ -42,15 +40,4 @@ export function useEditFeedback(): void {
       }),
     [t, workshopStore, getPartName],
   );
-}
-
-/** Returns a function that explains the result of an edit when the edit was refused. */
-export function useRefusalToast(): (refusal: EditRefusal | null) => void {
-  const { t } = useTranslation();
-
-  return (refusal) => {
-    if (refusal) {
-      showToast({ message: t(`workshop.refusals.${refusal}`) });
-    }
-  };
 }

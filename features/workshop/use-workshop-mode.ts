@@ -1,9 +1,11 @@
 import { useState } from 'react';
 
+import { useStores } from '@/context/stores-context';
 import { useArSupport } from '@/context/use-ar-support';
 import { useCameraAccess, type CameraAccess } from '@/context/use-camera-access';
+import type { AppStores } from '@/store/create-app-stores';
 
-export type WorkshopMode = 'stage' | 'ar';
+type WorkshopMode = 'stage' | 'ar';
 
 export interface WorkshopModeState {
   /** Null until AR support and camera access are known. */
@@ -15,23 +17,38 @@ export interface WorkshopModeState {
   requestMode: (mode: WorkshopMode) => void;
 }
 
+// Keyed by the stores of an app launch, so that denied camera access is explained once per launch.
+const launchesWithDismissedNotice = new WeakSet<AppStores>();
+
 /** Starts in AR, unless there is nothing to show or the system has yet to ask for the camera. */
 export function useWorkshopMode(hasContent: boolean): WorkshopModeState {
+  const stores = useStores();
   const arSupport = useArSupport();
   const cameraAccess = useCameraAccess();
-  const [requestedMode, requestMode] = useState<WorkshopMode | null>(hasContent ? null : 'stage');
+  const [requestedMode, setRequestedMode] = useState<WorkshopMode | null>(
+    hasContent ? null : 'stage',
+  );
 
   const isArSupported = arSupport === 'supported';
   const isGranted = cameraAccess.status === 'granted';
   const isChecking = arSupport === 'checking' || cameraAccess.status === 'checking';
-  const defaultMode = cameraAccess.status === 'undetermined' ? 'stage' : 'ar';
+  const isNoticeDue = cameraAccess.status === 'denied' && !launchesWithDismissedNotice.has(stores);
+  const defaultMode = isGranted || isNoticeDue ? 'ar' : 'stage';
   const isArRequested = !isChecking && isArSupported && (requestedMode ?? defaultMode) === 'ar';
   const mode = isArRequested && isGranted ? 'ar' : 'stage';
+  const needsCameraAccess = isArRequested && !isGranted;
+
+  function requestMode(nextMode: WorkshopMode): void {
+    if (needsCameraAccess) {
+      launchesWithDismissedNotice.add(stores);
+    }
+    setRequestedMode(nextMode);
+  }
 
   return {
     mode: isChecking ? null : mode,
     isArSupported,
-    needsCameraAccess: isArRequested && !isGranted,
+    needsCameraAccess,
     cameraAccess,
     requestMode,
   };

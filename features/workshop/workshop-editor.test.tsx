@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { workshop } from '@/locales/en';
 import { setAppState } from '@/tests/support/device-events';
@@ -42,10 +43,9 @@ describe('in AR', () => {
   });
 
   test('keeps the figure when it is placed again', async () => {
-    const { arControls } = await openArWithOnePart();
+    await openArWithOnePart();
 
     await pressButton(workshop.floor.replace);
-    act(arControls.detectFloor);
     await advanceTime(AR_SETTLE_MS);
     await pressButton(workshop.floor.confirm);
 
@@ -112,6 +112,16 @@ describe('falling back to the stage', () => {
     await pressButton(ADD_LABEL);
 
     expect(getDrawnFigure().parts).toHaveLength(1);
+  });
+
+  test('does not repeat a dismissed explanation at the next visit', async () => {
+    await openWorkshop(0, { isArSupported: true, cameraStatus: 'denied' });
+    await pressButton(workshop.useStage);
+
+    await pressButton('Back');
+    await act(async () => router.push('/workshop'));
+
+    expect(await screen.findByRole('button', { name: ADD_LABEL })).toBeOnTheScreen();
   });
 
   test('switches to AR after access is granted in the settings', async () => {

@@ -51,7 +51,6 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
 
   const { mode, needsCameraAccess, cameraAccess, requestMode } = modeState;
   const isAr = mode === 'ar';
-  const hasStage = mode === 'stage' && hasContent && !needsCameraAccess;
 
   function renderControls(): ReactElement | null {
     const stageButton = (
@@ -111,7 +110,7 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
       {isVisible && isAr && <StatusBar style="light" />}
       <View style={[StyleSheet.absoluteFill, styles.renderer]}>
         {isVisible && isAr && <ArView key={arAttemptCount} />}
-        {isVisible && hasStage && <StageView modelLibrary={modelLibrary} />}
+        {isVisible && mode === 'stage' && hasContent && <StageView modelLibrary={modelLibrary} />}
       </View>
       <GestureLayer canMoveCamera={!isAr} onMoveHandleTap={openPartsList} />
       {!surfaceTransaction && <SelectionOverlay />}

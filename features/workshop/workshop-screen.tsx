@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import notFoundImage from '@/assets/images/not_found.webp';
+import {
+  PartsReadFailureScreen,
+  UnknownCreationScreen,
+} from '@/components/creation-notice-screens';
 import { ModelLoadNotice } from '@/components/model-load-notice';
 import { navigateBack } from '@/components/navigate-back';
 import { NoticeScreen } from '@/components/notice-screen';
@@ -21,10 +24,6 @@ export function WorkshopScreen(request: CreationRequest): ReactElement {
   const { t } = useTranslation();
   const creation = useOpenedCreation(request);
   const models = useModelLibrary();
-  const backButton = <Button variant="secondary" label={t('common.back')} onPress={navigateBack} />;
-  const studioButton = (
-    <Button label={t('studio.backToStudio')} onPress={() => router.dismissTo('/studio')} />
-  );
 
   if (creation.status === 'creationLimit') {
     return (
@@ -33,33 +32,16 @@ export function WorkshopScreen(request: CreationRequest): ReactElement {
         title={t('studio.limit.title')}
         message={t('studio.limit.message', { maxCount: MAX_CREATION_COUNT })}
       >
-        {studioButton}
-        {backButton}
+        <Button label={t('studio.backToStudio')} onPress={() => router.dismissTo('/studio')} />
+        <Button variant="secondary" label={t('common.back')} onPress={navigateBack} />
       </NoticeScreen>
     );
   }
   if (creation.status === 'unknown') {
-    return (
-      <NoticeScreen
-        image={notFoundImage}
-        title={t('studio.notFound.title')}
-        message={t('studio.notFound.message')}
-      >
-        {studioButton}
-      </NoticeScreen>
-    );
+    return <UnknownCreationScreen />;
   }
   if (creation.status === 'failed') {
-    return (
-      <NoticeScreen
-        icon="alert"
-        title={t('studio.readFailure.title')}
-        message={t('studio.readFailure.message')}
-      >
-        <Button icon="refresh" label={t('common.retry')} onPress={creation.retry} />
-        {backButton}
-      </NoticeScreen>
-    );
+    return <PartsReadFailureScreen onRetry={creation.retry} />;
   }
   if (creation.status !== 'ready' || models.status !== 'ready') {
     return (

@@ -7,7 +7,7 @@ export const workshop: typeof english = {
   finishNeedsPart: 'Deine Figur braucht mindestens ein Teil.',
   mode: { label: 'Ansicht', stage: '3D', ar: 'AR' },
   useStage: 'In 3D bauen',
-  saveStatus: { idle: 'Gespeichert', writing: 'Speichert', failed: 'Nicht gespeichert' },
+  saveStatus: { idle: 'Gespeichert', writing: 'Wird gespeichert', failed: 'Nicht gespeichert' },
   partCount: '{{partCount}}/{{maxPartCount}} Teile',
   firstPartHint: 'Tippe unten auf ein Objekt',
 
@@ -27,9 +27,9 @@ export const workshop: typeof english = {
   partAdded: '{{name}} hinzugefügt',
   partRemoved: '{{name}} entfernt',
   joinedTo: 'Verbunden mit {{name}}',
-  notJoined: 'Steht für sich',
+  notJoined: 'Nicht verbunden',
 
-  tools: { label: 'Werkzeug', move: 'Bewegen', rotate: 'Drehen', join: 'Setzen auf' },
+  tools: { label: 'Werkzeug', move: 'Bewegen', rotate: 'Drehen', join: 'Aufsetzen' },
   stackOn: 'Auf {{name}} setzen',
   noJoinTarget: 'Es gibt kein anderes Teil, auf das du dieses setzen kannst.',
   reachLimit: 'Weiter geht es in diese Richtung nicht.',
@@ -54,7 +54,7 @@ export const workshop: typeof english = {
     noSelection: 'Wähle zuerst ein Teil aus.',
     partLimit: 'Deine Figur hat 40 Teile. Entferne eins, um Platz zu schaffen.',
     objectLocked: 'Dieses Objekt ist nicht in deiner Sammlung. Darum kannst du es nicht kopieren.',
-    ownReflection: 'Dieses Teil sitzt in der Mitte. Schiebe es zur Seite und spiegle es dann.',
+    hiddenReflection: 'Das Spiegelbild wäre verdeckt. Schiebe das Teil zuerst zur Seite.',
     lastPart: 'Ein signiertes Werk behält mindestens ein Teil. Löschen kannst du es im Atelier.',
     minScale: 'Kleiner geht dieses Teil nicht.',
     maxScale: 'Größer geht dieses Teil nicht.',
@@ -75,6 +75,6 @@ export const workshop: typeof english = {
       message: 'Deine Figur steht gleich in diesem Ring.',
     },
     confirm: 'Hier bauen',
-    replace: 'Umstellen',
+    replace: 'Neu platzieren',
   },
 };

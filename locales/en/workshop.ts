@@ -25,7 +25,7 @@ export const workshop = {
   partAdded: '{{name}} added',
   partRemoved: '{{name}} removed',
   joinedTo: 'Joined to {{name}}',
-  notJoined: 'Stands on its own',
+  notJoined: 'Not joined',
 
   tools: { label: 'Tool', move: 'Move', rotate: 'Rotate', join: 'Put on' },
   stackOn: 'Put on {{name}}',
@@ -44,7 +44,7 @@ export const workshop = {
     noSelection: 'Choose a part first.',
     partLimit: 'Your figure has 40 parts. Remove one to add another.',
     objectLocked: 'This object is not in your collection, so you can’t copy it.',
-    ownReflection: 'This part is in the middle. Move it to one side, then mirror it.',
+    hiddenReflection: 'The mirror image would be hidden. Move this part sideways first.',
     lastPart: 'A signed work keeps at least one part. You can delete the work in the Studio.',
     minScale: 'This part is as small as it can be.',
     maxScale: 'This part is as big as it can be.',

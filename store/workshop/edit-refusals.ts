@@ -6,7 +6,7 @@ export type EditRefusal =
   | 'noSelection'
   | 'partLimit'
   | 'objectLocked'
-  | 'ownReflection'
+  | 'hiddenReflection'
   | 'lastPart'
   | 'minScale'
   | 'maxScale';

@@ -98,7 +98,7 @@ describe('adding', () => {
   test('refuses a reflection that would be hidden in its original', async () => {
     const { getState } = await openWorkshop(1);
 
-    expect(getState().mirrorSelectedPart()).toBe('ownReflection');
+    expect(getState().mirrorSelectedPart()).toBe('hiddenReflection');
   });
 });
 

@@ -10,7 +10,7 @@ import {
   undoEdit,
   type History,
 } from '@/domain/figure/history';
-import { addReflection, isOwnReflection } from '@/domain/figure/mirroring';
+import { addReflection, isReflectionHidden } from '@/domain/figure/mirroring';
 import { deletePart } from '@/domain/figure/part-tree';
 import { addPart } from '@/domain/figure/placement';
 import { getSteppedScale, scalePart } from '@/domain/figure/scaling';
@@ -189,7 +189,9 @@ export function createWorkshopStore(options: WorkshopStoreOptions): WorkshopStor
         editSelectedPart(
           ({ parts }, original) =>
             getAddRefusal(parts, original.objectId, stores.progress.getState().objectStates) ??
-            (isOwnReflection(original) ? 'ownReflection' : commitNewPart(original, addReflection)),
+            (isReflectionHidden(parts, original)
+              ? 'hiddenReflection'
+              : commitNewPart(original, addReflection)),
         ),
 
       deleteSelectedPart: () =>

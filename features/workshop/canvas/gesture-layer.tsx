@@ -10,7 +10,7 @@ import type { GestureSession } from './gesture-session';
 import { handleTap, startPan, startPinch, type CanvasTouch } from './touch-routing';
 
 const PAN_ACTIVATION_DISTANCE = 8;
-/** Children press for longer than the default of 500 ms. */
+/** Young visitors press for longer than the default of 500 ms. */
 const MAX_TAP_DURATION_MS = 2000;
 
 interface GestureLayerProps {

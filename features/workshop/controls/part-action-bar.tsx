@@ -6,9 +6,10 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { contentColumn, spacing } from '@/constants/layout';
-import { useRefusalToast } from '@/features/workshop/use-edit-feedback';
 import { useEditorStores, useWorkshopStore } from '@/features/workshop/workshop-context';
 import { isAtPartLimit } from '@/store/workshop/edit-refusals';
+
+import { useRefusalToast } from './use-refusal-toast';
 
 export interface PartActionBarProps {
   onOpenPartsList: () => void;

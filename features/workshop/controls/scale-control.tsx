@@ -7,9 +7,10 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { radii } from '@/constants/layout';
-import { useRefusalToast } from '@/features/workshop/use-edit-feedback';
 import { useEditorStores, useWorkshopStore } from '@/features/workshop/workshop-context';
 import { getSelectedPart, type WorkshopState } from '@/store/workshop/workshop-store';
+
+import { useRefusalToast } from './use-refusal-toast';
 
 function getRoundedScale(state: WorkshopState): number | undefined {
   const part = getSelectedPart(state);

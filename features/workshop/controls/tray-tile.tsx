@@ -9,14 +9,15 @@ import type { CollectibleObject } from '@/domain/content';
 import type { ScreenPoint } from '@/domain/figure/projection';
 import type { GestureSession } from '@/features/workshop/canvas/gesture-session';
 import { startAdd } from '@/features/workshop/canvas/part-gestures';
-import { useRefusalToast } from '@/features/workshop/use-edit-feedback';
 import { useEditorStores, type EditorStores } from '@/features/workshop/workshop-context';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { ObjectTile } from './object-tile';
+import { useRefusalToast } from './use-refusal-toast';
 
-/** Upward travel starts a drag; the same travel sideways leaves the touch to the tray's scrolling. */
 const ACTIVATION_DISTANCE = 10;
+/** Checked before activation, so it must exceed the first step of a fast diagonal drag. */
+const MAX_SIDEWAYS_DISTANCE = 40;
 
 interface TrayTileProps {
   object: CollectibleObject;
@@ -67,7 +68,7 @@ function createAddGesture(
     .withTestId(`workshop-add-${objectId}`)
     .runOnJS(true)
     .activeOffsetY(-ACTIVATION_DISTANCE)
-    .failOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetX([-MAX_SIDEWAYS_DISTANCE, MAX_SIDEWAYS_DISTANCE])
     .onStart((event) => {
       state.session = startAdd(stores, objectId, convertToScreen(event));
     })

@@ -2,20 +2,20 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { navigateBack } from '@/components/navigate-back';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { showToast } from '@/components/ui/toast';
+import { useIsNarrowScreen } from '@/components/use-is-narrow-screen';
 import { spacing } from '@/constants/layout';
-import { useRefusalToast } from '@/features/workshop/use-edit-feedback';
 import type { WorkshopModeState } from '@/features/workshop/use-workshop-mode';
 import { useEditorStores, useWorkshopStore } from '@/features/workshop/workshop-context';
 
 import { SegmentedControl } from './segmented-control';
+import { useRefusalToast } from './use-refusal-toast';
 
-const MIN_REGULAR_WIDTH = 360;
 /** Above this font scale, Finish fits into the row only as an icon. */
 const MAX_FINISH_LABEL_FONT_SCALE = 1.15;
 
@@ -26,7 +26,7 @@ interface WorkshopToolbarProps {
 export function WorkshopToolbar({ modeState }: WorkshopToolbarProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isNarrow = useSafeAreaFrame().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const { fontScale } = useWindowDimensions();
   const { workshopStore, viewStore } = useEditorStores();
   const canUndo = useWorkshopStore((state) => state.history.past.length > 0);

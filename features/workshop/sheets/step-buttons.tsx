@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
+    rowGap: spacing.sm,
     marginHorizontal: -spacing.xl,
   },
   axis: { alignItems: 'center', gap: spacing.xs },

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
@@ -20,7 +20,7 @@ import { SheetRow } from './sheet-row';
 import { SwitchRow } from './switch-row';
 import { WorkshopSheet } from './workshop-sheet';
 
-/** On a lower screen the swatches form one row, which leaves room for the figure. */
+/** On a lower screen, or with large text, one row of swatches leaves room for the figure. */
 const MIN_GRID_SCREEN_HEIGHT = 700;
 const SWATCH_SIZE = 52;
 
@@ -34,7 +34,8 @@ export function SurfacePicker({ transaction, onClose }: SurfacePickerProps): Rea
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
   const { objects, surfaces } = useContent();
-  const isGrid = useSafeAreaFrame().height >= MIN_GRID_SCREEN_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const isGrid = useSafeAreaFrame().height >= MIN_GRID_SCREEN_HEIGHT * fontScale;
   const parts = useWorkshopStore((state) => state.parts);
   const selectedPart = useWorkshopStore(getSelectedPart);
   const [isForWholeFigure, setIsForWholeFigure] = useState(false);
@@ -127,7 +128,8 @@ function Swatch({ label, image, isChecked, isInGrid, onPress }: SwatchProps): Re
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginBottom: spacing.sm },
-  gridCell: { minWidth: '20%', paddingHorizontal: 1 },
+  // Five cells of exactly 20% can exceed the row in Yoga's 32-bit arithmetic.
+  gridCell: { minWidth: '19.9%', paddingHorizontal: 1 },
   swatch: { alignItems: 'center', gap: 2 },
   outline: {
     padding: 2,

@@ -21,7 +21,9 @@ describe('counts', () => {
   });
 
   test('gives every sculpture 2 to 4 facts', () => {
-    expect(sculptures.filter(({ factIds }) => factIds.length < 2 || factIds.length > 4)).toEqual([]);
+    expect(sculptures.filter(({ factIds }) => factIds.length < 2 || factIds.length > 4)).toEqual(
+      [],
+    );
   });
 
   test('gives every quiz 3 or 4 answers', () => {
@@ -57,7 +59,9 @@ describe('references', () => {
   });
 
   test('has a quiz for every object', () => {
-    expect(objects.filter(({ sculptureId }) => !getById(sculptures, sculptureId).quizId)).toEqual([]);
+    expect(objects.filter(({ sculptureId }) => !getById(sculptures, sculptureId).quizId)).toEqual(
+      [],
+    );
   });
 
   test('points every correctIndex at an answer', () => {

@@ -5,6 +5,7 @@ import { openApp, tapButton } from '../support/test';
 
 const LONGEST_ARTIST_NAME = 'Maximiliane von Wolkenstein II';
 const LONGEST_TITLE = 'Der wundersame Löffelkönig wartet auf den Vollmond';
+const AUTOSAVE_SETTLE_MS = 4000;
 const TURN_DURATION_MS = 4000;
 
 async function waitForThumbnails(page: Page, thumbnailCount: number) {
@@ -92,4 +93,26 @@ defineScreenshots('studio errors', async ({ page, captureScreen }) => {
 
   await openApp(page, 'model_load_failure', { url: '/sign/creation-1' });
   await captureScreen('sign-model-failure');
+});
+
+// An emptied draft remains only when the app is terminated inside the Workshop.
+defineScreenshots('studio emptied draft', async ({ page, t, captureScreen }) => {
+  await openApp(page, 'all_collected', { url: '/workshop', isArSupported: false });
+  await page
+    .getByRole('button', { name: t('workshop.addObject', { name: '' }) })
+    .first()
+    .tap();
+  await page.getByText(`${t('workshop.saveStatus.idle')} · 1/`).waitFor();
+  await tapButton(page, t('workshop.undo'));
+  // The Workshop shows no save status for an empty figure.
+  await page.waitForTimeout(AUTOSAVE_SETTLE_MS);
+  await page.goto('/studio');
+  await waitForThumbnails(page, 1);
+  await captureScreen('studio-emptied-draft');
+
+  await page.getByRole('button', { name: t('studio.unsigned') }).tap();
+  await waitForFigure(page);
+  await captureScreen('creation-emptied-draft');
+  await tapButton(page, t('studio.form.signTitle'));
+  await captureScreen('sign-no-parts');
 });

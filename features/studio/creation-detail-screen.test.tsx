@@ -13,7 +13,7 @@ function renderDetail() {
     url: `/creation/${CREATION_ID}`,
     finishedCreationCount: 1,
     isArSupported: false,
-    dependencies: { getTimestamp: () => new Date(2027, 0, 9).getTime() },
+    dependencies: { getTimestamp: () => new Date(2027, 0, 9, 12).getTime() },
   });
 }
 

@@ -28,7 +28,7 @@ test('shows the empty state without creations', async () => {
 });
 
 test('labels a card with its title, artist name, date and draft status', async () => {
-  const getTimestamp = () => new Date(2027, 0, 9).getTime();
+  const getTimestamp = () => new Date(2027, 0, 9, 12).getTime();
   await renderApp('all_collected', {
     url: '/studio',
     draftCount: 1,

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import emptyStudioImage from '@/assets/images/empty_studio.webp';
 import { Notice } from '@/components/notice-card';
@@ -10,14 +10,17 @@ import { Button } from '@/components/ui/button';
 import { radii, spacing } from '@/constants/layout';
 import { openNewFigure } from '@/features/studio/studio-navigation';
 
+const MAX_TEXT_WIDTH = 272;
+
 export function EmptyStudio(): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.panel}>
       <Backdrop variant="stage" />
       <Image source={emptyStudioImage} contentFit="contain" style={styles.image} />
-      <View style={styles.notice}>
+      <View style={[styles.notice, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Notice title={t('studio.emptyTitle')} message={t('studio.emptyMessage')}>
           <Button icon="add" label={t('studio.newFigure')} onPress={openNewFigure} />
         </Notice>
@@ -37,5 +40,5 @@ const styles = StyleSheet.create({
   },
   // Takes only the free height, so that the button stays above the navigation bar.
   image: { flexGrow: 1, flexBasis: 96, maxHeight: 360 },
-  notice: { alignSelf: 'center', width: '100%', maxWidth: 272 },
+  notice: { alignSelf: 'center', width: '100%' },
 });

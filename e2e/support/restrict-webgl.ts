@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export interface WebglCounters {
+interface WebglCounters {
   /** Frames of all canvases. three clears the colour buffer once for each. */
   frameCount: number;
   /** The most draw calls that one frame has made. */

@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { FactSheet } from '@/components/sculpture/fact-sheet';
 import { QuizSheet } from '@/components/sculpture/quiz-sheet';
 import { useContent } from '@/context/dependencies-context';
-import { useProgressStore } from '@/context/stores-context';
 import type { ModelLibraryState } from '@/context/use-model-library';
+import { useQuizHandlers } from '@/context/use-quiz-handlers';
 import { findById, getById, type CollectibleObject } from '@/domain/content';
+import { getSculptureFacts } from '@/domain/sculpture-facts';
 
 import { ObjectDetailSheet } from './object-detail-sheet';
 
@@ -17,12 +18,11 @@ interface CollectedObjectSheetsProps {
 
 /** The detail sheet of `object`, and the Fact sheet and Quiz that open from it and return to it. */
 export function CollectedObjectSheets(props: CollectedObjectSheetsProps): ReactElement {
-  const { sculptures, facts, quizzes } = useContent();
-  const recordQuizAnswer = useProgressStore((state) => state.recordQuizAnswer);
-  const skipQuiz = useProgressStore((state) => state.skipQuiz);
+  const content = useContent();
+  const createQuizHandlers = useQuizHandlers();
   const [sheetName, setSheetName] = useState<'detail' | 'facts' | 'quiz'>('detail');
-  const sculpture = getById(sculptures, props.object.sculptureId);
-  const quiz = findById(quizzes, sculpture.quizId);
+  const sculpture = getById(content.sculptures, props.object.sculptureId);
+  const quiz = findById(content.quizzes, sculpture.quizId);
 
   const showDetail = (): void => setSheetName('detail');
 
@@ -30,23 +30,14 @@ export function CollectedObjectSheets(props: CollectedObjectSheetsProps): ReactE
     return (
       <FactSheet
         sculpture={sculpture}
-        facts={sculpture.factIds.map((factId) => getById(facts, factId))}
+        facts={getSculptureFacts(content, sculpture)}
         onContinue={showDetail}
       />
     );
   }
   if (sheetName === 'quiz' && quiz) {
     return (
-      <QuizSheet
-        sculpture={sculpture}
-        quiz={quiz}
-        onAnswer={(isCorrect) => recordQuizAnswer(quiz.id, isCorrect)}
-        onSkip={() => {
-          skipQuiz(quiz.id);
-          showDetail();
-        }}
-        onContinue={showDetail}
-      />
+      <QuizSheet sculpture={sculpture} quiz={quiz} {...createQuizHandlers(quiz.id, showDetail)} />
     );
   }
   return (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDateAndRoom } from '@/components/sculpture/format-date-and-room';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { colorTokens } from '@/constants/colors';
@@ -24,9 +25,7 @@ export function SculptureCard({
 }: SculptureCardProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
-  const detailText = [localizeField(sculpture, 'date'), localizeField(sculpture, 'room')]
-    .filter(Boolean)
-    .join(' · ');
+  const dateAndRoom = formatDateAndRoom(sculpture, localizeField);
 
   return (
     <View style={styles.card}>
@@ -37,9 +36,9 @@ export function SculptureCard({
             {t('gallery.foundAt')}
           </AppText>
           <AppText variant="headline">{localizeField(sculpture, 'title')}</AppText>
-          {detailText !== '' && (
+          {dateAndRoom !== '' && (
             <AppText variant="caption" color="textSecondary">
-              {detailText}
+              {dateAndRoom}
             </AppText>
           )}
         </View>

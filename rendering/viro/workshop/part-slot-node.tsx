@@ -12,25 +12,29 @@ import {
   NEUTRAL_MATERIAL_NAME,
 } from '@/rendering/viro/materials';
 
+import type { ModelUris } from './use-model-uris';
+
 interface PartSlotNodeProps {
   content: ContentPackage;
+  modelUris: ModelUris;
   part: Part | null;
 }
 
 /** A permanent node with at most one child: iOS loses a child that is inserted before a sibling. */
 export const PartSlotNode = memo(function PartSlotNode({
-  content,
   part,
+  ...modelProps
 }: PartSlotNodeProps): ReactElement {
-  return <ViroNode>{part && <PartModel key={part.id} content={content} part={part} />}</ViroNode>;
+  return <ViroNode>{part && <PartModel key={part.id} part={part} {...modelProps} />}</ViroNode>;
 });
 
 interface PartModelProps {
   content: ContentPackage;
+  modelUris: ModelUris;
   part: Part;
 }
 
-function PartModel({ content, part }: PartModelProps): ReactElement {
+function PartModel({ content, modelUris, part }: PartModelProps): ReactElement {
   const object = findById(content.objects, part.objectId);
   const materialNames = [getMaterialName(content, object, part.surfaceId)];
   const scale: Vector3Tuple = [part.scale, part.scale, part.scale];
@@ -39,7 +43,12 @@ function PartModel({ content, part }: PartModelProps): ReactElement {
 
   // `materials` does not change the texture of a GLB's meshes; `shaderOverrides` does.
   return object ? (
-    <Viro3DObject type="GLB" source={object.model} shaderOverrides={materialNames} {...transform} />
+    <Viro3DObject
+      type="GLB"
+      source={{ uri: modelUris.get(object.id) }}
+      shaderOverrides={materialNames}
+      {...transform}
+    />
   ) : (
     <ViroSphere radius={NEUTRAL_SHAPE_RADIUS_M} materials={materialNames} {...transform} />
   );

@@ -2,6 +2,7 @@ import { viroNativeModules } from '@/tests/support/viro/native-modules';
 
 import { Viro3DObject } from '@reactvision/react-viro';
 import { act, render, screen } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
 import { PixelRatio } from 'react-native';
 import { MathUtils, Matrix4, Quaternion, Vector3, type Vector3Tuple } from 'three';
 
@@ -24,6 +25,13 @@ import { createSeededRandom } from '@/tools/seeded-random';
 
 const { objects, surfaces } = bundledContent;
 const { unproject } = viroNativeModules.VRTARSceneNavigatorModule;
+
+const MODEL_URI = 'file:///cache/model.glb';
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.spyOn(Asset.prototype, 'downloadAsync').mockResolvedValue({ localUri: MODEL_URI } as Asset);
+});
 
 function buildRandomParts(partCount: number): Part[] {
   const getRandom = createSeededRandom('viro parts');
@@ -182,6 +190,12 @@ describe('parts', () => {
       const expectedMatrix = scene.getObjectByName(part.id)!.matrixWorld;
       expectCloseTo(getViroMatrix(models[index].props).elements, expectedMatrix.elements);
     });
+  });
+
+  test('loads each model from an extracted file, not from the bundled resource', async () => {
+    (await renderWorkshopView(buildRandomParts(1))).confirmFloor();
+
+    expect(screen.UNSAFE_getByType(Viro3DObject).props.source).toEqual({ uri: MODEL_URI });
   });
 
   test('moving one part renders only that part', async () => {

@@ -11,6 +11,7 @@ import type { WorkshopViewProps } from '@/services/ar-session';
 import { FloorRing, ShadowPlane } from './floor-nodes';
 import { PartSlotNode } from './part-slot-node';
 import { assignSlots, EMPTY_SLOTS } from './part-slots';
+import { useModelUris } from './use-model-uris';
 
 const FLOOR_DETECTION = ['planesHorizontal'];
 
@@ -24,6 +25,7 @@ export function ViroWorkshopView({
   onCameraPoseChange,
 }: ViroWorkshopViewProps): ReactElement {
   const { content, trackingStore } = runtime;
+  const modelUris = useModelUris(content.objects);
   const figureAnchor = useStore(trackingStore, (state) => state.figureAnchor);
   useCameraPoseReports(trackingStore, onCameraPoseChange);
 
@@ -48,14 +50,14 @@ export function ViroWorkshopView({
       <SceneLighting shadowCenter={figureAnchor?.position} />
       <FloorRing trackingStore={trackingStore} />
       {/* Not a child of the plane: Android removes a plane when it merges with another. */}
-      {figureAnchor && (
+      {figureAnchor && modelUris && (
         <ViroNode
           position={figureAnchor.position}
           rotation={[0, MathUtils.radToDeg(figureAnchor.yawRadians), 0]}
         >
           <ShadowPlane />
           {slots.map((part, index) => (
-            <PartSlotNode key={index} content={content} part={part} />
+            <PartSlotNode key={index} content={content} modelUris={modelUris} part={part} />
           ))}
         </ViroNode>
       )}

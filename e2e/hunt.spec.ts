@@ -55,7 +55,7 @@ test('the quiz scrolls its feedback into view on a small phone', async ({ page }
   await expect(page.getByRole('button', { name: 'Continue' })).toBeInViewport({ ratio: 1 });
 });
 
-test('a sculpture without an object says so', async ({ page }) => {
+test('a sculpture without an object shows the no-object message', async ({ page }) => {
   await openApp(page, 'nothing_found', HUNT);
 
   await aimAtSculpture(page, sculptureWithoutObject);

@@ -11,6 +11,7 @@ import { radii, spacing } from '@/constants/layout';
 import type { CollectibleObject, Fact, Sculpture } from '@/domain/content';
 import { useLocalizeField } from '@/locales/use-language';
 
+import { formatDateAndRoom } from './format-date-and-room';
 import { SculptureSheet } from './sculpture-sheet';
 
 /** Longer titles use smaller type. */
@@ -34,9 +35,7 @@ export function FactSheet({
   const localizeField = useLocalizeField();
   const title = localizeField(sculpture, 'title');
   const isTitleCompact = useIsNarrowScreen() || title.length > MAX_DISPLAY_LENGTH;
-  const dateAndRoom = [localizeField(sculpture, 'date'), localizeField(sculpture, 'room')]
-    .filter(Boolean)
-    .join(' · ');
+  const dateAndRoom = formatDateAndRoom(sculpture, localizeField);
 
   return (
     <SculptureSheet sculpture={sculpture} onBack={onContinue}>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ExtendedPhoto } from '@/components/extended-photo';
 import { colorTokens, photoWallFade } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import type { Sculpture } from '@/domain/content';
@@ -30,15 +31,7 @@ export function SculptureBackdrop({
   return (
     <View style={[StyleSheet.absoluteFill, styles.wall]}>
       <View style={[styles.photoFrame, { marginTop }]}>
-        {/* Fills the frame beside a photo of another shape. */}
-        <Image source={sculpture.photo} blurRadius={BLUR_RADIUS} style={StyleSheet.absoluteFill} />
-        <Image
-          accessible
-          accessibilityLabel={description}
-          source={sculpture.photo}
-          contentFit="contain"
-          style={StyleSheet.absoluteFill}
-        />
+        <ExtendedPhoto source={sculpture.photo} label={description} />
         <LinearGradient colors={photoWallFade} style={[styles.fade, styles.topFade]} />
         <LinearGradient colors={photoWallFade} style={[styles.fade, styles.bottomFade]} />
       </View>

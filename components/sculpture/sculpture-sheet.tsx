@@ -1,10 +1,11 @@
 import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { spacing } from '@/constants/layout';
+import { durationsMs } from '@/constants/motion';
 import type { Sculpture } from '@/domain/content';
 
 import { SculptureBackdrop } from './sculpture-backdrop';
@@ -26,6 +27,12 @@ export function SculptureSheet({
   children,
 }: SculptureSheetProps): ReactElement {
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const [isRising, setIsRising] = useState(true);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsRising(false), durationsMs.slow);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   const handleContentLayout = (): void => {
     if (scrollsToEnd) {
@@ -44,6 +51,10 @@ export function SculptureSheet({
       <View onLayout={handleContentLayout} style={styles.content}>
         {children}
       </View>
+      {/* Absorbs the second tap of a double tap, which would otherwise answer the Quiz. */}
+      {isRising && (
+        <View collapsable={false} testID="touch-blocker" style={StyleSheet.absoluteFill} />
+      )}
     </ModalSheet>
   );
 }

@@ -18,7 +18,7 @@ export interface FakeArOptions {
   isAutomatic?: boolean;
 }
 
-export interface FakeArControls {
+interface FakeArControls {
   /** Null looks away from every marker. */
   aimAtSculpture: (sculptureId: string | null) => void;
   /** The phone loses its own position until the next `aimAtSculpture` or `detectFloor`. */

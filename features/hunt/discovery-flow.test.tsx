@@ -97,6 +97,15 @@ describe('the back button', () => {
 });
 
 describe('the Quiz', () => {
+  test('blocks touches only while it rises', async () => {
+    await openQuiz();
+    expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
+
+    await advanceTime(durationsMs.slow);
+
+    expect(screen.queryByTestId('touch-blocker')).toBeNull();
+  });
+
   test('marks a wrong answer for screen readers', async () => {
     await openQuiz();
 

@@ -8,9 +8,10 @@ import { Backdrop } from '@/components/ui/backdrop';
 import { showToast } from '@/components/ui/toast';
 import { durationsMs } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
-import { useProgressStore } from '@/context/stores-context';
-import { getById, type CollectibleObject, type Quiz, type Sculpture } from '@/domain/content';
+import { useQuizHandlers } from '@/context/use-quiz-handlers';
+import type { CollectibleObject, Quiz, Sculpture } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
+import { getSculptureFacts } from '@/domain/sculpture-facts';
 
 import { FoundReward } from './overlay/found-reward';
 
@@ -30,9 +31,8 @@ interface DiscoveryFlowProps {
 export function DiscoveryFlow({ discovery, onFinish }: DiscoveryFlowProps): ReactElement {
   const { sculpture, quiz, find } = discovery;
   const { t } = useTranslation();
-  const { facts } = useContent();
-  const recordQuizAnswer = useProgressStore((state) => state.recordQuizAnswer);
-  const skipQuiz = useProgressStore((state) => state.skipQuiz);
+  const content = useContent();
+  const createQuizHandlers = useQuizHandlers();
   const [step, setStep] = useState<'reward' | 'facts' | 'quiz'>(find ? 'reward' : 'facts');
 
   useEffect(() => {
@@ -62,23 +62,14 @@ export function DiscoveryFlow({ discovery, onFinish }: DiscoveryFlowProps): Reac
       <>
         {/* Hides the camera while one sheet fades out and the next fades in. */}
         <Backdrop variant="presentation" />
-        <QuizSheet
-          sculpture={sculpture}
-          quiz={quiz}
-          onAnswer={(isCorrect) => recordQuizAnswer(quiz.id, isCorrect)}
-          onSkip={() => {
-            skipQuiz(quiz.id);
-            finishFlow();
-          }}
-          onContinue={finishFlow}
-        />
+        <QuizSheet sculpture={sculpture} quiz={quiz} {...createQuizHandlers(quiz.id, finishFlow)} />
       </>
     );
   }
   return (
     <FactSheet
       sculpture={sculpture}
-      facts={sculpture.factIds.map((factId) => getById(facts, factId))}
+      facts={getSculptureFacts(content, sculpture)}
       foundObject={find?.object}
       onContinue={quiz ? () => setStep('quiz') : finishFlow}
     />

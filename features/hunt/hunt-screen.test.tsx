@@ -89,7 +89,7 @@ describe('hint', () => {
   test.each([
     ['Workshop', '/workshop'],
     ['Collect finds', '/gallery'],
-  ])('gives way to a %s button when all objects are found', async (label, expectedPathname) => {
+  ])('is replaced by a %s button when all objects are found', async (label, expectedPathname) => {
     await openHunt('all_found');
 
     await pressButton(label);
@@ -179,7 +179,7 @@ describe('a sculpture with nothing to find', () => {
     expect(screen.getByText(NO_OBJECT)).toBeVisible();
   });
 
-  test('gives way to the next hidden object', async () => {
+  test('is replaced by the next hidden object', async () => {
     const { scanSculpture } = await openHunt('nothing_found');
     await scanSculpture(emptySculpture.id);
 
@@ -252,7 +252,7 @@ describe('plaque code', () => {
     expect(screen.getByText(/No sculpture here has this number/)).toBeVisible();
   });
 
-  test('starts afresh at the first digit after a rejected code', async () => {
+  test('clears the code at the first digit after a rejection', async () => {
     await openHunt('nothing_found');
 
     await typePlaqueCode(mistypedCode + firstSculpture.plaqueCode);

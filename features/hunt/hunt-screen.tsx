@@ -25,7 +25,7 @@ import { CameraProblemNotice } from './panels/camera-problem-notice';
 import { HintPanel } from './panels/hint-panel';
 import { HuntHeader } from './panels/hunt-header';
 import { ScanPrompt } from './panels/scan-prompt';
-import { SculptureCard } from './panels/sculpture-card';
+import { ScanResultCard } from './panels/scan-result-card';
 import { PlaqueCodeSheet } from './plaque-code/plaque-code-sheet';
 import { useHuntCamera } from './use-hunt-camera';
 import { useScanner } from './use-scanner';
@@ -114,7 +114,7 @@ export function HuntScreen(): ReactElement {
             />
           )}
           {cardResult && (
-            <SculptureCard
+            <ScanResultCard
               key={cardResult.sculpture.id}
               sculpture={cardResult.sculpture}
               foundObject={cardResult.object}

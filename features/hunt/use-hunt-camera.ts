@@ -5,7 +5,7 @@ import { useArState } from '@/context/use-ar-state';
 import { useArSupport } from '@/context/use-ar-support';
 import { useCameraAccess } from '@/context/use-camera-access';
 
-export type CameraProblem = 'unsupported' | 'undetermined' | 'denied' | 'startFailure';
+type CameraProblem = 'unsupported' | 'undetermined' | 'denied' | 'startFailure';
 
 export interface HuntCamera {
   /** The React key of the AR view, or null while that view must not be mounted. */

@@ -20,12 +20,12 @@ export const hunt: typeof english = {
   },
   startFailure: {
     title: 'Die Kamera ist nicht gestartet',
-    message: 'Schließe andere Apps, die die Kamera nutzen, und versuche es noch einmal.',
+    message: 'Schließ andere Apps, die die Kamera nutzen, und versuch es noch einmal.',
     messageAndroid:
-      'Installiere oder aktualisiere „Google Play-Dienste für AR“, schließe andere Kamera-Apps und versuche es noch einmal.',
+      'Installiere oder aktualisiere „Google Play-Dienste für AR“, schließ andere Kamera-Apps und versuch es noch einmal.',
   },
   starting: 'Kamera startet …',
-  searching: 'Ziele aufs Schild am Sockel',
+  searching: 'Richte die Kamera aufs Schild',
   stabilizing: 'Halte still …',
   trackingWarning: 'Geh näher heran / mehr Licht',
   glowingObject: 'Leuchtendes Objekt',
@@ -46,6 +46,6 @@ export const hunt: typeof english = {
     noDigits: 'Noch nichts eingegeben',
     deleteDigit: 'Letzte Ziffer löschen',
     mistyped: 'Die Nummer stimmt nicht ganz.\nPrüfe sie und gib sie neu ein.',
-    unknown: 'Keine Skulptur hat diese Nummer.\nVersuche ein anderes Schild.',
+    unknown: 'Keine Skulptur hat diese Nummer.\nVersuch ein anderes Schild.',
   },
 };

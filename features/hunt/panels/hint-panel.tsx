@@ -33,7 +33,7 @@ export function HintPanel({ object }: HintPanelProps): ReactElement {
     <Touchable
       label={`${clue}. ${hint}`}
       accessibilityHint={t('hunt.changeHintOrder')}
-      onPress={() => router.push('/hint-order')}
+      onPress={() => router.navigate('/hint-order')}
       style={styles.panel}
     >
       <Image source={sculpture.photo} style={[styles.photo, isCompact && styles.compactPhoto]} />

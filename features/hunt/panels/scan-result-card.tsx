@@ -14,7 +14,7 @@ import { useContent } from '@/context/dependencies-context';
 import { getById, type CollectibleObject, type Sculpture } from '@/domain/content';
 import { useLocalizeField } from '@/locales/use-language';
 
-interface SculptureCardProps {
+interface ScanResultCardProps {
   sculpture: Sculpture;
   /** The object that was found here earlier. Null when the sculpture hides none. */
   foundObject: CollectibleObject | null;
@@ -23,12 +23,12 @@ interface SculptureCardProps {
 }
 
 /** A short fact about a sculpture that has nothing left to find. Scanning continues behind it. */
-export function SculptureCard({
+export function ScanResultCard({
   sculpture,
   foundObject,
   onReadMore,
   onDismiss,
-}: SculptureCardProps): ReactElement {
+}: ScanResultCardProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
   const firstFact = getById(useContent().facts, sculpture.factIds[0]);

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { GradientFill } from '@/components/ui/gradient-fill';
+import { useHasLargeText } from '@/components/use-has-large-text';
 import { useIsNarrowScreen } from '@/components/use-is-narrow-screen';
 import { radii, spacing } from '@/constants/layout';
 import type { CollectibleObject, Fact, Sculpture } from '@/domain/content';
@@ -33,13 +34,14 @@ export function FactSheet({
 }: FactSheetProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
+  const hasLargeText = useHasLargeText();
   const title = localizeField(sculpture, 'title');
-  const isTitleCompact = useIsNarrowScreen() || title.length > MAX_DISPLAY_LENGTH;
+  const isTitleCompact = useIsNarrowScreen() || hasLargeText || title.length > MAX_DISPLAY_LENGTH;
   const dateAndRoom = formatDateAndRoom(sculpture, localizeField);
 
   return (
     <SculptureSheet sculpture={sculpture} onBack={onContinue}>
-      <View style={styles.header}>
+      <View style={hasLargeText ? styles.stackedHeader : styles.header}>
         <View style={styles.titles}>
           <AppText variant="overline" color="overline">
             {foundObject
@@ -74,7 +76,8 @@ export function FactSheet({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.md },
-  titles: { flex: 1, gap: 2 },
+  stackedHeader: { flexDirection: 'column-reverse', gap: spacing.md },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
   objectDisc: {
     width: 72,
     height: 72,

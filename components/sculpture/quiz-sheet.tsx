@@ -6,6 +6,7 @@ import { announceMessage, playErrorHaptic, playSuccessHaptic } from '@/component
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { useHasLargeText } from '@/components/use-has-large-text';
 import { colorTokens } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import type { Quiz, Sculpture } from '@/domain/content';
@@ -34,6 +35,7 @@ export function QuizSheet({
   onContinue,
 }: QuizSheetProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const language = useLanguage();
   const localizeField = useLocalizeField();
   const [pickedIndices, setPickedIndices] = useState<readonly number[]>([]);
@@ -64,7 +66,7 @@ export function QuizSheet({
       scrollsToEnd={hasFeedback}
     >
       <View>
-        <View style={styles.header}>
+        <View style={hasLargeText ? styles.stackedHeader : styles.header}>
           <AppText
             variant="overline"
             color="overline"
@@ -120,7 +122,8 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  flexibleText: { flex: 1 },
+  stackedHeader: { flexDirection: 'column-reverse', gap: spacing.md },
+  flexibleText: { flexGrow: 1, flexShrink: 1 },
   question: { marginTop: spacing.xs },
   answers: { gap: spacing.sm },
   feedback: {

@@ -38,7 +38,7 @@ export function createFakeCamera(): FakeCamera {
 }
 
 function getWorkshopPose(azimuth: number): CameraPose {
-  const pose = getCameraPose({ target: [0, 0.14, 0], distance: 1.1, azimuth, elevation: 0.42 });
+  const pose = getCameraPose({ target: [0, 0.14, 0], distance: 1.2, azimuth, elevation: 0.42 });
   return { ...pose, verticalFovDegrees: HUNT_POSE.verticalFovDegrees };
 }
 

@@ -34,3 +34,8 @@ export function getScanResult(
   }
   return { type: isLocked ? 'tappable' : 'alreadyFound', sculpture, object };
 }
+
+/** Returns the object that `result` shows in front of its sculpture. */
+export function getLockedObject(result: ScanResult | null): CollectibleObject | null {
+  return result?.type === 'stabilizing' || result?.type === 'tappable' ? result.object : null;
+}

@@ -9,7 +9,7 @@ import {
 import { useDependencies } from '@/context/dependencies-context';
 import { findById, type Sculpture } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
-import type { ScanResult } from '@/domain/tracking/scan-result';
+import { getLockedObject, type ScanResult } from '@/domain/tracking/scan-result';
 
 import { ObjectOverlay } from './overlay/object-overlay';
 import type { HuntCamera } from './use-hunt-camera';
@@ -50,7 +50,7 @@ export function HuntScene({
 
   const circle = typedSculpture ? photoCircle : markerCircle;
   const isTappable = result?.type === 'tappable';
-  const lockedObject = isTappable || result?.type === 'stabilizing' ? result.object : null;
+  const lockedObject = getLockedObject(result);
   const hintedSculpture = findById(content.sculptures, hintedSculptureId) ?? content.sculptures[0];
   const tapObject = (): void => onTapObject(circle.get());
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TrackingWarningPill } from '@/components/camera-status-pill';
 import { announceMessage, playSuccessHaptic } from '@/components/feedback';
+import { useHasLargeText } from '@/components/use-has-large-text';
 import { colorTokens } from '@/constants/colors';
 import { contentColumn, sizes, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
@@ -14,7 +15,7 @@ import { useProgressStore } from '@/context/stores-context';
 import { useProgressSummary } from '@/context/use-progress-summary';
 import { findById } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
-import type { ScanResult } from '@/domain/tracking/scan-result';
+import { getLockedObject, type ScanResult } from '@/domain/tracking/scan-result';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { DiscoveryFlow, type Discovery } from './discovery-flow';
@@ -34,6 +35,7 @@ export function HuntScreen(): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const isFocused = useIsFocused();
   const { sculptures, quizzes } = useContent();
   const { nextObject } = useProgressSummary();
@@ -51,6 +53,8 @@ export function HuntScreen(): ReactElement {
   const isScanning = camera.viewKey !== null || scanner.typedSculpture !== null;
   const hasPrompt = isScanning && !isCovered && !hasNotice && !cardResult;
   const isSearching = hasPrompt && camera.isRunning && !result;
+  // In large type, the hint would cover the object.
+  const hasHint = !discovery && !(hasLargeText && hasPrompt && getLockedObject(result));
   const openKeypad = (): void => setIsKeypadOpen(true);
 
   const tapObject = (circle: ProjectedSphere | null): void => {
@@ -122,7 +126,7 @@ export function HuntScreen(): ReactElement {
               onDismiss={scanner.dismissResult}
             />
           )}
-          {!discovery && (nextObject ? <HintPanel object={nextObject} /> : <AllFoundPanel />)}
+          {hasHint && (nextObject ? <HintPanel object={nextObject} /> : <AllFoundPanel />)}
         </ScrollView>
       </View>
       {discovery && (

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   },
   objects: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   object: { width: '16.6%', height: 40 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 });

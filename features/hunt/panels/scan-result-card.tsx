@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs, padding: spacing.lg },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
   status: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
   action: { flexGrow: 1, minWidth: '45%' },
 });

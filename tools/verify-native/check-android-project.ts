@@ -7,9 +7,7 @@ import type { Check } from './check';
 
 const { Manifest, Paths } = AndroidConfig;
 
-export function checkAndroidManifest(
-  androidManifest: AndroidConfig.Manifest.AndroidManifest,
-): Check[] {
+function checkAndroidManifest(androidManifest: AndroidConfig.Manifest.AndroidManifest): Check[] {
   const { manifest } = androidManifest;
   const application = Manifest.getMainApplicationOrThrow(androidManifest);
   const getPermissionNames = (mergeRule: 'remove' | undefined): string[] =>

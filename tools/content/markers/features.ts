@@ -41,7 +41,10 @@ function selectStrongestFeatures(keypoints: KeyPointVector, descriptors: Int32Ar
     .sort((a, b) => b.response - a.response)
     .slice(0, MAX_FEATURE_COUNT);
   return {
-    points: strongest.map(({ pt }) => [Math.round(pt.x - PADDING_PX), Math.round(pt.y - PADDING_PX)]),
+    points: strongest.map(({ pt }) => [
+      Math.round(pt.x - PADDING_PX),
+      Math.round(pt.y - PADDING_PX),
+    ]),
     descriptors: Int32Array.from(strongest.flatMap(({ descriptor }) => [...descriptor])),
   };
 }

@@ -17,7 +17,10 @@ async function getScore(image: Sharp): Promise<number> {
 }
 
 test('passes a generated marker even when its photo is blank', async () => {
-  const master = await generateMarkerMaster('owl', await createPlainImage(400, 500).png().toBuffer());
+  const master = await generateMarkerMaster(
+    'owl',
+    await createPlainImage(400, 500).png().toBuffer(),
+  );
 
   const { score } = await analyzeMarker(await encodeBundledMarker(master));
 

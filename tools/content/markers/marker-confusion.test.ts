@@ -17,7 +17,9 @@ async function createMarker(sculptureId: string, image: Sharp): Promise<Analyzed
 
 let distinctMarkers: AnalyzedMarker[];
 beforeAll(async () => {
-  distinctMarkers = await Promise.all(SCULPTURE_IDS.map((id) => createMarker(id, createPattern(id))));
+  distinctMarkers = await Promise.all(
+    SCULPTURE_IDS.map((id) => createMarker(id, createPattern(id))),
+  );
 });
 
 async function findPairIdsWith(image: Sharp): Promise<string[][]> {

@@ -27,7 +27,9 @@ const CANDIDATE_COUNT = 3;
 /** Hashes each word with its position. Near-identical descriptors share at least one word. */
 function hashDescriptors(descriptors: number[]): Set<number> {
   return new Set(
-    descriptors.map((word, index) => word * DESCRIPTOR_WORD_COUNT + (index % DESCRIPTOR_WORD_COUNT)),
+    descriptors.map(
+      (word, index) => word * DESCRIPTOR_WORD_COUNT + (index % DESCRIPTOR_WORD_COUNT),
+    ),
   );
 }
 

@@ -52,7 +52,11 @@ describe('encodeBundledMarker', () => {
   test('scales the short side to 480 px and keeps the aspect ratio', async () => {
     const bundled = await encodeBundledMarker(await createImage(2000, 1000).png().toBuffer());
 
-    expect(await sharp(bundled).metadata()).toMatchObject({ format: 'jpeg', width: 960, height: 480 });
+    expect(await sharp(bundled).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 960,
+      height: 480,
+    });
   });
 
   test('does not enlarge a small image', async () => {

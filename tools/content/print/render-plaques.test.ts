@@ -58,7 +58,9 @@ test('draws a marker at its registered width and its own aspect ratio', async ()
 });
 
 test('prints both titles and the code', async () => {
-  expect(await getDrawnTexts(buildJob({}))).toEqual(expect.arrayContaining(['Eule', 'Owl', '0417']));
+  expect(await getDrawnTexts(buildJob({}))).toEqual(
+    expect.arrayContaining(['Eule', 'Owl', '0417']),
+  );
 });
 
 test('prints a title once when both languages agree', async () => {

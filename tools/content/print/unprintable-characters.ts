@@ -1,4 +1,6 @@
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+
+import { create as createFont, type Font } from 'fontkit';
 
 import { getBilingualTexts } from './drawing';
 import { FONT_PATHS } from './font-paths';
@@ -6,7 +8,7 @@ import type { PrintJob } from './print-job';
 
 /** Lists the characters of `job` that the typeface lacks. The PDF shows a box for each. */
 export function findUnprintableCharacters({ museum, plaques, objects }: PrintJob): string[] {
-  const font = openSync(FONT_PATHS.regular) as Font;
+  const font = createFont(readFileSync(FONT_PATHS.regular)) as Font;
   const texts = [
     ...[museum, ...objects].flatMap((record) => getBilingualTexts(record, 'name')),
     ...plaques.flatMap((plaque) =>

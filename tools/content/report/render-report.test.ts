@@ -30,7 +30,13 @@ test('says so when there is no problem', () => {
 });
 
 test('shows a problem with its location and remedy', () => {
-  const problem = { file: 'objects.csv', row: 3, column: 'id', message: 'Empty.', remedy: 'Fill it.' };
+  const problem = {
+    file: 'objects.csv',
+    row: 3,
+    column: 'id',
+    message: 'Empty.',
+    remedy: 'Fill it.',
+  };
 
   expect(getVisibleText(renderPage({ problems: [problem] }))).toContain(
     'objects.csv, row 3, column id Empty. Fill it.',
@@ -51,7 +57,12 @@ test('shows the two markers of a confusable pair together', () => {
   const page = renderPage({
     markers: ['Owl', 'Fish', 'King'].map((title) => buildMarker(title, 90)),
     confusablePairs: [
-      { firstSculptureId: 'Owl', secondSculptureId: 'King', sharedCellCount: 40, sharedFeatures: [] },
+      {
+        firstSculptureId: 'Owl',
+        secondSculptureId: 'King',
+        sharedCellCount: 40,
+        sharedFeatures: [],
+      },
     ],
   });
 

@@ -124,7 +124,12 @@ function renderMarkerCard(marker: ReportMarker): Html {
 }
 
 /** Renders nothing for an empty list. */
-function renderSection(title: string, introduction: string, listClass: string, items: Html[]): Html {
+function renderSection(
+  title: string,
+  introduction: string,
+  listClass: string,
+  items: Html[],
+): Html {
   if (items.length === 0) {
     return html``;
   }

@@ -7,7 +7,7 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-export function useIsAppActive(): boolean {
+function useIsAppActive(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
 }
 

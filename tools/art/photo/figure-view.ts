@@ -28,7 +28,7 @@ export interface MeshData {
 }
 
 /** The functions that browser-entry.ts exposes to figure-renderer.ts. */
-export interface BrowserApi {
+interface BrowserApi {
   loadAssets(meshes: Record<string, MeshData>, textureUrls: Record<string, string>): Promise<void>;
   /** Returns a PNG data URL. */
   drawFigure(view: FigureView): string;

@@ -24,6 +24,22 @@ export function getSteppedScale(scale: number, stepCount: number): number {
 
 /** Resizes the part `partId` about its join. Its children keep their size and follow its surface. */
 export function scalePart(figure: Figure, partId: string, requestedScale: number): readonly Part[] {
+  const scaledParts = previewScale(figure, partId, requestedScale);
+  if (scaledParts === figure.parts) {
+    return scaledParts;
+  }
+  return getChildren(scaledParts, partId).reduce(
+    (parts, child) => closeParentGap({ ...figure, parts }, child.id),
+    scaledParts,
+  );
+}
+
+/** `scalePart` without the contact search for each child, which is too slow for every frame. */
+export function previewScale(
+  figure: Figure,
+  partId: string,
+  requestedScale: number,
+): readonly Part[] {
   const part = getById(figure.parts, partId);
   const scale = clampScale(requestedScale);
   if (scale === part.scale) {
@@ -35,17 +51,14 @@ export function scalePart(figure: Figure, partId: string, requestedScale: number
     point.sub(pivot).multiplyScalar(scale / part.scale - 1);
 
   const scaledPart = offsetPart({ ...part, scale }, getOffset(new Vector3(...part.position)));
-  const children = getChildren(figure.parts, partId);
-  const descendants = children.flatMap((child) => {
+  const descendants = getChildren(figure.parts, partId).flatMap((child) => {
     const offset = getOffset(getJoinPivot(figure, child));
     return getSubtree(figure.parts, child.id).map((member) => offsetPart(member, offset));
   });
 
   const scaledParts = replaceParts(figure.parts, [scaledPart, ...descendants]);
-  return [part, ...children].reduce(
-    (parts, { id }) => closeParentGap({ ...figure, parts }, id),
-    restorePlinthContact(figure, scaledParts, partId),
-  );
+  const parts = restorePlinthContact(figure, scaledParts, partId);
+  return closeParentGap({ ...figure, parts }, partId);
 }
 
 /**

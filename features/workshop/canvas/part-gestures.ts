@@ -6,7 +6,7 @@ import type { Part } from '@/domain/creation';
 import type { Figure } from '@/domain/figure/figure';
 import { projectSphere, type ScreenPoint, type Viewport } from '@/domain/figure/projection';
 import { getViewRotation, rotatePart, snapAngle } from '@/domain/figure/rotation';
-import { scalePart } from '@/domain/figure/scaling';
+import { previewScale, scalePart } from '@/domain/figure/scaling';
 import { beginPartDrag, dragPart, type PartDrag } from '@/domain/figure/translation';
 import type { EditorStores } from '@/features/workshop/workshop-context';
 import { getViewport } from '@/store/workshop/view-store';
@@ -108,9 +108,23 @@ export function startTilt(start: PartGestureStart): GestureSession<ScreenPoint> 
 }
 
 export function startScale(start: PartGestureStart): GestureSession<number> {
-  return startPartEdit(start, (figure, pinchScale) =>
-    scalePart(figure, start.partId, getById(figure.parts, start.partId).scale * pinchScale),
+  const { stores, partId } = start;
+  const initialScale = getById(stores.workshopStore.getState().parts, partId).scale;
+  let scale = initialScale;
+  const session = startPartEdit(start, (figure, isFinal: boolean) =>
+    isFinal ? scalePart(figure, partId, scale) : previewScale(figure, partId, scale),
   );
+
+  return {
+    update(pinchScale) {
+      scale = initialScale * pinchScale;
+      session.update(false);
+    },
+    end(isCompleted) {
+      session.update(true);
+      session.end?.(isCompleted);
+    },
+  };
 }
 
 /** Selects the part and previews `getEditedParts`. An interrupted gesture leaves no change. */

@@ -12,7 +12,7 @@ export const MIN_SCALE = 0.25;
 export const MAX_SCALE = 4;
 const STEPS_PER_DOUBLING = 4;
 
-export function clampScale(scale: number): number {
+function clampScale(scale: number): number {
   return MathUtils.clamp(scale, MIN_SCALE, MAX_SCALE);
 }
 

@@ -7,7 +7,7 @@ import { getStagePose, type StageCamera } from '@/domain/figure/stage-camera';
 import { FRONT_ANGLES } from '@/domain/orbit-camera';
 
 /** In points. The renderer fills the screen, and the controls cover its top and bottom. */
-export interface WorkshopLayout {
+interface WorkshopLayout {
   width: number;
   height: number;
   toolbarHeight: number;

@@ -99,4 +99,11 @@ defineScreenshots('workshop failures', async ({ page, t, captureScreen }) => {
   await captureScreen('workshop-model-failure');
   await openApp(page, 'all_collected', { url: savedWorkUrl });
   await captureScreen('workshop-unknown-creation');
+  await openApp(page, 'with_creations', { url: savedWorkUrl, failure: 'readParts' });
+  await captureScreen('workshop-read-failure');
+
+  // Leaves the model requests pending.
+  await page.route(/\.glb/, () => undefined);
+  await openApp(page, 'all_collected', { url });
+  await captureScreen('workshop-loading');
 });

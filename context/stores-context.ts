@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { AppStores } from '@/store/create-app-stores';
 import type { CreationsState } from '@/store/creations-store';
+import type { NoticesState } from '@/store/notices-store';
 import type { PreferencesState } from '@/store/preferences-store';
 import type { ProgressState } from '@/store/progress-store';
 import type { ThumbnailsState } from '@/store/thumbnails-store';
@@ -32,6 +33,10 @@ export function useCreationsStore<Value>(selector: (state: CreationsState) => Va
 
 export function useThumbnailsStore<Value>(selector: (state: ThumbnailsState) => Value): Value {
   return useStore(useStores().thumbnails, selector);
+}
+
+export function useNoticesStore<Value>(selector: (state: NoticesState) => Value): Value {
+  return useStore(useStores().notices, selector);
 }
 
 export function useWriteQueueStore<Value>(selector: (state: WriteQueueState) => Value): Value {

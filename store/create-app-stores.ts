@@ -7,6 +7,7 @@ import type { ResetOptions } from '@/services/database/progress-repository';
 import type { AppStorage } from '@/services/open-storage';
 
 import { createCreationsStore, type CreationsState } from './creations-store';
+import { createNoticesStore, type NoticesState } from './notices-store';
 import { createPreferencesStore, type PreferencesState } from './preferences-store';
 import { createProgressStore, type ProgressState } from './progress-store';
 import { createThumbnailsStore, type ThumbnailsState } from './thumbnails-store';
@@ -17,6 +18,7 @@ export interface AppStores {
   progress: StoreApi<ProgressState>;
   creations: StoreApi<CreationsState>;
   thumbnails: StoreApi<ThumbnailsState>;
+  notices: StoreApi<NoticesState>;
   writeQueue: StoreApi<WriteQueueState>;
   /**
    * Locks every object, clears the quiz results and restores the default hint order.
@@ -41,6 +43,7 @@ export function createAppStores(
   const progress = createProgressStore(storeDependencies);
   const creations = createCreationsStore(storeDependencies, preferences);
   const thumbnails = createThumbnailsStore(thumbnailStorage, creations);
+  const notices = createNoticesStore();
 
   function resetProgress({ deleteCreations }: ResetOptions): void {
     const objectIds = content.objects.map((object) => object.id);
@@ -59,5 +62,5 @@ export function createAppStores(
     }
   }
 
-  return { preferences, progress, creations, thumbnails, writeQueue, resetProgress };
+  return { preferences, progress, creations, thumbnails, notices, writeQueue, resetProgress };
 }

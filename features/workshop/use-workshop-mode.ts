@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
-import { useStores } from '@/context/stores-context';
+import { useNoticesStore } from '@/context/stores-context';
 import { useArSupport } from '@/context/use-ar-support';
 import { useCameraAccess, type CameraAccess } from '@/context/use-camera-access';
-import type { AppStores } from '@/store/create-app-stores';
 
 type WorkshopMode = 'stage' | 'ar';
 
@@ -17,12 +16,9 @@ export interface WorkshopModeState {
   requestMode: (mode: WorkshopMode) => void;
 }
 
-// Keyed by the stores of an app launch, so that denied camera access is explained once per launch.
-const launchesWithDismissedNotice = new WeakSet<AppStores>();
-
 /** Starts in AR, unless there is nothing to show or the system has yet to ask for the camera. */
 export function useWorkshopMode(hasContent: boolean): WorkshopModeState {
-  const stores = useStores();
+  const { isCameraNoticeDismissed, dismissCameraNotice } = useNoticesStore((state) => state);
   const arSupport = useArSupport();
   const cameraAccess = useCameraAccess();
   const [requestedMode, setRequestedMode] = useState<WorkshopMode | null>(
@@ -32,7 +28,7 @@ export function useWorkshopMode(hasContent: boolean): WorkshopModeState {
   const isArSupported = arSupport === 'supported';
   const isGranted = cameraAccess.status === 'granted';
   const isChecking = arSupport === 'checking' || cameraAccess.status === 'checking';
-  const isNoticeDue = cameraAccess.status === 'denied' && !launchesWithDismissedNotice.has(stores);
+  const isNoticeDue = cameraAccess.status === 'denied' && !isCameraNoticeDismissed;
   const defaultMode = isGranted || isNoticeDue ? 'ar' : 'stage';
   const isArRequested = !isChecking && isArSupported && (requestedMode ?? defaultMode) === 'ar';
   const mode = isArRequested && isGranted ? 'ar' : 'stage';
@@ -40,7 +36,7 @@ export function useWorkshopMode(hasContent: boolean): WorkshopModeState {
 
   function requestMode(nextMode: WorkshopMode): void {
     if (needsCameraAccess) {
-      launchesWithDismissedNotice.add(stores);
+      dismissCameraNotice();
     }
     setRequestedMode(nextMode);
   }

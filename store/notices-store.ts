@@ -1,0 +1,14 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+/** Not persisted, so a dismissed notice returns at the next launch. */
+export interface NoticesState {
+  isCameraNoticeDismissed: boolean;
+  dismissCameraNotice: () => void;
+}
+
+export function createNoticesStore(): StoreApi<NoticesState> {
+  return createStore<NoticesState>((set) => ({
+    isCameraNoticeDismissed: false,
+    dismissCameraNotice: () => set({ isCameraNoticeDismissed: true }),
+  }));
+}

@@ -22,6 +22,14 @@ test('makes an object next by dragging its row to the top', async ({ page }) => 
   await expect(page.getByText(objects[2].hintEn)).toBeVisible();
 });
 
+test('follows a row to the top after "Make next"', async ({ page }) => {
+  await openApp(page, 'nothing_found', { url: '/hint-order' });
+
+  await tapButton(page, `Make next: ${objects[11].clueEn}`);
+
+  await expect(page.getByText(objects[0].clueEn)).toBeInViewport();
+});
+
 test('scrolls Hint Order while a row is held at the bottom edge', async ({ page }) => {
   await openApp(page, 'nothing_found', { url: '/hint-order' });
   const start = await getCenter(page.getByRole('slider').first());

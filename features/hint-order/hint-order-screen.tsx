@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announceMessage, playTickHaptic } from '@/components/feedback';
@@ -21,6 +21,7 @@ const MIN_ROW_HEIGHT = 78;
 export function HintOrderScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const { objects } = useContent();
   const { nextObject } = useProgressSummary();
   const hintOrder = usePreferencesStore((state) => state.hintOrder);
@@ -36,6 +37,9 @@ export function HintOrderScreen(): ReactElement {
 
   function moveRow(objectId: string, toIndex: number): void {
     moveHint(objectId, toIndex);
+    if (toIndex === 0) {
+      scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+    }
     playTickHaptic();
     announceMessage(t('hintOrder.moved', { position: toIndex + 1 }));
   }

@@ -54,6 +54,8 @@ export function createSqliteDatabaseFile(initialBytes?: Uint8Array): SqliteDatab
       closeDatabase();
       // sql.js writes into the array that it receives.
       openDatabase = new sqlJs.Database(fileBytes && new Uint8Array(fileBytes));
+      // In any other locking mode, sql.js leaks 132 kB for each WAL connection.
+      openDatabase.run('PRAGMA locking_mode = EXCLUSIVE');
       return createConnection(openDatabase);
     },
     async deleteFile() {

@@ -9,17 +9,21 @@ test('shifts the passed rows down when a row is dragged up', () => {
 });
 
 test('does not scroll in the middle of the viewport', () => {
-  expect(getAutoScrollSpeed(300, 80, 700)).toBe(0);
+  expect(getAutoScrollSpeed(100, 300, 300)).toBe(0);
 });
 
 test('scrolls up near the top edge', () => {
-  expect(getAutoScrollSpeed(20, 80, 700)).toBeLessThan(0);
+  expect(getAutoScrollSpeed(-100, 20, 580)).toBeLessThan(0);
 });
 
 test('scrolls down near the bottom edge', () => {
-  expect(getAutoScrollSpeed(600, 80, 700)).toBeGreaterThan(0);
+  expect(getAutoScrollSpeed(100, 580, 20)).toBeGreaterThan(0);
+});
+
+test('does not scroll when a row at the bottom edge is dragged up', () => {
+  expect(getAutoScrollSpeed(-10, 600, 0)).toBeCloseTo(0);
 });
 
 test('limits the speed beyond the edge', () => {
-  expect(getAutoScrollSpeed(2000, 80, 700)).toBe(getAutoScrollSpeed(620, 80, 700));
+  expect(getAutoScrollSpeed(900, 1400, -800)).toBe(getAutoScrollSpeed(100, 600, 0));
 });

@@ -1,4 +1,5 @@
 const MAX_SCROLL_POINTS_PER_MS = 0.6;
+const EDGE_ZONE = 48;
 
 /** The index of the row at `index` while the row at `fromIndex` hovers over `toIndex`. */
 export function getDisplacedIndex(index: number, fromIndex: number, toIndex: number): number {
@@ -13,17 +14,16 @@ export function getDisplacedIndex(index: number, fromIndex: number, toIndex: num
 }
 
 /**
- * Points per millisecond, negative upward. The speed grows from zero as the dragged row, whose top
- * edge is at `rowTop` in the viewport, comes within one `rowPitch` of either edge.
+ * Points per millisecond, negative upward. The speed grows from zero as the dragged row nears the
+ * viewport edge that the finger has moved towards. The gaps lie between the row and those edges.
  */
 export function getAutoScrollSpeed(
-  rowTop: number,
-  rowPitch: number,
-  viewportHeight: number,
+  translationY: number,
+  topGap: number,
+  bottomGap: number,
 ): number {
   'worklet';
-  const topOverlap = Math.max(0, rowPitch - rowTop);
-  const bottomOverlap = Math.max(0, rowTop + 2 * rowPitch - viewportHeight);
-  const speedFraction = Math.max(-1, Math.min(1, (bottomOverlap - topOverlap) / rowPitch));
-  return speedFraction * MAX_SCROLL_POINTS_PER_MS;
+  const gap = translationY < 0 ? topGap : bottomGap;
+  const overlap = Math.min(Math.max(0, EDGE_ZONE - gap), Math.abs(translationY), EDGE_ZONE);
+  return Math.sign(translationY) * (overlap / EDGE_ZONE) * MAX_SCROLL_POINTS_PER_MS;
 }

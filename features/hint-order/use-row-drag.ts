@@ -66,7 +66,9 @@ export function useRowDrag({ rowCount, rowPitch, onDrop }: RowDragOptions): RowD
     const row = getDraggedRow();
     draggedRow.set(row);
     if (row) {
-      const speed = getAutoScrollSpeed(row.top - scrollOffset.get(), rowPitch, viewportHeight);
+      const topGap = row.top - scrollOffset.get();
+      const bottomGap = viewportHeight - topGap - rowPitch;
+      const speed = getAutoScrollSpeed(translationY.get(), topGap, bottomGap);
       const maxOffset = Math.max(scrollOffset.get(), rowCount * rowPitch - viewportHeight);
       const offset = scrollOffset.get() + speed * (timeSincePreviousFrame ?? 0);
       scrollTo(scrollRef, 0, clamp(offset, 0, maxOffset), false);

@@ -82,7 +82,8 @@ const styles = StyleSheet.create({
   },
   compactPhotoFrame: {
     width: '40%',
-    minHeight: 120,
+    aspectRatio: 4 / 5,
+    alignSelf: 'center',
     padding: spacing.xs,
     borderRadius: radii.large - spacing.sm,
   },

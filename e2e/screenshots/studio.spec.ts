@@ -102,7 +102,7 @@ defineScreenshots('studio emptied draft', async ({ page, t, captureScreen }) => 
     .getByRole('button', { name: t('workshop.addObject', { name: '' }) })
     .first()
     .tap();
-  await page.getByText(`${t('workshop.saveStatus.idle')} · 1/`).waitFor();
+  await page.getByText(new RegExp(`^${t('workshop.saveStatus.idle')} · 1/`)).waitFor();
   await tapButton(page, t('workshop.undo'));
   // The Workshop shows no save status for an empty figure.
   await page.waitForTimeout(AUTOSAVE_SETTLE_MS);

@@ -16,11 +16,23 @@ export function installBrowserAccommodations(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
   mapEscapeKeyToBackButton();
+  document.addEventListener('scroll', revertClippedViewScroll, { capture: true });
 
   // The browser's font size setting stands in for the phone's.
   const rootFontSize = parseFloat(getComputedStyle(document.documentElement).fontSize);
   if (rootFontSize !== DEFAULT_ROOT_FONT_SIZE) {
     simulateFontScale(rootFontSize / DEFAULT_ROOT_FONT_SIZE);
+  }
+}
+
+/** A browser scrolls a clipping view to reveal a focused element. A phone never does. */
+function revertClippedViewScroll({ target }: Event): void {
+  if (
+    target instanceof HTMLElement &&
+    target.scrollTop > 0 &&
+    getComputedStyle(target).overflowY === 'hidden'
+  ) {
+    target.scrollTop = 0;
   }
 }
 

@@ -2,6 +2,9 @@ import '@/polyfills';
 
 import { AppRegistry } from 'react-native';
 
+// Precedes the app, because expo-router reads the address when it is imported.
+import { requestedScenario } from './scenarios/requested-scenario';
+
 import { registerApp } from '@/register-app';
 import { bundledContent } from '@/services/bundled-content';
 
@@ -9,23 +12,11 @@ import { createFakeAr } from './ar/create-fake-ar';
 import { installBrowserAccommodations } from './browser-accommodations';
 import { createBrowserDependencies } from './create-browser-dependencies';
 import { injectFailure } from './scenarios/inject-failure';
-import { getScenario, type Scenario } from './scenarios/scenarios';
+import { getScenario } from './scenarios/scenarios';
 import { seedStorage } from './scenarios/seed-storage';
-
-/** Removes `?scenario=` and `?overrides=` from the address, so that a reload keeps the progress. */
-function takeScenarioFromUrl(): Scenario | null {
-  const url = new URL(location.href);
-  const name = url.searchParams.get('scenario');
-  const overrides: Partial<Scenario> = JSON.parse(url.searchParams.get('overrides') ?? '{}');
-  url.searchParams.delete('scenario');
-  url.searchParams.delete('overrides');
-  history.replaceState(null, '', url);
-  return name === null ? null : getScenario(name, overrides);
-}
 
 async function startPreview(): Promise<void> {
   installBrowserAccommodations();
-  const requestedScenario = takeScenarioFromUrl();
   const scenario = requestedScenario ?? getScenario('nothing_found');
   const fakeAr = createFakeAr(bundledContent, {
     isSupported: scenario.isArSupported,

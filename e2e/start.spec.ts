@@ -52,6 +52,16 @@ test.describe('in a wide desktop window', () => {
   });
 });
 
+test('keeps a scenario’s changed progress after a reload', async ({ page }) => {
+  await openApp(page, 'nothing_found', { url: '/settings' });
+  await page.getByRole('radio', { name: 'Deutsch' }).tap();
+  await page.getByRole('heading', { name: 'Einstellungen' }).waitFor();
+
+  await page.reload();
+
+  await expect(page.getByRole('radio', { name: 'Deutsch' })).toBeChecked();
+});
+
 test('opens a sheet with reduced motion', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openApp(page, 'in_progress', { url: '/settings' });

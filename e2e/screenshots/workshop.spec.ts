@@ -11,7 +11,7 @@ async function tapRadio(page: Page, name: string) {
   await page.getByRole('radio', { name, exact: true }).tap();
 }
 
-/** Waits until the sheet has risen: a tap into a rising sheet would scroll the whole page. */
+/** Waits until the sheet has risen. */
 async function openSheet(page: Page, name: string) {
   await tapButton(page, name);
   await expect(page.getByRole('radiogroup', { name })).toBeInViewport({ ratio: 1 });
@@ -23,7 +23,8 @@ async function tapRadioAt(page: Page, groupName: string, index: number) {
 
 defineScreenshots('workshop editing', async ({ page, t, captureScreen }) => {
   await openApp(page, 'with_creations', { url: savedWorkUrl });
-  await captureScreen('workshop-ar-searching', 0);
+  await page.getByRole('button', { name: t('workshop.floor.confirm') }).waitFor();
+  await captureScreen('workshop-ar-searching', 300);
   await page.getByText(t('workshop.floor.detected.title')).waitFor();
   await captureScreen('workshop-ar-floor-detected');
   await tapButton(page, t('workshop.floor.confirm'));

@@ -23,22 +23,23 @@ export function SheetTitleBar({ title, onClose, onConfirm }: SheetTitleBarProps)
       <AppText role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </AppText>
-      <View style={styles.confirmSlot}>
-        {onConfirm && (
-          <IconButton
-            icon="checkmark"
-            variant="primary"
-            label={t('common.done')}
-            onPress={onConfirm}
-          />
-        )}
-      </View>
+      {onConfirm ? (
+        <IconButton
+          icon="checkmark"
+          variant="primary"
+          label={t('common.done')}
+          onPress={onConfirm}
+        />
+      ) : (
+        <View style={styles.spacer} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
-  confirmSlot: { width: sizes.touchTarget },
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  // Centres the title, and collapses before a long title wraps.
+  spacer: { width: sizes.touchTarget, flexShrink: 10_000 },
 });

@@ -19,6 +19,14 @@ const DEVICES = {
 
 const DEFAULT_SETTLE_MS = 900;
 
+function areVisibleImagesLoaded() {
+  return [...document.images].every((image) => {
+    const { top, left, bottom, right } = image.getBoundingClientRect();
+    const isVisible = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+    return image.complete || !isVisible;
+  });
+}
+
 interface ScreenshotContext {
   page: Page;
   language: Language;
@@ -51,6 +59,7 @@ export function defineScreenshots(
 
           async function captureScreen(name: string, settleMs = DEFAULT_SETTLE_MS) {
             await page.waitForTimeout(settleMs);
+            await page.waitForFunction(areVisibleImagesLoaded);
             await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
           }
 

@@ -25,6 +25,11 @@ declare module '*.hdr' {
   export default assetId;
 }
 
+declare module '*.lot' {
+  const assetId: number;
+  export default assetId;
+}
+
 declare module '*.ttf' {
   const assetId: number;
   export default assetId;

@@ -27,6 +27,7 @@ registerApp({
   thumbnailStorage: createDeviceThumbnailStorage(async (parts) =>
     renderDeviceThumbnail(await loadModelLibrary(), parts),
   ),
+  assetReader: deviceAssetReader,
   loadModelLibrary,
   getTimestamp: Date.now,
   generateId: randomUUID,

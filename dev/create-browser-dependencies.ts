@@ -28,6 +28,7 @@ export async function createBrowserDependencies(
     databaseFile: deviceDatabaseFile,
     keyValueStorage: createBrowserKeyValueStorage(),
     thumbnailStorage: await createBrowserThumbnailStorage(loadModelLibrary),
+    assetReader: browserAssetReader,
     loadModelLibrary,
     getTimestamp: Date.now,
     generateId: randomUUID,

@@ -2,6 +2,7 @@ import type { ContentPackage } from '@/domain/content';
 import type { Language } from '@/domain/language';
 
 import type { ArSession, ArViews } from './ar-session';
+import type { AssetReader } from './asset-reader';
 import type { CameraPermission } from './camera-permission';
 import type { KeyValueStorage } from './key-value-storage';
 import type { ModelLibraryLoader } from './model-library';
@@ -18,6 +19,7 @@ export interface AppDependencies {
   databaseFile: DatabaseFile;
   keyValueStorage: KeyValueStorage;
   thumbnailStorage: ThumbnailStorage;
+  assetReader: AssetReader;
   loadModelLibrary: ModelLibraryLoader;
   /** Returns milliseconds since the Unix epoch. */
   getTimestamp: () => number;

@@ -8,6 +8,7 @@ import { Backdrop } from '@/components/ui/backdrop';
 import { Card } from '@/components/ui/card';
 import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import { radii, spacing } from '@/constants/layout';
+import { useAnimationAsset } from '@/context/use-animation-asset';
 
 import type { TutorialCardContent } from './tutorial-cards';
 
@@ -18,18 +19,21 @@ interface TutorialCardProps extends TutorialCardContent {
 export function TutorialCard({ textKey, animation, isCurrent }: TutorialCardProps): ReactElement {
   const { t } = useTranslation();
   const isScreenVisible = useIsScreenVisible();
+  const loadedAnimation = useAnimationAsset(animation);
 
   return (
     <Card aria-hidden={!isCurrent} style={styles.card}>
       <ScrollView bounces={false} style={styles.clip} contentContainerStyle={styles.content}>
         <View style={styles.stage}>
           <Backdrop variant="stage" />
-          <LottieAnimation
-            source={animation}
-            isLooping
-            isPlaying={isCurrent && isScreenVisible}
-            style={StyleSheet.absoluteFill}
-          />
+          {loadedAnimation && (
+            <LottieAnimation
+              source={loadedAnimation}
+              isLooping
+              isPlaying={isCurrent && isScreenVisible}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
         </View>
         <View style={styles.texts}>
           <AppText role="heading" variant="title" align="center">

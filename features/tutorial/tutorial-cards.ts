@@ -1,19 +1,18 @@
-import type { AnimationObject } from 'lottie-react-native';
-
-import addAnimation from '@/assets/lottie/tutorial_build_1.json';
-import joinAnimation from '@/assets/lottie/tutorial_build_2.json';
-import shapeAnimation from '@/assets/lottie/tutorial_build_3.json';
-import signAnimation from '@/assets/lottie/tutorial_build_4.json';
-import artistAnimation from '@/assets/lottie/tutorial_search_1.json';
-import hintAnimation from '@/assets/lottie/tutorial_search_2.json';
-import scanAnimation from '@/assets/lottie/tutorial_search_3.json';
-import collectAnimation from '@/assets/lottie/tutorial_search_4.json';
+import addAnimation from '@/assets/lottie/tutorial_build_1.lot';
+import joinAnimation from '@/assets/lottie/tutorial_build_2.lot';
+import shapeAnimation from '@/assets/lottie/tutorial_build_3.lot';
+import signAnimation from '@/assets/lottie/tutorial_build_4.lot';
+import artistAnimation from '@/assets/lottie/tutorial_search_1.lot';
+import hintAnimation from '@/assets/lottie/tutorial_search_2.lot';
+import scanAnimation from '@/assets/lottie/tutorial_search_3.lot';
+import collectAnimation from '@/assets/lottie/tutorial_search_4.lot';
+import type { AssetId } from '@/domain/content';
 import type { TutorialTopic } from '@/domain/preferences';
 import type { tutorial } from '@/locales/en';
 
 export interface TutorialCardContent {
   textKey: keyof typeof tutorial.cards;
-  animation: AnimationObject;
+  animation: AssetId;
 }
 
 export const TUTORIAL_CARDS: Record<TutorialTopic, TutorialCardContent[]> = {

@@ -15,7 +15,7 @@ import type { AppDependencies } from '@/services/app-dependencies';
 import { bundledContent } from '@/services/bundled-content';
 import type { AppStores } from '@/store/create-app-stores';
 
-import { loadTestModelLibrary } from './load-test-model-library';
+import { diskAssetReader, loadTestModelLibrary } from './load-test-model-library';
 import { createSqliteDatabaseFile } from './sqlite-database-file';
 
 interface RenderAppOptions extends Partial<Scenario> {
@@ -43,6 +43,7 @@ export async function renderApp(scenarioName: string, options: RenderAppOptions 
     databaseFile: createSqliteDatabaseFile(),
     keyValueStorage: createMemoryKeyValueStorage(),
     thumbnailStorage: createMemoryThumbnailStorage(),
+    assetReader: diskAssetReader,
     loadModelLibrary: loadTestModelLibrary,
     getTimestamp: () => Date.now(),
     generateId: () => `id-${++idCount}`,

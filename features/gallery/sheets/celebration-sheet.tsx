@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import celebration from '@/assets/lottie/celebration.json';
+import celebration from '@/assets/lottie/celebration.lot';
 import { playSuccessHaptic } from '@/components/feedback';
 import { LottieAnimation } from '@/components/lottie-animation';
 import { Notice } from '@/components/notice-card';
@@ -19,6 +19,7 @@ import { colorTokens, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
+import { useAnimationAsset } from '@/context/use-animation-asset';
 import type { CollectibleObject } from '@/domain/content';
 
 const RING_TO_SCREEN_HEIGHT_RATIO = 0.38;
@@ -74,6 +75,7 @@ interface ObjectRingProps {
 
 /** The objects appear one after another around a medal, clockwise from the top. */
 function ObjectRing({ objects, size }: ObjectRingProps): ReactElement {
+  const confetti = useAnimationAsset(celebration);
   const objectSize = size * OBJECT_TO_RING_SIZE_RATIO;
   const medalSize = size * MEDAL_TO_RING_SIZE_RATIO;
   const radius = size * RADIUS_TO_RING_SIZE_RATIO;
@@ -81,7 +83,7 @@ function ObjectRing({ objects, size }: ObjectRingProps): ReactElement {
 
   return (
     <View aria-hidden style={[styles.ring, { width: size, height: size }]}>
-      <LottieAnimation source={celebration} style={styles.confetti} />
+      {confetti && <LottieAnimation source={confetti} style={styles.confetti} />}
       <View style={[styles.medal, { width: medalSize, height: medalSize }]}>
         <GradientFill name="gold" />
         <Icon name="trophy" size={medalSize / 2} />

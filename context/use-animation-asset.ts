@@ -1,0 +1,24 @@
+import type { AnimationObject } from 'lottie-react-native';
+import { useEffect, useState } from 'react';
+
+import type { AssetId } from '@/domain/content';
+
+import { useDependencies } from './dependencies-context';
+
+/**
+ * Reads a `.lot` asset: Lottie JSON that Metro ships as a file instead of compiling it into the
+ * bundle. Returns null while it loads, and after a failed read, because animations are decorative.
+ */
+export function useAnimationAsset(assetId: AssetId): AnimationObject | null {
+  const { assetReader } = useDependencies();
+  const [animation, setAnimation] = useState<AnimationObject | null>(null);
+
+  useEffect(() => {
+    assetReader.readText(assetId).then(
+      (json) => setAnimation(JSON.parse(json)),
+      () => setAnimation(null),
+    );
+  }, [assetReader, assetId]);
+
+  return animation;
+}

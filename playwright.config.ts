@@ -6,6 +6,7 @@ const port = Number(process.env.E2E_PORT ?? 8081);
 const baseURL = `http://localhost:${port}`;
 
 export default defineConfig({
+  globalSetup: './e2e/support/compile-preview.ts',
   timeout: 240_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,

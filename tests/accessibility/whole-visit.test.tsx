@@ -44,4 +44,4 @@ test('plays a whole visit by role and label, with no camera and no drag', async 
   await restartApp('/studio');
   await pressButton(/^Moon Walker/);
   expect(await screen.findByText(/3 parts/)).toBeOnTheScreen();
-}, 300_000);
+});

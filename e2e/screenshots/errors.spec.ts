@@ -20,3 +20,17 @@ defineScreenshots('errors', async ({ page, t, captureScreen }) => {
   await tapButton(page, t('errors.storage.erase'));
   await captureScreen('error-database-erase');
 });
+
+defineScreenshots('render error', async ({ page, t, captureScreen }) => {
+  await openApp(page, 'in_progress');
+  // React logs the provoked error, and Expo shows that log in a development overlay.
+  page.removeAllListeners('console');
+  await page.addStyleTag({ content: 'body > :not(#root) { display: none }' });
+
+  // The Studio formats dates while it renders.
+  await page.evaluate(() => Reflect.deleteProperty(Intl, 'DateTimeFormat'));
+  await tapButton(page, t('common.studio'));
+
+  await page.getByText(t('errors.render.title')).waitFor();
+  await captureScreen('error-render');
+});

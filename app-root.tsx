@@ -3,9 +3,9 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { useAppFonts } from '@/components/use-app-fonts';
 import { AppProviders } from '@/context/app-providers';
 import { StorageFailureScreen } from '@/features/errors/storage-failure-screen';
+import { useAppFonts } from '@/hooks/use-app-fonts';
 import { createI18n } from '@/locales/create-i18n';
 import type { AppDependencies } from '@/services/app-dependencies';
 import { DatabaseTooNewError, openStorage } from '@/services/open-storage';

@@ -2,16 +2,17 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
-const UI_DIRECTORIES = ['assets', 'locales', 'constants'];
+const UI_DIRECTORIES = ['assets', 'locales', 'constants', 'components', 'hooks'];
 
 // The `@/` paths that each directory may import: `values` freely, `types` with `import type`.
 const IMPORT_RULES = {
-  app: { values: [...UI_DIRECTORIES, 'features', 'components', 'context'], types: ['domain'] },
+  app: { values: [...UI_DIRECTORIES, 'features', 'context'], types: ['domain'] },
   features: {
-    values: [...UI_DIRECTORIES, 'components', 'context', 'store', 'domain', 'rendering/three'],
+    values: [...UI_DIRECTORIES, 'context', 'store', 'domain', 'rendering/three'],
     types: ['services'],
   },
-  components: { values: [...UI_DIRECTORIES, 'components'], types: ['domain'] },
+  components: { values: [...UI_DIRECTORIES, 'domain'], types: [] },
+  hooks: { values: [...UI_DIRECTORIES, 'context', 'store', 'domain'], types: ['services'] },
   constants: { values: ['constants'], types: [] },
   context: { values: ['context', 'store', 'domain', 'locales'], types: ['services'] },
   store: { values: ['store', 'domain'], types: ['services'] },

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { NoticeCard } from './notice-card';
 import { Button } from './ui/button';
-import { useAnnouncement } from './use-announcement';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface ArStartFailureNoticeProps {
   onRetry: () => void;

@@ -6,7 +6,7 @@ import { sizes, spacing } from '@/constants/layout';
 
 import type { IconName } from './ui/icon';
 import { Pill } from './ui/pill';
-import { useAnnouncement } from './use-announcement';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface CameraStatusPillProps {
   icon: IconName;

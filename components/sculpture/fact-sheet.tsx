@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { GradientFill } from '@/components/ui/gradient-fill';
-import { useHasLargeText } from '@/components/use-has-large-text';
-import { useIsNarrowScreen } from '@/components/use-is-narrow-screen';
 import { radii, spacing } from '@/constants/layout';
 import type { CollectibleObject, Fact, Sculpture } from '@/domain/content';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { formatDateAndRoom } from './format-date-and-room';

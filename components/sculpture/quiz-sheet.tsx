@@ -6,10 +6,10 @@ import { announceMessage, playErrorHaptic, playSuccessHaptic } from '@/component
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { useHasLargeText } from '@/components/use-has-large-text';
 import { colorTokens } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import type { Quiz, Sculpture } from '@/domain/content';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useLanguage, useLocalizeField } from '@/locales/use-language';
 
 import { QuizAnswer } from './quiz-answer';

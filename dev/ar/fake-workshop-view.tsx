@@ -1,9 +1,9 @@
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { useArState } from '@/context/use-ar-state';
-import { useModelLibrary } from '@/context/use-model-library';
 import type { CameraPose } from '@/domain/camera-pose';
+import { useArState } from '@/hooks/use-ar-state';
+import { useModelLibrary } from '@/hooks/use-model-library';
 import { FigureCanvas } from '@/rendering/three/figure-canvas';
 import { useCameraPoseReports } from '@/rendering/viro/session/use-frame-reports';
 import type { WorkshopViewProps } from '@/services/ar-session';

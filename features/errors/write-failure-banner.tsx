@@ -6,10 +6,10 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { useAnnouncement } from '@/components/use-announcement';
 import { colorTokens } from '@/constants/colors';
 import { contentColumn, spacing } from '@/constants/layout';
 import { useWriteQueueStore } from '@/context/stores-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 /**
  * Stays above every screen until a failed write has succeeded. Its height becomes the top inset of

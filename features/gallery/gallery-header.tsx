@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { TabScreenHeader } from '@/components/tab-screen-header';
 import { Badge } from '@/components/ui/badge';
-import { useProgressSummary } from '@/context/use-progress-summary';
 import { OBJECT_COUNT } from '@/domain/content';
 import type { ProgressSummary } from '@/domain/progress';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 
 export function GalleryHeader(): ReactElement {
   const { t } = useTranslation();

@@ -5,14 +5,14 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { announceMessage, playSuccessHaptic } from '@/components/feedback';
-import { useTabScreenInsets } from '@/components/use-tab-screen-insets';
 import { contentColumn, sizes, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useProgressStore } from '@/context/stores-context';
-import { useModelLibrary } from '@/context/use-model-library';
-import { useProgressSummary } from '@/context/use-progress-summary';
 import { OBJECT_COUNT, type CollectibleObject } from '@/domain/content';
 import type { ObjectStatus } from '@/domain/progress';
+import { useModelLibrary } from '@/hooks/use-model-library';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
+import { useTabScreenInsets } from '@/hooks/use-tab-screen-insets';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { GalleryHeader } from './gallery-header';

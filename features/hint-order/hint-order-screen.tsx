@@ -10,7 +10,7 @@ import { AppText } from '@/components/ui/app-text';
 import { contentColumn, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { usePreferencesStore } from '@/context/stores-context';
-import { useProgressSummary } from '@/context/use-progress-summary';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 
 import { HintRow } from './hint-row';
 import { MovableRow } from './movable-row';

@@ -9,9 +9,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
-import { useTabScreenInsets } from '@/components/use-tab-screen-insets';
 import { contentColumn, spacing } from '@/constants/layout';
-import { useProgressSummary } from '@/context/use-progress-summary';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
+import { useTabScreenInsets } from '@/hooks/use-tab-screen-insets';
 
 import { BrandHeader } from './brand-header';
 import { HintCard } from './hint-card';

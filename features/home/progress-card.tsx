@@ -11,8 +11,8 @@ import { colorTokens, type ColorToken } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { useProgressStore } from '@/context/stores-context';
-import { useProgressSummary } from '@/context/use-progress-summary';
 import type { CollectibleObject } from '@/domain/content';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 
 import { ProgressRings } from './progress-rings';
 import { useIsCompactLayout } from './use-is-compact-layout';

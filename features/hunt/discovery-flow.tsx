@@ -8,10 +8,10 @@ import { Backdrop } from '@/components/ui/backdrop';
 import { showToast } from '@/components/ui/toast';
 import { durationsMs } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
-import { useQuizHandlers } from '@/context/use-quiz-handlers';
 import type { CollectibleObject, Quiz, Sculpture } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
 import { getSculptureFacts } from '@/domain/sculpture-facts';
+import { useQuizHandlers } from '@/hooks/use-quiz-handlers';
 
 import { FoundReward } from './overlay/found-reward';
 

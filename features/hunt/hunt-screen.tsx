@@ -7,15 +7,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TrackingWarningPill } from '@/components/camera-status-pill';
 import { announceMessage, playSuccessHaptic } from '@/components/feedback';
-import { useHasLargeText } from '@/components/use-has-large-text';
 import { colorTokens } from '@/constants/colors';
 import { contentColumn, sizes, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { useProgressStore } from '@/context/stores-context';
-import { useProgressSummary } from '@/context/use-progress-summary';
 import { findById } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
 import { getLockedObject, type ScanResult } from '@/domain/tracking/scan-result';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { DiscoveryFlow, type Discovery } from './discovery-flow';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { useIsScreenVisible } from '@/components/use-is-screen-visible';
-import { useArState } from '@/context/use-ar-state';
-import { useArSupport } from '@/context/use-ar-support';
-import { useCameraAccess } from '@/context/use-camera-access';
+import { useArState } from '@/hooks/use-ar-state';
+import { useArSupport } from '@/hooks/use-ar-support';
+import { useCameraAccess } from '@/hooks/use-camera-access';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 
 type CameraProblem = 'unsupported' | 'undetermined' | 'denied' | 'startFailure';
 

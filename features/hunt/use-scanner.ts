@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 
 import { useDependencies } from '@/context/dependencies-context';
 import { useProgressStore } from '@/context/stores-context';
-import { useArState } from '@/context/use-ar-state';
 import type { Sculpture } from '@/domain/content';
 import { getScanResult, type ScanResult } from '@/domain/tracking/scan-result';
 import { STABLE_TRACKING_MS, type RecognizedMarker } from '@/domain/tracking/tracking-state';
+import { useArState } from '@/hooks/use-ar-state';
 
 export interface Scanner {
   /** The result for the typed plaque code, else for the marker in view. */

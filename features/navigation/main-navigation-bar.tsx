@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useTabScreenInsets } from '@/components/use-tab-screen-insets';
 import { colorTokens, gradients, shadows } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
+import { useTabScreenInsets } from '@/hooks/use-tab-screen-insets';
 
 import { NavigationBarButton } from './navigation-bar-button';
 

@@ -5,8 +5,8 @@ import { Notice } from '@/components/notice-card';
 import { Button } from '@/components/ui/button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { showToast } from '@/components/ui/toast';
-import { useAnnouncement } from '@/components/use-announcement';
 import { useStores } from '@/context/stores-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface ResetSheetProps {
   onClose: () => void;

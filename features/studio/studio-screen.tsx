@@ -5,10 +5,10 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { TabScreenHeader } from '@/components/tab-screen-header';
 import { Button } from '@/components/ui/button';
-import { useTabScreenInsets } from '@/components/use-tab-screen-insets';
 import { colorTokens } from '@/constants/colors';
 import { useCreationsStore } from '@/context/stores-context';
 import { MAX_CREATION_COUNT, type Creation } from '@/domain/creation';
+import { useTabScreenInsets } from '@/hooks/use-tab-screen-insets';
 
 import { CreationMenuSheet } from './actions/creation-menu-sheet';
 import { useCreationActions } from './actions/use-creation-actions';

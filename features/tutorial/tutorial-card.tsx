@@ -6,9 +6,9 @@ import { LottieAnimation } from '@/components/lottie-animation';
 import { AppText } from '@/components/ui/app-text';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Card } from '@/components/ui/card';
-import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import { radii, spacing } from '@/constants/layout';
-import { useAnimationAsset } from '@/context/use-animation-asset';
+import { useAnimationAsset } from '@/hooks/use-animation-asset';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 
 import type { TutorialCardContent } from './tutorial-cards';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useNoticesStore } from '@/context/stores-context';
-import { useArSupport } from '@/context/use-ar-support';
-import { useCameraAccess, type CameraAccess } from '@/context/use-camera-access';
+import { useArSupport } from '@/hooks/use-ar-support';
+import { useCameraAccess, type CameraAccess } from '@/hooks/use-camera-access';
 
 type WorkshopMode = 'stage' | 'ar';
 

@@ -8,11 +8,11 @@ import { ArStartFailureNotice } from '@/components/ar-start-failure-notice';
 import { CameraAccessNotice } from '@/components/camera-access-notice';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
-import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
-import { useArState } from '@/context/use-ar-state';
-import { useProgressSummary } from '@/context/use-progress-summary';
+import { useArState } from '@/hooks/use-ar-state';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 import type { ModelLibrary } from '@/services/model-library';
 import type { EditTransaction } from '@/store/workshop/workshop-store';
 

@@ -13,8 +13,8 @@ import { NoticeScreen } from '@/components/notice-screen';
 import { ScreenHeader } from '@/components/screen-header';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
-import { useModelLibrary } from '@/context/use-model-library';
 import { MAX_CREATION_COUNT } from '@/domain/creation';
+import { useModelLibrary } from '@/hooks/use-model-library';
 
 import { useOpenedCreation, type CreationRequest } from './use-opened-creation';
 import { WorkshopEditor } from './workshop-editor';

@@ -4,12 +4,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import collectBurst from '@/assets/lottie/collect_burst.json';
 import { LottieAnimation } from '@/components/lottie-animation';
-import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import { useContent } from '@/context/dependencies-context';
 import { useProgressStore } from '@/context/stores-context';
-import { useProgressSummary } from '@/context/use-progress-summary';
 import type { CollectibleObject } from '@/domain/content';
 import type { ObjectStatus } from '@/domain/progress';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { ObjectGridCanvas } from '@/rendering/three/object-grid-canvas';
 import type { ModelLibrary } from '@/services/model-library';
 

@@ -14,13 +14,13 @@ import { Button } from '@/components/ui/button';
 import { GradientFill } from '@/components/ui/gradient-fill';
 import { Icon } from '@/components/ui/icon';
 import { ModalSheet } from '@/components/ui/modal-sheet';
-import { useAnnouncement } from '@/components/use-announcement';
 import { colorTokens, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
-import { useAnimationAsset } from '@/context/use-animation-asset';
 import type { CollectibleObject } from '@/domain/content';
+import { useAnimationAsset } from '@/hooks/use-animation-asset';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 const RING_TO_SCREEN_HEIGHT_RATIO = 0.38;
 const OBJECT_TO_RING_SIZE_RATIO = 0.165;

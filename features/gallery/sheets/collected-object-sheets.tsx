@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { FactSheet } from '@/components/sculpture/fact-sheet';
 import { QuizSheet } from '@/components/sculpture/quiz-sheet';
 import { useContent } from '@/context/dependencies-context';
-import type { ModelLibraryState } from '@/context/use-model-library';
-import { useQuizHandlers } from '@/context/use-quiz-handlers';
 import { findById, getById, type CollectibleObject } from '@/domain/content';
 import { getSculptureFacts } from '@/domain/sculpture-facts';
+import type { ModelLibraryState } from '@/hooks/use-model-library';
+import { useQuizHandlers } from '@/hooks/use-quiz-handlers';
 
 import { ObjectDetailSheet } from './object-detail-sheet';
 

@@ -13,8 +13,8 @@ import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { usePreferencesStore } from '@/context/stores-context';
-import { useProgressSummary } from '@/context/use-progress-summary';
 import { getById, type CollectibleObject } from '@/domain/content';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { ObjectStage } from './object-stage';

@@ -7,11 +7,11 @@ import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import type { IconName } from '@/components/ui/icon';
 import { ModalSheet } from '@/components/ui/modal-sheet';
-import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import { spacing } from '@/constants/layout';
-import type { ModelLibraryState } from '@/context/use-model-library';
 import type { CollectibleObject, ObjectKind, Sculpture } from '@/domain/content';
 import { ModelFailureRow } from '@/features/gallery/model-failure-row';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+import type { ModelLibraryState } from '@/hooks/use-model-library';
 import { useLocalizeField } from '@/locales/use-language';
 import { ObjectViewer } from '@/rendering/three/object-viewer';
 

@@ -8,10 +8,10 @@ import foundGlow from '@/assets/lottie/found_glow.json';
 import { playTickHaptic } from '@/components/feedback';
 import { LottieAnimation } from '@/components/lottie-animation';
 import { Touchable } from '@/components/ui/touchable';
-import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import { colorTokens } from '@/constants/colors';
 import type { AssetId } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 
 import { StabilityRing } from './stability-ring';
 

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
-import { useProgressSummary } from '@/context/use-progress-summary';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 
 /** Replaces the hint once no object is locked. */
 export function AllFoundPanel(): ReactElement {

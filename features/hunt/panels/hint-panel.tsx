@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { useIsNarrowScreen } from '@/components/use-is-narrow-screen';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { getById, type CollectibleObject } from '@/domain/content';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useLocalizeField } from '@/locales/use-language';
 
 interface HintPanelProps {

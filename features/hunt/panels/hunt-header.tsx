@@ -6,7 +6,7 @@ import { navigateBack } from '@/components/navigate-back';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { sizes, spacing } from '@/constants/layout';
-import { useProgressSummary } from '@/context/use-progress-summary';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 
 interface HuntHeaderProps {
   /** Omitted while a notice offers the same action. */

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { CameraStatusPill } from '@/components/camera-status-pill';
 import { Button } from '@/components/ui/button';
-import { useAnnouncement } from '@/components/use-announcement';
 import type { ScanResult } from '@/domain/tracking/scan-result';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLocalizeField } from '@/locales/use-language';
 
 interface ScanPromptProps {

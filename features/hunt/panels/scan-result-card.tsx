@@ -7,11 +7,11 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { useAnnouncement } from '@/components/use-announcement';
 import { spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
 import { getById, type CollectibleObject, type Sculpture } from '@/domain/content';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLocalizeField } from '@/locales/use-language';
 
 interface ScanResultCardProps {

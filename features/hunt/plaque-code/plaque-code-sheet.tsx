@@ -6,12 +6,12 @@ import { playErrorHaptic } from '@/components/feedback';
 import { AppText } from '@/components/ui/app-text';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { SheetTitleBar } from '@/components/ui/sheet-title-bar';
-import { useAnnouncement } from '@/components/use-announcement';
 import { colorTokens } from '@/constants/colors';
 import { textStyles } from '@/constants/fonts';
 import { radii, sizes, spacing } from '@/constants/layout';
 import type { Sculpture } from '@/domain/content';
 import { isValidPlaqueCode, PLAQUE_CODE_LENGTH } from '@/domain/plaque-code';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { Keypad } from './keypad';
 

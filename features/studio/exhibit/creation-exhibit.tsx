@@ -14,13 +14,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
-import { useAnnouncement } from '@/components/use-announcement';
 import { colorTokens } from '@/constants/colors';
 import { contentColumn, radii, sizes, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
-import { useModelLibrary } from '@/context/use-model-library';
 import type { Creation, Part } from '@/domain/creation';
 import { returnToStudio } from '@/features/studio/studio-navigation';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useModelLibrary } from '@/hooks/use-model-library';
 
 import { CreationFigure } from './creation-figure';
 import { ExhibitCaption } from './exhibit-caption';

@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ModelLoadNotice } from '@/components/model-load-notice';
-import { useIsScreenVisible } from '@/components/use-is-screen-visible';
-import type { ModelLibraryState } from '@/context/use-model-library';
 import type { Part } from '@/domain/creation';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+import type { ModelLibraryState } from '@/hooks/use-model-library';
 import { FigureViewer } from '@/rendering/three/figure-viewer';
 
 interface CreationFigureProps {

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { ModelLoadNotice } from '@/components/model-load-notice';
 import { Backdrop } from '@/components/ui/backdrop';
 import { radii, spacing } from '@/constants/layout';
-import { useModelLibrary } from '@/context/use-model-library';
 import type { Part } from '@/domain/creation';
 import type { CreationNames } from '@/domain/names';
 import { CreationFigure } from '@/features/studio/exhibit/creation-figure';
+import { useModelLibrary } from '@/hooks/use-model-library';
 
 import { LabelPreview } from './label-preview';
 

@@ -4,11 +4,11 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
-import { useAnnouncement } from '@/components/use-announcement';
 import { colorTokens } from '@/constants/colors';
 import { fontNames, MAX_FONT_SCALE, textStyles } from '@/constants/fonts';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { getNameLength, MAX_NAME_LENGTHS, type NameError, type NameField } from '@/domain/names';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 // `maxLength` counts UTF-16 code units, so it only bounds a paste. The longest emoji has 15.
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { useIsScreenVisible } from '@/components/use-is-screen-visible';
 import { useCreationsStore, useThumbnailsStore } from '@/context/stores-context';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 
 /** Renders missing thumbnails, only while the screen is visible: iOS blocks GL in the background. */
 export function useThumbnailRefresh(): void {

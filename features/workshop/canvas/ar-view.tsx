@@ -1,9 +1,9 @@
 import { useCallback, useLayoutEffect, type ReactElement } from 'react';
 
 import { useDependencies } from '@/context/dependencies-context';
-import { useArState } from '@/context/use-ar-state';
 import type { CameraPose } from '@/domain/camera-pose';
 import { useEditorStores, useWorkshopStore } from '@/features/workshop/workshop-context';
+import { useArState } from '@/hooks/use-ar-state';
 
 export function ArView(): ReactElement {
   const { WorkshopView } = useDependencies().arViews;

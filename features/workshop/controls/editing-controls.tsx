@@ -10,8 +10,8 @@ import { Button } from '@/components/ui/button';
 import { colorTokens, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
-import { useArState } from '@/context/use-ar-state';
 import { useViewStore, useWorkshopStore } from '@/features/workshop/workshop-context';
+import { useArState } from '@/hooks/use-ar-state';
 
 import { ObjectTray } from './object-tray';
 import { PartActionBar, type PartActionBarProps } from './part-action-bar';

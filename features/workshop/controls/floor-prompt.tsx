@@ -7,11 +7,11 @@ import { TrackingWarningPill } from '@/components/camera-status-pill';
 import { playTickHaptic } from '@/components/feedback';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { useAnnouncement } from '@/components/use-announcement';
 import { colorTokens } from '@/constants/colors';
 import { contentColumn, radii, spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
-import { useArState } from '@/context/use-ar-state';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useArState } from '@/hooks/use-ar-state';
 
 /** Guides the visitor until the figure stands on the floor. The AR view draws the reticle. */
 export function FloorPrompt(): ReactElement {

@@ -7,12 +7,12 @@ import { useSharedValue } from 'react-native-reanimated';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { useAnnouncement } from '@/components/use-announcement';
 import { colorTokens } from '@/constants/colors';
 import { contentColumn, radii, sizes, spacing } from '@/constants/layout';
-import { useProgressSummary } from '@/context/use-progress-summary';
 import type { CollectibleObject } from '@/domain/content';
 import { useWorkshopStore } from '@/features/workshop/workshop-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { isAtPartLimit } from '@/store/workshop/edit-refusals';
 
 import { TrayTile } from './tray-tile';

@@ -8,10 +8,10 @@ import { navigateBack } from '@/components/navigate-back';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { showToast } from '@/components/ui/toast';
-import { useIsNarrowScreen } from '@/components/use-is-narrow-screen';
 import { spacing } from '@/constants/layout';
 import type { WorkshopModeState } from '@/features/workshop/use-workshop-mode';
 import { useEditorStores, useWorkshopStore } from '@/features/workshop/workshop-context';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 import { SegmentedControl } from './segmented-control';
 import { useRefusalToast } from './use-refusal-toast';

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import type { AssetId } from '@/domain/content';
 
-import { useDependencies } from './dependencies-context';
+import { useDependencies } from '@/context/dependencies-context';
 
 /**
  * Reads a `.lot` asset: Lottie JSON that Metro ships as a file instead of compiling it into the

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import type { CameraPermissionStatus } from '@/services/camera-permission';
 
-import { useDependencies } from './dependencies-context';
+import { useDependencies } from '@/context/dependencies-context';
 
 export interface CameraAccess {
   status: CameraPermissionStatus | 'checking';

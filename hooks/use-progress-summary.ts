@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { getProgressSummary, type ProgressSummary } from '@/domain/progress';
 
-import { useContent } from './dependencies-context';
-import { usePreferencesStore, useProgressStore } from './stores-context';
+import { useContent } from '@/context/dependencies-context';
+import { usePreferencesStore, useProgressStore } from '@/context/stores-context';
 
 export function useProgressSummary(): ProgressSummary {
   const { objects } = useContent();

@@ -1,4 +1,4 @@
-import { useProgressStore } from './stores-context';
+import { useProgressStore } from '@/context/stores-context';
 
 interface QuizHandlers {
   onAnswer: (isCorrect: boolean) => void;

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import type { ArState } from '@/domain/tracking/ar-state';
 
-import { useDependencies } from './dependencies-context';
+import { useDependencies } from '@/context/dependencies-context';
 
 export function useArState(): ArState {
   const { arSession } = useDependencies();

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { announceMessage } from './feedback';
+import { announceMessage } from '@/components/feedback';
 
 /** Announces `message` to screen readers on mount and whenever it changes. Null is silent. */
 export function useAnnouncement(message: string | null): void {

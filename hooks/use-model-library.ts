@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { ModelLibrary } from '@/services/model-library';
 
-import { useDependencies } from './dependencies-context';
+import { useDependencies } from '@/context/dependencies-context';
 
 export type ModelLibraryState =
   | { status: 'loading' }

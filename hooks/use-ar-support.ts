@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useDependencies } from './dependencies-context';
+import { useDependencies } from '@/context/dependencies-context';
 
 export type ArSupport = 'checking' | 'supported' | 'unsupported';
 

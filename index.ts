@@ -30,5 +30,6 @@ registerApp({
   assetReader: deviceAssetReader,
   loadModelLibrary,
   getTimestamp: Date.now,
+  getMonotonicTime: () => performance.now(),
   generateId: randomUUID,
 });

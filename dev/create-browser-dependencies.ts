@@ -31,6 +31,7 @@ export async function createBrowserDependencies(
     assetReader: browserAssetReader,
     loadModelLibrary,
     getTimestamp: Date.now,
+    getMonotonicTime: () => performance.now(),
     generateId: randomUUID,
   };
 }

@@ -23,5 +23,7 @@ export interface AppDependencies {
   loadModelLibrary: ModelLibraryLoader;
   /** Returns milliseconds since the Unix epoch. */
   getTimestamp: () => number;
+  /** Returns milliseconds since an arbitrary origin. Setting the device's clock does not change it. */
+  getMonotonicTime: () => number;
   generateId: () => string;
 }

@@ -46,6 +46,7 @@ export async function renderApp(scenarioName: string, options: RenderAppOptions 
     assetReader: diskAssetReader,
     loadModelLibrary: loadTestModelLibrary,
     getTimestamp: () => Date.now(),
+    getMonotonicTime: () => performance.now(),
     generateId: () => `id-${++idCount}`,
     ...replacedDependencies,
   };

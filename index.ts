@@ -12,9 +12,13 @@ import { deviceDatabaseFile } from '@/services/device/database-file';
 import { createDeviceKeyValueStorage } from '@/services/device/key-value-storage';
 import { getDeviceLanguage } from '@/services/device/language';
 import { createDeviceThumbnailStorage } from '@/services/device/thumbnail-storage';
+import { createErrorLog } from '@/services/error-log';
 
 import { registerApp } from './register-app';
 
+const settingsStorage = createDeviceKeyValueStorage('settings');
+const errorLog = createErrorLog(settingsStorage, Date.now);
+const { logError } = errorLog;
 const loadModelLibrary = createModelLibraryLoader(bundledContent, deviceAssetReader);
 
 registerApp({
@@ -23,7 +27,10 @@ registerApp({
   ...createViroAr(bundledContent),
   cameraPermission: deviceCameraPermission,
   databaseFile: deviceDatabaseFile,
-  keyValueStorage: createDeviceKeyValueStorage(),
+  keyValueStorage: createDeviceKeyValueStorage('default'),
+  settingsStorage,
+  errorLog,
+  logError,
   thumbnailStorage: createDeviceThumbnailStorage(async (parts) =>
     renderDeviceThumbnail(await loadModelLibrary(), parts),
   ),

@@ -5,6 +5,7 @@ import type { AppDependencies } from '@/services/app-dependencies';
 import { bundledContent } from '@/services/bundled-content';
 import { deviceDatabaseFile } from '@/services/device/database-file';
 import { getDeviceLanguage } from '@/services/device/language';
+import { createErrorLog } from '@/services/error-log';
 
 import type { FakeAr } from './ar/create-fake-ar';
 import { browserAssetReader } from './rendering/browser-asset-reader';
@@ -17,6 +18,8 @@ export async function createBrowserDependencies(
   scenario: Scenario,
   { arSession, arViews }: FakeAr,
 ): Promise<AppDependencies> {
+  const settingsStorage = createBrowserKeyValueStorage('settings');
+  const errorLog = createErrorLog(settingsStorage, Date.now);
   const loadModelLibrary = createModelLibraryLoader(bundledContent, browserAssetReader);
 
   return {
@@ -26,7 +29,10 @@ export async function createBrowserDependencies(
     arViews,
     cameraPermission: createFakeCameraPermission(scenario.cameraStatus),
     databaseFile: deviceDatabaseFile,
-    keyValueStorage: createBrowserKeyValueStorage(),
+    keyValueStorage: createBrowserKeyValueStorage('default'),
+    settingsStorage,
+    errorLog,
+    logError: errorLog.logError,
     thumbnailStorage: await createBrowserThumbnailStorage(loadModelLibrary),
     assetReader: browserAssetReader,
     loadModelLibrary,

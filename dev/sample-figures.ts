@@ -14,6 +14,7 @@ function createParts(sampleParts: SamplePart[]): Part[] {
     creationId: 'sample',
     surfaceId: null,
     parentPartId: parentIndex === undefined ? null : `part-${parentIndex}`,
+    twinPartId: null,
     rotation: [0, 0, 0, 1],
     scale: 1,
     order,

@@ -12,15 +12,33 @@ export function createDraft(id: string, createdAt: number): Creation {
     status: 'draft',
     createdAt,
     updatedAt: createdAt,
+    builtAt: createdAt,
+    copyNumber: null,
+    frontAzimuthRad: 0,
     thumbnailPath: null,
   };
 }
 
-/** Sorts by descending `updatedAt`. `id` breaks ties, so that a restart keeps the order. */
+/** Sorts by descending `builtAt`. `id` breaks ties, so that a restart keeps the order. */
 export function sortNewestFirst(creations: readonly Creation[]): Creation[] {
   return [...creations].sort(
-    (first, second) => second.updatedAt - first.updatedAt || (first.id < second.id ? 1 : -1),
+    (first, second) => second.builtAt - first.builtAt || (first.id < second.id ? 1 : -1),
   );
+}
+
+/** Returns the number for a new copy of `original`: one more than any copy of the same title. */
+export function getNextCopyNumber(creations: readonly Creation[], original: Creation): number {
+  const sameTitleCreations = creations.filter(({ title }) => title === original.title);
+  return Math.max(0, ...sameTitleCreations.map(({ copyNumber }) => copyNumber ?? 0)) + 1;
+}
+
+/** A copy that gets a title of its own loses its `copyNumber`. */
+export function applyNames(
+  creation: Creation,
+  names: Pick<Creation, 'title' | 'artistName'>,
+): Creation {
+  const copyNumber = names.title === creation.title ? creation.copyNumber : null;
+  return { ...creation, ...names, copyNumber };
 }
 
 export function assertPartCount({ status }: Creation, partCount: number): void {
@@ -32,7 +50,7 @@ export function assertPartCount({ status }: Creation, partCount: number): void {
   }
 }
 
-/** Copies `parts` into the creation `creationId`, with new ids and the same joins. */
+/** Copies `parts` into the creation `creationId`, with new ids and the same joins and twins. */
 export function copyParts(
   parts: readonly Part[],
   creationId: string,
@@ -44,5 +62,6 @@ export function copyParts(
     id: copyIds[part.id],
     creationId,
     parentPartId: part.parentPartId === null ? null : copyIds[part.parentPartId],
+    twinPartId: part.twinPartId === null ? null : copyIds[part.twinPartId],
   }));
 }

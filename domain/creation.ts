@@ -9,8 +9,16 @@ export interface Creation {
   title: string | null;
   artistName: string | null;
   status: 'draft' | 'finished';
+  /** The date that the visitor sees. */
   createdAt: number;
+  /** The last change of any field. */
   updatedAt: number;
+  /** The last change of the parts, or the signing. It orders the Studio. */
+  builtAt: number;
+  /** Counts from 1 among the copies that share a title. Null for an original. */
+  copyNumber: number | null;
+  /** The camera's angle about the Y axis from which the figure is shown. 0 looks from +Z. */
+  frontAzimuthRad: number;
   /** A file name without a directory: iOS changes the document directory between installs. */
   thumbnailPath: string | null;
 }
@@ -24,9 +32,27 @@ export interface Part {
   surfaceId: string | null;
   /** The part that this part is joined to. */
   parentPartId: string | null;
+  /** The other part of a mirrored pair, which names this part in turn. */
+  twinPartId: string | null;
   position: Vector3Tuple;
   rotation: QuaternionTuple;
   /** Multiplies the object's default size. */
   scale: number;
   order: number;
+}
+
+/** Returns an unjoined part of default size at the origin, with `fields` applied. */
+export function createPart(
+  fields: Pick<Part, 'id' | 'creationId' | 'objectId'> & Partial<Part>,
+): Part {
+  return {
+    surfaceId: null,
+    parentPartId: null,
+    twinPartId: null,
+    position: [0, 0, 0],
+    rotation: [0, 0, 0, 1],
+    scale: 1,
+    order: 0,
+    ...fields,
+  };
 }

@@ -4,6 +4,7 @@ import type { Language } from '@/domain/language';
 import type { ArSession, ArViews } from './ar-session';
 import type { AssetReader } from './asset-reader';
 import type { CameraPermission } from './camera-permission';
+import type { ErrorLog, LogError } from './error-log';
 import type { KeyValueStorage } from './key-value-storage';
 import type { ModelLibraryLoader } from './model-library';
 import type { DatabaseFile } from './sql-connection';
@@ -17,7 +18,12 @@ export interface AppDependencies {
   arViews: ArViews;
   cameraPermission: CameraPermission;
   databaseFile: DatabaseFile;
+  /** Holds the visitor's preferences, and is erased with the visitor. */
   keyValueStorage: KeyValueStorage;
+  /** Holds the device settings and the error log, which outlive a visitor. */
+  settingsStorage: KeyValueStorage;
+  errorLog: ErrorLog;
+  logError: LogError;
   thumbnailStorage: ThumbnailStorage;
   assetReader: AssetReader;
   loadModelLibrary: ModelLibraryLoader;

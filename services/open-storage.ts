@@ -1,8 +1,10 @@
+import { findById } from '@/domain/content';
 import type { Creation } from '@/domain/creation';
 import { sortNewestFirst } from '@/domain/creation-rules';
 import type { Preferences } from '@/domain/preferences';
 import { createObjectStates, type ObjectStates } from '@/domain/progress';
 import type { QuizResults } from '@/domain/quiz';
+import { addSculpturesOfFoundObjects, type SeenSculptures } from '@/domain/seen-sculptures';
 
 import type { AppDependencies } from './app-dependencies';
 import { createCreationRepository, type CreationRepository } from './database/creation-repository';
@@ -17,6 +19,7 @@ interface SavedData {
   preferences: Preferences;
   objectStates: ObjectStates;
   quizResults: QuizResults;
+  seenSculptures: SeenSculptures;
   creations: Creation[];
 }
 
@@ -28,11 +31,13 @@ export interface AppStorage {
 }
 
 /** Rejects with `DatabaseTooNewError` or the cause, with the connection closed and no data lost. */
-export async function openStorage({
-  content,
-  databaseFile,
-  keyValueStorage,
-}: Pick<AppDependencies, 'content' | 'databaseFile' | 'keyValueStorage'>): Promise<AppStorage> {
+export async function openStorage(
+  dependencies: Pick<
+    AppDependencies,
+    'content' | 'databaseFile' | 'keyValueStorage' | 'settingsStorage' | 'logError'
+  >,
+): Promise<AppStorage> {
+  const { content, databaseFile } = dependencies;
   const connection = await databaseFile.openConnection();
   try {
     await connection.execAsync('PRAGMA journal_mode = WAL');
@@ -40,15 +45,24 @@ export async function openStorage({
     // Enabled after the migrations, so that rebuilding Creation in one cannot cascade to Part.
     await connection.execAsync('PRAGMA foreign_keys = ON');
 
-    const preferencesRepository = createPreferencesRepository(keyValueStorage);
+    const preferencesRepository = createPreferencesRepository(dependencies);
     const progressRepository = createProgressRepository(connection);
     const creationRepository = createCreationRepository(connection);
 
     const objectIds = content.objects.map((object) => object.id);
     const quizResults = await progressRepository.loadQuizResults();
+    const objectStates = createObjectStates(objectIds, await progressRepository.loadObjectStates());
+    const seenEntries = (await progressRepository.loadSeenSculptures())
+      .filter(({ sculptureId }) => findById(content.sculptures, sculptureId))
+      .map((seenSculpture) => [seenSculpture.sculptureId, seenSculpture]);
     const savedData: SavedData = {
       preferences: preferencesRepository.loadPreferences(objectIds),
-      objectStates: createObjectStates(objectIds, await progressRepository.loadObjectStates()),
+      objectStates,
+      seenSculptures: addSculpturesOfFoundObjects(
+        Object.fromEntries(seenEntries),
+        content.objects,
+        objectStates,
+      ),
       quizResults: Object.fromEntries(quizResults.map((result) => [result.quizId, result])),
       creations: sortNewestFirst(await creationRepository.loadCreations()),
     };

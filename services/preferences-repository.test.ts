@@ -1,5 +1,5 @@
 import { createMemoryKeyValueStorage } from '@/dev/storage/memory-key-value-storage';
-import { createDefaultPreferences } from '@/domain/preferences';
+import { parsePreferences } from '@/domain/preferences';
 
 import { createPreferencesRepository, PREFERENCES_KEY } from './preferences-repository';
 
@@ -8,7 +8,11 @@ const OBJECT_IDS = ['sphere', 'cone', 'ring'];
 function loadStoredJson(json: string) {
   const storage = createMemoryKeyValueStorage();
   storage.setString(PREFERENCES_KEY, json);
-  return createPreferencesRepository(storage).loadPreferences(OBJECT_IDS);
+  return createPreferencesRepository({
+    keyValueStorage: storage,
+    settingsStorage: createMemoryKeyValueStorage(),
+    logError: jest.fn(),
+  }).loadPreferences(OBJECT_IDS);
 }
 
 test.each([
@@ -20,7 +24,7 @@ test.each([
   '[]',
   '{"language":"fr","searchTutorialDone":"yes","buildTutorialDone":1,"hintOrder":{},"lastArtistName":7}',
 ])('falls back to the defaults for the stored value %p', (json) => {
-  expect(loadStoredJson(json)).toEqual(createDefaultPreferences(OBJECT_IDS));
+  expect(loadStoredJson(json)).toEqual(parsePreferences({}, OBJECT_IDS));
 });
 
 test('keeps a valid field beside a corrupt one', () => {
@@ -32,7 +36,7 @@ test('keeps a valid field beside a corrupt one', () => {
 
 test('reads the known fields of a later format version', () => {
   expect(loadStoredJson('{"version":2,"language":"de","theme":"dark"}')).toEqual({
-    ...createDefaultPreferences(OBJECT_IDS),
+    ...parsePreferences({}, OBJECT_IDS),
     language: 'de',
   });
 });

@@ -1,10 +1,10 @@
-import { reconcileHintOrder } from '@/domain/hint-order';
-import { LANGUAGES } from '@/domain/language';
-import type { Preferences } from '@/domain/preferences';
+import { parsePreferences, pickPreferences, type Preferences } from '@/domain/preferences';
 
+import type { AppDependencies } from './app-dependencies';
 import type { KeyValueStorage } from './key-value-storage';
 
 export const PREFERENCES_KEY = 'playerProgress';
+const DEVICE_SETTINGS_KEY = 'deviceSettings';
 const PREFERENCES_VERSION = 1;
 
 export interface PreferencesRepository {
@@ -13,45 +13,47 @@ export interface PreferencesRepository {
   savePreferences(preferences: Preferences, updatedAt: number): void;
 }
 
-/** The stored JSON document. One key holds all fields, which makes each write atomic. */
-interface PlayerProgress extends Preferences {
-  version: number;
-  updatedAt: number;
-}
+/** Each storage holds one JSON document, which makes its write atomic. */
+export function createPreferencesRepository({
+  keyValueStorage,
+  settingsStorage,
+  logError,
+}: Pick<
+  AppDependencies,
+  'keyValueStorage' | 'settingsStorage' | 'logError'
+>): PreferencesRepository {
+  function readDocument(storage: KeyValueStorage, key: string): object {
+    const json = storage.getString(key) ?? '{}';
+    try {
+      return { ...JSON.parse(json) };
+    } catch (error) {
+      logError('preferences.parse', error);
+      return {};
+    }
+  }
 
-export function createPreferencesRepository(storage: KeyValueStorage): PreferencesRepository {
   return {
-    loadPreferences(objectIds) {
-      const { language, searchTutorialDone, buildTutorialDone, hintOrder, lastArtistName } =
-        parseDocument(storage.getString(PREFERENCES_KEY) ?? '{}');
-      return {
-        language: LANGUAGES.find((candidate) => candidate === language) ?? null,
-        searchTutorialDone: searchTutorialDone === true,
-        buildTutorialDone: buildTutorialDone === true,
-        hintOrder: reconcileHintOrder(Array.isArray(hintOrder) ? hintOrder : [], objectIds),
-        lastArtistName: typeof lastArtistName === 'string' ? lastArtistName : '',
-      };
-    },
+    loadPreferences: (objectIds) =>
+      parsePreferences(
+        {
+          ...readDocument(keyValueStorage, PREFERENCES_KEY),
+          ...readDocument(settingsStorage, DEVICE_SETTINGS_KEY),
+        },
+        objectIds,
+      ),
 
     savePreferences(preferences, updatedAt) {
-      const playerProgress: PlayerProgress = {
-        version: PREFERENCES_VERSION,
-        language: preferences.language,
-        searchTutorialDone: preferences.searchTutorialDone,
-        buildTutorialDone: preferences.buildTutorialDone,
-        hintOrder: preferences.hintOrder,
-        lastArtistName: preferences.lastArtistName,
-        updatedAt,
-      };
-      storage.setString(PREFERENCES_KEY, JSON.stringify(playerProgress));
+      const version = PREFERENCES_VERSION;
+      const deviceSettings = pickPreferences(preferences, ['device']);
+      const playerProgress = pickPreferences(preferences, ['progress', 'visitor']);
+      settingsStorage.setString(
+        DEVICE_SETTINGS_KEY,
+        JSON.stringify({ version, ...deviceSettings }),
+      );
+      keyValueStorage.setString(
+        PREFERENCES_KEY,
+        JSON.stringify({ version, ...playerProgress, updatedAt }),
+      );
     },
   };
-}
-
-function parseDocument(json: string): Partial<Record<keyof PlayerProgress, unknown>> {
-  try {
-    return JSON.parse(json) ?? {};
-  } catch {
-    return {};
-  }
 }

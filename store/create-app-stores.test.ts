@@ -22,11 +22,16 @@ async function resetSeededApp(deleteCreations: boolean) {
 }
 
 describe('a reset that keeps creations', () => {
-  test('clears only object states and quiz results from the database', async () => {
+  test('clears only progress from the database', async () => {
     const { oldState, newState, firstLaunchState } = await resetSeededApp(false);
 
-    const { objectStates, quizResults } = firstLaunchState.database;
-    expect(newState.database).toEqual({ ...oldState.database, objectStates, quizResults });
+    const { objectStates, quizResults, seenSculptures } = firstLaunchState.database;
+    expect(newState.database).toEqual({
+      ...oldState.database,
+      objectStates,
+      quizResults,
+      seenSculptures,
+    });
   });
 
   test('restores only the hint order among the preferences', async () => {

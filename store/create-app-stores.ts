@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { createDefaultPreferences } from '@/domain/preferences';
+import { getDefaultPreferences } from '@/domain/preferences';
 import { createObjectStates } from '@/domain/progress';
 import type { AppDependencies } from '@/services/app-dependencies';
 import type { ResetOptions } from '@/services/database/progress-repository';
@@ -30,14 +30,14 @@ export interface AppStores {
 export function createAppStores(
   dependencies: Pick<
     AppDependencies,
-    'content' | 'thumbnailStorage' | 'getTimestamp' | 'generateId'
+    'content' | 'logError' | 'thumbnailStorage' | 'getTimestamp' | 'generateId'
   >,
   storage: AppStorage,
 ): AppStores {
-  const { content, thumbnailStorage, getTimestamp, generateId } = dependencies;
+  const { content, thumbnailStorage } = dependencies;
   const writeQueue = createWriteQueueStore();
   const { enqueueWrite } = writeQueue.getState();
-  const storeDependencies = { storage, enqueueWrite, getTimestamp, generateId };
+  const storeDependencies = { ...dependencies, storage, enqueueWrite };
 
   const preferences = createPreferencesStore(storeDependencies);
   const progress = createProgressStore(storeDependencies);
@@ -51,14 +51,20 @@ export function createAppStores(
     enqueueWrite(deleteCreations ? 'reset:all' : 'reset:progress', () =>
       storage.progressRepository.resetProgress({ deleteCreations }),
     );
-    progress.setState({ objectStates: createObjectStates(objectIds), quizResults: {} });
+    progress.setState({
+      objectStates: createObjectStates(objectIds),
+      quizResults: {},
+      seenSculptures: {},
+    });
     if (deleteCreations) {
       creations.getState().clearCreations();
-      preferences.getState().updatePreferences(createDefaultPreferences(objectIds));
+      preferences
+        .getState()
+        .updatePreferences(getDefaultPreferences(['progress', 'visitor'], objectIds));
       // With no creation left, this deletes every file and renders none.
       void thumbnails.getState().refreshThumbnails();
     } else {
-      preferences.getState().updatePreferences({ hintOrder: objectIds });
+      preferences.getState().updatePreferences(getDefaultPreferences(['progress'], objectIds));
     }
   }
 

@@ -3,9 +3,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { findById, getById } from '@/domain/content';
 import { MAX_CREATION_COUNT, type Creation, type Part } from '@/domain/creation';
 import {
+  applyNames,
   assertPartCount,
   copyParts,
   createDraft,
+  getNextCopyNumber,
   isAtCreationLimit,
   sortNewestFirst,
 } from '@/domain/creation-rules';
@@ -15,13 +17,15 @@ import type { PreferencesState } from './preferences-store';
 import type { StoreDependencies } from './store-dependencies';
 
 export interface CreationsState {
-  /** Sorted by descending `updatedAt`. */
+  /** Sorted by descending `builtAt`. */
   creations: Creation[];
   /** Includes edits that are not written yet. Rejects when the read fails. */
   loadParts: (creationId: string) => Promise<Part[]>;
   /** Creates a draft for a new `creationId`, and ignores a deleted one. Throws beyond a limit. */
   saveParts: (creationId: string, parts: readonly Part[]) => void;
   finishCreation: (creationId: string, names: CreationNames) => void;
+  /** Changes neither the date nor the position. A new front needs a new thumbnail. */
+  setFrontAzimuth: (creationId: string, frontAzimuthRad: number) => void;
   renameCreation: (creationId: string, names: CreationNames) => void;
   /** Resolves to the copy's id. Rejects at `MAX_CREATION_COUNT` and when the read fails. */
   duplicateCreation: (creationId: string) => Promise<string>;
@@ -65,7 +69,7 @@ export function createCreationsStore(
       assertPartCount(creation, parts.length);
       editedParts.set(creation.id, parts);
       // Each revision of the parts names a new file, so a stale thumbnail is a missing one.
-      saveCreation({ ...creation, thumbnailPath: `${generateId()}.png` });
+      saveCreation({ ...creation, builtAt: getTimestamp(), thumbnailPath: `${generateId()}.png` });
     }
 
     function markDeleted(creationId: string): void {
@@ -96,19 +100,38 @@ export function createCreationsStore(
       finishCreation(creationId, names) {
         const creation = getById(get().creations, creationId);
         const { title, artistName } = parseNames(names);
-        saveCreation({ ...creation, title, artistName, status: 'finished' });
+        saveCreation({
+          ...applyNames(creation, { title, artistName }),
+          status: 'finished',
+          builtAt: getTimestamp(),
+        });
         preferencesStore.getState().updatePreferences({ lastArtistName: artistName });
       },
 
+      setFrontAzimuth(creationId, frontAzimuthRad) {
+        const creation = getById(get().creations, creationId);
+        if (!Number.isFinite(frontAzimuthRad)) {
+          throw new RangeError(`frontAzimuthRad ${frontAzimuthRad} is not finite`);
+        }
+        if (frontAzimuthRad !== creation.frontAzimuthRad) {
+          saveCreation({ ...creation, frontAzimuthRad, thumbnailPath: `${generateId()}.png` });
+        }
+      },
+
       renameCreation(creationId, names) {
-        saveCreation({ ...getById(get().creations, creationId), ...parseNames(names) });
+        saveCreation(applyNames(getById(get().creations, creationId), parseNames(names)));
       },
 
       async duplicateCreation(creationId) {
         const parts = await get().loadParts(creationId);
         const original = getById(get().creations, creationId);
         assertBelowCreationLimit();
-        const copy = { ...original, id: generateId(), createdAt: getTimestamp() };
+        const copy = {
+          ...original,
+          id: generateId(),
+          createdAt: getTimestamp(),
+          copyNumber: getNextCopyNumber(get().creations, original),
+        };
         saveCreationWithParts(copy, copyParts(parts, copy.id, generateId));
         return copy.id;
       },

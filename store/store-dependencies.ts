@@ -4,7 +4,10 @@ import type { AppStorage } from '@/services/open-storage';
 import type { EnqueueWrite } from './write-queue-store';
 
 /** What each store of saved data is created from. */
-export interface StoreDependencies extends Pick<AppDependencies, 'getTimestamp' | 'generateId'> {
+export interface StoreDependencies extends Pick<
+  AppDependencies,
+  'content' | 'logError' | 'getTimestamp' | 'generateId'
+> {
   storage: AppStorage;
   enqueueWrite: EnqueueWrite;
 }

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Creation } from '@/domain/creation';
 import type { ThumbnailStorage } from '@/services/thumbnail-storage';
 
 import type { CreationsState } from './creations-store';
@@ -38,24 +39,25 @@ export function createThumbnailsStore(
     }
 
     async function renderThumbnail(
-      creationId: string,
+      { id, frontAzimuthRad }: Creation,
       fileName: string,
       signal?: AbortSignal,
     ): Promise<void> {
-      const parts = await creationsStore.getState().loadParts(creationId);
+      const parts = await creationsStore.getState().loadParts(id);
       if (signal?.aborted || !isReferenced(fileName)) {
         return;
       }
-      await thumbnailStorage.writeThumbnail(fileName, parts);
+      await thumbnailStorage.writeThumbnail(fileName, parts, frontAzimuthRad);
       const uri = thumbnailStorage.getUri(fileName);
       set({ thumbnailUris: { ...get().thumbnailUris, [fileName]: uri } });
     }
 
     async function runRefresh(signal?: AbortSignal): Promise<void> {
       await reconcileFiles();
-      for (const { id, thumbnailPath } of creationsStore.getState().creations) {
+      for (const creation of creationsStore.getState().creations) {
+        const { thumbnailPath } = creation;
         if (thumbnailPath && !get().thumbnailUris[thumbnailPath] && !signal?.aborted) {
-          await renderThumbnail(id, thumbnailPath, signal).catch(ignoreFailure);
+          await renderThumbnail(creation, thumbnailPath, signal).catch(ignoreFailure);
         }
       }
     }

@@ -1,8 +1,9 @@
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-export function createBrowserKeyValueStorage(): KeyValueStorage {
+export function createBrowserKeyValueStorage(instanceId: string): KeyValueStorage {
+  const prefix = `${instanceId}:`;
   return {
-    getString: (key) => localStorage.getItem(key),
-    setString: (key, value) => localStorage.setItem(key, value),
+    getString: (key) => localStorage.getItem(prefix + key),
+    setString: (key, value) => localStorage.setItem(prefix + key, value),
   };
 }

@@ -71,9 +71,9 @@ export function injectStorageFaults<Dependencies extends StorageDependencies>(
     },
     thumbnailStorage: {
       ...thumbnailStorage,
-      async writeThumbnail(fileName, parts) {
+      async writeThumbnail(fileName, ...figure) {
         throwIfFaulty('thumbnail', fileName);
-        return thumbnailStorage.writeThumbnail(fileName, parts);
+        return thumbnailStorage.writeThumbnail(fileName, ...figure);
       },
       async deleteThumbnail(fileName) {
         throwIfFaulty('thumbnail', fileName);

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
 import type { CollectibleObject } from '@/domain/content';
-import type { Part } from '@/domain/creation';
+import { createPart, type Part } from '@/domain/creation';
 import { getFigureBounds } from '@/domain/figure/figure-bounds';
 import type { ModelLibrary } from '@/services/model-library';
 
@@ -26,17 +26,7 @@ export function ObjectViewer({ object, ...viewerProps }: ObjectViewerProps): Rea
 }
 
 function createStandingPart(objectId: string, modelLibrary: ModelLibrary): Part {
-  const centeredPart: Part = {
-    id: objectId,
-    creationId: '',
-    objectId,
-    surfaceId: null,
-    parentPartId: null,
-    position: [0, 0, 0],
-    rotation: [0, 0, 0, 1],
-    scale: 1,
-    order: 0,
-  };
+  const centeredPart = createPart({ id: objectId, creationId: '', objectId });
   const { min } = getFigureBounds([centeredPart], modelLibrary.getGeometry);
   return { ...centeredPart, position: [0, -min.y, 0] };
 }

@@ -13,16 +13,27 @@ export interface CreationRepository {
   deleteCreation(creationId: string): Promise<void>;
 }
 
+const CREATION_COLUMNS: readonly (keyof Creation)[] = [
+  'id',
+  'title',
+  'artistName',
+  'status',
+  'createdAt',
+  'updatedAt',
+  'builtAt',
+  'copyNumber',
+  'frontAzimuthRad',
+  'thumbnailPath',
+];
+
 // INSERT OR REPLACE would delete the old row first, and its parts by cascade.
 const UPSERT_CREATION = `
-  INSERT INTO Creation (id, title, artistName, status, createdAt, updatedAt, thumbnailPath)
-  VALUES (?, ?, ?, ?, ?, ?, ?)
+  INSERT INTO Creation (${CREATION_COLUMNS.join(', ')})
+  VALUES (${CREATION_COLUMNS.map(() => '?').join(', ')})
   ON CONFLICT (id) DO UPDATE SET
-    title = excluded.title,
-    artistName = excluded.artistName,
-    status = excluded.status,
-    updatedAt = excluded.updatedAt,
-    thumbnailPath = excluded.thumbnailPath`;
+    ${CREATION_COLUMNS.slice(1)
+      .map((column) => `${column} = excluded.${column}`)
+      .join(', ')}`;
 
 const PART_COLUMN_LIST = PART_COLUMNS.map((column) => `"${column}"`).join(', ');
 const PART_PLACEHOLDERS = `(${PART_COLUMNS.map(() => '?').join(', ')})`;
@@ -54,15 +65,10 @@ export function createCreationRepository(connection: SqlConnection): CreationRep
 
     saveCreation: (creation, parts) =>
       runInTransaction(connection, async () => {
-        await connection.runAsync(UPSERT_CREATION, [
-          creation.id,
-          creation.title,
-          creation.artistName,
-          creation.status,
-          creation.createdAt,
-          creation.updatedAt,
-          creation.thumbnailPath,
-        ]);
+        await connection.runAsync(
+          UPSERT_CREATION,
+          CREATION_COLUMNS.map((column) => creation[column]),
+        );
         if (parts) {
           await replaceParts(creation.id, parts);
         }

@@ -45,6 +45,23 @@ export const MIGRATIONS: readonly string[] = [
     "order" INTEGER NOT NULL,
     PRIMARY KEY (creationId, id)
   ) WITHOUT ROWID;`,
+
+  `CREATE TABLE SeenSculpture (
+    sculptureId TEXT PRIMARY KEY,
+    seenAt INTEGER NOT NULL,
+    favoritedAt INTEGER
+  ) WITHOUT ROWID;
+
+  CREATE TABLE PendingReset (id INTEGER PRIMARY KEY);
+
+  ALTER TABLE Part ADD COLUMN twinPartId TEXT;
+
+  ALTER TABLE Creation ADD COLUMN builtAt INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE Creation ADD COLUMN copyNumber INTEGER;
+  ALTER TABLE Creation ADD COLUMN frontAzimuthRad REAL NOT NULL DEFAULT 0;
+  UPDATE Creation SET builtAt = updatedAt;
+
+  DELETE FROM Creation WHERE status = 'draft' AND id NOT IN (SELECT creationId FROM Part);`,
 ];
 
 /** The database was written by a later version of the app. */

@@ -16,6 +16,7 @@ export const PART_COLUMNS: readonly (keyof PartRow)[] = [
   'objectId',
   'surfaceId',
   'parentPartId',
+  'twinPartId',
   'positionX',
   'positionY',
   'positionZ',

@@ -1,5 +1,6 @@
 import type { ObjectState } from '@/domain/progress';
 import type { QuizResult } from '@/domain/quiz';
+import type { SeenSculpture } from '@/domain/seen-sculptures';
 import type { SqlConnection } from '@/services/sql-connection';
 
 import { runInTransaction } from './transaction';
@@ -14,6 +15,8 @@ export interface ProgressRepository {
   saveObjectState(state: ObjectState): Promise<void>;
   loadQuizResults(): Promise<QuizResult[]>;
   saveQuizResult(result: QuizResult): Promise<void>;
+  loadSeenSculptures(): Promise<SeenSculpture[]>;
+  saveSeenSculpture(seenSculpture: SeenSculpture): Promise<void>;
   resetProgress(options: ResetOptions): Promise<void>;
 }
 
@@ -37,6 +40,9 @@ const UPSERT_QUIZ_RESULT = `
     firstAnswerCorrect = excluded.firstAnswerCorrect,
     skipped = excluded.skipped,
     answeredAt = excluded.answeredAt`;
+
+const UPSERT_SEEN_SCULPTURE =
+  'INSERT OR REPLACE INTO SeenSculpture (sculptureId, seenAt, favoritedAt) VALUES (?, ?, ?)';
 
 export function createProgressRepository(connection: SqlConnection): ProgressRepository {
   return {
@@ -66,10 +72,19 @@ export function createProgressRepository(connection: SqlConnection): ProgressRep
         ]),
       ),
 
+    loadSeenSculptures: () =>
+      connection.getAllAsync<SeenSculpture>('SELECT * FROM SeenSculpture', []),
+
+    saveSeenSculpture: ({ sculptureId, seenAt, favoritedAt }) =>
+      runInTransaction(connection, () =>
+        connection.runAsync(UPSERT_SEEN_SCULPTURE, [sculptureId, seenAt, favoritedAt]),
+      ),
+
     resetProgress: ({ deleteCreations }) =>
       runInTransaction(connection, async () => {
         await connection.execAsync('DELETE FROM ObjectState');
         await connection.execAsync('DELETE FROM QuizResult');
+        await connection.execAsync('DELETE FROM SeenSculpture');
         if (deleteCreations) {
           await connection.execAsync('DELETE FROM Creation');
         }

@@ -2,8 +2,9 @@ import { MMKVLoader } from 'react-native-mmkv-storage';
 
 import type { KeyValueStorage } from '@/services/key-value-storage';
 
-export function createDeviceKeyValueStorage(): KeyValueStorage {
-  const mmkv = new MMKVLoader().initialize();
+/** Each `instanceId` is one MMKV file. */
+export function createDeviceKeyValueStorage(instanceId: 'default' | 'settings'): KeyValueStorage {
+  const mmkv = new MMKVLoader().withInstanceID(instanceId).initialize();
   return {
     getString: (key) => mmkv.getString(key) ?? null,
     setString(key, value) {

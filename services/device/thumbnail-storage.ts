@@ -5,14 +5,14 @@ import type { ThumbnailStorage } from '@/services/thumbnail-storage';
 
 /** `renderThumbnail` resolves to the URI of a PNG file in the cache directory. */
 export function createDeviceThumbnailStorage(
-  renderThumbnail: (parts: readonly Part[]) => Promise<string>,
+  renderThumbnail: (parts: readonly Part[], frontAzimuthRad: number) => Promise<string>,
 ): ThumbnailStorage {
   const directory = new Directory(Paths.document, 'thumbnails');
   return {
-    async writeThumbnail(fileName, parts) {
+    async writeThumbnail(fileName, parts, frontAzimuthRad) {
       directory.create({ idempotent: true });
       // The move is a rename, so `directory` never holds a partly written file.
-      const cacheFile = new File(await renderThumbnail(parts));
+      const cacheFile = new File(await renderThumbnail(parts, frontAzimuthRad));
       await cacheFile.move(new File(directory, fileName));
     },
     deleteThumbnail: async (fileName) => new File(directory, fileName).delete(),

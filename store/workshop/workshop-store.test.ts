@@ -20,6 +20,8 @@ async function openWorkshop(partCount: number) {
     content: bundledContent,
     databaseFile: createSqliteDatabaseFile(),
     keyValueStorage: createMemoryKeyValueStorage(),
+    settingsStorage: createMemoryKeyValueStorage(),
+    logError: jest.fn(),
     thumbnailStorage: createMemoryThumbnailStorage(),
     getTimestamp: () => Date.now(),
     generateId: () => `id-${++idCount}`,

@@ -117,6 +117,7 @@ export function createWorkshopStore(options: WorkshopStoreOptions): WorkshopStor
           objectId,
           surfaceId: null,
           parentPartId: null,
+          twinPartId: null,
           position: [0, 0, 0],
           rotation: [0, 0, 0, 1],
           scale: 1,

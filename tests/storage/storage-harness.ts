@@ -6,6 +6,7 @@ import { injectStorageFaults, type StorageOperation } from '@/dev/storage/storag
 import { waitForWrites } from '@/dev/storage/wait-for-writes';
 import type { ContentPackage } from '@/domain/content';
 import type { Part } from '@/domain/creation';
+import { createErrorLog } from '@/services/error-log';
 import { openStorage } from '@/services/open-storage';
 import { createAppStores, type AppStores } from '@/store/create-app-stores';
 import { createWorkshopStore } from '@/store/workshop/workshop-store';
@@ -17,20 +18,28 @@ export const NAMES = { title: 'Spoon King', artistName: 'Night Owl' };
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
-/** Storage reads only the object ids of a content package. */
+/** Storage reads only the ids of a content package. */
 export function buildContent(objectIds: string[]) {
-  return { objects: objectIds.map((id) => ({ id })) } as ContentPackage;
+  return {
+    objects: objectIds.map((id) => ({ id, sculptureId: `${id}-sculpture` })),
+    sculptures: [...objectIds, 'plain'].map((id) => ({ id: `${id}-sculpture` })),
+  } as ContentPackage;
 }
 
 /** The storage dependencies of one installation. They outlive a restart. */
 export function createTestDevice(databaseBytes?: Uint8Array) {
   const databaseFile = createSqliteDatabaseFile(databaseBytes);
+  const settingsStorage = createMemoryKeyValueStorage();
+  const errorLog = createErrorLog(settingsStorage, () => 0);
   let timestamp = Date.UTC(2027, 0, 9);
   let idCount = 0;
   return injectStorageFaults({
     content: buildContent(OBJECT_IDS),
     databaseFile,
     keyValueStorage: createMemoryKeyValueStorage(),
+    settingsStorage,
+    errorLog,
+    logError: errorLog.logError,
     thumbnailStorage: createMemoryThumbnailStorage(),
     getTimestamp: () => ++timestamp,
     generateId: () => `id-${++idCount}`,
@@ -98,11 +107,11 @@ export type SavedState = Awaited<ReturnType<typeof readState>>;
 
 /** Everything in `stores` that must survive a restart, grouped by where it is stored. */
 export async function readState(stores: AppStores) {
-  const { objectStates, quizResults } = stores.progress.getState();
+  const { objectStates, quizResults, seenSculptures } = stores.progress.getState();
   const { creations, loadParts } = stores.creations.getState();
   const parts = await Promise.all(creations.map(({ id }) => loadParts(id)));
   const state = {
-    database: { objectStates, quizResults, creations, parts },
+    database: { objectStates, quizResults, seenSculptures, creations, parts },
     preferences: stores.preferences.getState(),
   };
   // JSON drops the stores' actions, and turns -0 into 0 as SQLite does.

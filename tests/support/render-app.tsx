@@ -13,6 +13,7 @@ import { createMemoryKeyValueStorage } from '@/dev/storage/memory-key-value-stor
 import { createMemoryThumbnailStorage } from '@/dev/storage/memory-thumbnail-storage';
 import type { AppDependencies } from '@/services/app-dependencies';
 import { bundledContent } from '@/services/bundled-content';
+import { createErrorLog } from '@/services/error-log';
 import type { AppStores } from '@/store/create-app-stores';
 
 import { diskAssetReader, loadTestModelLibrary } from './load-test-model-library';
@@ -33,6 +34,8 @@ export async function renderApp(scenarioName: string, options: RenderAppOptions 
     isAutomatic: false,
   });
   const cameraPermission = createFakeCameraPermission(scenario.cameraStatus);
+  const settingsStorage = createMemoryKeyValueStorage();
+  const errorLog = createErrorLog(settingsStorage, () => Date.now());
   let idCount = 0;
   const healthyDependencies: AppDependencies = {
     content: bundledContent,
@@ -42,6 +45,9 @@ export async function renderApp(scenarioName: string, options: RenderAppOptions 
     cameraPermission,
     databaseFile: createSqliteDatabaseFile(),
     keyValueStorage: createMemoryKeyValueStorage(),
+    settingsStorage,
+    errorLog,
+    logError: errorLog.logError,
     thumbnailStorage: createMemoryThumbnailStorage(),
     assetReader: diskAssetReader,
     loadModelLibrary: loadTestModelLibrary,

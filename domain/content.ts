@@ -12,13 +12,19 @@ export type AssetId = number;
 
 // `Asset` is a path relative to content/generated in content.json, and an `AssetId` in the app.
 
-/** `date`, `room`, `altText` and `photoCredit` are empty strings when the editor omits them. */
+/** Every text but `title` is an empty string when the editor omits it. */
 export interface Sculpture<Asset = AssetId> extends Localized<
-  'title' | 'date' | 'room' | 'altText'
+  'title' | 'date' | 'room' | 'altText' | 'material'
 > {
   id: string;
   year: number | null;
+  roomId: string | null;
+  dimensions: string;
+  /** The ids of the objects that it is built from. */
+  shapeIds: string[];
   photo: Asset;
+  /** Width divided by height. */
+  photoAspectRatio: number;
   photoCredit: string;
   /** Null when the plaque carries only its code. */
   markerImage: Asset | null;
@@ -27,6 +33,13 @@ export interface Sculpture<Asset = AssetId> extends Localized<
   factIds: string[];
   quizId: string | null;
   hiddenObjectId: string | null;
+}
+
+/** A circle on a photo: `x` and `radius` are fractions of its width, `y` of its height. */
+export interface PhotoRegion {
+  x: number;
+  y: number;
+  radius: number;
 }
 
 export interface CollectibleObject<Asset = AssetId> extends Localized<'name' | 'hint' | 'clue'> {
@@ -42,6 +55,10 @@ export interface CollectibleObject<Asset = AssetId> extends Localized<'name' | '
   /** The outline of `image` in black, to be tinted by the view. */
   silhouette: Asset;
   sculptureId: string;
+  /** Where the object is in its sculpture's photo. */
+  photoRegion: PhotoRegion | null;
+  /** The square around `photoRegion`, cut from the full-size photo. Null when that is null. */
+  closeUp: Asset | null;
   defaultOrder: number;
 }
 
@@ -63,7 +80,32 @@ export interface Surface<Asset = AssetId> extends Localized<'name'> {
   swatch: Asset;
 }
 
-export type Museum = Localized<'name' | 'about' | 'imprint' | 'accessibility'>;
+/** A room's rectangle, in fractions of the picture of its floor. */
+export interface RoomPlan<Asset = AssetId> {
+  /** The same value for all rooms of one floor. */
+  image: Asset;
+  /** The width of `image` divided by its height. */
+  aspectRatio: number;
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** `label` is what the signs say, such as "Room 2". `name` is its theme, or an empty string. */
+export interface Room<Asset = AssetId> extends Localized<'label' | 'name'> {
+  id: string;
+  plan: RoomPlan<Asset> | null;
+}
+
+/** `artistName` and `artistAbout` are empty strings when the editor omits them. */
+export interface Museum<Asset = AssetId> extends Localized<
+  'name' | 'about' | 'imprint' | 'accessibility' | 'artistName' | 'artistAbout'
+> {
+  artistPhoto: Asset | null;
+  /** May be transparent, and has any aspect ratio. */
+  logo: Asset | null;
+}
 
 export interface ContentPackage<Asset = AssetId> {
   sculptures: Sculpture<Asset>[];
@@ -72,7 +114,9 @@ export interface ContentPackage<Asset = AssetId> {
   facts: Fact[];
   quizzes: Quiz[];
   surfaces: Surface<Asset>[];
-  museum: Museum;
+  /** In the order of the album. Each holds at least one sculpture. */
+  rooms: Room<Asset>[];
+  museum: Museum<Asset>;
 }
 
 /** For ids from saved data, which a content update may have removed. */

@@ -14,6 +14,9 @@ const assetPaths = new Set([
   ...content.objects.flatMap(({ model, texture }) => [model, texture]),
   ...content.objects.flatMap(({ image, silhouette }) => [image, silhouette]),
   ...content.surfaces.flatMap(({ texture, swatch }) => [texture, swatch]),
+  ...content.objects.flatMap(({ closeUp }) => closeUp ?? []),
+  ...content.rooms.flatMap(({ plan }) => plan?.image ?? []),
+  ...[content.museum.artistPhoto, content.museum.logo].filter((picture) => picture !== null),
 ]);
 
 test('contains exactly the asset files that content.json names', () => {

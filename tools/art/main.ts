@@ -5,6 +5,7 @@ import { generateLighting } from './lighting/generate-lighting';
 import { generateObjects } from './objects/generate-objects';
 import { generateIcons } from './pictures/generate-icons';
 import { generatePictures } from './pictures/generate-pictures';
+import { generateFloorPlan } from './plan/generate-floor-plan';
 import { generatePhotos } from './sculptures/generate-photos';
 import { generateSurfaces } from './texture/generate-surfaces';
 
@@ -14,6 +15,7 @@ const STEPS: Record<string, () => Promise<void>> = {
   surfaces: generateSurfaces,
   lighting: generateLighting,
   photos: generatePhotos,
+  plan: generateFloorPlan,
   icons: generateIcons,
   pictures: generatePictures,
   animations: generateAnimations,

@@ -4,9 +4,11 @@ import type { CommandContext } from '../command-context';
 import { countMegapixels, MAX_MEGAPIXELS } from '../images/convert-image';
 import type { BuildStep } from '../pipeline/build-cache';
 import {
+  createLogoStep,
   createMarkerStep,
   createModelStep,
   createPhotoStep,
+  createPlanStep,
   createTextureStep,
 } from '../pipeline/build-steps';
 import { InvalidFileError, type Problem, type ProblemLocation } from '../problem';
@@ -24,9 +26,16 @@ interface FileCheckResult {
   invalidPaths: Set<string>;
 }
 
-function listFileReferences({ sculptures, objects, surfaces }: ContentSource): FileReference[] {
+function listFileReferences(source: ContentSource): FileReference[] {
+  const {
+    sculptures,
+    objects,
+    surfaces,
+    rooms,
+    museum: { artistPhoto, logo },
+  } = source;
   const createReference = (row: SourceRow, column: string, step: BuildStep): FileReference => ({
-    location: { ...row.location, column },
+    location: { column, ...row.location },
     path: step.inputPaths[0],
     step,
   });
@@ -42,6 +51,13 @@ function listFileReferences({ sculptures, objects, surfaces }: ContentSource): F
     ...[...objects, ...surfaces].map((row) =>
       createReference(row, 'texture', createTextureStep(row)),
     ),
+    ...rooms.flatMap((row) =>
+      row.plan ? createReference(row, 'plan', createPlanStep(row.plan.imagePath)) : [],
+    ),
+    ...(artistPhoto
+      ? [createReference(artistPhoto, 'text_de', createPhotoStep({ photoPath: artistPhoto.path }))]
+      : []),
+    ...(logo ? [createReference(logo, 'text_de', createLogoStep(logo.path))] : []),
   ].filter(({ path }) => path);
 }
 

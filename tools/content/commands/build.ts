@@ -13,7 +13,7 @@ export async function runBuild(outputDirectory: string, context: CommandContext)
   const { problems, source, plaques, markers } = await checkContent(context);
   assertNoProblems(problems);
 
-  const { content, assetSteps } = planPackage(source, context.cache);
+  const { content, assetSteps } = await planPackage(source, context.cache);
   const assets = await mapWithProgress(
     [...assetSteps],
     'Packing files',

@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
 import decodeHeic from 'heic-decode';
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import sharp, { type Metadata, type Region, type Sharp } from 'sharp';
+import { MathUtils } from 'three';
+
+import type { PhotoRegion } from '@/domain/content';
 
 import { InvalidFileError } from '../problem';
 
@@ -22,6 +25,12 @@ export function countMegapixels(path: string): Promise<number> {
   );
 }
 
+/** The upright picture's width divided by its height. Reads only the header. */
+export async function readAspectRatio(path: string): Promise<number> {
+  const { width, height } = (await readMetadata(path)).autoOrient;
+  return Math.round((width / height) * 10_000) / 10_000;
+}
+
 async function openImage(path: string): Promise<Sharp> {
   // sharp's binaries read the header of a HEIC file but lack its codec.
   if ((await readMetadata(path)).compression === 'hevc') {
@@ -32,16 +41,39 @@ async function openImage(path: string): Promise<Sharp> {
   return sharp(path, { failOn: 'error' }).autoOrient();
 }
 
-/** Passes `encode` an upright, opaque sRGB image without metadata that fits `maxSidePx`. */
+/** The square around `region`, moved and reduced as far as needed to lie inside the picture. */
+async function getCropRectangle(path: string, { x, y, radius }: PhotoRegion): Promise<Region> {
+  const { width, height } = (await readMetadata(path)).autoOrient;
+  const sidePx = Math.min(Math.ceil(2 * radius * width), width, height);
+  return {
+    left: MathUtils.clamp(Math.round(x * width - sidePx / 2), 0, width - sidePx),
+    top: MathUtils.clamp(Math.round(y * height - sidePx / 2), 0, height - sidePx),
+    width: sidePx,
+    height: sidePx,
+  };
+}
+
+interface ConversionOptions {
+  cropRegion?: PhotoRegion;
+  /** Otherwise transparent areas become white. */
+  keepsTransparency?: boolean;
+}
+
+/** Passes `encode` an upright sRGB image without metadata that fits `maxSidePx`. */
 export async function convertImage(
   path: string,
   maxSidePx: number,
   encode: (image: Sharp) => Sharp,
+  { cropRegion, keepsTransparency = false }: ConversionOptions = {},
 ): Promise<Buffer> {
   try {
-    const image = (await openImage(path))
+    const image = await openImage(path);
+    if (cropRegion) {
+      image.extract(await getCropRectangle(path, cropRegion));
+    }
+    image
       .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' });
+      .flatten(!keepsTransparency && { background: 'white' });
     return await encode(image).toBuffer();
   } catch (cause) {
     throw new InvalidFileError(

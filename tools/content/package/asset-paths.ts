@@ -2,6 +2,9 @@ import { createHash } from 'node:crypto';
 
 const ASSET_KINDS = {
   photo: { directory: 'photos', extension: 'webp' },
+  closeup: { directory: 'close-ups', extension: 'webp' },
+  plan: { directory: 'plans', extension: 'webp' },
+  logo: { directory: 'logos', extension: 'webp' },
   marker: { directory: 'markers', extension: 'jpg' },
   model: { directory: 'models', extension: 'glb' },
   texture: { directory: 'textures', extension: 'jpg' },

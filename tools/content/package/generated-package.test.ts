@@ -43,7 +43,7 @@ describe('content/generated is current (else run `npm run content -- build`)', (
       cache,
       onProgress: jest.fn(),
     });
-    plan = planPackage({ ...source, sculptures }, cache);
+    plan = await planPackage({ ...source, sculptures }, cache);
   });
 
   test('content.json matches the source', () => {

@@ -1,18 +1,25 @@
-import type {
-  CollectibleObject,
-  ContentPackage,
-  Fact,
-  Quiz,
-  Sculpture,
-  Surface,
+import {
+  getById,
+  type CollectibleObject,
+  type ContentPackage,
+  type Fact,
+  type Museum,
+  type Quiz,
+  type Room,
+  type Sculpture,
+  type Surface,
 } from '@/domain/content';
 
+import { readAspectRatio } from '../images/convert-image';
 import type { BuildCache, BuildStep } from '../pipeline/build-cache';
 import {
+  createCloseUpStep,
+  createLogoStep,
   createMarkerStep,
   createModelStep,
   createObjectImageStep,
   createPhotoStep,
+  createPlanStep,
   createSilhouetteStep,
   createSwatchStep,
   createTextureStep,
@@ -20,11 +27,14 @@ import {
 import type {
   ContentSource,
   PlaqueSculpture,
+  SourceMuseum,
   SourceObject,
   SourceQuiz,
+  SourceRoom,
   SourceSculpture,
   SourceSurface,
 } from '../source/content-source';
+import { getRoomId, listOccupiedRooms } from '../source/rooms-sheet';
 import { getAssetPath, type AssetKind } from './asset-paths';
 
 export interface PackagePlan {
@@ -36,10 +46,10 @@ export interface PackagePlan {
 type AssetRegistrar = (kind: AssetKind, id: string, step: BuildStep) => string;
 
 /** Describes the package for a source without problems. It runs no step. */
-export function planPackage(
+export async function planPackage(
   source: ContentSource<PlaqueSculpture>,
   cache: BuildCache,
-): PackagePlan {
+): Promise<PackagePlan> {
   const assetSteps = new Map<string, BuildStep>();
   const registerAsset: AssetRegistrar = (kind, id, step) => {
     const path = getAssetPath(kind, id, cache.hashInputs(step));
@@ -48,14 +58,21 @@ export function planPackage(
   };
 
   const content = {
-    sculptures: source.sculptures.map((sculpture) =>
-      createSculpture(sculpture, source, registerAsset),
+    sculptures: await Promise.all(
+      source.sculptures.map((sculpture) => createSculpture(sculpture, source, registerAsset)),
     ),
-    objects: source.objects.map((object) => createObject(object, registerAsset)),
+    objects: source.objects.map((object) =>
+      createObject(object, getById(source.sculptures, object.sculptureId), registerAsset),
+    ),
     facts: source.sculptures.flatMap(createFacts),
     quizzes: source.quizzes.map(createQuiz),
     surfaces: source.surfaces.map((surface) => createSurface(surface, registerAsset)),
-    museum: source.museum,
+    rooms: await Promise.all(
+      listOccupiedRooms(source.rooms, source.sculptures).map((room) =>
+        createRoom(room, registerAsset),
+      ),
+    ),
+    museum: createMuseum(source.museum, registerAsset),
   };
   return { content, assetSteps };
 }
@@ -80,11 +97,11 @@ function createQuiz(quiz: SourceQuiz): Quiz {
   return { id: getQuizId(quiz), ...fields };
 }
 
-function createSculpture(
+async function createSculpture(
   sculpture: PlaqueSculpture,
   { objects, quizzes }: ContentSource,
   registerAsset: AssetRegistrar,
-): Sculpture<string> {
+): Promise<Sculpture<string>> {
   const { location, photoPath, markerOrigin, suppliedMarkerPath, markerPath, facts, ...fields } =
     sculpture;
   const { id } = sculpture;
@@ -92,8 +109,10 @@ function createSculpture(
   return {
     ...fields,
     year: parseYear(sculpture.dateEn) ?? parseYear(sculpture.dateDe),
+    roomId: getRoomId(sculpture),
     photo: registerAsset('photo', id, createPhotoStep(sculpture)),
     markerImage: markerPath ? registerAsset('marker', id, createMarkerStep(markerPath)) : null,
+    photoAspectRatio: await readAspectRatio(photoPath),
     factIds: createFacts(sculpture).map((fact) => fact.id),
     quizId: quiz ? getQuizId(quiz) : null,
     hiddenObjectId: objects.find(({ sculptureId }) => sculptureId === id)?.id ?? null,
@@ -102,6 +121,7 @@ function createSculpture(
 
 function createObject(
   object: SourceObject,
+  sculpture: SourceSculpture,
   registerAsset: AssetRegistrar,
 ): CollectibleObject<string> {
   const { location, modelPath, texturePath, ...fields } = object;
@@ -111,6 +131,9 @@ function createObject(
     texture: registerAsset('texture', object.id, createTextureStep(object)),
     image: registerAsset('image', object.id, createObjectImageStep(object)),
     silhouette: registerAsset('silhouette', object.id, createSilhouetteStep(object)),
+    closeUp:
+      object.photoRegion &&
+      registerAsset('closeup', object.id, createCloseUpStep(sculpture, object.photoRegion)),
   };
 }
 
@@ -120,5 +143,30 @@ function createSurface(surface: SourceSurface, registerAsset: AssetRegistrar): S
     ...fields,
     texture: registerAsset('texture', surface.id, createTextureStep(surface)),
     swatch: registerAsset('swatch', surface.id, createSwatchStep(surface)),
+  };
+}
+
+async function createRoom(room: SourceRoom, registerAsset: AssetRegistrar): Promise<Room<string>> {
+  const { location, plan, ...fields } = room;
+  if (!plan) {
+    return { ...fields, plan };
+  }
+  const { imagePath, ...rectangle } = plan;
+  // The path does not depend on the room, so the rooms of one floor share an asset.
+  const image = registerAsset('plan', 'floor', createPlanStep(imagePath));
+  return {
+    ...fields,
+    plan: { image, aspectRatio: await readAspectRatio(imagePath), ...rectangle },
+  };
+}
+
+function createMuseum(museum: SourceMuseum, registerAsset: AssetRegistrar): Museum<string> {
+  const { artistPhoto, logo } = museum;
+  return {
+    ...museum,
+    artistPhoto:
+      artistPhoto &&
+      registerAsset('photo', 'artist', createPhotoStep({ photoPath: artistPhoto.path })),
+    logo: logo && registerAsset('logo', 'museum', createLogoStep(logo.path)),
   };
 }

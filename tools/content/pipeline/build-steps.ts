@@ -1,3 +1,5 @@
+import type { PhotoRegion } from '@/domain/content';
+
 import { convertImage, decodeImage } from '../images/convert-image';
 import { encodeBundledMarker, generateMarkerMaster } from '../markers/marker-image';
 import { encodeModel } from '../models/encode-model';
@@ -13,15 +15,53 @@ import type { SourceObject, SourceSculpture, SourceSurface } from '../source/con
 import type { BuildStep } from './build-cache';
 
 const PHOTO_SIDE_PX = 960;
+const CLOSE_UP_SIDE_PX = 900;
+const PLAN_SIDE_PX = 1600;
+const LOGO_SIDE_PX = 600;
 const TEXTURE_SIDE_PX = 512;
 // 300 dpi across the widest marker that fits on A4.
 const MARKER_PRINT_SIDE_PX = 2200;
 
-export function createPhotoStep({ photoPath }: SourceSculpture): BuildStep {
+export function createPhotoStep({ photoPath }: Pick<SourceSculpture, 'photoPath'>): BuildStep {
   return {
     name: 'photo',
     inputPaths: [photoPath],
     run: () => convertImage(photoPath, PHOTO_SIDE_PX, (image) => image.webp({ quality: 78 })),
+  };
+}
+
+export function createCloseUpStep(
+  { photoPath }: SourceSculpture,
+  cropRegion: PhotoRegion,
+): BuildStep {
+  return {
+    name: 'close-up',
+    inputPaths: [photoPath],
+    parameters: cropRegion,
+    run: () =>
+      convertImage(photoPath, CLOSE_UP_SIDE_PX, (image) => image.webp({ quality: 78 }), {
+        cropRegion,
+      }),
+  };
+}
+
+export function createPlanStep(planPath: string): BuildStep {
+  return createGraphicStep('plan', planPath, PLAN_SIDE_PX);
+}
+
+export function createLogoStep(logoPath: string): BuildStep {
+  return createGraphicStep('logo', logoPath, LOGO_SIDE_PX);
+}
+
+/** For line art, which needs a higher quality than a photo and may be transparent. */
+function createGraphicStep(name: string, path: string, maxSidePx: number): BuildStep {
+  return {
+    name,
+    inputPaths: [path],
+    run: () =>
+      convertImage(path, maxSidePx, (image) => image.webp({ quality: 90, smartSubsample: true }), {
+        keepsTransparency: true,
+      }),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { Finish, Museum, ObjectKind } from '@/domain/content';
+import type { Finish, Museum, ObjectKind, PhotoRegion, RoomPlan } from '@/domain/content';
 import type { Language, Localized } from '@/domain/language';
 
 import type { ProblemLocation } from '../problem';
@@ -13,8 +13,10 @@ export interface SourceRow {
 type MarkerOrigin = 'generated' | 'supplied' | 'none';
 
 export interface SourceSculpture
-  extends SourceRow, Localized<'title' | 'date' | 'room' | 'altText'> {
+  extends SourceRow, Localized<'title' | 'date' | 'room' | 'altText' | 'material'> {
   id: string;
+  dimensions: string;
+  shapeIds: string[];
   photoPath: string;
   photoCredit: string;
   markerOrigin: MarkerOrigin;
@@ -33,6 +35,7 @@ export interface SourceObject extends SourceRow, Localized<'name' | 'hint' | 'cl
   finish: Finish;
   sizeM: number;
   sculptureId: string;
+  photoRegion: PhotoRegion | null;
 }
 
 export interface SourceQuiz extends SourceRow, Localized<'question' | 'explanation'> {
@@ -47,13 +50,26 @@ export interface SourceSurface extends SourceRow, Localized<'name'> {
   finish: Finish;
 }
 
+export interface SourceRoom extends SourceRow, Localized<'label' | 'name'> {
+  id: string;
+  plan: (Omit<RoomPlan, 'image' | 'aspectRatio'> & { imagePath: string }) | null;
+}
+
+export interface SourcePicture extends SourceRow {
+  path: string;
+}
+
+export type SourceMuseum = Museum<SourcePicture>;
+
 export interface ContentSource<Sculpture = SourceSculpture> {
   sculptures: Sculpture[];
   /** Sorted by `defaultOrder`. */
   objects: SourceObject[];
   quizzes: SourceQuiz[];
   surfaces: SourceSurface[];
-  museum: Museum;
+  /** Empty when the source has no rooms sheet. */
+  rooms: SourceRoom[];
+  museum: SourceMuseum;
 }
 
 /** A sculpture with everything that its plaque shows. */

@@ -1,28 +1,18 @@
-import { FINISHES, OBJECT_COUNT, OBJECT_KINDS, type Museum } from '@/domain/content';
-import { LANGUAGES, type Language } from '@/domain/language';
+import { FINISHES, OBJECT_COUNT, OBJECT_KINDS, type PhotoRegion } from '@/domain/content';
+import { LANGUAGES } from '@/domain/language';
 
-import type {
-  SourceObject,
-  SourceQuiz,
-  SourceRow,
-  SourceSculpture,
-  SourceSurface,
-} from './content-source';
+import type { SourceObject, SourceQuiz, SourceSculpture, SourceSurface } from './content-source';
 import type { RowReader } from './row-reader';
-import { ANSWER_FIELDS, FACT_FIELDS } from './sheet-schemas';
+import { ANSWER_FIELDS, FACT_FIELDS, PHOTO_REGION_COLUMNS } from './sheet-schemas';
 import { findMatchingNames } from './source-files';
-
-export const MUSEUM_KEYS = ['name', 'about', 'imprint', 'accessibility'] as const;
 
 const DEFAULT_MARKER_WIDTH_M = 0.15;
 // The ranges exclude a usual size that was entered in metres or millimetres.
 const MARKER_WIDTH_RANGE_CM = { min: 5, max: 99 };
 const OBJECT_SIZE_RANGE_CM = { min: 2, max: 99 };
+// The minimum excludes a radius that was entered as a fraction.
+const PHOTO_RADIUS_RANGE_PERCENT = { min: 1, max: 50 };
 const MIN_ANSWER_COUNT = 3;
-
-export interface MuseumText extends SourceRow, Record<Language, string> {
-  key: string;
-}
 
 export function parseSculpture(row: RowReader): SourceSculpture {
   return {
@@ -31,6 +21,13 @@ export function parseSculpture(row: RowReader): SourceSculpture {
     ...row.readLocalized('title'),
     ...row.readLocalized('date'),
     ...row.readLocalized('room'),
+    ...row.readLocalized('material'),
+    dimensions: row.readText('dimensions'),
+    shapeIds: row
+      .readText('shapes')
+      .split(/[,;\n]/)
+      .map((id) => id.trim())
+      .filter(Boolean),
     photoPath: row.readFilePath('photo', 'photos'),
     photoCredit: row.readText('photo_credit'),
     ...row.readLocalized('altText', 'alt_text'),
@@ -86,6 +83,18 @@ export function parseObject(row: RowReader, sculptureIds: string[] | undefined):
     sculptureId: parseSculptureId(row, sculptureIds),
     ...row.readLocalized('hint'),
     ...row.readLocalized('clue'),
+    photoRegion: parsePhotoRegion(row),
+  };
+}
+
+function parsePhotoRegion(row: RowReader): PhotoRegion | null {
+  if (!row.hasCompleteGroup(PHOTO_REGION_COLUMNS)) {
+    return null;
+  }
+  return {
+    x: row.readFraction('photo_x', { min: 0, max: 100 }),
+    y: row.readFraction('photo_y', { min: 0, max: 100 }),
+    radius: row.readFraction('photo_radius', PHOTO_RADIUS_RANGE_PERCENT),
   };
 }
 
@@ -128,23 +137,4 @@ export function parseQuiz(row: RowReader, sculptureIds: string[] | undefined): S
     correctIndex: row.readInteger('correct_answer', { min: 1, max: answers.length }) - 1,
     ...row.readLocalized('explanation'),
   };
-}
-
-export function parseMuseumText(row: RowReader): MuseumText {
-  return {
-    location: row.location,
-    key: row.readChoice('key', MUSEUM_KEYS) ?? '',
-    ...row.readTranslations('text'),
-  };
-}
-
-export function createMuseum(texts: MuseumText[]): Museum {
-  const entries = MUSEUM_KEYS.flatMap((key) => {
-    const text = texts.find((candidate) => candidate.key === key);
-    return [
-      [`${key}De`, text?.de ?? ''],
-      [`${key}En`, text?.en ?? ''],
-    ];
-  });
-  return Object.fromEntries(entries);
 }

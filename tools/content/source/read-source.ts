@@ -6,24 +6,24 @@ import { findDamagedCells } from '../sheets/damaged-cells';
 import { normalizeColumnName } from '../sheets/header';
 import { findColumnIndex, readTable, type Table, type TableSchema } from '../sheets/read-table';
 import type { ContentSource } from './content-source';
-import {
-  createMuseum,
-  parseMuseumText,
-  parseObject,
-  parseQuiz,
-  parseSculpture,
-  parseSurface,
-} from './parse-rows';
+import { checkMuseumEntries, createMuseum, parseMuseumEntry } from './museum-sheet';
+import { parseObject, parseQuiz, parseSculpture, parseSurface } from './parse-rows';
+import { checkRooms, parseRoom } from './rooms-sheet';
 import { RowReader } from './row-reader';
 import {
-  checkMuseumTexts,
   checkObjects,
   checkQuizzes,
   checkSculptures,
   checkSurfaces,
+  resolveShapeIds,
   type ParsedSheet,
 } from './sheet-rules';
-import { DATE_COLUMNS, SHEET_SCHEMAS, type SheetName } from './sheet-schemas';
+import {
+  COLUMNS_ADDED_AFTER_VERSION_1,
+  DATE_COLUMNS,
+  SHEET_SCHEMAS,
+  type SheetName,
+} from './sheet-schemas';
 import { findSheetPath, indexMediaFiles } from './source-files';
 
 interface SourceResult {
@@ -31,7 +31,7 @@ interface SourceResult {
   problems: Problem[];
 }
 
-/** Reads and checks the five sheets. It opens no image or model. */
+/** Reads and checks the sheets. It opens no image or model. */
 export async function readSource(sourceDirectory: string): Promise<SourceResult> {
   if (!statSync(sourceDirectory, { throwIfNoEntry: false })?.isDirectory()) {
     const remedy = 'After --source, name the folder that holds your sheets.';
@@ -81,14 +81,20 @@ export async function readSource(sourceDirectory: string): Promise<SourceResult>
     (sheet) => checkQuizzes(sheet, objects ?? []),
   );
   const surfaces = await parseSheet('surfaces', parseSurface, checkSurfaces);
-  const museumTexts = await parseSheet('museum', parseMuseumText, checkMuseumTexts);
+  const rooms = findSheetPath(sourceDirectory, 'rooms')
+    ? await parseSheet('rooms', parseRoom, (sheet) => checkRooms(sheet, sculptures ?? []))
+    : [];
+  const museumEntries = await parseSheet('museum', parseMuseumEntry, checkMuseumEntries);
+  const resolved = sculptures && objects && resolveShapeIds(sculptures, objects);
+  problems.push(...(resolved?.problems ?? []));
 
   const source = {
-    sculptures: sculptures ?? [],
+    sculptures: resolved?.sculptures ?? sculptures ?? [],
     objects: objects?.sort((first, second) => first.defaultOrder - second.defaultOrder) ?? [],
     quizzes: quizzes ?? [],
     surfaces: surfaces ?? [],
-    museum: createMuseum(museumTexts ?? []),
+    rooms: rooms ?? [],
+    museum: createMuseum(museumEntries ?? []),
   };
   return { source, problems };
 }
@@ -108,7 +114,10 @@ function getSheetPath(sourceDirectory: string, sheetName: SheetName): string {
 function findMisnamedColumns({ file, rows, headerIndex }: Table, schema: TableSchema): Problem[] {
   const header = rows[headerIndex];
   const knownNames = schema.columns.map(normalizeColumnName);
-  const absentColumns = schema.columns.filter((column) => findColumnIndex(header, column) < 0);
+  const absentColumns = schema.columns.filter(
+    (column) =>
+      findColumnIndex(header, column) < 0 && !COLUMNS_ADDED_AFTER_VERSION_1.includes(column),
+  );
 
   return header.flatMap((column) => {
     const name = normalizeColumnName(column);

@@ -117,6 +117,30 @@ export class RowReader {
     return NaN;
   }
 
+  /** Reads a percentage and returns it as a fraction. */
+  readFraction(column: string, { min, max }: NumberRange): number {
+    const remedy = `Enter a percentage from ${min} to ${max}, such as 40 or 12.5.`;
+    const text = this.readText(column, remedy);
+    const percent = parseDecimal(text.replace(/\s*%$/, ''));
+    if (percent >= min && percent <= max) {
+      return Math.round(percent * 100) / 10_000;
+    }
+    if (text) {
+      this.reportProblem(column, `"${text}" is not possible here.`, remedy);
+    }
+    return NaN;
+  }
+
+  /** Whether all `columns` are filled in. They belong together, so a gap among them is a problem. */
+  hasCompleteGroup(columns: string[]): boolean {
+    const emptyColumns = columns.filter((column) => !this.getCell(column));
+    if (emptyColumns.length > 0 && emptyColumns.length < columns.length) {
+      const remedy = `Fill in all of ${formatList(columns, 'conjunction')}, or none.`;
+      emptyColumns.forEach((column) => this.reportProblem(column, 'The cell is empty.', remedy));
+    }
+    return emptyColumns.length === 0;
+  }
+
   readFilePath(column: string, directory: MediaDirectory): string {
     const text = this.readText(column, `Enter the name of a file in the folder "${directory}".`);
     if (!text) {

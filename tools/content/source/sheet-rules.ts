@@ -8,7 +8,7 @@ import type {
   SourceSculpture,
   SourceSurface,
 } from './content-source';
-import { MUSEUM_KEYS, type MuseumText } from './parse-rows';
+import { findMatchingNames } from './source-files';
 
 // The rules that span several rows.
 
@@ -20,7 +20,7 @@ export interface ParsedSheet<Row> {
   rows: Row[];
 }
 
-function findDuplicates<Row extends SourceRow>(
+export function findDuplicates<Row extends SourceRow>(
   rows: Row[],
   key: keyof Row,
   column: string,
@@ -96,14 +96,27 @@ export function checkSurfaces({ file, rows }: ParsedSheet<SourceSurface>): Probl
     : findDuplicates(rows, 'id', 'id', 'Give each surface its own id.');
 }
 
-export function checkMuseumTexts({ file, rows }: ParsedSheet<MuseumText>): Problem[] {
-  return [
-    ...findDuplicates(rows, 'key', 'key', 'Keep one row for each key.'),
-    ...MUSEUM_KEYS.filter((key) => !rows.some((row) => row.key === key)).map((key) => ({
-      file,
-      column: 'key',
-      message: `There is no row with the key "${key}".`,
-      remedy: 'Add it, with its German and English text.',
-    })),
-  ];
+/** Replaces each entry of `shapeIds` with the id as the objects sheet spells it. */
+export function resolveShapeIds(
+  sculptures: SourceSculpture[],
+  objects: SourceObject[],
+): { sculptures: SourceSculpture[]; problems: Problem[] } {
+  const objectIds = objects.map(({ id }) => id);
+  const problems: Problem[] = [];
+  const resolvedSculptures = sculptures.map((sculpture) => {
+    const shapeIds = sculpture.shapeIds.flatMap((shapeId) => {
+      const matches = findMatchingNames(objectIds, shapeId);
+      if (matches.length !== 1) {
+        problems.push({
+          ...sculpture.location,
+          column: 'shapes',
+          message: `No object has the id "${shapeId}".`,
+          remedy: 'Copy the ids from the objects sheet, with commas between them.',
+        });
+      }
+      return matches;
+    });
+    return { ...sculpture, shapeIds: [...new Set(shapeIds)] };
+  });
+  return { sculptures: resolvedSculptures, problems };
 }

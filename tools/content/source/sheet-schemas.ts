@@ -13,6 +13,14 @@ function expandLanguages(...fields: string[]): string[] {
 
 export const DATE_COLUMNS = expandLanguages('date');
 
+export const PHOTO_REGION_COLUMNS = ['photo_x', 'photo_y', 'photo_radius'];
+export const PLAN_COLUMNS = ['plan', 'plan_x', 'plan_y', 'plan_width', 'plan_height'];
+
+const LABEL_COLUMNS = [...expandLanguages('material'), 'dimensions', 'shapes'];
+
+/** A version 1 source may have a column of its own with a similar name, such as "material". */
+export const COLUMNS_ADDED_AFTER_VERSION_1 = [...LABEL_COLUMNS, ...PHOTO_REGION_COLUMNS];
+
 export const SHEET_SCHEMAS = {
   sculptures: {
     columns: [
@@ -24,12 +32,14 @@ export const SHEET_SCHEMAS = {
       'marker',
       'marker_width_cm',
       ...expandLanguages(...FACT_FIELDS),
+      ...LABEL_COLUMNS,
     ],
     optionalColumns: [
       ...expandLanguages('date', 'room', 'alt_text', 'fact_3', 'fact_4'),
       'photo_credit',
       'marker',
       'marker_width_cm',
+      ...LABEL_COLUMNS,
     ],
   },
   objects: {
@@ -44,7 +54,9 @@ export const SHEET_SCHEMAS = {
       'size_cm',
       'sculpture_id',
       ...expandLanguages('hint', 'clue'),
+      ...PHOTO_REGION_COLUMNS,
     ],
+    optionalColumns: PHOTO_REGION_COLUMNS,
   },
   quizzes: {
     columns: [
@@ -56,6 +68,10 @@ export const SHEET_SCHEMAS = {
     optionalColumns: expandLanguages('answer_4'),
   },
   surfaces: { columns: ['id', ...expandLanguages('name'), 'texture', 'finish'] },
+  rooms: {
+    columns: [...expandLanguages('room', 'name'), ...PLAN_COLUMNS],
+    optionalColumns: [...expandLanguages('name'), ...PLAN_COLUMNS],
+  },
   museum: { columns: ['key', ...expandLanguages('text')] },
 } satisfies Record<string, TableSchema>;
 

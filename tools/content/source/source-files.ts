@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { ContentError, formatList } from '../problem';
 import type { SheetName } from './sheet-schemas';
 
-const MEDIA_DIRECTORIES = ['photos', 'markers', 'models', 'textures'] as const;
+const MEDIA_DIRECTORIES = ['photos', 'markers', 'models', 'textures', 'plans'] as const;
 
 export type MediaDirectory = (typeof MEDIA_DIRECTORIES)[number];
 

@@ -9,14 +9,14 @@ import { createSeededRandom } from '@/tools/seeded-random';
 
 import { encodeModel } from '../models/encode-model';
 import { formatCsv } from '../sheets/csv';
-import { MUSEUM_KEYS } from '../source/parse-rows';
+import { REQUIRED_MUSEUM_KEYS } from '../source/museum-sheet';
 import type { SheetName } from '../source/sheet-schemas';
 import { writeFilesAtomically } from '../write-files';
 
 // A valid content source of any size, for tests and the benchmark.
 
 export type SheetRow = Record<string, string>;
-export type Sheets = Record<SheetName, SheetRow[]>;
+export type Sheets = Record<Exclude<SheetName, 'rooms'>, SheetRow[]> & { rooms?: SheetRow[] };
 
 function buildTranslations(number: number, ...fields: string[]): SheetRow {
   return Object.fromEntries(
@@ -59,7 +59,10 @@ export function buildSheets(sculptureCount = OBJECT_COUNT + 1, markerCount = 0):
     surfaces: [
       { id: 'bronze', ...buildTranslations(1, 'name'), texture: 'texture.jpg', finish: 'metal' },
     ],
-    museum: MUSEUM_KEYS.map((key, index) => ({ key, ...buildTranslations(index + 1, 'text') })),
+    museum: REQUIRED_MUSEUM_KEYS.map((key, index) => ({
+      key,
+      ...buildTranslations(index + 1, 'text'),
+    })),
   };
 }
 

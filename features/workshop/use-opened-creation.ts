@@ -1,53 +1,48 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useDependencies } from '@/context/dependencies-context';
 import { useStores } from '@/context/stores-context';
 import { findById } from '@/domain/content';
-import type { Part } from '@/domain/creation';
+import type { Creation, Part } from '@/domain/creation';
 import { isAtCreationLimit } from '@/domain/creation-rules';
+import { useCreationParts } from '@/hooks/use-creation-parts';
 
-/** With neither field, the Workshop opens the latest draft, else a new figure. */
+/** With neither field, the Workshop opens the draft last built on, else a new figure. */
 export interface CreationRequest {
   creationId?: string;
   isNewFigure?: boolean;
 }
 
 type OpenedCreation =
-  | { status: 'unknown' | 'creationLimit' }
-  | { status: 'loading'; creationId: string }
+  | { status: 'unknown' | 'creationLimit' | 'loading' }
   | { status: 'failed'; retry: () => void }
   | { status: 'ready'; creationId: string; parts: readonly Part[] };
 
 /** Resolves `request` once, on mount, and reads the parts of that creation. */
-export function useOpenedCreation({ creationId, isNewFigure }: CreationRequest): OpenedCreation {
+export function useOpenedCreation(request: CreationRequest): OpenedCreation {
   const { generateId } = useDependencies();
-  const creationsStore = useStores().creations;
+  const [creations] = useState(useStores().creations.getState().creations);
+  const [newCreationId] = useState(generateId);
+  const creation = findRequestedCreation(creations, request);
+  const partsState = useCreationParts(creation);
 
-  const [state, setState] = useState((): OpenedCreation => {
-    const { creations } = creationsStore.getState();
-    if (creationId !== undefined) {
-      return findById(creations, creationId)
-        ? { status: 'loading', creationId }
-        : { status: 'unknown' };
-    }
-    const latestDraft = creations.find(({ status }) => status === 'draft');
-    if (latestDraft && !isNewFigure) {
-      return { status: 'loading', creationId: latestDraft.id };
-    }
-    return isAtCreationLimit(creations)
-      ? { status: 'creationLimit' }
-      : { status: 'ready', creationId: generateId(), parts: [] };
-  });
+  if (creation) {
+    return partsState.status === 'ready' ? { ...partsState, creationId: creation.id } : partsState;
+  }
+  if (request.creationId !== undefined) {
+    return { status: 'unknown' };
+  }
+  return isAtCreationLimit(creations)
+    ? { status: 'creationLimit' }
+    : { status: 'ready', creationId: newCreationId, parts: [] };
+}
 
-  useEffect(() => {
-    if (state.status === 'loading') {
-      const { loadParts } = creationsStore.getState();
-      loadParts(state.creationId).then(
-        (parts) => setState({ status: 'ready', creationId: state.creationId, parts }),
-        () => setState({ status: 'failed', retry: () => setState(state) }),
-      );
-    }
-  }, [state, creationsStore]);
-
-  return state;
+function findRequestedCreation(
+  creations: readonly Creation[],
+  { creationId, isNewFigure }: CreationRequest,
+): Creation | undefined {
+  if (creationId !== undefined) {
+    return findById(creations, creationId);
+  }
+  return isNewFigure ? undefined : creations.find(({ status }) => status === 'draft');
 }

@@ -1,11 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import {
   PartsReadFailureScreen,
   UnknownCreationScreen,
 } from '@/components/creation-notice-screens';
-import { useCreationsStore } from '@/context/stores-context';
 import type { Creation, Part } from '@/domain/creation';
+import { useCreationParts } from '@/hooks/use-creation-parts';
 
 interface CreationLoaderProps {
   creation: Creation | undefined;
@@ -15,22 +15,13 @@ interface CreationLoaderProps {
 
 /** Reads the parts of `creation`. Shows a notice when it is unknown or the read fails. */
 export function CreationLoader({ creation, children }: CreationLoaderProps): ReactElement {
-  const loadParts = useCreationsStore((state) => state.loadParts);
-  const [parts, setParts] = useState<Part[] | null>(null);
-  const [hasFailed, setHasFailed] = useState(false);
-
-  // Every save replaces `creation`, so edits made in the Workshop reload the parts.
-  useEffect(() => {
-    if (creation && !hasFailed) {
-      loadParts(creation.id).then(setParts, () => setHasFailed(true));
-    }
-  }, [creation, hasFailed, loadParts]);
+  const state = useCreationParts(creation);
 
   if (!creation) {
     return <UnknownCreationScreen />;
   }
-  if (hasFailed) {
-    return <PartsReadFailureScreen onRetry={() => setHasFailed(false)} />;
+  if (state.status === 'failed') {
+    return <PartsReadFailureScreen onRetry={state.retry} />;
   }
-  return children(creation, parts);
+  return children(creation, state.status === 'ready' ? state.parts : null);
 }

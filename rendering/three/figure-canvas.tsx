@@ -14,14 +14,15 @@ interface FigureCanvasProps {
   parts: readonly Part[];
   cameraPose: CameraPose;
   plinth: PlinthVariant;
+  /** Drawn translucent, in addition to `parts`. */
+  ghostPart?: Part | null;
 }
 
 /** Draws one frame for each change of its props. Mount it only while its screen is visible. */
 export const FigureCanvas = memo(function FigureCanvas({
   modelLibrary,
-  parts,
-  cameraPose,
   plinth,
+  ...updaterProps
 }: FigureCanvasProps): ReactElement {
   const figureScene = useMemo(
     () => createFigureScene(modelLibrary, plinth),
@@ -30,25 +31,30 @@ export const FigureCanvas = memo(function FigureCanvas({
 
   return (
     <SceneCanvas scene={figureScene.scene} camera={figureScene.camera}>
-      <FigureSceneUpdater figureScene={figureScene} parts={parts} cameraPose={cameraPose} />
+      <FigureSceneUpdater figureScene={figureScene} {...updaterProps} />
     </SceneCanvas>
   );
 });
 
-interface FigureSceneUpdaterProps extends Pick<FigureCanvasProps, 'parts' | 'cameraPose'> {
+interface FigureSceneUpdaterProps extends Omit<FigureCanvasProps, 'modelLibrary' | 'plinth'> {
   figureScene: FigureScene;
 }
 
-function FigureSceneUpdater({ figureScene, parts, cameraPose }: FigureSceneUpdaterProps): null {
+function FigureSceneUpdater({
+  figureScene,
+  parts,
+  cameraPose,
+  ghostPart,
+}: FigureSceneUpdaterProps): null {
   const invalidate = useThree((state) => state.invalidate);
   const aspectRatio = useThree(({ size }) => size.width / size.height);
 
-  useLayoutEffect(() => figureScene.setParts(parts), [figureScene, parts]);
-
   useLayoutEffect(() => {
+    figureScene.setParts(parts);
+    figureScene.setMarks({ ghostParts: ghostPart ? [ghostPart] : [] });
     figureScene.setCameraPose(cameraPose, aspectRatio);
     invalidate();
-  }, [figureScene, parts, cameraPose, aspectRatio, invalidate]);
+  }, [figureScene, parts, ghostPart, cameraPose, aspectRatio, invalidate]);
 
   return null;
 }

@@ -39,7 +39,8 @@ const FRAGMENT_SHADER = /* glsl */ `
 interface ContactShadow {
   /** A transparent disc of radius 1 on the ground. */
   mesh: Mesh;
-  setPartBounds: (partBounds: readonly Box3[]) => void;
+  setPartBounds: (index: number, bounds: Box3) => void;
+  setPartCount: (partCount: number) => void;
 }
 
 /** Draws the soft shadow of all parts in one draw call and without a shadow map. */
@@ -62,17 +63,17 @@ export function createContactShadow(): ContactShadow {
     polygonOffsetUnits: -4,
   });
 
-  function setPartBounds(partBounds: readonly Box3[]): void {
-    uniforms.partCount.value = partBounds.length;
-    partBounds.forEach((bounds, index) => {
-      const center = bounds.getCenter(new Vector3());
-      const radii = bounds.max.clone().sub(center);
-      center.toArray(uniforms.partCenters.value, index * 3);
-      radii.toArray(uniforms.partRadii.value, index * 3);
-    });
+  function setPartBounds(index: number, bounds: Box3): void {
+    const vector = bounds.getCenter(new Vector3());
+    vector.toArray(uniforms.partCenters.value, index * 3);
+    vector.subVectors(bounds.max, vector).toArray(uniforms.partRadii.value, index * 3);
+  }
+
+  function setPartCount(partCount: number): void {
+    uniforms.partCount.value = partCount;
   }
 
   // The shadow is computed for each vertex, so the disc is finely divided.
   const geometry = new RingGeometry(0, 1, 72, 32).rotateX(-Math.PI / 2);
-  return { mesh: new Mesh(geometry, material), setPartBounds };
+  return { mesh: new Mesh(geometry, material), setPartBounds, setPartCount };
 }

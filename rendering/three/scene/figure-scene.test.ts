@@ -79,8 +79,8 @@ test.each([0, 1.5, 3, 4.5])('clips no vertex of an exhibit at azimuth %d', async
   );
 
   const clippedVertices = [findMesh('base'), findMesh('arm')]
-    .flatMap(({ geometry, matrix }) =>
-      getModelVertices(geometry).map((vertex) => vertex.clone().applyMatrix4(matrix)),
+    .flatMap(({ geometry, matrixWorld }) =>
+      getModelVertices(geometry).map((vertex) => vertex.clone().applyMatrix4(matrixWorld)),
     )
     .filter((vertex) => !frustum.containsPoint(vertex));
 

@@ -6,7 +6,9 @@ import { getPartMatrix } from '@/domain/figure/part-matrix';
 import type { ModelLibrary } from '@/services/model-library';
 
 import { createContactShadow } from './contact-shadow';
-import { estimatePartBounds } from './part-bounds';
+import { createFrontMarker } from './front-marker';
+import { estimatePartBounds, getModelSize } from './part-bounds';
+import { createPartMarkLayer, type PartMarks } from './part-marks';
 import { createPlinth, getPlinthRadius, type PlinthVariant } from './plinth';
 import { createSceneResources } from './scene-resources';
 
@@ -16,15 +18,13 @@ export interface FigureScene {
   /** Holds one mesh for each part, named by the part's id. */
   scene: Scene;
   camera: PerspectiveCamera;
-  /** Keeps the mesh of every part that is the same object as in the previous call. */
+  /** Skips every part that is the same object at the same index as in the previous call. */
   setParts: (parts: readonly Part[]) => void;
-  /** Call after `setParts`: the clipping planes enclose the current parts. */
+  setMarks: (marks: PartMarks) => void;
+  /** Shows an arrowhead on the plinth that points at a camera at `azimuthRad`. */
+  setFrontAzimuth: (azimuthRad: number) => void;
+  /** Call last: the clipping planes enclose the current parts and marks. */
   setCameraPose: (cameraPose: CameraPose, aspectRatio: number) => void;
-}
-
-interface DrawnPart {
-  mesh: Mesh;
-  bounds: Box3;
 }
 
 /** The figure on its plinth. Canvases and thumbnails both draw this scene. */
@@ -32,37 +32,74 @@ export function createFigureScene(
   modelLibrary: ModelLibrary,
   plinthVariant: PlinthVariant,
 ): FigureScene {
-  const { getGeometry, getMaterial } = createSceneResources(modelLibrary);
+  const resources = createSceneResources(modelLibrary);
   const shadow = createContactShadow();
+  const markLayer = createPartMarkLayer(resources);
   const ground = new Group().add(createPlinth(plinthVariant), shadow.mesh);
-  const scene = new Scene().add(ground);
+  const unitGroundBounds = new Box3().setFromObject(ground);
+  const scene = new Scene().add(ground, markLayer.group);
+  // Every world matrix is set when its part changes, which saves a traversal in each frame.
+  scene.matrixWorldAutoUpdate = false;
   const camera = new PerspectiveCamera();
-  const drawnParts = new Map<Part, DrawnPart>();
-  const sceneBounds = new Box3();
+  let frontMarker: Mesh | undefined;
 
-  function addPart(part: Part): void {
-    const mesh = new Mesh(getGeometry(part.objectId), getMaterial(part.objectId, part.surfaceId));
-    mesh.name = part.id;
-    mesh.matrix = getPartMatrix(part);
-    mesh.matrixAutoUpdate = false;
-    mesh.matrixWorldNeedsUpdate = true;
+  // These four arrays share their indices.
+  let drawnParts: readonly Part[] = [];
+  const meshes: Mesh[] = [];
+  const partBounds: Box3[] = [];
+  const partRadii: number[] = [];
+  let ghostParts: readonly Part[] = [];
+
+  function getPartRadius(part: Part): number {
+    return (getModelSize(resources.getGeometry(part.objectId)).length() / 2) * part.scale;
+  }
+
+  function addMesh(): Mesh {
+    const mesh = new Mesh();
+    mesh.matrixWorldAutoUpdate = false;
+    mesh.frustumCulled = false;
     scene.add(mesh);
-    drawnParts.set(part, { mesh, bounds: estimatePartBounds(part, mesh.geometry) });
+    return mesh;
+  }
+
+  function updatePart(part: Part, index: number): void {
+    const mesh = (meshes[index] ??= addMesh());
+    mesh.name = part.id;
+    mesh.geometry = resources.getGeometry(part.objectId);
+    mesh.material = resources.getMaterial(part.objectId, part.surfaceId);
+    mesh.matrixWorld = getPartMatrix(part);
+    partBounds[index] = estimatePartBounds(part, mesh.geometry);
+    partRadii[index] = getPartRadius(part);
+    shadow.setPartBounds(index, partBounds[index]);
   }
 
   function setParts(parts: readonly Part[]): void {
-    drawnParts.forEach(({ mesh }, part) => {
-      if (!parts.includes(part)) {
-        scene.remove(mesh);
-        drawnParts.delete(part);
+    parts.forEach((part, index) => {
+      if (part !== drawnParts[index]) {
+        updatePart(part, index);
       }
     });
-    parts.filter((part) => !drawnParts.has(part)).forEach(addPart);
+    meshes.splice(parts.length).forEach((mesh) => mesh.removeFromParent());
+    partBounds.length = parts.length;
+    drawnParts = parts;
 
-    const partBounds = [...drawnParts.values()].map(({ bounds }) => bounds);
-    shadow.setPartBounds(partBounds);
+    shadow.setPartCount(parts.length);
     ground.scale.setScalar(getPlinthRadius(partBounds, plinthVariant));
-    sceneBounds.setFromObject(scene);
+    ground.updateMatrixWorld();
+  }
+
+  function setMarks(marks: PartMarks): void {
+    ghostParts = marks.ghostParts;
+    markLayer.setMarks(marks);
+  }
+
+  function setFrontAzimuth(azimuthRad: number): void {
+    if (!frontMarker) {
+      frontMarker = createFrontMarker();
+      ground.add(frontMarker);
+    }
+    frontMarker.rotation.y = azimuthRad;
+    frontMarker.updateMatrixWorld();
   }
 
   function setCameraPose(cameraPose: CameraPose, aspectRatio: number): void {
@@ -72,13 +109,25 @@ export function createFigureScene(
     camera.updateMatrixWorld();
 
     // Android's depth buffer has 16 bits, so the clipping planes enclose the scene tightly.
-    const viewBounds = sceneBounds.clone().applyMatrix4(camera.matrixWorldInverse);
-    camera.near = Math.max(-viewBounds.max.z, MIN_NEAR_M);
-    camera.far = Math.max(-viewBounds.min.z, camera.near) + MIN_NEAR_M;
+    const { min, max } = unitGroundBounds
+      .clone()
+      .applyMatrix4(ground.matrixWorld.clone().premultiply(camera.matrixWorldInverse));
+    let [near, far] = [-max.z, -min.z];
+    const center = new Vector3();
+    const includePart = ({ position }: Part, radius: number): void => {
+      const depth = -center.fromArray(position).applyMatrix4(camera.matrixWorldInverse).z;
+      near = Math.min(near, depth - radius);
+      far = Math.max(far, depth + radius);
+    };
+    drawnParts.forEach((part, index) => includePart(part, partRadii[index]));
+    ghostParts.forEach((part) => includePart(part, getPartRadius(part)));
+
+    camera.near = Math.max(near, MIN_NEAR_M);
+    camera.far = Math.max(far, camera.near) + MIN_NEAR_M;
     camera.fov = cameraPose.verticalFovDegrees;
     camera.aspect = aspectRatio;
     camera.updateProjectionMatrix();
   }
 
-  return { scene, camera, setParts, setCameraPose };
+  return { scene, camera, setParts, setMarks, setFrontAzimuth, setCameraPose };
 }

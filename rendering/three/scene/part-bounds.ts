@@ -18,11 +18,10 @@ export function getModelSize(geometry: BufferGeometry): Vector3 {
  * for shadows and the plinth, and reads no vertex, so it can run for every part of a drag update.
  */
 export function estimatePartBounds(part: Part, geometry: BufferGeometry): Box3 {
-  const rows = [new Vector3(), new Vector3(), new Vector3()] as const;
-  getPartMatrix(part)
-    .scale(getModelSize(geometry).clampScalar(MIN_THICKNESS_M, Infinity))
-    .transpose()
-    .extractBasis(...rows);
-  const size = new Vector3().fromArray(rows.map((row) => row.length()));
-  return new Box3().setFromCenterAndSize(new Vector3(...part.position), size);
+  const { x, y, z } = getModelSize(geometry).clampScalar(MIN_THICKNESS_M, Infinity);
+  const { elements } = getPartMatrix(part);
+  const getRowLength = (row: number): number =>
+    Math.hypot(elements[row] * x, elements[row + 4] * y, elements[row + 8] * z);
+  const size = new Vector3(getRowLength(0), getRowLength(1), getRowLength(2));
+  return new Box3().setFromCenterAndSize(new Vector3().fromArray(part.position), size);
 }

@@ -7,7 +7,7 @@ import type { ModelLibrary, SurfaceAppearance } from '@/services/model-library';
 
 import { SurfaceMaterial } from './surface-material';
 
-interface SceneResources {
+export interface SceneResources {
   getGeometry: (objectId: string) => BufferGeometry;
   getMaterial: (objectId: string, surfaceId: string | null) => SurfaceMaterial;
 }

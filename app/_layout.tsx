@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { DoubleTapBlocker } from '@/components/ui/double-tap-guard';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast';
 import { WriteFailureBanner } from '@/features/errors/write-failure-banner';
@@ -21,6 +22,7 @@ export default function AppStackLayout(): ReactElement {
           </SheetHost>
           <ToastHost />
         </WriteFailureBanner>
+        <DoubleTapBlocker />
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -2,8 +2,9 @@ import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '@/constants/layout';
+import { radii, sizes, spacing } from '@/constants/layout';
 import type { AssetId } from '@/domain/content';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
 
 import { AppText } from './ui/app-text';
 import { Card } from './ui/card';
@@ -19,51 +20,74 @@ export interface NoticeProps {
   children?: ReactNode;
 }
 
-/** A centred explanation with its actions. Put it in a `ModalSheet` to ask for confirmation. */
+/**
+ * An explanation with its actions, below its picture in portrait and beside it in landscape. Put it
+ * in a `ModalSheet` to ask for confirmation.
+ */
 export function Notice({ icon, image, title, message, children }: NoticeProps): ReactElement {
+  const isLandscape = useIsLandscape();
+  const align = isLandscape ? 'left' : 'center';
+
   return (
-    <View style={styles.notice}>
-      {image !== undefined && <Image source={image} contentFit="contain" style={styles.image} />}
+    <View style={[styles.notice, isLandscape && styles.landscapeNotice]}>
+      {image !== undefined && (
+        <Image
+          source={image}
+          contentFit="contain"
+          style={[styles.image, isLandscape && styles.landscapeImage]}
+        />
+      )}
       {icon && (
-        <View style={styles.iconDisc}>
+        <View style={[styles.iconDisc, !isLandscape && styles.portraitIconDisc]}>
           <GradientFill name="gold" />
           <Icon name={icon} size={30} />
         </View>
       )}
-      <AppText role="heading" variant="title" align="center">
-        {title}
-      </AppText>
-      {message !== undefined && (
-        <AppText variant="callout" color="textSecondary" align="center">
-          {message}
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        <AppText role="heading" variant="title" align={align}>
+          {title}
         </AppText>
-      )}
-      {children !== undefined && <View style={styles.actions}>{children}</View>}
+        {message !== undefined && (
+          <AppText variant="callout" color="textSecondary" align={align}>
+            {message}
+          </AppText>
+        )}
+        {children !== undefined && (
+          <View style={[styles.actions, isLandscape && styles.landscapeActions]}>{children}</View>
+        )}
+      </View>
     </View>
   );
 }
 
 export function NoticeCard(noticeProps: NoticeProps): ReactElement {
+  const isLandscape = useIsLandscape();
+
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isLandscape && styles.landscapeCard]}>
       <Notice {...noticeProps} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { width: '100%', maxWidth: 440, alignSelf: 'center', padding: spacing.xl },
-  notice: { gap: spacing.sm, paddingTop: spacing.xs },
-  image: { height: 180, marginBottom: spacing.xs },
+  card: { width: '100%', maxWidth: 520, alignSelf: 'center', padding: spacing.xl },
+  landscapeCard: { maxWidth: sizes.maxDialogWidth },
+  notice: { gap: spacing.md, paddingTop: spacing.xs },
+  landscapeNotice: { flexDirection: 'row', gap: spacing.xl },
+  image: { height: 180 },
+  landscapeImage: { width: '32%', alignSelf: 'center' },
   iconDisc: {
-    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     width: 64,
     height: 64,
-    marginBottom: spacing.xs,
     borderRadius: radii.pill,
     overflow: 'hidden',
   },
+  portraitIconDisc: { alignSelf: 'center' },
+  body: { gap: spacing.sm },
+  landscapeBody: { flex: 1, justifyContent: 'center' },
   actions: { gap: spacing.sm, marginTop: spacing.md },
+  landscapeActions: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/layout';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { NoticeCard, type NoticeProps } from './notice-card';
 import { Backdrop } from './ui/backdrop';
@@ -10,11 +11,12 @@ import { Backdrop } from './ui/backdrop';
 /** A whole screen that holds one `NoticeCard`, for errors and dead ends. */
 export function NoticeScreen(noticeProps: NoticeProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { sidePadding } = useScreenLayout();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <Backdrop variant="stage" />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, sidePadding]}>
         <NoticeCard {...noticeProps} />
       </ScrollView>
     </View>
@@ -23,5 +25,5 @@ export function NoticeScreen(noticeProps: NoticeProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg },
 });

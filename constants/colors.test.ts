@@ -52,3 +52,11 @@ test('inputBorder has control contrast on the page', () => {
     MIN_CONTROL_CONTRAST,
   );
 });
+
+test('silhouette has graphic contrast on each light background', () => {
+  const ratios = LIGHT_BACKGROUNDS.map((background) =>
+    getContrastRatio(colorTokens.silhouette, background),
+  );
+
+  expect(Math.min(...ratios)).toBeGreaterThanOrEqual(MIN_CONTROL_CONTRAST);
+});

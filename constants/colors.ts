@@ -17,7 +17,7 @@ export const colorTokens = {
   gold: '#FFB020',
   goldLight: '#FFD95A',
   goldBackground: '#FFF6DA',
-  silhouette: '#C7C7CA',
+  silhouette: '#7F7F84',
   cameraPanel: '#141416CC',
   scrim: '#00000080',
   transparent: '#FFFFFF00',

@@ -11,6 +11,8 @@ export const sizes = {
   tile: 60,
   navigationBar: 62,
   navigationDisc: 52,
+  /** Limits a sheet, a notice or a toast. Screens use the whole width. */
+  maxDialogWidth: 720,
   /** Limits a content column on tablets. */
   maxContentWidth: 600,
 } as const;

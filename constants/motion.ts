@@ -6,3 +6,6 @@ export const pressedStyles = {
   button: { opacity: 0.7 },
   tile: { transform: [{ scale: 0.95 }] },
 } as const;
+
+/** Up to 450 ms between the taps of a double tap, plus the duration of the second tap. */
+export const DOUBLE_TAP_WINDOW_MS = 550;

@@ -1,7 +1,7 @@
 import { setWasmUrl } from '@lottiefiles/dotlottie-react';
 import lottiePlayerWasm from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
 import { Asset } from 'expo-asset';
-import { BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
 import { simulateFontScale } from './simulate-font-scale';
 
@@ -14,6 +14,9 @@ export function installBrowserAccommodations(): void {
 
   // The bottom sheet's input calls this on blur, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+  // Nor does it define this, with which a sheet moves the screen reader to its heading.
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
 
   mapEscapeKeyToBackButton();
   document.addEventListener('scroll', revertClippedViewScroll, { capture: true });

@@ -41,7 +41,7 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', maxWidth: '100%' },
   large: { minHeight: sizes.button, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   medium: {
     minHeight: sizes.iconButton,

@@ -3,17 +3,17 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
-import { BackHandler, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colorTokens, shadows } from '@/constants/colors';
-import { contentColumn, radii, spacing } from '@/constants/layout';
-import { durationsMs, sheetSpring } from '@/constants/motion';
+import { radii, sizes, spacing } from '@/constants/layout';
+import { sheetSpring } from '@/constants/motion';
+import { useSidePanelWidth } from '@/hooks/use-side-panel-width';
 
-import { useOpenSheetRegistration } from './sheet-host';
+import { useGuardedPress } from './double-tap-guard';
+import { ModalLayer } from './modal-layer';
 
 const ACTIVATION_OFFSET_Y: [number, number] = [-10, 10];
 
@@ -22,6 +22,11 @@ interface ModalSheetProps {
   onClose: () => void;
   /** False disables the swipe and the backdrop tap. */
   isDismissible?: boolean;
+  /**
+   * Where the sheet stands in landscape. `side` is a full-height panel on the right, as wide as
+   * `useSidePanelWidth`, whose `children` may grow to fill it.
+   */
+  placement?: 'bottom' | 'side';
   /** Replaces the dimming scrim. Null leaves the screen behind the sheet undimmed. */
   backdrop?: ReactNode;
   scrollViewRef?: Ref<BottomSheetScrollViewMethods>;
@@ -30,70 +35,76 @@ interface ModalSheetProps {
 
 /**
  * A bottom sheet that is open while it is mounted. It takes the height of `children` and scrolls
- * when they overflow. `children` render in a portal, outside the contexts of the calling screen.
+ * when they overflow.
  */
 export function ModalSheet({
   onClose,
   isDismissible = true,
+  placement = 'bottom',
   backdrop = <View style={styles.scrim} />,
   scrollViewRef,
   children,
 }: ModalSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const topInset = insets.top + spacing.sm;
-  useOpenSheetRegistration();
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  const sidePanelWidth = useSidePanelWidth();
+  const isSidePanel = placement === 'side' && sidePanelWidth > 0;
+  const bottomSheetMargin = Math.max(
+    (frame.width - sizes.maxDialogWidth) / 2,
+    insets.left,
+    insets.right,
+  );
+  const margins = isSidePanel
+    ? { marginLeft: frame.width - sidePanelWidth }
+    : { marginHorizontal: bottomSheetMargin };
+  const sidePanelContentStyle = {
+    minHeight: frame.height,
+    paddingTop: insets.top + spacing.lg,
+    paddingRight: insets.right + spacing.xl,
+  };
+  const backdropPressHandlers = useGuardedPress(isDismissible ? onClose : undefined);
 
   return (
-    <Portal>
-      <Animated.View
-        accessibilityViewIsModal
-        onAccessibilityEscape={onClose}
-        entering={FadeIn.duration(durationsMs.normal)}
-        exiting={FadeOut.duration(durationsMs.fast)}
+    <ModalLayer onClose={onClose}>
+      <Pressable
+        accessible={false}
+        focusable={false}
         style={StyleSheet.absoluteFill}
+        {...backdropPressHandlers}
       >
-        <Pressable
-          accessible={false}
-          focusable={false}
-          onPress={isDismissible ? onClose : undefined}
-          style={StyleSheet.absoluteFill}
-        >
-          {backdrop}
-        </Pressable>
-        <BottomSheet
-          // The library's defaults merge the whole sheet into one English-labelled element.
-          accessible={false}
-          accessibilityLabel={null}
-          accessibilityRole={null}
-          // Leaves sideways drags to the content.
-          activeOffsetY={ACTIVATION_OFFSET_Y}
-          animationConfigs={sheetSpring}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          enablePanDownToClose={isDismissible}
-          enableOverDrag={false}
-          keyboardBlurBehavior="restore"
-          topInset={topInset}
-          maxDynamicContentSize={frame.height - topInset}
-          onClose={isDismissible ? onClose : undefined}
-        >
-          <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </Animated.View>
-    </Portal>
+        {backdrop}
+      </Pressable>
+      <BottomSheet
+        // The library's defaults merge the whole sheet into one English-labelled element.
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole={null}
+        // Leaves sideways drags to the content.
+        activeOffsetY={ACTIVATION_OFFSET_Y}
+        animationConfigs={sheetSpring}
+        backgroundComponent={SheetBackground}
+        backgroundStyle={!isSidePanel && styles.roundedTop}
+        handleComponent={isSidePanel ? EmptyHandle : SheetHandle}
+        style={margins}
+        enablePanDownToClose={isDismissible}
+        enableOverDrag={false}
+        keyboardBlurBehavior="restore"
+        topInset={isSidePanel ? 0 : insets.top + spacing.sm}
+        onClose={isDismissible ? onClose : undefined}
+      >
+        <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+          <View
+            style={[
+              styles.content,
+              isSidePanel && sidePanelContentStyle,
+              { paddingBottom: insets.bottom + spacing.lg },
+            ]}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </ModalLayer>
   );
 }
 
@@ -105,15 +116,18 @@ function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
 
+function EmptyHandle(): ReactElement {
+  return <View />;
+}
+
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colorTokens.scrim },
   background: {
     backgroundColor: colorTokens.card,
-    borderTopLeftRadius: radii.large,
-    borderTopRightRadius: radii.large,
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
+  roundedTop: { borderTopLeftRadius: radii.large, borderTopRightRadius: radii.large },
   handle: {
     alignSelf: 'center',
     width: 44,
@@ -123,7 +137,6 @@ const styles = StyleSheet.create({
     backgroundColor: colorTokens.border,
   },
   content: {
-    ...contentColumn,
     gap: spacing.lg,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.xl,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
@@ -15,6 +16,7 @@ interface SheetTitleBarProps {
 
 export function SheetTitleBar({ title, onClose, onConfirm }: SheetTitleBarProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const closeLabel = onConfirm ? t('common.cancel') : t('common.close');
 
   return (
@@ -23,23 +25,22 @@ export function SheetTitleBar({ title, onClose, onConfirm }: SheetTitleBarProps)
       <AppText role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </AppText>
-      {onConfirm ? (
+      {onConfirm && (
         <IconButton
           icon="checkmark"
           variant="primary"
           label={t('common.done')}
           onPress={onConfirm}
         />
-      ) : (
-        <View style={styles.spacer} />
       )}
+      {!onConfirm && !hasLargeText && <View style={styles.spacer} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
-  // Centres the title, and collapses before a long title wraps.
-  spacer: { width: sizes.touchTarget, flexShrink: 10_000 },
+  title: { flex: 1 },
+  // Centres the title. Large text needs the width instead.
+  spacer: { width: sizes.touchTarget },
 });

@@ -28,6 +28,10 @@
         display: flex;
         pointer-events: none;
       }
+      /* Touch coordinates are relative to the page, which is wider than the app on a desktop. */
+      [data-testid='double-tap-blocker'] {
+        position: fixed !important;
+      }
       /* A wide desktop window shows the app at phone size. */
       @media (min-width: 600px) and (not (pointer: coarse)) {
         html {

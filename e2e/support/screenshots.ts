@@ -5,16 +5,21 @@ import { LANGUAGES, type Language } from '../../domain/language';
 import { createI18n } from '../../locales/create-i18n';
 import { test } from './test';
 
-const PHONE = {
-  viewport: { width: 390, height: 844 },
-  insets: { top: 47, bottom: 34 },
-  fontScale: 1,
-};
 const DEVICES = {
   small: { viewport: { width: 320, height: 568 }, insets: { top: 24, bottom: 16 }, fontScale: 1 },
-  phone: PHONE,
+  phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, fontScale: 1 },
   tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 }, fontScale: 1 },
-  'large-text': { ...PHONE, fontScale: 2 },
+  'landscape-phone': {
+    viewport: { width: 844, height: 390 },
+    insets: { left: 47, right: 47, bottom: 21 },
+    fontScale: 1,
+  },
+  'landscape-tablet': {
+    viewport: { width: 1180, height: 820 },
+    insets: { top: 24, bottom: 20 },
+    fontScale: 1,
+  },
+  'large-text': { viewport: { width: 375, height: 667 }, insets: { top: 20 }, fontScale: 2 },
 };
 
 const DEFAULT_SETTLE_MS = 900;
@@ -48,7 +53,7 @@ export function defineScreenshots(
         test.use({
           viewport,
           locale: language,
-          deviceScaleFactor: deviceName === 'tablet' ? 1 : 1.5,
+          deviceScaleFactor: deviceName.endsWith('tablet') ? 1 : 1.5,
         });
 
         test(`${title} ${variantName}`, async ({ page }) => {

@@ -12,8 +12,31 @@ export async function getCenter(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** A locator's `tap` waits for this by itself; a touch at coordinates does not. */
+export async function waitForDoubleTapWindow(page: Page) {
+  await page.getByTestId('double-tap-blocker').waitFor({ state: 'detached' });
+}
+
+export async function tapPoint(page: Page, { x, y }: Point) {
+  await waitForDoubleTapWindow(page);
+  await page.touchscreen.tap(x, y);
+}
+
+/** Taps the centre of `locator` twice, whatever lies there at the second tap. */
+export async function doubleTap(locator: Locator, intervalMs = 200) {
+  const page = locator.page();
+  await locator.tap({ trial: true });
+  const { x, y } = await getCenter(locator);
+  // Not awaited: the second tap is due after `intervalMs`, however long the page takes to respond.
+  const firstTap = page.touchscreen.tap(x, y);
+  await new Promise((resolve) => setTimeout(resolve, intervalMs));
+  await Promise.all([firstTap, page.touchscreen.tap(x, y)]);
+  await waitForDoubleTapWindow(page);
+}
+
 /** Puts one finger on each of `startPoints` and keeps them down until `release`. */
 export async function startTouch(page: Page, startPoints: Point[]) {
+  await waitForDoubleTapWindow(page);
   const session = await page.context().newCDPSession(page);
   let currentPoints = startPoints;
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announceMessage, playTickHaptic } from '@/components/feedback';
 import { ScreenHeader } from '@/components/screen-header';
 import { AppText } from '@/components/ui/app-text';
+import { colorTokens } from '@/constants/colors';
 import { contentColumn, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { usePreferencesStore } from '@/context/stores-context';
@@ -18,7 +19,12 @@ import { useRowDrag } from './use-row-drag';
 
 const MIN_ROW_HEIGHT = 78;
 
-export function HintOrderScreen(): ReactElement {
+interface HintOrderScreenProps {
+  /** Replaces the navigation of the back button, where the screen is not a route. */
+  onClose?: () => void;
+}
+
+export function HintOrderScreen({ onClose }: HintOrderScreenProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -51,7 +57,7 @@ export function HintOrderScreen(): ReactElement {
 
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
-      <ScreenHeader title={t('hintOrder.title')} />
+      <ScreenHeader title={t('hintOrder.title')} onBack={onClose} />
       <AppText variant="callout" color="textSecondary" style={styles.instruction}>
         {t('hintOrder.instruction')}
       </AppText>
@@ -87,6 +93,6 @@ export function HintOrderScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  screen: { flex: 1, backgroundColor: colorTokens.page },
   instruction: { ...contentColumn, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
 });

@@ -1,0 +1,45 @@
+import { Portal } from '@gorhom/portal';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { durationsMs } from '@/constants/motion';
+
+import { HeadingFocusProvider } from './heading-focus';
+import { useOpenSheetRegistration } from './sheet-host';
+
+interface ModalLayerProps {
+  /** Called on Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Covers the window while it is mounted, and moves the screen reader to its first heading.
+ * `children` render in a portal, outside the contexts of the calling screen.
+ */
+export function ModalLayer({ onClose, children }: ModalLayerProps): ReactElement {
+  useOpenSheetRegistration();
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <Animated.View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        entering={FadeIn.duration(durationsMs.normal)}
+        exiting={FadeOut.duration(durationsMs.fast)}
+        style={StyleSheet.absoluteFill}
+      >
+        <HeadingFocusProvider>{children}</HeadingFocusProvider>
+      </Animated.View>
+    </Portal>
+  );
+}

@@ -11,6 +11,7 @@ import { deviceCameraPermission } from '@/services/device/camera-permission';
 import { deviceDatabaseFile } from '@/services/device/database-file';
 import { createDeviceKeyValueStorage } from '@/services/device/key-value-storage';
 import { getDeviceLanguage } from '@/services/device/language';
+import { deviceSpeech } from '@/services/device/speech';
 import { createDeviceThumbnailStorage } from '@/services/device/thumbnail-storage';
 import { createErrorLog } from '@/services/error-log';
 
@@ -34,6 +35,7 @@ registerApp({
   thumbnailStorage: createDeviceThumbnailStorage(async (parts) =>
     renderDeviceThumbnail(await loadModelLibrary(), parts),
   ),
+  speech: deviceSpeech,
   assetReader: deviceAssetReader,
   loadModelLibrary,
   getTimestamp: Date.now,

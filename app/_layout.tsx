@@ -8,6 +8,7 @@ import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast';
 import { WriteFailureBanner } from '@/features/errors/write-failure-banner';
 import { AppStack } from '@/features/navigation/app-stack';
+import { NarrationProvider } from '@/features/read-aloud/narration-provider';
 
 export { RenderErrorScreen as ErrorBoundary } from '@/features/errors/render-error-screen';
 
@@ -16,12 +17,14 @@ export default function AppStackLayout(): ReactElement {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <StatusBar style="dark" />
-        <WriteFailureBanner>
-          <SheetHost>
-            <AppStack />
-          </SheetHost>
-          <ToastHost />
-        </WriteFailureBanner>
+        <NarrationProvider>
+          <WriteFailureBanner>
+            <SheetHost>
+              <AppStack />
+            </SheetHost>
+            <ToastHost />
+          </WriteFailureBanner>
+        </NarrationProvider>
         <DoubleTapBlocker />
       </KeyboardProvider>
     </GestureHandlerRootView>

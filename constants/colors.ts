@@ -17,6 +17,7 @@ export const colorTokens = {
   gold: '#FFB020',
   goldLight: '#FFD95A',
   goldBackground: '#FFF6DA',
+  highlight: '#FFEBAD',
   silhouette: '#7F7F84',
   cameraPanel: '#141416CC',
   scrim: '#00000080',

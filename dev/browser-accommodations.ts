@@ -18,6 +18,9 @@ export function installBrowserAccommodations(): void {
   // Nor does it define this, with which a sheet moves the screen reader to its heading.
   Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
 
+  // Its answer is always true, which would silence read aloud.
+  Object.assign(AccessibilityInfo, { isScreenReaderEnabled: async () => false });
+
   mapEscapeKeyToBackButton();
   document.addEventListener('scroll', revertClippedViewScroll, { capture: true });
 

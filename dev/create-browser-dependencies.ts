@@ -11,6 +11,7 @@ import type { FakeAr } from './ar/create-fake-ar';
 import { browserAssetReader } from './rendering/browser-asset-reader';
 import { createBrowserThumbnailStorage } from './rendering/browser-thumbnail-storage';
 import type { Scenario } from './scenarios/scenarios';
+import { createBrowserSpeech } from './speech/browser-speech';
 import { createBrowserKeyValueStorage } from './storage/browser-key-value-storage';
 import { createFakeCameraPermission } from './storage/fake-camera-permission';
 
@@ -34,6 +35,7 @@ export async function createBrowserDependencies(
     errorLog,
     logError: errorLog.logError,
     thumbnailStorage: await createBrowserThumbnailStorage(loadModelLibrary),
+    speech: createBrowserSpeech(),
     assetReader: browserAssetReader,
     loadModelLibrary,
     getTimestamp: Date.now,

@@ -7,6 +7,7 @@ import type { CameraPermission } from './camera-permission';
 import type { ErrorLog, LogError } from './error-log';
 import type { KeyValueStorage } from './key-value-storage';
 import type { ModelLibraryLoader } from './model-library';
+import type { Speech } from './speech';
 import type { DatabaseFile } from './sql-connection';
 import type { ThumbnailStorage } from './thumbnail-storage';
 
@@ -25,6 +26,7 @@ export interface AppDependencies {
   errorLog: ErrorLog;
   logError: LogError;
   thumbnailStorage: ThumbnailStorage;
+  speech: Speech;
   assetReader: AssetReader;
   loadModelLibrary: ModelLibraryLoader;
   /** Returns milliseconds since the Unix epoch. */

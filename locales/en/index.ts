@@ -6,6 +6,7 @@ export { hintOrder } from './hint-order';
 export { home } from './home';
 export { hunt } from './hunt';
 export { onboarding } from './onboarding';
+export { readAloud } from './read-aloud';
 export { settings } from './settings';
 export { studio } from './studio';
 export { tutorial } from './tutorial';

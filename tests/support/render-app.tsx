@@ -8,6 +8,7 @@ import { createFakeAr } from '@/dev/ar/create-fake-ar';
 import { injectFailure } from '@/dev/scenarios/inject-failure';
 import { getScenario, type Scenario } from '@/dev/scenarios/scenarios';
 import { seedStorage } from '@/dev/scenarios/seed-storage';
+import { createFakeSpeech } from '@/dev/speech/fake-speech';
 import { createFakeCameraPermission } from '@/dev/storage/fake-camera-permission';
 import { createMemoryKeyValueStorage } from '@/dev/storage/memory-key-value-storage';
 import { createMemoryThumbnailStorage } from '@/dev/storage/memory-thumbnail-storage';
@@ -36,8 +37,9 @@ export async function renderApp(scenarioName: string, options: RenderAppOptions 
   const cameraPermission = createFakeCameraPermission(scenario.cameraStatus);
   const settingsStorage = createMemoryKeyValueStorage();
   const errorLog = createErrorLog(settingsStorage, () => Date.now());
+  const speech = createFakeSpeech();
   let idCount = 0;
-  const healthyDependencies: AppDependencies = {
+  const baseDependencies: AppDependencies = {
     content: bundledContent,
     deviceLanguage: 'en',
     arSession,
@@ -49,6 +51,7 @@ export async function renderApp(scenarioName: string, options: RenderAppOptions 
     errorLog,
     logError: errorLog.logError,
     thumbnailStorage: createMemoryThumbnailStorage(),
+    speech,
     assetReader: diskAssetReader,
     loadModelLibrary: loadTestModelLibrary,
     getTimestamp: () => Date.now(),
@@ -56,8 +59,8 @@ export async function renderApp(scenarioName: string, options: RenderAppOptions 
     generateId: () => `id-${++idCount}`,
     ...replacedDependencies,
   };
-  await seedStorage(healthyDependencies, scenario);
-  const dependencies = injectFailure(healthyDependencies, scenario.failure);
+  await seedStorage(baseDependencies, scenario);
+  const dependencies = injectFailure(baseDependencies, scenario.failure);
 
   /** Starts the app again on the same storage, and returns the new stores. */
   async function restartApp(restartUrl = '/') {
@@ -72,6 +75,7 @@ export async function renderApp(scenarioName: string, options: RenderAppOptions 
     faults: dependencies.faults,
     arControls,
     cameraPermission,
+    speech,
     restartApp,
   };
 }

@@ -1,0 +1,118 @@
+import { findById } from '@/domain/content';
+import { createColliders } from '@/domain/figure/collider';
+import type { EditResult } from '@/domain/figure/edit-context';
+import { applyEdit, type Edit } from '@/domain/figure/edits';
+import { fillGuideSlot, type GuideProgress } from '@/domain/figure/guides/guide-steps';
+import type { GuideId } from '@/domain/figure/guides/guides';
+import { recordEdit, redoEdit, undoEdit, type History } from '@/domain/figure/history';
+import { pickTouchedPart } from '@/domain/figure/picking';
+import type { ScreenPoint } from '@/domain/figure/projection';
+
+import type { ActionContext, EditorCore } from './editor-core';
+import type { EditError } from './editor-state';
+
+type WithoutPartId<Union> = Union extends { partId: string } ? Omit<Union, 'partId'> : never;
+
+/** An `Edit` whose `partId` is the selection. */
+export type SelectedPartEdit = WithoutPartId<Edit>;
+
+/** What one press does. Each action returns why it was not applied, or null. */
+export interface EditActions {
+  selectPart: (partId: string | null) => EditError | null;
+  /** Selects the part under a fingertip, or clears the selection. */
+  selectPartAt: (point: ScreenPoint) => EditError | null;
+  /** Fills the guide's next slot, if there is one. */
+  addPart: (objectId: string) => EditError | null;
+  editSelectedPart: (edit: SelectedPartEdit) => EditError | null;
+  undo: () => EditError | null;
+  redo: () => EditError | null;
+  setSymmetry: (isSymmetryEnabled: boolean) => EditError | null;
+  /** Null closes the guide and keeps its parts. */
+  setGuide: (guideId: GuideId | null) => EditError | null;
+}
+
+export function createEditActions(core: EditorCore): EditActions {
+  const { store, runAction, commit } = core;
+
+  function applyHistory(history: History): EditError | null {
+    if (isLastPartLost(core, history)) {
+      return 'lastPart';
+    }
+    commit({ history });
+    return null;
+  }
+
+  return {
+    selectPart: (selectedPartId) => runAction(() => commit({ selectedPartId })),
+
+    selectPartAt: (point) =>
+      runAction(({ parts, getGeometry, viewport }) => {
+        const collider = pickTouchedPart(createColliders(parts, getGeometry), viewport, point);
+        commit({ selectedPartId: collider?.part.id ?? null });
+      }),
+
+    addPart: (objectId) =>
+      runAction((context) => {
+        const { guide, selectedPartId: supportPartId } = store.getState();
+        return guide?.step
+          ? commitGuideSlot(core, context, guide.progress, objectId)
+          : commitResult(core, applyEdit(context, { type: 'add', objectId, supportPartId }));
+      }),
+
+    editSelectedPart: (edit) =>
+      runAction((context) => {
+        const part = findById(context.parts, store.getState().selectedPartId);
+        return part
+          ? commitResult(core, applyEdit(context, { ...edit, partId: part.id }))
+          : 'noSelection';
+      }),
+
+    undo: () => runAction(() => applyHistory(undoEdit(store.getState().history))),
+    redo: () => runAction(() => applyHistory(redoEdit(store.getState().history))),
+
+    setSymmetry: (isSymmetryEnabled) => runAction(() => store.setState({ isSymmetryEnabled })),
+
+    setGuide: (guideId) =>
+      runAction(() => commit({ guideProgress: guideId && { guideId, slotPartIds: {} } })),
+  };
+}
+
+/** Leaves nothing selected, so that the next ghost is the only outlined part. */
+export function commitGuideSlot(
+  core: EditorCore,
+  context: ActionContext,
+  previousProgress: GuideProgress,
+  objectId: string,
+): EditError | null {
+  const { result, progress } = fillGuideSlot(context, previousProgress, objectId);
+  return commitResult(
+    core,
+    result.isApplied ? { ...result, selectedPartId: null } : result,
+    progress,
+  );
+}
+
+function commitResult(
+  core: EditorCore,
+  result: EditResult,
+  guideProgress?: GuideProgress,
+): EditError | null {
+  if (!result.isApplied) {
+    return result.error;
+  }
+  const previousHistory = core.store.getState().history;
+  const history = recordEdit(previousHistory, result.parts);
+  if (isLastPartLost(core, history)) {
+    return 'lastPart';
+  }
+  if (result.parts.length > previousHistory.present.length) {
+    // The new part may lie outside a zoomed view.
+    core.store.setState({ isZoomed: false });
+  }
+  core.commit({ history, selectedPartId: result.selectedPartId, guideProgress });
+  return null;
+}
+
+function isLastPartLost({ options }: EditorCore, history: History): boolean {
+  return history.present.length === 0 && options.isCreationFinished();
+}

@@ -1,0 +1,200 @@
+import { findById } from '@/domain/content';
+import type { Part } from '@/domain/creation';
+import { createCollider, createColliders } from '@/domain/figure/collider';
+import { getAddError } from '@/domain/figure/edit-context';
+import { applyEdit } from '@/domain/figure/edits';
+import {
+  beginAddDrag,
+  beginMoveDrag,
+  beginScale,
+  beginSpin,
+  beginTurn,
+  type DragInput,
+  type PartGesture,
+} from '@/domain/figure/gestures';
+import { recordEdit } from '@/domain/figure/history';
+import { pickTouchedPart } from '@/domain/figure/picking';
+import { getScreenDistance, projectPoint, type ScreenPoint } from '@/domain/figure/projection';
+import type { ViewAngles } from '@/domain/figure/rotation';
+
+import { commitGuideSlot } from './edit-actions';
+import type { ActionContext, EditorCore, GestureSession } from './editor-core';
+import { getViewport, type EditError, type PartInteractionKind } from './editor-state';
+
+/** A drag this near to the selected part's centre takes that part, even through a ring's hole. */
+const CENTER_GRAB_RADIUS = 26;
+
+/** Each `begin` method returns null when the editor is busy or its part is missing. */
+export interface PartInteractions {
+  /** Drags a new part out of the tray. Finishing over the panel adds nothing. */
+  beginAdd: (objectId: string, point: ScreenPoint) => GestureSession<ScreenPoint> | null;
+  /** Drags the part under a fingertip. */
+  beginMoveAt: (point: ScreenPoint) => GestureSession<ScreenPoint> | null;
+  /** Moves the selected part as far as the finger moves from `point`. */
+  beginMove: (point: ScreenPoint) => GestureSession<ScreenPoint> | null;
+  beginTurn: () => GestureSession<ViewAngles> | null;
+  /** The input is in degrees. */
+  beginSpin: () => GestureSession<number> | null;
+  /** The input multiplies the scale at the start. */
+  beginScale: () => GestureSession<number> | null;
+  /** Opens the Surface sheet, whose whole visit is one undo step. */
+  beginSurface: () => EditError | null;
+  /** Applies to the whole figure when nothing is selected. Requires `beginSurface`. */
+  previewSurface: (surfaceId: string | null, isForWholeFigure: boolean) => void;
+}
+
+export function createPartInteractions(core: EditorCore): PartInteractions {
+  const { store, runAction, beginGesture, startSession } = core;
+
+  function commitParts(parts: readonly Part[]): void {
+    core.commit({ history: recordEdit(store.getState().history, parts) });
+  }
+
+  function startPartSession<Input>(
+    kind: PartInteractionKind,
+    context: ActionContext,
+    gesture: PartGesture<Input>,
+    commitInput = (input: Input): void => commitParts(gesture.finish(input)),
+  ): GestureSession<Input> {
+    const previousSelectedPartId = store.getState().selectedPartId;
+    const preview = { parts: context.parts, jointPoint: null };
+
+    return startSession(
+      { kind, previousSelectedPartId, preview, commit: () => core.commit() },
+      (input: Input) =>
+        store.setState({
+          selectedPartId: gesture.partId,
+          interaction: {
+            kind,
+            previousSelectedPartId,
+            preview: gesture.preview(input),
+            commit: () => commitInput(input),
+          },
+        }),
+    );
+  }
+
+  /** Pauses while the figure is hidden. In AR the camera keeps moving during a drag. */
+  function followPoint(session: GestureSession<DragInput>): GestureSession<ScreenPoint> {
+    function update(point: ScreenPoint): void {
+      const viewport = getViewport(store.getState());
+      if (viewport) {
+        session.update({ viewport, point });
+      }
+    }
+    return { ...session, update };
+  }
+
+  function startMove(
+    context: ActionContext,
+    part: Part,
+    point: ScreenPoint,
+  ): GestureSession<ScreenPoint> {
+    const gesture = beginMoveDrag(context, part.id, { viewport: context.viewport, point });
+    return followPoint(startPartSession('move', context, gesture));
+  }
+
+  function beginOnSelectedPart<Input>(
+    start: (context: ActionContext, part: Part) => GestureSession<Input>,
+  ): GestureSession<Input> | null {
+    return beginGesture((context) => {
+      const part = findById(context.parts, store.getState().selectedPartId);
+      return part ? start(context, part) : null;
+    });
+  }
+
+  function beginAdd(objectId: string, point: ScreenPoint): GestureSession<ScreenPoint> | null {
+    return beginGesture((context) => {
+      if (getAddError(context, [objectId])) {
+        return null;
+      }
+      const gesture = beginAddDrag(context, objectId);
+
+      function commitDrop(input: DragInput): void {
+        const { layout, guide } = store.getState();
+        if (input.point.x > layout.figureArea.right || input.point.y > layout.figureArea.bottom) {
+          core.cancelInteraction();
+        } else if (!guide?.step) {
+          commitParts(gesture.finish(input));
+        } else if (commitGuideSlot(core, context, guide.progress, objectId)) {
+          core.cancelInteraction();
+        }
+      }
+
+      const session = followPoint(startPartSession('add', context, gesture, commitDrop));
+      session.update(point);
+      return session;
+    });
+  }
+
+  function showSurfacePreview(parts: readonly Part[]): void {
+    const { selectedPartId } = store.getState();
+    store.setState({
+      interaction: {
+        kind: 'surface',
+        previousSelectedPartId: selectedPartId,
+        preview: { parts, jointPoint: null },
+        commit: () => commitParts(parts),
+      },
+    });
+  }
+
+  return {
+    beginAdd,
+
+    beginMoveAt: (point) =>
+      beginGesture((context) => {
+        const part = findGrabbedPart(context, store.getState().selectedPartId, point);
+        return part ? startMove(context, part, point) : null;
+      }),
+
+    beginMove: (point) => beginOnSelectedPart((context, part) => startMove(context, part, point)),
+
+    beginTurn: () =>
+      beginOnSelectedPart((context, { id }) =>
+        startPartSession('turn', context, beginTurn(context, id)),
+      ),
+
+    beginSpin: () =>
+      beginOnSelectedPart((context, { id }) =>
+        startPartSession('spin', context, beginSpin(context, id)),
+      ),
+
+    beginScale: () =>
+      beginOnSelectedPart((context, { id }) =>
+        startPartSession('scale', context, beginScale(context, id)),
+      ),
+
+    beginSurface: () => runAction((context) => showSurfacePreview(context.parts)),
+
+    previewSurface(surfaceId, isForWholeFigure) {
+      const { interaction, selectedPartId } = store.getState();
+      const context = core.getActionContext();
+      if (interaction.kind !== 'surface' || !context) {
+        return;
+      }
+      const partId = isForWholeFigure ? null : selectedPartId;
+      const result = applyEdit(context, { type: 'surface', partId, surfaceId });
+      if (result.isApplied) {
+        showSurfacePreview(result.parts);
+      }
+    },
+  };
+}
+
+function findGrabbedPart(
+  { parts, getGeometry, viewport }: ActionContext,
+  selectedPartId: string | null,
+  point: ScreenPoint,
+): Part | undefined {
+  const touched = pickTouchedPart(createColliders(parts, getGeometry), viewport, point);
+  const selectedPart = findById(parts, selectedPartId);
+  if (!selectedPart) {
+    return touched?.part;
+  }
+  const { sphere } = createCollider(selectedPart, getGeometry);
+  const center = projectPoint(viewport, sphere.center);
+  const isNearCenter = center !== null && getScreenDistance(center, point) <= CENTER_GRAB_RADIUS;
+  const isSmaller = !touched || sphere.radius <= touched.sphere.radius;
+  return isNearCenter && isSmaller ? selectedPart : touched?.part;
+}

@@ -4,26 +4,34 @@ import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppProviders } from '@/context/app-providers';
+import type { Language } from '@/domain/language';
+import { getStorageFailureCause } from '@/domain/storage-failure';
 import { StorageFailureScreen } from '@/features/errors/storage-failure-screen';
 import { useAppFonts } from '@/hooks/use-app-fonts';
 import { createI18n } from '@/locales/create-i18n';
 import type { AppDependencies } from '@/services/app-dependencies';
 import { DatabaseTooNewError, openStorage } from '@/services/open-storage';
-import { createAppStores, type AppStores } from '@/store/create-app-stores';
+import { createPreferencesRepository } from '@/services/preferences-repository';
+import { createAppStores, getVisitorTexts, type AppStores } from '@/store/create-app-stores';
 
-type LoadResult = { stores: AppStores } | { error: unknown };
+type LoadResult = { stores: AppStores } | { error: unknown; language: Language };
 
 async function loadStores(
   dependencies: AppDependencies,
-  { eraseDatabase = false } = {},
+  { eraseVisitor = false } = {},
 ): Promise<LoadResult> {
   try {
-    if (eraseDatabase) {
+    if (eraseVisitor) {
+      // `openStorage` erases the rest when it finds no database.
       await dependencies.databaseFile.deleteFile();
     }
-    return { stores: createAppStores(dependencies, await openStorage(dependencies)) };
+    const stores = createAppStores(dependencies, await openStorage(dependencies));
+    dependencies.errorLog.setVisitorTextSource(() => getVisitorTexts(stores));
+    return { stores };
   } catch (error) {
-    return { error };
+    dependencies.logError('storage.open', error);
+    const { language } = createPreferencesRepository(dependencies).loadPreferences([]);
+    return { error, language: language ?? dependencies.deviceLanguage };
   }
 }
 
@@ -47,7 +55,7 @@ export function AppRoot({ dependencies, children }: AppRootProps): ReactElement 
     }
   }, [isReady]);
 
-  async function reloadStores(options: { eraseDatabase: boolean }): Promise<void> {
+  async function reloadStores(options: { eraseVisitor: boolean }): Promise<void> {
     setLoadResult(null);
     setLoadResult(await loadStores(dependencies, options));
   }
@@ -57,13 +65,14 @@ export function AppRoot({ dependencies, children }: AppRootProps): ReactElement 
   }
 
   if ('error' in loadResult) {
+    const { error } = loadResult;
     return (
-      <I18nextProvider i18n={createI18n(dependencies.deviceLanguage)}>
+      <I18nextProvider i18n={createI18n(loadResult.language)}>
         <SafeAreaProvider>
           <StorageFailureScreen
-            cause={loadResult.error instanceof DatabaseTooNewError ? 'tooNew' : 'unreadable'}
-            onRetry={() => reloadStores({ eraseDatabase: false })}
-            onErase={() => reloadStores({ eraseDatabase: true })}
+            cause={error instanceof DatabaseTooNewError ? 'tooNew' : getStorageFailureCause(error)}
+            onRetry={() => reloadStores({ eraseVisitor: false })}
+            onErase={() => reloadStores({ eraseVisitor: true })}
           />
         </SafeAreaProvider>
       </I18nextProvider>

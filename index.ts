@@ -13,6 +13,7 @@ import { createDeviceKeyValueStorage } from '@/services/device/key-value-storage
 import { getDeviceLanguage } from '@/services/device/language';
 import { deviceSpeech } from '@/services/device/speech';
 import { createDeviceThumbnailStorage } from '@/services/device/thumbnail-storage';
+import { logUncaughtErrors } from '@/services/device/uncaught-errors';
 import { createErrorLog } from '@/services/error-log';
 
 import { registerApp } from './register-app';
@@ -20,6 +21,8 @@ import { registerApp } from './register-app';
 const settingsStorage = createDeviceKeyValueStorage('settings');
 const errorLog = createErrorLog(settingsStorage, Date.now);
 const { logError } = errorLog;
+logUncaughtErrors(logError);
+
 const loadModelLibrary = createModelLibraryLoader(bundledContent, deviceAssetReader);
 
 registerApp({

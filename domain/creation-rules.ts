@@ -1,4 +1,4 @@
-import { MAX_CREATION_COUNT, MAX_PART_COUNT, type Creation, type Part } from './creation';
+import { MAX_CREATION_COUNT, type Creation, type Part } from './creation';
 
 export function isAtCreationLimit(creations: readonly Creation[]): boolean {
   return creations.length >= MAX_CREATION_COUNT;
@@ -39,15 +39,6 @@ export function applyNames(
 ): Creation {
   const copyNumber = names.title === creation.title ? creation.copyNumber : null;
   return { ...creation, ...names, copyNumber };
-}
-
-export function assertPartCount({ status }: Creation, partCount: number): void {
-  if (partCount > MAX_PART_COUNT) {
-    throw new RangeError(`partCount ${partCount} exceeds MAX_PART_COUNT ${MAX_PART_COUNT}`);
-  }
-  if (partCount === 0 && status === 'finished') {
-    throw new RangeError('partCount 0 is invalid for status "finished"');
-  }
 }
 
 /** Copies `parts` into the creation `creationId`, with new ids and the same joins and twins. */

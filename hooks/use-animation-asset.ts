@@ -10,15 +10,15 @@ import { useDependencies } from '@/context/dependencies-context';
  * bundle. Returns null while it loads, and after a failed read, because animations are decorative.
  */
 export function useAnimationAsset(assetId: AssetId): AnimationObject | null {
-  const { assetReader } = useDependencies();
+  const { assetReader, logError } = useDependencies();
   const [animation, setAnimation] = useState<AnimationObject | null>(null);
 
   useEffect(() => {
     assetReader.readText(assetId).then(
       (json) => setAnimation(JSON.parse(json)),
-      () => setAnimation(null),
+      (error: unknown) => logError('animation.read', error),
     );
-  }, [assetReader, assetId]);
+  }, [assetReader, assetId, logError]);
 
   return animation;
 }

@@ -10,7 +10,7 @@ export type ModelLibraryState =
   | { status: 'ready'; modelLibrary: ModelLibrary };
 
 export function useModelLibrary(): ModelLibraryState {
-  const { loadModelLibrary } = useDependencies();
+  const { loadModelLibrary, logError } = useDependencies();
   const [state, setState] = useState<ModelLibraryState>({ status: 'loading' });
   const isLoading = state.status === 'loading';
 
@@ -18,10 +18,13 @@ export function useModelLibrary(): ModelLibraryState {
     if (isLoading) {
       loadModelLibrary().then(
         (modelLibrary) => setState({ status: 'ready', modelLibrary }),
-        () => setState({ status: 'failed', retry: () => setState({ status: 'loading' }) }),
+        (error: unknown) => {
+          logError('models.load', error);
+          setState({ status: 'failed', retry: () => setState({ status: 'loading' }) });
+        },
       );
     }
-  }, [isLoading, loadModelLibrary]);
+  }, [isLoading, loadModelLibrary, logError]);
 
   return state;
 }

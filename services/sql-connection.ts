@@ -10,6 +10,6 @@ export interface SqlConnection {
 
 export interface DatabaseFile {
   openConnection(): Promise<SqlConnection>;
-  /** Requires that no connection is open. */
+  /** Requires that no connection is open. Resolves when there is no file. */
   deleteFile(): Promise<void>;
 }

@@ -11,7 +11,7 @@ afterEach(() => jest.useRealTimers());
 async function resetSeededApp(deleteCreations: boolean) {
   const { device, stores } = await startSeededApp();
   const oldState = await readState(stores);
-  stores.resetProgress({ deleteCreations });
+  await (deleteCreations ? stores.eraseVisitor() : stores.resetProgress());
   await jest.runAllTimersAsync();
   return {
     device,
@@ -21,7 +21,7 @@ async function resetSeededApp(deleteCreations: boolean) {
   };
 }
 
-describe('a reset that keeps creations', () => {
+describe('resetProgress', () => {
   test('clears only progress from the database', async () => {
     const { oldState, newState, firstLaunchState } = await resetSeededApp(false);
 
@@ -42,7 +42,7 @@ describe('a reset that keeps creations', () => {
   });
 });
 
-describe('a reset that deletes creations', () => {
+describe('eraseVisitor', () => {
   test('restores the state of a first launch', async () => {
     const { newState, firstLaunchState } = await resetSeededApp(true);
 

@@ -3,7 +3,6 @@ import type { StoreApi } from 'zustand/vanilla';
 import { getDefaultPreferences } from '@/domain/preferences';
 import { createObjectStates } from '@/domain/progress';
 import type { AppDependencies } from '@/services/app-dependencies';
-import type { ResetOptions } from '@/services/database/progress-repository';
 import type { AppStorage } from '@/services/open-storage';
 
 import { createCreationsStore, type CreationsState } from './creations-store';
@@ -21,52 +20,91 @@ export interface AppStores {
   notices: StoreApi<NoticesState>;
   writeQueue: StoreApi<WriteQueueState>;
   /**
-   * Locks every object, clears the quiz results and restores the default hint order.
-   * With `deleteCreations`, all saved data returns to the state of a first launch.
+   * Locks every object, and clears the quiz results, the album and the hint order. The creations
+   * stay. Resolves to false, with nothing changed, when the reset could not be stored.
    */
-  resetProgress: (options: ResetOptions) => void;
+  resetProgress: () => Promise<boolean>;
+  /**
+   * Returns everything except the device settings to the state of a first launch, in memory and in
+   * every file. Resolves to false, with nothing changed, when the database could not be deleted.
+   */
+  eraseVisitor: () => Promise<boolean>;
 }
 
 export function createAppStores(
   dependencies: Pick<
     AppDependencies,
-    'content' | 'logError' | 'thumbnailStorage' | 'getTimestamp' | 'generateId'
+    'content' | 'thumbnailStorage' | 'logError' | 'getTimestamp' | 'generateId'
   >,
   storage: AppStorage,
 ): AppStores {
-  const { content, thumbnailStorage } = dependencies;
-  const writeQueue = createWriteQueueStore();
-  const { enqueueWrite } = writeQueue.getState();
-  const storeDependencies = { ...dependencies, storage, enqueueWrite };
+  const objectIds = dependencies.content.objects.map((object) => object.id);
+  const writeQueue = createWriteQueueStore(dependencies.logError);
+  const { enqueueWrite, runDeletion } = writeQueue.getState();
+  const storeDependencies = { ...dependencies, storage, enqueueWrite, runDeletion };
 
   const preferences = createPreferencesStore(storeDependencies);
   const progress = createProgressStore(storeDependencies);
   const creations = createCreationsStore(storeDependencies, preferences);
-  const thumbnails = createThumbnailsStore(thumbnailStorage, creations);
+  const thumbnails = createThumbnailsStore(dependencies, creations);
   const notices = createNoticesStore();
 
-  function resetProgress({ deleteCreations }: ResetOptions): void {
-    const objectIds = content.objects.map((object) => object.id);
-    // Separate keys, so that a reset that keeps creations cannot replace one that deletes them.
-    enqueueWrite(deleteCreations ? 'reset:all' : 'reset:progress', () =>
-      storage.progressRepository.resetProgress({ deleteCreations }),
-    );
-    progress.setState({
-      objectStates: createObjectStates(objectIds),
-      quizResults: {},
-      seenSculptures: {},
-    });
-    if (deleteCreations) {
-      creations.getState().clearCreations();
-      preferences
-        .getState()
-        .updatePreferences(getDefaultPreferences(['progress', 'visitor'], objectIds));
-      // With no creation left, this deletes every file and renders none.
-      void thumbnails.getState().refreshThumbnails();
-    } else {
-      preferences.getState().updatePreferences(getDefaultPreferences(['progress'], objectIds));
-    }
+  function clearProgress(): void {
+    const objectStates = createObjectStates(objectIds);
+    progress.setState({ objectStates, quizResults: {}, seenSculptures: {} });
+    notices.setState(notices.getInitialState());
   }
 
-  return { preferences, progress, creations, thumbnails, notices, writeQueue, resetProgress };
+  function completeReset(): void {
+    preferences.setState(getDefaultPreferences(['progress'], objectIds));
+    // One write, so that a later change of the preferences cannot move them behind `endReset`.
+    enqueueWrite('reset', async () => {
+      const updatedAt = dependencies.getTimestamp();
+      storage.preferencesRepository.savePreferences(preferences.getState(), updatedAt);
+      await storage.progressRepository.endReset();
+    });
+  }
+
+  function resetProgress(): Promise<boolean> {
+    return runDeletion({
+      deleteStoredData: storage.progressRepository.beginReset,
+      supersedes: (key) => /^(object|quiz|sculpture):/.test(key),
+      onDeleted() {
+        clearProgress();
+        completeReset();
+      },
+    });
+  }
+
+  function eraseVisitor(): Promise<boolean> {
+    return runDeletion({
+      deleteStoredData: storage.database.deleteFile,
+      supersedes: () => true,
+      onDeleted() {
+        enqueueWrite('database', async () => {
+          await storage.database.open();
+          // Deletes a file that was being rendered meanwhile.
+          void thumbnails.getState().refreshThumbnails();
+        });
+        clearProgress();
+        creations.getState().clearCreations();
+        const defaults = getDefaultPreferences(['progress', 'visitor'], objectIds);
+        preferences.getState().updatePreferences(defaults);
+        writeQueue.setState({ isDatabaseDamaged: false });
+      },
+    });
+  }
+
+  if (storage.savedData.isResetPending) {
+    completeReset();
+  }
+
+  const stores = { preferences, progress, creations, thumbnails, notices, writeQueue };
+  return { ...stores, resetProgress, eraseVisitor };
+}
+
+/** Every stored text that the visitor typed. */
+export function getVisitorTexts({ creations, preferences }: AppStores): string[] {
+  const names = creations.getState().creations.flatMap((item) => [item.title, item.artistName]);
+  return [...names, preferences.getState().lastArtistName].filter((text) => text !== null);
 }

@@ -4,14 +4,14 @@ import { findById, getById } from '@/domain/content';
 import { MAX_CREATION_COUNT, type Creation, type Part } from '@/domain/creation';
 import {
   applyNames,
-  assertPartCount,
   copyParts,
   createDraft,
   getNextCopyNumber,
   isAtCreationLimit,
   sortNewestFirst,
 } from '@/domain/creation-rules';
-import { parseNames, type CreationNames } from '@/domain/names';
+import { assertValidParts, repairLinks } from '@/domain/creation-validation';
+import { parseDraftNames, parseNames, type CreationNames } from '@/domain/names';
 
 import type { PreferencesState } from './preferences-store';
 import type { StoreDependencies } from './store-dependencies';
@@ -21,21 +21,26 @@ export interface CreationsState {
   creations: Creation[];
   /** Includes edits that are not written yet. Rejects when the read fails. */
   loadParts: (creationId: string) => Promise<Part[]>;
-  /** Creates a draft for a new `creationId`, and ignores a deleted one. Throws beyond a limit. */
+  /**
+   * Creates a draft for a new `creationId`, and ignores a deleted one. A draft without parts is
+   * removed until it has one again. Throws a `RangeError` beyond a limit and for an invalid part.
+   */
   saveParts: (creationId: string, parts: readonly Part[]) => void;
   finishCreation: (creationId: string, names: CreationNames) => void;
   /** Changes neither the date nor the position. A new front needs a new thumbnail. */
   setFrontAzimuth: (creationId: string, frontAzimuthRad: number) => void;
+  /** Changes neither the date nor the position. A draft may have empty names. */
   renameCreation: (creationId: string, names: CreationNames) => void;
   /** Resolves to the copy's id. Rejects at `MAX_CREATION_COUNT` and when the read fails. */
   duplicateCreation: (creationId: string) => Promise<string>;
-  deleteCreation: (creationId: string) => void;
-  /** Changes memory only: `resetProgress` deletes the rows in its own transaction. */
+  /** Resolves to false, with the creation kept, when the deletion could not be stored. */
+  deleteCreation: (creationId: string) => Promise<boolean>;
+  /** Changes memory only: `eraseVisitor` deletes the database file. */
   clearCreations: () => void;
 }
 
 export function createCreationsStore(
-  { storage, enqueueWrite, getTimestamp, generateId }: StoreDependencies,
+  { storage, enqueueWrite, runDeletion, getTimestamp, generateId }: StoreDependencies,
   preferencesStore: StoreApi<PreferencesState>,
 ): StoreApi<CreationsState> {
   const { savedData, creationRepository } = storage;
@@ -43,6 +48,8 @@ export function createCreationsStore(
   const editedParts = new Map<string, readonly Part[]>();
   // Distinguishes a late autosave of a deleted creation from the first save of a new one.
   const deletedIds = new Set<string>();
+  // An undo in the Workshop restores such a draft with its names and date.
+  const emptiedDrafts = new Map<string, Creation>();
 
   return createStore<CreationsState>((set, get) => {
     function getOtherCreations(creationId: string): Creation[] {
@@ -66,15 +73,23 @@ export function createCreationsStore(
     }
 
     function saveCreationWithParts(creation: Creation, parts: readonly Part[]): void {
-      assertPartCount(creation, parts.length);
-      editedParts.set(creation.id, parts);
+      assertValidParts(creation, parts);
+      editedParts.set(creation.id, repairLinks(parts));
       // Each revision of the parts names a new file, so a stale thumbnail is a missing one.
       saveCreation({ ...creation, builtAt: getTimestamp(), thumbnailPath: `${generateId()}.png` });
+    }
+
+    function removeEmptiedDraft(draft: Creation): void {
+      emptiedDrafts.set(draft.id, draft);
+      editedParts.set(draft.id, []);
+      set({ creations: getOtherCreations(draft.id) });
+      enqueueWrite(`creation:${draft.id}`, () => creationRepository.deleteCreation(draft.id));
     }
 
     function markDeleted(creationId: string): void {
       deletedIds.add(creationId);
       editedParts.delete(creationId);
+      emptiedDrafts.delete(creationId);
     }
 
     return {
@@ -89,11 +104,14 @@ export function createCreationsStore(
 
       saveParts(creationId, parts) {
         const creation = findById(get().creations, creationId);
-        if (creation) {
+        if (creation?.status === 'draft' && parts.length === 0) {
+          removeEmptiedDraft(creation);
+        } else if (creation) {
           saveCreationWithParts(creation, parts);
         } else if (parts.length > 0 && !deletedIds.has(creationId)) {
           assertBelowCreationLimit();
-          saveCreationWithParts(createDraft(creationId, getTimestamp()), parts);
+          const draft = emptiedDrafts.get(creationId) ?? createDraft(creationId, getTimestamp());
+ saveCreationWithParts(draft, parts);
         }
       },
 
@@ -119,7 +137,15 @@ export function createCreationsStore(
       },
 
       renameCreation(creationId, names) {
-        saveCreation(applyNames(getById(get().creations, creationId), parseNames(names)));
+        const creation = getById(get().creations, creationId);
+        const { title, artistName } =
+          creation.status === 'draft' ? parseDraftNames(names) : parseNames(names);
+        if (title !== creation.title || artistName !== creation.artistName) {
+          saveCreation(applyNames(creation, { title, artistName }));
+        }
+        if (artistName !== null && artistName !== creation.artistName) {
+          preferencesStore.getState().updatePreferences({ lastArtistName: artistName });
+        }
       },
 
       async duplicateCreation(creationId) {
@@ -136,14 +162,18 @@ export function createCreationsStore(
         return copy.id;
       },
 
-      deleteCreation(creationId) {
-        markDeleted(creationId);
-        set({ creations: getOtherCreations(creationId) });
-        enqueueWrite(`creation:${creationId}`, () => creationRepository.deleteCreation(creationId));
-      },
+      deleteCreation: (creationId) =>
+        runDeletion({
+          deleteStoredData: () => creationRepository.deleteCreation(creationId),
+          supersedes: (key) => key === `creation:${creationId}`,
+          onDeleted() {
+            markDeleted(creationId);
+            set({ creations: getOtherCreations(creationId) });
+          },
+        }),
 
       clearCreations() {
-        get().creations.forEach(({ id }) => markDeleted(id));
+        [...get().creations, ...emptiedDrafts.values()].forEach(({ id }) => markDeleted(id));
         set({ creations: [] });
       },
     };

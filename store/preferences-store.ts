@@ -21,10 +21,8 @@ export function createPreferencesStore({
   return createStore<PreferencesState>((set, get) => {
     function updatePreferences(changes: Partial<Preferences>): void {
       set(changes);
-      const preferences = get();
-      const updatedAt = getTimestamp();
       enqueueWrite('preferences', () =>
-        storage.preferencesRepository.savePreferences(preferences, updatedAt),
+        storage.preferencesRepository.savePreferences(get(), getTimestamp()),
       );
     }
 

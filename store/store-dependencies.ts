@@ -1,13 +1,12 @@
 import type { AppDependencies } from '@/services/app-dependencies';
 import type { AppStorage } from '@/services/open-storage';
 
-import type { EnqueueWrite } from './write-queue-store';
+import type { WriteQueueState } from './write-queue-store';
 
 /** What each store of saved data is created from. */
-export interface StoreDependencies extends Pick<
-  AppDependencies,
-  'content' | 'logError' | 'getTimestamp' | 'generateId'
-> {
+export interface StoreDependencies
+  extends
+    Pick<AppDependencies, 'content' | 'getTimestamp' | 'generateId'>,
+    Pick<WriteQueueState, 'enqueueWrite' | 'runDeletion'> {
   storage: AppStorage;
-  enqueueWrite: EnqueueWrite;
 }

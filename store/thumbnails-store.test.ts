@@ -73,7 +73,7 @@ test('renders a missing file again', async () => {
 test('deletes the files that no creation refers to', async () => {
   const { device, stores, refreshThumbnails, expectOneFilePerCreation } = await setUpStore();
   await device.thumbnailStorage.writeThumbnail('orphan.png', []);
-  stores.creations.getState().deleteCreation('draft');
+  await stores.creations.getState().deleteCreation('draft');
 
   await refreshThumbnails();
 

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Creation } from '@/domain/creation';
-import type { ThumbnailStorage } from '@/services/thumbnail-storage';
+import type { AppDependencies } from '@/services/app-dependencies';
 
 import type { CreationsState } from './creations-store';
 
@@ -12,11 +12,9 @@ export interface ThumbnailsState {
   refreshThumbnails: (signal?: AbortSignal) => Promise<void>;
 }
 
-// A thumbnail is derived from parts, so a failed step loses nothing: the next refresh repeats it.
-function ignoreFailure(): void {}
-
+/** A thumbnail is derived from parts, so a failed step loses nothing: the next refresh repeats it. */
 export function createThumbnailsStore(
-  thumbnailStorage: ThumbnailStorage,
+  { thumbnailStorage, logError }: Pick<AppDependencies, 'thumbnailStorage' | 'logError'>,
   creationsStore: StoreApi<CreationsState>,
 ): StoreApi<ThumbnailsState> {
   let lastRefresh = Promise.resolve();
@@ -32,7 +30,7 @@ export function createThumbnailsStore(
         if (isReferenced(fileName)) {
           thumbnailUris[fileName] = thumbnailStorage.getUri(fileName);
         } else {
-          await thumbnailStorage.deleteThumbnail(fileName).catch(ignoreFailure);
+          await thumbnailStorage.deleteThumbnail(fileName).catch((error: unknown) => logError('thumbnail.delete', error));
         }
       }
       set({ thumbnailUris });
@@ -57,7 +55,7 @@ export function createThumbnailsStore(
       for (const creation of creationsStore.getState().creations) {
         const { thumbnailPath } = creation;
         if (thumbnailPath && !get().thumbnailUris[thumbnailPath] && !signal?.aborted) {
-          await renderThumbnail(creation, thumbnailPath, signal).catch(ignoreFailure);
+          await renderThumbnail(creation, thumbnailPath, signal).catch((error: unknown) => logError('thumbnail.render', error));
         }
       }
     }
@@ -66,7 +64,7 @@ export function createThumbnailsStore(
       thumbnailUris: {},
       refreshThumbnails(signal) {
         // Serialised, so that no file is rendered twice and one GL context is open at a time.
-        lastRefresh = lastRefresh.then(() => runRefresh(signal)).catch(ignoreFailure);
+        lastRefresh = lastRefresh.then(() => runRefresh(signal)).catch((error: unknown) => logError('thumbnail.list', error));
         return lastRefresh;
       },
     };

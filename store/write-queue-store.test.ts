@@ -8,18 +8,18 @@ function runSlowWrite() {
 }
 
 async function createFailedQueue() {
-  const queue = createWriteQueueStore();
+  const queue = createWriteQueueStore(jest.fn());
   const failedWrite = jest.fn(runSlowWrite).mockRejectedValueOnce(new Error('SQLITE_FULL'));
-  queue.getState().enqueueWrite('failed', failedWrite);
+  queue.getState().enqueueWrite('object:failed', failedWrite);
   await jest.runAllTimersAsync();
   return { queue, failedWrite };
 }
 
 test('starts a write only after the previous one has ended', async () => {
-  const { enqueueWrite } = createWriteQueueStore().getState();
+  const { enqueueWrite } = createWriteQueueStore(jest.fn()).getState();
   const secondWrite = jest.fn();
-  enqueueWrite('first', runSlowWrite);
-  enqueueWrite('second', secondWrite);
+  enqueueWrite('object:first', runSlowWrite);
+  enqueueWrite('object:second', secondWrite);
 
   await jest.advanceTimersByTimeAsync(99);
   expect(secondWrite).not.toHaveBeenCalled();
@@ -28,24 +28,24 @@ test('starts a write only after the previous one has ended', async () => {
 });
 
 test('replaces a pending write with a later one of the same key, at the end', async () => {
-  const { enqueueWrite } = createWriteQueueStore().getState();
+  const { enqueueWrite } = createWriteQueueStore(jest.fn()).getState();
   const recordWrite = jest.fn();
 
-  enqueueWrite('running', runSlowWrite);
-  enqueueWrite('repeated', () => recordWrite('old'));
-  enqueueWrite('other', () => recordWrite('other'));
-  enqueueWrite('repeated', () => recordWrite('new'));
+  enqueueWrite('object:running', runSlowWrite);
+  enqueueWrite('object:repeated', () => recordWrite('old'));
+  enqueueWrite('object:other', () => recordWrite('other'));
+  enqueueWrite('object:repeated', () => recordWrite('new'));
   await jest.runAllTimersAsync();
 
   expect(recordWrite.mock.calls).toEqual([['other'], ['new']]);
 });
 
 test('runs no write behind a failed one', async () => {
-  const { enqueueWrite } = createWriteQueueStore().getState();
+  const { enqueueWrite } = createWriteQueueStore(jest.fn()).getState();
   const laterWrite = jest.fn();
 
-  enqueueWrite('failed', () => Promise.reject(new Error('SQLITE_FULL')));
-  enqueueWrite('later', laterWrite);
+  enqueueWrite('object:failed', () => Promise.reject(new Error('SQLITE_FULL')));
+  enqueueWrite('object:later', laterWrite);
   await jest.runAllTimersAsync();
 
   expect(laterWrite).not.toHaveBeenCalled();
@@ -64,7 +64,7 @@ test('repeats a failed write once for a double tap on Retry', async () => {
 test('retries on the next write, with status "failed" until that succeeds', async () => {
   const { queue } = await createFailedQueue();
 
-  queue.getState().enqueueWrite('later', runSlowWrite);
+  queue.getState().enqueueWrite('object:later', runSlowWrite);
 
   expect(queue.getState().status).toBe('failed');
   await jest.runAllTimersAsync();

@@ -32,10 +32,10 @@ function rejectFirstCall<Result>(operation: () => Promise<Result>): () => Promis
 }
 
 export function injectFailure(
-  healthyDependencies: AppDependencies,
+  baseDependencies: AppDependencies,
   failure: Scenario['failure'],
 ): AppDependencies & { faults: StorageFaults } {
-  const dependencies = injectStorageFaults(healthyDependencies);
+  const dependencies = injectStorageFaults(baseDependencies);
   const { databaseFile, faults, getTimestamp, loadModelLibrary } = dependencies;
 
   if (failure === 'write') {

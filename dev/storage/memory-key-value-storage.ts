@@ -7,5 +7,6 @@ export function createMemoryKeyValueStorage(): KeyValueStorage {
     setString(key, value) {
       values.set(key, value);
     },
+    erase: () => values.clear(),
   };
 }

@@ -7,7 +7,7 @@ type StorageDependencies = Pick<
 >;
 
 export interface StorageOperation {
-  kind: 'open' | 'read' | 'write' | 'thumbnail';
+  kind: 'open' | 'read' | 'write' | 'deleteFile' | 'thumbnail';
   /** The SQL statement, preference key or thumbnail file name. */
   target: string;
 }
@@ -15,8 +15,9 @@ export interface StorageOperation {
 type FaultPredicate = (operation: StorageOperation) => boolean;
 
 export interface StorageFaults {
-  /** Fails, without executing it, every later operation for which `shouldFail` returns true. */
-  failWhen(shouldFail: FaultPredicate): void;
+  /** Fails, without executing it, every later operation for which `shouldFail` returns true.
+ * `message` is added to the error's, to stand in for one of SQLite's. */
+  failWhen(shouldFail: FaultPredicate, message?: string): void;
   clearFaults(): void;
 }
 
@@ -26,10 +27,11 @@ export function injectStorageFaults<Dependencies extends StorageDependencies>(
 ): Dependencies & { faults: StorageFaults } {
   const { databaseFile, keyValueStorage, thumbnailStorage } = dependencies;
   let faultPredicate: FaultPredicate | null = null;
+  let faultMessage = '';
 
   function throwIfFaulty(kind: StorageOperation['kind'], target = ''): void {
     if (faultPredicate?.({ kind, target })) {
-      throw new Error(`injected fault in ${kind} operation "${target}"`);
+      throw new Error(`injected fault ${faultMessage} in ${kind} operation "${target}"`);
     }
   }
 
@@ -57,6 +59,10 @@ export function injectStorageFaults<Dependencies extends StorageDependencies>(
   const faultyStorage: StorageDependencies = {
     databaseFile: {
       ...databaseFile,
+      async deleteFile() {
+        throwIfFaulty('deleteFile');
+        return databaseFile.deleteFile();
+      },
       async openConnection() {
         throwIfFaulty('open');
         return wrapConnection(await databaseFile.openConnection());
@@ -67,6 +73,10 @@ export function injectStorageFaults<Dependencies extends StorageDependencies>(
       setString(key, value) {
         throwIfFaulty('write', key);
         keyValueStorage.setString(key, value);
+      },
+      erase() {
+        throwIfFaulty('write');
+        keyValueStorage.erase();
       },
     },
     thumbnailStorage: {
@@ -87,7 +97,8 @@ export function injectStorageFaults<Dependencies extends StorageDependencies>(
   };
 
   const faults: StorageFaults = {
-    failWhen(shouldFail) {
+    failWhen(shouldFail, message = 'disk I/O error') {
+ faultMessage = message;
       faultPredicate = shouldFail;
     },
     clearFaults() {

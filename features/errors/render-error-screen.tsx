@@ -1,13 +1,16 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import notFoundImage from '@/assets/images/not_found.webp';
 import { NoticeScreen } from '@/components/notice-screen';
 import { Button } from '@/components/ui/button';
+import { useDependencies } from '@/context/dependencies-context';
 
-export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
+export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
+  const { logError } = useDependencies();
+  useEffect(() => logError('screen.render', error), [error, logError]);
 
   return (
     <NoticeScreen

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { NoticeScreen } from '@/components/notice-screen';
 import { Button } from '@/components/ui/button';
+import type { StorageFailureCause } from '@/domain/storage-failure';
+
+import { EraseConfirmationScreen } from './erase-confirmation-screen';
 
 interface StorageFailureScreenProps {
-  cause: 'tooNew' | 'unreadable';
+  cause: StorageFailureCause | 'tooNew';
   onRetry: () => void;
   onErase: () => void;
 }
@@ -20,24 +23,13 @@ export function StorageFailureScreen({
 
   if (isConfirmingErase) {
     return (
-      <NoticeScreen
-        icon="trash"
-        title={t('errors.storage.eraseTitle')}
-        message={t('errors.storage.eraseMessage')}
-      >
-        <Button variant="destructive" label={t('errors.storage.eraseConfirm')} onPress={onErase} />
-        <Button
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={() => setIsConfirmingErase(false)}
-        />
-      </NoticeScreen>
+      <EraseConfirmationScreen onErase={onErase} onCancel={() => setIsConfirmingErase(false)} />
     );
   }
 
   return (
     <NoticeScreen
-      icon="file-tray-full"
+      icon={cause === 'full' ? 'file-tray-full' : 'warning'}
       title={t('errors.storage.title')}
       message={t(`errors.storage.${cause}`)}
     >

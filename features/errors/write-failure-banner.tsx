@@ -7,46 +7,79 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { colorTokens } from '@/constants/colors';
-import { contentColumn, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { useWriteQueueStore } from '@/context/stores-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useEraseVisitor } from '@/hooks/use-erase-visitor';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
+
+import { EraseConfirmationScreen } from './erase-confirmation-screen';
 
 /**
- * Stays above every screen until a failed write has succeeded. Its height becomes the top inset of
- * `children`, so it covers no control.
+ * Stays above every screen until a failed write has succeeded, or a damaged database is erased. Its
+ * height becomes the top inset of `children`, so it covers no control.
  */
 export function WriteFailureBanner({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const hasFailed = useWriteQueueStore((state) => state.status === 'failed');
+  const { sidePadding } = useScreenLayout();
+  const hasLargeText = useHasLargeText();
+  const isLandscape = useIsLandscape();
+  const eraseVisitor = useEraseVisitor();
+  const isDamaged = useWriteQueueStore((state) => state.isDatabaseDamaged);
+  const isVisible = useWriteQueueStore((state) => state.status === 'failed') || isDamaged;
   const retryWrites = useWriteQueueStore((state) => state.retryWrites);
   const [bannerHeight, setBannerHeight] = useState(insets.top);
-  const message = t('errors.writeFailed');
-  useAnnouncement(hasFailed ? message : null);
+  const [isConfirmingErase, setIsConfirmingErase] = useState(false);
+  const message = t(isDamaged ? 'errors.databaseDamaged' : 'errors.writeFailed');
+  const isStacked = hasLargeText && !isLandscape;
+  useAnnouncement(isVisible ? message : null);
+
+  function confirmErase(): void {
+    setIsConfirmingErase(false);
+    void eraseVisitor();
+  }
 
   return (
     <>
-      <SafeAreaInsetsContext value={hasFailed ? { ...insets, top: bannerHeight } : insets}>
-        {children}
-      </SafeAreaInsetsContext>
-      {hasFailed && (
-        <View
-          onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
-          style={[styles.banner, { paddingTop: insets.top }]}
-        >
-          <View style={styles.row}>
-            <Icon name="alert-circle" color="error" />
-            <AppText role="alert" variant="captionStrong" color="error" style={styles.message}>
-              {message}
-            </AppText>
+      {/* Not collapsable: a change of aria-hidden would otherwise re-parent the navigator. */}
+      <View aria-hidden={isConfirmingErase} collapsable={false} style={styles.content}>
+        <SafeAreaInsetsContext value={isVisible ? { ...insets, top: bannerHeight } : insets}>
+          {children}
+        </SafeAreaInsetsContext>
+        {isVisible && (
+          <View
+            onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.banner,
+              sidePadding,
+              { paddingTop: insets.top + spacing.xs },
+              !isStacked && styles.row,
+            ]}
+          >
+            <View style={[styles.row, !isStacked && styles.content]}>
+              <Icon name="alert-circle" color="error" />
+              <AppText role="alert" variant="captionStrong" color="error" style={styles.content}>
+                {message}
+              </AppText>
+            </View>
             <Button
               variant="destructive"
               size="small"
-              label={t('common.retry')}
-              onPress={retryWrites}
-              style={styles.button}
+              label={t(isDamaged ? 'errors.erase' : 'common.retry')}
+              onPress={isDamaged ? () => setIsConfirmingErase(true) : retryWrites}
             />
           </View>
+        )}
+      </View>
+      {isConfirmingErase && (
+        <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
+          <EraseConfirmationScreen
+            onErase={confirmErase}
+            onCancel={() => setIsConfirmingErase(false)}
+          />
         </View>
       )}
     </>
@@ -54,21 +87,14 @@ export function WriteFailureBanner({ children }: PropsWithChildren): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   banner: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: 0,
+    paddingBottom: spacing.xs,
     backgroundColor: colorTokens.errorBackground,
   },
-  row: {
-    ...contentColumn,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.lg,
-  },
-  message: { flex: 1 },
-  button: { maxWidth: '48%' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -5,8 +5,9 @@ import { Notice } from '@/components/notice-card';
 import { Button } from '@/components/ui/button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { showToast } from '@/components/ui/toast';
-import { useStores } from '@/context/stores-context';
+import { useCreationsStore, useStores } from '@/context/stores-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useEraseVisitor } from '@/hooks/use-erase-visitor';
 
 interface ResetSheetProps {
   onClose: () => void;
@@ -16,35 +17,44 @@ interface ResetSheetProps {
 export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
   const { t } = useTranslation();
   const { resetProgress } = useStores();
+  const eraseVisitor = useEraseVisitor();
+  const hasCreations = useCreationsStore((state) => state.creations.length > 0);
+  const question = hasCreations ? 'creations' : 'visitor';
   const [isProgressConfirmed, setIsProgressConfirmed] = useState(false);
   const cancelButton = <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />;
-  useAnnouncement(isProgressConfirmed ? t('settings.reset.creationsTitle') : null);
+  useAnnouncement(isProgressConfirmed ? t(`settings.reset.${question}.title`) : null);
 
   function deleteEverything(): void {
     onClose();
-    resetProgress({ deleteCreations: true });
+    void eraseVisitor();
   }
 
-  function keepCreations(): void {
+  async function resetOnlyProgress(): Promise<void> {
     onClose();
-    resetProgress({ deleteCreations: false });
-    showToast({ icon: 'checkmark-circle', message: t('settings.reset.completed') });
+    const message = t(
+      hasCreations ? 'settings.reset.completedWithCreations' : 'settings.reset.completed',
+    );
+    showToast(
+      (await resetProgress())
+        ? { icon: 'checkmark-circle', message }
+        : { icon: 'alert-circle', message: t('errors.eraseFailed') },
+    );
   }
 
   return (
     <ModalSheet onClose={onClose}>
       {isProgressConfirmed ? (
         <Notice
-          icon="easel"
-          title={t('settings.reset.creationsTitle')}
-          message={t('settings.reset.creationsMessage')}
+          icon={hasCreations ? 'easel' : 'people'}
+          title={t(`settings.reset.${question}.title`)}
+          message={t(`settings.reset.${question}.message`)}
         >
           <Button
             variant="destructive"
-            label={t('settings.reset.deleteCreations')}
+            label={t(`settings.reset.${question}.delete`)}
             onPress={deleteEverything}
           />
-          <Button label={t('settings.reset.keepCreations')} onPress={keepCreations} />
+          <Button label={t(`settings.reset.${question}.keep`)} onPress={resetOnlyProgress} />
           {cancelButton}
         </Notice>
       ) : (
@@ -53,13 +63,12 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
           title={t('settings.reset.progressTitle')}
           message={t('settings.reset.progressMessage')}
         >
-          {cancelButton}
-          {/* Last, so that the second tap of a double tap lands on the next step's Cancel. */}
           <Button
             variant="destructive"
             label={t('settings.reset.progressConfirm')}
             onPress={() => setIsProgressConfirmed(true)}
           />
+          {cancelButton}
         </Notice>
       )}
     </ModalSheet>

@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
-
-import type { Creation } from '@/domain/creation';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { CreationActionBar } from './actions/creation-action-bar';
 import { CreationExhibit } from './exhibit/creation-exhibit';
@@ -19,19 +18,26 @@ export function CreationDetailScreen({
   isJustSigned,
 }: CreationDetailScreenProps): ReactElement {
   const storedCreation = useCreation(creationId);
-  // Shown while the screen slides out, in place of the notice for an unknown creation.
-  const [deletedCreation, setDeletedCreation] = useState<Creation>();
-
-  function handleDeleted(creation: Creation): void {
-    setDeletedCreation(creation);
-    returnToStudio();
+  // Outlasts a deletion, so that the screen slides out with the figure still on it.
+  const [lastCreation, setLastCreation] = useState(storedCreation);
+  if (storedCreation && storedCreation !== lastCreation) {
+    setLastCreation(storedCreation);
   }
+  const isRemoved = !storedCreation && lastCreation !== undefined;
+  const isFocused = useIsFocused();
+
+  // A creation is removed by Delete, or by emptying a draft in the Workshop above this screen.
+  useEffect(() => {
+    if (isRemoved && isFocused) {
+      returnToStudio();
+    }
+  }, [isRemoved, isFocused]);
 
   return (
-    <CreationLoader creation={storedCreation ?? deletedCreation}>
+    <CreationLoader creation={lastCreation}>
       {(creation, parts) => (
         <CreationExhibit creation={creation} parts={parts} isJustSigned={isJustSigned}>
-          <CreationActionBar creation={creation} onDeleted={handleDeleted} />
+          <CreationActionBar creation={creation} />
         </CreationExhibit>
       )}
     </CreationLoader>

@@ -31,6 +31,7 @@ export function RenameScreen({ creationId }: RenameScreenProps): ReactElement {
           submitLabel={t('studio.form.renameSubmit')}
           creation={creation}
           parts={parts}
+          areNamesOptional={creation.status === 'draft'}
           onSubmit={handleSubmit}
         />
       )}

@@ -2,6 +2,9 @@ import type { errors as english } from '../en/errors';
 
 export const errors: typeof english = {
   writeFailed: 'Noch nicht gespeichert. Ist dein Speicher voll?',
+  databaseDamaged: 'Deine Daten sind beschädigt. Speichern geht nicht.',
+  erase: 'Löschen',
+  eraseFailed: 'Das hat nicht geklappt. Es wurde nichts gelöscht.',
   goHome: 'Zurück zum Start',
   unknownRoute: {
     title: 'Hier ist nichts versteckt',
@@ -14,8 +17,10 @@ export const errors: typeof english = {
   },
   storage: {
     title: 'Deine Funde und Figuren lassen sich nicht öffnen',
-    unreadable:
-      'Es wurde nichts gelöscht. Gib auf dem Gerät etwas Speicher frei und versuch es noch einmal.',
+    full: 'Der Speicher dieses Geräts ist voll. Gib etwas Platz frei und versuch es noch einmal. Es wurde nichts gelöscht.',
+    damaged:
+      'Die gespeicherten Daten sind beschädigt. Hilft ein neuer Versuch nicht, lösche sie und fang neu an.',
+    unknown: 'Es wurde nichts gelöscht. Versuch es bitte noch einmal.',
     tooNew:
       'Sie stammen aus einer neueren Version von Findling. Aktualisiere die App, dann sind sie wieder da. Es wurde nichts gelöscht.',
     erase: 'Löschen und neu anfangen',

@@ -20,13 +20,22 @@ export const settings: typeof english = {
     action: 'Fortschritt zurücksetzen',
     progressTitle: 'Fortschritt zurücksetzen?',
     progressMessage:
-      'Alle zwölf Objekte verstecken sich wieder, und deine Quizantworten werden gelöscht.',
+      'Alle zwölf Objekte verstecken sich wieder, deine Quizantworten und dein Album werden gelöscht.',
     progressConfirm: 'Zurücksetzen',
-    creationsTitle: 'Auch deine Werke löschen?',
-    creationsMessage:
-      'Das Löschen lässt sich nicht rückgängig machen. Danach ist das Gerät bereit für den nächsten Besuch.',
-    deleteCreations: 'Werke löschen',
-    keepCreations: 'Werke behalten',
-    completed: 'Fortschritt zurückgesetzt. Deine Werke sind noch im Atelier.',
+    creations: {
+      title: 'Auch deine Werke löschen?',
+      message:
+        'Das Löschen lässt sich nicht rückgängig machen. Danach ist das Gerät bereit für den nächsten Besuch.',
+      delete: 'Werke löschen',
+      keep: 'Werke behalten',
+    },
+    visitor: {
+      title: 'Auch alles andere zurücksetzen?',
+      message: 'Dann sind auch Sprache und Künstlername weg, bereit für den nächsten Besuch.',
+      delete: 'Alles zurücksetzen',
+      keep: 'Nur den Fortschritt',
+    },
+    completed: 'Fortschritt zurückgesetzt.',
+    completedWithCreations: 'Fortschritt zurückgesetzt. Deine Werke sind noch im Atelier.',
   },
 };

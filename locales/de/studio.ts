@@ -6,6 +6,8 @@ export const studio: typeof english = {
   emptyTitle: 'Noch keine Werke – bau deine erste Figur',
   emptyMessage: 'Verbinde deine Fundstücke, signiere dein Werk und stell es hier aus.',
   draft: 'Entwurf',
+  copy: 'Kopie {{copyNumber}}',
+  copySuffix: '(Kopie {{copyNumber}})',
   untitled: 'Ohne Titel',
   unsigned: 'Unsigniert',
   figureLabel: 'Die Figur auf ihrem Sockel',
@@ -20,6 +22,7 @@ export const studio: typeof english = {
     duplicated: 'Eine Kopie steht jetzt in deinem Atelier',
     duplicateFailed: 'Das Werk ließ sich nicht kopieren. Versuch es bitte noch einmal.',
     deleted: 'Werk gelöscht',
+    deleteFailed: 'Das Werk ließ sich nicht löschen. Es ist noch in deinem Atelier.',
   },
   deleteConfirmation: {
     title: '„{{title}}“ löschen?',

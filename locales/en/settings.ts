@@ -17,13 +17,22 @@ export const settings = {
   reset: {
     action: 'Reset progress',
     progressTitle: 'Reset your progress?',
-    progressMessage: 'All twelve objects go back into hiding, and your quiz answers are deleted.',
+    progressMessage:
+      'All twelve objects go back into hiding, and your quiz answers and album are cleared.',
     progressConfirm: 'Reset',
-    creationsTitle: 'Delete your artworks too?',
-    creationsMessage:
-      'Deleting them cannot be undone, and gets this device ready for the next visitor.',
-    deleteCreations: 'Delete artworks',
-    keepCreations: 'Keep artworks',
-    completed: 'Progress reset. Your artworks are still in the Studio.',
+    creations: {
+      title: 'Delete your artworks too?',
+      message: 'Deleting them cannot be undone, and gets this device ready for the next visitor.',
+      delete: 'Delete artworks',
+      keep: 'Keep artworks',
+    },
+    visitor: {
+      title: 'Reset everything else too?',
+      message: 'Your language and artist name go too, ready for the next visitor.',
+      delete: 'Reset everything',
+      keep: 'Only my progress',
+    },
+    completed: 'Progress reset.',
+    completedWithCreations: 'Progress reset. Your artworks are still in the Studio.',
   },
 };

@@ -4,6 +4,8 @@ export const studio = {
   emptyTitle: 'No artworks yet – build your first figure',
   emptyMessage: 'Join the objects you collect, sign your work and it goes on show here.',
   draft: 'Draft',
+  copy: 'Copy {{copyNumber}}',
+  copySuffix: '(copy {{copyNumber}})',
   untitled: 'Untitled',
   unsigned: 'Unsigned',
   figureLabel: 'The figure on its plinth',
@@ -18,6 +20,7 @@ export const studio = {
     duplicated: 'A copy is now in your Studio',
     duplicateFailed: 'This work could not be copied. Please try again.',
     deleted: 'Work deleted',
+    deleteFailed: 'This work could not be deleted. It is still in your Studio.',
   },
   deleteConfirmation: {
     title: 'Delete “{{title}}”?',

@@ -1,4 +1,6 @@
 import type { Creation, Part } from '@/domain/creation';
+import { repairCreation, repairParts } from '@/domain/creation-validation';
+import type { LogError } from '@/services/error-log';
 import type { SqlConnection } from '@/services/sql-connection';
 
 import { deserializePart, PART_COLUMNS, serializePart, type PartRow } from './part-row';
@@ -9,7 +11,7 @@ export interface CreationRepository {
   loadParts(creationId: string): Promise<Part[]>;
   /** Replaces the stored parts with `parts` in the same transaction, or keeps them without it. */
   saveCreation(creation: Creation, parts?: readonly Part[]): Promise<void>;
-  /** Deletes the creation's parts by cascade. */
+  /** Deletes the creation's parts by cascade, and leaves none of its text in the files. */
   deleteCreation(creationId: string): Promise<void>;
 }
 
@@ -38,7 +40,7 @@ const UPSERT_CREATION = `
 const PART_COLUMN_LIST = PART_COLUMNS.map((column) => `"${column}"`).join(', ');
 const PART_PLACEHOLDERS = `(${PART_COLUMNS.map(() => '?').join(', ')})`;
 
-export function createCreationRepository(connection: SqlConnection): CreationRepository {
+export function createCreationRepository(connection: SqlConnection, logError: LogError): CreationRepository {
   // Every statement is a round trip to a native thread, so one INSERT carries all rows.
   async function replaceParts(creationId: string, parts: readonly Part[]): Promise<void> {
     await connection.runAsync('DELETE FROM Part WHERE creationId = ?', [creationId]);
@@ -53,14 +55,14 @@ export function createCreationRepository(connection: SqlConnection): CreationRep
   }
 
   return {
-    loadCreations: () => connection.getAllAsync<Creation>('SELECT * FROM Creation', []),
+    loadCreations: async () => (await connection.getAllAsync<Creation>('SELECT * FROM Creation', [])).map(repairCreation),
 
     async loadParts(creationId) {
       const rows = await connection.getAllAsync<PartRow>(
         'SELECT * FROM Part WHERE creationId = ? ORDER BY "order"',
         [creationId],
       );
-      return rows.map(deserializePart);
+      return repairParts(rows.map(deserializePart));
     },
 
     saveCreation: (creation, parts) =>
@@ -74,9 +76,14 @@ export function createCreationRepository(connection: SqlConnection): CreationRep
         }
       }),
 
-    deleteCreation: (creationId) =>
-      runInTransaction(connection, () =>
+    async deleteCreation(creationId) {
+      await runInTransaction(connection, () =>
         connection.runAsync('DELETE FROM Creation WHERE id = ?', [creationId]),
-      ),
+      );
+      // secure_delete has zeroed the row in a new WAL frame. The checkpoint removes the older copies.
+      await connection
+        .execAsync('PRAGMA wal_checkpoint(TRUNCATE)')
+        .catch((error: unknown) => logError('database.checkpoint', error));
+    },
   };
 }

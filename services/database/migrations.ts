@@ -69,14 +69,17 @@ export class DatabaseTooNewError extends Error {
   override name = 'DatabaseTooNewError';
 }
 
+/** Resolves to 0 for a new file. */
+export async function readSchemaVersion(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  return row.user_version;
+}
+
 export async function migrateDatabase(
   connection: SqlConnection,
   migrations: readonly string[],
 ): Promise<void> {
-  const [{ user_version: savedVersion }] = await connection.getAllAsync<{ user_version: number }>(
-    'PRAGMA user_version',
-    [],
-  );
+  const savedVersion = await readSchemaVersion(connection);
   if (savedVersion > migrations.length) {
     throw new DatabaseTooNewError(
       `user_version ${savedVersion} exceeds the latest schema version ${migrations.length}`,

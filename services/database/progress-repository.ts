@@ -1,13 +1,10 @@
 import type { ObjectState } from '@/domain/progress';
 import type { QuizResult } from '@/domain/quiz';
 import type { SeenSculpture } from '@/domain/seen-sculptures';
+import { pickTimestamp } from '@/domain/timestamp';
 import type { SqlConnection } from '@/services/sql-connection';
 
 import { runInTransaction } from './transaction';
-
-export interface ResetOptions {
-  deleteCreations: boolean;
-}
 
 export interface ProgressRepository {
   /** Locked objects have no row. */
@@ -17,7 +14,10 @@ export interface ProgressRepository {
   saveQuizResult(result: QuizResult): Promise<void>;
   loadSeenSculptures(): Promise<SeenSculpture[]>;
   saveSeenSculpture(seenSculpture: SeenSculpture): Promise<void>;
-  resetProgress(options: ResetOptions): Promise<void>;
+  /** Deletes all progress, and marks the reset as pending in the same transaction. */
+  beginReset(): Promise<void>;
+  isResetPending(): Promise<boolean>;
+  endReset(): Promise<void>;
 }
 
 interface QuizResultRow {
@@ -46,7 +46,14 @@ const UPSERT_SEEN_SCULPTURE =
 
 export function createProgressRepository(connection: SqlConnection): ProgressRepository {
   return {
-    loadObjectStates: () => connection.getAllAsync<ObjectState>('SELECT * FROM ObjectState', []),
+    async loadObjectStates() {
+      const rows = await connection.getAllAsync<ObjectState>('SELECT * FROM ObjectState', []);
+      return rows.map((row) => ({
+        ...row,
+        foundAt: pickTimestamp(row.foundAt, row.collectedAt),
+        collectedAt: row.status === 'collected' ? pickTimestamp(row.collectedAt, row.foundAt) : null,
+      }));
+    },
 
     saveObjectState: ({ objectId, status, foundAt, collectedAt }) =>
       runInTransaction(connection, () =>
@@ -59,6 +66,7 @@ export function createProgressRepository(connection: SqlConnection): ProgressRep
         ...row,
         firstAnswerCorrect: row.firstAnswerCorrect === null ? null : row.firstAnswerCorrect === 1,
         skipped: row.skipped === 1,
+        answeredAt: pickTimestamp(row.answeredAt),
       }));
     },
 
@@ -72,22 +80,31 @@ export function createProgressRepository(connection: SqlConnection): ProgressRep
         ]),
       ),
 
-    loadSeenSculptures: () =>
-      connection.getAllAsync<SeenSculpture>('SELECT * FROM SeenSculpture', []),
+    async loadSeenSculptures() {
+      const rows = await connection.getAllAsync<SeenSculpture>('SELECT * FROM SeenSculpture', []);
+      return rows.map(({ sculptureId, seenAt, favoritedAt }) => ({
+        sculptureId,
+        seenAt: pickTimestamp(seenAt, favoritedAt),
+        favoritedAt: favoritedAt === null ? null : pickTimestamp(favoritedAt, seenAt),
+      }));
+    },
 
     saveSeenSculpture: ({ sculptureId, seenAt, favoritedAt }) =>
       runInTransaction(connection, () =>
         connection.runAsync(UPSERT_SEEN_SCULPTURE, [sculptureId, seenAt, favoritedAt]),
       ),
 
-    resetProgress: ({ deleteCreations }) =>
+    beginReset: () =>
       runInTransaction(connection, async () => {
         await connection.execAsync('DELETE FROM ObjectState');
         await connection.execAsync('DELETE FROM QuizResult');
         await connection.execAsync('DELETE FROM SeenSculpture');
-        if (deleteCreations) {
-          await connection.execAsync('DELETE FROM Creation');
-        }
+        await connection.execAsync('INSERT INTO PendingReset DEFAULT VALUES');
       }),
+
+    isResetPending: async () =>
+      (await connection.getAllAsync('SELECT id FROM PendingReset', [])).length > 0,
+
+    endReset: () => connection.execAsync('DELETE FROM PendingReset'),
   };
 }

@@ -5,13 +5,15 @@ export async function runInTransaction(
   connection: SqlConnection,
   runStatements: () => Promise<unknown>,
 ): Promise<void> {
+  await connection.execAsync('BEGIN IMMEDIATE');
   try {
-    await connection.execAsync('BEGIN IMMEDIATE');
     await runStatements();
     await connection.execAsync('COMMIT');
   } catch (error) {
     // After SQLITE_FULL or SQLITE_IOERR, SQLite may already have rolled back, and ROLLBACK rejects.
-    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    await connection.execAsync('ROLLBACK').catch((rollbackError: unknown) => {
+      throw new Error(`${error}; ROLLBACK: ${rollbackError}`);
+    });
     throw error;
   }
 }

@@ -91,7 +91,7 @@ describe('adding', () => {
     async (action) => {
       const { getState, stores } = await openWorkshop(1);
 
-      stores.resetProgress({ deleteCreations: false });
+      await stores.resetProgress();
 
       expect(getState()[action]()).toBe('objectLocked');
     },

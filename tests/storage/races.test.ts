@@ -52,9 +52,8 @@ describe('a double tap', () => {
   test('on delete removes one creation', async () => {
     const { device, stores } = await startSeededApp();
 
-    stores.creations.getState().deleteCreation('draft');
-    stores.creations.getState().deleteCreation('draft');
-    await waitForWrites(stores);
+    const { deleteCreation } = stores.creations.getState();
+    await Promise.all([deleteCreation('draft'), deleteCreation('draft')]);
 
     expect(getCreationIds(await startApp(device))).toEqual(['finished']);
   });
@@ -115,7 +114,7 @@ test('a rename that replaces a failed autosave stores its parts', async () => {
 test('a pending autosave does not restore a deleted creation', async () => {
   const { device, stores } = await startWithPendingAutosave();
 
-  stores.creations.getState().deleteCreation('draft');
+  await stores.creations.getState().deleteCreation('draft');
   await jest.advanceTimersByTimeAsync(AUTOSAVE_DEBOUNCE_MS);
 
   expect(getCreationIds(await startApp(device))).toEqual(['finished']);
@@ -124,7 +123,7 @@ test('a pending autosave does not restore a deleted creation', async () => {
 test('a pending autosave leaves no part after a reset that deletes creations', async () => {
   const { device, stores } = await startWithPendingAutosave();
 
-  stores.resetProgress({ deleteCreations: true });
+  await stores.eraseVisitor();
   await jest.advanceTimersByTimeAsync(AUTOSAVE_DEBOUNCE_MS);
 
   expect(await queryDatabase(device, 'SELECT * FROM Part')).toEqual([]);
@@ -133,43 +132,20 @@ test('a pending autosave leaves no part after a reset that deletes creations', a
 test('a pending autosave is stored after a reset that keeps creations', async () => {
   const { device, stores } = await startWithPendingAutosave();
 
-  stores.resetProgress({ deleteCreations: false });
+  await stores.resetProgress();
   await jest.advanceTimersByTimeAsync(AUTOSAVE_DEBOUNCE_MS);
 
   expect(await loadDraftAfterRestart(device)).toHaveLength(4);
 });
 
-test('a second reset does not cancel the pending deletion of the first', async () => {
-  const { device, stores } = await startSeededApp();
-  failOperations(device, 'write');
-  stores.resetProgress({ deleteCreations: true });
-  await waitForWrites(stores);
-  device.faults.clearFaults();
-
-  stores.resetProgress({ deleteCreations: false });
-  await retryWrites(stores);
-
-  expect(getCreationIds(await startApp(device))).toEqual([]);
-});
-
-test('an object found again during a reset stays found', async () => {
+test('an object found again after a reset stays found', async () => {
   const { device, stores } = await startSeededApp();
   stores.progress.getState().markObjectFound('ring');
-  stores.resetProgress({ deleteCreations: false });
+  await stores.resetProgress();
 
   stores.progress.getState().markObjectFound('ring');
   await waitForWrites(stores);
 
   const { database } = await readStateAfterRestart(device);
   expect(database.objectStates.ring.status).toBe('found');
-});
-
-test('the flush on backgrounding stores an edit inside the debounce', async () => {
-  const { device, stores, workshop } = await startWithPendingAutosave();
-  await jest.advanceTimersByTimeAsync(AUTOSAVE_DEBOUNCE_MS - 1);
-
-  workshop.getState().flushAutosave();
-  await waitForWrites(stores);
-
-  expect(await loadDraftAfterRestart(device)).toHaveLength(4);
 });

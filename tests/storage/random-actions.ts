@@ -222,10 +222,10 @@ const anyStudioAction = fc.oneof(
     },
   ),
   // Leaves the Workshop open, so that the deletion can race its autosave.
-  defineAction('delete', [anyIndex], (session, index) => {
+  defineAction('delete', [anyIndex], async (session, index) => {
     const creation = pickCreation(session, index);
     if (creation) {
-      session.stores.creations.getState().deleteCreation(creation.id);
+      await session.stores.creations.getState().deleteCreation(creation.id);
     }
   }),
 );
@@ -246,7 +246,7 @@ const anyDeviceAction = fc.oneof(
 );
 
 const anyReset = defineAction('reset', [fc.boolean()], ({ stores }, deleteCreations) =>
-  stores.resetProgress({ deleteCreations }),
+  deleteCreations ? stores.eraseVisitor() : stores.resetProgress(),
 );
 
 export const anyAction = fc.oneof(

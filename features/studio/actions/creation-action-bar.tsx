@@ -19,14 +19,12 @@ import { useCreationActions } from './use-creation-actions';
 
 interface CreationActionBarProps {
   creation: Creation;
-  onDeleted: (creation: Creation) => void;
 }
 
-export function CreationActionBar({ creation, onDeleted }: CreationActionBarProps): ReactElement {
+export function CreationActionBar({ creation }: CreationActionBarProps): ReactElement {
   const { t } = useTranslation();
   const { requestDuplicate, requestDelete, actionSheets } = useCreationActions({
     onDuplicated: returnToStudio,
-    onDeleted,
   });
 
   return (

@@ -12,6 +12,7 @@ import { sizes, spacing } from '@/constants/layout';
 import type { Creation } from '@/domain/creation';
 import { CreationThumbnail } from '@/features/studio/list/creation-thumbnail';
 import { openInWorkshop, openRenameForm } from '@/features/studio/studio-navigation';
+import { useCreationTitle } from '@/hooks/use-creation-title';
 
 interface CreationMenuSheetProps {
   creation: Creation;
@@ -27,6 +28,7 @@ export function CreationMenuSheet({
   onClose,
 }: CreationMenuSheetProps): ReactElement {
   const { t } = useTranslation();
+  const title = useCreationTitle(creation);
   const menuItems = [
     { action: 'open', icon: 'hammer-outline', onSelect: () => openInWorkshop(creation.id) },
     { action: 'duplicate', icon: 'copy-outline', onSelect: onDuplicate },
@@ -40,7 +42,7 @@ export function CreationMenuSheet({
         <CreationThumbnail creation={creation} style={styles.thumbnail} />
         <View style={styles.text}>
           <AppText role="heading" variant="headline">
-            {creation.title ?? t('studio.untitled')}
+            {title}
           </AppText>
           <AppText variant="callout" color="textSecondary">
             {creation.artistName ?? t('studio.unsigned')}

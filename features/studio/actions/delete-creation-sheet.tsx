@@ -8,6 +8,7 @@ import { ModalSheet } from '@/components/ui/modal-sheet';
 import type { Creation } from '@/domain/creation';
 import { CreationThumbnail } from '@/features/studio/list/creation-thumbnail';
 import { useThumbnailRefresh } from '@/features/studio/list/use-thumbnail-refresh';
+import { useCreationTitle } from '@/hooks/use-creation-title';
 
 interface DeleteCreationSheetProps {
   creation: Creation;
@@ -21,7 +22,7 @@ export function DeleteCreationSheet({
   onClose,
 }: DeleteCreationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const title = creation.title ?? t('studio.untitled');
+  const title = useCreationTitle(creation);
   useThumbnailRefresh();
 
   return (

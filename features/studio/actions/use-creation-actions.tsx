@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/toast';
+import { useDependencies } from '@/context/dependencies-context';
 import { useCreationsStore } from '@/context/stores-context';
 import type { Creation } from '@/domain/creation';
 import { isAtCreationLimit } from '@/domain/creation-rules';
@@ -12,7 +13,6 @@ import { DeleteCreationSheet } from './delete-creation-sheet';
 
 interface CreationActionCallbacks {
   onDuplicated: () => void;
-  onDeleted?: (creation: Creation) => void;
 }
 
 interface CreationActions {
@@ -25,9 +25,9 @@ interface CreationActions {
 
 export function useCreationActions({
   onDuplicated,
-  onDeleted,
 }: CreationActionCallbacks): CreationActions {
   const { t } = useTranslation();
+  const { logError } = useDependencies();
   const isAtLimit = useCreationsStore((state) => isAtCreationLimit(state.creations));
   const duplicateCreation = useCreationsStore((state) => state.duplicateCreation);
   const deleteCreation = useCreationsStore((state) => state.deleteCreation);
@@ -56,17 +56,20 @@ export function useCreationActions({
       await duplicateCreation(creation.id);
       showToast({ icon: 'copy', message: t('studio.actions.duplicated') });
       onDuplicated();
-    } catch {
+    } catch (error) {
+      logError('creation.duplicate', error);
       showToast({ icon: 'alert-circle', message: t('studio.actions.duplicateFailed') });
     }
     isDuplicatingRef.current = false;
   }
 
-  function confirmDelete(creation: Creation): void {
+  async function confirmDelete(creation: Creation): Promise<void> {
     setCreationToDelete(null);
-    deleteCreation(creation.id);
-    showToast({ icon: 'trash', message: t('studio.actions.deleted') });
-    onDeleted?.(creation);
+    showToast(
+      (await deleteCreation(creation.id))
+        ? { icon: 'trash', message: t('studio.actions.deleted') }
+        : { icon: 'alert-circle', message: t('studio.actions.deleteFailed') },
+    );
   }
 
   const actionSheets = (

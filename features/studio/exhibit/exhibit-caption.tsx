@@ -10,6 +10,7 @@ import { findById } from '@/domain/content';
 import type { Creation, Part } from '@/domain/creation';
 import { openSignForm } from '@/features/studio/studio-navigation';
 import { useDateFormat } from '@/features/studio/use-date-format';
+import { useCreationTitle } from '@/hooks/use-creation-title';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { Signature } from './signature';
@@ -25,9 +26,9 @@ interface ExhibitCaptionProps {
 /** The museum label of a creation: title, date, material and signature. */
 export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactElement {
   const { t } = useTranslation();
-  const date = useDateFormat('long').format(creation.updatedAt);
+  const date = useDateFormat('long').format(creation.createdAt);
   const materialText = useMaterialText(parts ?? []);
-  const title = creation.title ?? t('studio.untitled');
+  const title = useCreationTitle(creation);
 
   return (
     <View>

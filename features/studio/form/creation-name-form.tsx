@@ -24,6 +24,8 @@ interface CreationNameFormProps {
   creation: Creation;
   /** Null while loading. */
   parts: readonly Part[] | null;
+  /** True accepts empty fields, and does not prefill the remembered artist name. */
+  areNamesOptional?: boolean;
   /** Called at most once, with valid names. It must navigate away from the form. */
   onSubmit: (names: CreationNames) => void;
 }
@@ -34,13 +36,14 @@ export function CreationNameForm({
   submitLabel,
   creation,
   parts,
+  areNamesOptional = false,
   onSubmit,
 }: CreationNameFormProps): ReactElement {
   const insets = useSafeAreaInsets();
   const lastArtistName = usePreferencesStore((state) => state.lastArtistName);
   const initialNames = {
     title: creation.title ?? '',
-    artistName: creation.artistName ?? lastArtistName,
+    artistName: creation.artistName ?? (areNamesOptional ? '' : lastArtistName),
   };
   const [names, setNames] = useState(initialNames);
   const [status, setStatus] = useState<'editing' | 'rejected' | 'submitted'>('editing');
@@ -49,9 +52,14 @@ export function CreationNameForm({
   const hasChanges =
     names.artistName !== initialNames.artistName || names.title !== initialNames.title;
 
+  function getError(field: NameField): NameError | null {
+    const error = validateName(field, names[field]);
+    return error === 'empty' && areNamesOptional ? null : error;
+  }
+
   // An empty field is an error only after an attempt to submit it.
   function getVisibleError(field: NameField): NameError | null {
-    const error = validateName(field, names[field]);
+    const error = getError(field);
     return error === 'empty' && status === 'editing' ? null : error;
   }
 
@@ -62,9 +70,9 @@ export function CreationNameForm({
   }
 
   function submitForm(): void {
-    if (validateName('artistName', names.artistName)) {
+    if (getError('artistName')) {
       rejectSubmission(artistNameRef.current);
-    } else if (validateName('title', names.title)) {
+    } else if (getError('title')) {
       rejectSubmission(titleRef.current);
     } else if (status !== 'submitted') {
       setStatus('submitted');

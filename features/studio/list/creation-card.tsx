@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { radii, spacing } from '@/constants/layout';
 import type { Creation } from '@/domain/creation';
 import { openCreationDetail } from '@/features/studio/studio-navigation';
+import { useCreationTitle } from '@/hooks/use-creation-title';
 
 import { CreationThumbnail } from './creation-thumbnail';
 
@@ -27,9 +28,10 @@ export const CreationCard = memo(function CreationCard({
   onOpenMenu,
 }: CreationCardProps): ReactElement {
   const { t } = useTranslation();
-  const title = creation.title ?? t('studio.untitled');
+  const title = useCreationTitle(creation);
   const artistName = creation.artistName ?? t('studio.unsigned');
-  const date = dateFormat.format(creation.updatedAt);
+  const date = dateFormat.format(creation.createdAt);
+  const { copyNumber } = creation;
   const isDraft = creation.status === 'draft';
   const label = [title, artistName, date, ...(isDraft ? [t('studio.draft')] : [])].join(', ');
 
@@ -43,10 +45,13 @@ export const CreationCard = memo(function CreationCard({
       >
         <View>
           <CreationThumbnail creation={creation} style={styles.thumbnail} />
-          {isDraft && <Badge variant="raised" label={t('studio.draft')} style={styles.badge} />}
+          <View style={styles.badges}>
+            {isDraft && <Badge variant="raised" label={t('studio.draft')} />}
+            {copyNumber !== null && <Badge variant="raised" label={t('studio.copy', { copyNumber })} />}
+          </View>
         </View>
         <AppText variant="label" numberOfLines={2} style={styles.title}>
-          {title}
+          {creation.title ?? t('studio.untitled')}
         </AppText>
         <View style={styles.details}>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
@@ -71,7 +76,7 @@ export const CreationCard = memo(function CreationCard({
 const styles = StyleSheet.create({
   body: { flexGrow: 1, padding: spacing.sm, paddingBottom: spacing.md },
   thumbnail: { borderRadius: radii.large - spacing.sm },
-  badge: { position: 'absolute', bottom: spacing.xs, left: spacing.xs },
+  badges: { position: 'absolute', bottom: spacing.xs, left: spacing.xs, alignItems: 'flex-start', gap: spacing.xs },
   title: { flexGrow: 1, marginTop: spacing.sm, paddingHorizontal: spacing.xs },
   details: { paddingLeft: spacing.xs, paddingRight: spacing.xxl },
   menuButton: { position: 'absolute', right: 0, bottom: spacing.xs },

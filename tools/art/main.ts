@@ -6,6 +6,8 @@ import { generateObjects } from './objects/generate-objects';
 import { generateIcons } from './pictures/generate-icons';
 import { generatePictures } from './pictures/generate-pictures';
 import { generateFloorPlan } from './plan/generate-floor-plan';
+import { findMuseumFiles, SOURCE_DIRECTORY } from './sample-source';
+import { generateLabels } from './sculptures/generate-labels';
 import { generatePhotos } from './sculptures/generate-photos';
 import { generateSurfaces } from './texture/generate-surfaces';
 
@@ -15,18 +17,30 @@ const STEPS: Record<string, () => Promise<void>> = {
   surfaces: generateSurfaces,
   lighting: generateLighting,
   photos: generatePhotos,
+  labels: generateLabels,
   plan: generateFloorPlan,
   icons: generateIcons,
   pictures: generatePictures,
   animations: generateAnimations,
 };
 
+/** The steps that write to content/source. */
+const SOURCE_STEP_NAMES = ['objects', 'surfaces', 'photos', 'labels', 'plan'];
+
 async function runSteps(selectedNames: string[]): Promise<void> {
-  for (const [name, runStep] of Object.entries(STEPS)) {
-    if (selectedNames.length === 0 || selectedNames.includes(name)) {
-      console.log(`Generating ${name}`);
-      await runStep();
-    }
+  const names = Object.keys(STEPS).filter(
+    (name) => selectedNames.length === 0 || selectedNames.includes(name),
+  );
+  const sourceStepNames = names.filter((name) => SOURCE_STEP_NAMES.includes(name));
+  const museumFiles = sourceStepNames.length > 0 ? findMuseumFiles(SOURCE_DIRECTORY) : [];
+  if (museumFiles.length > 0) {
+    program.error(
+      `content/source holds a museum's own content (${museumFiles.join(', ')}), so nothing was written. These steps run only on the sample: ${sourceStepNames.join(', ')}.`,
+    );
+  }
+  for (const name of names) {
+    console.log(`Generating ${name}`);
+    await STEPS[name]();
   }
 }
 

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
 export async function writeProjectFile(
   relativePath: string,

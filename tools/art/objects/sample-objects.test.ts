@@ -3,7 +3,8 @@ import { validateBytes } from 'gltf-validator';
 import { Box3, Triangle, Vector3 } from 'three';
 import type { BufferGeometry } from 'three';
 
-import { encodeGlb } from '../mesh/encode-glb';
+import { encodeModel } from '@/tools/content/models/encode-model';
+
 import { TILE_SIZE_CM } from '../mesh/patch';
 import { createObjectGeometry, SAMPLE_OBJECTS } from './sample-objects';
 
@@ -104,14 +105,14 @@ describe.each(Object.entries(SAMPLE_OBJECTS))('%s', (id, object) => {
   });
 
   test('encodes to a GLB without validator errors or warnings', async () => {
-    const { issues } = await validateBytes(await encodeGlb(id, geometry));
+    const { issues } = await validateBytes(await encodeModel(geometry));
 
     expect(issues).toMatchObject({ numErrors: 0, numWarnings: 0 });
   });
 });
 
 test('encodes a GLB with one material and without textures or extensions, as Viro requires', async () => {
-  const glb = await encodeGlb('ring', createObjectGeometry(SAMPLE_OBJECTS.ring));
+  const glb = await encodeModel(createObjectGeometry(SAMPLE_OBJECTS.ring));
 
   const { materials, textures, extensionsUsed } = (await new WebIO().binaryToJSON(glb)).json;
 

@@ -7,7 +7,7 @@ interface MaterialSettings {
   color?: string;
 }
 
-/** The nine surfaces, three materials that only sculptures use, and each object's original. */
+/** Nine of the surfaces, three materials that only sculptures use, and each object's original. */
 export const MATERIALS = {
   bronze: { texture: 'bronze', metalness: 0.85, roughness: 0.38, color: '#cfcbcb' },
   patina: { texture: 'patina', metalness: 0.25, roughness: 0.55, color: '#e6d6d8' },

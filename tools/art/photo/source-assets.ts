@@ -3,9 +3,8 @@ import path from 'node:path';
 
 import { WebIO, type Accessor } from '@gltf-transform/core';
 
+import { SOURCE_DIRECTORY } from '../sample-source';
 import type { MeshData } from './figure-view';
-
-const SOURCE_DIRECTORY = path.resolve(__dirname, '../../../content/source');
 
 async function readDirectoryByBaseName<Value>(
   directoryName: string,

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { writeProjectFile } from '@/tools/art/write-project-file';
+import { writeSourceFile } from '@/tools/art/sample-source';
 
 // The app draws each room's name and progress over this picture, so it contains no text. The
 // rectangles in content/source/rooms.csv are ROOMS in percent of WIDTH and HEIGHT.
@@ -78,5 +78,5 @@ export async function generateFloorPlan(): Promise<void> {
     ${drawPictogram(ENTRANCE, WIDTH / 2, BOTTOM_Y)}
   </svg>`;
   const png = await sharp(Buffer.from(svg)).png({ compressionLevel: 9 }).toBuffer();
-  await writeProjectFile('content/source/plans/ground_floor.png', png);
+  await writeSourceFile('plans/ground_floor.png', png);
 }

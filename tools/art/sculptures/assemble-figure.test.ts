@@ -5,7 +5,7 @@ import { readMeshes } from '@/tools/art/photo/source-assets';
 
 import { assembleFigure } from './assemble-figure';
 import type { PartDefinition } from './composition';
-import { ROOMS } from './rooms/all-rooms';
+import { COMPOSITIONS } from './rooms/all-rooms';
 import { areInContact, createSolid, isOnPlinth, type Solid } from './solid';
 
 const BASE_SPHERE: PartDefinition = { shape: 'sphere', at: [0, 10], size: 20 };
@@ -75,7 +75,7 @@ test.each<[string, Partial<PartDefinition>, number[]]>([
   expect(getRoundedCenter(copy)).toEqual(expectedCenter);
 });
 
-test.each(ROOMS.flatMap(({ compositions }) => Object.entries(compositions)))(
+test.each(Object.entries(COMPOSITIONS))(
   'assembles %s as one piece that stands on the plinth',
   (_sculptureId, { parts }) => {
     const solids = assembleSolids(parts);

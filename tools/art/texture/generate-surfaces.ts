@@ -1,18 +1,9 @@
-import Papa from 'papaparse';
-
-import { writeProjectFile } from '../write-project-file';
+import { writeSourceFile } from '../sample-source';
 import { encodeTexture } from './paint';
-import { SAMPLE_SURFACES } from './surfaces';
+import { SURFACE_PAINTERS } from './surfaces';
 
 export async function generateSurfaces(): Promise<void> {
-  const rows = [];
-  for (const [id, { nameDe, nameEn, finish, paintTexture }] of Object.entries(SAMPLE_SURFACES)) {
-    const texture = `${id}.jpg`;
-    await writeProjectFile(`content/source/textures/${texture}`, await encodeTexture(paintTexture));
-    rows.push({ id, name_de: nameDe, name_en: nameEn, texture, finish });
+  for (const [id, paintTexture] of Object.entries(SURFACE_PAINTERS)) {
+    await writeSourceFile(`textures/${id}.jpg`, await encodeTexture(paintTexture));
   }
-  await writeProjectFile(
-    'content/source/surfaces.csv',
-    `${Papa.unparse(rows, { newline: '\n' })}\n`,
-  );
 }

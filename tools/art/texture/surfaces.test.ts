@@ -1,14 +1,14 @@
 import { Vector2 } from 'three';
 
 import { sampleRange, TILE_SIZE_CM } from '../mesh/patch';
-import { SAMPLE_SURFACES } from './surfaces';
+import { SURFACE_PAINTERS } from './surfaces';
 
 const POINTS = sampleRange(
   200,
   (fraction) => new Vector2(19.3 * fraction - 9.7, 9.1 - 18.7 * fraction),
 );
 
-describe.each(Object.entries(SAMPLE_SURFACES))('%s', (_, { paintTexture }) => {
+describe.each(Object.entries(SURFACE_PAINTERS))('%s', (_, paintTexture) => {
   test.each([
     ['horizontally', new Vector2(TILE_SIZE_CM, 0)],
     ['vertically', new Vector2(0, TILE_SIZE_CM)],

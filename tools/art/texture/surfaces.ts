@@ -1,7 +1,5 @@
 import type { Color, Vector2 } from 'three';
 
-import type { Finish } from '@/domain/content';
-
 import { TILE_SIZE_CM } from '../mesh/patch';
 import { sampleCells, sampleNoise } from './noise';
 import { blendLayers, getRamp } from './paint';
@@ -123,31 +121,19 @@ export function createLacquerPainter(
   };
 }
 
-interface SampleSurface {
-  nameDe: string;
-  nameEn: string;
-  finish: Finish;
-  paintTexture: TexturePainter;
-}
-
-export const SAMPLE_SURFACES = {
-  bronze: { nameDe: 'Bronze', nameEn: 'Bronze', finish: 'metal', paintTexture: paintBronze },
-  patina: { nameDe: 'Patina', nameEn: 'Patina', finish: 'matte', paintTexture: paintPatina },
-  gold: { nameDe: 'Gold', nameEn: 'Gold', finish: 'metal', paintTexture: paintGold },
-  steel: { nameDe: 'Stahl', nameEn: 'Steel', finish: 'metal', paintTexture: paintSteel },
-  plaster: { nameDe: 'Gips', nameEn: 'Plaster', finish: 'matte', paintTexture: paintPlaster },
-  granite: { nameDe: 'Granit', nameEn: 'Granite', finish: 'matte', paintTexture: paintGranite },
-  wood: { nameDe: 'Holz', nameEn: 'Wood', finish: 'matte', paintTexture: paintWood },
-  blue: {
-    nameDe: 'Blau',
-    nameEn: 'Blue',
-    finish: 'glossy',
-    paintTexture: createLacquerPainter(17, 0x2160e0, 0x1240b0),
-  },
-  red: {
-    nameDe: 'Rot',
-    nameEn: 'Red',
-    finish: 'glossy',
-    paintTexture: createLacquerPainter(18, 0xe62b22, 0xb81616),
-  },
-} satisfies Record<string, SampleSurface>;
+/** By the `id` in content/source/surfaces.csv. */
+export const SURFACE_PAINTERS = {
+  bronze: paintBronze,
+  patina: paintPatina,
+  gold: paintGold,
+  steel: paintSteel,
+  plaster: paintPlaster,
+  granite: paintGranite,
+  wood: paintWood,
+  blue: createLacquerPainter(17, 0x2160e0, 0x1240b0),
+  red: createLacquerPainter(18, 0xe62b22, 0xb81616),
+  black: createLacquerPainter(41, 0x232327, 0x141417),
+  yellow: createLacquerPainter(42, 0xffdc26, 0xf5c20f),
+  green: createLacquerPainter(43, 0x46b638, 0x2a9229),
+  pink: createLacquerPainter(44, 0xff8cba, 0xf0679f),
+} satisfies Record<string, TexturePainter>;

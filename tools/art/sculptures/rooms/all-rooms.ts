@@ -6,3 +6,8 @@ import { ROOM_5 } from './room-5';
 import { ROOM_6 } from './room-6';
 
 export const ROOMS = [ROOM_1, ROOM_2, ROOM_3, ROOM_4, ROOM_5, ROOM_6];
+
+/** Every sculpture by its id. */
+export const COMPOSITIONS = Object.fromEntries(
+  ROOMS.flatMap(({ compositions }) => Object.entries(compositions)),
+);

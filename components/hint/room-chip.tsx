@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Touchable } from '@/components/ui/touchable';
+import { sizes } from '@/constants/layout';
+import { useRoomName } from '@/hooks/use-room-name';
+
+interface RoomChipProps {
+  roomId: string | null;
+  /** Lets a sheet close itself, because it would cover the floor plan. */
+  onBeforeOpen?: () => void;
+}
+
+/** Names a room over a picture and opens the floor plan. Absent when `roomId` is null. */
+export function RoomChip({ roomId, onBeforeOpen }: RoomChipProps): ReactElement | null {
+  const { t } = useTranslation();
+  const roomName = useRoomName(roomId);
+
+  function openFloorPlan(): void {
+    onBeforeOpen?.();
+    router.navigate('/floor-plan');
+  }
+
+  if (roomName === '') {
+    return null;
+  }
+  return (
+    <Touchable
+      label={roomName}
+      accessibilityHint={t('home.opensFloorPlan')}
+      onPress={openFloorPlan}
+      style={styles.target}
+    >
+      <Badge
+        variant="overlay"
+        icon="location"
+        iconColor="goldLight"
+        label={roomName}
+        style={styles.chip}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { flexShrink: 1, justifyContent: 'center' },
+  chip: { minHeight: sizes.smallButton },
+});

@@ -1,0 +1,81 @@
+import type { PhotoRegion } from './content';
+
+/** The share of a photo's width or height that may be cropped so that it fills its container. */
+const MAX_CROP_RATIO = 0.1;
+/** The space around a photo that does not fill its container, as a share of the shorter side. */
+const MARGIN_RATIO = 0.05;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface PhotoRectangle extends Size {
+  left: number;
+  top: number;
+  /** False when the photo leaves part of its container uncovered. */
+  isFullBleed: boolean;
+}
+
+export interface Circle {
+  x: number;
+  y: number;
+  radius: number;
+}
+
+/** The space that other views take at the top and bottom edges of the container. */
+export interface PhotoInsets {
+  top: number;
+  bottom: number;
+}
+
+/** The largest size with `aspectRatio` that fits into `container`. */
+export function getContainedSize(container: Size, aspectRatio: number): Size {
+  const width = Math.min(container.width, container.height * aspectRatio);
+  return { width, height: width / aspectRatio };
+}
+
+/**
+ * A photo of about the container's shape fills it. Any other is shown uncropped between `insets`,
+ * because a museum's photo may have no spare background around the sculpture.
+ */
+export function getPhotoRectangle(
+  container: Size,
+  aspectRatio: number,
+  insets: PhotoInsets,
+): PhotoRectangle {
+  const coverWidth = Math.max(container.width, container.height * aspectRatio);
+  const coverHeight = coverWidth / aspectRatio;
+  const cropRatio = 1 - (container.width * container.height) / (coverWidth * coverHeight);
+  if (cropRatio <= MAX_CROP_RATIO) {
+    return {
+      left: (container.width - coverWidth) / 2,
+      top: (container.height - coverHeight) / 2,
+      width: coverWidth,
+      height: coverHeight,
+      isFullBleed: true,
+    };
+  }
+
+  const margin = MARGIN_RATIO * Math.min(container.width, container.height);
+  const freeHeight = container.height - insets.top - insets.bottom;
+  const size = getContainedSize(
+    { width: container.width - 2 * margin, height: Math.max(freeHeight - 2 * margin, 0) },
+    aspectRatio,
+  );
+  return {
+    left: (container.width - size.width) / 2,
+    top: insets.top + (freeHeight - size.height) / 2,
+    ...size,
+    isFullBleed: false,
+  };
+}
+
+/** Converts `region` to the coordinates of the container of `photo`. */
+export function getRegionCircle(photo: PhotoRectangle, region: PhotoRegion): Circle {
+  return {
+    x: photo.left + region.x * photo.width,
+    y: photo.top + region.y * photo.height,
+    radius: region.radius * photo.width,
+  };
+}

@@ -1,0 +1,4 @@
+/** Returns "1952 · Room 2", without the labels that are empty. */
+export function joinLabels(labels: readonly string[]): string {
+  return labels.filter((label) => label !== '').join(' · ');
+}

@@ -1,26 +1,40 @@
+import { MathUtils } from 'three';
+
 import type { PhotoRegion } from './content';
 
 /** The share of a photo's width or height that may be cropped so that it fills its container. */
 const MAX_CROP_RATIO = 0.1;
 /** The space around a photo that does not fill its container, as a share of the shorter side. */
 const MARGIN_RATIO = 0.05;
+/** A region is larger than its object, so a leader line ends this far from the centre. */
+const LINE_END_TO_RADIUS_RATIO = 0.5;
 
 export interface Size {
   width: number;
   height: number;
 }
 
-export interface PhotoRectangle extends Size {
+interface Rectangle extends Size {
   left: number;
   top: number;
+}
+
+export interface PhotoRectangle extends Rectangle {
   /** False when the photo leaves part of its container uncovered. */
   isFullBleed: boolean;
 }
 
-export interface Circle {
+export interface PhotoCircle {
   x: number;
   y: number;
   radius: number;
+}
+
+export interface LeaderLine {
+  x1: number;
+  y1: number;
+  x2: number;
+  y2: number;
 }
 
 /** The space that other views take at the top and bottom edges of the container. */
@@ -72,10 +86,25 @@ export function getPhotoRectangle(
 }
 
 /** Converts `region` to the coordinates of the container of `photo`. */
-export function getRegionCircle(photo: PhotoRectangle, region: PhotoRegion): Circle {
+export function getRegionCircle(photo: PhotoRectangle, region: PhotoRegion): PhotoCircle {
   return {
     x: photo.left + region.x * photo.width,
     y: photo.top + region.y * photo.height,
     radius: region.radius * photo.width,
+  };
+}
+
+/** A line from the pill-shaped `label` into `circle`, vertical wherever the two allow it. */
+export function getLeaderLine(label: Rectangle, circle: PhotoCircle): LeaderLine {
+  const capRadius = label.height / 2;
+  const x1 = MathUtils.clamp(circle.x, label.left + capRadius, label.left + label.width - capRadius);
+  const y1 = label.top + capRadius;
+  const angleRad = Math.atan2(y1 - circle.y, x1 - circle.x);
+  const endDistance = circle.radius * LINE_END_TO_RADIUS_RATIO;
+  return {
+    x1,
+    y1,
+    x2: circle.x + endDistance * Math.cos(angleRad),
+    y2: circle.y + endDistance * Math.sin(angleRad),
   };
 }

@@ -1,28 +1,31 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SpokenText } from '@/components/spoken-text';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { GradientFill } from '@/components/ui/gradient-fill';
-import { radii, spacing } from '@/constants/layout';
+import { ModalLayer } from '@/components/ui/modal-layer';
+import { spacing } from '@/constants/layout';
 import type { CollectibleObject, Fact, Sculpture } from '@/domain/content';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
-import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
+import { useDateAndRoom } from '@/hooks/use-date-and-room';
+import { useHiddenObject } from '@/hooks/use-hidden-object';
+import { useReadAloud } from '@/hooks/use-read-aloud';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useLocalizeField } from '@/locales/use-language';
 
-import { formatDateAndRoom } from './format-date-and-room';
-import { SculptureSheet } from './sculpture-sheet';
-
-/** Longer titles use smaller type. */
-const MAX_DISPLAY_LENGTH = 32;
+import { FoundObjectHeader } from './found-object-header';
+import { ObjectSpotlight } from './object-spotlight';
+import { PageParagraph, PageTitle } from './page-text';
+import { PhotoPage, usePictureInsets } from './photo-page';
+import { SculpturePhoto } from './sculpture-photo';
 
 interface FactSheetProps {
   sculpture: Sculpture;
   facts: readonly Fact[];
   /** The object that the visitor has just found at `sculpture`. */
   foundObject?: CollectibleObject;
+  /** Also called on Android's back button and VoiceOver's escape gesture. */
   onContinue: () => void;
 }
 
@@ -34,58 +37,62 @@ export function FactSheet({
 }: FactSheetProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
-  const hasLargeText = useHasLargeText();
+  const { isTablet } = useScreenLayout();
+  const pictureInsets = usePictureInsets();
+  const hiddenObject = useHiddenObject(sculpture);
+  const dateAndRoom = useDateAndRoom(sculpture);
   const title = localizeField(sculpture, 'title');
-  const isTitleCompact = useIsNarrowScreen() || hasLargeText || title.length > MAX_DISPLAY_LENGTH;
-  const dateAndRoom = formatDateAndRoom(sculpture, localizeField);
+  const paragraphs = facts.map((fact) => localizeField(fact, 'text'));
+  const foundText = foundObject && t('facts.found', { name: localizeField(foundObject, 'name') });
+  useReadAloud([foundText ?? '', title, ...paragraphs]);
+
+  const picture = (
+    <SculpturePhoto
+      sculpture={sculpture}
+      insets={pictureInsets}
+      renderOverlay={(photo, container) =>
+        hiddenObject?.isFound && (
+          <ObjectSpotlight
+            object={hiddenObject.object}
+            photo={photo}
+            container={container}
+            isJustFound={foundObject !== undefined}
+          />
+        )
+      }
+    />
+  );
+  const hasHeader = isTablet && foundObject !== undefined;
 
   return (
-    <SculptureSheet sculpture={sculpture} onBack={onContinue}>
-      <View style={hasLargeText ? styles.stackedHeader : styles.header}>
+    <ModalLayer onClose={onContinue}>
+      <PhotoPage
+        picture={picture}
+        minPictureHeight="42%"
+        footer={<Button label={t('common.continue')} onPress={onContinue} />}
+      >
+        {hasHeader && <FoundObjectHeader object={foundObject} />}
         <View style={styles.titles}>
-          <AppText variant="overline" color="overline">
-            {foundObject
-              ? t('facts.found', { name: localizeField(foundObject, 'name') })
-              : t('facts.about')}
-          </AppText>
-          <AppText role="heading" variant={isTitleCompact ? 'title' : 'display'}>
-            {title}
-          </AppText>
+          {!hasHeader && (
+            <SpokenText variant="overline" color="overline">
+              {foundText ?? t('facts.about')}
+            </SpokenText>
+          )}
+          <PageTitle>{title}</PageTitle>
           {dateAndRoom !== '' && (
             <AppText variant="callout" color="textSecondary">
               {dateAndRoom}
             </AppText>
           )}
         </View>
-        {foundObject && (
-          <View style={styles.objectDisc}>
-            <GradientFill name="gold" />
-            <Image source={foundObject.image} contentFit="contain" style={styles.objectImage} />
-          </View>
-        )}
-      </View>
-      <View style={styles.facts}>
-        {facts.map((fact) => (
-          <AppText key={fact.id}>{localizeField(fact, 'text')}</AppText>
+        {paragraphs.map((paragraph, index) => (
+          <PageParagraph key={index}>{paragraph}</PageParagraph>
         ))}
-      </View>
-      <Button label={t('common.continue')} onPress={onContinue} style={styles.continueButton} />
-    </SculptureSheet>
+      </PhotoPage>
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: spacing.md },
-  stackedHeader: { flexDirection: 'column-reverse', gap: spacing.md },
-  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
-  objectDisc: {
-    width: 72,
-    height: 72,
-    padding: spacing.sm,
-    borderRadius: radii.pill,
-    overflow: 'hidden',
-  },
-  objectImage: { flex: 1 },
-  facts: { gap: spacing.md },
-  continueButton: { marginTop: spacing.sm },
+  titles: { gap: spacing.xs / 2 },
 });

@@ -2,17 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SpokenText } from '@/components/spoken-text';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 
+/** The disc has a fixed size, so that replacing its letter with an icon reflows no text. */
+const MAX_LETTER_FONT_SCALE = 1.4;
+
 interface QuizAnswerProps {
   letter: string;
   text: string;
   /** Null until the visitor picks this answer. */
   verdict: 'correct' | 'incorrect' | null;
+  isCompact: boolean;
   isDisabled: boolean;
   onPress: () => void;
 }
@@ -21,6 +26,7 @@ export function QuizAnswer({
   letter,
   text,
   verdict,
+  isCompact,
   isDisabled,
   onPress,
 }: QuizAnswerProps): ReactElement {
@@ -32,22 +38,22 @@ export function QuizAnswer({
       aria-valuetext={verdict ? t(`facts.${verdict}Answer`) : undefined}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.answer, verdict && styles[`${verdict}Answer`]]}
+      style={[styles.answer, !isCompact && styles.regularAnswer, verdict && styles[`${verdict}Answer`]]}
     >
       <View style={[styles.disc, verdict && styles[`${verdict}Disc`]]}>
         {verdict ? (
           <Icon name={verdict === 'correct' ? 'checkmark' : 'close'} size={20} color="textOnDark" />
         ) : (
-          <AppText variant="label">{letter}</AppText>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_LETTER_FONT_SCALE}>{letter}</AppText>
         )}
       </View>
-      <AppText
+      <SpokenText
         variant="label"
         color={isDisabled && !verdict ? 'textSecondary' : 'text'}
         style={styles.text}
       >
         {text}
-      </AppText>
+      </SpokenText>
     </Touchable>
   );
 }
@@ -57,13 +63,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 56,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs + 2,
     borderWidth: 1.5,
     borderColor: colorTokens.border,
     borderRadius: radii.medium,
   },
+  regularAnswer: { minHeight: 56 },
   correctAnswer: {
     borderColor: colorTokens.success,
     backgroundColor: colorTokens.successBackground,
@@ -72,8 +78,8 @@ const styles = StyleSheet.create({
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 32,
-    minHeight: 32,
+    width: 32,
+    height: 32,
     borderRadius: radii.pill,
     backgroundColor: colorTokens.control,
   },

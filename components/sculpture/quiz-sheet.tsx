@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { announceMessage, playErrorHaptic, playSuccessHaptic } from '@/components/feedback';
+import { SpokenText } from '@/components/spoken-text';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { colorTokens } from '@/constants/colors';
-import { radii, sizes, spacing } from '@/constants/layout';
+import { ModalLayer } from '@/components/ui/modal-layer';
+import { spacing } from '@/constants/layout';
 import type { Quiz, Sculpture } from '@/domain/content';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useLanguage, useLocalizeField } from '@/locales/use-language';
 
+import { PhotoPage, usePictureInsets } from './photo-page';
 import { QuizAnswer } from './quiz-answer';
-import { SculptureSheet } from './sculpture-sheet';
+import { QuizFeedback } from './quiz-feedback';
+import { SculpturePhoto } from './sculpture-photo';
 
 const ANSWER_LETTERS = 'ABCD';
 
@@ -27,6 +30,7 @@ interface QuizSheetProps {
   onContinue: () => void;
 }
 
+/** Nothing in the panel changes size after an answer, so the answers keep their positions. */
 export function QuizSheet({
   sculpture,
   quiz,
@@ -35,19 +39,28 @@ export function QuizSheet({
   onContinue,
 }: QuizSheetProps): ReactElement {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
   const language = useLanguage();
   const localizeField = useLocalizeField();
+  const pictureInsets = usePictureInsets();
+  const isShortScreen = useIsShortScreen();
   const [pickedIndices, setPickedIndices] = useState<readonly number[]>([]);
-  const hasFeedback = pickedIndices.length > 0;
-  const isSolved = pickedIndices.includes(quiz.correctIndex);
+  const lastPickedIndex = pickedIndices.at(-1);
+  const isSolved = lastPickedIndex === quiz.correctIndex;
+  const question = localizeField(quiz, 'question');
+  const answers = quiz.answers.map((answer) => answer[language]);
   const explanation = localizeField(quiz, 'explanation');
-  const feedbackColor = isSolved ? 'success' : 'error';
+  const verdict = t(isSolved ? 'facts.correct' : 'facts.incorrect');
+  const leaveQuiz = isSolved ? onContinue : onSkip;
+  useReadAloud(
+    lastPickedIndex === undefined
+      ? [question, ...answers]
+      : [answers[lastPickedIndex], verdict, explanation],
+  );
 
   const getVerdict = (index: number): 'correct' | 'incorrect' =>
     index === quiz.correctIndex ? 'correct' : 'incorrect';
 
-  const pickAnswer = (index: number): void => {
+  function pickAnswer(index: number): void {
     const isCorrect = index === quiz.correctIndex;
     setPickedIndices([...pickedIndices, index]);
     onAnswer(isCorrect);
@@ -57,80 +70,63 @@ export function QuizSheet({
     } else {
       playErrorHaptic();
     }
-  };
+  }
+
+  const picture = (
+    <>
+      <SculpturePhoto sculpture={sculpture} insets={pictureInsets} />
+      {lastPickedIndex !== undefined && (
+        <QuizFeedback
+          key={lastPickedIndex}
+          isCorrect={isSolved}
+          verdict={verdict}
+          explanation={explanation}
+        />
+      )}
+    </>
+  );
 
   return (
-    <SculptureSheet
-      sculpture={sculpture}
-      onBack={isSolved ? onContinue : onSkip}
-      scrollsToEnd={hasFeedback}
-    >
-      <View>
-        <View style={hasLargeText ? styles.stackedHeader : styles.header}>
-          <AppText
-            variant="overline"
-            color="overline"
-            numberOfLines={2}
-            style={styles.flexibleText}
-          >
+    <ModalLayer onClose={leaveQuiz}>
+      <PhotoPage
+        picture={picture}
+        minPictureHeight="32%"
+        footer={
+          <Button
+            variant={isSolved ? 'primary' : 'secondary'}
+            size={isShortScreen ? 'medium' : 'large'}
+            label={t(isSolved ? 'common.continue' : 'common.skip')}
+            onPress={leaveQuiz}
+          />
+        }
+      >
+        <View style={styles.titles}>
+          <AppText variant="overline" color="overline" numberOfLines={1}>
             {t('facts.quiz', { title: localizeField(sculpture, 'title') })}
           </AppText>
-          {!isSolved && (
-            <Button variant="secondary" size="medium" label={t('common.skip')} onPress={onSkip} />
-          )}
+          <SpokenText role="heading" variant={isShortScreen ? 'headline' : 'title'}>
+            {question}
+          </SpokenText>
         </View>
-        <AppText role="heading" variant="title" style={styles.question}>
-          {localizeField(quiz, 'question')}
-        </AppText>
-      </View>
-      <View style={styles.answers}>
-        {quiz.answers.map((answer, index) => (
-          <QuizAnswer
-            key={index}
-            letter={ANSWER_LETTERS[index]}
-            text={answer[language]}
-            verdict={pickedIndices.includes(index) ? getVerdict(index) : null}
-            isDisabled={isSolved}
-            onPress={() => pickAnswer(index)}
-          />
-        ))}
-      </View>
-      {hasFeedback && (
-        <View style={styles.feedback}>
-          <View style={styles.verdict}>
-            <Icon
-              name={isSolved ? 'checkmark-circle' : 'refresh'}
-              size={18}
-              color={feedbackColor}
+        <View style={styles.answers}>
+          {answers.map((answer, index) => (
+            <QuizAnswer
+              key={index}
+              letter={ANSWER_LETTERS[index]}
+              text={answer}
+              verdict={pickedIndices.includes(index) ? getVerdict(index) : null}
+              isCompact={isShortScreen}
+              isDisabled={isSolved}
+              onPress={() => pickAnswer(index)}
             />
-            <AppText variant="label" color={feedbackColor} style={styles.flexibleText}>
-              {t(isSolved ? 'facts.correct' : 'facts.incorrect')}
-            </AppText>
-          </View>
-          <AppText variant="callout">{explanation}</AppText>
+          ))}
         </View>
-      )}
-      {isSolved && <Button label={t('common.continue')} onPress={onContinue} />}
-    </SculptureSheet>
+      </PhotoPage>
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
-  stackedHeader: { flexDirection: 'column-reverse', gap: spacing.md },
-  flexibleText: { flexGrow: 1, flexShrink: 1 },
-  question: { marginTop: spacing.xs },
+  titles: { gap: spacing.xs },
   answers: { gap: spacing.sm },
-  feedback: {
-    gap: spacing.xs,
-    padding: spacing.lg,
-    borderRadius: radii.medium,
-    backgroundColor: colorTokens.tile,
-  },
-  verdict: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ReadAloudToggle } from '@/components/read-aloud-toggle';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
 
@@ -14,6 +15,7 @@ export function BrandHeader(): ReactElement {
       <AppText role="heading" variant="wordmark" maxFontSizeMultiplier={1} style={styles.wordmark}>
         {t('common.appName')}
       </AppText>
+      <ReadAloudToggle />
       <IconButton
         icon="settings-outline"
         label={t('common.settings')}

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ObjectTile } from '@/components/object-tile';
 import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
@@ -11,17 +13,15 @@ import { colorTokens, type ColorToken } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { useProgressStore } from '@/context/stores-context';
-import type { CollectibleObject } from '@/domain/content';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { ProgressRings } from './progress-rings';
-import { useIsCompactLayout } from './use-is-compact-layout';
 
 export function ProgressCard(): ReactElement {
   const { t } = useTranslation();
   const { foundCount, collectedCount, uncollectedCount } = useProgressSummary();
-  const isCompact = useIsCompactLayout();
-  const latestFoundObject = useLatestFoundObject();
+  const { isTablet } = useScreenLayout();
   const uncollectedText =
     uncollectedCount > 0 && t('home.uncollected', { count: uncollectedCount });
   const labels = [
@@ -36,55 +36,66 @@ export function ProgressCard(): ReactElement {
       accessibilityHint={t('home.opensGallery')}
       onPress={() => router.navigate('/gallery')}
     >
-      <Card>
-        <View style={[styles.summary, isCompact && styles.compactSummary]}>
+      <Card style={[styles.card, isTablet && styles.tabletCard]}>
+        <View style={styles.summary}>
           <ProgressRings
-            size={isCompact ? 72 : 104}
+            size={isTablet ? 56 : 38}
             foundCount={foundCount}
             collectedCount={collectedCount}
-            centerImage={latestFoundObject?.image}
           />
           <View style={styles.legend}>
-            <LegendRow color="gold" count={foundCount} suffix={t('home.foundSuffix')} />
-            <LegendRow color="text" count={collectedCount} suffix={t('home.collectedSuffix')} />
+            <LegendItem color="gold" count={foundCount} suffix={t('home.foundSuffix')} />
+            <LegendItem color="text" count={collectedCount} suffix={t('home.collectedSuffix')} />
           </View>
-          <View style={styles.chevron}>
+          {uncollectedCount > 0 && !isTablet ? (
+            <Badge variant="gold" icon="sparkles" label={`${uncollectedCount}`} style={styles.badge} />
+          ) : (
             <Icon name="chevron-forward" size={18} color="textSecondary" />
-          </View>
+          )}
         </View>
-        {uncollectedText !== false && (
-          <View style={styles.uncollectedStrip}>
-            <Icon name="sparkles" size={14} color="overline" />
-            <AppText variant="captionStrong" color="overline" style={styles.flexibleText}>
-              {uncollectedText}
-            </AppText>
-          </View>
+        {isTablet && <ObjectRow />}
+        {isTablet && uncollectedText && (
+          <AppText variant="label" color="overline">
+            {uncollectedText}
+          </AppText>
         )}
       </Card>
     </Touchable>
   );
 }
 
-function useLatestFoundObject(): CollectibleObject | undefined {
+function ObjectRow(): ReactElement {
   const { objects } = useContent();
   const objectStates = useProgressStore((state) => state.objectStates);
-  const latestFoundAt = Math.max(...objects.map(({ id }) => objectStates[id].foundAt ?? 0));
-  return objects.findLast(({ id }) => objectStates[id].foundAt === latestFoundAt);
+
+  return (
+    <View style={styles.objects}>
+      {objects.map((object) => (
+        <ObjectTile key={object.id} object={object} status={objectStates[object.id].status} />
+      ))}
+    </View>
+  );
 }
 
-interface LegendRowProps {
+interface LegendItemProps {
   color: ColorToken;
   count: number;
   suffix: string;
 }
 
-function LegendRow({ color, count, suffix }: LegendRowProps): ReactElement {
+function LegendItem({ color, count, suffix }: LegendItemProps): ReactElement {
+  const { isTablet } = useScreenLayout();
+
   return (
-    <View style={styles.legendRow}>
+    <View style={styles.legendItem}>
       <View style={[styles.legendDot, { backgroundColor: colorTokens[color] }]} />
-      <AppText variant="display" style={styles.flexibleText}>
+      <AppText variant={isTablet ? 'title' : 'headline'} style={styles.count}>
         {count}
-        <AppText variant="callout" color="textSecondary" style={styles.suffix}>
+        <AppText
+          variant={isTablet ? 'callout' : 'caption'}
+          color="textSecondary"
+          style={styles.suffix}
+        >
           {suffix}
         </AppText>
       </AppText>
@@ -93,31 +104,15 @@ function LegendRow({ color, count, suffix }: LegendRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: '4%',
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.lg,
-  },
-  compactSummary: { paddingVertical: spacing.sm, paddingLeft: spacing.md },
-  legend: { flexShrink: 1 },
-  legendRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  legendDot: { width: 10, height: 10, borderRadius: radii.pill },
-  flexibleText: { flexShrink: 1 },
+  card: { paddingVertical: spacing.xs + 2, paddingHorizontal: spacing.sm },
+  tabletCard: { gap: spacing.lg, paddingVertical: spacing.xl, paddingHorizontal: spacing.xxl },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  legend: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm + 2 },
+  legendItem: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.xs },
+  legendDot: { width: 8, height: 8, borderRadius: radii.pill },
+  count: { flexShrink: 1 },
   // On Android a nested line height would override the count's and clip it.
   suffix: { lineHeight: undefined },
-  chevron: { position: 'absolute', top: 0, bottom: 0, right: spacing.md, justifyContent: 'center' },
-  uncollectedStrip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    borderBottomLeftRadius: radii.large,
-    borderBottomRightRadius: radii.large,
-    backgroundColor: colorTokens.goldBackground,
-  },
+  badge: { paddingHorizontal: spacing.sm },
+  objects: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

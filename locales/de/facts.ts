@@ -2,6 +2,7 @@ import type { facts as english } from '../en/facts';
 
 export const facts: typeof english = {
   found: 'Dein Fund: {{name}}',
+  foundTitle: 'Dein Fund',
   about: 'Über dieses Werk',
   quiz: 'Quiz · {{title}}',
   correct: 'Richtig!',

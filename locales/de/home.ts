@@ -6,7 +6,6 @@ export const home: typeof english = {
   opensGallery: 'Öffnet die Galerie',
   uncollected_one: 'Ein Fund wartet in der Galerie',
   uncollected_other: '{{count}} Funde warten in der Galerie',
-  nextFind: 'Dein nächster Fund',
   changeOrder: 'Reihenfolge',
   lookFor: 'Gesucht: {{clue}}',
   closeUp: 'Nahaufnahme von einem Teil der Skulptur',
@@ -15,5 +14,6 @@ export const home: typeof english = {
   opensFloorPlan: 'Öffnet den Raumplan',
   startScanning: 'Jetzt scannen',
   allFoundMessage: 'Du hast ein Auge für Kunst. Was machst du aus deinen zwölf Fundstücken?',
+  collectFirst: 'Erst Funde sammeln',
   openWorkshop: 'Bau deine Figur',
 };

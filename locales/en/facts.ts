@@ -1,5 +1,6 @@
 export const facts = {
   found: 'You found: {{name}}',
+  foundTitle: 'You found',
   about: 'About this work',
   quiz: 'Quiz · {{title}}',
   correct: 'That’s right!',

@@ -4,7 +4,6 @@ export const home = {
   opensGallery: 'Opens the Gallery',
   uncollected_one: 'One find is waiting in the Gallery',
   uncollected_other: '{{count}} finds are waiting in the Gallery',
-  nextFind: 'Your next find',
   changeOrder: 'Change order',
   lookFor: 'Look for: {{clue}}',
   closeUp: 'Close-up of a part of the sculpture',
@@ -13,5 +12,6 @@ export const home = {
   opensFloorPlan: 'Opens the floor plan',
   startScanning: 'Start scanning',
   allFoundMessage: 'You have an artist’s eye. What will you make of your twelve finds?',
+  collectFirst: 'Collect your finds first',
   openWorkshop: 'Build your figure',
 };

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDateAndRoom } from '@/components/sculpture/format-date-and-room';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import type { Sculpture } from '@/domain/content';
+import { useDateAndRoom } from '@/hooks/use-date-and-room';
 import { useLocalizeField } from '@/locales/use-language';
 
 interface SculptureCardProps {
@@ -25,7 +25,7 @@ export function SculptureCard({
 }: SculptureCardProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
-  const dateAndRoom = formatDateAndRoom(sculpture, localizeField);
+  const dateAndRoom = useDateAndRoom(sculpture);
 
   return (
     <View style={styles.card}>

@@ -1,0 +1,169 @@
+import { Image } from 'expo-image';
+import { useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
+import { Circle, Defs, Line, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
+
+import { AppText } from '@/components/ui/app-text';
+import { GradientFill } from '@/components/ui/gradient-fill';
+import { colorTokens } from '@/constants/colors';
+import { radii, sizes, spacing } from '@/constants/layout';
+import { durationsMs } from '@/constants/motion';
+import type { CollectibleObject } from '@/domain/content';
+import {
+  getLeaderLine,
+  getRegionCircle,
+  type LeaderLine,
+  type PhotoCircle,
+  type PhotoRectangle,
+  type Size,
+} from '@/domain/photo-layout';
+import { useLayoutSize } from '@/hooks/use-layout-size';
+import { useLocalizeField } from '@/locales/use-language';
+
+import { FlyingObject } from './flying-object';
+import { usePictureInsets } from './photo-page';
+
+const PIN_IMAGE_SIZE = 32;
+/** The pin repeats a name that the panel shows in full size, and must leave the photo visible. */
+const MAX_PIN_FONT_SCALE = 1.3;
+/** The light fades out between the region's radius and this multiple of it. */
+const FALLOFF_TO_RADIUS_RATIO = 1.6;
+const SHADE_OPACITY = 0.5;
+
+interface ObjectSpotlightProps {
+  object: CollectibleObject;
+  photo: PhotoRectangle;
+  container: Size;
+  /** True lets the object fly to its position first. */
+  isJustFound: boolean;
+}
+
+/** Lights `object` in its sculpture's photo and pins its name. Without a region, only the pin. */
+export function ObjectSpotlight({
+  object,
+  photo,
+  container,
+  isJustFound,
+}: ObjectSpotlightProps): ReactElement {
+  const localizeField = useLocalizeField();
+  const insets = usePictureInsets();
+  const isMotionReduced = useReducedMotion();
+  const [pinSize, handlePinLayout] = useLayoutSize();
+  const hasFlight = isJustFound && !isMotionReduced;
+  const circle = object.photoRegion && getRegionCircle(photo, object.photoRegion);
+  const left = insets.left + spacing.lg;
+  const cornerTop = insets.top + spacing.md;
+  // The pin stands in the top left corner, which is background, unless the object is there.
+  const isCornerTaken =
+    circle !== null &&
+    pinSize !== null &&
+    circle.x - circle.radius < left + pinSize.width &&
+    circle.y - circle.radius < cornerTop + pinSize.height;
+  const top = isCornerTaken
+    ? container.height - insets.bottom - spacing.md - pinSize.height
+    : cornerTop;
+  const maxWidth = container.width - left - insets.right - sizes.touchTarget - spacing.xl;
+  const pinImageCircle = {
+    x: left + spacing.xs + PIN_IMAGE_SIZE / 2,
+    y: top + spacing.xs + PIN_IMAGE_SIZE / 2,
+    radius: PIN_IMAGE_SIZE / 2,
+  };
+
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Animated.View
+        entering={FadeIn.duration(durationsMs.slow).delay(hasFlight ? durationsMs.slow : 0)}
+        style={StyleSheet.absoluteFill}
+      >
+        {circle && pinSize && (
+          <Spotlight
+            circle={circle}
+            line={getLeaderLine({ left, top, ...pinSize }, circle)}
+            container={container}
+          />
+        )}
+        <View
+          testID="object-pin"
+          onLayout={handlePinLayout}
+          style={[styles.pin, { left, top, maxWidth }]}
+        >
+          <GradientFill name="gold" />
+          <View style={styles.pinDisc}>
+            <Image source={object.image} style={styles.pinImage} />
+          </View>
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={MAX_PIN_FONT_SCALE}
+            numberOfLines={1}
+            style={styles.pinLabel}
+          >
+            {localizeField(object, 'name')}
+          </AppText>
+        </View>
+      </Animated.View>
+      {hasFlight && <FlyingObject image={object.image} target={circle ?? pinImageCircle} />}
+    </View>
+  );
+}
+
+interface SpotlightProps {
+  circle: PhotoCircle;
+  line: LeaderLine;
+  container: Size;
+}
+
+function Spotlight({ circle, line, container }: SpotlightProps): ReactElement {
+  const gradientId = useId();
+
+  return (
+    <Svg testID="spotlight" {...container}>
+      <Defs>
+        <RadialGradient
+          id={gradientId}
+          cx={circle.x}
+          cy={circle.y}
+          r={circle.radius * FALLOFF_TO_RADIUS_RATIO}
+          gradientUnits="userSpaceOnUse"
+        >
+          <Stop offset={0} stopColor={colorTokens.goldLight} stopOpacity={0} />
+          <Stop offset={0.55} stopColor={colorTokens.goldLight} stopOpacity={0.12} />
+          <Stop offset={1} stopColor="black" stopOpacity={SHADE_OPACITY} />
+        </RadialGradient>
+      </Defs>
+      <Rect {...container} fill={`url(#${gradientId})`} />
+      <Line {...line} stroke={colorTokens.goldLight} strokeWidth={2} />
+      <Circle
+        cx={line.x2}
+        cy={line.y2}
+        r={5}
+        fill={colorTokens.gold}
+        stroke={colorTokens.card}
+        strokeWidth={2}
+      />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'none' },
+  pin: {
+    position: 'absolute',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.xs,
+    paddingRight: spacing.lg,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
+  pinDisc: {
+    width: PIN_IMAGE_SIZE,
+    height: PIN_IMAGE_SIZE,
+    padding: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colorTokens.card,
+  },
+  pinImage: { flex: 1 },
+  pinLabel: { flexShrink: 1 },
+});

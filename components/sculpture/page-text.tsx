@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SpokenText } from '@/components/spoken-text';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
+
+/** Longer titles use smaller type. */
+const MAX_DISPLAY_LENGTH = 32;
+
+interface PageTextProps {
+  children: string;
+}
+
+/** The heading of a `PhotoPage`. */
+export function PageTitle({ children: title }: PageTextProps): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
+  const isCompact = isNarrowScreen || hasLargeText || title.length > MAX_DISPLAY_LENGTH;
+
+  return (
+    <SpokenText role="heading" variant={isCompact ? 'title' : 'display'}>
+      {title}
+    </SpokenText>
+  );
+}
+
+export function PageParagraph({ children: text }: PageTextProps): ReactElement {
+  const { isTablet } = useScreenLayout();
+  return <SpokenText style={isTablet && styles.tabletParagraph}>{text}</SpokenText>;
+}
+
+const styles = StyleSheet.create({
+  tabletParagraph: { fontSize: 20, lineHeight: 31 },
+});

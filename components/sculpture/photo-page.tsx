@@ -1,0 +1,113 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ReadAloudToggle } from '@/components/read-aloud-toggle';
+import { colorTokens } from '@/constants/colors';
+import { radii, spacing } from '@/constants/layout';
+import { durationsMs } from '@/constants/motion';
+import type { PhotoInsets } from '@/domain/photo-layout';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
+
+/** In portrait, the panel's rounded top lies over this much of the picture. */
+const PANEL_OVERLAP = radii.large;
+
+interface PhotoPageProps {
+  /** Fills its pane. */
+  picture: ReactNode;
+  /** In portrait, the text scrolls before the picture becomes smaller than this. */
+  minPictureHeight: `${number}%`;
+  /** Stays in view below `children`. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The edges of a `PhotoPage`'s picture that the system or the panel covers. */
+export function usePictureInsets(): PhotoInsets & { left: number; right: number } {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return useIsLandscape()
+    ? { top, bottom, left, right: 0 }
+    : { top, bottom: PANEL_OVERLAP, left, right };
+}
+
+/**
+ * An edge-to-edge picture with the speaker toggle, above a panel of text in portrait and beside it
+ * in landscape. A rotation changes styles only.
+ */
+export function PhotoPage({
+  picture,
+  minPictureHeight,
+  footer,
+  children,
+}: PhotoPageProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const pictureInsets = usePictureInsets();
+  const isLandscape = useIsLandscape();
+  const hasLargeText = useHasLargeText();
+  const { isTablet } = useScreenLayout();
+  const gutter = isTablet ? spacing.section : spacing.xl;
+  const sidePadding = {
+    paddingLeft: gutter + (isLandscape ? 0 : insets.left),
+    paddingRight: gutter + insets.right,
+  };
+  const paddingBottom = Math.max(insets.bottom + spacing.xs, isTablet ? gutter : spacing.md);
+  const pictureSize = isLandscape
+    ? { flex: isTablet && !hasLargeText ? 1.25 : 0.75 }
+    : { flex: 1, minHeight: hasLargeText ? '30%' : minPictureHeight };
+
+  return (
+    <View style={[styles.page, isLandscape && styles.landscapePage]}>
+      {/* In landscape, no status bar colour is legible on both the picture and the panel. */}
+      <StatusBar style="light" hidden={isLandscape} />
+      <View style={pictureSize}>
+        {picture}
+        <ReadAloudToggle
+          variant="overlay"
+          style={[
+            styles.toggle,
+            { top: pictureInsets.top + spacing.sm, right: pictureInsets.right + spacing.md },
+          ]}
+        />
+      </View>
+      <Animated.View
+        entering={FadeInDown.duration(durationsMs.normal)}
+        style={[styles.panel, isLandscape ? styles.landscapePanel : styles.portraitPanel]}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={isLandscape && { marginTop: insets.top }}
+          contentContainerStyle={[
+            styles.content,
+            sidePadding,
+            { paddingTop: gutter, paddingBottom: footer ? spacing.sm : paddingBottom },
+            isTablet && styles.tabletContent,
+          ]}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={[styles.footer, sidePadding, { paddingBottom }]}>{footer}</View>}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.photoWall },
+  landscapePage: { flexDirection: 'row' },
+  toggle: { position: 'absolute' },
+  panel: { overflow: 'hidden', backgroundColor: colorTokens.card },
+  portraitPanel: {
+    flexShrink: 1,
+    marginTop: -PANEL_OVERLAP,
+    borderTopLeftRadius: radii.large,
+    borderTopRightRadius: radii.large,
+  },
+  landscapePanel: { flex: 1 },
+  content: { gap: spacing.md },
+  tabletContent: { gap: spacing.xl },
+  footer: { paddingTop: spacing.sm },
+});

@@ -1,0 +1,67 @@
+import { Image } from 'expo-image';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import allFoundImage from '@/assets/images/all_found.webp';
+import { SpokenText } from '@/components/spoken-text';
+import { Backdrop } from '@/components/ui/backdrop';
+import { Button } from '@/components/ui/button';
+import { spacing } from '@/constants/layout';
+import { usePreferencesStore } from '@/context/stores-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
+import { useReadAloud } from '@/hooks/use-read-aloud';
+
+import { HomeLayout } from './home-layout';
+
+/** Home once no object is locked. */
+export function AllFound(): ReactElement {
+  const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const hasUncollected = useProgressSummary().uncollectedCount > 0;
+  const hasSeenFinale = usePreferencesStore((state) => state.hasSeenFinale);
+  const title = t('common.allFound');
+  const message = t('home.allFoundMessage');
+  useReadAloud([title, message]);
+
+  // For a visitor who left the Hunt, or closed the app, before the twelfth quiz ended.
+  useFocusEffect(
+    useCallback(() => {
+      if (!hasSeenFinale) {
+        router.navigate('/finale');
+      }
+    }, [hasSeenFinale]),
+  );
+
+  const picture = (
+    <View style={styles.picture}>
+      <Backdrop variant="stage" />
+      <Image source={allFoundImage} contentFit="contain" style={styles.image} />
+    </View>
+  );
+
+  return (
+    <HomeLayout picture={picture}>
+      <SpokenText role="heading" variant={hasLargeText ? 'headline' : 'title'}>
+        {title}
+      </SpokenText>
+      <SpokenText variant="callout" color="textSecondary">
+        {message}
+      </SpokenText>
+      <Button
+        icon={hasUncollected ? 'grid' : 'hammer-outline'}
+        label={t(hasUncollected ? 'home.collectFirst' : 'home.openWorkshop')}
+        onPress={() => router.navigate(hasUncollected ? '/gallery' : '/workshop')}
+        style={styles.button}
+      />
+    </HomeLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { flex: 1, padding: spacing.md },
+  image: { flex: 1 },
+  button: { marginTop: spacing.sm },
+});

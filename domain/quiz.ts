@@ -20,3 +20,7 @@ export function mergeQuizResult(
   }
   return savedResult.skipped && !newResult.skipped ? newResult : savedResult;
 }
+
+export function countCorrectFirstAnswers(quizResults: QuizResults): number {
+  return Object.values(quizResults).filter((result) => result?.firstAnswerCorrect).length;
+}

@@ -1,1 +1,1 @@
-export { ObjectGalleryScreen as default } from '@/features/gallery/object-gallery-screen';
+export { GalleryScreen as default } from '@/features/gallery/gallery-screen';

@@ -1,41 +1,99 @@
-import type { TFunction } from 'i18next';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { TabScreenHeader } from '@/components/tab-screen-header';
+import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
+import { IconButton } from '@/components/ui/icon-button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { sizes, spacing } from '@/constants/layout';
+import { useContent } from '@/context/dependencies-context';
 import { OBJECT_COUNT } from '@/domain/content';
-import type { ProgressSummary } from '@/domain/progress';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
+import { useSeenCounts } from '@/hooks/use-seen-counts';
 
-export function GalleryHeader(): ReactElement {
+const SECTIONS = ['objects', 'sculptures'] as const;
+/** The title shares its row with the count and the map button, and is the largest text anyway. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
+export type GallerySection = (typeof SECTIONS)[number];
+
+interface GalleryHeaderProps {
+  section: GallerySection;
+  onSectionChange: (section: GallerySection) => void;
+}
+
+export function GalleryHeader({ section, onSectionChange }: GalleryHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const summary = useProgressSummary();
-  const isComplete = summary.collectedCount === OBJECT_COUNT;
+  const isLandscape = useIsLandscape();
+  const hasLargeText = useHasLargeText();
+  const hasRooms = useContent().rooms.length > 0;
+  const { collectedCount } = useProgressSummary();
+  const seenCounts = useSeenCounts();
+  const isComplete =
+    section === 'objects'
+      ? collectedCount === OBJECT_COUNT
+      : seenCounts.seenCount === seenCounts.totalCount;
+  const isSingleRow = isLandscape && !hasLargeText;
+
+  const sectionControl = (
+    <SegmentedControl
+      label={t('gallery.sectionLabel')}
+      options={SECTIONS.map((value) => ({ value, label: t(`gallery.sections.${value}`) }))}
+      value={section}
+      onChange={onSectionChange}
+      style={isSingleRow && styles.inlineControl}
+    />
+  );
 
   return (
-    <TabScreenHeader
-      title={t('common.gallery')}
-      subtitle={getSubtitle(summary, t)}
-      accessory={
-        <Badge
-          variant={isComplete ? 'gold' : 'secondary'}
-          icon={isComplete ? 'star' : undefined}
-          label={t('common.collectedCount', { collectedCount: summary.collectedCount })}
-        />
-      }
-    />
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          {t('common.gallery')}
+        </AppText>
+        {isSingleRow && sectionControl}
+        <View style={[styles.accessories, hasLargeText && styles.wideAccessories]}>
+          <Badge
+            variant={isComplete ? 'gold' : 'secondary'}
+            icon={isComplete ? 'star' : undefined}
+            label={
+              section === 'objects'
+                ? t('common.collectedCount', { collectedCount })
+                : t('album.seenCount', { ...seenCounts })
+            }
+            style={styles.count}
+          />
+          {section === 'sculptures' && hasRooms && (
+            <IconButton
+              icon="map-outline"
+              label={t('album.openFloorPlan')}
+              onPress={() => router.navigate('/floor-plan')}
+            />
+          )}
+        </View>
+      </View>
+      {!isSingleRow && sectionControl}
+    </View>
   );
 }
 
-function getSubtitle({ foundCount, uncollectedCount }: ProgressSummary, t: TFunction): string {
-  if (foundCount === 0) {
-    return t('gallery.nothingFound');
-  }
-  if (uncollectedCount > 0) {
-    return t('gallery.uncollected', { count: uncollectedCount });
-  }
-  return foundCount < OBJECT_COUNT
-    ? t('gallery.stillHidden', { count: OBJECT_COUNT - foundCount })
-    : t('gallery.complete');
-}
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  inlineControl: { width: 300, marginLeft: spacing.xxl },
+  accessories: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+  },
+  // On a line of its own in both sections, so that switching them moves no control.
+  wideAccessories: { minWidth: 280, justifyContent: 'space-between' },
+  count: { flexShrink: 1, minHeight: sizes.smallButton },
+});

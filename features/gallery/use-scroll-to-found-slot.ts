@@ -1,32 +1,44 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, type RefObject } from 'react';
-import type { ScrollView } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, type RefObject } from 'react';
+import type { FlatList } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useContent } from '@/context/dependencies-context';
-import { useStores } from '@/context/stores-context';
+import { useProgressStore } from '@/context/stores-context';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
+import { useTabScreenInsets } from '@/hooks/use-tab-screen-insets';
 
 import { getSlotPosition, type GridLayout } from './grid/grid-layout';
 
-/** A slot whose top is within this distance of the grid's top is in view on the smallest phone. */
-const VISIBLE_SLOT_OFFSET = 160;
-
-/** Returns a ref for the grid's scroll view, which shows the first found slot on each focus. */
-export function useScrollToFoundSlot(layout: GridLayout): RefObject<ScrollView | null> {
-  const scrollViewRef = useRef<ScrollView>(null);
+/**
+ * Whenever the grid comes into view, scrolls a single uncollected slot clear of the navigation bar.
+ * With several, it scrolls to "Collect all". `gridTop` is null while the grid is not laid out.
+ */
+export function useScrollToFoundSlot<Row>(
+  listRef: RefObject<FlatList<Row> | null>,
+  layout: GridLayout,
+  gridTop: number | null,
+): void {
   const { objects } = useContent();
-  const { progress } = useStores();
+  const objectStates = useProgressStore((state) => state.objectStates);
+  const { uncollectedCount } = useProgressSummary();
+  const insets = useTabScreenInsets();
+  const visibleHeight = useSafeAreaFrame().height - insets.top - insets.bottom;
+  const isGridVisible = useIsFocused() && gridTop !== null;
 
-  useFocusEffect(
-    useCallback(() => {
-      // Not a subscription: the grid must not scroll away from a Collect animation.
-      const { objectStates } = progress.getState();
-      const index = objects.findIndex(({ id }) => objectStates[id].status === 'found');
-      if (index >= 0) {
-        const { top } = getSlotPosition(layout, index);
-        scrollViewRef.current?.scrollTo({ y: Math.max(top - VISIBLE_SLOT_OFFSET, 0) });
-      }
-    }, [objects, progress, layout]),
-  );
+  // Not a dependency of the effect: the grid must not scroll away from a Collect animation.
+  const scrollToCollectButton = useEffectEvent(() => {
+    const index = objects.findIndex(({ id }) => objectStates[id].status === 'found');
+    if (index >= 0 && gridTop !== null) {
+      const slotBottom = gridTop + getSlotPosition(layout, index).top + layout.slotHeight;
+      const offset = uncollectedCount === 1 ? Math.max(slotBottom - visibleHeight, 0) : 0;
+      listRef.current?.scrollToOffset({ offset });
+    }
+  });
 
-  return scrollViewRef;
+  useEffect(() => {
+    if (isGridVisible) {
+      scrollToCollectButton();
+    }
+  }, [isGridVisible, layout]);
 }

@@ -53,7 +53,7 @@ export function AllFound(): ReactElement {
       <Button
         icon={hasUncollected ? 'grid' : 'hammer-outline'}
         label={t(hasUncollected ? 'home.collectFirst' : 'home.openWorkshop')}
-        onPress={() => router.navigate(hasUncollected ? '/gallery' : '/workshop')}
+        onPress={() => router.navigate(hasUncollected ? '/gallery?section=objects' : '/workshop')}
         style={styles.button}
       />
     </HomeLayout>

@@ -34,7 +34,7 @@ export function ProgressCard(): ReactElement {
     <Touchable
       label={labels.filter(Boolean).join(', ')}
       accessibilityHint={t('home.opensGallery')}
-      onPress={() => router.navigate('/gallery')}
+      onPress={() => router.navigate('/gallery?section=objects')}
     >
       <Card style={[styles.card, isTablet && styles.tabletCard]}>
         <View style={styles.summary}>

@@ -1,6 +1,8 @@
 import type { gallery as english } from '../en/gallery';
 
 export const gallery: typeof english = {
+  sectionLabel: 'Anzeigen',
+  sections: { objects: 'Objekte', sculptures: 'Skulpturen' },
   nothingFound: 'Tippe eine Form an, um ihren Hinweis zu sehen.',
   uncollected_one: 'Ein Fund wartet auf dich.',
   uncollected_other: '{{count}} Funde warten auf dich.',
@@ -8,6 +10,9 @@ export const gallery: typeof english = {
   stillHidden_other: '{{count}} Objekte sind noch versteckt.',
   complete: 'Deine Sammlung ist vollständig.',
   collect: 'Sammeln',
+  collectAll: 'Alle sammeln',
+  collectedAll: 'Alle Funde gesammelt. In der Werkstatt kannst du damit bauen.',
+  build: 'Bauen',
   collectLabel: '{{name}} sammeln',
   collected: '{{name}} gesammelt. In der Werkstatt kannst du damit bauen.',
   lockedLabel: 'Verstecktes Objekt {{number}}: {{clue}}',
@@ -25,10 +30,13 @@ export const gallery: typeof english = {
   foundAt: 'Gefunden bei',
   facts: 'Fakten',
   quiz: 'Quiz',
+  invitationTitle: 'Genug für eine erste Figur!',
+  invitationMessage: 'Probier aus, was du aus deinen Funden bauen kannst. Weitersuchen geht jederzeit.',
+  invitationDismiss: 'Später',
   celebrationTitle: 'Alle zwölf gehören dir!',
   celebrationMessage:
     'Du hast jede Form entdeckt. Mach jetzt etwas daraus, das noch niemand gesehen hat.',
-  celebrationAction: 'Zur Werkstatt',
+  openWorkshop: 'Zur Werkstatt',
   celebrationDismiss: 'Sammlung ansehen',
   modelsLoading: '3D-Ansicht wird geladen',
   modelsFailedTitle: 'Die 3D-Ansicht lädt nicht',

@@ -4,16 +4,19 @@ import { MAX_FONT_SCALE, textStyles } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { OBJECT_COUNT } from '@/domain/content';
 
-/** The width that three labels need at font scale 1. Every phone has it until the text grows. */
-const MIN_THREE_COLUMN_WIDTH = 245;
+/** The divisors of `OBJECT_COUNT` above the minimum of two, so that the last row is full. */
+const COLUMN_COUNTS = [6, 4, 3];
+/** The width that a label needs at font scale 1. Every phone has three until the text grows. */
+const MIN_COLUMN_WIDTH = 82;
+const MAX_PREVIEW_SIZE = 120;
 const GAP_TO_GRID_WIDTH_RATIO = 0.025;
 const LABEL_LINE_COUNT = 2;
-const PREVIEW_TO_SLOT_WIDTH_RATIO = 0.74;
+const PREVIEW_TO_SLOT_WIDTH_RATIO = 0.6;
 /** Fits a word of about 13 letters into a slot. */
 const FONT_SIZE_TO_SLOT_WIDTH_RATIO = 0.112;
 const NAME_FONT_SIZE_RANGE = [11, 15] as const;
 
-export const SLOT_PADDING = { top: spacing.md, bottom: spacing.xs } as const;
+export const SLOT_PADDING = { top: spacing.sm, bottom: spacing.xs } as const;
 
 /** Points. A slot holds a square preview above a label of two lines. */
 export interface GridLayout {
@@ -27,13 +30,13 @@ export interface GridLayout {
   height: number;
 }
 
-export function getGridLayout(width: number, fontScale: number): GridLayout {
+export function getGridLayout(width: number, fontScale: number, maxColumnCount: number): GridLayout {
   const textScale = MathUtils.clamp(fontScale, 1, MAX_FONT_SCALE);
-  const columnCount = width >= MIN_THREE_COLUMN_WIDTH * textScale ? 3 : 2;
+  const columnCount = COLUMN_COUNTS.find((count) => count <= maxColumnCount && width / count >= MIN_COLUMN_WIDTH * textScale) ?? 2;
   const rowCount = OBJECT_COUNT / columnCount;
-  const gap = Math.round(width * GAP_TO_GRID_WIDTH_RATIO);
+  const gap = Math.min(Math.round(width * GAP_TO_GRID_WIDTH_RATIO), spacing.md);
   const slotWidth = (width - gap * (columnCount - 1)) / columnCount;
-  const previewSize = Math.round(slotWidth * PREVIEW_TO_SLOT_WIDTH_RATIO);
+  const previewSize = Math.min(Math.round(slotWidth * PREVIEW_TO_SLOT_WIDTH_RATIO), MAX_PREVIEW_SIZE);
   const nameFontSize = MathUtils.clamp(
     (slotWidth * FONT_SIZE_TO_SLOT_WIDTH_RATIO) / textScale,
     ...NAME_FONT_SIZE_RANGE,

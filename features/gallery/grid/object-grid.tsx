@@ -16,14 +16,14 @@ import type { ModelLibrary } from '@/services/model-library';
 import { getPreviewCenter, type GridLayout } from './grid-layout';
 import { ObjectSlot } from './object-slot';
 
-const BURST_TO_SLOT_WIDTH_RATIO = 2.2;
+const BURST_TO_PREVIEW_SIZE_RATIO = 3.4;
 
 interface ObjectGridProps {
   layout: GridLayout;
   /** While it is null, collected objects show their images. */
   modelLibrary: ModelLibrary | null;
-  /** The object whose Collect animation is running. */
-  collectingObject: CollectibleObject | null;
+  /** The objects whose Collect animation is running. */
+  collectingObjects: readonly CollectibleObject[];
   isPaused: boolean;
   onSlotPress: (object: CollectibleObject, status: ObjectStatus) => void;
 }
@@ -31,7 +31,7 @@ interface ObjectGridProps {
 export function ObjectGrid({
   layout,
   modelLibrary,
-  collectingObject,
+  collectingObjects,
   isPaused,
   onSlotPress,
 }: ObjectGridProps): ReactElement {
@@ -67,13 +67,7 @@ export function ObjectGrid({
           onPress={() => onSlotPress(object, objectStates[object.id].status)}
         />
       ))}
-      {collectingObject && isAnimating && (
-        <CollectBurst
-          key={`burst-${collectingObject.id}`}
-          layout={layout}
-          index={objects.indexOf(collectingObject)}
-        />
-      )}
+      {isAnimating && collectingObjects.map((object) => (<CollectBurst key={`burst-${object.id}`} layout={layout} index={objects.indexOf(object)} />))}
       {/* Mounted from the first find on, so that it is ready for the first Collect animation. */}
       {modelLibrary && isScreenVisible && foundCount > 0 && (
         <ObjectGridCanvas
@@ -94,7 +88,7 @@ interface CollectBurstProps {
 
 function CollectBurst({ layout, index }: CollectBurstProps): ReactElement {
   const { centerX, centerY } = getPreviewCenter(layout, index);
-  const size = layout.slotWidth * BURST_TO_SLOT_WIDTH_RATIO;
+  const size = layout.previewSize * BURST_TO_PREVIEW_SIZE_RATIO;
   const frame = { left: centerX - size / 2, top: centerY - size / 2, width: size, height: size };
 
   return <LottieAnimation source={collectBurst} style={[styles.burst, frame]} />;

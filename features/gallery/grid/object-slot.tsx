@@ -124,8 +124,8 @@ const styles = StyleSheet.create({
     backgroundColor: colorTokens.goldBackground,
     boxShadow: shadows.goldGlow,
   },
-  halo: { width: '100%', aspectRatio: 1 },
+  halo: { alignSelf: 'center', height: '80%', aspectRatio: 1 },
   hiddenImage: { opacity: 0 },
   label: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  collectPill: { minHeight: 30, marginHorizontal: spacing.sm, paddingHorizontal: 0 },
+  collectPill: { minHeight: 30, marginHorizontal: spacing.sm, marginBottom: spacing.xs, paddingHorizontal: 0 },
 });

@@ -1,23 +1,23 @@
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { announceMessage, playTickHaptic } from '@/components/feedback';
+import { HintPicture } from '@/components/hint/hint-picture';
+import { RoomChip } from '@/components/hint/room-chip';
+import { WholeSculptureToggle } from '@/components/hint/whole-sculpture-toggle';
+import { SpokenText } from '@/components/spoken-text';
 import { AppText } from '@/components/ui/app-text';
-import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
-import { ModalSheet } from '@/components/ui/modal-sheet';
-import { colorTokens } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
-import { useContent } from '@/context/dependencies-context';
+import { sizes, spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
-import { getById, type CollectibleObject } from '@/domain/content';
+import type { CollectibleObject } from '@/domain/content';
+import { useHint } from '@/hooks/use-hint';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
-import { useLocalizeField } from '@/locales/use-language';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 
-import { ObjectStage } from './object-stage';
+import { ObjectSheet } from './object-sheet';
 
 interface LockedObjectSheetProps {
   object: CollectibleObject;
@@ -27,14 +27,13 @@ interface LockedObjectSheetProps {
 /** Says where to look for `object` without naming it. */
 export function LockedObjectSheet({ object, onClose }: LockedObjectSheetProps): ReactElement {
   const { t } = useTranslation();
-  const localizeField = useLocalizeField();
-  const sculpture = getById(useContent().sculptures, object.sculptureId);
+  const { sculpture, roomName, lookFor, riddle } = useHint(object);
   const moveHint = usePreferencesStore((state) => state.moveHint);
   const isNext = useProgressSummary().nextObject === object;
-  const clue = localizeField(object, 'clue');
-  const room = localizeField(sculpture, 'room');
+  const [isWholeSculptureShown, setIsWholeSculptureShown] = useState(false);
+  useReadAloud([lookFor, riddle, roomName]);
 
-  function makeNext(): void {
+  function moveHintToFront(): void {
     moveHint(object.id, 0);
     playTickHaptic();
     announceMessage(t('gallery.isNext'));
@@ -45,50 +44,46 @@ export function LockedObjectSheet({ object, onClose }: LockedObjectSheetProps): 
     router.navigate('/hunt');
   }
 
+  const picture = (
+    <HintPicture object={object} isWholeSculptureShown={isWholeSculptureShown} style={styles.picture}>
+      <View style={styles.room}>
+        <RoomChip roomId={sculpture.roomId} />
+      </View>
+    </HintPicture>
+  );
+
   return (
-    <ModalSheet onClose={onClose}>
-      <ObjectStage heightRatio={0.28} onClose={onClose}>
-        <View style={styles.pictures}>
-          <View style={styles.silhouetteFrame}>
-            <Image
-              source={object.silhouette}
-              tintColor={colorTokens.text}
-              contentFit="contain"
-              style={styles.silhouette}
-            />
-          </View>
-          <Image
-            source={sculpture.photo}
-            accessible
-            accessibilityLabel={localizeField(sculpture, 'altText') || clue}
-            style={styles.photo}
-          />
-        </View>
-        {room !== '' && <Badge variant="raised" icon="location" label={room} style={styles.room} />}
-      </ObjectStage>
+    <ObjectSheet picture={picture} onClose={onClose}>
       <View style={styles.hint}>
         <AppText variant="overline" color="overline">
           {t(isNext ? 'gallery.isNext' : 'gallery.lockedTitle')}
         </AppText>
-        <AppText role="heading" variant="title">
-          {t('home.lookFor', { clue })}
-        </AppText>
-        <AppText>{localizeField(object, 'hint')}</AppText>
+        <SpokenText role="heading" variant="title">
+          {lookFor}
+        </SpokenText>
+        <SpokenText>{riddle}</SpokenText>
+        <WholeSculptureToggle
+          object={object}
+          isWholeSculptureShown={isWholeSculptureShown}
+          onToggle={() => setIsWholeSculptureShown(!isWholeSculptureShown)}
+        />
       </View>
       {isNext ? (
         <Button icon="scan" label={t('home.startScanning')} onPress={openHunt} />
       ) : (
-        <Button variant="gold" icon="arrow-up" label={t('hintOrder.makeNext')} onPress={makeNext} />
+        <Button variant="gold" icon="arrow-up" label={t('hintOrder.makeNext')} onPress={moveHintToFront} />
       )}
-    </ModalSheet>
+    </ObjectSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  pictures: { flex: 1, flexDirection: 'row' },
-  silhouetteFrame: { flex: 1, paddingHorizontal: spacing.xxl, paddingVertical: spacing.section },
-  silhouette: { flex: 1 },
-  photo: { width: '50%' },
-  room: { position: 'absolute', left: spacing.sm, bottom: spacing.sm, maxWidth: '90%' },
+  picture: { flex: 1 },
+  room: {
+    flexDirection: 'row',
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: sizes.touchTarget + spacing.md,
+  },
   hint: { gap: spacing.xs },
 });

@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { SpokenText } from '@/components/spoken-text';
 import { Badge } from '@/components/ui/badge';
 import type { IconName } from '@/components/ui/icon';
-import { ModalSheet } from '@/components/ui/modal-sheet';
 import { spacing } from '@/constants/layout';
 import type { CollectibleObject, ObjectKind, Sculpture } from '@/domain/content';
 import { ModelFailureRow } from '@/features/gallery/model-failure-row';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import type { ModelLibraryState } from '@/hooks/use-model-library';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useLocalizeField } from '@/locales/use-language';
 import { ObjectViewer } from '@/rendering/three/object-viewer';
 
-import { ObjectStage } from './object-stage';
+import { ObjectSheet } from './object-sheet';
 import { SculptureCard } from './sculpture-card';
 
 /** Keeps a long German name in one piece, and still larger than any other text on the sheet. */
@@ -48,11 +48,10 @@ export function ObjectDetailSheet({
   const localizeField = useLocalizeField();
   const isScreenVisible = useIsScreenVisible();
   const name = localizeField(object, 'name');
+  const kind = t(`gallery.kinds.${object.kind}`);
+  useReadAloud([name, kind]);
 
-  return (
-    <ModalSheet onClose={onClose}>
-      <ObjectStage heightRatio={0.36} onClose={onClose}>
-        {libraryState.status === 'ready' ? (
+  const picture = libraryState.status === 'ready' ? (
           <>
             <ObjectViewer
               modelLibrary={libraryState.modelLibrary}
@@ -66,26 +65,28 @@ export function ObjectDetailSheet({
           </>
         ) : (
           <Image source={object.image} contentFit="contain" style={styles.image} />
-        )}
-      </ObjectStage>
+        );
+
+  return (
+    <ObjectSheet picture={picture} onClose={onClose}>
       {libraryState.status === 'failed' && <ModelFailureRow onRetry={libraryState.retry} />}
       <View style={styles.titleRow}>
-        <AppText
+        <SpokenText
           role="heading"
           variant="display"
           maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
           style={styles.name}
         >
           {name}
-        </AppText>
+        </SpokenText>
         <Badge
           variant={object.kind === 'natural' ? 'success' : 'secondary'}
           icon={KIND_ICONS[object.kind]}
-          label={t(`gallery.kinds.${object.kind}`)}
+          label={kind}
         />
       </View>
       <SculptureCard sculpture={sculpture} onOpenFacts={onOpenFacts} onOpenQuiz={onOpenQuiz} />
-    </ModalSheet>
+    </ObjectSheet>
   );
 }
 

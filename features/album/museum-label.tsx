@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { playTickHaptic } from '@/components/feedback';
+import { PageTitle } from '@/components/sculpture/page-text';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { colorTokens } from '@/constants/colors';
+import { radii, spacing } from '@/constants/layout';
+import { useProgressStore } from '@/context/stores-context';
+import type { Sculpture } from '@/domain/content';
+import { useRoomName } from '@/hooks/use-room-name';
+import { joinLabels } from '@/locales/join-labels';
+import { useLocalizeField } from '@/locales/use-language';
+
+interface MuseumLabelProps {
+  sculpture: Sculpture;
+  isFavorite: boolean;
+}
+
+/** The title, whichever details the editor gave, and the heart. */
+export function MuseumLabel({ sculpture, isFavorite }: MuseumLabelProps): ReactElement {
+  const { t } = useTranslation();
+  const localizeField = useLocalizeField();
+  const toggleFavorite = useProgressStore((state) => state.toggleFavorite);
+  const roomName = useRoomName(sculpture.roomId);
+  const lines = [
+    joinLabels([localizeField(sculpture, 'date'), localizeField(sculpture, 'material')]),
+    joinLabels([sculpture.dimensions, roomName]),
+  ].filter((line) => line !== '');
+
+  function handleHeartPress(): void {
+    toggleFavorite(sculpture.id);
+    playTickHaptic();
+  }
+
+  return (
+    <View>
+      <View style={styles.titleRow}>
+        <View style={styles.title}>
+          <PageTitle>{localizeField(sculpture, 'title')}</PageTitle>
+        </View>
+        <Touchable
+          role="switch"
+          aria-checked={isFavorite}
+          label={t('album.favorite')}
+          feedback="tile"
+          onPress={handleHeartPress}
+          style={[styles.heart, isFavorite && styles.checkedHeart]}
+        >
+          <Icon
+            name={isFavorite ? 'heart' : 'heart-outline'}
+            size={24}
+            color={isFavorite ? 'error' : 'text'}
+          />
+        </Touchable>
+      </View>
+      {lines.map((line) => (
+        <AppText key={line} variant="callout" color="textSecondary">
+          {line}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flex: 1, alignSelf: 'center' },
+  heart: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colorTokens.control,
+  },
+  checkedHeart: { backgroundColor: colorTokens.errorBackground },
+});

@@ -1,0 +1,108 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { Circle, Defs, Path, RadialGradient, Stop, Svg } from 'react-native-svg';
+
+import celebration from '@/assets/lottie/celebration.lot';
+import { LottieAnimation } from '@/components/lottie-animation';
+import { AppText } from '@/components/ui/app-text';
+import { GradientFill } from '@/components/ui/gradient-fill';
+import { colorTokens, shadows } from '@/constants/colors';
+import { radii } from '@/constants/layout';
+import { durationsMs, STAGGER_MS } from '@/constants/motion';
+import { useContent } from '@/context/dependencies-context';
+import { useAnimationAsset } from '@/hooks/use-animation-asset';
+import { useLayoutSize } from '@/hooks/use-layout-size';
+
+/** Shares of the ring's size. */
+const RATIOS = { object: 0.19, radius: 0.39, medal: 0.44, count: 0.2, caption: 0.036, rays: 2.4 };
+const RAY_COUNT = 24;
+/** Every second sector of a circle with radius 1. */
+const RAYS_PATH = Array.from({ length: RAY_COUNT }, (_, index) => {
+  const [start, end] = [index, index + 0.5].map((step) => {
+    const angleRad = (2 * Math.PI * step) / RAY_COUNT;
+    return `${Math.sin(angleRad).toFixed(3)} ${Math.cos(angleRad).toFixed(3)}`;
+  });
+  return `M0 0L${start}L${end}Z`;
+}).join('');
+
+/** The objects appear one after another around their count, clockwise. Fills its parent. */
+export function ObjectRing(): ReactElement {
+  const [container, handleLayout] = useLayoutSize();
+
+  return (
+    <View aria-hidden onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.container]}>
+      {container && <SizedRing size={Math.min(container.width, container.height)} />}
+    </View>
+  );
+}
+
+function SizedRing({ size }: { size: number }): ReactElement {
+  const { t } = useTranslation();
+  const { objects } = useContent();
+  const confetti = useAnimationAsset(celebration);
+  const getSquare = (ratio: number): { width: number; height: number } => ({
+    width: size * ratio,
+    height: size * ratio,
+  });
+  const getType = (ratio: number): { fontSize: number; lineHeight: number } => ({
+    fontSize: size * ratio,
+    lineHeight: size * ratio * 1.15,
+  });
+  const centerOffset = (size * (1 - RATIOS.object)) / 2;
+
+  return (
+    <View style={[styles.container, getSquare(1)]}>
+      <Svg viewBox="-1 -1 2 2" {...getSquare(RATIOS.rays)} style={styles.layer}>
+        <Defs>
+          <RadialGradient id="rays" cx={0} cy={0} r={1} gradientUnits="userSpaceOnUse">
+            <Stop offset={0.2} stopColor={colorTokens.card} stopOpacity={0.6} />
+            <Stop offset={1} stopColor={colorTokens.card} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Circle r={1} fill="url(#rays)" />
+        <Path d={RAYS_PATH} fill="url(#rays)" />
+      </Svg>
+      {confetti && <LottieAnimation source={confetti} style={[styles.layer, getSquare(1.3)]} />}
+      <View style={[styles.container, styles.medal, getSquare(RATIOS.medal)]}>
+        <GradientFill name="primary" />
+        <AppText variant="display" color="goldLight" allowFontScaling={false} style={getType(RATIOS.count)}>
+          {objects.length}
+        </AppText>
+        <AppText variant="overline" color="textOnDark" allowFontScaling={false} style={getType(RATIOS.caption)}>
+          {t('ending.ofAllFound')}
+        </AppText>
+      </View>
+      {objects.map((object, index) => {
+        const angleRad = (2 * Math.PI * index) / objects.length;
+        const position = {
+          left: centerOffset + size * RATIOS.radius * Math.sin(angleRad),
+          top: centerOffset - size * RATIOS.radius * Math.cos(angleRad),
+        };
+        return (
+          <Animated.View
+            key={object.id}
+            entering={ZoomIn.delay(durationsMs.normal + index * STAGGER_MS)}
+            style={[styles.layer, position]}
+          >
+            <Image source={object.image} style={getSquare(RATIOS.object)} />
+          </Animated.View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  layer: { position: 'absolute' },
+  medal: {
+    borderWidth: 5,
+    borderColor: colorTokens.card,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+    boxShadow: shadows.floating,
+  },
+});

@@ -16,7 +16,9 @@ interface ObjectTileProps {
 /** A decorative picture of `object`: a silhouette while locked, and in gold while uncollected. */
 export function ObjectTile({ object, status, size = 52 }: ObjectTileProps): ReactElement {
   return (
-    <View style={[styles.tile, status === 'found' && styles.foundTile, { width: size, height: size }]}>
+    <View
+      style={[styles.tile, status === 'found' && styles.foundTile, { width: size, height: size }]}
+    >
       {status === 'locked' ? (
         <Image source={object.silhouette} tintColor={colorTokens.silhouette} style={styles.image} />
       ) : (

@@ -42,7 +42,10 @@ export function ObjectsNotice({
     <View style={[styles.notice, isLandscape && styles.landscapeNotice]}>
       <View aria-hidden style={[styles.objects, isLandscape && styles.landscapePane]}>
         {objects.map((object, index) => (
-          <Animated.View key={object.id} entering={ZoomIn.delay(durationsMs.normal + index * STAGGER_MS)}>
+          <Animated.View
+            key={object.id}
+            entering={ZoomIn.delay(durationsMs.normal + index * STAGGER_MS)}
+          >
             <ObjectTile object={object} status={status} size={tileSize} />
           </Animated.View>
         ))}

@@ -1,5 +1,8 @@
 export const durationsMs = { fast: 120, normal: 200, slow: 500, reward: 800 } as const;
 
+/** The delay between the items of a group that appear one after another. */
+export const STAGGER_MS = 60;
+
 export const sheetSpring = { damping: 42, stiffness: 330, mass: 0.5 } as const;
 
 export const pressedStyles = {

@@ -60,7 +60,8 @@ function moveCoverToFront(sculptures: Sculpture[], seenSculptures: SeenSculpture
     const candidate = seenSculptures[sculpture.id];
     const current = seenSculptures[latest.id];
     const difference =
-      (candidate.favoritedAt ?? 0) - (current.favoritedAt ?? 0) || candidate.seenAt - current.seenAt;
+      (candidate.favoritedAt ?? 0) - (current.favoritedAt ?? 0) ||
+      candidate.seenAt - current.seenAt;
     return difference > 0 ? sculpture : latest;
   });
   return [cover, ...sculptures.filter((sculpture) => sculpture !== cover)];

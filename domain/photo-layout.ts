@@ -97,7 +97,11 @@ export function getRegionCircle(photo: PhotoRectangle, region: PhotoRegion): Pho
 /** A line from the pill-shaped `label` into `circle`, vertical wherever the two allow it. */
 export function getLeaderLine(label: Rectangle, circle: PhotoCircle): LeaderLine {
   const capRadius = label.height / 2;
-  const x1 = MathUtils.clamp(circle.x, label.left + capRadius, label.left + label.width - capRadius);
+  const x1 = MathUtils.clamp(
+    circle.x,
+    label.left + capRadius,
+    label.left + label.width - capRadius,
+  );
   const y1 = label.top + capRadius;
   const angleRad = Math.atan2(y1 - circle.y, x1 - circle.x);
   const endDistance = circle.radius * LINE_END_TO_RADIUS_RATIO;

@@ -1,5 +1,8 @@
 import { getById, type CollectibleObject } from './content';
 
+/** With this many collected objects, the visitor is invited once to build. */
+export const MIN_INVITATION_OBJECT_COUNT = 3;
+
 export type ObjectStatus = 'locked' | 'found' | 'collected';
 
 export interface ObjectState {

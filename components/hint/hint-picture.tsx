@@ -73,7 +73,7 @@ export function HintThumbnail({ object, style }: HintThumbnailProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  picture: { overflow: 'hidden', backgroundColor: colorTokens.photoWall },
+  picture: { overflow: 'hidden', backgroundColor: colorTokens.text },
   image: { flex: 1 },
   silhouetteTile: {
     position: 'absolute',

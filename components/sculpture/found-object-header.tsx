@@ -49,7 +49,13 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colorTokens.border,
   },
-  disc: { width: 72, height: 72, padding: spacing.sm, borderRadius: radii.pill, overflow: 'hidden' },
+  disc: {
+    width: 72,
+    height: 72,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+  },
   image: { flex: 1 },
   texts: { flexGrow: 1 },
 });

@@ -96,7 +96,7 @@ export function PhotoPage({
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.photoWall },
+  page: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.text },
   landscapePage: { flexDirection: 'row' },
   toggle: { position: 'absolute' },
   panel: { overflow: 'hidden', backgroundColor: colorTokens.card },

@@ -38,13 +38,19 @@ export function QuizAnswer({
       aria-valuetext={verdict ? t(`facts.${verdict}Answer`) : undefined}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.answer, !isCompact && styles.regularAnswer, verdict && styles[`${verdict}Answer`]]}
+      style={[
+        styles.answer,
+        !isCompact && styles.regularAnswer,
+        verdict && styles[`${verdict}Answer`],
+      ]}
     >
       <View style={[styles.disc, verdict && styles[`${verdict}Disc`]]}>
         {verdict ? (
           <Icon name={verdict === 'correct' ? 'checkmark' : 'close'} size={20} color="textOnDark" />
         ) : (
-          <AppText variant="label" maxFontSizeMultiplier={MAX_LETTER_FONT_SCALE}>{letter}</AppText>
+          <AppText variant="label" maxFontSizeMultiplier={MAX_LETTER_FONT_SCALE}>
+            {letter}
+          </AppText>
         )}
       </View>
       <SpokenText

@@ -76,7 +76,7 @@ export function BlurredPhoto({ source }: Pick<PositionedPhotoProps, 'source'>): 
 }
 
 const styles = StyleSheet.create({
-  wall: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.photoWall },
+  wall: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.text },
   photo: { position: 'absolute' },
   framedPhoto: { borderRadius: radii.small, boxShadow: shadows.floating },
   image: { flex: 1 },

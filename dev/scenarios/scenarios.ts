@@ -9,6 +9,8 @@ export interface Scenario {
   /** Counts the first objects in default order, collected ones included. */
   foundCount: number;
   collectedCount: number;
+  /** Counts the first sculptures that hide no object. */
+  seenWithoutObjectCount: number;
   finishedCreationCount: number;
   draftCount: number;
   /** True fills every creation to `MAX_PART_COUNT`. */
@@ -25,6 +27,7 @@ const DEFAULT_SCENARIO: Scenario = {
   buildTutorialDone: true,
   foundCount: 0,
   collectedCount: 0,
+  seenWithoutObjectCount: 0,
   finishedCreationCount: 0,
   draftCount: 0,
   hasFullCreations: false,

@@ -1,7 +1,9 @@
 import { SAMPLE_FIGURES } from '@/dev/sample-figures';
 import { waitForWrites } from '@/dev/storage/wait-for-writes';
+import { OBJECT_COUNT } from '@/domain/content';
 import { MAX_PART_COUNT, type Part } from '@/domain/creation';
 import { copyParts } from '@/domain/creation-rules';
+import { MIN_INVITATION_OBJECT_COUNT } from '@/domain/progress';
 import type { AppDependencies } from '@/services/app-dependencies';
 import { openStorage } from '@/services/open-storage';
 import { createAppStores, type AppStores } from '@/store/create-app-stores';
@@ -46,11 +48,17 @@ function seedPreferences(
     language: scenario.isOnboarded ? deviceLanguage : null,
     searchTutorialDone: scenario.isOnboarded,
     buildTutorialDone: scenario.buildTutorialDone,
+    hasSeenFinale: scenario.foundCount === OBJECT_COUNT,
+    hasSeenBuildInvitation: scenario.collectedCount >= MIN_INVITATION_OBJECT_COUNT,
   });
 }
 
 function seedProgress(stores: AppStores, { content }: AppDependencies, scenario: Scenario): void {
-  const { markObjectFound, collectObject } = stores.progress.getState();
+  const { markObjectFound, collectObject, markSculptureSeen } = stores.progress.getState();
+  content.sculptures
+    .filter(({ hiddenObjectId }) => hiddenObjectId === null)
+    .slice(0, scenario.seenWithoutObjectCount)
+    .forEach(({ id }) => markSculptureSeen(id));
   content.objects.slice(0, scenario.foundCount).forEach(({ id }) => markObjectFound(id));
   content.objects.slice(0, scenario.collectedCount).forEach(({ id }) => collectObject(id));
 }

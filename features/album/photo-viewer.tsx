@@ -93,8 +93,20 @@ export function PhotoViewer({ sculpture, onClose }: PhotoViewerProps): ReactElem
         style={[styles.control, { top: insets.top + spacing.sm, left: insets.left + spacing.md }]}
       />
       <View style={[styles.control, { bottom: insets.bottom + spacing.md, right }]}>
-        <IconButton isRepeatable variant="raised" icon="add" label={t('album.zoomIn')} onPress={() => zoomAtCenter(BUTTON_ZOOM_FACTOR)} />
-        <IconButton isRepeatable variant="raised" icon="remove" label={t('album.zoomOut')} onPress={() => zoomAtCenter(1 / BUTTON_ZOOM_FACTOR)} />
+        <IconButton
+          isRepeatable
+          variant="raised"
+          icon="add"
+          label={t('album.zoomIn')}
+          onPress={() => zoomAtCenter(BUTTON_ZOOM_FACTOR)}
+        />
+        <IconButton
+          isRepeatable
+          variant="raised"
+          icon="remove"
+          label={t('album.zoomOut')}
+          onPress={() => zoomAtCenter(1 / BUTTON_ZOOM_FACTOR)}
+        />
       </View>
     </ModalLayer>
   );

@@ -65,7 +65,9 @@ function SculpturePage({ sculpture, isFavorite }: SculpturePageProps): ReactElem
   const [openLayer, setOpenLayer] = useState<'photo' | 'quiz' | null>(null);
   const quiz = findById(content.quizzes, sculpture.quizId);
   const shapes = sculpture.shapeIds.map((id) => getById(content.objects, id));
-  const paragraphs = getSculptureFacts(content, sculpture).map((fact) => localizeField(fact, 'text'));
+  const paragraphs = getSculptureFacts(content, sculpture).map((fact) =>
+    localizeField(fact, 'text'),
+  );
   useReadAloud([localizeField(sculpture, 'title'), ...paragraphs]);
 
   const openPhoto = (): void => setOpenLayer('photo');
@@ -74,7 +76,12 @@ function SculpturePage({ sculpture, isFavorite }: SculpturePageProps): ReactElem
 
   const picture = (
     <>
-      <Pressable accessible={false} focusable={false} {...photoPressHandlers} style={StyleSheet.absoluteFill}>
+      <Pressable
+        accessible={false}
+        focusable={false}
+        {...photoPressHandlers}
+        style={StyleSheet.absoluteFill}
+      >
         <SculpturePhoto sculpture={sculpture} insets={insets} />
       </Pressable>
       <PictureBackButton />
@@ -83,7 +90,10 @@ function SculpturePage({ sculpture, isFavorite }: SculpturePageProps): ReactElem
         icon="expand"
         label={t('album.enlargePhoto')}
         onPress={openPhoto}
-        style={[styles.enlargeButton, { right: insets.right + spacing.md, bottom: insets.bottom + spacing.sm }]}
+        style={[
+          styles.enlargeButton,
+          { right: insets.right + spacing.md, bottom: insets.bottom + spacing.sm },
+        ]}
       />
     </>
   );
@@ -93,14 +103,23 @@ function SculpturePage({ sculpture, isFavorite }: SculpturePageProps): ReactElem
       <PhotoPage picture={picture} minPictureHeight="50%">
         <MuseumLabel sculpture={sculpture} isFavorite={isFavorite} />
         {hiddenObject?.isFound === false && (
-          <Badge variant="gold" icon="sparkles" label={t('album.stillHidesObject')} style={styles.badge} />
+          <Badge
+            variant="gold"
+            icon="sparkles"
+            label={t('album.stillHidesObject')}
+            style={styles.badge}
+          />
         )}
         {shapes.length > 0 && <ShapeList title={t('album.builtFrom')} objects={shapes} />}
         {paragraphs.map((paragraph, index) => (
           <PageParagraph key={index}>{paragraph}</PageParagraph>
         ))}
         {quiz && (
-          <Button icon="help-circle-outline" label={t('album.playQuiz')} onPress={() => setOpenLayer('quiz')} />
+          <Button
+            icon="help-circle-outline"
+            label={t('album.playQuiz')}
+            onPress={() => setOpenLayer('quiz')}
+          />
         )}
         {sculpture.photoCredit !== '' && (
           <AppText variant="caption" color="textSecondary">

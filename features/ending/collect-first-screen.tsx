@@ -41,7 +41,11 @@ export function CollectFirstScreen({ workshopParameters }: CollectFirstScreenPro
       <ScreenHeader title={t('common.workshop')} />
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, sidePadding, { paddingBottom: insets.bottom + spacing.lg }]}
+        contentContainerStyle={[
+          styles.content,
+          sidePadding,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
       >
         <Card style={styles.card}>
           <ObjectsNotice
@@ -60,7 +64,9 @@ export function CollectFirstScreen({ workshopParameters }: CollectFirstScreenPro
                 variant="plain"
                 size="medium"
                 label={t('ending.buildAnyway')}
-                onPress={() => router.replace({ pathname: '/workshop', params: workshopParameters })}
+                onPress={() =>
+                  router.replace({ pathname: '/workshop', params: workshopParameters })
+                }
               />
             )}
           </ObjectsNotice>

@@ -9,7 +9,7 @@ import { playSuccessHaptic } from '@/components/feedback';
 import { SpokenText } from '@/components/spoken-text';
 import { Button } from '@/components/ui/button';
 import { TwoPane } from '@/components/ui/two-pane';
-import { gradients } from '@/constants/colors';
+import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { usePreferencesStore, useProgressStore } from '@/context/stores-context';
 import { countCorrectFirstAnswers } from '@/domain/quiz';
@@ -21,6 +21,12 @@ import { useSeenCounts } from '@/hooks/use-seen-counts';
 
 import { ObjectRing } from './object-ring';
 import { Recap, type RecapEntry } from './recap';
+
+const BACKGROUND_COLORS = [
+  colorTokens.goldBackground,
+  colorTokens.goldLight,
+  colorTokens.gold,
+] as const;
 
 export function FinaleScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +42,12 @@ export function FinaleScreen(): ReactElement {
     uncollectedCount > 0
       ? t('ending.collectInGallery', { count: uncollectedCount })
       : t('gallery.openWorkshop');
-  useReadAloud([title, subtitle, ...entries.map(({ count, label }) => `${count} ${label}`), actionLabel]);
+  useReadAloud([
+    title,
+    subtitle,
+    ...entries.map(({ count, label }) => `${count} ${label}`),
+    actionLabel,
+  ]);
 
   useEffect(() => {
     playSuccessHaptic();
@@ -57,7 +68,10 @@ export function FinaleScreen(): ReactElement {
   };
 
   return (
-    <LinearGradient colors={gradients.finale} style={[styles.screen, sidePadding, verticalPadding]}>
+    <LinearGradient
+      colors={BACKGROUND_COLORS}
+      style={[styles.screen, sidePadding, verticalPadding]}
+    >
       <TwoPane
         picture={<ObjectRing />}
         footer={

@@ -68,10 +68,20 @@ function SizedRing({ size }: { size: number }): ReactElement {
       {confetti && <LottieAnimation source={confetti} style={[styles.layer, getSquare(1.3)]} />}
       <View style={[styles.container, styles.medal, getSquare(RATIOS.medal)]}>
         <GradientFill name="primary" />
-        <AppText variant="display" color="goldLight" allowFontScaling={false} style={getType(RATIOS.count)}>
+        <AppText
+          variant="display"
+          color="goldLight"
+          allowFontScaling={false}
+          style={getType(RATIOS.count)}
+        >
           {objects.length}
         </AppText>
-        <AppText variant="overline" color="textOnDark" allowFontScaling={false} style={getType(RATIOS.caption)}>
+        <AppText
+          variant="overline"
+          color="textOnDark"
+          allowFontScaling={false}
+          style={getType(RATIOS.caption)}
+        >
           {t('ending.ofAllFound')}
         </AppText>
       </View>

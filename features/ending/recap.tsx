@@ -52,6 +52,11 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.sm },
   dividedColumn: { borderLeftWidth: 1, borderLeftColor: colorTokens.border },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
   label: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
 import { OBJECT_COUNT, type CollectibleObject } from '@/domain/content';
-import type { ObjectStatus } from '@/domain/progress';
+import { MIN_INVITATION_OBJECT_COUNT, type ObjectStatus } from '@/domain/progress';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useModelLibrary } from '@/hooks/use-model-library';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
@@ -26,7 +26,6 @@ import { LockedObjectSheet } from './sheets/locked-object-sheet';
 import { useCollectAction } from './use-collect-action';
 import { useScrollToFoundSlot } from './use-scroll-to-found-slot';
 
-const MIN_INVITATION_OBJECT_COUNT = 3;
 /** About one screen of album rows. The list renders the next ones after its first frame. */
 const INITIAL_ROW_COUNT = 6;
 /** In screen heights. The default of 21 would decode hundreds of photos. */

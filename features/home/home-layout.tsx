@@ -23,12 +23,21 @@ export function HomeLayout({ picture, children }: HomeLayoutProps): ReactElement
   const hasLargeText = useHasLargeText();
   const isShortScreen = useIsShortScreen();
   const { isTablet } = useScreenLayout();
-  const textStyle = [styles.texts, isShortScreen && styles.compactTexts, isTablet && styles.tabletTexts];
+  const textStyle = [
+    styles.texts,
+    isShortScreen && styles.compactTexts,
+    isTablet && styles.tabletTexts,
+  ];
 
   if (isLandscape) {
     return (
       <View style={[styles.columns, isTablet && styles.tabletGap]}>
-        <View style={[styles.pictureFrame, isTablet && !hasLargeText ? styles.widePicture : styles.narrowPicture]}>
+        <View
+          style={[
+            styles.pictureFrame,
+            isTablet && !hasLargeText ? styles.widePicture : styles.narrowPicture,
+          ]}
+        >
           {picture}
         </View>
         <View style={[styles.textColumn, isTablet && styles.tabletGap]}>

@@ -38,7 +38,11 @@ export function NextHint({ object }: NextHintProps): ReactElement {
   useReadAloud([lookFor, riddle, roomName]);
 
   const picture = (
-    <HintPicture object={object} isWholeSculptureShown={isWholeSculptureShown} style={styles.picture}>
+    <HintPicture
+      object={object}
+      isWholeSculptureShown={isWholeSculptureShown}
+      style={styles.picture}
+    >
       <View style={styles.pictureControls}>
         <RoomChip roomId={sculpture.roomId} />
         <IconButton

@@ -48,7 +48,12 @@ export function ProgressCard(): ReactElement {
             <LegendItem color="text" count={collectedCount} suffix={t('home.collectedSuffix')} />
           </View>
           {uncollectedCount > 0 && !isTablet ? (
-            <Badge variant="gold" icon="sparkles" label={`${uncollectedCount}`} style={styles.badge} />
+            <Badge
+              variant="gold"
+              icon="sparkles"
+              label={`${uncollectedCount}`}
+              style={styles.badge}
+            />
           ) : (
             <Icon name="chevron-forward" size={18} color="textSecondary" />
           )}

@@ -31,7 +31,8 @@ export const gallery: typeof english = {
   facts: 'Fakten',
   quiz: 'Quiz',
   invitationTitle: 'Genug für eine erste Figur!',
-  invitationMessage: 'Probier aus, was du aus deinen Funden bauen kannst. Weitersuchen geht jederzeit.',
+  invitationMessage:
+    'Probier aus, was du aus deinen Funden bauen kannst. Weitersuchen geht jederzeit.',
   invitationDismiss: 'Später',
   celebrationTitle: 'Alle zwölf gehören dir!',
   celebrationMessage:

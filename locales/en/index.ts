@@ -1,4 +1,6 @@
+export { album } from './album';
 export { common } from './common';
+export { ending } from './ending';
 export { errors } from './errors';
 export { facts } from './facts';
 export { gallery } from './gallery';

@@ -40,7 +40,9 @@ export function AlbumIntroduction(): ReactElement {
           onPress={() => router.navigate('/artist')}
         >
           <Card style={styles.card}>
-            {museum.artistPhoto !== null && <Image source={museum.artistPhoto} style={styles.photo} />}
+            {museum.artistPhoto !== null && (
+              <Image source={museum.artistPhoto} style={styles.photo} />
+            )}
             <View style={styles.texts}>
               <AppText variant="label">{t('album.meetArtist')}</AppText>
               <AppText variant="caption" color="textSecondary">

@@ -44,12 +44,9 @@ function getTiles({ sculptures, seenCount, totalCount }: AlbumSection): AlbumTil
   const unseenTileCount = Math.min(unseenCount, MAX_UNSEEN_TILE_COUNT);
   return [
     ...sculptures.map((sculpture): AlbumTile => ({ type: 'seen', sculpture })),
-    ...Array.from(
-      { length: unseenTileCount },
-      (_, index): AlbumTile => ({
-        type: 'unseen',
-        count: index === unseenTileCount - 1 ? unseenCount - index : 1,
-      }),
-    ),
+    ...Array.from({ length: unseenTileCount }, (_, index): AlbumTile => ({
+      type: 'unseen',
+      count: index === unseenTileCount - 1 ? unseenCount - index : 1,
+    })),
   ];
 }

@@ -32,7 +32,11 @@ export function TileRow({ cover, tiles, tileSize }: TileRowProps): ReactElement 
       {cover && <Tile tile={cover} size={COVER_SPAN * (tileSize + TILE_GAP) - TILE_GAP} />}
       <View style={styles.tiles}>
         {tiles.map((tile, index) => (
-          <Tile key={tile.type === 'seen' ? tile.sculpture.id : index} tile={tile} size={tileSize} />
+          <Tile
+            key={tile.type === 'seen' ? tile.sculpture.id : index}
+            tile={tile}
+            size={tileSize}
+          />
         ))}
       </View>
     </View>

@@ -19,7 +19,9 @@ test('has six columns on a phone in landscape', () => {
 });
 
 test('makes slots taller for larger text', () => {
-  expect(getGridLayout(358, 1.3, 3).slotHeight).toBeGreaterThan(getGridLayout(358, 1, 3).slotHeight);
+  expect(getGridLayout(358, 1.3, 3).slotHeight).toBeGreaterThan(
+    getGridLayout(358, 1, 3).slotHeight,
+  );
 });
 
 test.each([

@@ -30,13 +30,23 @@ export interface GridLayout {
   height: number;
 }
 
-export function getGridLayout(width: number, fontScale: number, maxColumnCount: number): GridLayout {
+export function getGridLayout(
+  width: number,
+  fontScale: number,
+  maxColumnCount: number,
+): GridLayout {
   const textScale = MathUtils.clamp(fontScale, 1, MAX_FONT_SCALE);
-  const columnCount = COLUMN_COUNTS.find((count) => count <= maxColumnCount && width / count >= MIN_COLUMN_WIDTH * textScale) ?? 2;
+  const columnCount =
+    COLUMN_COUNTS.find(
+      (count) => count <= maxColumnCount && width / count >= MIN_COLUMN_WIDTH * textScale,
+    ) ?? 2;
   const rowCount = OBJECT_COUNT / columnCount;
   const gap = Math.min(Math.round(width * GAP_TO_GRID_WIDTH_RATIO), spacing.md);
   const slotWidth = (width - gap * (columnCount - 1)) / columnCount;
-  const previewSize = Math.min(Math.round(slotWidth * PREVIEW_TO_SLOT_WIDTH_RATIO), MAX_PREVIEW_SIZE);
+  const previewSize = Math.min(
+    Math.round(slotWidth * PREVIEW_TO_SLOT_WIDTH_RATIO),
+    MAX_PREVIEW_SIZE,
+  );
   const nameFontSize = MathUtils.clamp(
     (slotWidth * FONT_SIZE_TO_SLOT_WIDTH_RATIO) / textScale,
     ...NAME_FONT_SIZE_RANGE,

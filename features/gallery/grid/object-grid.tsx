@@ -67,7 +67,14 @@ export function ObjectGrid({
           onPress={() => onSlotPress(object, objectStates[object.id].status)}
         />
       ))}
-      {isAnimating && collectingObjects.map((object) => (<CollectBurst key={`burst-${object.id}`} layout={layout} index={objects.indexOf(object)} />))}
+      {isAnimating &&
+        collectingObjects.map((object) => (
+          <CollectBurst
+            key={`burst-${object.id}`}
+            layout={layout}
+            index={objects.indexOf(object)}
+          />
+        ))}
       {/* Mounted from the first find on, so that it is ready for the first Collect animation. */}
       {modelLibrary && isScreenVisible && foundCount > 0 && (
         <ObjectGridCanvas

@@ -127,5 +127,10 @@ const styles = StyleSheet.create({
   halo: { alignSelf: 'center', height: '80%', aspectRatio: 1 },
   hiddenImage: { opacity: 0 },
   label: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
-  collectPill: { minHeight: 30, marginHorizontal: spacing.sm, marginBottom: spacing.xs, paddingHorizontal: 0 },
+  collectPill: {
+    minHeight: 30,
+    marginHorizontal: spacing.sm,
+    marginBottom: spacing.xs,
+    paddingHorizontal: 0,
+  },
 });

@@ -39,8 +39,17 @@ export function BuildInvitationSheet({ onClose }: BuildInvitationSheetProps): Re
   return (
     <ModalSheet onClose={onClose}>
       <ObjectsNotice objects={collectedObjects} status="collected" title={title} message={message}>
-        <Button icon="hammer-outline" label={t('gallery.openWorkshop')} onPress={acceptInvitation} />
-        <Button variant="plain" size="medium" label={t(`gallery.${occasion}Dismiss`)} onPress={onClose} />
+        <Button
+          icon="hammer-outline"
+          label={t('gallery.openWorkshop')}
+          onPress={acceptInvitation}
+        />
+        <Button
+          variant="plain"
+          size="medium"
+          label={t(`gallery.${occasion}Dismiss`)}
+          onPress={onClose}
+        />
       </ObjectsNotice>
     </ModalSheet>
   );

@@ -45,7 +45,11 @@ export function LockedObjectSheet({ object, onClose }: LockedObjectSheetProps): 
   }
 
   const picture = (
-    <HintPicture object={object} isWholeSculptureShown={isWholeSculptureShown} style={styles.picture}>
+    <HintPicture
+      object={object}
+      isWholeSculptureShown={isWholeSculptureShown}
+      style={styles.picture}
+    >
       <View style={styles.room}>
         <RoomChip roomId={sculpture.roomId} />
       </View>
@@ -71,7 +75,12 @@ export function LockedObjectSheet({ object, onClose }: LockedObjectSheetProps): 
       {isNext ? (
         <Button icon="scan" label={t('home.startScanning')} onPress={openHunt} />
       ) : (
-        <Button variant="gold" icon="arrow-up" label={t('hintOrder.makeNext')} onPress={moveHintToFront} />
+        <Button
+          variant="gold"
+          icon="arrow-up"
+          label={t('hintOrder.makeNext')}
+          onPress={moveHintToFront}
+        />
       )}
     </ObjectSheet>
   );

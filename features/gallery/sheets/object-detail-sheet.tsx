@@ -51,21 +51,22 @@ export function ObjectDetailSheet({
   const kind = t(`gallery.kinds.${object.kind}`);
   useReadAloud([name, kind]);
 
-  const picture = libraryState.status === 'ready' ? (
-          <>
-            <ObjectViewer
-              modelLibrary={libraryState.modelLibrary}
-              object={object}
-              label={t('gallery.viewerLabel', { name })}
-              isVisible={isScreenVisible}
-            />
-            <View aria-hidden style={styles.dragHint}>
-              <Badge variant="raised" icon="sync" label={t('gallery.dragToTurn')} />
-            </View>
-          </>
-        ) : (
-          <Image source={object.image} contentFit="contain" style={styles.image} />
-        );
+  const picture =
+    libraryState.status === 'ready' ? (
+      <>
+        <ObjectViewer
+          modelLibrary={libraryState.modelLibrary}
+          object={object}
+          label={t('gallery.viewerLabel', { name })}
+          isVisible={isScreenVisible}
+        />
+        <View aria-hidden style={styles.dragHint}>
+          <Badge variant="raised" icon="sync" label={t('gallery.dragToTurn')} />
+        </View>
+      </>
+    ) : (
+      <Image source={object.image} contentFit="contain" style={styles.image} />
+    );
 
   return (
     <ObjectSheet picture={picture} onClose={onClose}>

@@ -25,11 +25,6 @@ declare module '*.hdr' {
   export default assetId;
 }
 
-declare module '*.lot' {
-  const assetId: number;
-  export default assetId;
-}
-
 declare module '*.ttf' {
   const assetId: number;
   export default assetId;

@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('glb', 'hdr', 'lot');
+config.resolver.assetExts.push('glb', 'hdr');
 
 module.exports = config;

@@ -4,6 +4,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
-config.resolver.assetExts.push('glb', 'hdr', 'lot', 'wasm');
+config.resolver.assetExts.push('glb', 'hdr', 'wasm');
 
 module.exports = config;

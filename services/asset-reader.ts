@@ -9,6 +9,5 @@ export interface TextureImage {
 /** Reads bundled assets. */
 export interface AssetReader {
   readBytes(assetId: AssetId): Promise<ArrayBuffer>;
-  readText(assetId: AssetId): Promise<string>;
   readImage(assetId: AssetId): Promise<TextureImage>;
 }

@@ -20,10 +20,6 @@ export const deviceAssetReader: AssetReader = {
     const { localUri } = await extractAsset(assetId);
     return new File(localUri!).arrayBuffer();
   },
-  async readText(assetId) {
-    const { localUri } = await extractAsset(assetId);
-    return new File(localUri!).text();
-  },
   // expo-gl decodes the file at `localUri` when three uploads the texture.
   readImage: extractAsset,
 };

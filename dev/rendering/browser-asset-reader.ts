@@ -15,6 +15,5 @@ async function fetchAsset(assetId: AssetId): Promise<Response> {
 
 export const browserAssetReader: AssetReader = {
   readBytes: async (assetId) => (await fetchAsset(assetId)).arrayBuffer(),
-  readText: async (assetId) => (await fetchAsset(assetId)).text(),
   readImage: (assetId) => new ImageLoader().loadAsync(Asset.fromModule(assetId).uri),
 };

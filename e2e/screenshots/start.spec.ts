@@ -7,10 +7,10 @@ defineScreenshots('onboarding', async ({ page, t, captureScreen }) => {
   await captureScreen('welcome');
   await tapButton(page, t('onboarding.start'));
 
-  for (const topic of ['search', 'build']) {
-    for (const cardNumber of [1, 2, 3, 4]) {
+  for (const [topic, cardCount] of Object.entries({ search: 4, build: 5 })) {
+    for (let cardNumber = 1; cardNumber <= cardCount; cardNumber++) {
       await captureScreen(`tutorial-${topic}-${cardNumber}`, 2000);
-      await tapButton(page, cardNumber === 4 ? t('common.done') : t('tutorial.next'));
+      await tapButton(page, cardNumber === cardCount ? t('common.done') : t('tutorial.next'));
     }
     if (topic === 'search') {
       await captureScreen('home-nothing-found');

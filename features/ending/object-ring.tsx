@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Circle, Defs, Path, RadialGradient, Stop, Svg } from 'react-native-svg';
 
-import celebration from '@/assets/lottie/celebration.lot';
+import celebration from '@/assets/lottie/celebration.json';
 import { LottieAnimation } from '@/components/lottie-animation';
 import { AppText } from '@/components/ui/app-text';
 import { GradientFill } from '@/components/ui/gradient-fill';
@@ -13,7 +13,6 @@ import { colorTokens, shadows } from '@/constants/colors';
 import { radii } from '@/constants/layout';
 import { durationsMs, STAGGER_MS } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
-import { useAnimationAsset } from '@/hooks/use-animation-asset';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
 /** Shares of the ring's size. */
@@ -42,7 +41,6 @@ export function ObjectRing(): ReactElement {
 function SizedRing({ size }: { size: number }): ReactElement {
   const { t } = useTranslation();
   const { objects } = useContent();
-  const confetti = useAnimationAsset(celebration);
   const getSquare = (ratio: number): { width: number; height: number } => ({
     width: size * ratio,
     height: size * ratio,
@@ -65,7 +63,7 @@ function SizedRing({ size }: { size: number }): ReactElement {
         <Circle r={1} fill="url(#rays)" />
         <Path d={RAYS_PATH} fill="url(#rays)" />
       </Svg>
-      {confetti && <LottieAnimation source={confetti} style={[styles.layer, getSquare(1.3)]} />}
+      <LottieAnimation source={celebration} style={[styles.layer, getSquare(1.3)]} />
       <View style={[styles.container, styles.medal, getSquare(RATIOS.medal)]}>
         <GradientFill name="primary" />
         <AppText

@@ -7,7 +7,6 @@ import { AppText } from '@/components/ui/app-text';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Card } from '@/components/ui/card';
 import { radii, spacing } from '@/constants/layout';
-import { useAnimationAsset } from '@/hooks/use-animation-asset';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 
 import type { TutorialCardContent } from './tutorial-cards';
@@ -19,21 +18,19 @@ interface TutorialCardProps extends TutorialCardContent {
 export function TutorialCard({ textKey, animation, isCurrent }: TutorialCardProps): ReactElement {
   const { t } = useTranslation();
   const isScreenVisible = useIsScreenVisible();
-  const loadedAnimation = useAnimationAsset(animation);
 
   return (
     <Card aria-hidden={!isCurrent} style={styles.card}>
       <ScrollView bounces={false} style={styles.clip} contentContainerStyle={styles.content}>
         <View style={styles.stage}>
           <Backdrop variant="stage" />
-          {loadedAnimation && (
-            <LottieAnimation
-              source={loadedAnimation}
-              isLooping
-              isPlaying={isCurrent && isScreenVisible}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+
+          <LottieAnimation
+            source={animation}
+            isLooping
+            isPlaying={isCurrent && isScreenVisible}
+            style={StyleSheet.absoluteFill}
+          />
         </View>
         <View style={styles.texts}>
           <AppText role="heading" variant="title" align="center">

@@ -1,18 +1,20 @@
-import addAnimation from '@/assets/lottie/tutorial_build_1.lot';
-import joinAnimation from '@/assets/lottie/tutorial_build_2.lot';
-import shapeAnimation from '@/assets/lottie/tutorial_build_3.lot';
-import signAnimation from '@/assets/lottie/tutorial_build_4.lot';
-import artistAnimation from '@/assets/lottie/tutorial_search_1.lot';
-import hintAnimation from '@/assets/lottie/tutorial_search_2.lot';
-import scanAnimation from '@/assets/lottie/tutorial_search_3.lot';
-import collectAnimation from '@/assets/lottie/tutorial_search_4.lot';
-import type { AssetId } from '@/domain/content';
+import type { AnimationObject } from 'lottie-react-native';
+
+import addAnimation from '@/assets/lottie/tutorial_add.json';
+import artistAnimation from '@/assets/lottie/tutorial_artist.json';
+import collectAnimation from '@/assets/lottie/tutorial_collect.json';
+import hintAnimation from '@/assets/lottie/tutorial_hint.json';
+import mirrorAnimation from '@/assets/lottie/tutorial_mirror.json';
+import orbitAnimation from '@/assets/lottie/tutorial_orbit.json';
+import scanAnimation from '@/assets/lottie/tutorial_scan.json';
+import signAnimation from '@/assets/lottie/tutorial_sign.json';
+import transformAnimation from '@/assets/lottie/tutorial_transform.json';
 import type { TutorialTopic } from '@/domain/preferences';
 import type { tutorial } from '@/locales/en';
 
 export interface TutorialCardContent {
   textKey: keyof typeof tutorial.cards;
-  animation: AssetId;
+  animation: AnimationObject;
 }
 
 export const TUTORIAL_CARDS: Record<TutorialTopic, TutorialCardContent[]> = {
@@ -24,8 +26,9 @@ export const TUTORIAL_CARDS: Record<TutorialTopic, TutorialCardContent[]> = {
   ],
   build: [
     { textKey: 'add', animation: addAnimation },
-    { textKey: 'join', animation: joinAnimation },
-    { textKey: 'shape', animation: shapeAnimation },
+    { textKey: 'transform', animation: transformAnimation },
+    { textKey: 'mirror', animation: mirrorAnimation },
+    { textKey: 'orbit', animation: orbitAnimation },
     { textKey: 'sign', animation: signAnimation },
   ],
 };

@@ -11,11 +11,11 @@ export const tutorial: typeof english = {
     },
     hint: {
       title: 'Folge dem Hinweis',
-      text: 'Ein Rätsel und ein Foto führen dich zur nächsten Skulptur. Die Reihenfolge bestimmst du.',
+      text: 'Ein Rätsel und ein Foto verraten dir nur ein kleines Stück. Zu welcher Skulptur gehört es?',
     },
     scan: {
       title: 'Scanne das Schild',
-      text: 'Richte die Kamera auf das Muster am Sockel und halte still. Oder tippe die Nummer ein.',
+      text: 'Geh nah heran, bis das Muster am Sockel den Rahmen füllt. Halte still. Oder tippe die Nummer ein.',
     },
     collect: {
       title: 'Antippen und sammeln',
@@ -23,15 +23,19 @@ export const tutorial: typeof english = {
     },
     add: {
       title: 'Wähle dein Material',
-      text: 'Das ist deine Werkstatt. Tippe ein Fundstück an, und es landet auf dem Sockel.',
+      text: 'Tippe ein Fundstück an oder zieh es an deine Figur. Ein goldener Punkt zeigt, wo es hält.',
     },
-    join: {
-      title: 'Verbinde die Teile',
-      text: 'Zieh ein Teil auf ein anderes. Ein goldener Punkt zeigt, dass beide zusammenhalten.',
-    },
-    shape: {
+    transform: {
       title: 'Vergrößern und drehen',
-      text: 'Nimm zwei Finger oder + und −. Am runden Griff drehst du ein Teil. Auge oder Bauch? Du entscheidest.',
+      text: 'Tippe ein Teil an. Mit + und − änderst du die Größe. Zieh an den runden Griffen, um es zu drehen.',
+    },
+    mirror: {
+      title: 'Aus eins mach zwei',
+      text: 'Tippe auf ein Teil und dann auf „Spiegeln“. Sein Zwilling erscheint auf der anderen Seite.',
+    },
+    orbit: {
+      title: 'Schau von allen Seiten',
+      text: 'Wische neben deiner Figur, um die Ansicht zu drehen. Was fehlt hinten noch?',
     },
     sign: {
       title: 'Mach es zu deinem Werk',

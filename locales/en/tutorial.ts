@@ -9,11 +9,11 @@ export const tutorial = {
     },
     hint: {
       title: 'Follow the hint',
-      text: 'A riddle and a photo lead you to the next sculpture. You choose the order.',
+      text: 'A riddle and a close-up show you a detail. Which sculpture does it belong to?',
     },
     scan: {
       title: 'Scan the plaque',
-      text: 'Point your camera at the pattern on the plinth and hold still. Or type its number.',
+      text: 'Step closer until the pattern on the plinth fills the frame. Hold still. Or type its number.',
     },
     collect: {
       title: 'Tap and collect',
@@ -21,15 +21,19 @@ export const tutorial = {
     },
     add: {
       title: 'Pick your material',
-      text: 'This is your workshop. Tap one of your finds to put it on the plinth.',
+      text: 'Tap one of your finds, or drag it onto your figure. A gold dot shows where it holds on.',
     },
-    join: {
-      title: 'Join the parts',
-      text: 'Drag one part onto another. A gold dot shows that they hold together.',
-    },
-    shape: {
+    transform: {
       title: 'Resize and turn',
-      text: 'Pinch, or tap + and −. Drag the round handle to turn a part. An eye or a belly? You decide.',
+      text: 'Tap a part. Change its size with + and −. Drag the round handles to turn it.',
+    },
+    mirror: {
+      title: 'One arm, two arms',
+      text: 'Tap a part, then Mirror. Its twin appears on the other side.',
+    },
+    orbit: {
+      title: 'Look from every side',
+      text: 'Swipe beside your figure to turn the view. What is still missing at the back?',
     },
     sign: {
       title: 'Make it yours',

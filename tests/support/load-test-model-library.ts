@@ -7,7 +7,6 @@ import type { AssetReader } from '@/services/asset-reader';
 import { bundledContent } from '@/services/bundled-content';
 
 const GENERATED_DIRECTORY = join(__dirname, '../../content/generated');
-const ANIMATION_PATH = join(__dirname, '../../assets/lottie/celebration.lot');
 
 /** Jest gives every asset the id 1, so each model gets its object's index as its id. */
 export const contentWithModelIds = {
@@ -15,10 +14,7 @@ export const contentWithModelIds = {
   objects: bundledContent.objects.map((object, index) => ({ ...object, model: index })),
 };
 
-/**
- * Reads the models of `contentWithModelIds` from disk. Every text asset is the same animation, and
- * images have a size and no pixels.
- */
+/** Reads the models of `contentWithModelIds` from disk. Images have a size and no pixels. */
 export const diskAssetReader: AssetReader = {
   async readBytes(assetId) {
     const file = readFileSync(join(GENERATED_DIRECTORY, generatedContent.objects[assetId].model));
@@ -27,7 +23,6 @@ export const diskAssetReader: AssetReader = {
     new Uint8Array(bytes).set(file);
     return bytes;
   },
-  readText: async () => readFileSync(ANIMATION_PATH, 'utf8'),
   readImage: async () => ({ width: 1, height: 1 }),
 };
 

@@ -4,7 +4,6 @@ import { dependencies } from '@/package.json';
 // are missing here.
 const BUNDLED_TRANSITIVE_PACKAGE_NAMES = [
   '@babel/runtime',
-  '@expo-google-fonts/material-symbols',
   '@expo/devtools',
   '@expo/ui',
   '@radix-ui/react-compose-refs',

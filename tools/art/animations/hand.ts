@@ -1,7 +1,7 @@
 import { colorTokens } from '@/constants/colors';
 
 import type { SceneNode } from '../lottie/encode-animation';
-import type { Keyframes, Point } from '../lottie/properties';
+import type { Animated, Keyframes, Point } from '../lottie/properties';
 import { createEllipse, createFill, createPath, createStroke, groupShapes } from '../lottie/shapes';
 
 // Clockwise from the wrist. The tip of the index finger is at the origin.
@@ -14,7 +14,7 @@ const PRESSED_SCALE = 0.86;
 
 /** A pointing hand. Each of `presses` is the frame of a touch and the frame of its release. */
 export function createHand(
-  position: Keyframes<Point>,
+  position: Animated<Point>,
   opacity: Keyframes<number>,
   presses: [startFrame: number, endFrame: number][],
 ): SceneNode {

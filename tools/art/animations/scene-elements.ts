@@ -1,7 +1,9 @@
+import { MathUtils } from 'three';
+
 import { colorTokens } from '@/constants/colors';
 
 import type { Scene, SceneNode } from '../lottie/encode-animation';
-import type { Keyframes, Point } from '../lottie/properties';
+import type { Animated, Keyframes, Point } from '../lottie/properties';
 import {
   createDottedStroke,
   createEllipse,
@@ -75,6 +77,22 @@ export function createTrail(points: Point[], opacity: Keyframes<number>): SceneN
   return {
     opacity,
     shapes: [groupShapes(createPath(points, 0.22), createDottedStroke(colorTokens.gold, 5))],
+  };
+}
+
+/** A smooth line through `points` with an arrowhead at each end. */
+export function createArrow(points: Point[], opacity: Animated<number>): SceneNode {
+  const stroke = createStroke(colorTokens.gold, 5);
+  // prettier-ignore
+  const arrowhead = groupShapes(createPath([[-12, -10], [0, 0], [-12, 10]]), stroke);
+  return {
+    opacity,
+    shapes: [groupShapes(createPath(points, 0.18), stroke)],
+    children: [points, points.toReversed()].map(([[x, y], [innerX, innerY]]) => ({
+      position: [x, y],
+      rotation: MathUtils.radToDeg(Math.atan2(y - innerY, x - innerX)),
+      shapes: [arrowhead],
+    })),
   };
 }
 

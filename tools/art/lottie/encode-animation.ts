@@ -15,7 +15,8 @@ export interface Sprite {
 /** Draws `sprite` or `shapes` around its position, then `children`. Lists run back to front. */
 export interface SceneNode {
   position?: Animated<Point>;
-  scale?: Animated<number>;
+  /** A pair scales x and y separately. */
+  scale?: Animated<number | Point>;
   /** Clockwise degrees. */
   rotation?: Animated<number>;
   /** From 0 to 1. Defaults to the opacity of the parent, and replaces it when given. */
@@ -50,7 +51,10 @@ function encodeTransform(node: SceneNode): Record<string, LottieProperty> {
   return {
     a: encodeConstant(sprite ? [sprite.widthPx / 2, sprite.heightPx / 2, 0] : [0, 0, 0]),
     p: encodeProperty<Point>(position, (point) => [...point, 0]),
-    s: encodeProperty(scale, (value) => [value * percentPerScale, value * percentPerScale, 100]),
+    s: encodeProperty<number | Point>(scale, (value) => {
+      const [x, y] = Array.isArray(value) ? value : [value, value];
+      return [x * percentPerScale, y * percentPerScale, 100];
+    }),
     r: encodeProperty(rotation),
     o: encodeProperty(opacity, (value) => value * 100),
   };

@@ -1,66 +1,83 @@
 import { colorTokens } from '@/constants/colors';
 
 import type { Scene, SceneNode } from '../../lottie/encode-animation';
-import type { Keyframes, Point } from '../../lottie/properties';
+import type { Point } from '../../lottie/properties';
 import { createFill, createRectangle, groupShapes } from '../../lottie/shapes';
 import type { CutoutRenderer } from '../../pictures/cutout-renderer';
 import { createHand, createTapRipple } from '../hand';
 import {
   createPlinth,
   createSparkle,
+  createTrail,
   createTutorialScene,
   popBetween,
   showBetween,
 } from '../scene-elements';
 import { renderObjectSprite } from '../sprites';
-import { createTray, getTilePosition } from './workshop-elements';
+import { createJointDot, renderKing, SHOULDER } from './king';
+import { createTray, getTilePosition, PLINTH_POSITION } from './workshop-elements';
 
-/** Each tap on the tray stacks that object on the plinth. */
-export async function createAddScene(renderer: CutoutRenderer): Promise<Scene> {
-  const stack = [
-    { shape: 'flowerpot', size: 124, y: 266, tapFrame: 12 },
-    { shape: 'pebble', size: 132, y: 178, tapFrame: 34 },
-    { shape: 'crescent', size: 104, y: 99, tapFrame: 56 },
-  ] as const;
-  const tileShape = groupShapes(createRectangle(72, 72, 16), createFill(colorTokens.tile));
-  const bottle = await renderObjectSprite(renderer, 'bottle', 54);
-  const tiles: SceneNode[] = [
-    { position: getTilePosition(3), shapes: [tileShape], children: [{ sprite: bottle }] },
-  ];
-  const addedParts: SceneNode[] = [];
-  const handPosition: Keyframes<Point> = {};
-  for (const [index, { shape, size, y, tapFrame }] of stack.entries()) {
-    const sprite = await renderObjectSprite(renderer, shape, size);
-    const tile = getTilePosition(index);
-    const tileScale = 52 / size;
+const TRAY_SHAPES = ['spoon', 'crescent', 'pebble', 'bottle'] as const;
+
+async function renderTiles(renderer: CutoutRenderer): Promise<SceneNode[]> {
+  const tiles: SceneNode[] = [];
+  for (const [index, shape] of TRAY_SHAPES.entries()) {
     tiles.push({
-      position: tile,
-      shapes: [tileShape],
-      children: [{ sprite, scale: tileScale }, createTapRipple([0, 0], tapFrame - 2)],
+      position: getTilePosition(index),
+      shapes: [groupShapes(createRectangle(72, 72, 16), createFill(colorTokens.tile))],
+      children: [{ sprite: await renderObjectSprite(renderer, shape, 52) }],
     });
-    addedParts.push({
-      sprite,
-      position: {
-        [tapFrame]: [200, y - 44],
-        [tapFrame + 12]: [200, y + 3],
-        [tapFrame + 17]: [200, y],
-      },
-      scale: { [tapFrame - 2]: 0, [tapFrame + 4]: 1 },
-      opacity: { 108: 1, 116: 0 },
-    });
-    handPosition[tapFrame - 5] = handPosition[tapFrame + 6] = [tile[0] + 8, tile[1] - 10];
   }
+  return tiles;
+}
+
+/** A tap on the tray adds the crown. Then a spoon is dragged from the tray to the shoulder. */
+export async function createAddScene(renderer: CutoutRenderer): Promise<Scene> {
+  const { body, arm, head, crown } = await renderKing(renderer);
+  const [spoonTile, crescentTile] = [getTilePosition(0), getTilePosition(1)];
+  const [crownX, crownY] = crown.position;
+  const shoulder: Point = [PLINTH_POSITION[0] + SHOULDER[0], PLINTH_POSITION[1] + SHOULDER[1]];
   return createTutorialScene([
-    { position: [200, 318], shapes: createPlinth(236, 18) },
-    ...addedParts,
     createTray(),
-    ...tiles,
-    createSparkle([300, 92], 18, popBetween(52, 108)),
-    createSparkle([96, 140], 12, popBetween(56, 104)),
+    ...(await renderTiles(renderer)),
+    createTapRipple(crescentTile, 10),
+    createTrail(
+      [
+        [72, 388],
+        [66, 322],
+        [92, 262],
+      ],
+      showBetween(40, 104),
+    ),
+    {
+      position: { 34: [spoonTile[0] + 12, spoonTile[1] + 20], 56: shoulder },
+      scale: { 32: 0.45, 44: 1 },
+      opacity: showBetween(28, 117),
+      children: [arm],
+    },
+    {
+      position: PLINTH_POSITION,
+      shapes: createPlinth(180, 16),
+      children: [
+        body,
+        head,
+        {
+          sprite: crown.sprite,
+          position: { 12: [crownX, crownY - 20], 24: crown.position },
+          scale: popBetween(11, 117),
+        },
+        createJointDot(popBetween(52, 104)),
+      ],
+    },
+    createSparkle([296, 76], 18, popBetween(20, 108)),
+    createSparkle([66, 104], 12, popBetween(54, 104)),
     createHand(
-      handPosition,
-      showBetween(0, 84),
-      stack.map(({ tapFrame }) => [tapFrame - 2, tapFrame + 1]),
+      { 14: crescentTile, 28: spoonTile, 34: spoonTile, 56: [shoulder[0] - 34, shoulder[1] - 30] },
+      showBetween(0, 88),
+      [
+        [10, 13],
+        [32, 70],
+      ],
     ),
   ]);
 }

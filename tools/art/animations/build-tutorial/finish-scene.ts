@@ -66,7 +66,7 @@ export async function createFinishScene(renderer: CutoutRenderer): Promise<Scene
   const [swatchX, swatchY] = getTilePosition(1);
   return createTutorialScene([
     {
-      position: [152, 324],
+      position: [152, 334],
       shapes: createPlinth(190, 16),
       children: [
         { ...king, opacity: { 24: 1, 26: 0, 108: 0, 110: 1 } },

@@ -1,117 +1,97 @@
 import { colorTokens } from '@/constants/colors';
 
 import type { Scene, SceneNode } from '../../lottie/encode-animation';
-import type { Keyframes, Point } from '../../lottie/properties';
+import type { Point } from '../../lottie/properties';
 import {
   createEllipse,
   createFill,
-  createPath,
-  createRectangle,
   createStroke,
   createTrim,
   groupShapes,
+  type Shape,
 } from '../../lottie/shapes';
 import type { CutoutRenderer } from '../../pictures/cutout-renderer';
-import { createHand } from '../hand';
-import { createCard, createTutorialScene, showBetween } from '../scene-elements';
-import { renderObjectSprite } from '../sprites';
-import { createSelectionRing } from './workshop-elements';
+import { createHand, createTapRipple } from '../hand';
+import {
+  createArrow,
+  createCard,
+  createPlinth,
+  createTutorialScene,
+  showBetween,
+} from '../scene-elements';
+import { createJointDot, renderKing, SHOULDER } from './king';
+import { createIcon } from './workshop-elements';
 
-/** A fingertip with an arrow that points away from the part. */
-function createPinchPoint(rotation: number): SceneNode {
-  const fingertip: SceneNode = {
-    position: { 10: [0, -34], 36: [0, -92] },
-    shapes: [
-      groupShapes(
-        createEllipse(38),
-        createStroke(colorTokens.text, 3),
-        createFill(colorTokens.card, 0.85),
-      ),
-      groupShapes(
-        createPath([
-          [0, -30],
-          [0, -74],
-        ]),
-        createPath([
-          [-10, -63],
-          [0, -74],
-          [10, -63],
-        ]),
-        createStroke(colorTokens.text, 4),
-      ),
-    ],
-  };
-  return { rotation, opacity: showBetween(2, 76), children: [fingertip] };
-}
+const TURN_HANDLE_POSITION: Point = [52, 372];
+const STEPPER_POSITION: Point = [350, 372];
+const PLUS_POSITION: Point = [350, 340];
 
-function createRotationHandle(position: Keyframes<Point>): SceneNode {
-  const stroke = createStroke(colorTokens.text, 3);
+// prettier-ignore
+const TURN_ICON: Shape[] = [
+  groupShapes(createEllipse(26), createTrim(0.8), createStroke(colorTokens.text, 3)),
+  createIcon([[[-18, 1], [-12.5, -6], [-6, 0]]]),
+  groupShapes(createEllipse(7), createFill(colorTokens.gold)),
+];
+// prettier-ignore
+const STEPPER_ICON = createIcon([[[-10, -32], [10, -32]], [[0, -42], [0, -22]], [[-10, 32], [10, 32]]]);
+
+function createTurnHandle(): SceneNode {
   return {
-    position,
+    position: TURN_HANDLE_POSITION,
     shapes: [
-      ...createCard(52, 52, 26),
-      groupShapes(createEllipse(24), createTrim(0.8), stroke),
-      groupShapes(
-        createPath([
-          [-17, 1],
-          [-11.5, -6],
-          [-5, 0],
-        ]),
-        stroke,
-      ),
+      ...createCard(60, 60, 30),
+      groupShapes(createEllipse(60), createStroke(colorTokens.gold, 3)),
+      ...TURN_ICON,
     ],
   };
 }
 
-function createScaleStepper(): SceneNode {
-  const minus = createPath([
-    [-48, 0],
-    [-28, 0],
-  ]);
-  const plus = [
-    createPath([
-      [28, 0],
-      [48, 0],
-    ]),
-    createPath([
-      [38, -10],
-      [38, 10],
-    ]),
-  ];
-  return {
-    position: [192, 432],
-    shapes: [
-      ...createCard(156, 56, 28),
-      groupShapes(createRectangle(2, 28, 1), createFill(colorTokens.border)),
-      groupShapes(minus, ...plus, createStroke(colorTokens.text, 3)),
-    ],
-  };
-}
-
-/** Two fingers enlarge a part, then its handle turns it. */
+/** The plus button enlarges the arm, then a drag on the Turn handle swings it about its joint. */
 export async function createTransformScene(renderer: CutoutRenderer): Promise<Scene> {
-  const sprite = await renderObjectSprite(renderer, 'scallop_shell', 200);
-  const ringRadius = 128;
-  const smallScale = 0.55;
-  const nearHandle: Point = [ringRadius * smallScale, 0];
-  const farHandle: Point = [ringRadius, 0];
-  const selection: SceneNode = {
-    rotation: { 52: 0, 80: 50, 100: 50, 118: 0 },
-    children: [
-      {
-        scale: { 10: smallScale, 36: 1, 100: 1, 118: smallScale },
-        shapes: [createSelectionRing(2 * ringRadius)],
-        children: [{ sprite }],
-      },
-      createRotationHandle({ 10: nearHandle, 36: farHandle, 100: farHandle, 118: nearHandle }),
-      {
-        ...createHand({ 36: [130, 50], 46: [136, 18] }, showBetween(36, 96), [[50, 84]]),
-        rotation: { 52: -10, 80: -60 },
-      },
-    ],
+  const { body, arm, head, crown } = await renderKing(renderer);
+  const [handleX, handleY] = TURN_HANDLE_POSITION;
+  const selectedArm: SceneNode = {
+    position: SHOULDER,
+    scale: { 12: 0.7, 16: 0.84, 22: 0.84, 26: 1, 108: 1, 119: 0.7 },
+    rotation: { 46: 0, 66: -52, 88: 4, 100: 0 },
+    children: [arm],
   };
   return createTutorialScene([
-    createScaleStepper(),
-    { position: [192, 216], children: [selection, createPinchPoint(32), createPinchPoint(212)] },
+    {
+      position: [214, 416],
+      scale: 1.1,
+      shapes: createPlinth(164, 16),
+      children: [
+        selectedArm,
+        body,
+        head,
+        crown,
+        createJointDot(),
+        createArrow(
+          [
+            [-118, -248],
+            [-154, -216],
+            [-172, -172],
+          ],
+          showBetween(40, 102),
+        ),
+      ],
+    },
+    createTurnHandle(),
+    { position: STEPPER_POSITION, shapes: [...createCard(56, 128, 28), STEPPER_ICON] },
+    createTapRipple(PLUS_POSITION, 12),
+    createHand([PLUS_POSITION[0] - 8, PLUS_POSITION[1] + 10], showBetween(0, 36), [
+      [12, 14],
+      [22, 24],
+    ]),
+    createHand(
+      {
+        46: [handleX + 12, handleY + 8],
+        66: [handleX + 12, handleY + 38],
+        88: [handleX + 12, handleY + 6],
+      },
+      showBetween(34, 104),
+      [[44, 92]],
+    ),
   ]);
 }

@@ -5,13 +5,12 @@ import { renderTerrazzoSvg } from '@/tools/content/markers/terrazzo';
 
 import type { Scene, SceneNode, Sprite } from '../../lottie/encode-animation';
 import {
-  createEllipse,
   createFill,
   createPath,
   createRectangle,
   createStroke,
-  createTrim,
   groupShapes,
+  type Shape,
 } from '../../lottie/shapes';
 import type { CutoutRenderer } from '../../pictures/cutout-renderer';
 import { BIRD } from '../../pictures/figures';
@@ -27,82 +26,75 @@ import {
 } from '../scene-elements';
 import { renderFigureNode } from '../sprites';
 
-const PLAQUE_SIZE = 66;
+const PLAQUE_SIZE = 150;
+const WALL_COLOR = '#4F675E';
 
 /** The seed is no sculpture's id, so a second phone cannot scan this pattern. */
-async function renderPlaqueSprite(): Promise<Sprite> {
-  const sizePx = 112;
+async function renderPlaque(birdSprite: Sprite): Promise<SceneNode> {
+  const sizePx = 200;
   const svg = Buffer.from(renderTerrazzoSvg('tutorial plaque', sizePx));
   const webp = await sharp(svg).webp({ quality: 40, smartSubsample: true }).toBuffer();
-  return { webp, widthPx: sizePx, heightPx: sizePx, pixelsPerUnit: sizePx / PLAQUE_SIZE };
-}
-
-function createScanningPhone(): SceneNode {
-  const corners = [-1, 1].flatMap((x) =>
-    [-1, 1].map((y) =>
-      createPath([
-        [42 * x, 24 * y],
-        [42 * x, 42 * y],
-        [24 * x, 42 * y],
-      ]),
-    ),
-  );
   return {
-    position: { 0: [290, 356], 20: [186, 346], 30: [200, 352] },
-    rotation: { 0: 12, 20: -5, 30: 0 },
-    opacity: showBetween(0, 118),
-    shapes: [
-      groupShapes(
-        createRectangle(156, 250, 26),
-        createStroke(colorTokens.text, 8),
-        createFill(colorTokens.card, 0.12),
-      ),
-      groupShapes(
-        createPath([
-          [-22, 112],
-          [22, 112],
-        ]),
-        createStroke(colorTokens.text, 4),
-      ),
-    ],
+    shapes: createCard(PLAQUE_SIZE + 10, PLAQUE_SIZE + 10, 6),
     children: [
+      { sprite: { webp, widthPx: sizePx, heightPx: sizePx, pixelsPerUnit: sizePx / PLAQUE_SIZE } },
       {
-        opacity: showBetween(0, 40),
-        scale: { 16: 1.2, 30: 1 },
-        shapes: [groupShapes(...corners, createStroke(colorTokens.gold, 6))],
-      },
-      {
-        opacity: showBetween(32, 118),
         shapes: [
-          groupShapes(createEllipse(118), createStroke(colorTokens.card, 9)),
           groupShapes(
-            createEllipse(118),
-            createTrim({ 38: 0, 82: 1 }),
-            createStroke(colorTokens.gold, 8),
+            createRectangle(76, 92, 6),
+            createStroke(colorTokens.card, 3),
+            createFill(WALL_COLOR),
           ),
         ],
       },
-      createCheckBadge([0, 62], popBetween(76, 118)),
+      { sprite: birdSprite, scale: 0.38 },
     ],
   };
 }
 
-/** A phone settles on the plaque, and a ring fills while it holds still. */
-export async function createScanScene(renderer: CutoutRenderer): Promise<Scene> {
-  const bird = await renderFigureNode(renderer, assembleFigure(BIRD, renderer.getGeometry), 2.5);
-  const plaque: SceneNode = {
-    position: [0, 84],
-    shapes: createCard(PLAQUE_SIZE + 8, PLAQUE_SIZE + 8, 4),
+/** As the phone comes closer, `plaque` grows on its screen until it fills the frame. */
+function createScanningPhone(plaque: SceneNode): SceneNode {
+  const corners = [-1, 1].flatMap((x) =>
+    [-1, 1].map((y) =>
+      createPath([
+        [90 * x, 60 * y],
+        [90 * x, 90 * y],
+        [60 * x, 90 * y],
+      ]),
+    ),
+  );
+  const createFrame = (color: string): Shape => groupShapes(...corners, createStroke(color, 6));
+  return {
+    position: { 8: [282, 268], 44: [266, 284], 106: [266, 284], 119: [282, 268] },
+    rotation: { 8: 4, 44: 0, 106: 0, 119: 4 },
+    shapes: [
+      groupShapes(
+        createRectangle(212, 372, 32),
+        createStroke(colorTokens.text, 9),
+        createFill(WALL_COLOR),
+      ),
+      groupShapes(createRectangle(56, 14, 7, [0, -166]), createFill(colorTokens.text)),
+      createFrame(colorTokens.card),
+    ],
     children: [
-      { sprite: await renderPlaqueSprite() },
-      { shapes: [groupShapes(createRectangle(34, 36, 1), createFill(colorTokens.tile))] },
-      { sprite: bird.sprite, scale: 0.125 },
+      { ...plaque, scale: { 8: 0.34, 44: 1, 106: 1, 119: 0.34 } },
+      { opacity: showBetween(40, 110), shapes: [createFrame(colorTokens.gold)] },
+      createCheckBadge([0, 128], popBetween(52, 110)),
     ],
   };
+}
+
+export async function createScanScene(renderer: CutoutRenderer): Promise<Scene> {
+  const bird = await renderFigureNode(renderer, assembleFigure(BIRD, renderer.getGeometry), 2.1);
+  const plaque = await renderPlaque(bird.sprite);
   return createTutorialScene([
-    { position: [200, 268], shapes: createPlinth(186, 176), children: [bird, plaque] },
-    createScanningPhone(),
-    createSparkle([330, 296], 19, popBetween(78, 114)),
-    createSparkle([70, 390], 13, popBetween(82, 112)),
+    {
+      position: [88, 250],
+      shapes: createPlinth(116, 180),
+      children: [bird, { ...plaque, position: [0, 70], scale: 0.4 }],
+    },
+    createScanningPhone(plaque),
+    createSparkle([350, 58], 19, popBetween(52, 110)),
+    createSparkle([296, 44], 11, popBetween(56, 108)),
   ]);
 }

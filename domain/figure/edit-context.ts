@@ -1,7 +1,6 @@
 import type { CameraPose } from '@/domain/camera-pose';
-import { MAX_PART_COUNT, type Part } from '@/domain/creation';
+import { createPart, MAX_PART_COUNT, type Part } from '@/domain/creation';
 
-import { createPart } from './create-part';
 import type { Figure } from './figure';
 
 /** The committed figure, and everything else that an edit depends on. */

@@ -1,8 +1,7 @@
 import type { Vector3 } from 'three';
 
 import { findById } from '@/domain/content';
-import type { Part } from '@/domain/creation';
-import { createPart } from '@/domain/figure/create-part';
+import { createPart, type Part } from '@/domain/creation';
 import type { EditContext, EditResult } from '@/domain/figure/edit-context';
 import { applyEdit } from '@/domain/figure/edits';
 import type { Figure, GetGeometry } from '@/domain/figure/figure';

@@ -10,6 +10,7 @@ const NODE_ESM_PACKAGES = [
   'unicode-properties',
   'unicode-trie',
   'linebreak',
+  'meshoptimizer',
 ];
 
 const NATIVE_ESM_PACKAGES = [

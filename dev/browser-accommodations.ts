@@ -23,6 +23,7 @@ export function installBrowserAccommodations(): void {
 
   mapEscapeKeyToBackButton();
   document.addEventListener('scroll', revertClippedViewScroll, { capture: true });
+  document.addEventListener('touchmove', consumeGestureTouch, { passive: false });
 
   // The browser's font size setting stands in for the phone's.
   const rootFontSize = parseFloat(getComputedStyle(document.documentElement).fontSize);
@@ -39,6 +40,21 @@ function revertClippedViewScroll({ target }: Event): void {
     getComputedStyle(target).overflowY === 'hidden'
   ) {
     target.scrollTop = 0;
+  }
+}
+
+/**
+ * Chromium starts a fling after any unconsumed drag, even one that scrolls nothing, and drops the
+ * click of the tap that stops it. A phone loses no tap after a gesture handler's drag.
+ */
+function consumeGestureTouch(event: TouchEvent): void {
+  const owner = event
+    .composedPath()
+    .filter((target) => target instanceof HTMLElement)
+    .map((element) => getComputedStyle(element))
+    .find(({ touchAction, overflow }) => touchAction === 'none' || /auto|scroll/.test(overflow));
+  if (owner?.touchAction === 'none' && event.cancelable) {
+    event.preventDefault();
   }
 }
 

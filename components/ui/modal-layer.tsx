@@ -7,6 +7,7 @@ import { durationsMs } from '@/constants/motion';
 
 import { HeadingFocusProvider } from './heading-focus';
 import { useOpenSheetRegistration } from './sheet-host';
+import { hideActionToast } from './toast';
 
 interface ModalLayerProps {
   /** Called on Android's back button and VoiceOver's escape gesture. */
@@ -20,6 +21,7 @@ interface ModalLayerProps {
  */
 export function ModalLayer({ onClose, children }: ModalLayerProps): ReactElement {
   useOpenSheetRegistration();
+  useEffect(hideActionToast, []);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ToastOutlet } from '@/components/ui/toast';
 import { colorTokens, gradients, shadows } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useTabScreenInsets } from '@/hooks/use-tab-screen-insets';
 
 import { NavigationBarButton } from './navigation-bar-button';
@@ -25,7 +27,8 @@ interface MainNavigationBarProps {
 
 export function MainNavigationBar({ activeRouteName }: MainNavigationBarProps): ReactElement {
   const { t } = useTranslation();
-  const { navigationBarOffset } = useTabScreenInsets();
+  const { navigationBarOffset, bottom } = useTabScreenInsets();
+  const { sidePadding } = useScreenLayout();
 
   return (
     <>
@@ -34,6 +37,7 @@ export function MainNavigationBar({ activeRouteName }: MainNavigationBarProps): 
         locations={[0, 0.5]}
         style={[styles.fade, { height: navigationBarOffset + sizes.navigationBar }]}
       />
+      <ToastOutlet style={[styles.toastOutlet, sidePadding, { bottom }]} />
       <View role="navigation" style={[styles.bar, { bottom: navigationBarOffset }]}>
         {DESTINATIONS.map(({ routeName, href, labelKey, icon }) => (
           <NavigationBarButton
@@ -53,6 +57,7 @@ export function MainNavigationBar({ activeRouteName }: MainNavigationBarProps): 
 const styles = StyleSheet.create({
   // Hides the content that scrolls below the bar.
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  toastOutlet: { position: 'absolute', left: 0, right: 0 },
   bar: {
     position: 'absolute',
     alignSelf: 'center',

@@ -30,3 +30,15 @@ describe.each(['title', 'artistName'] as const)('%s', (field) => {
 test('replaces pasted line breaks and U+0000 with a space', () => {
   expect(normalizeName('Night\r\nOwl\u0000II')).toBe('Night Owl II');
 });
+
+test('counts each code point of a letter with 479 combining marks', () => {
+  expect(getNameLength(`a${'\u0301'.repeat(479)}`)).toBe(480);
+});
+
+test('removes direction overrides', () => {
+  expect(normalizeName('\u202EMia\u2066\u2069')).toBe('Mia');
+});
+
+test('removes a lone surrogate and keeps a pair', () => {
+  expect(normalizeName('\uD83DMia👑\uDC51')).toBe('Mia👑');
+});

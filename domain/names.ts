@@ -12,10 +12,10 @@ export type NameError = 'empty' | 'tooLong';
 export const MAX_NAME_LENGTHS: Record<NameField, number> = { title: 50, artistName: 30 };
 
 /** The longest emoji has 10. A name thus holds at most this many times its length limit. */
-export const MAX_CODE_POINTS_PER_GRAPHEME = 12;
+const MAX_CODE_POINTS_PER_GRAPHEME = 12;
 
-// With the `u` flag, the surrogate range matches only a surrogate that is not part of a pair.
-const DIRECTION_OVERRIDES_AND_LONE_SURROGATES = /[\u202A-\u202E\u2066-\u2069\uD800-\uDFFF]/gu;
+// Tested on one code point at a time, so that a surrogate pair does not match.
+const DIRECTION_OVERRIDE_OR_LONE_SURROGATE = /^[\u202A-\u202E\u2066-\u2069\uD800-\uDFFF]$/;
 const CONTROL_CHARACTERS = /[\p{Cc}\u2028\u2029]+/gu;
 // U+2800, the blank Braille pattern, draws nothing but has neither property.
 const VISIBLE_CHARACTER = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\u2800]/u;
@@ -26,7 +26,11 @@ const VISIBLE_CHARACTER = /[^\p{White_Space}\p{Default_Ignorable_Code_Point}\u28
  * the text around the name, and lone surrogates, which UTF-8 cannot store.
  */
 export function normalizeName(text: string): string {
-  return text.replace(DIRECTION_OVERRIDES_AND_LONE_SURROGATES, '').replace(CONTROL_CHARACTERS, ' ').trim();
+  return [...text]
+    .filter((codePoint) => !DIRECTION_OVERRIDE_OR_LONE_SURROGATE.test(codePoint))
+    .join('')
+    .replace(CONTROL_CHARACTERS, ' ')
+    .trim();
 }
 
 /** A grapheme beyond MAX_CODE_POINTS_PER_GRAPHEME counts once for each of its code points. */

@@ -49,6 +49,25 @@ describe('eraseVisitor', () => {
     expect(newState).toEqual(firstLaunchState);
   });
 
+  test('keeps the device settings', async () => {
+    const { device, stores } = await startSeededApp();
+    stores.preferences.getState().updatePreferences({ isLoanModeEnabled: true });
+
+    await stores.eraseVisitor();
+    await jest.runAllTimersAsync();
+
+    expect((await readStateAfterRestart(device)).preferences.isLoanModeEnabled).toBe(true);
+  });
+
+  test('shows a dismissed notice again', async () => {
+    const { stores } = await startSeededApp();
+    stores.notices.getState().dismissCameraNotice();
+
+    await stores.eraseVisitor();
+
+    expect(stores.notices.getState().isCameraNoticeDismissed).toBe(false);
+  });
+
   test('deletes every thumbnail', async () => {
     const { device } = await resetSeededApp(true);
 

@@ -70,3 +70,15 @@ test('retries on the next write, with status "failed" until that succeeds', asyn
   await jest.runAllTimersAsync();
   expect(queue.getState().status).toBe('idle');
 });
+
+test('logs the cause of a failed write', async () => {
+  const logError = jest.fn();
+  const error = new Error('SQLITE_FULL');
+
+  createWriteQueueStore(logError)
+    .getState()
+    .enqueueWrite('preferences', () => Promise.reject(error));
+  await jest.runAllTimersAsync();
+
+  expect(logError).toHaveBeenCalledWith('storage.write', error);
+});

@@ -32,3 +32,30 @@ test('completes the write on Retry', async () => {
 
   expect((await restartApp()).preferences.getState().hintOrder[0]).toBe(lastObject.id);
 });
+
+describe('for a damaged database', () => {
+  async function failDeletionWithDamage() {
+    const { faults } = await renderApp('with_creations', { url: '/creation/creation-1' });
+    faults.failWhen(
+      ({ target }) => target.startsWith('DELETE FROM Creation'),
+      'disk image is malformed',
+    );
+    await pressButton('Delete');
+    await pressButton('Delete');
+  }
+
+  test('says that the data is damaged', async () => {
+    await failDeletionWithDamage();
+
+    expect(screen.getByRole('alert', { name: /data is damaged/ })).toBeOnTheScreen();
+  });
+
+  test('leads to Welcome once erasing is confirmed', async () => {
+    await failDeletionWithDamage();
+    await pressButton('Erase');
+
+    await pressButton('Erase everything');
+
+    expect(screen).toHavePathname('/welcome');
+  });
+});

@@ -68,3 +68,23 @@ test('returns to Welcome on "Delete artworks"', async () => {
 
   expect(screen.getByRole('button', { name: 'Let’s go' })).toBeOnTheScreen();
 });
+
+test('stays in Settings and says so when the reset cannot be stored', async () => {
+  const { faults } = await openSecondQuestion();
+  faults.failWhen(({ kind }) => kind === 'deleteFile');
+
+  await pressButton('Delete artworks');
+
+  expect(screen.getByText(/Nothing has been deleted/)).toBeOnTheScreen();
+  expect(screen).toHavePathname('/settings');
+});
+
+test('mentions no artworks when there are none', async () => {
+  await renderApp('in_progress', { url: '/settings' });
+  await pressButton('Reset progress');
+  await pressButton('Reset');
+
+  await pressButton('Only my progress');
+
+  expect(screen.getByText('Progress reset.')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { waitForWrites } from '@/dev/storage/wait-for-writes';
@@ -7,6 +7,7 @@ import { MIGRATIONS } from '@/services/database/migrations';
 import {
   buildParts,
   createTestDevice,
+  getCreationIds,
   queryDatabase,
   readState,
   startApp,
@@ -27,11 +28,17 @@ describe.each(fixtureNames)('the files of %s', (fixtureName) => {
 
   async function startAppOnFixture() {
     const device = createTestDevice(readFixture('findling.db'));
-    // A literal, because the key is part of the released format.
+    // Literals, because the keys are part of the released format.
     device.keyValueStorage.setString(
       'playerProgress',
       readFixture('player-progress.json').toString(),
     );
+    if (existsSync(join(FIXTURES_DIRECTORY, fixtureName, 'device-settings.json'))) {
+      device.settingsStorage.setString(
+        'deviceSettings',
+        readFixture('device-settings.json').toString(),
+      );
+    }
     return { device, stores: await startApp(device) };
   }
 
@@ -60,4 +67,11 @@ describe.each(fixtureNames)('the files of %s', (fixtureName) => {
     const expectedSchema = await queryDatabase(newDevice, SCHEMA_QUERY);
     expect(await queryDatabase(device, SCHEMA_QUERY)).toEqual(expectedSchema);
   });
+});
+
+test('the migration from version 1 removes a draft that has no parts', async () => {
+  const device = createTestDevice(readFileSync(join(FIXTURES_DIRECTORY, 'version-1/findling.db')));
+  await queryDatabase(device, `DELETE FROM Part WHERE creationId = 'draft'`);
+
+  expect(getCreationIds(await startApp(device))).toEqual(['finished']);
 });

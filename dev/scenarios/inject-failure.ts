@@ -45,6 +45,12 @@ export function injectFailure(
       ({ kind, target }) => kind === 'write' && !target.startsWith('PRAGMA') && shouldWriteFail(),
     );
   }
+  if (failure === 'damage') {
+    faults.failWhen(
+      ({ target }) => target.startsWith('DELETE'),
+      'database disk image is malformed',
+    );
+  }
   if (failure === 'readParts') {
     let readCount = 0;
     faults.failWhen(

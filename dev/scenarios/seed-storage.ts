@@ -41,13 +41,15 @@ export async function seedStorage(
 
 function seedPreferences(
   stores: AppStores,
-  { deviceLanguage }: AppDependencies,
+  { deviceLanguage, getTimestamp }: AppDependencies,
   scenario: Scenario,
 ): void {
   stores.preferences.getState().updatePreferences({
     language: scenario.isOnboarded ? deviceLanguage : null,
     searchTutorialDone: scenario.isOnboarded,
     buildTutorialDone: scenario.buildTutorialDone,
+    isLoanModeEnabled: scenario.isLoanModeEnabled,
+    lastUsedAt: getTimestamp() - scenario.idleMs,
     hasSeenFinale: scenario.foundCount === OBJECT_COUNT,
     hasSeenBuildInvitation: scenario.collectedCount >= MIN_INVITATION_OBJECT_COUNT,
   });

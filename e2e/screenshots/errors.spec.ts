@@ -12,6 +12,13 @@ defineScreenshots('errors', async ({ page, t, captureScreen }) => {
     .tap();
   await captureScreen('error-write');
 
+  await openApp(page, 'database_damaged', { url: '/settings' });
+  await tapButton(page, t('settings.reset.action'));
+  await tapButton(page, t('settings.reset.progressConfirm'));
+  await captureScreen('settings-reset-visitor');
+  await tapButton(page, t('settings.reset.visitor.keep'));
+  await captureScreen('error-database-damaged');
+
   await openApp(page, 'database_unreadable');
   await captureScreen('error-database-unreadable');
 

@@ -4,6 +4,8 @@ import { openApp, tapButton } from '../support/test';
 defineScreenshots('settings', async ({ page, t, captureScreen }) => {
   await openApp(page, 'with_creations', { url: '/settings' });
   await captureScreen('settings');
+  await page.getByRole('switch', { name: t('settings.loanMode') }).tap();
+  await captureScreen('settings-staff');
   await tapButton(page, t('settings.about'));
   await captureScreen('settings-about');
   await tapButton(page, t('common.back'));
@@ -17,6 +19,6 @@ defineScreenshots('settings', async ({ page, t, captureScreen }) => {
   await captureScreen('settings-reset-progress');
   await tapButton(page, t('settings.reset.progressConfirm'));
   await captureScreen('settings-reset-creations');
-  await tapButton(page, t('settings.reset.keepCreations'));
+  await tapButton(page, t('settings.reset.creations.keep'));
   await captureScreen('settings-reset-completed');
 });

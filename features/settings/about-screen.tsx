@@ -6,7 +6,7 @@ import { spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { useLocalizeField } from '@/locales/use-language';
 
-import { SettingsPage } from './settings-page';
+import { SettingsColumns, SettingsPage } from './settings-page';
 import { SettingsSection } from './settings-section';
 
 export function AboutScreen(): ReactElement {
@@ -21,13 +21,16 @@ export function AboutScreen(): ReactElement {
     { title: t('settings.imageCredits'), text: [...photoCredits].join('\n') },
   ].filter(({ text }) => text !== '');
 
+  const cards = sections.map(({ title, text }) => (
+    <SettingsSection key={title} title={title} padding={spacing.lg}>
+      <AppText selectable>{text}</AppText>
+    </SettingsSection>
+  ));
+  const splitIndex = Math.ceil(cards.length / 2);
+
   return (
     <SettingsPage title={t('settings.about')}>
-      {sections.map(({ title, text }) => (
-        <SettingsSection key={title} title={title} padding={spacing.lg}>
-          <AppText selectable>{text}</AppText>
-        </SettingsSection>
-      ))}
+      <SettingsColumns first={cards.slice(0, splitIndex)} second={cards.slice(splitIndex)} />
     </SettingsPage>
   );
 }

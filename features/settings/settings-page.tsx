@@ -1,9 +1,13 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader } from '@/components/screen-header';
-import { contentColumn, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
+
+const MIN_COLUMN_WIDTH = 300;
 
 interface SettingsPageProps extends PropsWithChildren {
   title: string;
@@ -11,12 +15,17 @@ interface SettingsPageProps extends PropsWithChildren {
 
 export function SettingsPage({ title, children }: SettingsPageProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { sidePadding } = useScreenLayout();
 
   return (
     <>
       <ScreenHeader title={title} />
       <ScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        contentContainerStyle={[
+          styles.content,
+          sidePadding,
+          { paddingBottom: insets.bottom + spacing.lg },
+        ]}
       >
         {children}
       </ScrollView>
@@ -24,11 +33,29 @@ export function SettingsPage({ title, children }: SettingsPageProps): ReactEleme
   );
 }
 
+interface SettingsColumnsProps {
+  first: ReactNode;
+  second: ReactNode;
+}
+
+/** Puts `second` beside `first` where the window is wide enough, and otherwise below it. */
+export function SettingsColumns({ first, second }: SettingsColumnsProps): ReactElement {
+  const { contentWidth } = useScreenLayout();
+  const minColumnWidth = MIN_COLUMN_WIDTH * (useHasLargeText() ? 1.5 : 1);
+  const isSideBySide = contentWidth >= 2 * minColumnWidth;
+  const columnStyle = [styles.stack, isSideBySide && styles.column];
+
+  return (
+    <View style={[styles.stack, isSideBySide && styles.row]}>
+      <View style={columnStyle}>{first}</View>
+      <View style={columnStyle}>{second}</View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  content: {
-    ...contentColumn,
-    gap: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
+  content: { gap: spacing.lg, paddingTop: spacing.sm },
+  stack: { gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.xxl },
+  column: { flex: 1 },
 });

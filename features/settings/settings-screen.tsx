@@ -11,9 +11,10 @@ import { useLanguage } from '@/locales/use-language';
 
 import { PrivacyNote } from './privacy-note';
 import { ResetSheet } from './reset-sheet';
-import { SettingsPage } from './settings-page';
+import { SettingsColumns, SettingsPage } from './settings-page';
 import { SettingsRow } from './settings-row';
 import { SettingsSection } from './settings-section';
+import { StaffSection } from './staff-section';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,8 +22,8 @@ export function SettingsScreen(): ReactElement {
   const setLanguage = usePreferencesStore((state) => state.setLanguage);
   const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
 
-  return (
-    <SettingsPage title={t('common.settings')}>
+  const visitSections = (
+    <>
       <SettingsSection title={t('common.language')} padding={spacing.sm}>
         <LanguagePicker
           selectedLanguage={language}
@@ -45,6 +46,10 @@ export function SettingsScreen(): ReactElement {
       <SettingsSection title={t('settings.privacy')} padding={spacing.lg}>
         <PrivacyNote />
       </SettingsSection>
+    </>
+  );
+  const appSections = (
+    <>
       <SettingsSection title={t('settings.aboutSection')}>
         <SettingsRow
           icon="information-circle-outline"
@@ -65,6 +70,13 @@ export function SettingsScreen(): ReactElement {
           onPress={() => setIsResetSheetOpen(true)}
         />
       </SettingsSection>
+      <StaffSection />
+    </>
+  );
+
+  return (
+    <SettingsPage title={t('common.settings')}>
+      <SettingsColumns first={visitSections} second={appSections} />
       <AppText variant="caption" color="textSecondary" align="center">
         {t('settings.version', { version: Constants.expoConfig?.version })}
       </AppText>

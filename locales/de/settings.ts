@@ -15,6 +15,10 @@ export const settings: typeof english = {
   imageCredits: 'Bildnachweise',
   licenses: 'Lizenzen',
   licensesIntroduction: 'Findling nutzt diese Open-Source-Bibliotheken und Schriften.',
+  staff: 'Für das Museumsteam',
+  loanMode: 'Leihmodus',
+  loanModeDescription:
+    'Für Geräte, die das Museum verleiht. Auf der Startseite steht „Nächster Gast“, und nach 30 Minuten Pause fragt die App „Bist du es noch?“',
   version: 'Version {{version}}',
   reset: {
     action: 'Fortschritt zurücksetzen',

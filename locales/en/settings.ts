@@ -13,6 +13,10 @@ export const settings = {
   imageCredits: 'Image credits',
   licenses: 'Licences',
   licensesIntroduction: 'Findling is built with these open-source libraries and typefaces.',
+  staff: 'For museum staff',
+  loanMode: 'Loan mode',
+  loanModeDescription:
+    'For devices that the museum lends out. Home gets a “Next visitor” button, and after 30 minutes unused the app asks “Still you?”',
   version: 'Version {{version}}',
   reset: {
     action: 'Reset progress',

@@ -4,8 +4,10 @@ import type { PhotoRegion } from './content';
 
 /** The share of a photo's width or height that may be cropped so that it fills its container. */
 const MAX_CROP_RATIO = 0.1;
+/** The share of a vertical crop that is taken from the top. The rest is taken from the plinth. */
+const TOP_CROP_RATIO = 0.2;
 /** The space around a photo that does not fill its container, as a share of the shorter side. */
-const MARGIN_RATIO = 0.05;
+const MARGIN_RATIO = 0.03;
 /** A region is larger than its object, so a leader line ends this far from the centre. */
 const LINE_END_TO_RADIUS_RATIO = 0.5;
 
@@ -51,26 +53,40 @@ export function getContainedSize(container: Size, aspectRatio: number): Size {
 
 /**
  * A photo of about the container's shape fills it. Any other is shown uncropped between `insets`,
- * because a museum's photo may have no spare background around the sculpture.
+ * because a museum's photo may have no spare background. So is one whose `region` would be hidden.
  */
 export function getPhotoRectangle(
   container: Size,
   aspectRatio: number,
   insets: PhotoInsets,
+  region: PhotoRegion | null = null,
 ): PhotoRectangle {
-  const coverWidth = Math.max(container.width, container.height * aspectRatio);
+  // Half of the status bar lies over the photo's own background, and no cutout over the sculpture.
+  const top = insets.top / 2;
+  const height = container.height - top;
+  const coverWidth = Math.max(container.width, height * aspectRatio);
   const coverHeight = coverWidth / aspectRatio;
-  const cropRatio = 1 - (container.width * container.height) / (coverWidth * coverHeight);
-  if (cropRatio <= MAX_CROP_RATIO) {
-    return {
-      left: (container.width - coverWidth) / 2,
-      top: (container.height - coverHeight) / 2,
-      width: coverWidth,
-      height: coverHeight,
-      isFullBleed: true,
-    };
-  }
+  const cover = {
+    left: (container.width - coverWidth) / 2,
+    top: top - (coverHeight - height) * TOP_CROP_RATIO,
+    width: coverWidth,
+    height: coverHeight,
+    isFullBleed: true,
+  };
+  const cropRatio = 1 - (container.width * height) / (coverWidth * coverHeight);
+  const isRegionHidden =
+    region !== null && getRegionCircle(cover, region).y > container.height - insets.bottom;
 
+  return cropRatio > MAX_CROP_RATIO || isRegionHidden
+    ? getFramedRectangle(container, aspectRatio, insets)
+    : cover;
+}
+
+function getFramedRectangle(
+  container: Size,
+  aspectRatio: number,
+  insets: PhotoInsets,
+): PhotoRectangle {
   const margin = MARGIN_RATIO * Math.min(container.width, container.height);
   const freeHeight = container.height - insets.top - insets.bottom;
   const size = getContainedSize(

@@ -16,7 +16,7 @@ interface HintPictureProps {
   isWholeSculptureShown: boolean;
   /** Gives the picture its size and corners. */
   style?: StyleProp<ViewStyle>;
-  /** Controls that lie over the picture. */
+  /** Controls that lie over the top of a close-up, and over the plinth in a whole photo. */
   children?: ReactNode;
 }
 
@@ -29,9 +29,10 @@ export function HintPicture({
 }: HintPictureProps): ReactElement {
   const { t } = useTranslation();
   const { sculpture } = useHint(object);
+  const isPhotoShown = isWholeSculptureShown || object.closeUp === null;
 
   return (
-    <View style={[styles.picture, style]}>
+    <View style={[styles.picture, isPhotoShown && styles.controlsAtBottom, style]}>
       {object.closeUp !== null && (
         <View
           accessible
@@ -43,7 +44,7 @@ export function HintPicture({
           <Image source={object.closeUp} style={styles.image} />
         </View>
       )}
-      {(isWholeSculptureShown || object.closeUp === null) && (
+      {isPhotoShown && (
         <Animated.View
           entering={FadeIn.duration(durationsMs.normal)}
           style={StyleSheet.absoluteFill}
@@ -74,11 +75,12 @@ export function HintThumbnail({ object, style }: HintThumbnailProps): ReactEleme
 
 const styles = StyleSheet.create({
   picture: { overflow: 'hidden', backgroundColor: colorTokens.text },
+  controlsAtBottom: { justifyContent: 'flex-end' },
   image: { flex: 1 },
   silhouetteTile: {
     position: 'absolute',
     left: spacing.md,
-    bottom: spacing.md,
+    top: spacing.md,
     width: sizes.tile,
     height: sizes.tile,
     padding: spacing.sm,

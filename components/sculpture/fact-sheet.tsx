@@ -50,6 +50,7 @@ export function FactSheet({
     <SculpturePhoto
       sculpture={sculpture}
       insets={pictureInsets}
+      region={hiddenObject?.object.photoRegion}
       renderOverlay={(photo, container) =>
         hiddenObject?.isFound && (
           <ObjectSpotlight
@@ -68,7 +69,6 @@ export function FactSheet({
     <ModalLayer onClose={onContinue}>
       <PhotoPage
         picture={picture}
-        minPictureHeight="42%"
         footer={<Button label={t('common.continue')} onPress={onContinue} />}
       >
         {hasHeader && <FoundObjectHeader object={foundObject} />}

@@ -29,7 +29,7 @@ const PIN_IMAGE_SIZE = 32;
 const MAX_PIN_FONT_SCALE = 1.3;
 /** The light fades out between the region's radius and this multiple of it. */
 const FALLOFF_TO_RADIUS_RATIO = 1.6;
-const SHADE_OPACITY = 0.5;
+const SHADE_OPACITY = 0.42;
 
 interface ObjectSpotlightProps {
   object: CollectibleObject;
@@ -126,8 +126,9 @@ function Spotlight({ circle, line, container }: SpotlightProps): ReactElement {
           r={circle.radius * FALLOFF_TO_RADIUS_RATIO}
           gradientUnits="userSpaceOnUse"
         >
-          <Stop offset={0} stopColor={colorTokens.goldLight} stopOpacity={0} />
+          <Stop offset={0} stopColor={colorTokens.goldLight} stopOpacity={0.08} />
           <Stop offset={0.55} stopColor={colorTokens.goldLight} stopOpacity={0.12} />
+          <Stop offset={0.7} stopColor="black" stopOpacity={0.04} />
           <Stop offset={1} stopColor="black" stopOpacity={SHADE_OPACITY} />
         </RadialGradient>
       </Defs>

@@ -17,10 +17,15 @@ interface PageTextProps {
 export function PageTitle({ children: title }: PageTextProps): ReactElement {
   const isNarrowScreen = useIsNarrowScreen();
   const hasLargeText = useHasLargeText();
+  const { isTablet } = useScreenLayout();
   const isCompact = isNarrowScreen || hasLargeText || title.length > MAX_DISPLAY_LENGTH;
 
   return (
-    <SpokenText role="heading" variant={isCompact ? 'title' : 'display'}>
+    <SpokenText
+      role="heading"
+      variant={isCompact ? 'title' : 'display'}
+      style={isTablet && !isCompact && styles.tabletTitle}
+    >
       {title}
     </SpokenText>
   );
@@ -32,5 +37,6 @@ export function PageParagraph({ children: text }: PageTextProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  tabletTitle: { fontSize: 40, lineHeight: 48 },
   tabletParagraph: { fontSize: 20, lineHeight: 31 },
 });

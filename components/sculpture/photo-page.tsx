@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -11,16 +12,21 @@ import { durationsMs } from '@/constants/motion';
 import type { PhotoInsets } from '@/domain/photo-layout';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
+const FADE_COLORS = [colorTokens.transparent, colorTokens.card] as const;
 /** In portrait, the panel's rounded top lies over this much of the picture. */
 const PANEL_OVERLAP = radii.large;
+
+/** In portrait. At `regular`, an upright photo fills the width of a tall phone. */
+const MIN_PICTURE_HEIGHTS = { regular: '56%', shortScreen: '45%', textPreferred: '30%' } as const;
 
 interface PhotoPageProps {
   /** Fills its pane. */
   picture: ReactNode;
-  /** In portrait, the text scrolls before the picture becomes smaller than this. */
-  minPictureHeight: `${number}%`;
+  /** True shrinks the picture, in portrait, before the text scrolls. */
+  isTextPreferred?: boolean;
   /** Stays in view below `children`. */
   footer?: ReactNode;
   children: ReactNode;
@@ -40,7 +46,7 @@ export function usePictureInsets(): PhotoInsets & { left: number; right: number 
  */
 export function PhotoPage({
   picture,
-  minPictureHeight,
+  isTextPreferred = false,
   footer,
   children,
 }: PhotoPageProps): ReactElement {
@@ -55,9 +61,12 @@ export function PhotoPage({
     paddingRight: gutter + insets.right,
   };
   const paddingBottom = Math.max(insets.bottom + spacing.xs, isTablet ? gutter : spacing.md);
+  const screenKind = useIsShortScreen() ? 'shortScreen' : 'regular';
+  const minHeight =
+    MIN_PICTURE_HEIGHTS[isTextPreferred || hasLargeText ? 'textPreferred' : screenKind];
   const pictureSize = isLandscape
     ? { flex: isTablet && !hasLargeText ? 1.25 : 0.75 }
-    : { flex: 1, minHeight: hasLargeText ? '30%' : minPictureHeight };
+    : { flex: 1, minHeight };
 
   return (
     <View style={[styles.page, isLandscape && styles.landscapePage]}>
@@ -79,17 +88,23 @@ export function PhotoPage({
       >
         <ScrollView
           alwaysBounceVertical={false}
+          persistentScrollbar
           style={isLandscape && { marginTop: insets.top }}
           contentContainerStyle={[
             styles.content,
             sidePadding,
-            { paddingTop: gutter, paddingBottom: footer ? spacing.sm : paddingBottom },
+            { paddingTop: gutter, paddingBottom: footer ? spacing.lg : paddingBottom },
             isTablet && styles.tabletContent,
           ]}
         >
           {children}
         </ScrollView>
-        {footer && <View style={[styles.footer, sidePadding, { paddingBottom }]}>{footer}</View>}
+        {footer && (
+          <View style={[sidePadding, { paddingBottom }]}>
+            <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+            {footer}
+          </View>
+        )}
       </Animated.View>
     </View>
   );
@@ -108,6 +123,14 @@ const styles = StyleSheet.create({
   },
   landscapePanel: { flex: 1 },
   content: { gap: spacing.md },
-  tabletContent: { gap: spacing.xl },
-  footer: { paddingTop: spacing.sm },
+  tabletContent: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  // Text that continues below the footer fades out, which shows that it scrolls.
+  fade: {
+    position: 'absolute',
+    top: -spacing.xl,
+    left: 0,
+    right: 0,
+    height: spacing.xl,
+    pointerEvents: 'none',
+  },
 });

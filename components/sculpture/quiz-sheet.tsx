@@ -90,7 +90,7 @@ export function QuizSheet({
     <ModalLayer onClose={leaveQuiz}>
       <PhotoPage
         picture={picture}
-        minPictureHeight="32%"
+        isTextPreferred
         footer={
           <Button
             variant={isSolved ? 'primary' : 'secondary'}

@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colorTokens, shadows } from '@/constants/colors';
 import { radii } from '@/constants/layout';
-import type { AssetId, Sculpture } from '@/domain/content';
+import type { AssetId, PhotoRegion, Sculpture } from '@/domain/content';
 import {
   getPhotoRectangle,
   type PhotoInsets,
@@ -15,11 +16,21 @@ import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useLocalizeField } from '@/locales/use-language';
 
 const BLUR_RADIUS = 24;
+/** The wall's colour, in eased steps from opaque to transparent. */
+const SHADE_COLORS = [
+  colorTokens.text,
+  colorTokens.text,
+  `${colorTokens.text}80`,
+  `${colorTokens.text}26`,
+  `${colorTokens.text}00`,
+] as const;
 const NO_INSETS = { top: 0, bottom: 0 };
 
 interface SculpturePhotoProps {
   sculpture: Sculpture;
   insets?: PhotoInsets;
+  /** Is never cropped away. */
+  region?: PhotoRegion | null;
   /** Draws above the photo, unclipped, once its position is known. */
   renderOverlay?: (photo: PhotoRectangle, container: Size) => ReactNode;
 }
@@ -28,11 +39,13 @@ interface SculpturePhotoProps {
 export function SculpturePhoto({
   sculpture,
   insets = NO_INSETS,
+  region,
   renderOverlay,
 }: SculpturePhotoProps): ReactElement {
   const localizeField = useLocalizeField();
   const [container, handleLayout] = useLayoutSize();
-  const photo = container && getPhotoRectangle(container, sculpture.photoAspectRatio, insets);
+  const photo =
+    container && getPhotoRectangle(container, sculpture.photoAspectRatio, insets, region);
 
   return (
     <View testID="sculpture-photo" onLayout={handleLayout} style={StyleSheet.absoluteFill}>
@@ -44,6 +57,7 @@ export function SculpturePhoto({
       >
         {photo && !photo.isFullBleed && <BlurredPhoto source={sculpture.photo} />}
         {photo && <PositionedPhoto source={sculpture.photo} rectangle={photo} />}
+        {photo?.isFullBleed && <StatusBarShade height={insets.top} />}
       </View>
       {photo && renderOverlay?.(photo, container)}
     </View>
@@ -65,6 +79,11 @@ function PositionedPhoto({ source, rectangle }: PositionedPhotoProps): ReactElem
   );
 }
 
+/** Keeps a light status bar of `height` legible on any photo, and hides the photo's top edge. */
+export function StatusBarShade({ height }: { height: number }): ReactElement {
+  return <LinearGradient colors={SHADE_COLORS} style={[styles.shade, { height: 2 * height }]} />;
+}
+
 /** A photo as a dim, unfocused background. Fills its parent. */
 export function BlurredPhoto({ source }: Pick<PositionedPhotoProps, 'source'>): ReactElement {
   return (
@@ -83,5 +102,6 @@ const styles = StyleSheet.create({
   framedImage: { borderRadius: radii.small },
   // The enlargement clips the edges, which a blur makes translucent.
   blurredImage: { flex: 1, transform: [{ scale: 1.3 }] },
+  shade: { position: 'absolute', top: 0, left: 0, right: 0 },
   scrim: { backgroundColor: colorTokens.scrim },
 });

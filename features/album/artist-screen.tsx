@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PageParagraph, PageTitle } from '@/components/sculpture/page-text';
-import { PhotoPage } from '@/components/sculpture/photo-page';
+import { PhotoPage, usePictureInsets } from '@/components/sculpture/photo-page';
+import { StatusBarShade } from '@/components/sculpture/sculpture-photo';
 import { AppText } from '@/components/ui/app-text';
 import { spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
@@ -21,6 +22,7 @@ const CROP_POSITION = { top: '25%', left: '50%' } as const;
 export function ArtistScreen(): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
+  const insets = usePictureInsets();
   const { museum, objects, sculptures } = useContent();
   const name = localizeField(museum, 'artistName');
   const paragraphs = localizeField(museum, 'artistAbout')
@@ -39,12 +41,13 @@ export function ArtistScreen(): ReactElement {
         contentPosition={CROP_POSITION}
         style={StyleSheet.absoluteFill}
       />
+      <StatusBarShade height={insets.top} />
       <PictureBackButton />
     </>
   );
 
   return (
-    <PhotoPage picture={picture} minPictureHeight="42%">
+    <PhotoPage picture={picture}>
       <View style={styles.titles}>
         <AppText variant="overline" color="overline">
           {t('album.meetArtist')}

@@ -100,7 +100,7 @@ function SculpturePage({ sculpture, isFavorite }: SculpturePageProps): ReactElem
 
   return (
     <>
-      <PhotoPage picture={picture} minPictureHeight="50%">
+      <PhotoPage picture={picture}>
         <MuseumLabel sculpture={sculpture} isFavorite={isFavorite} />
         {hiddenObject?.isFound === false && (
           <Badge

@@ -68,7 +68,7 @@ export function NextHint({ object }: NextHintProps): ReactElement {
       size={isShortScreen ? 'medium' : 'large'}
       label={t('home.startScanning')}
       onPress={() => router.navigate('/hunt')}
-      style={styles.scanButton}
+      style={hasLargeText && styles.wideButton}
     />
   );
 
@@ -102,12 +102,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.sm,
-    paddingTop: spacing.sm,
+    paddingVertical: spacing.sm,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm + 2,
   },
   orderButton: { marginLeft: 'auto' },
-  scanButton: { flexGrow: 1 },
+  wideButton: { flexGrow: 1 },
   wrappingActions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

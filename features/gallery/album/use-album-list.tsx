@@ -25,7 +25,8 @@ export function useAlbumList(): AlbumList {
   const seenSculptures = useProgressStore((state) => state.seenSculptures);
   const { contentWidth } = useScreenLayout();
   const columnCount = contentWidth < MIN_WIDE_WIDTH ? COLUMN_COUNTS.narrow : COLUMN_COUNTS.wide;
-  const tileSize = Math.floor((contentWidth - TILE_GAP * (columnCount - 1)) / columnCount);
+  // One point is left over, so that rounding never wraps the last tile of a line.
+  const tileSize = (contentWidth - 1 - TILE_GAP * (columnCount - 1)) / columnCount;
 
   const rows = useMemo(
     () => getAlbumRows(getAlbumSections(content, seenSculptures), columnCount),

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   picture: { flex: 1 },
   room: {
     flexDirection: 'row',
-    paddingTop: spacing.sm,
+    paddingVertical: spacing.sm,
     paddingLeft: spacing.md,
     paddingRight: sizes.touchTarget + spacing.md,
   },

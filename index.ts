@@ -35,8 +35,8 @@ registerApp({
   settingsStorage,
   errorLog,
   logError,
-  thumbnailStorage: createDeviceThumbnailStorage(async (parts) =>
-    renderDeviceThumbnail(await loadModelLibrary(), parts),
+  thumbnailStorage: createDeviceThumbnailStorage(async (parts, frontAzimuthRad) =>
+    renderDeviceThumbnail(await loadModelLibrary(), parts, frontAzimuthRad),
   ),
   speech: deviceSpeech,
   assetReader: deviceAssetReader,

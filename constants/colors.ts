@@ -53,3 +53,16 @@ export const sceneColors = {
 
 /** The dark wall around a sculpture's photo, and the eased steps in which the photo fades into it. */
 export const photoWallFade = ['#2B2927', '#2B2927B3', '#2B292740', '#2B292700'] as const;
+
+export const postcardColors = {
+  wall: '#1F2850',
+  archCenter: '#6A7AC6',
+  archEdge: '#28346C',
+  ornament: '#D4AF63',
+  plinthTop: '#FBF8F1',
+  plinthSide: '#E9E4D8',
+  plinthShade: '#CBC4B4',
+} as const;
+
+/** The folds of the curtain that opens on a signed work. */
+export const curtainColors = { light: '#B3322B', shade: '#6E1615' } as const;

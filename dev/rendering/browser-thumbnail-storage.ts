@@ -22,8 +22,8 @@ export async function createBrowserThumbnailStorage(
   }
 
   return {
-    async writeThumbnail(fileName, parts) {
-      const png = await renderBrowserThumbnail(await loadModelLibrary(), parts);
+    async writeThumbnail(fileName, parts, frontAzimuthRad) {
+      const png = await renderBrowserThumbnail(await loadModelLibrary(), parts, frontAzimuthRad);
       await cache.put(`/${fileName}`, new Response(png));
       objectUrls.set(fileName, URL.createObjectURL(png));
     },

@@ -6,6 +6,7 @@ import type { ModelLibrary } from '@/services/model-library';
 export async function renderBrowserThumbnail(
   modelLibrary: ModelLibrary,
   parts: readonly Part[],
+  frontAzimuthRad: number,
 ): Promise<Blob> {
   const { width, height } = THUMBNAIL_SIZE;
   const canvas = new OffscreenCanvas(width, height);
@@ -15,7 +16,7 @@ export async function renderBrowserThumbnail(
   }
 
   try {
-    drawThumbnail(gl, modelLibrary, parts);
+    drawThumbnail(gl, modelLibrary, parts, frontAzimuthRad);
     gl.bindFramebuffer(gl.DRAW_FRAMEBUFFER, null);
     gl.blitFramebuffer(0, 0, width, height, 0, 0, width, height, gl.COLOR_BUFFER_BIT, gl.NEAREST);
     return await canvas.convertToBlob({ type: 'image/png' });

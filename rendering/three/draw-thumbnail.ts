@@ -4,7 +4,7 @@ import type { Part } from '@/domain/creation';
 import { frameBounds, getCameraPose } from '@/domain/orbit-camera';
 import type { ModelLibrary } from '@/services/model-library';
 
-import { EXHIBIT_ANGLES, getExhibitBounds } from './scene/exhibit-framing';
+import { getExhibitAngles, getExhibitBounds } from './scene/exhibit-framing';
 import { createFigureScene } from './scene/figure-scene';
 
 /**
@@ -18,9 +18,11 @@ export function drawThumbnail(
   gl: WebGL2RenderingContext,
   modelLibrary: ModelLibrary,
   parts: readonly Part[],
+  frontAzimuthRad: number,
 ): WebGLFramebuffer {
   const aspectRatio = THUMBNAIL_SIZE.width / THUMBNAIL_SIZE.height;
-  const orbit = frameBounds(getExhibitBounds(parts, modelLibrary), aspectRatio, EXHIBIT_ANGLES);
+  const bounds = getExhibitBounds(parts, modelLibrary);
+  const orbit = frameBounds(bounds, aspectRatio, getExhibitAngles(frontAzimuthRad));
   const { scene, camera, setParts, setCameraPose } = createFigureScene(modelLibrary, 'tall');
   setParts(parts);
   setCameraPose(getCameraPose(orbit), aspectRatio);

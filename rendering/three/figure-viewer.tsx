@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -21,6 +21,9 @@ interface FigureViewerProps {
   /** Turns the figure once after mounting, unless motion is reduced. */
   turnsOnce?: boolean;
   hasPlinth?: boolean;
+  /** The side that is shown first. */
+  frontAzimuthRad?: number;
+  onAzimuthChange?: (azimuthRad: number) => void;
 }
 
 /** Fills its parent with a figure on a tall plinth, which a drag or a tap turns. */
@@ -31,21 +34,25 @@ export function FigureViewer({
   isVisible,
   turnsOnce = false,
   hasPlinth = true,
+  frontAzimuthRad = 0,
+  onAzimuthChange,
 }: FigureViewerProps): ReactElement {
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
-  const { angles, gesture } = useTurntable({ turnsOnce, isMotionReduced: useReducedMotion() });
+  const { angles, gesture } = useTurntable({ initialAzimuthRad: frontAzimuthRad, turnsOnce, isMotionReduced: useReducedMotion() });
   const bounds = useMemo(() => getExhibitBounds(parts, modelLibrary), [parts, modelLibrary]);
   const cameraPose = useMemo(
     () => (aspectRatio ? getCameraPose(frameBounds(bounds, aspectRatio, angles)) : null),
     [bounds, aspectRatio, angles],
   );
 
+  useEffect(() => onAzimuthChange?.(angles.azimuth), [angles.azimuth, onAzimuthChange]);
+
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setAspectRatio(layout.height > 0 ? layout.width / layout.height : null);
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="img"

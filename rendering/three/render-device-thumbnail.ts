@@ -10,6 +10,7 @@ import { drawThumbnail, THUMBNAIL_SIZE } from './draw-thumbnail';
 export async function renderDeviceThumbnail(
   modelLibrary: ModelLibrary,
   parts: readonly Part[],
+  frontAzimuthRad: number,
 ): Promise<string> {
   const gl = await GLView.createContextAsync();
   try {
@@ -17,7 +18,7 @@ export async function renderDeviceThumbnail(
     if (AppState.currentState !== 'active') {
       throw new Error(`Cannot render a thumbnail in app state "${AppState.currentState}"`);
     }
-    const framebuffer = drawThumbnail(gl, modelLibrary, parts);
+    const framebuffer = drawThumbnail(gl, modelLibrary, parts, frontAzimuthRad);
     // expo-gl batches GL calls, and a snapshot runs only the batches that have been ended.
     gl.endFrameEXP();
     const snapshot = await GLView.takeSnapshotAsync(gl, {

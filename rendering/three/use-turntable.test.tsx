@@ -12,7 +12,7 @@ function renderTurntable({ turnsOnce = false, isMotionReduced = false } = {}) {
   const azimuths: number[] = [];
 
   function Turntable() {
-    const { angles, gesture } = useTurntable({ turnsOnce, isMotionReduced });
+    const { angles, gesture } = useTurntable({ initialAzimuthRad: 0, turnsOnce, isMotionReduced });
     useEffect(() => void azimuths.push(angles.azimuth), [angles.azimuth]);
     return (
       <GestureDetector gesture={gesture}>

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
-import { Easing } from 'react-native';
+import { Animated, Easing } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { durationsMs } from '@/constants/motion';
 import { rotateOrbit, type OrbitAngles } from '@/domain/orbit-camera';
 
-import { EXHIBIT_ANGLES } from './scene/exhibit-framing';
+import { getExhibitAngles } from './scene/exhibit-framing';
 
 /** A drag that starts vertically is left to the enclosing scroll view or sheet. */
 const ACTIVATION_OFFSET_X = 8;
@@ -24,6 +24,7 @@ const FULL_TURN: Spin = {
 };
 
 interface TurntableOptions {
+  initialAzimuthRad: number;
   turnsOnce: boolean;
   isMotionReduced: boolean;
 }
@@ -37,8 +38,8 @@ interface Turntable {
  * Camera angles that follow a drag and decelerate after it. A tap turns one step, for visitors who
  * cannot drag. `turnsOnce` starts with one full turn.
  */
-export function useTurntable({ turnsOnce, isMotionReduced }: TurntableOptions): Turntable {
-  const [angles, setAngles] = useState(EXHIBIT_ANGLES);
+export function useTurntable({ initialAzimuthRad, turnsOnce, isMotionReduced }: TurntableOptions): Turntable {
+  const [angles, setAngles] = useState(getExhibitAngles(initialAzimuthRad));
   const [spin, setSpin] = useState(turnsOnce && !isMotionReduced ? FULL_TURN : null);
 
   useEffect(() => {
@@ -78,7 +79,7 @@ function createStep(durationMs: number): Spin {
 function createFling(velocityX: number): Spin {
   const translationX = (velocityX * (FLING_DURATION_MS / 1000)) / 3;
   return {
-    azimuthDelta: rotateOrbit(EXHIBIT_ANGLES, translationX, 0).azimuth - EXHIBIT_ANGLES.azimuth,
+    azimuthDelta: rotateOrbit(getExhibitAngles(0), translationX, 0).azimuth,
     durationMs: FLING_DURATION_MS,
     easing: Easing.out(Easing.cubic),
   };
@@ -89,21 +90,18 @@ function runSpin(
   { azimuthDelta, durationMs, easing }: Spin,
   onStep: (azimuthStep: number) => void,
 ): () => void {
-  let startMs: number | undefined;
+  const animatedDelta = new Animated.Value(0);
   let appliedDelta = 0;
-  let frameId = requestAnimationFrame(advanceSpin);
-
-  function advanceSpin(frameMs: number): void {
-    startMs ??= frameMs;
-    const elapsedMs = frameMs - startMs;
-    const progress = elapsedMs < durationMs ? elapsedMs / durationMs : 1;
-    const delta = azimuthDelta * easing(progress);
-    onStep(delta - appliedDelta);
-    appliedDelta = delta;
-    if (progress < 1) {
-      frameId = requestAnimationFrame(advanceSpin);
-    }
-  }
-
-  return () => cancelAnimationFrame(frameId);
+  animatedDelta.addListener(({ value }) => {
+    onStep(value - appliedDelta);
+    appliedDelta = value;
+  });
+  const animation = Animated.timing(animatedDelta, {
+    toValue: azimuthDelta,
+    duration: durationMs,
+    easing,
+    useNativeDriver: false,
+  });
+  animation.start();
+  return () => animation.stop();
 }

@@ -7,7 +7,7 @@ import { colorTokens, shadows } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
 import { normalizeName, type CreationNames } from '@/domain/names';
-import { Signature } from '@/features/studio/exhibit/signature';
+import { Signature } from '@/components/creation/signature';
 
 interface LabelPreviewProps {
   names: CreationNames;

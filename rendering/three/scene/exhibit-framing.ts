@@ -1,16 +1,21 @@
-import { Box3, Vector3 } from 'three';
+import { Box3, MathUtils, Vector3 } from 'three';
 
+import type { CameraPose } from '@/domain/camera-pose';
 import type { Part } from '@/domain/creation';
 import { getModelVertices } from '@/domain/figure/model-index';
 import { getPartMatrix } from '@/domain/figure/part-matrix';
-import type { OrbitAngles } from '@/domain/orbit-camera';
+import { getCameraPose, type OrbitAngles } from '@/domain/orbit-camera';
 import type { ModelLibrary } from '@/services/model-library';
 
 import { estimatePartBounds } from './part-bounds';
 import { getPlinthRadius } from './plinth';
 
 /** Almost at eye level, as a visitor sees a work on a tall plinth. */
-export const EXHIBIT_ANGLES: OrbitAngles = { azimuth: 0, elevation: 0.16 };
+export const EXHIBIT_ELEVATION_RAD = 0.16;
+
+export function getExhibitAngles(frontAzimuthRad: number): OrbitAngles {
+  return { azimuth: frontAzimuthRad, elevation: EXHIBIT_ELEVATION_RAD };
+}
 
 /** Returns the bounds for `frameBounds` that keep `parts` and the plinth's top in view as they turn. */
 export function getExhibitBounds(parts: readonly Part[], { getGeometry }: ModelLibrary): Box3 {
@@ -31,4 +36,29 @@ export function getExhibitBounds(parts: readonly Part[], { getGeometry }: ModelL
   // frameBounds frames the cylinder around the box, and this box is inscribed in the figure's.
   const halfSide = radius / Math.SQRT2;
   return new Box3(new Vector3(-halfSide, 0, -halfSide), new Vector3(halfSide, height, halfSide));
+}
+
+/** Narrow, so that the figure's size on screen hardly depends on its depth. */
+const POSTCARD_FOV_DEGREES = 10;
+
+/**
+ * Returns a camera for a canvas that is `size.height` + `bottomMargin` points tall. The figure
+ * fits into `size`, and its origin lies `bottomMargin` above the centre of the canvas's bottom edge.
+ */
+export function getStandingCameraPose(
+  bounds: Box3,
+  angles: OrbitAngles,
+  size: { width: number; height: number },
+  bottomMargin: number,
+): CameraPose {
+  const radius = Math.hypot(bounds.max.x, bounds.max.z);
+  const pointsPerMeter = Math.min(size.width / (2 * radius), size.height / bounds.max.y);
+  const halfCanvasHeightM = (size.height + bottomMargin) / 2 / pointsPerMeter;
+  const targetHeightM =
+    (halfCanvasHeightM - bottomMargin / pointsPerMeter) / Math.cos(angles.elevation);
+  const distance = halfCanvasHeightM / Math.tan(MathUtils.degToRad(POSTCARD_FOV_DEGREES / 2));
+  return {
+    ...getCameraPose({ ...angles, target: [0, targetHeightM, 0], distance }),
+    verticalFovDegrees: POSTCARD_FOV_DEGREES,
+  };
 }

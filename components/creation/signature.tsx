@@ -18,9 +18,12 @@ interface SignatureProps {
   color?: ColorToken;
 }
 
+export function getSignatureSizeFactor(artistName: string, fullSizeLength: number): number {
+  return Math.min(1, Math.max(MIN_SIZE_FACTOR, fullSizeLength / getNameLength(artistName)));
+}
+
 export function Signature({ artistName, fullSizeLength, color }: SignatureProps): ReactElement {
-  const fittingFactor = fullSizeLength / getNameLength(artistName);
-  const sizeFactor = Math.min(1, Math.max(MIN_SIZE_FACTOR, fittingFactor));
+  const sizeFactor = getSignatureSizeFactor(artistName, fullSizeLength);
   const fontSize = textStyles.signature.fontSize * sizeFactor;
   const lineHeight = textStyles.signature.lineHeight * sizeFactor;
 

@@ -20,8 +20,10 @@ export function SignScreen({ creationId }: SignScreenProps): ReactElement {
   const { t } = useTranslation();
   const storedCreation = useCreation(creationId);
   const finishCreation = useCreationsStore((state) => state.finishCreation);
+  const setFrontAzimuth = useCreationsStore((state) => state.setFrontAzimuth);
 
-  function handleSubmit(names: CreationNames): void {
+  function handleSubmit(names: CreationNames, azimuthRad: number): void {
+    setFrontAzimuth(creationId, azimuthRad);
     finishCreation(creationId, names);
     openSignedCreation(creationId);
   }

@@ -31,3 +31,11 @@ export function openSignForm(creationId: string): void {
 export function openRenameForm(creationId: string): void {
   router.navigate(`/rename/${creationId}`);
 }
+
+export function openPostcard(creationId: string): void {
+  router.navigate(`/postcard/${creationId}`);
+}
+
+export function openRoomView(creationId: string): void {
+  router.navigate(`/room/${creationId}`);
+}

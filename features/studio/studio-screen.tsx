@@ -1,22 +1,22 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { TabScreenHeader } from '@/components/tab-screen-header';
 import { Button } from '@/components/ui/button';
 import { colorTokens } from '@/constants/colors';
 import { useCreationsStore } from '@/context/stores-context';
 import { MAX_CREATION_COUNT, type Creation } from '@/domain/creation';
+import { useDateFormat } from '@/hooks/use-date-format';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useTabScreenInsets } from '@/hooks/use-tab-screen-insets';
 
 import { CreationMenuSheet } from './actions/creation-menu-sheet';
 import { useCreationActions } from './actions/use-creation-actions';
-import { getCardGrid, GRID_GAP, GRID_GUTTER } from './list/card-grid';
+import { getCardGrid, GRID_GAP } from './list/card-grid';
 import { CreationCard } from './list/creation-card';
 import { EmptyStudio } from './list/empty-studio';
 import { useThumbnailRefresh } from './list/use-thumbnail-refresh';
-import { useDateFormat } from './use-date-format';
 
 const INITIAL_ROW_COUNT = 3;
 // In screen heights. Each mounted card holds a decoded thumbnail.
@@ -25,12 +25,16 @@ const RENDER_WINDOW_SIZE = 5;
 export function StudioScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useTabScreenInsets();
-  const { width } = useSafeAreaFrame();
+  const { contentWidth, sidePadding } = useScreenLayout();
   const { fontScale } = useWindowDimensions();
-  const { columnCount, cardWidth } = getCardGrid(width, fontScale);
+  const { columnCount, cardWidth } = getCardGrid(contentWidth, fontScale);
   const dateFormat = useDateFormat('short');
   const creations = useCreationsStore((state) => state.creations);
-  const listRef = useRef<FlatList<Creation>>(null);
+  // Rows instead of `numColumns`, which can change only by remounting the list on rotation.
+  const rows = Array.from({ length: Math.ceil(creations.length / columnCount) }, (_, rowIndex) =>
+    creations.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+  const listRef = useRef<FlatList<Creation[]>>(null);
   const [menuCreation, setMenuCreation] = useState<Creation | null>(null);
   const { requestNewFigure, requestDuplicate, requestDelete, actionSheets } = useCreationActions({
     onDuplicated: () => listRef.current?.scrollToOffset({ offset: 0 }),
@@ -40,15 +44,11 @@ export function StudioScreen(): ReactElement {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FlatList
-        // FlatList cannot change `numColumns` while mounted.
-        key={columnCount}
         ref={listRef}
-        data={creations}
-        numColumns={columnCount}
+        data={rows}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={RENDER_WINDOW_SIZE}
-        columnWrapperStyle={columnCount > 1 && styles.row}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+        contentContainerStyle={[styles.content, sidePadding, { paddingBottom: insets.bottom }]}
         ListHeaderComponent={
           <TabScreenHeader
             title={t('common.studio')}
@@ -69,13 +69,18 @@ export function StudioScreen(): ReactElement {
           />
         }
         ListEmptyComponent={EmptyStudio}
-        renderItem={({ item }) => (
-          <CreationCard
-            creation={item}
-            width={cardWidth}
-            dateFormat={dateFormat}
-            onOpenMenu={setMenuCreation}
-          />
+        renderItem={({ item: row }) => (
+          <View style={styles.row}>
+            {row.map((creation) => (
+              <CreationCard
+                key={creation.id}
+                creation={creation}
+                width={cardWidth}
+                dateFormat={dateFormat}
+                onOpenMenu={setMenuCreation}
+              />
+            ))}
+          </View>
         )}
       />
       {menuCreation && (
@@ -93,6 +98,6 @@ export function StudioScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colorTokens.page },
-  content: { flexGrow: 1, gap: GRID_GAP, paddingHorizontal: GRID_GUTTER },
-  row: { gap: GRID_GAP },
+  content: { flexGrow: 1, gap: GRID_GAP },
+  row: { flexDirection: 'row', gap: GRID_GAP },
 });

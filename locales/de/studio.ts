@@ -42,12 +42,14 @@ export const studio: typeof english = {
     signaturePlaceholder: 'Dein Name',
     characterCount: '{{length}} von {{maxLength}} Zeichen',
     artistName: {
+      suggestions: ['Kunst-Ass', 'Adlerauge', 'Bastelfuchs'],
       label: 'Künstlername',
       placeholder: 'Echt oder ausgedacht',
       empty: 'Signiere mit einem Künstlernamen.',
       tooLong: 'Kürze den Namen auf {{maxLength}} Zeichen.',
     },
     title: {
+      suggestions: ['Käpt’n {{objectName}}', 'Mein bester Freund', 'Traumwesen', 'Die Tänzerin'],
       label: 'Titel',
       placeholder: 'Wie heißt deine Figur?',
       empty: 'Gib deinem Werk einen Titel.',
@@ -66,6 +68,15 @@ export const studio: typeof english = {
     mixedMedia: 'Mischtechnik',
     partCount_one: '{{count}} Teil',
     partCount_other: '{{count}} Teile',
+  },
+  postcard: { title: 'Postkarte', close: 'Postkarte schließen' },
+  room: {
+    title: 'Im Raum zeigen',
+    confirm: 'Hier aufstellen',
+    hint: 'Lebensgroß! Stell dich daneben.',
+    move: 'Umstellen',
+    unsupportedTitle: 'Dieses Gerät kann Figuren nicht im Raum zeigen',
+    unsupportedMessage: 'Du kannst dein Werk auf seiner Postkarte zeigen.',
   },
   notFound: {
     title: 'Dieses Werk steht nicht in deinem Atelier',

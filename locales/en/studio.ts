@@ -39,12 +39,14 @@ export const studio = {
     signaturePlaceholder: 'Your name',
     characterCount: '{{length}} of {{maxLength}} characters',
     artistName: {
+      suggestions: ['Little Artist', 'Super Sculptor', 'Eagle Eye'],
       label: 'Artist name',
       placeholder: 'Real or made up',
       empty: 'Sign with an artist name.',
       tooLong: 'Shorten your name to {{maxLength}} characters.',
     },
     title: {
+      suggestions: ['Captain {{objectName}}', 'My Best Friend', 'Dream Creature', 'The Dancer'],
       label: 'Title',
       placeholder: 'What is your figure called?',
       empty: 'Give your work a title.',
@@ -63,6 +65,15 @@ export const studio = {
     mixedMedia: 'Mixed media',
     partCount_one: '{{count}} part',
     partCount_other: '{{count}} parts',
+  },
+  postcard: { title: 'Postcard', close: 'Close the postcard' },
+  room: {
+    title: 'Show in the room',
+    confirm: 'Put it here',
+    hint: 'Life-size! Go and stand beside it.',
+    move: 'Move it',
+    unsupportedTitle: 'This device cannot show figures in the room',
+    unsupportedMessage: 'You can still show your work on its postcard.',
   },
   notFound: {
     title: 'This work is not in your Studio',

@@ -1,11 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
-import { Animated, Easing } from 'react-native';
+import { Easing } from 'react-native';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { durationsMs } from '@/constants/motion';
 import { rotateOrbit, type OrbitAngles } from '@/domain/orbit-camera';
 
 import { getExhibitAngles } from './scene/exhibit-framing';
+import { startTween } from './start-tween';
 
 /** A drag that starts vertically is left to the enclosing scroll view or sheet. */
 const ACTIVATION_OFFSET_X = 8;
@@ -90,18 +91,13 @@ function runSpin(
   { azimuthDelta, durationMs, easing }: Spin,
   onStep: (azimuthStep: number) => void,
 ): () => void {
-  const animatedDelta = new Animated.Value(0);
-  let appliedDelta = 0;
-  animatedDelta.addListener(({ value }) => {
-    onStep(value - appliedDelta);
-    appliedDelta = value;
-  });
-  const animation = Animated.timing(animatedDelta, {
-    toValue: azimuthDelta,
-    duration: durationMs,
+  let appliedProgress = 0;
+  return startTween(
+    durationMs,
+    (progress) => {
+      onStep(azimuthDelta * (progress - appliedProgress));
+      appliedProgress = progress;
+    },
     easing,
-    useNativeDriver: false,
-  });
-  animation.start();
-  return () => animation.stop();
+  );
 }

@@ -6,8 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { colorTokens } from '@/constants/colors';
-import { radii, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import type { Creation } from '@/domain/creation';
 import {
   openInWorkshop,
@@ -15,6 +14,7 @@ import {
   returnToStudio,
 } from '@/features/studio/studio-navigation';
 
+import { ShowTiles } from './show-tiles';
 import { useCreationActions } from './use-creation-actions';
 
 interface CreationActionBarProps {
@@ -29,7 +29,9 @@ export function CreationActionBar({ creation }: CreationActionBarProps): ReactEl
 
   return (
     <>
+      <ShowTiles creationId={creation.id} />
       <Button
+        variant="secondary"
         icon="hammer-outline"
         label={t('studio.actions.openInWorkshop')}
         onPress={() => openInWorkshop(creation.id)}
@@ -66,8 +68,8 @@ interface ActionTileProps {
 function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
   return (
     <Touchable label={label} feedback="tile" onPress={onPress} style={styles.tile}>
-      <Icon name={icon} size={20} />
-      <AppText variant="small">{label}</AppText>
+      <Icon name={icon} size={20} color="textSecondary" />
+      <AppText variant="small" color="textSecondary">{label}</AppText>
     </Touchable>
   );
 }
@@ -79,9 +81,7 @@ const styles = StyleSheet.create({
     minWidth: '30%',
     alignItems: 'center',
     gap: spacing.xs / 2,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.xs,
-    borderRadius: radii.medium,
-    backgroundColor: colorTokens.control,
   },
 });

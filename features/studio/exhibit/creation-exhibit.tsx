@@ -15,18 +15,21 @@ import { Backdrop } from '@/components/ui/backdrop';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { colorTokens } from '@/constants/colors';
-import { contentColumn, radii, sizes, spacing } from '@/constants/layout';
+import { radii, sizes, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import type { Creation, Part } from '@/domain/creation';
 import { returnToStudio } from '@/features/studio/studio-navigation';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useModelLibrary } from '@/hooks/use-model-library';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { CreationFigure } from './creation-figure';
+import { Curtain } from './curtain';
 import { ExhibitCaption } from './exhibit-caption';
 
-// The delay lets the screen transition finish first.
-const CAPTION_SLIDE = FadeInRight.delay(durationsMs.slow).duration(durationsMs.reward);
+// The delay lets the curtain start opening first.
+const CAPTION_SLIDE = FadeInRight.delay(durationsMs.reward).duration(durationsMs.reward);
 const CAPTION_FADE = FadeIn.duration(durationsMs.slow).reduceMotion(ReduceMotion.Never);
 
 interface CreationExhibitProps {
@@ -38,7 +41,7 @@ interface CreationExhibitProps {
   children: ReactNode;
 }
 
-/** A whole screen: the figure in a dark room, above a panel with its caption. */
+/** A whole screen: the figure in a dark room, above or beside a panel with its caption. */
 export function CreationExhibit({
   creation,
   parts,
@@ -47,35 +50,50 @@ export function CreationExhibit({
 }: CreationExhibitProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { sidePadding } = useScreenLayout();
+  const isLandscape = useIsLandscape();
   const modelState = useModelLibrary();
   const isFocused = useIsFocused();
   const captionAnimation = useReducedMotion() ? CAPTION_FADE : CAPTION_SLIDE;
   const justSignedMessage = t('studio.detail.justSigned');
+  // Unlike a figure, the failure notice is wide enough to reach the back button.
+  const figureOffset = modelState.status === 'failed' ? sizes.iconButton : spacing.xxl;
+  const stagePadding = isLandscape ? { ...sidePadding, paddingRight: spacing.lg } : sidePadding;
   useAnnouncement(isJustSigned ? justSignedMessage : null);
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View style={[styles.screen, isLandscape && styles.landscapeScreen]}>
       {isFocused && <StatusBar style="light" />}
       <Backdrop variant="presentation" />
-      <View style={[styles.topBar, { top: insets.top + spacing.sm }]}>
-        <IconButton
-          variant="overlay"
-          icon="chevron-back"
-          label={t('common.back')}
-          onPress={returnToStudio}
-        />
-        {isJustSigned && <Badge variant="gold" icon="sparkles" label={justSignedMessage} />}
-        {creation.status === 'draft' && <Badge variant="raised" label={t('studio.draft')} />}
+      <View style={styles.stage}>
+        <View style={[styles.topBar, { top: insets.top + spacing.sm }, stagePadding]}>
+          <IconButton
+            variant="overlay"
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={returnToStudio}
+          />
+          {isJustSigned && <Badge variant="gold" icon="sparkles" label={justSignedMessage} />}
+          {creation.status === 'draft' && <Badge variant="raised" label={t('studio.draft')} />}
+        </View>
+        <View style={[styles.figure, { marginTop: insets.top + figureOffset }]}>
+          <CreationFigure
+            modelState={modelState}
+            parts={parts}
+            frontAzimuthRad={creation.frontAzimuthRad}
+            turnsOnce={isJustSigned}
+          />
+        </View>
+        {isJustSigned && <Curtain isOpen={modelState.status !== 'loading' && parts !== null} />}
       </View>
-      <View style={[styles.stage, modelState.status === 'failed' && styles.failedStage]}>
-        <CreationFigure modelState={modelState} parts={parts} turnsOnce={isJustSigned} />
-      </View>
-      <View style={styles.panel}>
+      <View style={[styles.panel, isLandscape ? styles.landscapePanel : styles.portraitPanel]}>
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={[
             styles.panelContent,
-            { paddingBottom: insets.bottom + spacing.md },
+            sidePadding,
+            { paddingBottom: insets.bottom + spacing.sm },
+            isLandscape && { paddingLeft: spacing.xxl, paddingTop: insets.top + spacing.lg },
           ]}
         >
           <Animated.View entering={isJustSigned ? captionAnimation : undefined}>
@@ -90,30 +108,25 @@ export function CreationExhibit({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  landscapeScreen: { flexDirection: 'row' },
+  stage: { flex: 1 },
   topBar: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
+    left: 0,
+    right: 0,
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  stage: { flex: 1, marginTop: spacing.xxl },
-  // Unlike a figure, the failure notice is wide enough to reach the back button.
-  failedStage: { marginTop: sizes.iconButton },
-  panel: {
+  figure: { flex: 1 },
+  panel: { backgroundColor: colorTokens.card, overflow: 'hidden' },
+  portraitPanel: {
     maxHeight: '60%',
     borderTopLeftRadius: radii.large,
     borderTopRightRadius: radii.large,
-    backgroundColor: colorTokens.card,
-    overflow: 'hidden',
   },
-  panelContent: {
-    ...contentColumn,
-    gap: spacing.sm,
-    paddingTop: spacing.xl,
-    paddingHorizontal: spacing.lg,
-  },
+  landscapePanel: { width: '50%' },
+  panelContent: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingTop: spacing.xl },
 });

@@ -11,14 +11,16 @@ interface CreationFigureProps {
   modelState: ModelLibraryState;
   /** Null while loading. */
   parts: readonly Part[] | null;
+  frontAzimuthRad: number;
   turnsOnce?: boolean;
+  onAzimuthChange?: (azimuthRad: number) => void;
 }
 
 /** Fills its parent with the rotatable figure. Memoised, so that typing a name draws no frame. */
 export const CreationFigure = memo(function CreationFigure({
   modelState,
   parts,
-  turnsOnce,
+  ...viewerProps
 }: CreationFigureProps): ReactElement {
   const { t } = useTranslation();
   const isVisible = useIsScreenVisible();
@@ -31,11 +33,13 @@ export const CreationFigure = memo(function CreationFigure({
   }
   return (
     <FigureViewer
+      // Signing again may choose another front.
+      key={viewerProps.frontAzimuthRad}
       modelLibrary={modelState.modelLibrary}
       parts={parts}
       label={t('studio.figureLabel')}
       isVisible={isVisible}
-      turnsOnce={turnsOnce}
+      {...viewerProps}
     />
   );
 });

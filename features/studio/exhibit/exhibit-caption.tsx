@@ -9,11 +9,11 @@ import { useContent } from '@/context/dependencies-context';
 import { findById } from '@/domain/content';
 import type { Creation, Part } from '@/domain/creation';
 import { openSignForm } from '@/features/studio/studio-navigation';
-import { useDateFormat } from '@/features/studio/use-date-format';
+import { useDateFormat } from '@/hooks/use-date-format';
 import { useCreationTitle } from '@/hooks/use-creation-title';
 import { useLocalizeField } from '@/locales/use-language';
 
-import { Signature } from './signature';
+import { Signature } from '@/components/creation/signature';
 
 const MAX_DISPLAY_TITLE_LENGTH = 20;
 
@@ -31,7 +31,8 @@ export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactE
   const title = useCreationTitle(creation);
 
   return (
-    <View>
+    <View style={styles.caption}>
+      <View style={styles.titles}>
       <AppText
         role="heading"
         variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
@@ -41,6 +42,7 @@ export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactE
       <AppText variant="callout" color="textSecondary">
         {materialText ? `${date} · ${materialText}` : date}
       </AppText>
+      </View>
       {creation.artistName !== null && (
         <Signature artistName={creation.artistName} fullSizeLength={20} />
       )}
@@ -51,7 +53,6 @@ export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactE
           icon="create-outline"
           label={t('studio.form.signTitle')}
           onPress={() => openSignForm(creation.id)}
-          style={styles.signButton}
         />
       )}
     </View>
@@ -81,5 +82,7 @@ function useMaterialText(parts: readonly Part[]): string | null {
 }
 
 const styles = StyleSheet.create({
-  signButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  // The signature moves below the titles when both do not fit in one row.
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, marginBottom: spacing.xs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '66%' },
 });

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,14 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { playErrorHaptic, playSuccessHaptic } from '@/components/feedback';
 import { ScreenHeader } from '@/components/screen-header';
 import { Button } from '@/components/ui/button';
-import { contentColumn, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
 import type { Creation, Part } from '@/domain/creation';
 import { validateName, type CreationNames, type NameError, type NameField } from '@/domain/names';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { DiscardGuard } from './discard-guard';
 import { ExhibitPreview } from './exhibit-preview';
 import { NameInput } from './name-input';
+import { NameSuggestions } from './name-suggestions';
 
 // Points between the caret and the keyboard: room for the error row and the control below it.
 const KEYBOARD_OFFSET = 124;
@@ -26,11 +29,14 @@ interface CreationNameFormProps {
   parts: readonly Part[] | null;
   /** True accepts empty fields, and does not prefill the remembered artist name. */
   areNamesOptional?: boolean;
-  /** Called at most once, with valid names. It must navigate away from the form. */
-  onSubmit: (names: CreationNames) => void;
+  /**
+   * Called at most once, with valid names and the side to which the visitor turned the figure. It
+   * must navigate away from the form.
+   */
+  onSubmit: (names: CreationNames, azimuthRad: number) => void;
 }
 
-/** A whole screen: the figure with its live label, above the two name fields. */
+/** A whole screen: the figure with its live label, above or beside the two name fields. */
 export function CreationNameForm({
   heading,
   submitLabel,
@@ -40,15 +46,21 @@ export function CreationNameForm({
   onSubmit,
 }: CreationNameFormProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { sidePadding } = useScreenLayout();
+  const isLandscape = useIsLandscape();
   const lastArtistName = usePreferencesStore((state) => state.lastArtistName);
-  const initialNames = {
+  const [initialNames] = useState({
     title: creation.title ?? '',
     artistName: creation.artistName ?? (areNamesOptional ? '' : lastArtistName),
-  };
+  });
   const [names, setNames] = useState(initialNames);
   const [status, setStatus] = useState<'editing' | 'rejected' | 'submitted'>('editing');
   const artistNameRef = useRef<TextInput>(null);
   const titleRef = useRef<TextInput>(null);
+  const azimuthRef = useRef(creation.frontAzimuthRad);
+  const storeAzimuth = useCallback((azimuthRad: number) => {
+    azimuthRef.current = azimuthRad;
+  }, []);
   const hasChanges =
     names.artistName !== initialNames.artistName || names.title !== initialNames.title;
 
@@ -61,6 +73,16 @@ export function CreationNameForm({
   function getVisibleError(field: NameField): NameError | null {
     const error = getError(field);
     return error === 'empty' && status === 'editing' ? null : error;
+  }
+
+  function setName(field: NameField, name: string): void {
+    setNames((current) => ({ ...current, [field]: name }));
+  }
+
+  function renderSuggestions(field: NameField): ReactElement | null {
+    return initialNames[field] === '' ? (
+      <NameSuggestions field={field} parts={parts ?? []} value={names[field]} onSelect={(name) => setName(field, name)} />
+    ) : null;
   }
 
   function rejectSubmission(invalidInput: TextInput | null): void {
@@ -78,7 +100,7 @@ export function CreationNameForm({
       setStatus('submitted');
       playSuccessHaptic();
       Keyboard.dismiss();
-      onSubmit(names);
+      onSubmit(names, azimuthRef.current);
     }
   }
 
@@ -89,9 +111,10 @@ export function CreationNameForm({
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+        contentContainerStyle={[styles.content, isLandscape && styles.landscapeContent, sidePadding, { paddingBottom: insets.bottom + spacing.md }]}
       >
-        <ExhibitPreview parts={parts} names={names} />
+        <ExhibitPreview parts={parts} names={names} creation={creation} onAzimuthChange={storeAzimuth} style={isLandscape && styles.pane} />
+<View style={[styles.fields, isLandscape && styles.pane]}>
         <NameInput
           ref={artistNameRef}
           field="artistName"
@@ -99,7 +122,8 @@ export function CreationNameForm({
           error={getVisibleError('artistName')}
           autoCapitalize="words"
           returnKeyType="next"
-          onChangeText={(artistName) => setNames((current) => ({ ...current, artistName }))}
+          suggestions={renderSuggestions('artistName')}
+onChangeText={(artistName) => setName('artistName', artistName)}
           onSubmitEditing={() => titleRef.current?.focus()}
         />
         <NameInput
@@ -108,10 +132,12 @@ export function CreationNameForm({
           value={names.title}
           error={getVisibleError('title')}
           returnKeyType="done"
-          onChangeText={(title) => setNames((current) => ({ ...current, title }))}
+          suggestions={renderSuggestions('title')}
+onChangeText={(title) => setName('title', title)}
           onSubmitEditing={submitForm}
         />
         <Button label={submitLabel} onPress={submitForm} />
+</View>
       </KeyboardAwareScrollView>
       <DiscardGuard hasUnsavedText={hasChanges && status !== 'submitted'} />
     </View>
@@ -120,5 +146,8 @@ export function CreationNameForm({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { ...contentColumn, flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.lg },
+  landscapeContent: { flexDirection: 'row', gap: spacing.xxl },
+  pane: { flexGrow: 1, flexBasis: 0, minWidth: 0 },
+  fields: { justifyContent: 'center' },
 });

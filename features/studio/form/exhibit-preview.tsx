@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ModelLoadNotice } from '@/components/model-load-notice';
 import { Backdrop } from '@/components/ui/backdrop';
-import { radii, spacing } from '@/constants/layout';
-import type { Part } from '@/domain/creation';
+import { radii } from '@/constants/layout';
+import type { Creation, Part } from '@/domain/creation';
 import type { CreationNames } from '@/domain/names';
 import { CreationFigure } from '@/features/studio/exhibit/creation-figure';
 import { useModelLibrary } from '@/hooks/use-model-library';
@@ -15,24 +15,27 @@ interface ExhibitPreviewProps {
   /** Null while loading. */
   parts: readonly Part[] | null;
   names: CreationNames;
+  creation: Creation;
+  onAzimuthChange: (azimuthRad: number) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** The figure and its label, in the height that the form leaves free. */
-export function ExhibitPreview({ parts, names }: ExhibitPreviewProps): ReactElement {
+export function ExhibitPreview({ parts, names, creation, onAzimuthChange, style }: ExhibitPreviewProps): ReactElement {
   const modelState = useModelLibrary();
   const hasFailed = modelState.status === 'failed';
 
   return (
-    <View style={[styles.preview, hasFailed && styles.failedPreview]}>
+    <View style={[styles.preview, hasFailed && styles.failedPreview, style]}>
       <Backdrop variant="stage" />
       {hasFailed ? (
         <ModelLoadNotice state={modelState} />
       ) : (
         <>
           <View style={styles.figure}>
-            <CreationFigure modelState={modelState} parts={parts} />
+            <CreationFigure modelState={modelState} parts={parts} frontAzimuthRad={creation.frontAzimuthRad} onAzimuthChange={onAzimuthChange} />
           </View>
-          <LabelPreview names={names} />
+          <LabelPreview names={names} createdAt={creation.createdAt} />
         </>
       )}
     </View>
@@ -43,7 +46,6 @@ const styles = StyleSheet.create({
   preview: {
     flexGrow: 1,
     minHeight: 168,
-    marginBottom: spacing.sm,
     borderRadius: radii.large,
     overflow: 'hidden',
   },

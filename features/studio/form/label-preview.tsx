@@ -2,22 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Signature } from '@/components/creation/signature';
 import { AppText } from '@/components/ui/app-text';
 import { colorTokens, shadows } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
-import { useDependencies } from '@/context/dependencies-context';
 import { normalizeName, type CreationNames } from '@/domain/names';
-import { Signature } from '@/components/creation/signature';
 
 interface LabelPreviewProps {
   names: CreationNames;
+  createdAt: number;
 }
 
 /** The label on the plinth. It repeats the fields, so it is decorative. */
-export function LabelPreview({ names }: LabelPreviewProps): ReactElement {
+export function LabelPreview({ names, createdAt }: LabelPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { getTimestamp } = useDependencies();
-  const year = new Date(getTimestamp()).getFullYear();
+  const year = new Date(createdAt).getFullYear();
   const artistName = normalizeName(names.artistName);
 
   return (

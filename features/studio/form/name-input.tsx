@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -18,9 +18,11 @@ interface NameInputProps extends TextInputProps {
   value: string;
   error: NameError | null;
   ref: Ref<TextInput>;
+  /** Shown between the field and its error. */
+  suggestions?: ReactNode;
 }
 
-export function NameInput({ field, value, error, ...inputProps }: NameInputProps): ReactElement {
+export function NameInput({ field, value, error, suggestions, ...inputProps }: NameInputProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const label = t(`studio.form.${field}.label`);
@@ -59,6 +61,7 @@ export function NameInput({ field, value, error, ...inputProps }: NameInputProps
         style={[styles.input, isFocused && styles.focusedInput, error && styles.invalidInput]}
         {...inputProps}
       />
+      {suggestions}
       <View style={styles.textRow}>
         {errorMessage && (
           <>

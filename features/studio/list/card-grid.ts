@@ -1,9 +1,8 @@
 import { spacing } from '@/constants/layout';
 
-export const GRID_GUTTER = spacing.lg;
 export const GRID_GAP = spacing.md;
 
-const TABLET_CARD_WIDTH = 220;
+const MIN_WIDE_CARD_WIDTH = 170;
 const SINGLE_COLUMN_FONT_SCALE = 1.4;
 
 interface CardGrid {
@@ -11,11 +10,10 @@ interface CardGrid {
   cardWidth: number;
 }
 
-/** Two columns on a phone, more on a tablet, and fewer with large text. */
-export function getCardGrid(screenWidth: number, fontScale: number): CardGrid {
-  const gridWidth = screenWidth - 2 * GRID_GUTTER;
+/** Two columns on a phone, more in a wider window, and fewer with large text. */
+export function getCardGrid(gridWidth: number, fontScale: number): CardGrid {
   const minColumnCount = fontScale < SINGLE_COLUMN_FONT_SCALE ? 2 : 1;
-  const fittingColumnCount = Math.floor(gridWidth / (TABLET_CARD_WIDTH * fontScale));
+  const fittingColumnCount = Math.floor(gridWidth / (MIN_WIDE_CARD_WIDTH * fontScale));
   const columnCount = Math.max(minColumnCount, fittingColumnCount);
   return { columnCount, cardWidth: (gridWidth - (columnCount - 1) * GRID_GAP) / columnCount };
 }

@@ -10,7 +10,7 @@ import { useThumbnailsStore } from '@/context/stores-context';
 import type { Creation } from '@/domain/creation';
 import { THUMBNAIL_SIZE } from '@/rendering/three/draw-thumbnail';
 
-import { VeiledFigure } from './veiled-figure';
+import { ThumbnailPlaceholder } from './thumbnail-placeholder';
 
 interface CreationThumbnailProps {
   creation: Creation;
@@ -38,7 +38,7 @@ export function CreationThumbnail({
       ) : (
         // Delayed, so that it does not flash while the existing files are listed.
         <Animated.View entering={FadeIn.delay(durationsMs.normal)} style={StyleSheet.absoluteFill}>
-          <VeiledFigure />
+          <ThumbnailPlaceholder />
         </Animated.View>
       )}
     </View>

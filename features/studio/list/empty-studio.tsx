@@ -9,18 +9,20 @@ import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { radii, spacing } from '@/constants/layout';
 import { openNewFigure } from '@/features/studio/studio-navigation';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
 
 const MAX_TEXT_WIDTH = 272;
 
 export function EmptyStudio(): ReactElement {
   const { t } = useTranslation();
+  const isLandscape = useIsLandscape();
   const { fontScale } = useWindowDimensions();
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, isLandscape && styles.landscapePanel]}>
       <Backdrop variant="stage" />
-      <Image source={emptyStudioImage} contentFit="contain" style={styles.image} />
-      <View style={[styles.notice, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
+      <Image source={emptyStudioImage} contentFit="contain" style={[styles.image, isLandscape && styles.landscapeImage]} />
+      <View style={[styles.notice, isLandscape && styles.landscapeNotice, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Notice title={t('studio.emptyTitle')} message={t('studio.emptyMessage')}>
           <Button icon="add" label={t('studio.newFigure')} onPress={openNewFigure} />
         </Notice>
@@ -38,7 +40,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.large,
     overflow: 'hidden',
   },
+  landscapePanel: { flexDirection: 'row' },
   // Takes only the free height, so that the button stays above the navigation bar.
   image: { flexGrow: 1, flexBasis: 96, maxHeight: 360 },
+  landscapeImage: { maxWidth: '40%', maxHeight: undefined },
+  landscapeNotice: { flex: 1, minWidth: '55%' },
   notice: { alignSelf: 'center', width: '100%' },
 });

@@ -13,7 +13,7 @@ const CLOTH_FOLDS =
   'M47 36C50 52 48 68 51 85.5C52 68 52 51 47 36Z';
 
 /** A sculpture under a cloth, in place of a thumbnail that is not rendered yet. */
-export function VeiledFigure(): ReactElement {
+export function ThumbnailPlaceholder(): ReactElement {
   const gradientId = useId();
   const shading = `url(#${gradientId})`;
 

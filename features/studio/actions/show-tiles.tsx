@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { GradientFill } from '@/components/ui/gradient-fill';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { radii, spacing } from '@/constants/layout';
+import { openPostcard, openRoomView } from '@/features/studio/studio-navigation';
+import { useArSupport } from '@/hooks/use-ar-support';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+
+interface ShowTilesProps {
+  creationId: string;
+}
+
+/** The two ways to show a work to somebody. */
+export function ShowTiles({ creationId }: ShowTilesProps): ReactElement {
+  const { t } = useTranslation();
+  const arSupport = useArSupport();
+  const hasLargeText = useHasLargeText();
+
+  return (
+    <View style={[styles.tiles, !hasLargeText && styles.tileRow]}>
+      {arSupport !== 'unsupported' && (
+        <ShowTile
+          gradient="gold"
+          icon="cube-outline"
+          label={t('studio.room.title')}
+          onPress={() => openRoomView(creationId)}
+        />
+      )}
+      <ShowTile
+        gradient="primary"
+        icon="image-outline"
+        label={t('studio.postcard.title')}
+        onPress={() => openPostcard(creationId)}
+      />
+    </View>
+  );
+}
+
+interface ShowTileProps {
+  gradient: 'gold' | 'primary';
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+function ShowTile({ gradient, icon, label, onPress }: ShowTileProps): ReactElement {
+  const color = gradient === 'gold' ? 'text' : 'textOnDark';
+  const hasLargeText = useHasLargeText();
+
+  return (
+    <Touchable
+      label={label}
+      feedback="tile"
+      onPress={onPress}
+      style={[styles.tile, !hasLargeText && styles.tileInRow]}
+    >
+      <GradientFill name={gradient} />
+      <Icon name={icon} size={30} color={color} />
+      <AppText variant="label" color={color} align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: spacing.sm },
+  tileRow: { flexDirection: 'row' },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.medium,
+    overflow: 'hidden',
+  },
+  tileInRow: { flex: 1 },
+});

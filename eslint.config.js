@@ -11,7 +11,10 @@ const IMPORT_RULES = {
     values: [...UI_DIRECTORIES, 'context', 'store', 'domain', 'rendering/three'],
     types: ['services'],
   },
-  components: { values: [...UI_DIRECTORIES, 'context', 'domain'], types: [] },
+  components: {
+    values: [...UI_DIRECTORIES, 'context', 'domain', 'rendering/three'],
+    types: ['services'],
+  },
   hooks: { values: [...UI_DIRECTORIES, 'context', 'store', 'domain'], types: ['services'] },
   constants: { values: ['constants'], types: [] },
   context: { values: ['context', 'store', 'domain', 'locales'], types: ['services'] },

@@ -51,9 +51,6 @@ export const sceneColors = {
   neutralSurface: '#C9C5BD',
 } as const;
 
-/** The dark wall around a sculpture's photo, and the eased steps in which the photo fades into it. */
-export const photoWallFade = ['#2B2927', '#2B2927B3', '#2B292740', '#2B292700'] as const;
-
 export const postcardColors = {
   wall: '#1F2850',
   archCenter: '#6A7AC6',

@@ -4,7 +4,11 @@ import type { Rect } from 'react-native-safe-area-context';
 
 import type { Part } from '@/domain/creation';
 import { FigureCanvas } from '@/rendering/three/figure-canvas';
-import { getExhibitAngles, getExhibitBounds, getStandingCameraPose } from '@/rendering/three/scene/exhibit-framing';
+import {
+  getExhibitAngles,
+  getExhibitBounds,
+  getStandingCameraPose,
+} from '@/rendering/three/scene/exhibit-framing';
 import type { ModelLibrary } from '@/services/model-library';
 
 /** Room below the origin for the feet and the shadow, as a fraction of the area's width. */

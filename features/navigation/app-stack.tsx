@@ -18,6 +18,7 @@ const ROUTES_AFTER_WELCOME = [
   'sign/[creationId]',
   'rename/[creationId]',
   'creation/[creationId]',
+  'postcard/[creationId]',
   'settings/index',
   'settings/about',
   'settings/licenses',

@@ -16,14 +16,6 @@ export function openSignedCreation(creationId: string): void {
   router.navigate(`/creation/${creationId}?signed=1`);
 }
 
-export function openInWorkshop(creationId: string): void {
-  router.navigate(`/workshop?creationId=${creationId}`);
-}
-
-export function openNewFigure(): void {
-  router.navigate('/workshop?new=1');
-}
-
 export function openSignForm(creationId: string): void {
   router.navigate(`/sign/${creationId}`);
 }

@@ -18,7 +18,9 @@ async function selectMenuAction(label: string) {
 }
 
 function queryThumbnail() {
-  return screen.queryByTestId('creation-thumbnail', { includeHiddenElements: true });
+  return screen.queryByTestId('@/components/creation/creation-thumbnail', {
+    includeHiddenElements: true,
+  });
 }
 
 test('shows the empty state without creations', async () => {

@@ -38,7 +38,11 @@ export function FigureViewer({
   onAzimuthChange,
 }: FigureViewerProps): ReactElement {
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
-  const { angles, gesture } = useTurntable({ initialAzimuthRad: frontAzimuthRad, turnsOnce, isMotionReduced: useReducedMotion() });
+  const { angles, gesture } = useTurntable({
+    initialAzimuthRad: frontAzimuthRad,
+    turnsOnce,
+    isMotionReduced: useReducedMotion(),
+  });
   const bounds = useMemo(() => getExhibitBounds(parts, modelLibrary), [parts, modelLibrary]);
   const cameraPose = useMemo(
     () => (aspectRatio ? getCameraPose(frameBounds(bounds, aspectRatio, angles)) : null),

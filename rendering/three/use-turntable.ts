@@ -39,7 +39,11 @@ interface Turntable {
  * Camera angles that follow a drag and decelerate after it. A tap turns one step, for visitors who
  * cannot drag. `turnsOnce` starts with one full turn.
  */
-export function useTurntable({ initialAzimuthRad, turnsOnce, isMotionReduced }: TurntableOptions): Turntable {
+export function useTurntable({
+  initialAzimuthRad,
+  turnsOnce,
+  isMotionReduced,
+}: TurntableOptions): Turntable {
   const [angles, setAngles] = useState(getExhibitAngles(initialAzimuthRad));
   const [spin, setSpin] = useState(turnsOnce && !isMotionReduced ? FULL_TURN : null);
 

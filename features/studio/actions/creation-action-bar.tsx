@@ -8,11 +8,8 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/layout';
 import type { Creation } from '@/domain/creation';
-import {
-  openInWorkshop,
-  openRenameForm,
-  returnToStudio,
-} from '@/features/studio/studio-navigation';
+import { openRenameForm, returnToStudio } from '@/features/studio/studio-navigation';
+import { useOpenWorkshop } from '@/hooks/use-open-workshop';
 
 import { ShowTiles } from './show-tiles';
 import { useCreationActions } from './use-creation-actions';
@@ -23,6 +20,7 @@ interface CreationActionBarProps {
 
 export function CreationActionBar({ creation }: CreationActionBarProps): ReactElement {
   const { t } = useTranslation();
+  const openWorkshop = useOpenWorkshop();
   const { requestDuplicate, requestDelete, actionSheets } = useCreationActions({
     onDuplicated: returnToStudio,
   });
@@ -34,7 +32,7 @@ export function CreationActionBar({ creation }: CreationActionBarProps): ReactEl
         variant="secondary"
         icon="hammer-outline"
         label={t('studio.actions.openInWorkshop')}
-        onPress={() => openInWorkshop(creation.id)}
+        onPress={() => openWorkshop({ creationId: creation.id })}
       />
       <View style={styles.row}>
         <ActionTile
@@ -69,7 +67,9 @@ function ActionTile({ icon, label, onPress }: ActionTileProps): ReactElement {
   return (
     <Touchable label={label} feedback="tile" onPress={onPress} style={styles.tile}>
       <Icon name={icon} size={20} color="textSecondary" />
-      <AppText variant="small" color="textSecondary">{label}</AppText>
+      <AppText variant="small" color="textSecondary">
+        {label}
+      </AppText>
     </Touchable>
   );
 }

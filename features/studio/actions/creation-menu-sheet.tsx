@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CreationThumbnail } from '@/components/creation/creation-thumbnail';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -10,9 +11,9 @@ import { Touchable } from '@/components/ui/touchable';
 import { colorTokens } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/layout';
 import type { Creation } from '@/domain/creation';
-import { CreationThumbnail } from '@/features/studio/list/creation-thumbnail';
-import { openInWorkshop, openRenameForm } from '@/features/studio/studio-navigation';
+import { openRenameForm } from '@/features/studio/studio-navigation';
 import { useCreationTitle } from '@/hooks/use-creation-title';
+import { useOpenWorkshop } from '@/hooks/use-open-workshop';
 
 interface CreationMenuSheetProps {
   creation: Creation;
@@ -29,8 +30,13 @@ export function CreationMenuSheet({
 }: CreationMenuSheetProps): ReactElement {
   const { t } = useTranslation();
   const title = useCreationTitle(creation);
+  const openWorkshop = useOpenWorkshop();
   const menuItems = [
-    { action: 'open', icon: 'hammer-outline', onSelect: () => openInWorkshop(creation.id) },
+    {
+      action: 'open',
+      icon: 'hammer-outline',
+      onSelect: () => openWorkshop({ creationId: creation.id }),
+    },
     { action: 'duplicate', icon: 'copy-outline', onSelect: onDuplicate },
     { action: 'rename', icon: 'pencil-outline', onSelect: () => openRenameForm(creation.id) },
     { action: 'delete', icon: 'trash-outline', onSelect: onDelete },

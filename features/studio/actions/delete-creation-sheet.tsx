@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CreationThumbnail } from '@/components/creation/creation-thumbnail';
 import { Notice } from '@/components/notice-card';
 import { Button } from '@/components/ui/button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import type { Creation } from '@/domain/creation';
-import { CreationThumbnail } from '@/features/studio/list/creation-thumbnail';
 import { useThumbnailRefresh } from '@/features/studio/list/use-thumbnail-refresh';
 import { useCreationTitle } from '@/hooks/use-creation-title';
 

@@ -6,7 +6,7 @@ import { useDependencies } from '@/context/dependencies-context';
 import { useCreationsStore } from '@/context/stores-context';
 import type { Creation } from '@/domain/creation';
 import { isAtCreationLimit } from '@/domain/creation-rules';
-import { openNewFigure } from '@/features/studio/studio-navigation';
+import { useOpenWorkshop } from '@/hooks/use-open-workshop';
 
 import { CreationLimitSheet } from './creation-limit-sheet';
 import { DeleteCreationSheet } from './delete-creation-sheet';
@@ -23,11 +23,10 @@ interface CreationActions {
   actionSheets: ReactElement;
 }
 
-export function useCreationActions({
-  onDuplicated,
-}: CreationActionCallbacks): CreationActions {
+export function useCreationActions({ onDuplicated }: CreationActionCallbacks): CreationActions {
   const { t } = useTranslation();
   const { logError } = useDependencies();
+  const openWorkshop = useOpenWorkshop();
   const isAtLimit = useCreationsStore((state) => isAtCreationLimit(state.creations));
   const duplicateCreation = useCreationsStore((state) => state.duplicateCreation);
   const deleteCreation = useCreationsStore((state) => state.deleteCreation);
@@ -39,7 +38,7 @@ export function useCreationActions({
     if (isAtLimit) {
       setIsLimitSheetOpen(true);
     } else {
-      openNewFigure();
+      openWorkshop({ new: '1' });
     }
   }
 

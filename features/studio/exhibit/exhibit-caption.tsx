@@ -9,8 +9,8 @@ import { useContent } from '@/context/dependencies-context';
 import { findById } from '@/domain/content';
 import type { Creation, Part } from '@/domain/creation';
 import { openSignForm } from '@/features/studio/studio-navigation';
-import { useDateFormat } from '@/hooks/use-date-format';
 import { useCreationTitle } from '@/hooks/use-creation-title';
+import { useDateFormat } from '@/hooks/use-date-format';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { Signature } from '@/components/creation/signature';
@@ -33,15 +33,15 @@ export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactE
   return (
     <View style={styles.caption}>
       <View style={styles.titles}>
-      <AppText
-        role="heading"
-        variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
-      >
-        {title}
-      </AppText>
-      <AppText variant="callout" color="textSecondary">
-        {materialText ? `${date} · ${materialText}` : date}
-      </AppText>
+        <AppText
+          role="heading"
+          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+        >
+          {title}
+        </AppText>
+        <AppText variant="callout" color="textSecondary">
+          {materialText ? `${date} · ${materialText}` : date}
+        </AppText>
       </View>
       {creation.artistName !== null && (
         <Signature artistName={creation.artistName} fullSizeLength={20} />
@@ -83,6 +83,12 @@ function useMaterialText(parts: readonly Part[]): string | null {
 
 const styles = StyleSheet.create({
   // The signature moves below the titles when both do not fit in one row.
-  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, marginBottom: spacing.xs },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '66%' },
 });

@@ -81,7 +81,12 @@ export function CreationNameForm({
 
   function renderSuggestions(field: NameField): ReactElement | null {
     return initialNames[field] === '' ? (
-      <NameSuggestions field={field} parts={parts ?? []} value={names[field]} onSelect={(name) => setName(field, name)} />
+      <NameSuggestions
+        field={field}
+        parts={parts ?? []}
+        value={names[field]}
+        onSelect={(name) => setName(field, name)}
+      />
     ) : null;
   }
 
@@ -111,33 +116,44 @@ export function CreationNameForm({
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, isLandscape && styles.landscapeContent, sidePadding, { paddingBottom: insets.bottom + spacing.md }]}
+        contentContainerStyle={[
+          styles.content,
+          isLandscape && styles.landscapeContent,
+          sidePadding,
+          { paddingBottom: insets.bottom + spacing.md },
+        ]}
       >
-        <ExhibitPreview parts={parts} names={names} creation={creation} onAzimuthChange={storeAzimuth} style={isLandscape && styles.pane} />
-<View style={[styles.fields, isLandscape && styles.pane]}>
-        <NameInput
-          ref={artistNameRef}
-          field="artistName"
-          value={names.artistName}
-          error={getVisibleError('artistName')}
-          autoCapitalize="words"
-          returnKeyType="next"
-          suggestions={renderSuggestions('artistName')}
-onChangeText={(artistName) => setName('artistName', artistName)}
-          onSubmitEditing={() => titleRef.current?.focus()}
+        <ExhibitPreview
+          parts={parts}
+          names={names}
+          creation={creation}
+          onAzimuthChange={storeAzimuth}
+          style={isLandscape && styles.pane}
         />
-        <NameInput
-          ref={titleRef}
-          field="title"
-          value={names.title}
-          error={getVisibleError('title')}
-          returnKeyType="done"
-          suggestions={renderSuggestions('title')}
-onChangeText={(title) => setName('title', title)}
-          onSubmitEditing={submitForm}
-        />
-        <Button label={submitLabel} onPress={submitForm} />
-</View>
+        <View style={[styles.fields, isLandscape && styles.pane]}>
+          <NameInput
+            ref={artistNameRef}
+            field="artistName"
+            value={names.artistName}
+            error={getVisibleError('artistName')}
+            autoCapitalize="words"
+            returnKeyType="next"
+            suggestions={renderSuggestions('artistName')}
+            onChangeText={(artistName) => setName('artistName', artistName)}
+            onSubmitEditing={() => titleRef.current?.focus()}
+          />
+          <NameInput
+            ref={titleRef}
+            field="title"
+            value={names.title}
+            error={getVisibleError('title')}
+            returnKeyType="done"
+            suggestions={renderSuggestions('title')}
+            onChangeText={(title) => setName('title', title)}
+            onSubmitEditing={submitForm}
+          />
+          <Button label={submitLabel} onPress={submitForm} />
+        </View>
       </KeyboardAwareScrollView>
       <DiscardGuard hasUnsavedText={hasChanges && status !== 'submitted'} />
     </View>

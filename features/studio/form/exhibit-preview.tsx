@@ -21,7 +21,13 @@ interface ExhibitPreviewProps {
 }
 
 /** The figure and its label, in the height that the form leaves free. */
-export function ExhibitPreview({ parts, names, creation, onAzimuthChange, style }: ExhibitPreviewProps): ReactElement {
+export function ExhibitPreview({
+  parts,
+  names,
+  creation,
+  onAzimuthChange,
+  style,
+}: ExhibitPreviewProps): ReactElement {
   const modelState = useModelLibrary();
   const hasFailed = modelState.status === 'failed';
 
@@ -33,7 +39,12 @@ export function ExhibitPreview({ parts, names, creation, onAzimuthChange, style 
       ) : (
         <>
           <View style={styles.figure}>
-            <CreationFigure modelState={modelState} parts={parts} frontAzimuthRad={creation.frontAzimuthRad} onAzimuthChange={onAzimuthChange} />
+            <CreationFigure
+              modelState={modelState}
+              parts={parts}
+              frontAzimuthRad={creation.frontAzimuthRad}
+              onAzimuthChange={onAzimuthChange}
+            />
           </View>
           <LabelPreview names={names} createdAt={creation.createdAt} />
         </>

@@ -22,7 +22,13 @@ interface NameInputProps extends TextInputProps {
   suggestions?: ReactNode;
 }
 
-export function NameInput({ field, value, error, suggestions, ...inputProps }: NameInputProps): ReactElement {
+export function NameInput({
+  field,
+  value,
+  error,
+  suggestions,
+  ...inputProps
+}: NameInputProps): ReactElement {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const label = t(`studio.form.${field}.label`);

@@ -12,7 +12,7 @@ import type { Creation } from '@/domain/creation';
 import { openCreationDetail } from '@/features/studio/studio-navigation';
 import { useCreationTitle } from '@/hooks/use-creation-title';
 
-import { CreationThumbnail } from './creation-thumbnail';
+import { CreationThumbnail } from '@/components/creation/creation-thumbnail';
 
 interface CreationCardProps {
   creation: Creation;
@@ -47,7 +47,9 @@ export const CreationCard = memo(function CreationCard({
           <CreationThumbnail creation={creation} style={styles.thumbnail} />
           <View style={styles.badges}>
             {isDraft && <Badge variant="raised" label={t('studio.draft')} />}
-            {copyNumber !== null && <Badge variant="raised" label={t('studio.copy', { copyNumber })} />}
+            {copyNumber !== null && (
+              <Badge variant="raised" label={t('studio.copy', { copyNumber })} />
+            )}
           </View>
         </View>
         <AppText variant="label" numberOfLines={2} style={styles.title}>
@@ -76,7 +78,13 @@ export const CreationCard = memo(function CreationCard({
 const styles = StyleSheet.create({
   body: { flexGrow: 1, padding: spacing.sm, paddingBottom: spacing.md },
   thumbnail: { borderRadius: radii.large - spacing.sm },
-  badges: { position: 'absolute', bottom: spacing.xs, left: spacing.xs, alignItems: 'flex-start', gap: spacing.xs },
+  badges: {
+    position: 'absolute',
+    bottom: spacing.xs,
+    left: spacing.xs,
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+  },
   title: { flexGrow: 1, marginTop: spacing.sm, paddingHorizontal: spacing.xs },
   details: { paddingLeft: spacing.xs, paddingRight: spacing.xxl },
   menuButton: { position: 'absolute', right: 0, bottom: spacing.xs },

@@ -8,23 +8,38 @@ import { Notice } from '@/components/notice-card';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { radii, spacing } from '@/constants/layout';
-import { openNewFigure } from '@/features/studio/studio-navigation';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useOpenWorkshop } from '@/hooks/use-open-workshop';
 
 const MAX_TEXT_WIDTH = 272;
 
 export function EmptyStudio(): ReactElement {
   const { t } = useTranslation();
+  const openWorkshop = useOpenWorkshop();
   const isLandscape = useIsLandscape();
   const { fontScale } = useWindowDimensions();
 
   return (
     <View style={[styles.panel, isLandscape && styles.landscapePanel]}>
       <Backdrop variant="stage" />
-      <Image source={emptyStudioImage} contentFit="contain" style={[styles.image, isLandscape && styles.landscapeImage]} />
-      <View style={[styles.notice, isLandscape && styles.landscapeNotice, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
+      <Image
+        source={emptyStudioImage}
+        contentFit="contain"
+        style={[styles.image, isLandscape && styles.landscapeImage]}
+      />
+      <View
+        style={[
+          styles.notice,
+          isLandscape && styles.landscapeNotice,
+          { maxWidth: MAX_TEXT_WIDTH * fontScale },
+        ]}
+      >
         <Notice title={t('studio.emptyTitle')} message={t('studio.emptyMessage')}>
-          <Button icon="add" label={t('studio.newFigure')} onPress={openNewFigure} />
+          <Button
+            icon="add"
+            label={t('studio.newFigure')}
+            onPress={() => openWorkshop({ new: '1' })}
+          />
         </Notice>
       </View>
     </View>

@@ -56,7 +56,7 @@ export function PostcardLabel({
         renderText(
           artistName,
           'signature',
-          1.2 * getSignatureSizeFactor(artistName, FULL_SIZE_SIGNATURE_LENGTH),
+          1.1 * getSignatureSizeFactor(artistName, FULL_SIZE_SIGNATURE_LENGTH),
         )}
       {renderText(date, 'caption', 1)}
       <View style={styles.rule} />

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { errors, studio } from '@/locales/en';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
@@ -107,12 +108,47 @@ test('keeps the signed creation on screen, with an error, when the write fails',
   expect(screen.getByText(errors.writeFailed)).toBeOnTheScreen();
 });
 
-test('offers no form for a draft without parts', async () => {
-  const { stores } = await renderApp('all_collected', { url: '/sign/creation-1', draftCount: 1 });
+test('offers no form for a draft whose parts are all lost', async () => {
+  const { dependencies, restartApp } = await renderApp('all_collected', { draftCount: 1 });
+  await (await dependencies.databaseFile.openConnection()).execAsync('DELETE FROM Part');
 
-  await act(async () => stores.creations.getState().saveParts('creation-1', []));
+  await restartApp('/sign/creation-1');
 
   expect(screen.getByText(studio.noParts.title)).toBeOnTheScreen();
+});
+
+test('signs a work by taps alone', async () => {
+  const { stores } = await openSignForm();
+
+  await pressButton('Eagle Eye');
+  await pressButton('Dream Creature');
+  await pressButton(studio.form.signSubmit);
+
+  expect(stores.creations.getState().creations).toMatchObject([
+    { status: 'finished', artistName: 'Eagle Eye', title: 'Dream Creature' },
+  ]);
+});
+
+test('speaks a tapped title but no typed name', async () => {
+  const { stores, speech } = await openSignForm();
+  act(() => stores.preferences.getState().updatePreferences({ isReadAloudEnabled: true }));
+
+  typeNames('Mia', 'Moon Walker');
+  await pressButton('Dream Creature');
+  await advanceTime(10_000);
+
+  expect(speech.spokenTexts).toEqual(['Dream Creature']);
+});
+
+test('saves the side to which the figure was turned as its front', async () => {
+  const { stores } = await renderApp('all_collected', { url: '/sign/creation-1', draftCount: 1 });
+  typeNames('Mia', 'Moon Walker');
+
+  act(() => fireGestureHandler(getByGestureTestId('turntable-tap')));
+  await advanceTime(1000);
+  await pressButton(studio.form.signSubmit);
+
+  expect(stores.creations.getState().creations[0].frontAzimuthRad).toBeCloseTo(-Math.PI / 3);
 });
 
 describe('Back', () => {

@@ -1,12 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createMemoryThumbnailStorage } from '@/dev/storage/memory-thumbnail-storage';
-import { errors, studio } from '@/locales/en';
+import { studio } from '@/locales/en';
 import { UNUSUAL_NAMES } from '@/tests/storage/unusual-names';
 import { setAppState } from '@/tests/support/device-events';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
-
-const MENU_LABEL = 'Actions for Untitled';
 
 function renderStudioWithDraft() {
   return renderApp('all_collected', { url: '/studio', draftCount: 1, isArSupported: false });
@@ -18,9 +16,7 @@ async function selectMenuAction(label: string) {
 }
 
 function queryThumbnail() {
-  return screen.queryByTestId('@/components/creation/creation-thumbnail', {
-    includeHiddenElements: true,
-  });
+  return screen.queryByTestId('creation-thumbnail', { includeHiddenElements: true });
 }
 
 test('shows the empty state without creations', async () => {

@@ -21,6 +21,8 @@ export async function renderDeviceThumbnail(
     const framebuffer = drawThumbnail(gl, modelLibrary, parts, frontAzimuthRad);
     // expo-gl batches GL calls, and a snapshot runs only the batches that have been ended.
     gl.endFrameEXP();
+    // Blocks until they are drawn. iOS skips drawing while inactive, but still takes the snapshot.
+    gl.flushEXP();
     const snapshot = await GLView.takeSnapshotAsync(gl, {
       framebuffer,
       rect: { x: 0, y: 0, ...THUMBNAIL_SIZE },

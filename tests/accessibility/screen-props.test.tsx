@@ -35,6 +35,7 @@ const SCREENS: [name: string, scenario: string, url: string, buttonNames?: (stri
     ['Studio', 'with_creations', '/studio'],
     ['Studio menu', 'with_creations', '/studio', [menuButtonName]],
     ['Studio detail', 'with_creations', '/creation/creation-1'],
+    ['postcard', 'with_creations', '/postcard/creation-1'],
     ['Settings', 'in_progress', '/settings'],
     ['reset sheet', 'in_progress', '/settings', ['Reset progress']],
     ['About', 'in_progress', '/settings/about'],

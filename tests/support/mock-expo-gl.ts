@@ -20,12 +20,15 @@ setConsoleFunction((level, message, ...details) => {
 export const glRecord = {
   /** One entry for each `endFrameEXP` call. */
   drawCallCountsByFrame: [] as number[],
+  /** The number of ended frames at the last `flushEXP` call. */
+  flushedFrameCount: 0,
   viewport: [] as number[],
   contextRefs: [] as WeakRef<object>[],
 };
 
 export function resetGlRecord() {
   glRecord.drawCallCountsByFrame = [];
+  glRecord.flushedFrameCount = 0;
   glRecord.viewport = [];
   glRecord.contextRefs = [];
 }
@@ -56,6 +59,7 @@ function createStubContext() {
     getShaderInfoLog: () => '',
     viewport: (...rectangle: number[]) => (glRecord.viewport = rectangle),
     drawElements: () => (drawCallCount += 1),
+    flushEXP: () => (glRecord.flushedFrameCount = glRecord.drawCallCountsByFrame.length),
     endFrameEXP() {
       glRecord.drawCallCountsByFrame.push(drawCallCount);
       drawCallCount = 0;

@@ -12,6 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { curtainColors } from '@/constants/colors';
+import { radii } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 
 const { light, shade } = curtainColors;
@@ -59,6 +60,7 @@ function CurtainHalf({ side, isOpen }: CurtainProps & { side: 'left' | 'right' }
 }
 
 const styles = StyleSheet.create({
-  curtain: { flexDirection: 'row', pointerEvents: 'none' },
+  // Extends behind the rounded corners of the panel below.
+  curtain: { bottom: -radii.large, flexDirection: 'row', pointerEvents: 'none' },
   half: { flex: 1 },
 });

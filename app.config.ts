@@ -1,10 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { museum } from './content/generated/content.json';
 import { version } from './package.json';
 
-// A museum sets these three for its own release: see docs/release.md.
-const APP_NAME = 'Findling';
-const APPLICATION_ID = 'org.example.findling';
+// A museum sets the first two in its museum sheet and the third here: see docs/release.md.
+const APP_NAME = museum.appName || 'Findling';
+const APPLICATION_ID = museum.applicationId || 'org.example.findling';
 const BUILD_NUMBER = 1;
 
 const PAGE_COLOR = '#FAFAFA';

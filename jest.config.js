@@ -2,7 +2,10 @@ const NODE_ESM_PACKAGES = [
   'three',
   'property-graph',
   'iconv-lite',
-  'saxen',
+  '@borgar/zip',
+  '@jsfkit',
+  'entities',
+  'p-map',
   '@noble',
   'fontkit',
   'brotli',
@@ -63,12 +66,19 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
       transform: {
         '/node_modules/.*\\.m?js$': '<rootDir>/tests/support/esbuild-transformer.js',
-        '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          { presets: ['babel-preset-expo'], plugins: ['@babel/plugin-transform-dynamic-import'] },
+        ],
         '\\.(glb|hdr|jpg|png|webp)$':
           require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
       },
       transformIgnorePatterns: [`/node_modules/(?!(${NODE_ESM_PACKAGES.join('|')})/)`],
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+      moduleNameMapper: {
+        '^@/(.*)$': '<rootDir>/$1',
+        // These packages export nothing to CommonJS.
+        '^(@borgar/zip|@jsfkit/.*)$': '<rootDir>/node_modules/$1/dist/index.js',
+      },
     },
     createNativeProject('ios', ['**/*.test.tsx']),
     createNativeProject('android', ['**/*.platform.test.tsx']),

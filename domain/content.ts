@@ -17,6 +17,8 @@ export interface Sculpture<Asset = AssetId> extends Localized<
   'title' | 'date' | 'room' | 'altText' | 'material'
 > {
   id: string;
+  /** Off display, it has no room, marker or hidden object. A visitor who has seen it keeps it. */
+  isOnDisplay: boolean;
   year: number | null;
   roomId: string | null;
   dimensions: string;
@@ -98,13 +100,16 @@ export interface Room<Asset = AssetId> extends Localized<'label' | 'name'> {
   plan: RoomPlan<Asset> | null;
 }
 
-/** `artistName` and `artistAbout` are empty strings when the editor omits them. */
+/** The artist's texts, `appName` and `applicationId` are empty when the editor omits them. */
 export interface Museum<Asset = AssetId> extends Localized<
   'name' | 'about' | 'imprint' | 'accessibility' | 'artistName' | 'artistAbout'
 > {
   artistPhoto: Asset | null;
   /** May be transparent, and has any aspect ratio. */
   logo: Asset | null;
+  /** app.config.ts reads this and `applicationId`. */
+  appName: string;
+  applicationId: string;
 }
 
 export interface ContentPackage<Asset = AssetId> {
@@ -117,6 +122,11 @@ export interface ContentPackage<Asset = AssetId> {
   /** In the order of the album. Each holds at least one sculpture. */
   rooms: Room<Asset>[];
   museum: Museum<Asset>;
+}
+
+/** The sculptures that a visitor can find today. */
+export function getDisplayedSculptures({ sculptures }: ContentPackage): Sculpture[] {
+  return sculptures.filter(({ isOnDisplay }) => isOnDisplay);
 }
 
 /** For ids from saved data, which a content update may have removed. */

@@ -6,14 +6,16 @@ import type { CommandContext } from './command-context';
 import { runBuild } from './commands/build';
 import { runCheck } from './commands/check';
 import { runImport, type ImportOptions } from './commands/import';
-import { runPrint } from './commands/print';
+import { runInit } from './commands/init';
+import { runPrint, type PrintOptions } from './commands/print';
+import type { CatalogueFilter } from './import/read-catalogue';
 import { BuildCache, DEFAULT_CACHE_DIRECTORY } from './pipeline/build-cache';
 import { ContentError, formatCount } from './problem';
-import { createProgressPrinter, type OutputStream } from './progress';
+import { createProgressBar, type ProgressListener } from './progress';
 
 interface Terminal {
-  stdout: OutputStream;
-  stderr: OutputStream;
+  stdout: NodeJS.WritableStream;
+  stderr: NodeJS.WritableStream;
 }
 
 interface SourceOptions {
@@ -31,12 +33,20 @@ function requireExtension(extension: string): (path: string) => string {
   };
 }
 
-function createProgram({ stdout, stderr }: Terminal): Command {
+function appendFilter(text: string, filters: CatalogueFilter[] = []): CatalogueFilter[] {
+  const [, column, value] = /^([^=]+)=(.*)$/s.exec(text) ?? [];
+  if (!column) {
+    throw new InvalidArgumentError('Write it as "COLUMN=VALUE".');
+  }
+  return [...filters, { column: column.trim(), value }];
+}
+
+function createProgram({ stdout, stderr }: Terminal, onProgress: ProgressListener): Command {
   const printSummary = (summary: string): void => void stdout.write(`${summary}\n`);
   const createContext = (options: SourceOptions): CommandContext => ({
     sourceDirectory: options.source,
     cache: new BuildCache(options.cache),
-    onProgress: createProgressPrinter(stderr),
+    onProgress,
   });
   const sourceOption = new Option('--source <folder>', 'your sheets, photos and models').default(
     'content/source',
@@ -56,12 +66,23 @@ function createProgram({ stdout, stderr }: Terminal): Command {
     .exitOverride();
 
   program
+    .command('init')
+    .description("start your museum's sheets, in place of the sample or in a new folder")
+    .addOption(sourceOption)
+    .action(async ({ source }: { source: string }) => printSummary(await runInit(source)));
+
+  program
     .command('import')
-    .description('create or update sculptures.csv from a catalogue export')
+    .description('create or update the sculptures sheet from a catalogue export')
     .argument('<file>', 'the export, as .csv or .xlsx')
     .requiredOption('--id-column <name>', 'the column with the inventory numbers')
     .requiredOption('--title-column <name>', 'the column with the titles')
     .option('--date-column <name>', 'the column with the dates')
+    .option('--room-column <name>', 'the column with the rooms')
+    .option('--photo-column <name>', "the column with the photos' file names")
+    .option('--credit-column <name>', "the column with the photos' credits")
+    .option('--filter <COLUMN=VALUE>', 'only rows with this value; can be repeated', appendFilter)
+    .option('--dry-run', 'list the changes without saving them')
     .addOption(
       new Option('--language <language>', 'the language of the export')
         .choices(LANGUAGES)
@@ -101,10 +122,16 @@ function createProgram({ stdout, stderr }: Terminal): Command {
     .description('check, then write the plaques and the front-desk sheet as a PDF')
     .addOption(sourceOption)
     .requiredOption('--output <file.pdf>', 'the PDF to write', requireExtension('.pdf'))
+    .option('--changed', 'only the plaques that are new or have changed since they were printed')
+    .option('--id <id...>', 'only the plaques of these sculptures')
+    .option('--new-marker', 'with --id: make the marker again from the current photo')
     .addOption(cacheOption)
-    .action(async (options: SourceOptions & { output: string }) =>
-      printSummary(await runPrint(options.output, createContext(options))),
-    );
+    .action(async (options: SourceOptions & PrintOptions, command: Command) => {
+      if (options.newMarker && !options.id) {
+        command.error('error: --new-marker needs --id, which names the plaque to replace');
+      }
+      printSummary(await runPrint(options, createContext(options)));
+    });
 
   return program;
 }
@@ -115,8 +142,11 @@ function isFileSystemError(error: unknown): error is NodeJS.ErrnoException {
 
 /** Returns the exit status. Rejects only for a defect of the tool. */
 export async function runCli(args: string[], terminal: Terminal): Promise<number> {
+  const { onProgress, stop: stopProgress } = createProgressBar(terminal.stderr);
   try {
-    await createProgram(terminal).parseAsync(args, { from: 'user' });
+    await createProgram(terminal, onProgress)
+      .parseAsync(args, { from: 'user' })
+      .finally(stopProgress);
     return 0;
   } catch (error) {
     if (error instanceof CommanderError) {

@@ -14,8 +14,11 @@ export interface Problem extends ProblemLocation {
 
 /** Invalid input, as opposed to a defect of the tool. */
 export class ContentError extends Error {
-  constructor(readonly problems: Problem[]) {
-    super(problems.map(formatProblem).join('\n\n'));
+  constructor(
+    readonly problems: Problem[],
+    options?: ErrorOptions,
+  ) {
+    super(problems.map(formatProblem).join('\n\n'), options);
     this.name = 'ContentError';
   }
 }

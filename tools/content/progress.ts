@@ -1,49 +1,53 @@
+import { SingleBar } from 'cli-progress';
+import pMap from 'p-map';
+
 // sharp runs on libuv's thread pool, which has four threads.
 const CONCURRENCY = 4;
 
 export type ProgressListener = (label: string, doneCount: number, totalCount: number) => void;
 
 /** Maps `items` with bounded concurrency, which bounds the memory of decoded images. */
-export async function mapWithProgress<Item, Result>(
+export function mapWithProgress<Item, Result>(
   items: readonly Item[],
   label: string,
   onProgress: ProgressListener,
-  mapItem: (item: Item) => Promise<Result>,
+  mapItem: (item: Item, index: number) => Promise<Result>,
 ): Promise<Result[]> {
-  const results: Result[] = [];
-  let nextIndex = 0;
   let doneCount = 0;
-
-  async function runWorker(): Promise<void> {
-    while (nextIndex < items.length) {
-      const index = nextIndex++;
-      results[index] = await mapItem(items[index]);
+  return pMap(
+    items,
+    async (item, index) => {
+      const result = await mapItem(item, index);
       onProgress(label, ++doneCount, items.length);
-    }
-  }
-
-  await Promise.all(Array.from({ length: CONCURRENCY }, runWorker));
-  return results;
+      return result;
+    },
+    { concurrency: CONCURRENCY },
+  ) as Promise<Result[]>;
 }
 
-export interface OutputStream {
-  isTTY?: boolean;
-  write: (text: string) => unknown;
+export interface ProgressBar {
+  onProgress: ProgressListener;
+  /** Ends a phase that an error has interrupted, whose timer would keep the process alive. */
+  stop: () => void;
 }
 
-const LOG_INTERVAL_MS = 2000;
-
-/** Rewrites one line per phase on a terminal, and logs a line at intervals elsewhere. */
-export function createProgressPrinter(stream: OutputStream): ProgressListener {
-  let lastLogTime = Date.now();
-  return (label, doneCount, totalCount) => {
-    const line = `${label}: ${doneCount} of ${totalCount}`;
-    const isDone = doneCount === totalCount;
-    if (stream.isTTY) {
-      stream.write(`\r${line}${isDone ? '\n' : ''}`);
-    } else if (isDone || Date.now() - lastLogTime >= LOG_INTERVAL_MS) {
-      stream.write(`${line}\n`);
-      lastLogTime = Date.now();
-    }
+/** Draws one bar per phase on a terminal, and logs a line at intervals elsewhere. */
+export function createProgressBar(stream: NodeJS.WritableStream): ProgressBar {
+  const bar = new SingleBar({
+    stream,
+    format: '{bar} {label}: {value} of {total}',
+    barsize: 20,
+    noTTYOutput: true,
+    stopOnComplete: true,
+    linewrap: true,
+  });
+  return {
+    onProgress: (label, doneCount, totalCount) => {
+      if (doneCount === 1) {
+        bar.start(totalCount, 0, { label });
+      }
+      bar.update(doneCount);
+    },
+    stop: () => bar.stop(),
   };
 }

@@ -3,7 +3,13 @@ import path from 'node:path';
 
 import { runExpo } from './run-expo';
 
-const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'plugins', 'assets'];
+const PREBUILD_INPUTS = [
+  'package.json',
+  'app.config.ts',
+  'plugins',
+  'assets',
+  'content/generated/content.json',
+];
 
 /**
  * Creates android/ and ios/ in `outputDirectory`. Prebuild runs on a copy of its inputs because it

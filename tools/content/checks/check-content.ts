@@ -1,9 +1,9 @@
 import type { CommandContext } from '../command-context';
-import { resolvePlaques, type ResolvedPlaques } from '../pipeline/plaques';
+import { resolvePlaques, type ResolvedPlaques } from '../plaques/resolve-plaques';
 import { LimitError, type Problem } from '../problem';
-import type { ContentSource, PlaqueSculpture } from '../source/content-source';
+import type { ContentSource, PlaqueSculpture, SourceSculpture } from '../source/content-source';
 import { readSource } from '../source/read-source';
-import { MAX_MARKER_COUNT } from '../source/sheet-rules';
+import { MAX_MARKER_COUNT, needsMarker } from '../source/sheet-rules';
 import { checkFiles, findOversizedImages } from './check-files';
 import { checkMarkers, type MarkerCheckResult } from './check-markers';
 import { checkPlaqueTexts } from './check-plaque-texts';
@@ -13,8 +13,14 @@ export interface CheckResult extends MarkerCheckResult {
   plaques: ResolvedPlaques;
 }
 
-/** Runs every check on whatever is readable, and changes nothing in the source directory. */
-export async function checkContent(context: CommandContext): Promise<CheckResult> {
+/**
+ * Runs every check on whatever is readable, and changes nothing in the source directory. The
+ * sculptures in `renewedIds` get a new marker even if theirs is printed.
+ */
+export async function checkContent(
+  context: CommandContext,
+  renewedIds: string[] = [],
+): Promise<CheckResult> {
   const { source, problems: sheetProblems } = await readSource(context.sourceDirectory);
   const sizeProblems = await findOversizedImages(source);
   if (sizeProblems.length > 0) {
@@ -24,18 +30,14 @@ export async function checkContent(context: CommandContext): Promise<CheckResult
   const files = await checkFiles(source, context);
   const omitInvalidPath = (path: string): string => (files.invalidPaths.has(path) ? '' : path);
   // Markers above the limit are already a problem; generating them would only delay its report.
-  const excessSculptures = source.sculptures
-    .filter(({ markerOrigin }) => markerOrigin !== 'none')
-    .slice(MAX_MARKER_COUNT);
-  const plaques = await resolvePlaques(
-    source.sculptures.map((sculpture) => ({
-      ...sculpture,
-      photoPath: omitInvalidPath(sculpture.photoPath),
-      suppliedMarkerPath: omitInvalidPath(sculpture.suppliedMarkerPath),
-      markerOrigin: excessSculptures.includes(sculpture) ? 'none' : sculpture.markerOrigin,
-    })),
-    context,
-  );
+  const excessSculptures = source.sculptures.filter(needsMarker).slice(MAX_MARKER_COUNT);
+  const sculptures = source.sculptures.map((sculpture): SourceSculpture => ({
+    ...sculpture,
+    photoPath: omitInvalidPath(sculpture.photoPath),
+    suppliedMarkerPath: omitInvalidPath(sculpture.suppliedMarkerPath),
+    markerOrigin: excessSculptures.includes(sculpture) ? 'none' : sculpture.markerOrigin,
+  }));
+  const plaques = await resolvePlaques({ ...source, sculptures }, context, renewedIds);
   const checkedSource = { ...source, sculptures: plaques.sculptures };
   const markerResult = await checkMarkers(plaques.sculptures, context);
 

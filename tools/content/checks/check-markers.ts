@@ -13,7 +13,7 @@ import { getMaxMarkerWidthCm } from '../print/plaque-size';
 import { InvalidFileError, type Problem } from '../problem';
 import { mapWithProgress } from '../progress';
 import type { PlaqueSculpture } from '../source/content-source';
-import { RESTORE_REMEDY } from '../source/plaque-registry';
+import { RESTORE_REMEDY } from '../plaques/plaque-registry';
 
 export interface CheckedMarker {
   sculpture: PlaqueSculpture;

@@ -1,22 +1,31 @@
 import { getLocalizedText, LANGUAGES } from '@/domain/language';
 
 import { findUnprintableCharacters } from '../print/unprintable-characters';
-import type { Problem } from '../problem';
-import type { ContentSource, PlaqueSculpture } from '../source/content-source';
+import type { Problem, ProblemLocation } from '../problem';
+import type { ContentSource } from '../source/content-source';
+
+interface PrintedCell {
+  location: ProblemLocation;
+  text: string;
+}
 
 /** Reports each character that would print as a box, at the first cell that holds it. */
-export function checkPlaqueTexts(source: ContentSource<PlaqueSculpture>): Problem[] {
-  const plaques = source.sculptures.map((row) => ({ ...row, sculptureId: row.id, marker: null }));
-  return findUnprintableCharacters({ ...source, plaques }).map((character) =>
-    describeUnprintableCharacter(character, source),
+export function checkPlaqueTexts(source: ContentSource): Problem[] {
+  const cells = listPrintedCells(source);
+  return findUnprintableCharacters(cells.map(({ text }) => text).join('')).flatMap((character) =>
+    cells
+      .filter(({ text }) => text.includes(character))
+      .slice(0, 1)
+      .map(({ location }) => ({
+        ...location,
+        message: `The typeface of the plaques has no "${character}".`,
+        remedy: 'Replace it with Latin letters or ordinary punctuation.',
+      })),
   );
 }
 
-function describeUnprintableCharacter(
-  character: string,
-  { sculptures, objects }: ContentSource,
-): Problem {
-  const printedCells = LANGUAGES.flatMap((language) => [
+function listPrintedCells({ sculptures, objects, museum }: ContentSource): PrintedCell[] {
+  const localizedCells = LANGUAGES.flatMap((language) => [
     ...(['title', 'date', 'room'] as const).flatMap((field) =>
       sculptures.map((row) => ({
         location: { ...row.location, column: `${field}_${language}` },
@@ -28,13 +37,15 @@ function describeUnprintableCharacter(
       text: getLocalizedText(row, 'name', language),
     })),
   ]);
-  // The museum's name is the only other printed text.
-  const location = printedCells.find(({ text }) => text.includes(character))?.location ?? {
-    file: 'museum.csv',
+  const creditCells = sculptures
+    .filter(({ markerOrigin }) => markerOrigin === 'generated')
+    .map((row) => ({
+      location: { ...row.location, column: 'photo_credit' },
+      text: row.photoCredit,
+    }));
+  const museumCell = {
+    location: { file: 'museum sheet' },
+    text: museum.nameDe + museum.nameEn + museum.appName,
   };
-  return {
-    ...location,
-    message: `The typeface of the plaques has no "${character}".`,
-    remedy: 'Replace it with Latin letters or ordinary punctuation.',
-  };
+  return [...localizedCells, ...creditCells, museumCell];
 }

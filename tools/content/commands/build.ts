@@ -2,18 +2,21 @@ import { checkContent } from '../checks/check-content';
 import type { CommandContext } from '../command-context';
 import { installPackage, listPackageFiles } from '../package/install-package';
 import { planPackage } from '../package/plan-package';
-import { savePlaques } from '../pipeline/plaques';
-import { assertNoProblems, formatCount, formatList } from '../problem';
+import { describePlaqueTasks, markBuilt } from '../plaques/plaque-changes';
+import { savePlaques } from '../plaques/resolve-plaques';
+import { assertNoProblems, formatCount } from '../problem';
 import { mapWithProgress } from '../progress';
+import { applyPackageIds } from '../source/package-ids';
 
 /** Returns the summary for the editor. */
 export async function runBuild(outputDirectory: string, context: CommandContext): Promise<string> {
-  // Refuses a foreign outputDirectory before the slow checks.
+  // Refuses an outputDirectory with other files before the slow checks.
   listPackageFiles(outputDirectory);
   const { problems, source, plaques, markers } = await checkContent(context);
   assertNoProblems(problems);
 
-  const { content, assetSteps } = await planPackage(source, context.cache);
+  const packageSource = applyPackageIds(source, plaques.registry.ids);
+  const { content, assetSteps } = await planPackage(packageSource, context.cache);
   const assets = await mapWithProgress(
     [...assetSteps],
     'Packing files',
@@ -23,20 +26,15 @@ export async function runBuild(outputDirectory: string, context: CommandContext)
       data: await context.cache.getResult(step),
     }),
   );
-  savePlaques(context.sourceDirectory, plaques);
+  savePlaques(context.sourceDirectory, plaques, markBuilt(plaques));
   installPackage(outputDirectory, content, assets);
 
   const byteCount = assets.reduce(
     (sum, { data }) => sum + data.length,
     JSON.stringify(content).length,
   );
-  const lines = [
+  return [
     `Built ${formatCount(source.sculptures.length, 'sculpture')} with ${formatCount(markers.length, 'marker')} (${(byteCount / 1e6).toFixed(1)} MB) in ${outputDirectory}.`,
-  ];
-  if (plaques.newPlaqueIds.length === source.sculptures.length) {
-    lines.push('All plaques are new. Print them with the command "print".');
-  } else if (plaques.newPlaqueIds.length > 0) {
-    lines.push(`New plaques to print: ${formatList(plaques.newPlaqueIds, 'conjunction')}.`);
-  }
-  return lines.join('\n');
+    ...describePlaqueTasks(plaques),
+  ].join('\n');
 }

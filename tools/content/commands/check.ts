@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { checkContent } from '../checks/check-content';
 import type { MarkerCheckResult } from '../checks/check-markers';
 import type { CommandContext } from '../command-context';
+import { describePlaqueTasks } from '../plaques/plaque-changes';
 import { assertNoProblems, ContentError, formatCount } from '../problem';
 import { renderReport } from '../report/render-report';
 import { writeFilesAtomically } from '../write-files';
@@ -23,7 +24,10 @@ export async function runCheck(
     writeReport(reportPath, result);
   }
   assertNoProblems(result.problems);
-  return `No problems in ${formatCount(result.source.sculptures.length, 'sculpture')} with ${formatCount(result.markers.length, 'marker')}.`;
+  return [
+    `No problems in ${formatCount(result.source.sculptures.length, 'sculpture')} with ${formatCount(result.markers.length, 'marker')}.`,
+    ...describePlaqueTasks(result.plaques),
+  ].join('\n');
 }
 
 function writeReport(

@@ -1,9 +1,17 @@
-import { readFileSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
+import { strFromU8, unzipSync } from 'fflate';
 
 import { readSource } from '../source/read-source';
 import { runCommand } from '../testing/run-command';
-import { createTestDirectory, hashDirectory, writeTestFile } from '../testing/test-files';
+import {
+  createTestDirectory,
+  hashDirectory,
+  writeTestFile,
+  writeTestWorkbook,
+  WORKSHEET_PATH,
+} from '../testing/test-files';
 
 const COLUMN_OPTIONS = ['--id-column', 'nr', '--title-column', 'name', '--date-column', 'made'];
 
@@ -13,17 +21,20 @@ beforeEach(() => {
   sourceDirectory = createTestDirectory();
 });
 
-function importRows(rows: string, language = 'en') {
-  const path = writeTestFile('export.csv', `Nr,Name,Made\n${rows}`);
-  return runCommand(
-    'import',
-    path,
-    ...COLUMN_OPTIONS,
-    '--language',
-    language,
-    '--source',
-    sourceDirectory,
+function importFile(path: string, ...options: string[]) {
+  const sourceOptions = ['--language', 'en', '--source', sourceDirectory];
+  return runCommand('import', path, ...COLUMN_OPTIONS, ...sourceOptions, ...options);
+}
+
+function importRows(rows: string, ...options: string[]) {
+  return importFile(
+    writeTestFile('export.csv', `Nr,Name,Made,Room,Image,Credit\n${rows}`),
+    ...options,
   );
+}
+
+function editSheet(text: string, replacement: string) {
+  writeSheet(readSheetLines().join('\r\n').replace(text, replacement));
 }
 
 function writeSheet(text: string) {
@@ -55,7 +66,7 @@ test('starts the sheet with the byte order mark that Excel needs', async () => {
 
 test('fills the second language into the same row', async () => {
   await importRows('69.140,Owl,c. 1950\n');
-  await importRows('69.140,Eule,um 1950\n', 'de');
+  await importRows('69.140,Eule,um 1950\n', '--language', 'de');
 
   expect(await readSculptures()).toMatchObject([
     { titleEn: 'Owl', titleDe: 'Eule', dateDe: 'um 1950' },
@@ -63,7 +74,7 @@ test('fills the second language into the same row', async () => {
 });
 
 test("keeps the editor's delimiter, title, rows, columns and other cells", async () => {
-  writeSheet('Our works\nid;notes;title_en;date_en\nA;ask Jo;Old;1940\nB;;Bird;1941\n');
+  writeSheet('Our works\nid;notes;title_en;date_en\nA;ask Jo;;1940\nB;;Bird;1941\n');
 
   await importRows('A,New,\nC,Cat,1960\n');
 
@@ -132,11 +143,150 @@ test('does not save over a sheet whose letters it reads as garbled', async () =>
   expect(hashDirectory(sourceDirectory)).toEqual(expectedHashes);
 });
 
-test('does not create sculptures.csv beside sculptures.xlsx', async () => {
-  writeTestFile('sculptures.xlsx', '', sourceDirectory);
+test('fills in the room, the file name of the photo and its credit', async () => {
+  const options = ['--room-column', 'room', '--photo-column', 'image', '--credit-column', 'credit'];
+  writeSheet('id\n');
 
-  const { output } = await importRows('A,Owl,\n');
+  await importRows(
+    'A,Owl,,Hall,D:\\Fotos\\owl.jpg,Jo\nB,Cat,,,https://example.org/a%20cat.jpg?w=1,\n',
+    ...options,
+  );
 
-  expect(output).toContain('not an Excel workbook');
-  expect(Object.keys(hashDirectory(sourceDirectory))).toEqual(['sculptures.xlsx']);
+  expect(readSheetLines().map((line) => line.split(/[,;]/))).toEqual([
+    ['id', 'title_en', 'room_en', 'photo', 'photo_credit'],
+    ['A', 'Owl', 'Hall', 'owl.jpg', 'Jo'],
+    ['B', 'Cat', '', 'a cat.jpg', ''],
+  ]);
+});
+
+test('saves nothing with --dry-run', async () => {
+  const { output } = await importRows('A,Owl,\n', '--dry-run');
+
+  expect(output).toContain('Would import 1 sculpture');
+  expect(hashDirectory(sourceDirectory)).toEqual({});
+});
+
+describe('--filter', () => {
+  const ROWS = 'A,Owl,1950,Hall\nB,Bird,1950,Garden\nC,Cat,1960,Hall\n,KÃ¶nig,,Depot\n';
+
+  test.each([
+    ['one value in any letter case', ['room=hall'], ['A', 'C']],
+    ['either value of one column', ['Room=Garden', 'room=Hall'], ['A', 'B', 'C']],
+    ['the values of all columns', ['Room=Hall', 'Made=1950'], ['A']],
+  ])('keeps the rows with %s', async (_, filters, expectedIds) => {
+    await importRows(ROWS, ...filters.flatMap((filter) => ['--filter', filter]));
+
+    expect((await readSculptures()).map(({ id }) => id)).toEqual(expectedIds);
+  });
+
+  test('suggests values when none matches', async () => {
+    expect((await importRows(ROWS, '--filter', 'Room=Gard')).output).toContain('such as "Garden".');
+  });
+
+  test('is suggested for an export above 1,000 works', async () => {
+    const rows = Array.from({ length: 1001 }, (_, index) => `${index},Owl,\n`).join('');
+
+    expect((await importRows(rows)).output).toContain('with --filter');
+  });
+});
+
+describe('importing again', () => {
+  beforeEach(() => importRows('94.121,Owll,\n'));
+
+  test("keeps the editor's fix", async () => {
+    editSheet('Owll', 'Owl');
+
+    await importRows('94.121,Owll,\n');
+
+    expect(await readSculptures()).toMatchObject([{ titleEn: 'Owl' }]);
+  });
+
+  test('lists a cell that both the editor and the export have changed', async () => {
+    editSheet('Owll', 'Owl');
+
+    const { output } = await importRows('94.121,Barn Owl,\n');
+
+    expect(output).toContain('Kept your title_en of "94.121": "Owl". The export has "Barn Owl".');
+  });
+
+  test('updates and lists a cell that the editor has not changed', async () => {
+    const { output } = await importRows('94.121,Barn Owl,\n');
+
+    expect(output).toContain('Changed title_en of "94.121" from "Owll" to "Barn Owl".');
+    expect(await readSculptures()).toMatchObject([{ titleEn: 'Barn Owl' }]);
+  });
+
+  test.each(['94121', '3 Dec'])(
+    'refuses to add a work whose id the sheet has as %s',
+    async (id) => {
+      editSheet('94.121', id);
+
+      expect((await importRows('94.121,Owll,\n')).output).toContain(`"${id}" seems to be the work`);
+    },
+  );
+
+  test('refuses an id that a spreadsheet program has changed in the export', async () => {
+    expect((await importRows('94121,Owll,\n')).exitCode).toBe(1);
+  });
+
+  test('adds another work with a similar id', async () => {
+    expect((await importRows('941.21,Cat,\n')).output).toContain('1 new');
+  });
+
+  test('finds a row by its former_id', async () => {
+    writeSheet('id,former_id,title_en\nS 7,94.121,Owll\n');
+
+    expect((await importRows('94.121,Owll,\n')).output).toContain('0 new');
+  });
+});
+
+describe('workbooks', () => {
+  test.each(['1', 'true'])('leaves out and counts a row with hidden="%s"', async (value) => {
+    const rows = [
+      ['Nr', 'Name', 'Made'],
+      ['A', 'Owl'],
+      ['B', 'Cat'],
+    ];
+    const path = await writeTestWorkbook('export.xlsx', rows, { 2: `hidden="${value}"` });
+
+    const { output } = await importFile(path);
+
+    expect(output).toContain('Left out 1 hidden row');
+    expect(await readSculptures()).toMatchObject([{ id: 'B' }]);
+  });
+
+  describe('sculptures.xlsx', () => {
+    const getSheetPath = () => join(sourceDirectory, 'sculptures.xlsx');
+    const readParts = () => unzipSync(readFileSync(getSheetPath()));
+
+    beforeEach(async () => {
+      const note = { value: 'LEN(A2)', type: 'Formula', backgroundColor: '#FFFF00' } as const;
+      const header = ['id', 'title_de', 'title_en', 'photo', 'fact_1_de', 'fact_1_en'];
+      const rows = [
+        [...header, 'fact_2_de', 'fact_2_en', 'notes'],
+        ['A', ...Array(7).fill(null), note],
+      ];
+      copyFileSync(await writeTestWorkbook('sculptures.xlsx', rows), getSheetPath());
+    });
+
+    test('gets new cells, columns and rows as text', async () => {
+      await importRows('A,=1+1 <&>,1950\n007,Cat,\n');
+
+      expect(await readSculptures()).toMatchObject([
+        { id: 'A', titleEn: '=1+1 <&>', dateEn: '1950' },
+        { id: '007', titleEn: 'Cat' },
+      ]);
+    });
+
+    test('keeps its formulas and styles', async () => {
+      const expectedStyles = readParts()['xl/styles.xml'];
+
+      await importRows('A,Owl,\n');
+
+      expect(strFromU8(readParts()[WORKSHEET_PATH])).toMatch(
+        /<c r="I2" s="[1-9]"[^>]*><f>LEN\(A2\)/,
+      );
+      expect(readParts()['xl/styles.xml']).toEqual(expectedStyles);
+    });
+  });
 });

@@ -1,114 +1,99 @@
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 
 import type { Language } from '@/domain/language';
 
-import { assertNoProblems, ContentError, formatCount, LimitError } from '../problem';
-import { formatCsv, getExcelDelimiter, unescapeCell } from '../sheets/csv';
-import { findDamagedCells } from '../sheets/damaged-cells';
-import { readCatalogue, type CatalogueColumns, type CatalogueWork } from '../sheets/read-catalogue';
-import { findColumnIndex, MAX_ROW_COUNT, readTable, type Table } from '../sheets/read-table';
+import { createHistoryFile, readImportHistory } from '../import/import-history';
+import { findAlteredIds, mergeWorks, type MergeResult } from '../import/merge-works';
+import { readCatalogue, type Catalogue, type CatalogueOptions } from '../import/read-catalogue';
+import { assertNoProblems, formatCount, formatList, LimitError } from '../problem';
+import { findCorruptCells } from '../sheets/corrupt-cells';
+import { getExcelDelimiter } from '../sheets/csv';
+import { MAX_ROW_COUNT, readTable, type Table } from '../sheets/read-table';
+import { applyEdits } from '../sheets/update-table';
 import { DATE_COLUMNS, SHEET_SCHEMAS } from '../source/sheet-schemas';
 import { findSheetPath } from '../source/source-files';
 import { writeFilesAtomically } from '../write-files';
 
-export interface ImportOptions extends CatalogueColumns {
+export interface ImportOptions extends CatalogueOptions {
   language: Language;
+  dryRun?: boolean;
 }
 
-/** Creates or updates sculptures.csv by id, and returns the summary for the editor. */
+/** Creates or updates the sculptures sheet by id, and returns the summary for the editor. */
 export async function runImport(
   cataloguePath: string,
   sourceDirectory: string,
   options: ImportOptions,
 ): Promise<string> {
-  const works = await readCatalogue(cataloguePath, options);
+  const catalogue = await readCatalogue(cataloguePath, options);
   const existingPath = findSheetPath(sourceDirectory, 'sculptures');
   const sheet = existingPath ? await readSculptureSheet(existingPath) : createSculptureSheet();
-  const { rows, addedCount, changedCount } = mergeWorks(sheet, works, options.language);
+  const history = readImportHistory(sourceDirectory);
+  assertNoProblems(findAlteredIds(sheet, catalogue.works, options.language, history));
+  const result = mergeWorks(sheet, catalogue.works, options.language, history);
 
-  const sculptureCount = sheet.records.length + addedCount;
+  const sculptureCount = sheet.records.length + result.addedIds.length;
   if (sculptureCount > MAX_ROW_COUNT) {
     const message = `With this import it would have ${formatCount(sculptureCount, 'sculpture')}. The limit is ${formatCount(MAX_ROW_COUNT, 'sculpture')}.`;
     const remedy = 'Keep only the rows for the works on display.';
     throw new LimitError([{ file: sheet.file, message, remedy }]);
   }
 
-  // Excel does not split a UTF-8 .csv at any other delimiter.
-  const delimiter =
-    sheet.delimiter === ',' || sheet.delimiter === ';' ? sheet.delimiter : getExcelDelimiter();
   const path = join(sourceDirectory, sheet.file);
-  writeFilesAtomically([{ path, data: formatCsv(rows, delimiter) }]);
-  const unchangedCount = works.length - addedCount - changedCount;
-  return `Imported ${formatCount(works.length, 'sculpture')} into ${path}: ${addedCount} new, ${changedCount} changed, ${unchangedCount} unchanged.`;
+  if (!options.dryRun) {
+    const sheetFiles =
+      result.edits.length > 0 ? [{ path, data: applyEdits(path, sheet, result.edits) }] : [];
+    writeFilesAtomically([...sheetFiles, createHistoryFile(sourceDirectory, result.history)]);
+  }
+  return formatSummary(path, catalogue, result, options);
 }
 
 function createSculptureSheet(): Table {
-  const rows = [SHEET_SCHEMAS.sculptures.columns];
-  return { file: 'sculptures.csv', rows, headerIndex: 0, records: [], delimiter: null };
+  return {
+    file: 'sculptures.csv',
+    format: { type: 'csv', delimiter: getExcelDelimiter(), isUnicode: true },
+    rows: [SHEET_SCHEMAS.sculptures.columns],
+    hiddenRowIndexes: new Set(),
+    headerIndex: 0,
+    records: [],
+  };
 }
 
 async function readSculptureSheet(path: string): Promise<Table> {
-  if (/\.xlsx$/i.test(path)) {
-    const message = 'An import can update sculptures.csv, but not an Excel workbook.';
-    const remedy =
-      'Save it as "CSV UTF-8" under the name sculptures.csv, and move the workbook to another folder.';
-    throw new ContentError([{ file: basename(path), message, remedy }]);
-  }
   const { columns } = SHEET_SCHEMAS.sculptures;
   const optionalColumns = columns.filter((column) => column !== 'id');
   const sheet = await readTable(path, { columns, optionalColumns });
-  // Saving a sheet whose encoding was misread would make the damage permanent.
-  assertNoProblems(findDamagedCells(sheet, DATE_COLUMNS));
+  // Saving a sheet whose encoding was misread would make the corruption permanent.
+  assertNoProblems(findCorruptCells(sheet, DATE_COLUMNS));
   return sheet;
 }
 
-/** Keeps every other row, column and cell. An empty catalogue cell erases nothing. */
-function mergeWorks(
-  sheet: Table,
-  works: CatalogueWork[],
-  language: Language,
-): { rows: string[][]; addedCount: number; changedCount: number } {
-  const rows = sheet.rows
-    .slice(0, sheet.rows.findLastIndex((cells) => cells.some(Boolean)) + 1)
-    .map((cells) => cells.map(unescapeCell));
-  const header = rows[sheet.headerIndex];
-  const rowsById = new Map(
-    sheet.records.map(({ cells, rowNumber }) => [unescapeCell(cells.id), rows[rowNumber - 1]]),
-  );
-
-  /** Returns whether the cell changed. */
-  function setCell(row: string[], column: string, text: string): boolean {
-    if (!text) {
-      return false;
-    }
-    if (findColumnIndex(header, column) < 0) {
-      header.push(column);
-    }
-    const columnIndex = findColumnIndex(header, column);
-    const isChanged = row[columnIndex]?.trim() !== text;
-    row[columnIndex] = text;
-    return isChanged;
-  }
-
-  let addedCount = 0;
-  let changedCount = 0;
-  for (const { id, title, date } of works) {
-    const row = rowsById.get(id) ?? [];
-    const changes = [
-      setCell(row, 'id', id),
-      setCell(row, `title_${language}`, title),
-      setCell(row, `date_${language}`, date),
-    ];
-    if (!rowsById.has(id)) {
-      rows.push(row);
-      addedCount += 1;
-    } else if (changes.includes(true)) {
-      changedCount += 1;
-    }
-  }
-
-  const paddedRows = rows.map((cells) =>
-    Array.from({ length: Math.max(cells.length, header.length) }, (_, index) => cells[index] ?? ''),
-  );
-  return { rows: paddedRows, addedCount, changedCount };
+function formatSummary(
+  path: string,
+  { file, works, hiddenRowCount }: Catalogue,
+  { addedIds, changedCells, keptCells }: MergeResult,
+  { dryRun }: ImportOptions,
+): string {
+  const changedCount = new Set(changedCells.map(({ id }) => id)).size;
+  const unchangedCount = works.length - addedIds.length - changedCount;
+  const replacedCells = changedCells.filter(({ sheetText }) => sheetText);
+  const filledCount = changedCells.length - replacedCells.length;
+  const lines = [
+    `${dryRun ? 'Would import' : 'Imported'} ${formatCount(works.length, 'sculpture')} into ${path}: ${addedIds.length} new, ${changedCount} changed, ${unchangedCount} unchanged.`,
+    hiddenRowCount > 0 &&
+      `Left out ${formatCount(hiddenRowCount, 'hidden row')} of ${file}. To import hidden rows, show them and save the file.`,
+    addedIds.length > 0 && `New: ${formatList(addedIds, 'conjunction')}.`,
+    filledCount > 0 && `Filled in ${formatCount(filledCount, 'empty cell')}.`,
+    ...replacedCells.map(
+      ({ id, column, sheetText, exportText }) =>
+        `Changed ${column} of "${id}" from "${sheetText}" to "${exportText}".`,
+    ),
+    ...keptCells.map(
+      ({ id, column, sheetText, exportText }) =>
+        `Kept your ${column} of "${id}": "${sheetText}". The export has "${exportText}".`,
+    ),
+    keptCells.length > 0 && "To take the export's text, empty the cell and import again.",
+    dryRun && 'Nothing was saved.',
+  ];
+  return lines.filter(Boolean).join('\n');
 }

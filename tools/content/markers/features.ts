@@ -22,6 +22,7 @@ export const MAX_REPROJECTION_ERROR_PX = 4;
 
 // Lowe's ratio test: the nearest descriptor must be clearly nearer than the second nearest.
 const MAX_DISTANCE_RATIO = 0.8;
+const NEIGHBOR_COUNT = 2;
 const MIN_HOMOGRAPHY_MATCH_COUNT = 4;
 
 // Detectors skip the border of an image, which is where a generated marker has its pattern.
@@ -79,46 +80,27 @@ export async function detectFeatures(
   });
 }
 
-function countSetBits(word: number): number {
-  const pairCounts = (word - ((word >>> 1) & 0x55555555)) | 0;
-  const nibbleCounts = (pairCounts & 0x33333333) + ((pairCounts >>> 2) & 0x33333333);
-  const byteCounts = (nibbleCounts + (nibbleCounts >>> 4)) & 0x0f0f0f0f;
-  const halfCounts = byteCounts + (byteCounts >>> 8);
-  return (halfCounts + (halfCounts >>> 16)) & 0x3f;
-}
-
-/** Returns the index of the candidate at the least Hamming distance, or null if it is ambiguous. */
-function findNearestDescriptor(descriptor: Int32Array, candidates: Int32Array): number | null {
-  let nearestOffset = 0;
-  let nearestDistance = DESCRIPTOR_BIT_COUNT;
-  let secondDistance = DESCRIPTOR_BIT_COUNT;
-  for (let offset = 0; offset < candidates.length; offset += DESCRIPTOR_WORD_COUNT) {
-    let distance = 0;
-    for (let word = 0; word < DESCRIPTOR_WORD_COUNT && distance < secondDistance; word += 1) {
-      distance += countSetBits(descriptor[word] ^ candidates[offset + word]);
-    }
-    if (distance < nearestDistance) {
-      secondDistance = nearestDistance;
-      nearestDistance = distance;
-      nearestOffset = offset;
-    } else if (distance < secondDistance) {
-      secondDistance = distance;
-    }
+/** Pairs each feature of `first` with the most similar one of `second`, where that is unambiguous. */
+export async function matchFeatures(first: Features, second: Features): Promise<FeatureMatch[]> {
+  if (first.points.length === 0 || second.points.length < NEIGHBOR_COUNT) {
+    return [];
   }
-  return nearestDistance < MAX_DISTANCE_RATIO * secondDistance
-    ? nearestOffset / DESCRIPTOR_WORD_COUNT
-    : null;
-}
+  return runOpenCv((cv, track) => {
+    const createMatrix = ({ points, descriptors }: Features): Mat => {
+      const bytes = new Uint8Array(descriptors.buffer);
+      return track(cv.matFromArray(points.length, DESCRIPTOR_BIT_COUNT / 8, cv.CV_8UC1, bytes));
+    };
+    const neighborLists = track(new cv.DMatchVectorVector());
+    const matcher = track(new cv.BFMatcher(cv.NORM_HAMMING, false));
+    matcher.knnMatch(createMatrix(first), createMatrix(second), neighborLists, NEIGHBOR_COUNT);
 
-/**
- * Pairs each feature of `first` with the most similar one of `second`, where that is unambiguous.
- * OpenCV's BFMatcher does the same, but its WebAssembly build takes about three times as long.
- */
-export function matchFeatures(first: Features, second: Features): FeatureMatch[] {
-  return first.points.flatMap((firstPoint, index) => {
-    const descriptor = getDescriptor(first.descriptors, index);
-    const nearestIndex = findNearestDescriptor(descriptor, second.descriptors);
-    return nearestIndex === null ? [] : [{ firstPoint, secondPoint: second.points[nearestIndex] }];
+    return first.points.flatMap((firstPoint, index) => {
+      const neighbors = track(neighborLists.get(index));
+      const [nearest, secondNearest] = [neighbors.get(0), neighbors.get(1)];
+      return nearest.distance < MAX_DISTANCE_RATIO * secondNearest.distance
+        ? [{ firstPoint, secondPoint: second.points[nearest.trainIdx] }]
+        : [];
+    });
   });
 }
 

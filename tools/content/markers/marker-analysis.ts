@@ -53,7 +53,7 @@ async function findStablePoints(marker: GrayImage, features: Features): Promise<
   const stablePoints = new Set<Point>();
   for (const view of SCORE_VIEWS) {
     const frame = await renderCameraFrame(marker, view, random);
-    const matches = matchFeatures(features, await detectOrbFeatures(frame));
+    const matches = await matchFeatures(features, await detectOrbFeatures(frame));
     for (const { firstPoint, secondPoint } of matches) {
       const [expectedX, expectedY] = transformPoint(frame.markerToFrame, firstPoint);
       const errorPx = Math.hypot(secondPoint[0] - expectedX, secondPoint[1] - expectedY);

@@ -72,7 +72,7 @@ export async function findConfusablePairs(markers: AnalyzedMarker[]): Promise<Co
 
   const confusablePairs: ConfusablePair[] = [];
   for (const [firstIndex, secondIndex] of findCandidatePairs(hashSets)) {
-    const matches = matchFeatures(features[firstIndex], features[secondIndex]);
+    const matches = await matchFeatures(features[firstIndex], features[secondIndex]);
     const sharedFeatures = await findHomographyInliers(matches);
     const sharedCellCount = countMatchedCells(sharedFeatures, ANALYSIS_CELL_SIDE_PX);
     if (sharedCellCount >= MIN_SHARED_CELL_COUNT) {

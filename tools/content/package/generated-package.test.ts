@@ -4,8 +4,9 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 
 import { BuildCache } from '../pipeline/build-cache';
-import { resolvePlaques } from '../pipeline/plaques';
+import { resolvePlaques } from '../plaques/resolve-plaques';
 import { assertNoProblems } from '../problem';
+import { applyPackageIds } from '../source/package-ids';
 import { readSource } from '../source/read-source';
 import { createTestDirectory } from '../testing/test-files';
 import {
@@ -38,12 +39,12 @@ describe('content/generated is current (else run `npm run content -- build`)', (
     const cache = new BuildCache(createTestDirectory());
     const { source, problems } = await readSource(sourceDirectory);
     assertNoProblems(problems);
-    const { sculptures } = await resolvePlaques(source.sculptures, {
+    const { sculptures, registry } = await resolvePlaques(source, {
       sourceDirectory,
       cache,
       onProgress: jest.fn(),
     });
-    plan = await planPackage({ ...source, sculptures }, cache);
+    plan = await planPackage(applyPackageIds({ ...source, sculptures }, registry.ids), cache);
   });
 
   test('content.json matches the source', () => {

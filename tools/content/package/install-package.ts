@@ -48,9 +48,9 @@ export function listPackageFiles(outputDirectory: string): string[] {
     TEMPORARY_SUFFIX_PATTERN.test(path) ||
     (hasAssetModule && [ASSET_MODULE_FILE, CONTENT_FILE].includes(path));
 
-  const foreignPath = paths.find((path) => !isPackageFile(path));
-  if (foreignPath) {
-    const message = `This folder holds "${foreignPath}", which is not part of a content package.`;
+  const unexpectedPath = paths.find((path) => !isPackageFile(path));
+  if (unexpectedPath) {
+    const message = `This folder holds "${unexpectedPath}", which is not part of a content package.`;
     const remedy = 'After --output, name a new or empty folder, or move that file away.';
     throw new ContentError([{ file: outputDirectory, message, remedy }]);
   }

@@ -102,8 +102,16 @@ async function createSculpture(
   { objects, quizzes }: ContentSource,
   registerAsset: AssetRegistrar,
 ): Promise<Sculpture<string>> {
-  const { location, photoPath, markerOrigin, suppliedMarkerPath, markerPath, facts, ...fields } =
-    sculpture;
+  const {
+    location,
+    formerId,
+    photoPath,
+    markerOrigin,
+    suppliedMarkerPath,
+    markerPath,
+    facts,
+    ...fields
+  } = sculpture;
   const { id } = sculpture;
   const quiz = quizzes.find(({ sculptureId }) => sculptureId === id);
   return {
@@ -124,7 +132,7 @@ function createObject(
   sculpture: SourceSculpture,
   registerAsset: AssetRegistrar,
 ): CollectibleObject<string> {
-  const { location, modelPath, texturePath, ...fields } = object;
+  const { location, formerId, modelPath, texturePath, ...fields } = object;
   return {
     ...fields,
     model: registerAsset('model', object.id, createModelStep(object)),
@@ -138,7 +146,7 @@ function createObject(
 }
 
 function createSurface(surface: SourceSurface, registerAsset: AssetRegistrar): Surface<string> {
-  const { location, texturePath, ...fields } = surface;
+  const { location, formerId, texturePath, ...fields } = surface;
   return {
     ...fields,
     texture: registerAsset('texture', surface.id, createTextureStep(surface)),

@@ -3,9 +3,8 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
+import cacache from 'cacache';
 import sharp from 'sharp';
-
-import { writeFilesAtomically } from '../write-files';
 
 const PROJECT_DIRECTORY = join(__dirname, '../../..');
 
@@ -36,7 +35,7 @@ function hashJson(value: unknown): string {
   return createHash('sha256').update(JSON.stringify(value)).digest('hex');
 }
 
-function hashFile(path: string): string {
+function computeFileHash(path: string): string {
   return createHash('sha256').update(readFileSync(path)).digest('hex');
 }
 
@@ -45,7 +44,7 @@ function hashStepCode(): string {
     path.endsWith('.ts') ? path : readdirSync(path).map((file) => join(path, file)),
   );
   return hashJson([
-    paths.filter((path) => /(?<!\.test)\.ts$/.test(path)).map(hashFile),
+    paths.filter((path) => /(?<!\.test)\.ts$/.test(path)).map(computeFileHash),
     sharp.versions,
   ]);
 }
@@ -54,29 +53,36 @@ function hashStepCode(): string {
 export class BuildCache {
   private readonly codeHash = hashStepCode();
   private readonly fileHashes = new Map<string, string>();
-  private readonly runsByPath = new Map<string, Promise<void>>();
+  private readonly resultPathsByKey = new Map<string, Promise<string>>();
 
   constructor(private readonly directory: string) {}
 
-  /** Independent of file names, modification times and the machine. */
-  hashInputs({ name, parameters, inputPaths }: BuildStep): string {
-    for (const path of inputPaths) {
-      this.fileHashes.set(path, this.fileHashes.get(path) ?? hashFile(path));
-    }
-    return hashJson([name, parameters, inputPaths.map((path) => this.fileHashes.get(path))]);
+  hashFile(path: string): string {
+    const hash = this.fileHashes.get(path) ?? computeFileHash(path);
+    this.fileHashes.set(path, hash);
+    return hash;
   }
 
-  /** Runs `step` unless its result is stored. */
-  async getResultPath(step: BuildStep): Promise<string> {
-    const path = join(this.directory, hashJson([this.codeHash, this.hashInputs(step)]));
-    if (!this.runsByPath.has(path) && !existsSync(path)) {
-      this.runsByPath.set(
-        path,
-        step.run().then((data) => writeFilesAtomically([{ path, data }])),
-      );
-    }
-    await this.runsByPath.get(path);
+  /** Independent of file names, modification times and the machine. */
+  hashInputs({ name, parameters, inputPaths }: BuildStep): string {
+    return hashJson([name, parameters, inputPaths.map((path) => this.hashFile(path))]);
+  }
+
+  /** Runs `step` unless its result is stored or being computed. */
+  getResultPath(step: BuildStep): Promise<string> {
+    const key = hashJson([this.codeHash, this.hashInputs(step)]);
+    const path = this.resultPathsByKey.get(key) ?? this.findOrStoreResult(key, step);
+    this.resultPathsByKey.set(key, path);
     return path;
+  }
+
+  private async findOrStoreResult(key: string, step: BuildStep): Promise<string> {
+    const entry = await cacache.get.info(this.directory, key);
+    if (entry && existsSync(entry.path)) {
+      return entry.path;
+    }
+    await cacache.put(this.directory, key, await step.run());
+    return this.findOrStoreResult(key, step);
   }
 
   async getResult(step: BuildStep): Promise<Buffer> {

@@ -1,33 +1,29 @@
 import { colorTokens } from '@/constants/colors';
+import type { Localized } from '@/domain/language';
 
-import {
-  drawDivider,
-  drawText,
-  drawWordmark,
-  getBilingualTexts,
-  type Box,
-  type PdfDocument,
-} from './drawing';
-import { MM } from './plaque-size';
+import { drawDivider, drawText, getBilingualTexts, type Box, type PdfDocument } from './drawing';
+import { POINTS_PER_MM } from './plaque-size';
 import type { Plaque } from './print-job';
 
-const SCAN_INSTRUCTION = {
-  de: 'Scanne das Bild mit der App oder gib die Nummer ein.',
-  en: 'Scan the picture with the app, or type the number.',
-};
-const CODE_INSTRUCTION = {
-  de: 'Gib diese Nummer in der App ein.',
-  en: 'Type this number into the app.',
-};
+export interface CaptionMuseum extends Localized<'name'> {
+  logoUri: string | null;
+  appName: string;
+}
 
-const CODE_SIZE = { width: 42 * MM, height: 19 * MM };
-const COLUMN_GAP = 6 * MM;
-const TITLE_ROW_HEIGHT = 42 * MM;
-const TITLE_MARGIN = 4 * MM;
-const INSTRUCTION_ROW_HEIGHT = 18 * MM;
+const DEFAULT_APP_NAME = 'Findling';
+const CODE_SIZE = { width: 42 * POINTS_PER_MM, height: 19 * POINTS_PER_MM };
+const COLUMN_GAP = 6 * POINTS_PER_MM;
+const TITLE_ROW_HEIGHT = 42 * POINTS_PER_MM;
+const TITLE_MARGIN = 5 * POINTS_PER_MM;
+const CREDIT_BOX = { top: 0.5 * POINTS_PER_MM, height: 4 * POINTS_PER_MM };
+const FOOTER_HEIGHT = 18 * POINTS_PER_MM;
+const FOOTER_MARGIN = 3 * POINTS_PER_MM;
+const MUSEUM_COLUMN_RATIO = 0.34;
 
 function drawCode(document: PdfDocument, plaqueCode: string, box: Box): void {
-  document.roundedRect(box.x, box.y, box.width, box.height, 5 * MM).fill(colorTokens.text);
+  document
+    .roundedRect(box.x, box.y, box.width, box.height, 5 * POINTS_PER_MM)
+    .fill(colorTokens.text);
   drawText(
     document,
     [{ text: plaqueCode, font: 'bold', fontSize: 36, color: 'textOnDark', align: 'center' }],
@@ -36,7 +32,25 @@ function drawCode(document: PdfDocument, plaqueCode: string, box: Box): void {
 }
 
 /** Draws everything on a plaque that lies outside the registered marker image. */
-export function drawCaption(document: PdfDocument, plaque: Plaque, { x, y, width }: Box): void {
+export function drawCaption(
+  document: PdfDocument,
+  plaque: Plaque,
+  museum: CaptionMuseum,
+  { x, y, width }: Box,
+): void {
+  drawText(
+    document,
+    [
+      {
+        text: plaque.photoCredit,
+        font: 'regular',
+        fontSize: 7,
+        color: 'textSecondary',
+        align: 'right',
+      },
+    ],
+    { x, y: y + CREDIT_BOX.top, width, height: CREDIT_BOX.height },
+  );
   const [title, translatedTitle = ''] = getBilingualTexts(plaque, 'title');
   const date = getBilingualTexts(plaque, 'date').join(' · ');
   drawText(
@@ -59,22 +73,53 @@ export function drawCaption(document: PdfDocument, plaque: Plaque, { x, y, width
     y: y + (TITLE_ROW_HEIGHT - CODE_SIZE.height) / 2,
   });
 
-  const instruction = plaque.marker ? SCAN_INSTRUCTION : CODE_INSTRUCTION;
-  const instructionBox = { x, y: y + TITLE_ROW_HEIGHT, width, height: INSTRUCTION_ROW_HEIGHT };
-  drawDivider(document, x, instructionBox.y, width);
-  drawWordmark(document, instructionBox, 22);
+  const footerTop = y + TITLE_ROW_HEIGHT;
+  const footerRow = { y: footerTop + FOOTER_MARGIN, height: FOOTER_HEIGHT - 2 * FOOTER_MARGIN };
+  const museumWidth = width * MUSEUM_COLUMN_RATIO;
+  drawDivider(document, x, footerTop, width);
+  drawMuseum(document, museum, { ...footerRow, x, width: museumWidth });
+  drawInstruction(document, plaque, museum.appName || DEFAULT_APP_NAME, {
+    ...footerRow,
+    x: x + museumWidth + COLUMN_GAP,
+    width: width - museumWidth - COLUMN_GAP,
+  });
+}
+
+function drawMuseum(document: PdfDocument, museum: CaptionMuseum, box: Box): void {
+  if (museum.logoUri) {
+    document.image(museum.logoUri, box.x, box.y, {
+      fit: [box.width, box.height],
+      valign: 'center',
+    });
+    return;
+  }
+  const [name, translatedName = ''] = getBilingualTexts(museum, 'name');
   drawText(
     document,
     [
-      { text: instruction.de, font: 'semibold', fontSize: 10, color: 'text', align: 'right' },
-      {
-        text: instruction.en,
-        font: 'regular',
-        fontSize: 10,
-        color: 'textSecondary',
-        align: 'right',
-      },
+      { text: name, font: 'bold', fontSize: 10, color: 'text' },
+      { text: translatedName, font: 'regular', fontSize: 10, color: 'textSecondary' },
     ],
-    instructionBox,
+    box,
+  );
+}
+
+function drawInstruction(document: PdfDocument, plaque: Plaque, appName: string, box: Box): void {
+  const [german, english] = plaque.marker
+    ? [
+        `App „${appName}“: Scanne das Bild oder gib die Nummer ein.`,
+        `“${appName}” app: scan the picture or type the number.`,
+      ]
+    : [
+        `Gib diese Nummer in der App „${appName}“ ein.`,
+        `Type this number into the “${appName}” app.`,
+      ];
+  drawText(
+    document,
+    [
+      { text: german, font: 'semibold', fontSize: 9, color: 'text', align: 'right' },
+      { text: english, font: 'regular', fontSize: 9, color: 'textSecondary', align: 'right' },
+    ],
+    box,
   );
 }

@@ -6,23 +6,23 @@ import {
   type Paragraph,
   type PdfDocument,
 } from './drawing';
-import { MM, PAGE_WIDTH } from './plaque-size';
+import { POINTS_PER_MM, PAGE_WIDTH } from './plaque-size';
 import type { PrintJob } from './print-job';
 
-const MARGIN = 15 * MM;
+const MARGIN = 15 * POINTS_PER_MM;
 const CONTENT_COLUMN = { x: MARGIN, width: PAGE_WIDTH - 2 * MARGIN };
-const TABLE_TOP = 52 * MM;
-const HEADER_ROW_HEIGHT = 10 * MM;
-const ROW_HEIGHT = 18.5 * MM;
-const CELL_PADDING = 1.2 * MM;
-const COLUMN_GAP = 4 * MM;
+const TABLE_TOP = 52 * POINTS_PER_MM;
+const HEADER_ROW_HEIGHT = 10 * POINTS_PER_MM;
+const ROW_HEIGHT = 18.5 * POINTS_PER_MM;
+const CELL_PADDING = 1.2 * POINTS_PER_MM;
+const COLUMN_GAP = 4 * POINTS_PER_MM;
 
 const COLUMNS = [
-  { title: '', width: 6 * MM },
-  { title: 'Objekt · Object', width: 35 * MM },
-  { title: 'Skulptur · Sculpture', width: 74 * MM },
-  { title: 'Raum · Room', width: 30 * MM },
-  { title: 'Nr. · No.', width: 19 * MM },
+  { title: '', width: 6 * POINTS_PER_MM },
+  { title: 'Objekt · Object', width: 35 * POINTS_PER_MM },
+  { title: 'Skulptur · Sculpture', width: 74 * POINTS_PER_MM },
+  { title: 'Raum · Room', width: 30 * POINTS_PER_MM },
+  { title: 'Nr. · No.', width: 19 * POINTS_PER_MM },
 ];
 
 function createBilingualCell([text = '', translatedText = '']: string[]): Paragraph[] {
@@ -43,7 +43,7 @@ function drawRow(document: PdfDocument, cells: Paragraph[][], y: number, height:
 }
 
 function drawHeading(document: PdfDocument, museum: PrintJob['museum']): void {
-  const brandBox = { ...CONTENT_COLUMN, y: 12 * MM, height: 18 * MM };
+  const brandBox = { ...CONTENT_COLUMN, y: 12 * POINTS_PER_MM, height: 18 * POINTS_PER_MM };
   drawWordmark(document, brandBox, 28);
   drawText(
     document,
@@ -64,7 +64,7 @@ function drawHeading(document: PdfDocument, museum: PrintJob['museum']): void {
         color: 'textSecondary',
       },
     ],
-    { ...CONTENT_COLUMN, y: 32 * MM, height: 18 * MM },
+    { ...CONTENT_COLUMN, y: 32 * POINTS_PER_MM, height: 18 * POINTS_PER_MM },
   );
 }
 
@@ -77,17 +77,13 @@ export function drawFrontDeskSheet(document: PdfDocument, job: PrintJob): void {
   ]);
   drawRow(document, headerCells, TABLE_TOP, HEADER_ROW_HEIGHT);
 
-  job.objects.forEach((object, index) => {
-    const plaque = job.plaques.find(({ sculptureId }) => sculptureId === object.sculptureId);
-    if (!plaque) {
-      throw new Error(`sculptureId "${object.sculptureId}" matches no plaque`);
-    }
+  job.hidingPlaces.forEach(({ object, sculpture }, index) => {
     const cells: Paragraph[][] = [
       [{ text: String(index + 1), font: 'regular', fontSize: 11, color: 'textSecondary' }],
       createBilingualCell(getBilingualTexts(object, 'name')),
-      createBilingualCell(getBilingualTexts(plaque, 'title')),
-      createBilingualCell(getBilingualTexts(plaque, 'room')),
-      [{ text: plaque.plaqueCode, font: 'bold', fontSize: 18, color: 'text' }],
+      createBilingualCell(getBilingualTexts(sculpture, 'title')),
+      createBilingualCell(getBilingualTexts(sculpture, 'room')),
+      [{ text: sculpture.plaqueCode, font: 'bold', fontSize: 18, color: 'text' }],
     ];
     drawRow(document, cells, TABLE_TOP + HEADER_ROW_HEIGHT + index * ROW_HEIGHT, ROW_HEIGHT);
   });

@@ -1,12 +1,17 @@
 import { colorTokens } from '@/constants/colors';
 
 import { drawText, getBilingualTexts, type Box, type PdfDocument } from './drawing';
-import { MM } from './plaque-size';
+import { POINTS_PER_MM } from './plaque-size';
 import type { Plaque } from './print-job';
 
-const CROP_MARK_OFFSET = 1.5 * MM;
-const CROP_MARK_END = 6 * MM;
-const SCALE_BAR = { x: 20 * MM, y: 282 * MM, height: 2 * MM, lengthCm: 10 };
+const CROP_MARK_OFFSET = 1.5 * POINTS_PER_MM;
+const CROP_MARK_END = 6 * POINTS_PER_MM;
+const SCALE_BAR = {
+  x: 20 * POINTS_PER_MM,
+  y: 282 * POINTS_PER_MM,
+  height: 2 * POINTS_PER_MM,
+  lengthCm: 10,
+};
 
 export function drawCropMarks(document: PdfDocument, box: Box): void {
   for (const directionX of [-1, 1]) {
@@ -39,7 +44,7 @@ export function drawScaleBar(document: PdfDocument): void {
   document.lineWidth(0.4);
   for (let index = 0; index < lengthCm; index += 1) {
     document
-      .rect(x + index * 10 * MM, y, 10 * MM, height)
+      .rect(x + index * 10 * POINTS_PER_MM, y, 10 * POINTS_PER_MM, height)
       .fillAndStroke(index % 2 === 0 ? colorTokens.text : colorTokens.card, colorTokens.text);
   }
   drawText(
@@ -48,6 +53,11 @@ export function drawScaleBar(document: PdfDocument): void {
       `Mit 100 % drucken: Der Balken misst ${lengthCm} cm.`,
       `Print at 100%: the bar measures ${lengthCm} cm.`,
     ].map((text) => ({ text, font: 'regular', fontSize: 8, color: 'textSecondary' })),
-    { x: x + (lengthCm * 10 + 5) * MM, y: y - 4 * MM, width: 75 * MM, height: height + 8 * MM },
+    {
+      x: x + (lengthCm * 10 + 5) * POINTS_PER_MM,
+      y: y - 4 * POINTS_PER_MM,
+      width: 75 * POINTS_PER_MM,
+      height: height + 8 * POINTS_PER_MM,
+    },
   );
 }

@@ -1,21 +1,25 @@
 import type { ImageSize } from '../markers/gray-image';
 
-/** PDF points in a millimetre. All lengths in this directory are in points unless named otherwise. */
-export const MM = 72 / 25.4;
+/** All lengths in this directory are in PDF points unless named otherwise. */
+export const POINTS_PER_MM = 72 / 25.4;
 
-export const PAGE_WIDTH = 210 * MM;
+export const PAGE_WIDTH = 210 * POINTS_PER_MM;
 
 /** The part of an A4 page that plaques may fill. Crop marks and the scale bar lie outside it. */
-export const PLAQUE_AREA = { top: 14 * MM, width: 190 * MM, height: 254 * MM };
+export const PLAQUE_AREA = {
+  top: 14 * POINTS_PER_MM,
+  width: 190 * POINTS_PER_MM,
+  height: 254 * POINTS_PER_MM,
+};
 
 /** Holds the titles, the code and the instruction. */
-export const CAPTION_HEIGHT = 64 * MM;
+export const CAPTION_HEIGHT = 64 * POINTS_PER_MM;
 
-const MIN_CAPTION_WIDTH = 130 * MM;
+const MIN_CAPTION_WIDTH = 130 * POINTS_PER_MM;
 // Matches a plaque with a marker of the default width.
-const CODE_ONLY_CAPTION_WIDTH = 150 * MM;
-const PADDING = 10 * MM;
-const MIN_PADDING = 5 * MM;
+const CODE_ONLY_CAPTION_WIDTH = 150 * POINTS_PER_MM;
+const PADDING = 10 * POINTS_PER_MM;
+const MIN_PADDING = 5 * POINTS_PER_MM;
 
 export interface Size {
   width: number;
@@ -28,8 +32,8 @@ export interface PlaqueSize extends Size {
 
 /** Rounded down to a millimetre. */
 export function getMaxMarkerWidthCm({ widthPx, heightPx }: ImageSize): number {
-  const maxWidthMm = Math.round((PLAQUE_AREA.width - 2 * MIN_PADDING) / MM);
-  const maxHeightMm = Math.round((PLAQUE_AREA.height - CAPTION_HEIGHT - PADDING) / MM);
+  const maxWidthMm = Math.round((PLAQUE_AREA.width - 2 * MIN_PADDING) / POINTS_PER_MM);
+  const maxHeightMm = Math.round((PLAQUE_AREA.height - CAPTION_HEIGHT - PADDING) / POINTS_PER_MM);
   return Math.floor(Math.min(maxWidthMm, (maxHeightMm * widthPx) / heightPx)) / 10;
 }
 

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import sharp from 'sharp';
 
-import { drawCaption } from './draw-caption';
+import { drawCaption, type CaptionMuseum } from './draw-caption';
 import { drawFrontDeskSheet } from './draw-front-desk-sheet';
 import { drawCropMarks, drawMountingNote, drawScaleBar } from './draw-print-marks';
 import type { PdfDocument } from './drawing';
@@ -11,7 +11,7 @@ import {
   CAPTION_HEIGHT,
   getMaxMarkerWidthCm,
   getPlaqueSize,
-  MM,
+  POINTS_PER_MM,
   PAGE_WIDTH,
   PLAQUE_AREA,
   type Size,
@@ -24,7 +24,7 @@ interface PrintableMarker extends Size {
 
 // 305 dpi.
 const MAX_PIXELS_PER_CM = 120;
-const PLAQUE_GAP = 20 * MM;
+const PLAQUE_GAP = 20 * POINTS_PER_MM;
 
 async function prepareMarker({ sculptureId, marker }: Plaque): Promise<PrintableMarker | null> {
   if (!marker) {
@@ -43,13 +43,14 @@ async function prepareMarker({ sculptureId, marker }: Plaque): Promise<Printable
     .flatten({ background: 'white' })
     .jpeg({ quality: 88 })
     .toBuffer();
-  const width = marker.widthCm * 10 * MM;
+  const width = marker.widthCm * 10 * POINTS_PER_MM;
   return { jpeg, width, height: (width * imageSize.height) / imageSize.width };
 }
 
 function drawPlaque(
   document: PdfDocument,
   plaque: Plaque,
+  museum: CaptionMuseum,
   marker: PrintableMarker | null,
   y: number,
 ): void {
@@ -59,7 +60,7 @@ function drawPlaque(
     const { jpeg, ...markerSize } = marker;
     document.image(jpeg, (PAGE_WIDTH - marker.width) / 2, y + padding, markerSize);
   }
-  drawCaption(document, plaque, {
+  drawCaption(document, plaque, museum, {
     x: box.x + padding,
     y: y + height - CAPTION_HEIGHT,
     width: width - 2 * padding,
@@ -78,6 +79,12 @@ export async function renderPlaques(job: PrintJob): Promise<Buffer> {
     info: { Title: 'Findling plaques' },
   });
 
+  const { logo } = job.museum;
+  // PDFKit reads only PNG and JPEG. It embeds a data URI once, however often it is drawn.
+  const logoUri =
+    logo && `data:image/png;base64,${(await sharp(logo).png().toBuffer()).toString('base64')}`;
+  const museum = { ...job.museum, logoUri };
+
   let y = Infinity;
   for (const plaque of job.plaques) {
     const marker = await prepareMarker(plaque);
@@ -86,10 +93,12 @@ export async function renderPlaques(job: PrintJob): Promise<Buffer> {
       drawScaleBar(document.addPage());
       y = PLAQUE_AREA.top;
     }
-    drawPlaque(document, plaque, marker, y);
+    drawPlaque(document, plaque, museum, marker, y);
     y += height + PLAQUE_GAP;
   }
-  drawFrontDeskSheet(document, job);
+  if (job.hidingPlaces.length > 0) {
+    drawFrontDeskSheet(document, job);
+  }
 
   document.end();
   return buffer(document);

@@ -26,19 +26,26 @@ test('restores every trimmed text', () => {
   );
 });
 
-test.each(['69.140', '007', '12E3', '3.12', '1944-5', '(1950)', 'May 1950', '123456789012'])(
-  'appends a tab to %s, which Excel would convert',
-  (text) => {
-    expect(getWrittenCell(text)).toBe(`${text}\t`);
-  },
-);
+test.each([
+  '69.140',
+  '94.121',
+  '1,5',
+  '007',
+  '12E3',
+  '1944-5',
+  '(1950)',
+  'Mai 50',
+  '5 %',
+  '1:2',
+  '123456789012',
+  'True',
+])('appends a tab to %s, which a spreadsheet program may convert', (text) => {
+  expect(getWrittenCell(text)).toBe(`${text}\t`);
+});
 
-test.each(['1950', '75.27', '83.36.4.1', 'B 585 a-c', '1926-1931', "'Owl'"])(
-  'writes %s as is',
-  (text) => {
-    expect(getWrittenCell(text)).toBe(text);
-  },
-);
+test.each(['1950', 'Owl', "'Owl'"])('writes %s as is', (text) => {
+  expect(getWrittenCell(text)).toBe(text);
+});
 
 test.each([
   ['de-DE', ';'],

@@ -3,25 +3,19 @@ import Papa from 'papaparse';
 // Leading apostrophes belong to the pattern, so that unescaping restores every text exactly.
 const FORMULA_PATTERN = /^['\s]*[=+\-@]/;
 
-const MONTH_NUMBER = '(0?[1-9]|1[0-2])';
-const MONTH_NAME = '(jan|feb|m[aä]r|apr|ma[iy]|ju[nl]|aug|sep|o[ck]t|nov|de[cz])[a-z]*';
-
-// Texts that an English or German Excel reads as a number or date, and then saves differently.
-const CONVERTIBLE_PATTERNS = [
-  /^0\d+([.,]\d+)?$/, // 007
-  /^\d+[.,](\d*0)?$/, // 69.140
-  /^\d{12,}$|^[\d.,]+e[+-]?\d+$/i, // 12E3
-  /^\(\d+\)$/, // (1950), an accountant's negative number
-  new RegExp(`^(${MONTH_NUMBER}[./-]\\d{1,4}|\\d{1,4}[./-]${MONTH_NUMBER})([./-]\\d{1,4})?$`), // 1944-5
-  new RegExp(`^(\\d+[. -]+)?${MONTH_NAME}[\\d,. -]*\\d$`, 'i'), // May 1950
-];
+// Whether a spreadsheet program converts a text depends on the program and its region: "94.121",
+// "3-12", "Mai 50", "5 %". So every text with a digit or a truth value counts as convertible,
+// except a whole number that any program saves unchanged.
+const CONVERTIBLE_PATTERN = /\d|^(true|false|wahr|falsch)$/i;
+const STABLE_NUMBER_PATTERN = /^[1-9]\d{0,8}$/;
 
 /** An apostrophe disarms a formula. A trailing tab, which reading trims, keeps a number as text. */
 function escapeCell(text: string): string {
   if (FORMULA_PATTERN.test(text)) {
     return `'${text}`;
   }
-  return CONVERTIBLE_PATTERNS.some((pattern) => pattern.test(text)) ? `${text}\t` : text;
+  const isConvertible = CONVERTIBLE_PATTERN.test(text) && !STABLE_NUMBER_PATTERN.test(text);
+  return isConvertible && !text.endsWith('\t') ? `${text}\t` : text;
 }
 
 export function unescapeCell(cell: string): string {

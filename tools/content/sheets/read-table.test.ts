@@ -1,8 +1,9 @@
 import { truncateSync } from 'node:fs';
 
+import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 
-import { getFixturePath, writeTestFile } from '../testing/test-files';
+import { getFixturePath, writeTestFile, writeTestWorkbook } from '../testing/test-files';
 import { readTable } from './read-table';
 
 const SCHEMA = { columns: ['id', 'title', 'date'] };
@@ -30,6 +31,7 @@ test.each<[string, Buffer | string]>([
   ['a byte order mark', `\uFEFF${CLEAN_CSV}`],
   ['Windows-1252', iconv.encode(CLEAN_CSV, 'windows-1252')],
   ['UTF-16', iconv.encode(CLEAN_CSV, 'utf-16')],
+  ['HTML', CLEAN_CSV.replace('Der König', '<p><i class=x>Der</i> K&ouml;nig')],
   ['decomposed umlauts', CLEAN_CSV.normalize('NFD')],
   ['mixed line endings', CLEAN_CSV.replace('\n', '\r\n')],
   ['header case and spaces', CLEAN_CSV.replace('id,title,date', ' ID ,Title, DATE')],
@@ -40,6 +42,65 @@ test.each<[string, Buffer | string]>([
   const { records } = await readCsv(data);
 
   expect(records.map(({ cells }) => cells)).toEqual(EXPECTED_CELLS);
+});
+
+test.each([0, 900])('reads a single UTF-8 letter after %i rows of ASCII', async (rowCount) => {
+  const asciiRows = `1,${'Standing Woman '.repeat(20)},\n`.repeat(rowCount);
+
+  const { records } = await readCsv(`id,title,date\n${asciiRows}2,Čapek,\n`);
+
+  expect(records.at(-1)?.cells.title).toBe('Čapek');
+});
+
+test('keeps angle brackets and ampersands that are not HTML', async () => {
+  const { records } = await readCsv('id,title,date\n1,Head <a study> R&D,\n');
+
+  expect(records[0].cells.title).toBe('Head <a study> R&D');
+});
+
+test.each([
+  [12, '0000', '0012'],
+  [69.14, '0.000', '69.140'],
+  [1930, '"um "0', 'um 1930'],
+  [20526, 'dd.mm.yyyy', '12.03.1956'],
+  [123456789012345, 'General', '123456789012345'],
+])('reads %d in the format %s as %s', async (value, format, expectedText) => {
+  const path = await writeTestWorkbook('works.xlsx', [['id'], [{ value, format }]]);
+
+  const { records } = await readTable(path, { columns: ['id'] });
+
+  expect(records[0].cells.id).toBe(expectedText);
+});
+
+test('reads a length exactly, although its format rounds it', async () => {
+  const rows = [['marker_width_cm'], [{ value: 12.5, format: '0' }]];
+
+  const { records } = await readTable(await writeTestWorkbook('works.xlsx', rows), {
+    columns: ['marker_width_cm'],
+  });
+
+  expect(records[0].cells.marker_width_cm).toBe('12.5');
+});
+
+test('keeps the hidden rows of a sheet', async () => {
+  const path = await writeTestWorkbook('works.xlsx', [['id'], ['A'], ['B']], { 2: 'hidden="1"' });
+
+  expect((await readTable(path, { columns: ['id'] })).records).toHaveLength(2);
+});
+
+test('refuses a workbook above 25 MB unpacked', async () => {
+  const archive = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(25_000_001) }, { level: 1 });
+
+  await expect(
+    readTable(writeTestFile('works.xlsx', Buffer.from(archive)), SCHEMA),
+  ).rejects.toThrow('The limit is 25 MB unpacked');
+});
+
+test.each([
+  ['works.ods', 'a LibreOffice spreadsheet'],
+  ['works.XLS', 'an Excel 97–2003 workbook'],
+])('names the format of %s', async (name, expectedName) => {
+  await expect(readTable(writeTestFile(name, ''), SCHEMA)).rejects.toThrow(expectedName);
 });
 
 test('numbers rows as a spreadsheet program does', async () => {
@@ -91,7 +152,10 @@ test.each([
     'row 2\n  The row has more cells',
   ],
   ['an unclosed quotation mark', 'id,title,date\n1,"Owl,1950\n2,Bird,\n', 'row 2\n  A cell opens'],
-  ['binary data', 'PK\x03\x04\0\0workbook.xml', 'This is not a CSV file.'],
+  ['binary data', 'PK\x03\x04\0\0workbook.xml', 'or another binary file, not a CSV file.'],
+  ['XML', '<?xml version="1.0"?>\n<works/>', 'This is an XML file'],
+  ['a web page', '<html><table></table></html>', 'This is a web page'],
+  ['more lines than the limit', '\n'.repeat(1_100_001), 'The file is too large.'],
 ])('names the cause for %s', async (_, data, expectedMessage) => {
   await expect(readCsv(data)).rejects.toThrow(expectedMessage);
 });
@@ -112,5 +176,5 @@ test('refuses a sheet above 20 MB', async () => {
   const path = writeTestFile('works.csv', CLEAN_CSV);
   truncateSync(path, 20_000_001);
 
-  await expect(readTable(path, SCHEMA)).rejects.toThrow('The limit for a sheet is 20 MB.');
+  await expect(readTable(path, SCHEMA)).rejects.toThrow('The limit is 20 MB.');
 });

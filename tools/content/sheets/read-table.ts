@@ -1,10 +1,16 @@
 import { basename } from 'node:path';
 
 import { assertNoProblems, formatCount, formatList, LimitError, type Problem } from '../problem';
+import { cleanCell } from './clean-cell';
+import type { Grid } from './grid';
 import { findHeader, normalizeColumnName } from './header';
-import { readGrid, type Grid } from './read-grid';
+import { readGrid } from './read-grid';
 
 export const MAX_ROW_COUNT = 1000;
+
+const SHEET_LIMITS = { maxMegabytes: 20, maxRowCount: MAX_ROW_COUNT };
+// A number format may round what a cell shows, and a marker's width must be exact.
+const LENGTH_COLUMN_PATTERN = /_cm$/;
 
 export interface TableSchema {
   columns: readonly string[];
@@ -14,15 +20,16 @@ export interface TableSchema {
 export interface TableRecord {
   /** The number that a spreadsheet program shows. */
   rowNumber: number;
-  /** Trimmed text by schema column; empty where the file lacks an optional column. */
+  /** Cleaned text by schema column; empty where the file lacks an optional column. */
   cells: Record<string, string>;
   /** The columns whose cell a workbook stores as a date. */
   dateCellColumns: string[];
 }
 
-export interface Table extends Pick<Grid, 'rows' | 'delimiter'> {
+export interface Table extends Omit<Grid, 'getNumberCell'> {
   file: string;
   headerIndex: number;
+  /** Includes hidden rows: an editor who filters a sheet to find a row has deleted none. */
   records: TableRecord[];
 }
 
@@ -31,62 +38,69 @@ export function findColumnIndex(header: string[], column: string): number {
 }
 
 /** Rejects with a ContentError when the file's structure leaves the meaning of a cell open. */
-export async function readTable(path: string, schema: TableSchema): Promise<Table> {
-  const grid = await readGrid(path, schema.columns);
+export async function readTable(
+  path: string,
+  schema: TableSchema,
+  { maxMegabytes, maxRowCount } = SHEET_LIMITS,
+): Promise<Table> {
+  const file = basename(path);
+  const grid = await readGrid(path, schema.columns, maxMegabytes);
   const headerIndex = findHeader(grid.rows, schema.columns).rowIndex;
-  const records = getRecords(grid, headerIndex, schema);
-  const table = { ...grid, file: basename(path), headerIndex, records };
+  const header = grid.rows[headerIndex] ?? [];
+  assertNoProblems(checkHeader(file, header, headerIndex + 1, schema));
 
-  assertNoProblems(checkHeader(table, schema));
-  if (records.length > MAX_ROW_COUNT) {
-    const message = `The sheet has ${formatCount(records.length, 'row')}. The limit is ${formatCount(MAX_ROW_COUNT, 'row')}.`;
+  const rowIndexes = [...grid.rows.keys()].filter(
+    (rowIndex) => rowIndex > headerIndex && isRecordRow(grid.rows[rowIndex], header),
+  );
+  if (rowIndexes.length > maxRowCount) {
+    const message = `The sheet has ${formatCount(rowIndexes.length, 'row')}. The limit is ${formatCount(maxRowCount, 'row')}.`;
     const remedy = 'Keep only the rows for the works on display.';
-    throw new LimitError([{ file: table.file, message, remedy }]);
+    throw new LimitError([{ file, message, remedy }]);
   }
+
+  const columnIndexes = new Map(
+    schema.columns.map((column) => [column, findColumnIndex(header, column)]),
+  );
+  const records = rowIndexes.map((rowIndex) => createRecord(grid, rowIndex, columnIndexes));
+  const table = { ...grid, file, headerIndex, records };
   assertNoProblems(checkRowLengths(table));
   return table;
 }
 
-// Text pasted from web pages and PDFs brings zero-width spaces and decomposed umlauts.
-function cleanCell(cell = ''): string {
-  return cell
-    .replace(/[\u200B\uFEFF]/g, '')
-    .normalize('NFC')
-    .trim();
+/** False for an empty row and for the header, which some exports repeat on each page. */
+function isRecordRow(cells: string[], header: string[]): boolean {
+  return (
+    cells.some((cell) => cleanCell(cell)) &&
+    header.some((name, index) => cleanCell(name) !== cleanCell(cells[index]))
+  );
 }
 
-function getRecords(
-  { rows, isDateCell }: Grid,
-  headerIndex: number,
-  { columns }: TableSchema,
-): TableRecord[] {
-  const header = rows[headerIndex] ?? [];
-  const columnIndexes = columns.map((column) => findColumnIndex(header, column));
-  return rows.flatMap((cells, rowIndex) => {
-    const isEmpty = !cells.some((cell) => cleanCell(cell));
-    const isHeader = header.every((name, index) => cleanCell(name) === cleanCell(cells[index]));
-    if (rowIndex < headerIndex || isHeader || isEmpty) {
-      return [];
+function createRecord(
+  { rows, getNumberCell }: Grid,
+  rowIndex: number,
+  columnIndexes: Map<string, number>,
+): TableRecord {
+  const record: TableRecord = { rowNumber: rowIndex + 1, cells: {}, dateCellColumns: [] };
+  for (const [column, columnIndex] of columnIndexes) {
+    const numberCell = columnIndex >= 0 ? getNumberCell(rowIndex, columnIndex) : undefined;
+    record.cells[column] =
+      numberCell && LENGTH_COLUMN_PATTERN.test(column)
+        ? String(numberCell.value)
+        : cleanCell(rows[rowIndex][columnIndex]);
+    if (numberCell?.isDate) {
+      record.dateCellColumns.push(column);
     }
-    const entries = columns.map((column, index) => [
-      column,
-      cleanCell(cells[columnIndexes[index]]),
-    ]);
-    const dateCellColumns = columns.filter((_, index) =>
-      isDateCell(rowIndex, columnIndexes[index]),
-    );
-    return { rowNumber: rowIndex + 1, cells: Object.fromEntries(entries), dateCellColumns };
-  });
+  }
+  return record;
 }
 
-function checkHeader({ file, rows, headerIndex }: Table, schema: TableSchema): Problem[] {
-  const names = (rows[headerIndex] ?? []).map((name) => cleanCell(name)).filter(Boolean);
+function checkHeader(file: string, header: string[], row: number, schema: TableSchema): Problem[] {
+  const names = header.map((name) => cleanCell(name)).filter(Boolean);
   if (names.length === 0) {
     const remedy = `Start it with a row of column names: ${formatList(schema.columns, 'conjunction')}.`;
     return [{ file, message: 'The sheet is empty.', remedy }];
   }
 
-  const row = headerIndex + 1;
   const countOccurrences = (column: string): number =>
     names.filter((name) => normalizeColumnName(name) === normalizeColumnName(column)).length;
   const problems: Problem[] = schema.columns
@@ -113,14 +127,17 @@ function checkHeader({ file, rows, headerIndex }: Table, schema: TableSchema): P
   return problems;
 }
 
-function checkRowLengths({ file, rows, headerIndex, records, delimiter }: Table): Problem[] {
+function checkRowLengths({ file, rows, headerIndex, records, format }: Table): Problem[] {
+  if (format.type === 'workbook') {
+    return [];
+  }
   const columnCount = rows[headerIndex].length;
   const hasExtraCells = ({ rowNumber }: TableRecord): boolean =>
-    delimiter !== null && rows[rowNumber - 1].slice(columnCount).some((cell) => cleanCell(cell));
+    rows[rowNumber - 1].slice(columnCount).some((cell) => cleanCell(cell));
   return records.filter(hasExtraCells).map(({ rowNumber }) => ({
     file,
     row: rowNumber,
     message: `The row has more cells than the ${formatCount(columnCount, 'column')} of the sheet, so its texts may have slipped into the wrong columns.`,
-    remedy: `Open the file in a text editor and put quotation marks directly around each text that contains ${JSON.stringify(delimiter)}.`,
+    remedy: `Open the file in a text editor and put quotation marks directly around each text that contains ${JSON.stringify(format.delimiter)}.`,
   }));
 }

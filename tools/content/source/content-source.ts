@@ -10,11 +10,17 @@ export interface SourceRow {
   location: ProblemLocation;
 }
 
+export interface IdentifiedRow extends SourceRow {
+  id: string;
+  /** An id, `NO_FORMER_ID` or an empty string. */
+  formerId: string;
+}
+
 type MarkerOrigin = 'generated' | 'supplied' | 'none';
 
 export interface SourceSculpture
-  extends SourceRow, Localized<'title' | 'date' | 'room' | 'altText' | 'material'> {
-  id: string;
+  extends IdentifiedRow, Localized<'title' | 'date' | 'room' | 'altText' | 'material'> {
+  isOnDisplay: boolean;
   dimensions: string;
   shapeIds: string[];
   photoPath: string;
@@ -26,8 +32,7 @@ export interface SourceSculpture
   facts: Localized<'text'>[];
 }
 
-export interface SourceObject extends SourceRow, Localized<'name' | 'hint' | 'clue'> {
-  id: string;
+export interface SourceObject extends IdentifiedRow, Localized<'name' | 'hint' | 'clue'> {
   defaultOrder: number;
   kind: ObjectKind;
   modelPath: string;
@@ -44,8 +49,7 @@ export interface SourceQuiz extends SourceRow, Localized<'question' | 'explanati
   correctIndex: number;
 }
 
-export interface SourceSurface extends SourceRow, Localized<'name'> {
-  id: string;
+export interface SourceSurface extends IdentifiedRow, Localized<'name'> {
   texturePath: string;
   finish: Finish;
 }

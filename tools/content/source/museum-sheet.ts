@@ -1,14 +1,30 @@
 import { LANGUAGES, type Language, type Localized } from '@/domain/language';
 
 import type { Problem } from '../problem';
-import type { SourceMuseum, SourcePicture, SourceRow } from './content-source';
+import type { SourceMuseum, SourcePicture, SourceRow, SourceSculpture } from './content-source';
 import type { RowReader } from './row-reader';
+import { isSampleCollection, SAMPLE_TEXT_PATTERN } from './sample-collection';
 import { findDuplicates, type ParsedSheet } from './sheet-rules';
 
 export const REQUIRED_MUSEUM_KEYS = ['name', 'about', 'imprint', 'accessibility'] as const;
 const OPTIONAL_TEXT_KEYS = ['artist_name', 'artist_about'] as const;
 const PICTURE_KEYS = ['artist_photo', 'logo'] as const;
-const MUSEUM_KEYS = [...REQUIRED_MUSEUM_KEYS, ...OPTIONAL_TEXT_KEYS, ...PICTURE_KEYS];
+const SETTING_KEYS = ['app_name', 'application_id'] as const;
+export const MUSEUM_KEYS = [
+  ...REQUIRED_MUSEUM_KEYS,
+  ...OPTIONAL_TEXT_KEYS,
+  ...PICTURE_KEYS,
+  ...SETTING_KEYS,
+];
+
+// Both stores allow 30 characters for an app's name.
+const MAX_LENGTHS_BY_KEY: Partial<Record<MuseumKey, number>> = {
+  name: 150,
+  artist_name: 100,
+  app_name: 30,
+};
+// What Android and iOS both accept.
+const APPLICATION_ID_PATTERN = /^[a-z][a-z0-9]*(\.[a-z][a-z0-9]*)+$/i;
 
 type MuseumKey = (typeof MUSEUM_KEYS)[number];
 
@@ -16,6 +32,7 @@ interface MuseumEntry extends SourceRow {
   key: MuseumKey | undefined;
   text?: Record<Language, string>;
   picture?: SourcePicture;
+  setting?: string;
 }
 
 export function parseMuseumEntry(row: RowReader): MuseumEntry {
@@ -27,18 +44,37 @@ export function parseMuseumEntry(row: RowReader): MuseumEntry {
   if (filledColumns.length === 0 && !REQUIRED_MUSEUM_KEYS.some((required) => required === key)) {
     return entry;
   }
-  return PICTURE_KEYS.some((pictureKey) => pictureKey === key)
-    ? { ...entry, picture: parsePicture(row, filledColumns) }
-    : { ...entry, text: row.readTranslations('text') };
+  const maxLength = (key && MAX_LENGTHS_BY_KEY[key]) ?? Infinity;
+  filledColumns.forEach((column) => row.checkLength(column, maxLength));
+
+  if (PICTURE_KEYS.some((pictureKey) => pictureKey === key)) {
+    const column = getValueColumn(row, filledColumns);
+    const path = row.readFilePath(column, 'photos');
+    return { ...entry, picture: { location: { ...row.location, column }, path } };
+  }
+  if (SETTING_KEYS.some((settingKey) => settingKey === key)) {
+    return { ...entry, setting: parseSetting(row, key, getValueColumn(row, filledColumns)) };
+  }
+  return { ...entry, text: row.readTranslations('text') };
 }
 
-/** A picture has no language, so its file name may be in either text column or in both. */
-function parsePicture(row: RowReader, [column, otherColumn]: string[]): SourcePicture {
+/** A picture or setting has no language, so it may stand in either text column or in both. */
+function getValueColumn(row: RowReader, [column, otherColumn]: string[]): string {
   if (otherColumn && row.getCell(otherColumn) !== row.getCell(column)) {
-    const message = 'Both languages show the same picture.';
-    row.reportProblem(otherColumn, message, 'Enter the same file name, or leave this cell empty.');
+    const message = 'This is the same in both languages.';
+    row.reportProblem(otherColumn, message, 'Enter the same text, or leave this cell empty.');
   }
-  return { location: { ...row.location, column }, path: row.readFilePath(column, 'photos') };
+  return column;
+}
+
+function parseSetting(row: RowReader, key: MuseumKey | undefined, column: string): string {
+  const text = row.getCell(column).replace(/\s+/g, ' ');
+  if (key === 'application_id' && !APPLICATION_ID_PATTERN.test(text)) {
+    const remedy =
+      'Enter your web address reversed, in letters, digits and dots, such as de.stadtmuseum.findling.';
+    row.reportProblem(column, `The app stores do not accept "${text}".`, remedy);
+  }
+  return text;
 }
 
 export function checkMuseumEntries({ file, rows }: ParsedSheet<MuseumEntry>): Problem[] {
@@ -59,6 +95,30 @@ export function checkMuseumEntries({ file, rows }: ParsedSheet<MuseumEntry>): Pr
   ];
 }
 
+/** `sculptures` is undefined when their sheet is unreadable. */
+export function findSampleTexts(
+  { rows }: ParsedSheet<MuseumEntry>,
+  sculptures: SourceSculpture[] | undefined,
+): Problem[] {
+  if (!sculptures || isSampleCollection(sculptures)) {
+    return [];
+  }
+  return rows.flatMap(({ location, key, text }) =>
+    LANGUAGES.flatMap((language) => {
+      const phrase = text?.[language].match(SAMPLE_TEXT_PATTERN)?.[0];
+      if (!phrase) {
+        return [];
+      }
+      return {
+        ...location,
+        column: `text_${language}`,
+        message: `The text for "${key}" is still the sample's: it says "${phrase}".`,
+        remedy: "Replace it with your museum's own.",
+      };
+    }),
+  );
+}
+
 export function createMuseum(entries: MuseumEntry[]): SourceMuseum {
   const findEntry = (key: MuseumKey): MuseumEntry | undefined =>
     entries.find((entry) => entry.key === key);
@@ -75,5 +135,7 @@ export function createMuseum(entries: MuseumEntry[]): SourceMuseum {
     ...getTexts('artistAbout', 'artist_about'),
     artistPhoto: findEntry('artist_photo')?.picture ?? null,
     logo: findEntry('logo')?.picture ?? null,
+    appName: findEntry('app_name')?.setting ?? '',
+    applicationId: findEntry('application_id')?.setting ?? '',
   };
 }

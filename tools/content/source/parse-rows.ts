@@ -1,8 +1,16 @@
 import { FINISHES, OBJECT_COUNT, OBJECT_KINDS, type PhotoRegion } from '@/domain/content';
 import { LANGUAGES } from '@/domain/language';
 
-import type { SourceObject, SourceQuiz, SourceSculpture, SourceSurface } from './content-source';
+import type {
+  IdentifiedRow,
+  SourceObject,
+  SourceQuiz,
+  SourceSculpture,
+  SourceSurface,
+} from './content-source';
+import { NO_FORMER_ID } from './row-ids';
 import type { RowReader } from './row-reader';
+import { MOVE_OBJECT_REMEDY } from './sheet-rules';
 import { ANSWER_FIELDS, FACT_FIELDS, PHOTO_REGION_COLUMNS } from './sheet-schemas';
 import { findMatchingNames } from './source-files';
 
@@ -14,13 +22,23 @@ const OBJECT_SIZE_RANGE_CM = { min: 2, max: 99 };
 const PHOTO_RADIUS_RANGE_PERCENT = { min: 1, max: 50 };
 const MIN_ANSWER_COUNT = 3;
 
-export function parseSculpture(row: RowReader): SourceSculpture {
+function parseIds(row: RowReader, remedyIfEmpty: string): IdentifiedRow {
+  const formerId = row.readText('former_id');
   return {
     location: row.location,
-    id: row.readText('id', 'Enter the inventory number.'),
+    id: row.readText('id', remedyIfEmpty),
+    formerId: formerId.toLowerCase() === NO_FORMER_ID ? NO_FORMER_ID : formerId,
+  };
+}
+
+export function parseSculpture(row: RowReader): SourceSculpture {
+  const isOnDisplay = row.readBoolean('on_display', true);
+  return {
+    ...parseIds(row, 'Enter the inventory number.'),
+    isOnDisplay,
     ...row.readLocalized('title'),
     ...row.readLocalized('date'),
-    ...row.readLocalized('room'),
+    ...(isOnDisplay ? row.readLocalized('room') : { roomDe: '', roomEn: '' }),
     ...row.readLocalized('material'),
     dimensions: row.readText('dimensions'),
     shapeIds: row
@@ -56,14 +74,18 @@ function parseMarker(row: RowReader): Pick<SourceSculpture, 'markerOrigin' | 'su
 }
 
 /** `sculptureIds` is undefined when the sculptures sheet is unreadable, and then any id passes. */
-function parseSculptureId(row: RowReader, sculptureIds: string[] | undefined): string {
-  const remedy = 'Copy the id from the sculptures sheet.';
-  const id = row.readText('sculpture_id', remedy);
+function parseSculptureId(
+  row: RowReader,
+  sculptureIds: string[] | undefined,
+  remedyIfGone: string,
+): string {
+  const id = row.readText('sculpture_id', 'Copy the id from the sculptures sheet.');
   if (!id || !sculptureIds) {
     return id;
   }
   const matches = findMatchingNames(sculptureIds, id);
   if (matches.length !== 1) {
+    const remedy = `Copy the id from the sculptures sheet. If that work has gone, ${remedyIfGone}`;
     row.reportProblem('sculpture_id', `No sculpture has the id "${id}".`, remedy);
     return '';
   }
@@ -72,15 +94,14 @@ function parseSculptureId(row: RowReader, sculptureIds: string[] | undefined): s
 
 export function parseObject(row: RowReader, sculptureIds: string[] | undefined): SourceObject {
   return {
-    location: row.location,
-    id: row.readText('id', 'Enter a short name, such as "spoon".'),
+    ...parseIds(row, 'Enter a short name, such as "spoon".'),
     defaultOrder: row.readInteger('default_order', { min: 1, max: OBJECT_COUNT }),
     ...row.readLocalized('name'),
     kind: row.readChoice('kind', OBJECT_KINDS) ?? 'everyday',
     modelPath: row.readFilePath('model', 'models'),
     ...parseMaterial(row),
     sizeM: row.readLength('size_cm', OBJECT_SIZE_RANGE_CM),
-    sculptureId: parseSculptureId(row, sculptureIds),
+    sculptureId: parseSculptureId(row, sculptureIds, MOVE_OBJECT_REMEDY),
     ...row.readLocalized('hint'),
     ...row.readLocalized('clue'),
     photoRegion: parsePhotoRegion(row),
@@ -100,8 +121,7 @@ function parsePhotoRegion(row: RowReader): PhotoRegion | null {
 
 export function parseSurface(row: RowReader): SourceSurface {
   return {
-    location: row.location,
-    id: row.readText('id', 'Enter a short name, such as "bronze".'),
+    ...parseIds(row, 'Enter a short name, such as "bronze".'),
     ...row.readLocalized('name'),
     ...parseMaterial(row),
   };
@@ -115,7 +135,7 @@ function parseMaterial(row: RowReader): Pick<SourceSurface, 'texturePath' | 'fin
 }
 
 export function parseQuiz(row: RowReader, sculptureIds: string[] | undefined): SourceQuiz {
-  const sculptureId = parseSculptureId(row, sculptureIds);
+  const sculptureId = parseSculptureId(row, sculptureIds, 'delete this row.');
   const question = row.readLocalized('question');
   const answers = ANSWER_FIELDS.map((field) => row.readTranslations(field)).filter(
     (answer, index) => index < MIN_ANSWER_COUNT || answer.de || answer.en,

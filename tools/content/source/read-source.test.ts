@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { buildSheets, writeSheets, type SheetRow, type Sheets } from '../testing/synthetic-source';
@@ -46,6 +46,7 @@ test.each<[SheetName, string, string, string]>([
   ['sculptures', 'marker', 'owl.jpg', 'There is no file "owl.jpg" in the folder "markers".'],
   ['sculptures', 'marker_width_cm', '0,15', '"0,15" is not a plausible size in centimetres.'],
   ['sculptures', 'marker_width_cm', '150', '"150" is not a plausible size in centimetres.'],
+  ['sculptures', 'on_display', 'maybe', '"maybe" is not one of the choices.'],
   ['objects', 'default_order', '1', '"1" is already used in row 2.'],
   ['objects', 'default_order', '13', '"13" is not possible here.'],
   ['objects', 'kind', 'plastic', '"plastic" is not one of the choices.'],
@@ -61,6 +62,77 @@ test.each<[SheetName, string, string, string]>([
   const row = buildSheets()[sheetName].length + 1;
   expect(problems).toEqual([
     { file: `${sheetName}.csv`, row, column, message, remedy: expect.any(String) },
+  ]);
+});
+
+test.each<[SheetName, string, number]>([
+  ['objects', 'hint_en', 200],
+  ['sculptures', 'fact_2_de', 1000],
+  ['quizzes', 'answer_3_en', 150],
+])('limits %s, %s to %i characters', async (sheetName, column, maxLength) => {
+  const { problems } = await readWithLastRow(sheetName, { [column]: 'a'.repeat(maxLength + 1) });
+
+  expect(problems).toMatchObject([
+    { column, message: expect.stringContaining(`The limit is ${maxLength.toLocaleString('en')}.`) },
+  ]);
+});
+
+test('says what to do when a sculpture that hides an object leaves the display', async () => {
+  const sheets = buildSheets();
+  sheets.sculptures[0].on_display = 'no';
+
+  expect((await readSheets(sheets)).problems).toMatchObject([
+    { file: 'objects.csv', row: 2, remedy: expect.stringContaining('at another sculpture') },
+  ]);
+});
+
+test('does not count a sculpture that is not on display towards 100 markers', async () => {
+  const sheets = buildSheets(101, 101);
+  sheets.sculptures[100].on_display = 'no';
+
+  expect((await readSheets(sheets)).problems).toEqual([]);
+});
+
+test("refuses a text of the sample in a museum's source", async () => {
+  const text = 'This statement belongs to the sample collection. Contact: Jo';
+
+  expect((await readWithLastRow('museum', { text_en: text })).problems).toMatchObject([
+    { column: 'text_en', message: expect.stringContaining("still the sample's") },
+  ]);
+});
+
+describe('app settings', () => {
+  function readWithSetting(key: string, text: string) {
+    const sheets = buildSheets();
+    sheets.museum.push({ key, text_en: text });
+    return readSheets(sheets);
+  }
+
+  test.each([
+    ['app_name', 'appName', 'Moore Hunt'],
+    ['application_id', 'applicationId', 'de.stadtmuseum.findling'],
+  ])('reads %s from either language', async (key, field, text) => {
+    expect(await readWithSetting(key, text)).toMatchObject({
+      problems: [],
+      source: { museum: { [field]: text } },
+    });
+  });
+
+  test.each([
+    ['app_name', 'a'.repeat(31)],
+    ['application_id', 'de.stadt-museum.app'],
+    ['application_id', 'findling'],
+  ])('refuses the %s "%s"', async (key, text) => {
+    expect((await readWithSetting(key, text)).problems).toMatchObject([{ column: 'text_en' }]);
+  });
+});
+
+test('names the format of a sheet that it cannot read', async () => {
+  await readSheets(buildSheets());
+  renameSync(join(directory, 'museum.csv'), join(directory, 'museum.ods'));
+
+  expect((await readSource(directory)).problems).toMatchObject([
+    { file: 'museum.ods', message: expect.stringContaining('LibreOffice') },
   ]);
 });
 

@@ -2,11 +2,16 @@ import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 
 import { ContentError, formatList, LimitError, type Problem } from '../problem';
-import { findDamagedCells } from '../sheets/damaged-cells';
+import { findCorruptCells } from '../sheets/corrupt-cells';
 import { normalizeColumnName } from '../sheets/header';
 import { findColumnIndex, readTable, type Table, type TableSchema } from '../sheets/read-table';
 import type { ContentSource } from './content-source';
-import { checkMuseumEntries, createMuseum, parseMuseumEntry } from './museum-sheet';
+import {
+  checkMuseumEntries,
+  createMuseum,
+  findSampleTexts,
+  parseMuseumEntry,
+} from './museum-sheet';
 import { parseObject, parseQuiz, parseSculpture, parseSurface } from './parse-rows';
 import { checkRooms, parseRoom } from './rooms-sheet';
 import { RowReader } from './row-reader';
@@ -55,7 +60,7 @@ export async function readSource(sourceDirectory: string): Promise<SourceResult>
       const rows = table.records.map((record) => parseRow(new RowReader(record, context)));
       problems.push(
         ...findMisnamedColumns(table, schema),
-        ...findDamagedCells(table, DATE_COLUMNS),
+        ...findCorruptCells(table, DATE_COLUMNS),
         ...checkSheet({ file: table.file, rows }),
       );
       return rows;
@@ -73,7 +78,7 @@ export async function readSource(sourceDirectory: string): Promise<SourceResult>
   const objects = await parseSheet(
     'objects',
     (row) => parseObject(row, sculptureIds),
-    checkObjects,
+    (sheet) => checkObjects(sheet, sculptures ?? []),
   );
   const quizzes = await parseSheet(
     'quizzes',
@@ -84,7 +89,10 @@ export async function readSource(sourceDirectory: string): Promise<SourceResult>
   const rooms = findSheetPath(sourceDirectory, 'rooms')
     ? await parseSheet('rooms', parseRoom, (sheet) => checkRooms(sheet, sculptures ?? []))
     : [];
-  const museumEntries = await parseSheet('museum', parseMuseumEntry, checkMuseumEntries);
+  const museumEntries = await parseSheet('museum', parseMuseumEntry, (sheet) => [
+    ...checkMuseumEntries(sheet),
+    ...findSampleTexts(sheet, sculptures),
+  ]);
   const resolved = sculptures && objects && resolveShapeIds(sculptures, objects);
   problems.push(...(resolved?.problems ?? []));
 
@@ -102,7 +110,7 @@ export async function readSource(sourceDirectory: string): Promise<SourceResult>
 function getSheetPath(sourceDirectory: string, sheetName: SheetName): string {
   const path = findSheetPath(sourceDirectory, sheetName);
   if (!path) {
-    const remedy = `Add ${sheetName}.csv or ${sheetName}.xlsx. The sample collection has one to copy.`;
+    const remedy = `Add ${sheetName}.csv or ${sheetName}.xlsx. The command "init" makes empty sheets in a new folder.`;
     throw new ContentError([
       { file: `${sheetName}.csv`, message: 'The sheet is missing.', remedy },
     ]);

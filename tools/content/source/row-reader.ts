@@ -2,12 +2,15 @@ import { parse } from 'node:path/posix';
 
 import { LANGUAGES, type Language, type Localized } from '@/domain/language';
 
-import { formatList, type Problem, type ProblemLocation } from '../problem';
+import { formatCount, formatList, type Problem, type ProblemLocation } from '../problem';
 import { unescapeCell } from '../sheets/csv';
 import type { TableRecord, TableSchema } from '../sheets/read-table';
+import { getMaxTextLength } from './sheet-schemas';
 import { findMatchingNames, type MediaDirectory, type MediaIndex } from './source-files';
 
 const LANGUAGE_NAMES: Record<Language, string> = { de: 'German', en: 'English' };
+const YES_PATTERN = /^(yes|y|ja|j|true|wahr|1|x)$/i;
+const NO_PATTERN = /^(no|n|nein|false|falsch|0)$/i;
 
 interface SheetContext {
   file: string;
@@ -50,7 +53,25 @@ export class RowReader {
     if (!text && !this.context.schema.optionalColumns?.includes(column)) {
       this.reportProblem(column, 'The cell is empty.', remedyIfEmpty);
     }
+    this.checkLength(column, getMaxTextLength(column));
     return text;
+  }
+
+  checkLength(column: string, maxLength: number): void {
+    const { length } = [...this.getCell(column)];
+    if (length > maxLength) {
+      const message = `The text has ${formatCount(length, 'character')}. The limit is ${maxLength.toLocaleString('en')}.`;
+      this.reportProblem(column, message, 'Shorten it, so that it fits on a phone.');
+    }
+  }
+
+  /** Reads yes or no, as people and spreadsheet programs write them in either language. */
+  readBoolean(column: string, valueIfEmpty: boolean): boolean {
+    const text = this.getCell(column);
+    if (text && !YES_PATTERN.test(text) && !NO_PATTERN.test(text)) {
+      this.reportProblem(column, `"${text}" is not one of the choices.`, 'Enter "yes" or "no".');
+    }
+    return YES_PATTERN.test(text) || (valueIfEmpty && !NO_PATTERN.test(text));
   }
 
   /** An optional field may be empty in both languages, but not in one. */

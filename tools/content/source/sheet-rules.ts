@@ -1,4 +1,4 @@
-import { OBJECT_COUNT } from '@/domain/content';
+import { findById, OBJECT_COUNT } from '@/domain/content';
 
 import { formatCount, type Problem } from '../problem';
 import type {
@@ -14,6 +14,10 @@ import { findMatchingNames } from './source-files';
 
 /** ARKit's guidance for one set of detection images. */
 export const MAX_MARKER_COUNT = 100;
+
+/** Completes a sentence. */
+export const MOVE_OBJECT_REMEDY =
+  'hide the object at another sculpture: change its sculpture_id, hint, clue and photo_ cells, and add a quiz for that sculpture. Visitors keep what they have found.';
 
 export interface ParsedSheet<Row> {
   file: string;
@@ -39,9 +43,13 @@ export function findDuplicates<Row extends SourceRow>(
   });
 }
 
+export function needsMarker({ isOnDisplay, markerOrigin }: SourceSculpture): boolean {
+  return isOnDisplay && markerOrigin !== 'none';
+}
+
 export function checkSculptures({ rows }: ParsedSheet<SourceSculpture>): Problem[] {
   const problems = findDuplicates(rows, 'id', 'id', 'Give each sculpture its own id.');
-  const rowsWithMarker = rows.filter((row) => row.markerOrigin !== 'none');
+  const rowsWithMarker = rows.filter(needsMarker);
   const excessCount = rowsWithMarker.length - MAX_MARKER_COUNT;
   if (excessCount > 0) {
     problems.push({
@@ -54,12 +62,23 @@ export function checkSculptures({ rows }: ParsedSheet<SourceSculpture>): Problem
   return problems;
 }
 
-export function checkObjects({ file, rows }: ParsedSheet<SourceObject>): Problem[] {
+export function checkObjects(
+  { file, rows }: ParsedSheet<SourceObject>,
+  sculptures: SourceSculpture[],
+): Problem[] {
   const orderRemedy = `Use each number from 1 to ${OBJECT_COUNT} once.`;
   const problems = [
     ...findDuplicates(rows, 'id', 'id', 'Give each object its own id.'),
     ...findDuplicates(rows, 'defaultOrder', 'default_order', orderRemedy),
     ...findDuplicates(rows, 'sculptureId', 'sculpture_id', 'Hide only one object at a sculpture.'),
+    ...rows
+      .filter(({ sculptureId }) => findById(sculptures, sculptureId)?.isOnDisplay === false)
+      .map(({ location, sculptureId }) => ({
+        ...location,
+        column: 'sculpture_id',
+        message: `The sculpture "${sculptureId}" is not on display, so nobody could find this object.`,
+        remedy: `While it is away, ${MOVE_OBJECT_REMEDY}`,
+      })),
   ];
   if (rows.length !== OBJECT_COUNT) {
     const difference = formatCount(Math.abs(rows.length - OBJECT_COUNT), 'row');

@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/domain/language';
 
 import type { TableSchema } from '../sheets/read-table';
 
-// Format version 1. Museums' files depend on these names: add optional columns, rename none.
+// Museums' files depend on these names: add optional columns, rename none.
 
 export const FACT_FIELDS = ['fact_1', 'fact_2', 'fact_3', 'fact_4'];
 export const ANSWER_FIELDS = ['answer_1', 'answer_2', 'answer_3', 'answer_4'];
@@ -19,7 +19,36 @@ export const PLAN_COLUMNS = ['plan', 'plan_x', 'plan_y', 'plan_width', 'plan_hei
 const LABEL_COLUMNS = [...expandLanguages('material'), 'dimensions', 'shapes'];
 
 /** A version 1 source may have a column of its own with a similar name, such as "material". */
-export const COLUMNS_ADDED_AFTER_VERSION_1 = [...LABEL_COLUMNS, ...PHOTO_REGION_COLUMNS];
+export const COLUMNS_ADDED_AFTER_VERSION_1 = [
+  ...LABEL_COLUMNS,
+  ...PHOTO_REGION_COLUMNS,
+  'on_display',
+  'former_id',
+];
+
+// By column name without its number and language. `text` is the museum sheet's.
+const MAX_TEXT_LENGTHS: Partial<Record<string, number>> = {
+  id: 100,
+  title: 300,
+  date: 100,
+  room: 60,
+  material: 200,
+  dimensions: 300,
+  photo_credit: 300,
+  alt_text: 600,
+  fact: 1000,
+  name: 60,
+  hint: 200,
+  clue: 100,
+  question: 250,
+  answer: 150,
+  explanation: 500,
+  text: 30_000,
+};
+
+export function getMaxTextLength(column: string): number {
+  return MAX_TEXT_LENGTHS[column.replace(/(_\d)?_(de|en)$/, '')] ?? Infinity;
+}
 
 export const SHEET_SCHEMAS = {
   sculptures: {
@@ -33,6 +62,8 @@ export const SHEET_SCHEMAS = {
       'marker_width_cm',
       ...expandLanguages(...FACT_FIELDS),
       ...LABEL_COLUMNS,
+      'on_display',
+      'former_id',
     ],
     optionalColumns: [
       ...expandLanguages('date', 'room', 'alt_text', 'fact_3', 'fact_4'),
@@ -40,6 +71,8 @@ export const SHEET_SCHEMAS = {
       'marker',
       'marker_width_cm',
       ...LABEL_COLUMNS,
+      'on_display',
+      'former_id',
     ],
   },
   objects: {
@@ -55,8 +88,9 @@ export const SHEET_SCHEMAS = {
       'sculpture_id',
       ...expandLanguages('hint', 'clue'),
       ...PHOTO_REGION_COLUMNS,
+      'former_id',
     ],
-    optionalColumns: PHOTO_REGION_COLUMNS,
+    optionalColumns: [...PHOTO_REGION_COLUMNS, 'former_id'],
   },
   quizzes: {
     columns: [
@@ -67,7 +101,10 @@ export const SHEET_SCHEMAS = {
     ],
     optionalColumns: expandLanguages('answer_4'),
   },
-  surfaces: { columns: ['id', ...expandLanguages('name'), 'texture', 'finish'] },
+  surfaces: {
+    columns: ['id', ...expandLanguages('name'), 'texture', 'finish', 'former_id'],
+    optionalColumns: ['former_id'],
+  },
   rooms: {
     columns: [...expandLanguages('room', 'name'), ...PLAN_COLUMNS],
     optionalColumns: [...expandLanguages('name'), ...PLAN_COLUMNS],

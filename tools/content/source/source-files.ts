@@ -1,10 +1,11 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, parse } from 'node:path';
 
 import { ContentError, formatList } from '../problem';
+import { UNSUPPORTED_FORMAT_NAMES } from '../sheets/read-grid';
 import type { SheetName } from './sheet-schemas';
 
-const MEDIA_DIRECTORIES = ['photos', 'markers', 'models', 'textures', 'plans'] as const;
+export const MEDIA_DIRECTORIES = ['photos', 'markers', 'models', 'textures', 'plans'] as const;
 
 export type MediaDirectory = (typeof MEDIA_DIRECTORIES)[number];
 
@@ -19,10 +20,19 @@ export function findMatchingNames(names: readonly string[], name: string): strin
     : names.filter((candidate) => candidate.toLowerCase() === lowerCaseName);
 }
 
+/** Also finds a sheet in an unsupported format, so that it is named and not reported as missing. */
 export function findSheetPath(sourceDirectory: string, sheetName: SheetName): string | undefined {
-  const pattern = new RegExp(`^${sheetName}\\.(csv|xlsx)$`, 'i');
-  const names = existsSync(sourceDirectory) ? readdirSync(sourceDirectory) : [];
-  const files = names.filter((name) => pattern.test(name)).sort();
+  const names = existsSync(sourceDirectory) ? readdirSync(sourceDirectory).sort() : [];
+  const findFiles = (extensions: string[]): string[] =>
+    names.filter((name) => {
+      const { name: stem, ext: extension } = parse(name.toLowerCase());
+      return stem === sheetName && extensions.includes(extension);
+    });
+  const supportedFiles = findFiles(['.csv', '.xlsx']);
+  const files =
+    supportedFiles.length > 0
+      ? supportedFiles
+      : findFiles([...Object.keys(UNSUPPORTED_FORMAT_NAMES), '.xml']);
   if (files.length > 1) {
     const message = `${formatList(files, 'conjunction')} both exist, so it is unclear which one counts.`;
     const remedy = 'Move the one that you no longer edit to another folder.';

@@ -1,13 +1,17 @@
+import { PassThrough } from 'node:stream';
+import { text } from 'node:stream/consumers';
+
 import { runCli } from '../cli';
 
-interface CommandResult {
+export interface CommandResult {
   exitCode: number;
   output: string;
 }
 
 export async function runCommand(...args: string[]): Promise<CommandResult> {
-  const chunks: string[] = [];
-  const stream = { write: (text: string) => chunks.push(text) };
+  const stream = new PassThrough();
+  const output = text(stream);
   const exitCode = await runCli(args, { stdout: stream, stderr: stream });
-  return { exitCode, output: chunks.join('') };
+  stream.end();
+  return { exitCode, output: await output };
 }

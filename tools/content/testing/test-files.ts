@@ -4,7 +4,12 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:f
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import writeExcelFile, { type SheetData } from 'write-excel-file/universal';
+
 import { writeFilesAtomically } from '../write-files';
+
+export const WORKSHEET_PATH = 'xl/worksheets/sheet1.xml';
 
 const rootDirectory = mkdtempSync(join(tmpdir(), 'findling-content-'));
 
@@ -22,6 +27,21 @@ export function writeTestFile(
   const path = join(directory, name);
   writeFilesAtomically([{ path, data }]);
   return path;
+}
+
+/** `rowAttributes` adds XML attributes by row number. */
+export async function writeTestWorkbook(
+  name: string,
+  rows: SheetData,
+  rowAttributes: Record<number, string> = {},
+): Promise<string> {
+  const blob = await writeExcelFile(rows).toBlob();
+  const parts = unzipSync(new Uint8Array(await blob.arrayBuffer()));
+  const xml = strFromU8(parts[WORKSHEET_PATH]).replace(
+    /<row r="(\d+)"/g,
+    (tag, rowNumber: number) => `${tag} ${rowAttributes[rowNumber] ?? ''}`,
+  );
+  return writeTestFile(name, Buffer.from(zipSync({ ...parts, [WORKSHEET_PATH]: strToU8(xml) })));
 }
 
 export function getFixturePath(name: string): string {

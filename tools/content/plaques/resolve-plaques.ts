@@ -1,0 +1,198 @@
+import { readFileSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { CommandContext } from '../command-context';
+import type { BuildCache } from '../pipeline/build-cache';
+import { getBilingualTexts } from '../print/drawing';
+import { formatList, type Problem } from '../problem';
+import { mapWithProgress } from '../progress';
+import type { ContentSource, PlaqueSculpture, SourceMuseum } from '../source/content-source';
+import { resolvePackageIds } from '../source/package-ids';
+import { getPackageId } from '../source/row-ids';
+import { writeFilesAtomically, type OutputFile } from '../write-files';
+import {
+  assignPlaqueCodes,
+  formatRegistry,
+  PLAQUE_DIRECTORY,
+  readRegistry,
+  REGISTRY_FILE,
+  type PlaqueRecord,
+  type PlaqueState,
+  type Registry,
+} from './plaque-registry';
+import { resolveMarker, type ResolvedMarker } from './resolve-marker';
+
+export interface ResolvedPlaque {
+  sculpture: PlaqueSculpture;
+  marker: ResolvedMarker;
+  record: PlaqueRecord;
+  /** What the plaque would show if it were printed now. */
+  state: PlaqueState;
+}
+
+export interface ResolvedPlaques {
+  /** All rows, including those that are not on display. */
+  sculptures: PlaqueSculpture[];
+  displayedPlaques: ResolvedPlaque[];
+  /** Includes what is not saved yet. */
+  registry: Registry;
+  savedRegistry: Registry;
+  problems: Problem[];
+  notices: string[];
+}
+
+/** Gives each sculpture its saved code and marker, or new ones. It writes only to the cache. */
+export async function resolvePlaques(
+  source: ContentSource,
+  context: CommandContext,
+  renewedIds: string[] = [],
+): Promise<ResolvedPlaques> {
+  const { sourceDirectory, cache, onProgress } = context;
+  const savedRegistry = readRegistry(sourceDirectory);
+  const { ids, problems, notices } = resolvePackageIds(source, savedRegistry.ids, cache);
+  const packageIds = source.sculptures.map(({ id }) => getPackageId(ids.sculptures, id));
+  const records = assignPlaqueCodes(savedRegistry.plaques, packageIds);
+  const recordIds = records.map(({ sculptureId }) => sculptureId);
+
+  const plaques = await mapWithProgress(
+    source.sculptures,
+    'Preparing plaques',
+    onProgress,
+    async (row, rowIndex): Promise<ResolvedPlaque> => {
+      const record = records[recordIds.indexOf(packageIds[rowIndex])];
+      const marker = await resolveMarker(row, record, renewedIds.includes(row.id), context);
+      const sculpture = { ...row, plaqueCode: record.code, markerPath: marker.path };
+      const state = getPlaqueState({ sculpture, marker, record }, source.museum, cache);
+      return { sculpture, marker, state, record: updateRecord(record, marker, state) };
+    },
+  );
+  const displayedPlaques = plaques.filter(({ sculpture }) => sculpture.isOnDisplay);
+  const updatedRecords = new Map(
+    displayedPlaques.map(({ record }) => [record.sculptureId, record]),
+  );
+
+  return {
+    sculptures: plaques.map(({ sculpture }) => sculpture),
+    displayedPlaques,
+    registry: {
+      plaques: records.map((record) => updatedRecords.get(record.sculptureId) ?? record),
+      ids,
+    },
+    savedRegistry,
+    problems: [
+      ...problems,
+      ...plaques.flatMap(({ marker }) => marker.problem ?? []),
+      ...findSharedPhotos(displayedPlaques),
+    ],
+    notices: [...notices, ...describeOutdatedPhotos(displayedPlaques, cache)],
+  };
+}
+
+function hasOutdatedPhoto(
+  { sculpture, marker }: Pick<ResolvedPlaque, 'sculpture' | 'marker'>,
+  cache: BuildCache,
+): boolean {
+  const { photoPath } = sculpture;
+  return marker.isPrinted && photoPath !== '' && marker.photoHash !== cache.hashFile(photoPath);
+}
+
+function getPlaqueState(
+  plaque: Omit<ResolvedPlaque, 'state'>,
+  museum: SourceMuseum,
+  cache: BuildCache,
+): PlaqueState {
+  const { sculpture, marker, record } = plaque;
+  // The credit belongs to the photo in the marker, which need not be the one in the app.
+  const printedCredit = record.printed === 'unknown' ? '' : (record.printed?.photoCredit ?? '');
+  const photoCredit = hasOutdatedPhoto(plaque, cache) ? printedCredit : sculpture.photoCredit;
+  const logoHashes = museum.logo?.path ? [cache.hashFile(museum.logo.path)] : [];
+  return {
+    markerHash: marker.path && cache.hashFile(marker.path),
+    widthCm: marker.path ? Math.round(sculpture.markerWidthM * 10_000) / 100 : null,
+    title: getBilingualTexts(sculpture, 'title').join(' · '),
+    date: getBilingualTexts(sculpture, 'date').join(' · '),
+    photoCredit: sculpture.markerOrigin === 'generated' ? photoCredit : '',
+    museum: [...getBilingualTexts(museum, 'name'), ...logoHashes, museum.appName]
+      .filter(Boolean)
+      .join(' · '),
+  };
+}
+
+/** A version 1 plaque counts as printed and built in `state`, except for a marker that is new. */
+function updateRecord(
+  record: PlaqueRecord,
+  { markerFile, photoHash }: ResolvedMarker,
+  state: PlaqueState,
+): PlaqueRecord {
+  if (record.printed !== 'unknown') {
+    return { ...record, markerFile, photoHash };
+  }
+  const { markerHash, widthCm } =
+    markerFile === record.markerFile ? state : { markerHash: null, widthCm: null };
+  const built = { markerHash, widthCm };
+  return { ...record, markerFile, photoHash, built, printed: { ...state, ...built } };
+}
+
+/** Phones confuse markers that share a photo. Those that are both printed are left alone. */
+function findSharedPhotos(plaques: ResolvedPlaque[]): Problem[] {
+  const generatedPlaques = plaques
+    .filter(({ sculpture, marker }) => sculpture.markerOrigin === 'generated' && marker.path)
+    .sort((first, second) => Number(second.marker.isPrinted) - Number(first.marker.isPrinted));
+  return generatedPlaques.flatMap(({ sculpture, marker }) => {
+    const other = generatedPlaques.find((plaque) => plaque.marker.photoHash === marker.photoHash);
+    if (marker.isPrinted || !other || other.sculpture.id === sculpture.id) {
+      return [];
+    }
+    return {
+      ...sculpture.location,
+      column: 'photo',
+      message: `The marker of "${other.sculpture.id}" in row ${other.sculpture.location.row} shows the same photo, and a phone could mistake one for the other.`,
+      remedy: 'Use each photo on one marker only. Until you have another, enter "none" in marker.',
+    };
+  });
+}
+
+function describeOutdatedPhotos(plaques: ResolvedPlaque[], cache: BuildCache): string[] {
+  const ids = plaques
+    .filter((plaque) => hasOutdatedPhoto(plaque, cache))
+    .map(({ sculpture }) => sculpture.id);
+  return ids.length > 0
+    ? [
+        `Printed with an earlier photo, and still working: ${formatList(ids, 'conjunction')}. For the new photo, use "print" with --id and --new-marker.`,
+      ]
+    : [];
+}
+
+/**
+ * Saves the registry with `records` for its plaques, the markers that are new, and `otherFiles`.
+ * It must run before a code or marker leaves the tool in a package or a PDF.
+ */
+export function savePlaques(
+  sourceDirectory: string,
+  { displayedPlaques, registry, savedRegistry }: ResolvedPlaques,
+  records: PlaqueRecord[],
+  otherFiles: OutputFile[] = [],
+): void {
+  const getPath = (markerFile: string): string =>
+    join(sourceDirectory, PLAQUE_DIRECTORY, markerFile);
+  const newMarkerFiles = displayedPlaques.flatMap(({ sculpture, marker: { markerFile, path } }) =>
+    sculpture.markerOrigin === 'generated' && markerFile && path && path !== getPath(markerFile)
+      ? { path: getPath(markerFile), data: readFileSync(path) }
+      : [],
+  );
+  writeFilesAtomically([
+    ...otherFiles,
+    ...newMarkerFiles,
+    {
+      path: join(sourceDirectory, REGISTRY_FILE),
+      data: formatRegistry({ ...registry, plaques: records }),
+    },
+  ]);
+
+  const currentFiles = new Set(records.map(({ markerFile }) => markerFile));
+  for (const { markerFile } of savedRegistry.plaques) {
+    if (markerFile && !currentFiles.has(markerFile)) {
+      rmSync(getPath(markerFile), { force: true });
+    }
+  }
+}

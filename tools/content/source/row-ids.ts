@@ -1,0 +1,115 @@
+import { formatList, type Problem } from '../problem';
+import type { IdentifiedRow } from './content-source';
+
+// Visitors' saved data and printed plaques refer to ids. A row whose id the editor corrects keeps
+// its first id in the package, so the app never sees the change.
+
+/** In a former_id cell, this says that the row is new and continues no other. */
+export const NO_FORMER_ID = 'none';
+
+export interface IdRecord {
+  /** As the sheet last had it. */
+  id: string;
+  packageId: string;
+  isRemoved: boolean;
+  /** What identifies a row besides its id, such as its photo's hash. */
+  fingerprints: string[];
+}
+
+interface IdRules<Row> {
+  /** What the editor loses when an id changes. Completes a sentence after "so". */
+  consequence: string;
+  getFingerprints: (row: Row) => string[];
+  isPossibleRename: (newRecord: IdRecord, missingRecord: IdRecord) => boolean;
+}
+
+export interface ResolvedIds {
+  /** One for each row, followed by those of removed rows. */
+  records: IdRecord[];
+  /** The ids that have left the sheet since `savedRecords`. */
+  removedIds: string[];
+  problems: Problem[];
+}
+
+/** Ignores what spreadsheet programs change: letter case, punctuation and a number's outer zeros. */
+export function isSameInventoryNumber(firstId: string, secondId: string): boolean {
+  const normalizeId = (id: string): string =>
+    id
+      .toLowerCase()
+      .replace(/[^\p{L}\d]/gu, '')
+      .replace(/^0*(\d+?)0*$/, '$1');
+  // 12 and 120 are two numbers that no program confuses.
+  const arePlainNumbers = [firstId, secondId].every((id) => /^[1-9]\d*$/.test(id));
+  return arePlainNumbers ? firstId === secondId : normalizeId(firstId) === normalizeId(secondId);
+}
+
+export function resolveIds<Row extends IdentifiedRow>(
+  sheetRows: Row[],
+  savedRecords: IdRecord[],
+  rules: IdRules<Row>,
+): ResolvedIds {
+  // An empty or duplicate id is already a problem of the sheet.
+  const rows = [...new Map(sheetRows.map((row) => [row.id, row])).values()].filter(({ id }) => id);
+  const rowIds = new Set(rows.map(({ id }) => id));
+  const orphanRecords = savedRecords.filter(({ id }) => !rowIds.has(id));
+  const findOrphan = (id: string): IdRecord | undefined =>
+    orphanRecords.find((record) => record.id === id || record.packageId === id);
+  const findSavedRecord = (row: Row): IdRecord | undefined =>
+    findOrphan(row.formerId) ?? savedRecords.find(({ id }) => id === row.id) ?? findOrphan(row.id);
+
+  const records = rows.map((row) => ({
+    id: row.id,
+    packageId: findSavedRecord(row)?.packageId ?? (hasFormerId(row) ? row.formerId : row.id),
+    isRemoved: false,
+    fingerprints: rules.getFingerprints(row),
+  }));
+  const packageIds = records.map(({ packageId }) => packageId);
+  const unclaimedRecords = orphanRecords.filter(({ packageId }) => !packageIds.includes(packageId));
+  const missingRecords = unclaimedRecords.filter(({ isRemoved }) => !isRemoved);
+
+  const problems = rows.flatMap((row, index) => {
+    const otherRow = rows.find(
+      (_, other) => other < index && packageIds[other] === packageIds[index],
+    );
+    if (otherRow) {
+      return describeSharedId(row, otherRow, packageIds[index]);
+    }
+    const isUndeclared = !findSavedRecord(row) && row.formerId !== NO_FORMER_ID;
+    const candidateIds = (isUndeclared ? missingRecords : [])
+      .filter((record) => rules.isPossibleRename(records[index], record))
+      .map(({ id }) => id);
+    return candidateIds.length > 0 ? describeRename(row, candidateIds, rules.consequence) : [];
+  });
+  return {
+    records: [...records, ...unclaimedRecords.map((record) => ({ ...record, isRemoved: true }))],
+    removedIds: missingRecords.map(({ id }) => id),
+    problems,
+  };
+}
+
+export function getPackageId(records: IdRecord[], id: string): string {
+  return records.find((record) => record.id === id)?.packageId ?? id;
+}
+
+function hasFormerId({ formerId }: IdentifiedRow): boolean {
+  return formerId !== '' && formerId !== NO_FORMER_ID;
+}
+
+function describeSharedId(row: IdentifiedRow, otherRow: IdentifiedRow, packageId: string): Problem {
+  return {
+    ...row.location,
+    column: hasFormerId(row) ? 'former_id' : 'id',
+    message: `This row and row ${otherRow.location.row} both have or had the id "${packageId}".`,
+    remedy: 'An id can belong to one row only. Correct the id or former_id of the newer row.',
+  };
+}
+
+function describeRename(row: IdentifiedRow, candidateIds: string[], consequence: string): Problem {
+  const candidates = formatList(candidateIds, 'disjunction');
+  return {
+    ...row.location,
+    column: 'id',
+    message: `The id ${candidates} seems to have become "${row.id}", so ${consequence}.`,
+    remedy: `Enter ${candidates} in the column former_id, or as the id again in a column formatted as text. If this row is really new, enter "${NO_FORMER_ID}" in former_id.`,
+  };
+}

@@ -18,7 +18,7 @@ export function getSeenCounts(
   sculptures: readonly Sculpture[],
   seenSculptures: SeenSculptures,
 ): SeenCounts {
-  const displayedSculptures = sculptures;
+  const displayedSculptures = sculptures.filter(({ isOnDisplay }) => isOnDisplay);
   return {
     seenCount: displayedSculptures.filter(({ id }) => seenSculptures[id]).length,
     totalCount: displayedSculptures.length,

@@ -1,76 +1,82 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
-import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { PanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
 import { colorTokens, shadows } from '@/constants/colors';
-import { radii, sizes, spacing } from '@/constants/layout';
-import { useContent } from '@/context/dependencies-context';
+import { radii, spacing } from '@/constants/layout';
 import { useProgressStore } from '@/context/stores-context';
-import { getById, OBJECT_COUNT, type CollectibleObject } from '@/domain/content';
+import type { CollectibleObject } from '@/domain/content';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHint } from '@/hooks/use-hint';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useLocalizeField } from '@/locales/use-language';
+
+import { DragHandle, DragHandleIcon } from './drag-handle';
 
 // At the default font size, a narrower screen has no room for the button beside the texts.
 const MIN_SINGLE_LINE_WIDTH = 360;
+const BORDER_WIDTH = 2;
 
 interface HintRowProps {
   object: CollectibleObject;
   index: number;
-  isNext: boolean;
-  minHeight: number;
-  dragGesture: PanGesture;
+  height: number;
+  dragGesture?: PanGesture;
   onMove: (toIndex: number) => void;
-  onHeightChange: (height: number) => void;
+  onRequiredHeightChange?: (height: number) => void;
 }
 
 export function HintRow({
   object,
   index,
-  isNext,
-  minHeight,
+  height,
   dragGesture,
   onMove,
-  onHeightChange,
+  onRequiredHeightChange,
 }: HintRowProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
-  const sculpture = getById(useContent().sculptures, object.sculptureId);
+  const { roomName } = useHint(object);
+  const isNext = useProgressSummary().nextObject?.id === object.id;
   const status = useProgressStore((state) => state.objectStates[object.id].status);
   const isStacked =
     useSafeAreaFrame().width / useWindowDimensions().fontScale < MIN_SINGLE_LINE_WIDTH;
+  const hasLargeText = useHasLargeText();
   const isLocked = status === 'locked';
   const title = localizeField(object, isLocked ? 'clue' : 'name');
   const statusText = t(`hintOrder.statuses.${status}`);
-  const details = [localizeField(sculpture, 'room'), isLocked && statusText]
-    .filter(Boolean)
-    .join(' · ');
-
-  function moveOneStep({ nativeEvent }: AccessibilityActionEvent): void {
-    const toIndex = nativeEvent.actionName === 'increment' ? index + 1 : index - 1;
-    if (toIndex >= 0 && toIndex < OBJECT_COUNT) {
-      onMove(toIndex);
-    }
-  }
+  const details = [roomName, isLocked && statusText].filter(Boolean).join(' · ');
 
   return (
     <View
-      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
-      style={[styles.row, { minHeight }, isLocked && styles.lockedRow, isNext && styles.nextRow]}
+      style={[
+        styles.row,
+        { minHeight: height },
+        isLocked && styles.lockedRow,
+        isNext && styles.nextRow,
+      ]}
     >
-      <View style={styles.imageTile}>
-        <Image
-          source={object.silhouette}
-          tintColor={isLocked ? colorTokens.text : colorTokens.textDisabled}
-          style={styles.silhouette}
-        />
-      </View>
-      <View style={isStacked ? styles.stackedBody : styles.body}>
+      {!hasLargeText && (
+        <View style={styles.imageTile}>
+          <Image
+            source={object.silhouette}
+            tintColor={isLocked ? colorTokens.text : colorTokens.silhouette}
+            style={styles.silhouette}
+          />
+        </View>
+      )}
+      <View
+        onLayout={({ nativeEvent }) =>
+          onRequiredHeightChange?.(nativeEvent.layout.height + 2 * BORDER_WIDTH)
+        }
+        style={[styles.body, !isStacked && styles.singleLineBody]}
+      >
         <View accessible style={styles.texts}>
           <AppText variant="label" color={isLocked ? 'text' : 'textSecondary'}>
             {title}
@@ -93,19 +99,11 @@ export function HintRow({
         )}
         {!isLocked && <Badge variant="raised" icon="checkmark" label={statusText} />}
       </View>
-      <GestureDetector gesture={dragGesture}>
-        <View
-          accessible
-          accessibilityRole="adjustable"
-          aria-label={t('hintOrder.handleLabel', { title })}
-          aria-valuetext={t('hintOrder.position', { position: index + 1 })}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={moveOneStep}
-          style={styles.handle}
-        >
-          <Icon name="reorder-two" size={24} color="textSecondary" />
-        </View>
-      </GestureDetector>
+      {dragGesture ? (
+        <DragHandle title={title} index={index} gesture={dragGesture} onMove={onMove} />
+      ) : (
+        <DragHandleIcon />
+      )}
     </View>
   );
 }
@@ -114,8 +112,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: spacing.sm,
-    borderWidth: 2,
+    paddingLeft: spacing.md,
+    borderWidth: BORDER_WIDTH,
     borderColor: colorTokens.control,
     borderRadius: radii.medium,
     backgroundColor: colorTokens.control,
@@ -127,27 +125,18 @@ const styles = StyleSheet.create({
   },
   nextRow: { borderColor: colorTokens.gold },
   imageTile: {
-    marginLeft: spacing.sm,
+    marginLeft: -spacing.xs,
     marginRight: spacing.md,
     padding: spacing.xs,
     borderRadius: radii.small,
     backgroundColor: colorTokens.tile,
   },
   silhouette: { width: 46, height: 46 },
-  body: {
-    flex: 1,
+  body: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, paddingVertical: spacing.sm },
+  singleLineBody: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xs,
   },
-  stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   texts: { flexShrink: 1 },
-  handle: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-  },
 });

@@ -1,59 +1,54 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { shadows } from '@/constants/colors';
-import { radii, spacing } from '@/constants/layout';
+import { radii } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 
-import { getDisplacedIndex } from './row-positions';
-import type { DraggedRow } from './use-row-drag';
+import { getDisplayedIds } from './row-positions';
+import type { RowPositions } from './use-row-drag';
 
 const TIMING = { duration: durationsMs.normal };
 
 interface MovableRowProps extends PropsWithChildren {
   rowId: string;
-  orderedIds: string[];
-  rowPitch: number;
-  draggedRow: SharedValue<DraggedRow | null>;
+  positions: RowPositions;
+  /** True for the untouchable copy of the dragged row that is drawn above the others. */
+  isLiftedCopy?: boolean;
 }
 
-/** Positions a row by transform: under the finger while it is dragged, else at its index. */
+/** Positions a row under the finger while it is dragged, else at its index. */
 export function MovableRow({
   rowId,
-  orderedIds,
-  rowPitch,
-  draggedRow,
+  positions: { rowPitch, rowIds, drag },
+  isLiftedCopy = false,
   children,
 }: MovableRowProps): ReactElement {
+  // `top` and not a transform: TalkBack orders sibling views by their layout position.
   const positionStyle = useAnimatedStyle(() => {
-    const dragged = draggedRow.get();
-    const isDragged = dragged?.id === rowId;
-    const index = orderedIds.indexOf(rowId);
-    const displayIndex = dragged
-      ? getDisplacedIndex(index, orderedIds.indexOf(dragged.id), dragged.toIndex)
-      : index;
-    return {
-      zIndex: isDragged ? 1 : 0,
-      transform: [
-        { translateY: isDragged ? dragged.top : withTiming(displayIndex * rowPitch, TIMING) },
-        { scale: withTiming(isDragged ? 1.02 : 1, TIMING) },
-      ],
-    };
+    const state = drag.get();
+    const index = getDisplayedIds(rowIds.get(), state, rowPitch).indexOf(rowId);
+    return { top: state?.rowId === rowId ? state.top : withTiming(index * rowPitch, TIMING) };
   });
-  const shadowStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(draggedRow.get()?.id === rowId ? 1 : 0, TIMING),
-  }));
 
   return (
-    <Animated.View style={[styles.row, positionStyle]}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.liftShadow, shadowStyle]} />
+    <Animated.View
+      aria-hidden={isLiftedCopy}
+      collapsable={false}
+      style={[styles.row, isLiftedCopy && styles.liftedCopy, positionStyle]}
+    >
       {children}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { position: 'absolute', top: spacing.xs, left: spacing.lg, right: spacing.lg },
-  liftShadow: { borderRadius: radii.medium, boxShadow: shadows.floating },
+  row: { position: 'absolute', left: 0, right: 0 },
+  liftedCopy: {
+    borderRadius: radii.medium,
+    boxShadow: shadows.floating,
+    transform: [{ scale: 1.02 }],
+    pointerEvents: 'none',
+  },
 });

@@ -1,16 +1,19 @@
 const MAX_SCROLL_POINTS_PER_MS = 0.6;
 const EDGE_ZONE = 48;
 
-/** The index of the row at `index` while the row at `fromIndex` hovers over `toIndex`. */
-export function getDisplacedIndex(index: number, fromIndex: number, toIndex: number): number {
+/** `rowIds` with the dragged row at the index that is nearest to its `top`. */
+export function getDisplayedIds(
+  rowIds: string[],
+  drag: { rowId: string; top: number } | null,
+  rowPitch: number,
+): string[] {
   'worklet';
-  if (fromIndex < index && index <= toIndex) {
-    return index - 1;
+  if (!drag) {
+    return rowIds;
   }
-  if (toIndex <= index && index < fromIndex) {
-    return index + 1;
-  }
-  return index;
+  const displayedIds = rowIds.filter((id) => id !== drag.rowId);
+  displayedIds.splice(Math.round(drag.top / rowPitch), 0, drag.rowId);
+  return displayedIds;
 }
 
 /**

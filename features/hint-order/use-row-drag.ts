@@ -14,101 +14,122 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getAutoScrollSpeed } from './row-positions';
+import { getAutoScrollSpeed, getDisplayedIds } from './row-positions';
 
 interface RowDragOptions {
-  rowCount: number;
+  orderedIds: string[];
   /** The distance between the top edges of two adjacent rows. */
   rowPitch: number;
+  /** The top edge of the first row in the scroll view's content. */
+  listTop: number;
   onDrop: (rowId: string, toIndex: number) => void;
 }
 
-export interface DraggedRow {
-  id: string;
-  fromIndex: number;
-  toIndex: number;
+export interface RowDragState {
+  rowId: string;
   top: number;
+  startTop: number;
+  startScrollOffset: number;
+  /** The event's own translation omits the distance moved before the gesture activates. */
+  touchDownY: number;
+  translationY: number;
+}
+
+export interface RowPositions {
+  rowPitch: number;
+  /** The UI thread's copy of `orderedIds`, which a drop updates before React commits. */
+  rowIds: SharedValue<string[]>;
+  drag: SharedValue<RowDragState | null>;
 }
 
 interface RowDrag {
   scrollRef: AnimatedRef<Animated.ScrollView>;
-  draggedRow: SharedValue<DraggedRow | null>;
+  positions: RowPositions;
+  draggedRowId: string | null;
   measureViewport: (event: LayoutChangeEvent) => void;
-  createDragGesture: (rowId: string, index: number) => PanGesture;
+  createDragGesture: (rowId: string) => PanGesture;
 }
 
 /** Drags one row of a scrolling list of equally tall rows, scrolling near the viewport's edges. */
-export function useRowDrag({ rowCount, rowPitch, onDrop }: RowDragOptions): RowDrag {
+export function useRowDrag({ orderedIds, rowPitch, listTop, onDrop }: RowDragOptions): RowDrag {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
   const [viewportHeight, setViewportHeight] = useState(0);
-  const [isDragging, setIsDragging] = useState(false);
-  const dragStart = useSharedValue<{ id: string; index: number; scrollOffset: number } | null>(
-    null,
-  );
-  // The event's own translation omits the distance moved before the gesture activates.
-  const touchDownY = useSharedValue(0);
-  const translationY = useSharedValue(0);
-  const draggedRow = useSharedValue<DraggedRow | null>(null);
+  const [draggedRowId, setDraggedRowId] = useState<string | null>(null);
+  const rowIds = useSharedValue(orderedIds);
+  const drag = useSharedValue<RowDragState | null>(null);
+  const listHeight = orderedIds.length * rowPitch;
 
-  function getDraggedRow(): DraggedRow | null {
+  useEffect(() => rowIds.set(orderedIds), [rowIds, orderedIds]);
+
+  function updateDrag(state: RowDragState, translationY: number): RowDragState {
     'worklet';
-    const start = dragStart.get();
-    if (!start) {
-      return null;
-    }
-    const distance = translationY.get() + scrollOffset.get() - start.scrollOffset;
-    const top = clamp(start.index * rowPitch + distance, 0, (rowCount - 1) * rowPitch);
-    return { id: start.id, fromIndex: start.index, toIndex: Math.round(top / rowPitch), top };
+    const distance = translationY + scrollOffset.get() - state.startScrollOffset;
+    const top = clamp(state.startTop + distance, 0, listHeight - rowPitch);
+    const nextState = { ...state, translationY, top };
+    drag.set(nextState);
+    return nextState;
   }
 
-  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
-    const row = getDraggedRow();
-    draggedRow.set(row);
-    if (row) {
-      const topGap = row.top - scrollOffset.get();
+  const autoScroll = useFrameCallback(({ timeSincePreviousFrame }) => {
+    const state = drag.get();
+    if (state) {
+      const topGap = listTop + updateDrag(state, state.translationY).top - scrollOffset.get();
       const bottomGap = viewportHeight - topGap - rowPitch;
-      const speed = getAutoScrollSpeed(translationY.get(), topGap, bottomGap);
-      const maxOffset = Math.max(scrollOffset.get(), rowCount * rowPitch - viewportHeight);
+      const speed = getAutoScrollSpeed(state.translationY, topGap, bottomGap);
+      const maxOffset = Math.max(scrollOffset.get(), listTop + listHeight - viewportHeight);
       const offset = scrollOffset.get() + speed * (timeSincePreviousFrame ?? 0);
       scrollTo(scrollRef, 0, clamp(offset, 0, maxOffset), false);
     }
   }, false);
 
-  // The row stays lifted until React has committed its new index, so it does not spring back first.
-  useEffect(() => {
-    frameCallback.setActive(isDragging);
-    if (!isDragging) {
-      draggedRow.set(null);
-    }
-  }, [draggedRow, frameCallback, isDragging]);
+  useEffect(() => autoScroll.setActive(draggedRowId !== null), [autoScroll, draggedRowId]);
 
-  function finishDrag(row: DraggedRow | null): void {
-    setIsDragging(false);
-    if (row && row.toIndex !== row.fromIndex) {
-      onDrop(row.id, row.toIndex);
-    }
-  }
-
-  function createDragGesture(rowId: string, index: number): PanGesture {
+  // The first finger owns `drag` until it lifts. The gestures of other rows do nothing meanwhile.
+  function createDragGesture(rowId: string): PanGesture {
     return Gesture.Pan()
       .withTestId(`hint-drag-${rowId}`)
       .minDistance(1)
-      .onBegin((event) => touchDownY.set(event.absoluteY))
-      .onStart(() => {
-        dragStart.set({ id: rowId, index, scrollOffset: scrollOffset.get() });
-        translationY.set(0);
-        scheduleOnRN(setIsDragging, true);
+      .maxPointers(1)
+      .onBegin(({ absoluteY }) => {
+        if (!drag.get()) {
+          const top = rowIds.get().indexOf(rowId) * rowPitch;
+          drag.set({
+            rowId,
+            top,
+            startTop: top,
+            startScrollOffset: scrollOffset.get(),
+            touchDownY: absoluteY,
+            translationY: 0,
+          });
+          scheduleOnRN(setDraggedRowId, rowId);
+        }
       })
-      .onUpdate((event) => translationY.set(event.absoluteY - touchDownY.get()))
-      .onEnd((_event, isCompleted) =>
-        scheduleOnRN(finishDrag, isCompleted ? getDraggedRow() : null),
-      );
+      .onUpdate(({ absoluteY }) => {
+        const state = drag.get();
+        if (state?.rowId === rowId) {
+          updateDrag(state, absoluteY - state.touchDownY);
+        }
+      })
+      .onFinalize((_event, isCompleted) => {
+        const state = drag.get();
+        if (state?.rowId !== rowId) {
+          return;
+        }
+        const droppedIds = getDisplayedIds(rowIds.get(), state, rowPitch);
+        if (isCompleted && droppedIds.indexOf(rowId) !== rowIds.get().indexOf(rowId)) {
+          rowIds.set(droppedIds);
+          scheduleOnRN(onDrop, rowId, droppedIds.indexOf(rowId));
+        }
+        drag.set(null);
+        scheduleOnRN(setDraggedRowId, null);
+      });
   }
 
   return {
     scrollRef,
-    draggedRow,
+    positions: { rowPitch, rowIds, drag },
+    draggedRowId,
     measureViewport: (event) => setViewportHeight(event.nativeEvent.layout.height),
     createDragGesture,
   };

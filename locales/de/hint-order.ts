@@ -9,5 +9,7 @@ export const hintOrder: typeof english = {
   makeNextLabel: 'Vorziehen: {{title}}',
   handleLabel: 'Position von {{title}}',
   position: '{{position}} von 12',
+  moveUp: 'Nach oben',
+  moveDown: 'Nach unten',
   moved: 'Auf Platz {{position}} verschoben',
 };

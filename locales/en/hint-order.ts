@@ -7,5 +7,7 @@ export const hintOrder = {
   makeNextLabel: 'Make next: {{title}}',
   handleLabel: 'Position of {{title}}',
   position: '{{position}} of 12',
+  moveUp: 'Move up',
+  moveDown: 'Move down',
   moved: 'Moved to position {{position}}',
 };

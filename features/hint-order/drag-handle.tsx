@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+
+import { Icon } from '@/components/ui/icon';
+import { sizes } from '@/constants/layout';
+import { OBJECT_COUNT } from '@/domain/content';
+
+interface DragHandleProps {
+  title: string;
+  index: number;
+  gesture: PanGesture;
+  onMove: (toIndex: number) => void;
+}
+
+/** Moves its row by a drag, or by one index per screen reader action. */
+export function DragHandle({ title, index, gesture, onMove }: DragHandleProps): ReactElement {
+  const { t } = useTranslation();
+
+  function moveByOneIndex({ nativeEvent }: AccessibilityActionEvent): void {
+    const toIndex = nativeEvent.actionName === 'increment' ? index + 1 : index - 1;
+    if (toIndex >= 0 && toIndex < OBJECT_COUNT) {
+      onMove(toIndex);
+    }
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={t('hintOrder.handleLabel', { title })}
+        aria-valuetext={t('hintOrder.position', { position: index + 1 })}
+        accessibilityActions={[
+          { name: 'increment', label: t('hintOrder.moveDown') },
+          { name: 'decrement', label: t('hintOrder.moveUp') },
+        ]}
+        onAccessibilityAction={moveByOneIndex}
+        style={styles.handle}
+      >
+        <DragHandleIcon />
+      </View>
+    </GestureDetector>
+  );
+}
+
+export function DragHandleIcon(): ReactElement {
+  return (
+    <View style={styles.handle}>
+      <Icon name="reorder-two" size={24} color="textSecondary" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+});

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { announceMessage, playTickHaptic } from '@/components/feedback';
+import { AppText } from '@/components/ui/app-text';
+import { spacing } from '@/constants/layout';
+import { useContent } from '@/context/dependencies-context';
+import { usePreferencesStore } from '@/context/stores-context';
+import { getById } from '@/domain/content';
+
+import { HintRow } from './hint-row';
+import { MovableRow } from './movable-row';
+import { useRowDrag } from './use-row-drag';
+
+const MIN_ROW_HEIGHT = 78;
+
+interface HintListProps {
+  contentStyle: StyleProp<ViewStyle>;
+}
+
+export function HintList({ contentStyle }: HintListProps): ReactElement {
+  const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  const { objects } = useContent();
+  const hintOrder = usePreferencesStore((state) => state.hintOrder);
+  const moveHint = usePreferencesStore((state) => state.moveHint);
+  const [listTop, setListTop] = useState(0);
+  const [requiredHeights, setRequiredHeights] = useState<Record<string, number>>({});
+  // Every row takes the height of the tallest, which depends on the width and the font scale.
+  const rowHeight = Math.max(MIN_ROW_HEIGHT, ...Object.values(requiredHeights));
+  const rowPitch = rowHeight + spacing.sm;
+  const { scrollRef, positions, draggedRowId, measureViewport, createDragGesture } = useRowDrag({
+    orderedIds: hintOrder,
+    rowPitch,
+    listTop,
+    onDrop: moveRow,
+  });
+
+  function moveRow(objectId: string, toIndex: number): void {
+    moveHint(objectId, toIndex);
+    if (toIndex === 0) {
+      scrollRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+    }
+    playTickHaptic();
+    announceMessage(t('hintOrder.moved', { position: toIndex + 1 }));
+  }
+
+  function updateRowHeight(objectId: string, height: number): void {
+    setRequiredHeights((heights) => ({ ...heights, [objectId]: Math.round(height) }));
+  }
+
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      scrollEnabled={draggedRowId === null}
+      onLayout={measureViewport}
+      contentContainerStyle={contentStyle}
+    >
+      <View onLayout={(event) => setListTop(event.nativeEvent.layout.height)}>
+        <AppText variant="callout" color="textSecondary" style={styles.instruction}>
+          {t('hintOrder.instruction')}
+        </AppText>
+      </View>
+      <View style={{ height: objects.length * rowPitch }}>
+        {/* A fixed order and no zIndex: on iOS, Viro strips the gestures of a reordered view. */}
+        {objects.map((object) => (
+          <MovableRow key={object.id} rowId={object.id} positions={positions}>
+            <HintRow
+              object={object}
+              index={hintOrder.indexOf(object.id)}
+              height={rowHeight}
+              dragGesture={createDragGesture(object.id)}
+              onMove={(toIndex) => moveRow(object.id, toIndex)}
+              onRequiredHeightChange={(height) => updateRowHeight(object.id, height)}
+            />
+          </MovableRow>
+        ))}
+        {draggedRowId !== null && (
+          <MovableRow
+            key={`${draggedRowId}-copy`}
+            isLiftedCopy
+            rowId={draggedRowId}
+            positions={positions}
+          >
+            <HintRow
+              object={getById(objects, draggedRowId)}
+              index={hintOrder.indexOf(draggedRowId)}
+              height={rowHeight}
+              onMove={(toIndex) => moveRow(draggedRowId, toIndex)}
+            />
+          </MovableRow>
+        )}
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  instruction: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+});

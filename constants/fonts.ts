@@ -11,6 +11,7 @@ export const textStyles = {
   display: { fontFamily: fontNames.bold, fontSize: 28, lineHeight: 34 },
   title: { fontFamily: fontNames.semibold, fontSize: 20, lineHeight: 26 },
   headline: { fontFamily: fontNames.semibold, fontSize: 17, lineHeight: 22 },
+  lead: { fontFamily: fontNames.regular, fontSize: 20, lineHeight: 30 },
   body: { fontFamily: fontNames.regular, fontSize: 16, lineHeight: 24 },
   callout: { fontFamily: fontNames.medium, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: fontNames.semibold, fontSize: 15, lineHeight: 20 },

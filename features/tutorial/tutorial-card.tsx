@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { LottieAnimation } from '@/components/lottie-animation';
-import { AppText } from '@/components/ui/app-text';
+import { SpokenText } from '@/components/spoken-text';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Card } from '@/components/ui/card';
 import { radii, spacing } from '@/constants/layout';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+import { useReadAloud } from '@/hooks/use-read-aloud';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import type { TutorialCardContent } from './tutorial-cards';
 
@@ -18,37 +21,56 @@ interface TutorialCardProps extends TutorialCardContent {
 export function TutorialCard({ textKey, animation, isCurrent }: TutorialCardProps): ReactElement {
   const { t } = useTranslation();
   const isScreenVisible = useIsScreenVisible();
+  const isLandscape = useIsLandscape();
+  const { isTablet } = useScreenLayout();
+  const align = isLandscape ? 'left' : 'center';
+  const title = t(`tutorial.cards.${textKey}.title`);
+  const text = t(`tutorial.cards.${textKey}.text`);
+  useReadAloud(isCurrent ? [title, text] : []);
 
   return (
     <Card aria-hidden={!isCurrent} style={styles.card}>
-      <ScrollView bounces={false} style={styles.clip} contentContainerStyle={styles.content}>
+      <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
         <View style={styles.stage}>
           <Backdrop variant="stage" />
-
-          <LottieAnimation
-            source={animation}
-            isLooping
-            isPlaying={isCurrent && isScreenVisible}
-            style={StyleSheet.absoluteFill}
-          />
+          
+            <LottieAnimation
+              source={animation}
+              isLooping
+              isPlaying={isCurrent && isScreenVisible}
+              style={StyleSheet.absoluteFill}
+            />
         </View>
-        <View style={styles.texts}>
-          <AppText role="heading" variant="title" align="center">
-            {t(`tutorial.cards.${textKey}.title`)}
-          </AppText>
-          <AppText variant="callout" color="textSecondary" align="center">
-            {t(`tutorial.cards.${textKey}.text`)}
-          </AppText>
-        </View>
-      </ScrollView>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={isLandscape ? styles.landscapeTextPane : styles.portraitTextPane}
+          contentContainerStyle={[styles.texts, (isLandscape || isTablet) && styles.wideTexts]}
+        >
+          <SpokenText role="heading" variant={isTablet ? 'display' : 'title'} align={align}>
+            {title}
+          </SpokenText>
+          <SpokenText variant={isTablet ? 'lead' : 'callout'} color="textSecondary" align={align}>
+            {text}
+          </SpokenText>
+        </ScrollView>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flex: 1 },
-  clip: { borderRadius: radii.large },
-  content: { flexGrow: 1 },
-  stage: { flexGrow: 1, minHeight: 160 },
-  texts: { minHeight: 144, justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  panes: { flex: 1, borderRadius: radii.large, overflow: 'hidden' },
+  landscapePanes: { flexDirection: 'row' },
+  stage: { flex: 1, minHeight: '25%' },
+  portraitTextPane: { flexGrow: 0 },
+  landscapeTextPane: { flex: 1 },
+  texts: {
+    flexGrow: 1,
+    minHeight: 144,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  wideTexts: { padding: spacing.xxl },
 });

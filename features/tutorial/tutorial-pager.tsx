@@ -13,12 +13,14 @@ import Animated, {
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { sizes, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { TutorialCard } from './tutorial-card';
 import type { TutorialCardContent } from './tutorial-cards';
 
-const CARD_MARGIN = 30;
+/** Added to the screen's side padding, to leave room for the edges of the neighbouring cards. */
+const CARD_MARGIN = 14;
 const NEIGHBOR_SCALE_REDUCTION = 0.1;
 
 export interface TutorialPagerHandle {
@@ -42,8 +44,12 @@ export function TutorialPager({
   const isMotionReduced = useReducedMotion();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrolledPages = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => {
-    scrolledPages.set(event.contentOffset.x / pageWidth);
+  // The page width that the scroll offset belongs to. It lags behind a rotation.
+  const alignedPageWidth = useSharedValue(pageWidth);
+  const handleScroll = useAnimatedScrollHandler(({ contentOffset, layoutMeasurement }) => {
+    if (Math.abs(layoutMeasurement.width - alignedPageWidth.get()) < 1) {
+      scrolledPages.set(contentOffset.x / alignedPageWidth.get());
+    }
   });
   const lastIndex = cards.length - 1;
 
@@ -61,6 +67,11 @@ export function TutorialPager({
       scrollRef.current?.scrollTo({ x: index * pageWidth, animated: !isMotionReduced }),
   }));
 
+  function alignToCurrentPage(): void {
+    scrollRef.current?.scrollTo({ x: currentIndex * pageWidth, animated: false });
+    alignedPageWidth.set(pageWidth);
+  }
+
   return (
     <Animated.ScrollView
       ref={scrollRef}
@@ -68,31 +79,32 @@ export function TutorialPager({
       pagingEnabled
       showsHorizontalScrollIndicator={false}
       onScroll={handleScroll}
+      onContentSizeChange={alignToCurrentPage}
       style={styles.pager}
     >
       {cards.map((card, index) => (
-        <RecedingPage
+        <ScaledPage
           key={card.textKey}
           index={index}
           width={pageWidth}
           scrolledPages={scrolledPages}
         >
           <TutorialCard {...card} isCurrent={index === currentIndex} />
-        </RecedingPage>
+        </ScaledPage>
       ))}
     </Animated.ScrollView>
   );
 }
 
-interface RecedingPageProps extends PropsWithChildren {
+interface ScaledPageProps extends PropsWithChildren {
   index: number;
   width: number;
   scrolledPages: SharedValue<number>;
 }
 
 /** Shrinks a neighbouring card and shifts it inward, so that its edge shows beside the current one. */
-function RecedingPage({ index, width, scrolledPages, children }: RecedingPageProps): ReactElement {
-  const cardWidth = Math.min(width - 2 * CARD_MARGIN, sizes.maxContentWidth);
+function ScaledPage({ index, width, scrolledPages, children }: ScaledPageProps): ReactElement {
+  const cardWidth = useScreenLayout().contentWidth - 2 * CARD_MARGIN;
   const neighborShift = width - cardWidth + (cardWidth * NEIGHBOR_SCALE_REDUCTION) / 2 - spacing.lg;
 
   const animatedStyle = useAnimatedStyle(() => {

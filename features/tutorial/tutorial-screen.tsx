@@ -4,10 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announceMessage } from '@/components/feedback';
+import { ReadAloudToggle } from '@/components/read-aloud-toggle';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
-import { contentColumn, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import type { TutorialTopic } from '@/domain/preferences';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { PageIndicator } from './page-indicator';
 import { TUTORIAL_CARDS } from './tutorial-cards';
@@ -22,6 +26,9 @@ interface TutorialScreenProps {
 export function TutorialScreen({ topic, onFinish }: TutorialScreenProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { sidePadding } = useScreenLayout();
+  const isLandscape = useIsLandscape();
+  const hasLargeText = useHasLargeText();
   const pagerRef = useRef<TutorialPagerHandle>(null);
   const [currentIndex, setCurrentIndex] = useState(0);
   const cards = TUTORIAL_CARDS[topic];
@@ -37,10 +44,15 @@ export function TutorialScreen({ topic, onFinish }: TutorialScreenProps): ReactE
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <View style={styles.header}>
-        <AppText role="heading" variant="headline" style={styles.title}>
+      <View style={[styles.header, sidePadding]}>
+        <AppText
+          role="heading"
+          variant="headline"
+          style={[styles.title, hasLargeText && !isLandscape && styles.fullWidthTitle]}
+        >
           {t(`tutorial.titles.${topic}`)}
         </AppText>
+        <ReadAloudToggle />
         <Button variant="secondary" size="medium" label={t('common.skip')} onPress={onFinish} />
       </View>
       <TutorialPager
@@ -49,11 +61,12 @@ export function TutorialScreen({ topic, onFinish }: TutorialScreenProps): ReactE
         currentIndex={currentIndex}
         onIndexChange={setCurrentIndex}
       />
-      <View style={styles.footer}>
+      <View style={[styles.footer, sidePadding, isLandscape && styles.landscapeFooter]}>
         <PageIndicator pageCount={cards.length} currentIndex={currentIndex} />
         <Button
           label={isLastCard ? t('common.done') : t('tutorial.next')}
           onPress={isLastCard ? onFinish : showNextCard}
+          style={isLandscape && styles.landscapeButton}
         />
       </View>
     </View>
@@ -63,19 +76,19 @@ export function TutorialScreen({ topic, onFinish }: TutorialScreenProps): ReactE
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: {
-    ...contentColumn,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingTop: spacing.sm,
-    paddingHorizontal: spacing.lg,
   },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, flexBasis: 0 },
+  fullWidthTitle: { flexBasis: '100%' },
   footer: {
-    ...contentColumn,
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
+  landscapeFooter: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  landscapeButton: { minWidth: '33%' },
 });

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LanguagePicker } from '@/components/language-picker';
+import { SpokenText } from '@/components/spoken-text';
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { colorTokens } from '@/constants/colors';
+import { radii, spacing } from '@/constants/layout';
+import type { Language } from '@/domain/language';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useReadAloud } from '@/hooks/use-read-aloud';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
+import { useSidePanelWidth } from '@/hooks/use-side-panel-width';
+
+interface WelcomePanelProps {
+  selectedLanguage: Language;
+  onSelectLanguage: (language: Language) => void;
+  onStart: () => void;
+}
+
+export function WelcomePanel({
+  selectedLanguage,
+  onSelectLanguage,
+  onStart,
+}: WelcomePanelProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { sidePadding, isTablet } = useScreenLayout();
+  const isLandscape = useIsLandscape();
+  const sidePanelWidth = useSidePanelWidth();
+  const introduction = t('onboarding.introduction');
+  useReadAloud([introduction]);
+
+  const landscapeStyle = {
+    width: sidePanelWidth,
+    paddingLeft: sidePadding.paddingLeft - insets.left,
+    paddingTop: insets.top,
+  };
+
+  return (
+    <View style={[styles.panel, sidePadding, isLandscape ? landscapeStyle : styles.portraitPanel]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+      >
+        <View>
+          <AppText role="heading" variant="wordmarkLarge" align="center" maxFontSizeMultiplier={1}>
+            {t('common.appName')}
+          </AppText>
+          <SpokenText
+            variant={isTablet ? 'lead' : 'body'}
+            color="textSecondary"
+            align="center"
+            style={styles.introduction}
+          >
+            {introduction}
+          </SpokenText>
+        </View>
+        <LanguagePicker
+          selectedLanguage={selectedLanguage}
+          selectedVariant="outlined"
+          onSelect={onSelectLanguage}
+        />
+        <Button label={t('onboarding.start')} onPress={onStart} />
+        <View style={styles.privacyNote}>
+          <Icon name="lock-closed" size={13} color="textSecondary" />
+          <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
+            {t('onboarding.privacyNote')}
+          </AppText>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { backgroundColor: colorTokens.page },
+  portraitPanel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.large,
+    borderTopRightRadius: radii.large,
+  },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingTop: spacing.md },
+  introduction: { marginTop: -spacing.xs, marginBottom: spacing.xs },
+  privacyNote: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  privacyText: { flexShrink: 1 },
+});

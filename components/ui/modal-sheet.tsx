@@ -1,10 +1,10 @@
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
-  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colorTokens, shadows } from '@/constants/colors';
@@ -16,12 +16,12 @@ import { useGuardedPress } from './double-tap-guard';
 import { ModalLayer } from './modal-layer';
 
 const ACTIVATION_OFFSET_Y: [number, number] = [-10, 10];
+const CLOSED_INDEX = -1;
+const OPEN_CHECK_INTERVAL_MS = 500;
 
 interface ModalSheetProps {
   /** Called on Android's back button, VoiceOver's escape gesture, a swipe and a backdrop tap. */
   onClose: () => void;
-  /** False disables the swipe and the backdrop tap. */
-  isDismissible?: boolean;
   /**
    * Where the sheet stands in landscape. `side` is a full-height panel on the right, as wide as
    * `useSidePanelWidth`, whose `children` may grow to fill it.
@@ -29,7 +29,6 @@ interface ModalSheetProps {
   placement?: 'bottom' | 'side';
   /** Replaces the dimming scrim. Null leaves the screen behind the sheet undimmed. */
   backdrop?: ReactNode;
-  scrollViewRef?: Ref<BottomSheetScrollViewMethods>;
   children: ReactNode;
 }
 
@@ -39,10 +38,8 @@ interface ModalSheetProps {
  */
 export function ModalSheet({
   onClose,
-  isDismissible = true,
   placement = 'bottom',
   backdrop = <View style={styles.scrim} />,
-  scrollViewRef,
   children,
 }: ModalSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -62,7 +59,22 @@ export function ModalSheet({
     paddingTop: insets.top + spacing.lg,
     paddingRight: insets.right + spacing.xl,
   };
-  const backdropPressHandlers = useGuardedPress(isDismissible ? onClose : undefined);
+  const backdropPressHandlers = useGuardedPress(onClose);
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
+
+  // On Android, a sheet that mounts while JavaScript is busy can stay off screen:
+  // gorhom/react-native-bottom-sheet#2721.
+  useEffect(() => {
+    const intervalId = setInterval(() => {
+      if (animatedIndex.get() > CLOSED_INDEX) {
+        clearInterval(intervalId);
+      } else {
+        sheetRef.current?.snapToIndex(0);
+      }
+    }, OPEN_CHECK_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [animatedIndex]);
 
   return (
     <ModalLayer onClose={onClose}>
@@ -75,6 +87,8 @@ export function ModalSheet({
         {backdrop}
       </Pressable>
       <BottomSheet
+        ref={sheetRef}
+        animatedIndex={animatedIndex}
         // The library's defaults merge the whole sheet into one English-labelled element.
         accessible={false}
         accessibilityLabel={null}
@@ -86,13 +100,13 @@ export function ModalSheet({
         backgroundStyle={!isSidePanel && styles.roundedTop}
         handleComponent={isSidePanel ? EmptyHandle : SheetHandle}
         style={margins}
-        enablePanDownToClose={isDismissible}
+        enablePanDownToClose
         enableOverDrag={false}
         keyboardBlurBehavior="restore"
         topInset={isSidePanel ? 0 : insets.top + spacing.sm}
-        onClose={isDismissible ? onClose : undefined}
+        onClose={onClose}
       >
-        <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
             style={[
               styles.content,

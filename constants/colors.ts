@@ -20,6 +20,8 @@ export const colorTokens = {
   highlight: '#FFEBAD',
   silhouette: '#7F7F84',
   cameraPanel: '#141416CC',
+  /** Keeps `text` readable on any picture. */
+  pictureWash: '#FFFFFF88',
   scrim: '#00000080',
   transparent: '#FFFFFF00',
 } as const;

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ToastOutlet } from '@/components/ui/toast';
 import { colorTokens, gradients, shadows } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
+import { useOpenWorkshop } from '@/hooks/use-open-workshop';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useTabScreenInsets } from '@/hooks/use-tab-screen-insets';
 
@@ -28,6 +29,7 @@ interface MainNavigationBarProps {
 export function MainNavigationBar({ activeRouteName }: MainNavigationBarProps): ReactElement {
   const { t } = useTranslation();
   const { navigationBarOffset, bottom } = useTabScreenInsets();
+  const openWorkshop = useOpenWorkshop();
   const { sidePadding } = useScreenLayout();
 
   return (
@@ -46,7 +48,7 @@ export function MainNavigationBar({ activeRouteName }: MainNavigationBarProps): 
             icon={`${icon}-outline`}
             activeIcon={icon}
             isActive={routeName === activeRouteName}
-            onPress={() => router.navigate(href)}
+            onPress={() => (routeName === 'workshop' ? openWorkshop() : router.navigate(href))}
           />
         ))}
       </View>

@@ -33,13 +33,13 @@ export function TutorialCard({ textKey, animation, isCurrent }: TutorialCardProp
       <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
         <View style={styles.stage}>
           <Backdrop variant="stage" />
-          
-            <LottieAnimation
-              source={animation}
-              isLooping
-              isPlaying={isCurrent && isScreenVisible}
-              style={StyleSheet.absoluteFill}
-            />
+
+          <LottieAnimation
+            source={animation}
+            isLooping
+            isPlaying={isCurrent && isScreenVisible}
+            style={StyleSheet.absoluteFill}
+          />
         </View>
         <ScrollView
           alwaysBounceVertical={false}

@@ -3,6 +3,7 @@ export { common } from './common';
 export { ending } from './ending';
 export { errors } from './errors';
 export { facts } from './facts';
+export { floorPlan } from './floor-plan';
 export { gallery } from './gallery';
 export { hintOrder } from './hint-order';
 export { home } from './home';

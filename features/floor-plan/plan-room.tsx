@@ -1,0 +1,125 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { GradientFill } from '@/components/ui/gradient-fill';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { colorTokens } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
+import { canStartInRoom, type RoomProgress } from '@/domain/floor-plan';
+import { useLocalizeField } from '@/locales/use-language';
+
+import {
+  NextHintMarker,
+  RoomObjects,
+  RoomTitle,
+  StartButton,
+  useRoomDescription,
+} from './room-details';
+
+/** Keeps the walls of the picture visible. */
+const WALL_INSET = 4;
+/** A room's rectangle does not grow with the text. The list repeats it at full size. */
+const MAX_COMPACT_FONT_SCALE = 1.3;
+
+interface PlanRoomProps {
+  progress: RoomProgress;
+  frame: { left: number; top: number; width: number; height: number };
+  isDetailed: boolean;
+  isSelected: boolean;
+  onSelect: () => void;
+  onStart: (roomId: string) => void;
+}
+
+export function PlanRoom({
+  progress,
+  frame,
+  isDetailed,
+  isSelected,
+  onSelect,
+  onStart,
+}: PlanRoomProps): ReactElement {
+  const description = useRoomDescription(progress);
+  const { nextObject } = progress;
+  const hasStartButton = isDetailed && isSelected && canStartInRoom(progress);
+
+  return (
+    <View style={[styles.frame, frame]}>
+      <Touchable
+        label={description}
+        aria-selected={isSelected}
+        onPress={onSelect}
+        style={styles.target}
+      >
+        <View style={[styles.surface, isSelected && styles.selectedSurface]}>
+          {nextObject && <GradientFill name="gold" />}
+          {isDetailed ? (
+            <View style={styles.details}>
+              <RoomTitle progress={progress} maxLineCount={1} />
+              {nextObject && <NextHintMarker object={nextObject} />}
+              {!nextObject && !hasStartButton && <RoomObjects progress={progress} />}
+            </View>
+          ) : (
+            <CompactRoomLabel progress={progress} />
+          )}
+        </View>
+      </Touchable>
+      {hasStartButton && (
+        <StartButton
+          room={progress.room}
+          variant="primary"
+          onStart={onStart}
+          style={styles.startButton}
+        />
+      )}
+    </View>
+  );
+}
+
+function CompactRoomLabel({ progress }: { progress: RoomProgress }): ReactElement {
+  const { t } = useTranslation();
+  const localizeField = useLocalizeField();
+  const { room, foundObjects, lockedCount, nextObject } = progress;
+  const objectCount = foundObjects.length + lockedCount;
+  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
+
+  return (
+    <View style={styles.compactLabel}>
+      <AppText variant="captionStrong" {...textProps}>
+        {localizeField(room, 'label')}
+      </AppText>
+      {objectCount > 0 && (
+        <View style={styles.compactCount}>
+          {nextObject && <Icon name="location" size={14} />}
+          {lockedCount === 0 && <Icon name="checkmark-circle" size={14} color="success" />}
+          <AppText variant="caption" {...textProps}>
+            {t('floorPlan.shortCount', { foundCount: foundObjects.length, objectCount })}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  target: { width: '100%', height: '100%', padding: WALL_INSET },
+  surface: {
+    flex: 1,
+    borderRadius: spacing.sm,
+    overflow: 'hidden',
+    backgroundColor: colorTokens.pictureWash,
+  },
+  selectedSurface: {
+    outlineWidth: 2,
+    outlineOffset: -2,
+    outlineStyle: 'solid',
+    outlineColor: colorTokens.text,
+  },
+  details: { flex: 1, justifyContent: 'space-between', padding: spacing.sm },
+  compactLabel: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  compactCount: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  startButton: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.xs },
+});

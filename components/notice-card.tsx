@@ -14,6 +14,8 @@ import { Icon, type IconName } from './ui/icon';
 export interface NoticeProps {
   icon?: IconName;
   image?: AssetId;
+  /** Shown in the position of `image`. */
+  picture?: ReactNode;
   title: string;
   message?: string;
   /** Buttons, most important first. */
@@ -24,7 +26,14 @@ export interface NoticeProps {
  * An explanation with its actions, below its picture in portrait and beside it in landscape. Put it
  * in a `ModalSheet` to ask for confirmation.
  */
-export function Notice({ icon, image, title, message, children }: NoticeProps): ReactElement {
+export function Notice({
+  icon,
+  image,
+  picture,
+  title,
+  message,
+  children,
+}: NoticeProps): ReactElement {
   const isLandscape = useIsLandscape();
   const align = isLandscape ? 'left' : 'center';
 
@@ -37,6 +46,7 @@ export function Notice({ icon, image, title, message, children }: NoticeProps): 
           style={[styles.image, isLandscape && styles.landscapeImage]}
         />
       )}
+      {picture}
       {icon && (
         <View style={[styles.iconDisc, !isLandscape && styles.portraitIconDisc]}>
           <GradientFill name="gold" />

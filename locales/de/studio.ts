@@ -51,7 +51,7 @@ export const studio: typeof english = {
     title: {
       suggestions: ['Käpt’n {{objectName}}', 'Mein bester Freund', 'Traumwesen', 'Die Tänzerin'],
       label: 'Titel',
-      placeholder: 'Wie heißt deine Figur?',
+      placeholder: 'Wie heißt sie?',
       empty: 'Gib deinem Werk einen Titel.',
       tooLong: 'Kürze den Titel auf {{maxLength}} Zeichen.',
     },

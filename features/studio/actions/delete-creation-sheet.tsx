@@ -27,8 +27,8 @@ export function DeleteCreationSheet({
 
   return (
     <ModalSheet onClose={onClose}>
-      <CreationThumbnail creation={creation} style={styles.thumbnail} />
       <Notice
+        picture={<CreationThumbnail creation={creation} style={styles.thumbnail} />}
         title={t('studio.deleteConfirmation.title', { title })}
         message={t('studio.deleteConfirmation.message')}
       >

@@ -165,5 +165,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg },
   landscapeContent: { flexDirection: 'row', gap: spacing.xxl },
   pane: { flexGrow: 1, flexBasis: 0, minWidth: 0 },
-  fields: { justifyContent: 'center' },
+  fields: { justifyContent: 'center', gap: spacing.xs },
 });

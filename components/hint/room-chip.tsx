@@ -10,19 +10,12 @@ import { useRoomName } from '@/hooks/use-room-name';
 
 interface RoomChipProps {
   roomId: string | null;
-  /** Lets a sheet close itself, because it would cover the floor plan. */
-  onBeforeOpen?: () => void;
 }
 
 /** Names a room over a picture and opens the floor plan. Absent when `roomId` is null. */
-export function RoomChip({ roomId, onBeforeOpen }: RoomChipProps): ReactElement | null {
+export function RoomChip({ roomId }: RoomChipProps): ReactElement | null {
   const { t } = useTranslation();
   const roomName = useRoomName(roomId);
-
-  function openFloorPlan(): void {
-    onBeforeOpen?.();
-    router.navigate('/floor-plan');
-  }
 
   if (roomName === '') {
     return null;
@@ -31,7 +24,7 @@ export function RoomChip({ roomId, onBeforeOpen }: RoomChipProps): ReactElement 
     <Touchable
       label={roomName}
       accessibilityHint={t('home.opensFloorPlan')}
-      onPress={openFloorPlan}
+      onPress={() => router.navigate('/floor-plan')}
       style={styles.target}
     >
       <Badge

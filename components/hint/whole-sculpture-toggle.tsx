@@ -40,6 +40,6 @@ export function WholeSculptureToggle({
 }
 
 const styles = StyleSheet.create({
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  toggle: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flexShrink: 1 },
 });

@@ -13,8 +13,12 @@ interface PageTextProps {
   children: string;
 }
 
-/** The heading of a `PhotoPage`. */
-export function PageTitle({ children: title }: PageTextProps): ReactElement {
+interface PageTitleProps extends PageTextProps {
+  align?: 'center';
+}
+
+/** A heading that is as large as the screen and its length allow. */
+export function PageTitle({ align, children: title }: PageTitleProps): ReactElement {
   const isNarrowScreen = useIsNarrowScreen();
   const hasLargeText = useHasLargeText();
   const { isTablet } = useScreenLayout();
@@ -22,7 +26,7 @@ export function PageTitle({ children: title }: PageTextProps): ReactElement {
 
   return (
     <SpokenText
-      role="heading"
+      role="heading" align={align}
       variant={isCompact ? 'title' : 'display'}
       style={isTablet && !isCompact && styles.tabletTitle}
     >

@@ -11,6 +11,7 @@ import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useProgressStore } from '@/context/stores-context';
 import type { Sculpture } from '@/domain/content';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useRoomName } from '@/hooks/use-room-name';
 import { joinLabels } from '@/locales/join-labels';
 import { useLocalizeField } from '@/locales/use-language';
@@ -26,9 +27,10 @@ export function MuseumLabel({ sculpture, isFavorite }: MuseumLabelProps): ReactE
   const localizeField = useLocalizeField();
   const toggleFavorite = useProgressStore((state) => state.toggleFavorite);
   const roomName = useRoomName(sculpture.roomId);
+  const hasLargeText = useHasLargeText();
   const lines = [
     joinLabels([localizeField(sculpture, 'date'), localizeField(sculpture, 'material')]),
-    joinLabels([sculpture.dimensions, roomName]),
+    joinLabels([sculpture.dimensions, sculpture.isOnDisplay ? roomName : t('album.notOnDisplay')]),
   ].filter((line) => line !== '');
 
   function handleHeartPress(): void {
@@ -38,7 +40,7 @@ export function MuseumLabel({ sculpture, isFavorite }: MuseumLabelProps): ReactE
 
   return (
     <View>
-      <View style={styles.titleRow}>
+      <View style={[styles.titleRow, hasLargeText && styles.wrappingRow]}>
         <View style={styles.title}>
           <PageTitle>{localizeField(sculpture, 'title')}</PageTitle>
         </View>
@@ -68,7 +70,9 @@ export function MuseumLabel({ sculpture, isFavorite }: MuseumLabelProps): ReactE
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  title: { flex: 1, alignSelf: 'center' },
+  // The heart gives way before a long word breaks.
+  wrappingRow: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1, alignSelf: 'center' },
   heart: {
     alignItems: 'center',
     justifyContent: 'center',

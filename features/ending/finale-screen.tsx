@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { playSuccessHaptic } from '@/components/feedback';
+import { PageTitle } from '@/components/sculpture/page-text';
 import { SpokenText } from '@/components/spoken-text';
 import { Button } from '@/components/ui/button';
 import { TwoPane } from '@/components/ui/two-pane';
@@ -13,7 +14,6 @@ import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { usePreferencesStore, useProgressStore } from '@/context/stores-context';
 import { countCorrectFirstAnswers } from '@/domain/quiz';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
@@ -31,8 +31,7 @@ const BACKGROUND_COLORS = [
 export function FinaleScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { sidePadding } = useScreenLayout();
-  const hasLargeText = useHasLargeText();
+  const { sidePadding, isTablet } = useScreenLayout();
   const updatePreferences = usePreferencesStore((state) => state.updatePreferences);
   const { uncollectedCount } = useProgressSummary();
   const entries = useRecapEntries();
@@ -82,11 +81,9 @@ export function FinaleScreen(): ReactElement {
           />
         }
       >
-        <View>
-          <SpokenText role="heading" variant={hasLargeText ? 'title' : 'display'} align="center">
-            {title}
-          </SpokenText>
-          <SpokenText variant="callout" align="center">
+        <View style={styles.titles}>
+          <PageTitle align="center">{title}</PageTitle>
+          <SpokenText variant={isTablet ? 'title' : 'callout'} align="center">
             {subtitle}
           </SpokenText>
         </View>
@@ -112,5 +109,6 @@ function useRecapEntries(): RecapEntry[] {
 }
 
 const styles = StyleSheet.create({
+  titles: { gap: spacing.xs, paddingBottom: spacing.xs },
   screen: { flex: 1, overflow: 'hidden' },
 });

@@ -95,13 +95,67 @@ describe('Collect', () => {
     );
   });
 
-  test('ignores the second tap of a double tap', async () => {
+  test('opens no sheet over its animation', async () => {
     await renderGallery();
 
     await pressButton(`Collect ${foundObject.nameEn}`);
     await pressButton(foundObject.nameEn);
 
     expect(screen.queryByText('Found at')).toBeNull();
+  });
+});
+
+describe('Collect all', () => {
+  test('collects every found object and no locked one', async () => {
+    const { restartApp } = await renderGallery(6, 3);
+
+    await pressButton('Collect all');
+    await restartApp('/gallery');
+
+    expect(screen.getByText('6/12 collected')).toBeOnTheScreen();
+  });
+
+  test("leaves each slot its own Collect", async () => {
+    await renderGallery(6, 3);
+
+    expect(screen.getAllByText('Collect')).toHaveLength(3);
+  });
+});
+
+describe('the invitation to build', () => {
+  const TITLE = 'Enough for a first figure!';
+
+  async function collectObjectAt(index: number) {
+    await pressButton(`Collect ${objects[index].nameEn}`);
+    await advanceTime(durationsMs.reward);
+  }
+
+  test('does not follow the second object', async () => {
+    await renderGallery(2, 1);
+
+    await collectObjectAt(1);
+
+    expect(screen.queryByText(TITLE)).toBeNull();
+  });
+
+  test('follows the third object and leads to the Workshop', async () => {
+    await renderGallery(3, 2);
+    await collectObjectAt(2);
+
+    await pressButton('Open the Workshop');
+
+    expect(screen).toHavePathname('/workshop');
+  });
+
+  test('does not repeat after a restart', async () => {
+    const { restartApp } = await renderGallery(4, 2);
+    await collectObjectAt(2);
+    await pressButton('Later');
+    await restartApp('/gallery');
+
+    await collectObjectAt(3);
+
+    expect(screen.queryByText(TITLE)).toBeNull();
   });
 });
 

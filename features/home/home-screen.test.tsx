@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getById } from '@/domain/content';
 import { bundledContent } from '@/services/bundled-content';
-import { pressButton, renderApp } from '@/tests/support/render-app';
+import { removeOptionalContent } from '@/tests/support/content-variants';
+import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 
 test('counts collected objects as found', async () => {
   await renderApp('in_progress', { foundCount: 5, collectedCount: 4 });
@@ -13,6 +15,62 @@ test('shows the hint of the first locked object', async () => {
   await renderApp('in_progress', { foundCount: 5 });
 
   expect(screen.getByText(bundledContent.objects[5].hintEn)).toBeOnTheScreen();
+});
+
+describe('the hint', () => {
+  const [object] = bundledContent.objects;
+  const sculpture = getById(bundledContent.sculptures, object.sculptureId);
+  const queryPhoto = () => screen.queryByRole('img', { name: sculpture.altTextEn });
+
+  test('shows a close-up and not the sculpture', async () => {
+    await renderApp('nothing_found');
+
+    expect(screen.getByRole('img', { name: /^Close-up/ })).toBeOnTheScreen();
+    expect(queryPhoto()).toBeNull();
+  });
+
+  test('reveals the whole sculpture on request', async () => {
+    await renderApp('nothing_found');
+
+    await pressButton('Show the whole sculpture');
+
+    expect(queryPhoto()).toBeOnTheScreen();
+  });
+
+  test('starts with a close-up again for the next object', async () => {
+    const { stores } = await renderApp('nothing_found');
+    await pressButton('Show the whole sculpture');
+
+    act(() => stores.progress.getState().markObjectFound(object.id));
+
+    expect(screen.getByRole('img', { name: /^Close-up/ })).toBeOnTheScreen();
+  });
+
+  test('is the whole sculpture when the content has no close-up', async () => {
+    const content = removeOptionalContent(bundledContent);
+
+    await renderApp('nothing_found', { dependencies: { content } });
+
+    expect(queryPhoto()).toBeOnTheScreen();
+    expect(screen.queryByText('Show the whole sculpture')).toBeNull();
+  });
+
+  test('opens the floor plan from its room', async () => {
+    await renderApp('nothing_found');
+
+    await pressButton(new RegExp(`^${sculpture.roomEn}`));
+
+    expect(screen).toHavePathname('/floor-plan');
+  });
+
+  test('is read aloud once the speaker is on', async () => {
+    const { speech } = await renderApp('nothing_found');
+
+    fireEvent.press(screen.getByRole('switch'));
+    await advanceTime(30_000);
+
+    expect(speech.spokenTexts.join(' ')).toContain(`Look for: ${object.clueEn} ${object.hintEn}`);
+  });
 });
 
 test('links to the Gallery while a find is uncollected', async () => {

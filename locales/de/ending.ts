@@ -3,7 +3,7 @@ import type { ending as english } from '../en/ending';
 export const ending: typeof english = {
   title: 'Du hast alle gefunden!',
   subtitle: 'Du hast ein Auge für Kunst.',
-  ofAllFound: 'von 12 gefunden',
+  ofAllFound: 'von 12',
   objectsFound: 'Objekte gefunden',
   sculpturesSeen: 'Skulpturen gesehen',
   quizzesRight_one: 'Quizfrage sofort richtig',

@@ -83,6 +83,7 @@ function SculptureTile({ sculpture, size }: SculptureTileProps): ReactElement {
   return (
     <Touchable
       label={isFavorite ? t('album.favoriteTile', { title }) : title}
+      testID="sculpture-tile"
       feedback="tile"
       onPress={() => router.navigate(`/sculpture/${sculpture.id}`)}
       style={[styles.tile, { width: size, height: size }]}

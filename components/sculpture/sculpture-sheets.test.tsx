@@ -1,0 +1,110 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { getById, type ContentPackage } from '@/domain/content';
+import { bundledContent } from '@/services/bundled-content';
+import { removeOptionalContent } from '@/tests/support/content-variants';
+import { typePlaqueCode } from '@/tests/support/hunt';
+import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { correctAnswer, incorrectAnswer, object, quiz, sculpture, tapObject } from '@/tests/support/visit';
+
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+const HIDDEN = { includeHiddenElements: true };
+const READING_TIME_MS = 60_000;
+
+function layOutView(testId: string, width: number, height: number) {
+  const view = screen.getAllByTestId(testId, HIDDEN).at(-1)!;
+  fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
+}
+
+async function openFactSheet(content: ContentPackage = bundledContent) {
+  const app = await renderApp('ar_unsupported', { url: '/hunt', dependencies: { content } });
+  await typePlaqueCode(sculpture.plaqueCode);
+  await tapObject();
+  layOutView('sculpture-photo', 390, 470);
+  layOutView('object-pin', 150, 40);
+  return app;
+}
+
+async function openQuiz() {
+  const app = await openFactSheet();
+  await pressButton('Continue');
+  return app;
+}
+
+async function readAloud({ stores }: Awaited<ReturnType<typeof renderApp>>) {
+  act(() => stores.preferences.getState().updatePreferences({ isReadAloudEnabled: true }));
+  await advanceTime(READING_TIME_MS);
+}
+
+beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
+
+describe('the Fact sheet after a find', () => {
+  test('lights the object in the photo', async () => {
+    await openFactSheet();
+
+    expect(screen.getByTestId('spotlight', HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('only pins the name when the object has no region', async () => {
+    await openFactSheet(removeOptionalContent(bundledContent));
+
+    expect(screen.getByTestId('object-pin', HIDDEN)).toHaveTextContent(object.nameEn);
+    expect(screen.queryByTestId('spotlight', HIDDEN)).toBeNull();
+  });
+
+  test.each([
+    [false, 1],
+    [true, 0],
+  ])('with reduced motion %s has %d flying objects', async (isMotionReduced, expectedCount) => {
+    jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
+
+    await openFactSheet();
+
+    expect(screen.queryAllByTestId('flying-object', HIDDEN)).toHaveLength(expectedCount);
+  });
+
+  test('reads the find, the title and the facts aloud', async () => {
+    const app = await openFactSheet();
+
+    await readAloud(app);
+
+    const facts = sculpture.factIds.map((id) => getById(bundledContent.facts, id).textEn);
+    expect(app.speech.spokenTexts.join(' ')).toBe(
+      [`You found: ${object.nameEn}`, sculpture.titleEn, ...facts].join(' '),
+    );
+  });
+});
+
+describe('the Quiz', () => {
+  test('reads the question and every answer aloud', async () => {
+    const app = await openQuiz();
+
+    await readAloud(app);
+
+    expect(app.speech.spokenTexts.join(' ')).toBe(
+      [quiz.questionEn, ...quiz.answers.map(({ en }) => en)].join(' '),
+    );
+  });
+
+  test('reads the picked answer and its feedback aloud', async () => {
+    const app = await openQuiz();
+    await pressButton(incorrectAnswer.en);
+
+    await readAloud(app);
+
+    expect(app.speech.spokenTexts.join(' ')).toBe(
+      `${incorrectAnswer.en} Not quite – try again ${quiz.explanationEn}`,
+    );
+  });
+
+  test('replaces the feedback to a wrong answer after the right one', async () => {
+    await openQuiz();
+    await pressButton(incorrectAnswer.en);
+
+    await pressButton(correctAnswer.en);
+
+    expect(within(screen.getByTestId('quiz-feedback')).getByText('That’s right!')).toBeOnTheScreen();
+  });
+});

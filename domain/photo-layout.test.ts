@@ -10,20 +10,23 @@ test('fills the container with a photo of about its shape', () => {
   expect(photo).toMatchObject({ isFullBleed: true, left: 0, width: 400, height: 500 });
 });
 
-describe.each([4 / 3, 16 / 9, 4, 1, 9 / 16, 1 / 4])('a photo with aspect ratio %f', (aspectRatio) => {
-  const { left, top, width, height } = getPhotoRectangle(CONTAINER, aspectRatio, INSETS);
+describe.each([4 / 3, 16 / 9, 4, 1, 9 / 16, 1 / 4])(
+  'a photo with aspect ratio %f',
+  (aspectRatio) => {
+    const { left, top, width, height } = getPhotoRectangle(CONTAINER, aspectRatio, INSETS);
 
-  test('lies uncropped between the insets', () => {
-    expect(left).toBeGreaterThanOrEqual(0);
-    expect(left + width).toBeLessThanOrEqual(CONTAINER.width);
-    expect(top).toBeGreaterThanOrEqual(INSETS.top);
-    expect(top + height).toBeLessThanOrEqual(CONTAINER.height - INSETS.bottom);
-  });
+    test('lies uncropped between the insets', () => {
+      expect(left).toBeGreaterThanOrEqual(0);
+      expect(left + width).toBeLessThanOrEqual(CONTAINER.width);
+      expect(top).toBeGreaterThanOrEqual(INSETS.top);
+      expect(top + height).toBeLessThanOrEqual(CONTAINER.height - INSETS.bottom);
+    });
 
-  test('is not distorted', () => {
-    expect(width / height).toBeCloseTo(aspectRatio);
-  });
-});
+    test('is not distorted', () => {
+      expect(width / height).toBeCloseTo(aspectRatio);
+    });
+  },
+);
 
 test('does not crop away a region at the bottom edge', () => {
   const photo = getPhotoRectangle(CONTAINER, 4 / 5, INSETS, { x: 0.5, y: 0.95, radius: 0.05 });

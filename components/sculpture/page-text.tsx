@@ -26,7 +26,8 @@ export function PageTitle({ align, children: title }: PageTitleProps): ReactElem
 
   return (
     <SpokenText
-      role="heading" align={align}
+      role="heading"
+      align={align}
       variant={isCompact ? 'title' : 'display'}
       style={isTablet && !isCompact && styles.tabletTitle}
     >

@@ -30,10 +30,18 @@ export function QuizFeedback({ isCorrect, verdict, explanation }: QuizFeedbackPr
         entering={FadeInDown.duration(durationsMs.normal)}
         style={[styles.card, { backgroundColor }]}
       >
-        <ScrollView alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={styles.content}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          contentContainerStyle={styles.content}
+        >
           <View style={styles.verdictRow}>
             <Icon name={isCorrect ? 'checkmark-circle' : 'refresh'} size={20} color={color} />
-            <SpokenText variant={hasLargeText ? 'captionStrong' : 'label'} color={color} style={styles.verdict}>
+            <SpokenText
+              variant={hasLargeText ? 'captionStrong' : 'label'}
+              color={color}
+              style={styles.verdict}
+            >
               {verdict}
             </SpokenText>
           </View>

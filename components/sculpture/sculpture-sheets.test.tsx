@@ -6,7 +6,14 @@ import { bundledContent } from '@/services/bundled-content';
 import { removeOptionalContent } from '@/tests/support/content-variants';
 import { typePlaqueCode } from '@/tests/support/hunt';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
-import { correctAnswer, incorrectAnswer, object, quiz, sculpture, tapObject } from '@/tests/support/visit';
+import {
+  correctAnswer,
+  incorrectAnswer,
+  object,
+  quiz,
+  sculpture,
+  tapObject,
+} from '@/tests/support/visit';
 
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 
@@ -105,6 +112,8 @@ describe('the Quiz', () => {
 
     await pressButton(correctAnswer.en);
 
-    expect(within(screen.getByTestId('quiz-feedback')).getByText('That’s right!')).toBeOnTheScreen();
+    expect(
+      within(screen.getByTestId('quiz-feedback')).getByText('That’s right!'),
+    ).toBeOnTheScreen();
   });
 });

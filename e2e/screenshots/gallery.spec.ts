@@ -14,6 +14,7 @@ defineScreenshots('gallery hidden objects', async ({ page, language, t, captureS
   await captureScreen('gallery-nothing-found');
   await tapButton(page, t('gallery.lockedLabel', { number: 5, clue }));
   await captureScreen('gallery-hint');
+  await tapButton(page, t('home.showWholeSculpture'));
   await tapButton(page, t('hintOrder.makeNext'));
   await captureScreen('gallery-hint-next');
 });
@@ -57,4 +58,40 @@ defineScreenshots('gallery without models', async ({ page, language, captureScre
   await captureScreen('gallery-model-failure');
   await tapButton(page, getLocalizedText(content.objects[0], 'name', language));
   await captureScreen('gallery-detail-model-failure');
+});
+
+defineScreenshots('album', async ({ page, language, t, captureScreen }) => {
+  await openApp(page, 'nothing_found', { url: `${url}?section=sculptures` });
+  await captureScreen('album-empty');
+  await tapButton(page, new RegExp(`^${t('album.meetArtist')}`));
+  await captureScreen('album-artist');
+
+  await openApp(page, 'in_progress', {
+    url: `${url}?section=sculptures`,
+    seenWithoutObjectCount: 5,
+  });
+  await tapButton(page, getLocalizedText(content.sculptures[0], 'title', language));
+  await page.getByRole('switch', { name: t('album.favorite') }).tap();
+  await captureScreen('album-sculpture');
+  await tapButton(page, t('album.enlargePhoto'));
+  await captureScreen('album-photo');
+  await tapButton(page, t('common.close'));
+  await tapButton(page, t('common.back'));
+  await captureScreen('album-in-progress');
+
+  await openApp(page, 'nothing_found', { url: '/sculpture/missing' });
+  await captureScreen('album-unseen');
+});
+
+defineScreenshots('ending', async ({ page, t, captureScreen }) => {
+  await openApp(page, 'all_found', { url: '/finale', seenWithoutObjectCount: 19 });
+  await captureScreen('finale', 1500);
+
+  await openApp(page, 'nothing_found', { foundCount: 3, collectedCount: 1 });
+  await tapButton(page, t('common.workshop'));
+  await captureScreen('collect-first');
+  await tapButton(page, t('ending.collectInGallery', { count: 2 }));
+  await tapButton(page, t('gallery.collectAll'));
+  await page.getByRole('heading', { name: t('gallery.invitationTitle') }).waitFor();
+  await captureScreen('gallery-invitation');
 });

@@ -115,7 +115,7 @@ describe('Collect all', () => {
     expect(screen.getByText('6/12 collected')).toBeOnTheScreen();
   });
 
-  test("leaves each slot its own Collect", async () => {
+  test('leaves each slot its own Collect', async () => {
     await renderGallery(6, 3);
 
     expect(screen.getAllByText('Collect')).toHaveLength(3);

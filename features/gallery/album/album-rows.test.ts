@@ -3,7 +3,10 @@ import type { Sculpture } from '@/domain/content';
 import { getAlbumRows } from './album-rows';
 
 function getTileRows(seenCount: number, totalCount: number, columnCount = 5) {
-  const sculptures = Array.from({ length: seenCount }, (_, index) => ({ id: `${index}` }) as Sculpture);
+  const sculptures = Array.from(
+    { length: seenCount },
+    (_, index) => ({ id: `${index}` }) as Sculpture,
+  );
   return getAlbumRows([{ room: null, sculptures, seenCount, totalCount }], columnCount)
     .filter((row) => row.type === 'tiles')
     .map(({ cover, tiles }) => (cover ? [cover, ...tiles] : tiles));

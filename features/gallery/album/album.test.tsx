@@ -49,7 +49,9 @@ test("shows a new favourite after a return from the sculpture's page", async () 
   fireEvent.press(screen.getByRole('switch', { name: 'Favourite' }));
   await pressButton('Back');
 
-  expect(screen.getByRole('button', { name: `${seenSculpture.titleEn}, favourite` })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: `${seenSculpture.titleEn}, favourite` }),
+  ).toBeOnTheScreen();
 });
 
 test('gives way to the objects when another screen opens the Gallery', async () => {
@@ -64,7 +66,10 @@ test('gives way to the objects when another screen opens the Gallery', async () 
 
 describe('without rooms and an artist', () => {
   beforeEach(() =>
-    renderApp('in_progress', { url, dependencies: { content: removeOptionalContent(bundledContent) } }),
+    renderApp('in_progress', {
+      url,
+      dependencies: { content: removeOptionalContent(bundledContent) },
+    }),
   );
 
   test('lists all works under one heading', () => {

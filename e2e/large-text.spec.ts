@@ -1,0 +1,54 @@
+import type { Locator, Page } from '@playwright/test';
+
+import content from '../content/generated/content.json';
+import { getById } from '../domain/content';
+import { createI18n } from '../locales/create-i18n';
+import { getHuntTarget } from './support/hunt';
+import { expect, openApp, tapButton, test } from './support/test';
+
+const { objects } = content;
+
+test.use({ viewport: { width: 375, height: 667 }, locale: 'de' });
+
+test.beforeEach(async ({ page }) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 20 } });
+  await session.send('Page.enable');
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+});
+
+async function expectAboveNavigationBar(page: Page, locator: Locator) {
+  const navigationBar = (await page.getByRole('navigation').boundingBox())!;
+  await expect
+    .poll(async () => {
+      const { y, height } = (await locator.boundingBox())!;
+      return y + height;
+    })
+    .toBeLessThan(navigationBar.y);
+}
+
+test('Home shows its longest hint and the scan button without scrolling', async ({ page }) => {
+  const lengths = objects.map(({ clueDe, hintDe }) => clueDe.length + hintDe.length);
+
+  await openApp(page, 'nothing_found', { foundCount: lengths.indexOf(Math.max(...lengths)) });
+
+  await expectAboveNavigationBar(page, page.getByRole('button', { name: 'Jetzt scannen' }));
+});
+
+test('the Gallery opens with its Collect label above the navigation bar', async ({ page }) => {
+  await openApp(page, 'in_progress', { url: '/gallery' });
+
+  await expectAboveNavigationBar(page, page.getByText('Sammeln', { exact: true }));
+});
+
+test('the Quiz opens at its question after a scrolled Fact sheet', async ({ page }) => {
+  const lastFact = getById(content.facts, getHuntTarget(4).sculpture.factIds.at(-1)!);
+  await openApp(page, 'in_progress', { url: '/hunt' });
+  await tapButton(page, createI18n('de').t('hunt.tapObject'));
+  await page.getByRole('button', { name: 'Weiter' }).waitFor();
+  await page.getByText(lastFact.textDe).scrollIntoViewIfNeeded();
+
+  await tapButton(page, 'Weiter');
+
+  await expect(page.getByText(/^Quiz · /)).toBeInViewport({ ratio: 0.9 });
+});

@@ -1,6 +1,5 @@
 // Runs in Chromium: figure-renderer.ts bundles this file and calls `window.figureApi`.
 import {
-  Box3,
   MathUtils,
   Mesh,
   MeshStandardMaterial,
@@ -12,18 +11,16 @@ import {
   SRGBColorSpace,
   TextureLoader,
   Vector2,
-  Vector3,
   WebGLRenderer,
 } from 'three';
 import { RoomEnvironment } from 'three/addons/environments/RoomEnvironment.js';
 
-import { projectContactShadow } from './contact-shadow';
-import type { FigureView, MeshData, PlacedPart, Plinth } from './figure-view';
+import type { FigureView, MeshData, PlacedPart } from './figure-view';
 import { createFramingCamera } from './framing';
 import { createGalleryLights } from './gallery-lights';
+import { createGround } from './ground';
 import { MATERIALS } from './materials';
 import { createGeometryLookup, type GeometryLookup } from './mesh-geometry';
-import { createPlinthGeometry } from './plinth';
 import { getVertices } from './vertices';
 
 const TALL_PLINTH_FILL_RATIO = new Vector2(0.86, 0.8);
@@ -77,38 +74,23 @@ function createPartMesh({ objectId, materialId, matrix }: PlacedPart): Mesh {
   return mesh;
 }
 
-function createPlinthMesh(plinth: Plinth, figurePoints: Vector3[]): Mesh {
-  const figureSize = Math.max(...new Box3().setFromPoints(figurePoints).getSize(new Vector3()));
-  const geometry = createPlinthGeometry(plinth, figurePoints, figureSize);
-  plinthMaterial.map?.dispose();
-  plinthMaterial.map = projectContactShadow(geometry, figurePoints, figureSize);
-  return new Mesh(geometry, plinthMaterial);
-}
-
 function drawFigure(view: FigureView): string {
   const partMeshes = view.parts.map(createPartMesh);
-  const figurePoints = partMeshes.flatMap(({ geometry, matrix }) =>
+  const partVertices = partMeshes.map(({ geometry, matrix }) =>
     getVertices(geometry).map((vertex) => vertex.applyMatrix4(matrix)),
   );
-  const plinthMesh = view.plinth === 'none' ? null : createPlinthMesh(view.plinth, figurePoints);
-  const isPlinthTall = view.plinth === 'column' || view.plinth === 'block';
-  const framedPoints =
-    plinthMesh && !isPlinthTall
-      ? figurePoints.concat(getVertices(plinthMesh.geometry))
-      : figurePoints;
-  const fillRatio = isPlinthTall ? TALL_PLINTH_FILL_RATIO : CUTOUT_FILL_RATIO;
+  const ground = createGround(view.plinth, partVertices, plinthMaterial);
+  ground.group.visible = view.plinth !== 'none';
+  const framedPoints = partVertices
+    .flat()
+    .concat(view.plinth === 'low' ? ground.plinthVertices : []);
+  const fillRatio = view.plinth === 'tall' ? TALL_PLINTH_FILL_RATIO : CUTOUT_FILL_RATIO;
   const lights = createGalleryLights(new Sphere().setFromPoints(framedPoints), view.azimuthDegrees);
-
-  const scene = new Scene().add(...partMeshes, ...lights);
-  if (plinthMesh) {
-    plinthMesh.receiveShadow = true;
-    scene.add(plinthMesh);
-  }
+  const scene = new Scene().add(...partMeshes, ...lights, ground.group);
 
   renderer.setSize(view.widthPx, view.heightPx, false);
   renderer.render(scene, createFramingCamera(framedPoints, view, fillRatio));
   const dataUrl = renderer.domElement.toDataURL('image/png');
-  plinthMesh?.geometry.dispose();
   lights.forEach((light) => light.dispose());
   return dataUrl;
 }

@@ -1,3 +1,5 @@
+import type { PlinthVariant } from '@/rendering/three/scene/plinth';
+
 /** A figure part in centimetres. Y is up, +Z faces the viewer and the plinth's top is y = 0. */
 export interface PlacedPart {
   objectId: string;
@@ -7,14 +9,11 @@ export interface PlacedPart {
   matrix: number[];
 }
 
-/** `column` and `block` run out of the bottom of the image; `disc` is shown whole. */
-export type Plinth = 'column' | 'block' | 'disc';
-
 export interface FigureView {
   parts: PlacedPart[];
   widthPx: number;
   heightPx: number;
-  plinth: Plinth | 'none';
+  plinth: PlinthVariant;
   /** Positive values move the camera to the viewer's right. */
   azimuthDegrees: number;
   elevationDegrees: number;

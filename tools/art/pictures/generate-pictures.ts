@@ -20,7 +20,7 @@ const NOTICE_SIZE_PX = 640;
 
 async function drawWelcome(renderer: CutoutRenderer): Promise<Sharp> {
   return rasterizeSvg(1080, 1260, [
-    await drawFigure(renderer, KING, { x: 565, y: 635, size: 1170, plinth: 'disc' }),
+    await drawFigure(renderer, KING, { x: 565, y: 635, size: 1170, plinth: 'low' }),
     await drawFigure(renderer, createSingleObject('branch'), {
       x: 150,
       y: 215,
@@ -47,11 +47,11 @@ async function drawWelcome(renderer: CutoutRenderer): Promise<Sharp> {
 
 async function drawEmptyStudio(renderer: CutoutRenderer): Promise<Sharp> {
   return rasterizeSvg(NOTICE_SIZE_PX, NOTICE_SIZE_PX, [
-    await drawFigure(renderer, LOOSE_PARTS, { x: 320, y: 505, size: 520, plinth: 'disc' }),
+    await drawFigure(renderer, LOOSE_PARTS, { x: 320, y: 496, size: 500, plinth: 'low' }),
     await drawFigure(renderer, KING, {
       x: 334,
-      y: 293,
-      size: 560,
+      y: 283,
+      size: 540,
       silhouetteColor: SILHOUETTE_COLOR,
     }),
     drawSparkle(480, 130, 32),
@@ -138,7 +138,7 @@ async function drawAllFound(renderer: CutoutRenderer): Promise<Sharp> {
 
 async function drawNotFound(renderer: CutoutRenderer): Promise<Sharp> {
   return rasterizeSvg(NOTICE_SIZE_PX, NOTICE_SIZE_PX, [
-    await drawFigure(renderer, HIDING_KING, { x: 310, y: 335, size: 580, plinth: 'disc' }),
+    await drawFigure(renderer, HIDING_KING, { x: 310, y: 335, size: 580, plinth: 'low' }),
     `<path d="M440 78c6-52 92-44 84 8c-5 32-46 28-50 66m-5 40v1" fill="none"
       stroke="${colorTokens.gold}" stroke-width="22" stroke-linecap="round"/>`,
   ]);

@@ -19,12 +19,12 @@ export async function generatePhotos(): Promise<void> {
   const largePhotoIds = readSourceSheet('objects.csv').map((row) => row.sculpture_id);
 
   await runWithFigureRenderer(async (renderFigure) => {
-    for (const { wall, plinth, compositions } of [...ROOMS, ARTIST_STUDIO]) {
+    for (const { wall, compositions } of [...ROOMS, ARTIST_STUDIO]) {
       for (const [id, composition] of Object.entries(compositions)) {
         const figurePng = await renderFigure({
           ...(largePhotoIds.includes(id) ? LARGE_PHOTO_SIZE : PHOTO_SIZE),
           parts: assembleFigure(composition, getGeometry),
-          plinth,
+          plinth: 'tall',
           azimuthDegrees: composition.azimuth ?? DEFAULT_AZIMUTH_DEGREES,
           elevationDegrees: ELEVATION_DEGREES,
         });

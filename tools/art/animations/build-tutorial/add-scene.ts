@@ -71,13 +71,22 @@ export async function createAddScene(renderer: CutoutRenderer): Promise<Scene> {
     },
     createSparkle([296, 76], 18, popBetween(20, 108)),
     createSparkle([66, 104], 12, popBetween(54, 104)),
-    createHand(
-      { 14: crescentTile, 28: spoonTile, 34: spoonTile, 56: [shoulder[0] - 34, shoulder[1] - 30] },
-      showBetween(0, 88),
-      [
-        [10, 13],
-        [32, 70],
-      ],
-    ),
+    // The hand turns so that it does not cover the joint.
+    {
+      ...createHand(
+        {
+          14: crescentTile,
+          28: spoonTile,
+          34: spoonTile,
+          56: [shoulder[0] - 34, shoulder[1] - 30],
+        },
+        showBetween(0, 88),
+        [
+          [10, 13],
+          [32, 70],
+        ],
+      ),
+      rotation: { 34: -22, 50: 34 },
+    },
   ]);
 }

@@ -10,7 +10,7 @@ import {
   groupShapes,
 } from '../../lottie/shapes';
 import type { CutoutRenderer } from '../../pictures/cutout-renderer';
-import { applyMaterial, KING } from '../../pictures/figures';
+import { applyMaterial, KING, SILHOUETTE_COLOR } from '../../pictures/figures';
 import { assembleFigure } from '../../sculptures/assemble-figure';
 import { createHand } from '../hand';
 import {
@@ -42,7 +42,7 @@ function createSignedLabel(): SceneNode {
           [-56, 26],
           [14, 26],
         ]),
-        createStroke(colorTokens.silhouette, 6),
+        createStroke(SILHOUETTE_COLOR, 6),
       ),
       groupShapes(
         createPath(SIGNATURE, 0.2),

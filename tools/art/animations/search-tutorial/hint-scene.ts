@@ -12,7 +12,7 @@ import {
   groupShapes,
 } from '../../lottie/shapes';
 import type { CutoutRenderer } from '../../pictures/cutout-renderer';
-import { applyMaterial, KING } from '../../pictures/figures';
+import { applyMaterial, KING, SILHOUETTE_COLOR } from '../../pictures/figures';
 import { SOURCE_DIRECTORY } from '../../sample-source';
 import { assembleFigure } from '../../sculptures/assemble-figure';
 import {
@@ -72,7 +72,7 @@ function createHintCard(closeUp: Sprite): SceneNode {
           [2, 22],
           [80, 22],
         ]),
-        createStroke(colorTokens.silhouette, 9),
+        createStroke(SILHOUETTE_COLOR, 9),
       ),
     ],
     children: [{ sprite: closeUp, position: [-70, 0] }],

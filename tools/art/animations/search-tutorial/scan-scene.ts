@@ -47,7 +47,7 @@ async function renderPlaque(birdSprite: Sprite): Promise<SceneNode> {
           ),
         ],
       },
-      { sprite: birdSprite, scale: 0.38 },
+      { sprite: birdSprite, scale: 0.4 },
     ],
   };
 }
@@ -65,7 +65,7 @@ function createScanningPhone(plaque: SceneNode): SceneNode {
   );
   const createFrame = (color: string): Shape => groupShapes(...corners, createStroke(color, 6));
   return {
-    position: { 8: [282, 268], 44: [266, 284], 106: [266, 284], 119: [282, 268] },
+    position: { 8: [278, 276], 44: [272, 288], 106: [272, 288], 119: [278, 276] },
     rotation: { 8: 4, 44: 0, 106: 0, 119: 4 },
     shapes: [
       groupShapes(
@@ -85,12 +85,12 @@ function createScanningPhone(plaque: SceneNode): SceneNode {
 }
 
 export async function createScanScene(renderer: CutoutRenderer): Promise<Scene> {
-  const bird = await renderFigureNode(renderer, assembleFigure(BIRD, renderer.getGeometry), 2.1);
+  const bird = await renderFigureNode(renderer, assembleFigure(BIRD, renderer.getGeometry), 2);
   const plaque = await renderPlaque(bird.sprite);
   return createTutorialScene([
     {
-      position: [88, 250],
-      shapes: createPlinth(116, 180),
+      position: [98, 236],
+      shapes: createPlinth(108, 194),
       children: [bird, { ...plaque, position: [0, 70], scale: 0.4 }],
     },
     createScanningPhone(plaque),

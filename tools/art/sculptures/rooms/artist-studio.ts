@@ -4,7 +4,6 @@ import type { Room } from './room';
 /** The picture on the artist's page. It is not part of the collection. */
 export const ARTIST_STUDIO: Room = {
   wall: { center: '#55658c', edge: '#181e33' },
-  plinth: 'column',
   compositions: {
     self_portrait: {
       material: 'plaster',

@@ -4,7 +4,6 @@ import type { Room } from './room';
 /** The royal court. */
 export const ROOM_1: Room = {
   wall: { center: '#6b665f', edge: '#23211f' },
-  plinth: 'column',
   compositions: {
     garden_queen: {
       material: 'patina',

@@ -4,7 +4,6 @@ import type { Room } from './room';
 /** Birds. */
 export const ROOM_2: Room = {
   wall: { center: '#5f7a70', edge: '#1c2b28' },
-  plinth: 'column',
   compositions: {
     patient_hen: {
       material: 'plaster',

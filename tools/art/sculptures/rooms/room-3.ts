@@ -4,7 +4,6 @@ import type { Room } from './room';
 /** The circus. */
 export const ROOM_3: Room = {
   wall: { center: '#f3e6cf', edge: '#bfa784' },
-  plinth: 'column',
   compositions: {
     strongman: {
       material: 'steel',

@@ -4,7 +4,6 @@ import type { Room } from './room';
 /** Masks and figures of the night. */
 export const ROOM_4: Room = {
   wall: { center: '#55658c', edge: '#181e33' },
-  plinth: 'block',
   compositions: {
     moon_bull: {
       material: 'bronze',

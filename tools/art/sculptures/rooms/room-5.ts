@@ -4,7 +4,6 @@ import type { Room } from './room';
 /** Animals of the land, and one plant. */
 export const ROOM_5: Room = {
   wall: { center: '#ecd3c3', edge: '#ad8470' },
-  plinth: 'block',
   compositions: {
     young_stag: {
       material: 'patina',

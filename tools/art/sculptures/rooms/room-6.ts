@@ -4,7 +4,6 @@ import type { Room } from './room';
 /** The sea. */
 export const ROOM_6: Room = {
   wall: { center: '#d9e8e8', edge: '#7fa2ab' },
-  plinth: 'block',
   compositions: {
     deep_breath: {
       material: 'gold',

@@ -7,6 +7,7 @@ import { DoubleTapBlocker } from '@/components/ui/double-tap-guard';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast';
 import { WriteFailureBanner } from '@/features/errors/write-failure-banner';
+import { IdleMonitor } from '@/features/loan/idle-monitor';
 import { AppStack } from '@/features/navigation/app-stack';
 import { NarrationProvider } from '@/features/read-aloud/narration-provider';
 
@@ -19,9 +20,11 @@ export default function AppStackLayout(): ReactElement {
         <StatusBar style="dark" />
         <NarrationProvider>
           <WriteFailureBanner>
-            <SheetHost>
-              <AppStack />
-            </SheetHost>
+            <IdleMonitor>
+              <SheetHost>
+                <AppStack />
+              </SheetHost>
+            </IdleMonitor>
             <ToastHost />
           </WriteFailureBanner>
         </NarrationProvider>

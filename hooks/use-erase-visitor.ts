@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/toast';
+import { hideToast, showToast } from '@/components/ui/toast';
 import { useStores } from '@/context/stores-context';
 
 /** Returns a function that erases the visitor, which leads to Welcome, or says that it failed. */
@@ -9,7 +9,9 @@ export function useEraseVisitor(): () => Promise<void> {
   const { eraseVisitor } = useStores();
 
   return async () => {
-    if (!(await eraseVisitor())) {
+    if (await eraseVisitor()) {
+      hideToast();
+    } else {
       showToast({ icon: 'alert-circle', message: t('errors.eraseFailed') });
     }
   };

@@ -4,7 +4,7 @@ import { openApp, tapButton } from '../support/test';
 defineScreenshots('settings', async ({ page, t, captureScreen }) => {
   await openApp(page, 'with_creations', { url: '/settings' });
   await captureScreen('settings');
-  await page.getByRole('switch', { name: t('settings.loanMode') }).tap();
+  await page.getByRole('switch', { name: t('settings.loanMode') }).scrollIntoViewIfNeeded();
   await captureScreen('settings-staff');
   await tapButton(page, t('settings.about'));
   await captureScreen('settings-about');

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NextVisitorButton } from '@/components/loan/next-visitor-button';
 import { ReadAloudToggle } from '@/components/read-aloud-toggle';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
@@ -15,6 +16,7 @@ export function BrandHeader(): ReactElement {
       <AppText role="heading" variant="wordmark" maxFontSizeMultiplier={1} style={styles.wordmark}>
         {t('common.appName')}
       </AppText>
+      <NextVisitorButton />
       <ReadAloudToggle />
       <IconButton
         icon="settings-outline"

@@ -56,8 +56,9 @@ export function LicensesScreen(): ReactElement {
       />
       {selectedPackage && (
         <ModalSheet onClose={closeSheet}>
-          <SheetTitleBar title={selectedPackage.name} onClose={closeSheet} />
-          <AppText variant="label">{selectedPackage.copyright}</AppText>
+          <SheetTitleBar title={selectedPackage.license} onClose={closeSheet} />
+<AppText variant="headline">{selectedPackage.name}</AppText>
+          <AppText variant="callout">{selectedPackage.copyright}</AppText>
           <AppText variant="caption" color="textSecondary" accessibilityLanguage="en">
             {LICENSE_TEXTS[selectedPackage.license]}
           </AppText>

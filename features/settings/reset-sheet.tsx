@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePostcardOffer } from '@/components/loan/use-postcard-offer';
 import { Notice } from '@/components/notice-card';
 import { Button } from '@/components/ui/button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { showToast } from '@/components/ui/toast';
-import { useCreationsStore, useStores } from '@/context/stores-context';
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useCreationsStore, usePreferencesStore, useStores } from '@/context/stores-context';
 import { useEraseVisitor } from '@/hooks/use-erase-visitor';
 
 interface ResetSheetProps {
@@ -19,10 +19,11 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
   const { resetProgress } = useStores();
   const eraseVisitor = useEraseVisitor();
   const hasCreations = useCreationsStore((state) => state.creations.length > 0);
+  const isLoanModeEnabled = usePreferencesStore((state) => state.isLoanModeEnabled);
+  const { previews, openPostcard } = usePostcardOffer();
   const question = hasCreations ? 'creations' : 'visitor';
   const [isProgressConfirmed, setIsProgressConfirmed] = useState(false);
   const cancelButton = <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />;
-  useAnnouncement(isProgressConfirmed ? t(`settings.reset.${question}.title`) : null);
 
   function deleteEverything(): void {
     onClose();
@@ -41,8 +42,13 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
     );
   }
 
+  if (openPostcard) {
+    return openPostcard;
+  }
   return (
-    <ModalSheet onClose={onClose}>
+    // The key starts the second question at its top, for the eye and for a screen reader.
+    <ModalSheet key={String(isProgressConfirmed)} onClose={onClose}>
+      {isProgressConfirmed && isLoanModeEnabled && previews}
       {isProgressConfirmed ? (
         <Notice
           icon={hasCreations ? 'easel' : 'people'}

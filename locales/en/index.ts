@@ -8,6 +8,7 @@ export { gallery } from './gallery';
 export { hintOrder } from './hint-order';
 export { home } from './home';
 export { hunt } from './hunt';
+export { loan } from './loan';
 export { onboarding } from './onboarding';
 export { readAloud } from './read-aloud';
 export { settings } from './settings';

@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Postcard } from '@/components/creation/postcard';
+import { ModalLayer } from '@/components/ui/modal-layer';
+import { Touchable } from '@/components/ui/touchable';
+import { colorTokens } from '@/constants/colors';
+import { radii, spacing } from '@/constants/layout';
+import { useCreationsStore } from '@/context/stores-context';
+import type { Creation } from '@/domain/creation';
+
+import { ARCH_ASPECT_RATIO, ArchPicture } from './arch-picture';
+import { BilingualText } from './bilingual';
+
+const PREVIEW_WIDTH = 66;
+
+interface PostcardOffer {
+  /** A preview of each creation, for a sheet that is about to delete them. Null without any. */
+  previews: ReactElement | null;
+  /** The postcard that a preview opened. The caller renders it instead of its sheet. */
+  openPostcard: ReactElement | null;
+}
+
+export function usePostcardOffer(): PostcardOffer {
+  const { t } = useTranslation();
+  const creations = useCreationsStore((state) => state.creations);
+  const [openCreation, setOpenCreation] = useState<Creation | null>(null);
+  const closePostcard = (): void => setOpenCreation(null);
+
+  const previews = (
+    <View style={styles.card}>
+      <BilingualText
+        variant="label"
+        otherVariant="caption"
+        translate={(t) => t('loan.postcards.invitation')}
+      />
+      <ScrollView horizontal contentContainerStyle={styles.row}>
+        {creations.map((creation, index) => (
+          <Touchable
+            key={creation.id}
+            label={t('loan.postcards.open', { postcardNumber: index + 1 })}
+            feedback="tile"
+            onPress={() => setOpenCreation(creation)}
+            style={styles.preview}
+          >
+            <ArchPicture creation={creation} />
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+
+  return {
+    previews: creations.length > 0 ? previews : null,
+    openPostcard: openCreation && (
+      <ModalLayer onClose={closePostcard}>
+        <Postcard creation={openCreation} onClose={closePostcard} />
+      </ModalLayer>
+    ),
+  };
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.medium,
+    backgroundColor: colorTokens.goldBackground,
+  },
+  row: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  preview: { width: PREVIEW_WIDTH, height: PREVIEW_WIDTH / ARCH_ASPECT_RATIO },
+});

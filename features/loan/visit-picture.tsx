@@ -1,0 +1,69 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ImageStyle } from 'react-native';
+
+import welcomeImage from '@/assets/images/welcome.webp';
+import { ARCH_ASPECT_RATIO, ArchPicture } from '@/components/loan/arch-picture';
+import { useContent } from '@/context/dependencies-context';
+import { useCreationsStore, useProgressStore } from '@/context/stores-context';
+
+/** The arch's largest share of the width, which leaves room for the objects at its sides. */
+const MAX_ARCH_WIDTH_RATIO = 0.72;
+
+const OBJECT_POSITIONS: ImageStyle[] = [
+  { left: '-18%', top: '16%', transform: [{ rotate: '-14deg' }] },
+  { right: '-18%', top: '28%', transform: [{ rotate: '10deg' }] },
+  { left: '-19%', top: '60%', transform: [{ rotate: '-8deg' }] },
+  { right: '-17%', top: '70%', transform: [{ rotate: '14deg' }] },
+];
+
+/** The visitor's latest figure among their finds, by which they recognise their visit. */
+export function VisitPicture(): ReactElement {
+  const { objects } = useContent();
+  const objectStates = useProgressStore((state) => state.objectStates);
+  const latestCreation = useCreationsStore((state) => state.creations.at(0));
+  const [areaSize, setAreaSize] = useState({ width: 0, height: 0 });
+  const width = Math.min(
+    areaSize.width * MAX_ARCH_WIDTH_RATIO,
+    areaSize.height * ARCH_ASPECT_RATIO,
+  );
+  const foundObjects = objects.filter(({ id }) => objectStates[id].status !== 'locked');
+
+  return (
+    <View
+      aria-hidden
+      onLayout={(event) => setAreaSize(event.nativeEvent.layout)}
+      style={styles.area}
+    >
+      <View style={[styles.arch, { width }]}>
+        <ArchPicture creation={latestCreation} />
+        {latestCreation ? (
+          foundObjects
+            .slice(0, OBJECT_POSITIONS.length)
+            .map(({ id, image }, index) => (
+              <Image
+                key={id}
+                source={image}
+                contentFit="contain"
+                style={[styles.object, OBJECT_POSITIONS[index]]}
+              />
+            ))
+        ) : (
+          <Image
+            source={welcomeImage}
+            contentFit="contain"
+            contentPosition="bottom"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // Absolute, so that its size cannot change the measured area.
+  arch: { position: 'absolute', aspectRatio: ARCH_ASPECT_RATIO },
+  object: { position: 'absolute', width: '30%', aspectRatio: 1 },
+});

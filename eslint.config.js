@@ -27,7 +27,7 @@ const IMPORT_RULES = {
     types: ['services'],
   },
   'rendering/viro': {
-    values: ['rendering/viro', 'assets', 'constants', 'domain'],
+    values: ['rendering/viro', 'services/ar', 'assets', 'constants', 'domain'],
     types: ['services'],
   },
 };
@@ -41,7 +41,11 @@ function createImportConfig([directory, { values, types }]) {
   const message = `${directory}/ may import only: ${values.join(', ')}.`;
   const patterns = [
     { regex: `^@/(?!(${[...values, ...types].join('|')})(/|$))`, message },
-    ...types.map((path) => ({ regex: `^@/${path}/`, allowTypeImports: true, message })),
+    ...types.map((path) => ({
+      regex: `^@/(?!(${values.join('|')})/)${path}/`,
+      allowTypeImports: true,
+      message,
+    })),
     ...(directory === 'locales' ? [] : [{ regex: '^\\.\\./', message: 'Use an @/ path.' }]),
     ...(directory === 'domain' ? [DOMAIN_PACKAGE_PATTERN] : []),
   ];

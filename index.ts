@@ -21,6 +21,7 @@ import { registerApp } from './register-app';
 const settingsStorage = createDeviceKeyValueStorage('settings');
 const errorLog = createErrorLog(settingsStorage, Date.now);
 const { logError } = errorLog;
+const getMonotonicTime = (): number => performance.now();
 logUncaughtErrors(logError);
 
 const loadModelLibrary = createModelLibraryLoader(bundledContent, deviceAssetReader);
@@ -28,7 +29,7 @@ const loadModelLibrary = createModelLibraryLoader(bundledContent, deviceAssetRea
 registerApp({
   content: bundledContent,
   deviceLanguage: getDeviceLanguage(),
-  ...createViroAr(bundledContent),
+  ...createViroAr({ content: bundledContent, getMonotonicTime, logError }),
   cameraPermission: deviceCameraPermission,
   databaseFile: deviceDatabaseFile,
   keyValueStorage: createDeviceKeyValueStorage('default'),
@@ -42,6 +43,6 @@ registerApp({
   assetReader: deviceAssetReader,
   loadModelLibrary,
   getTimestamp: Date.now,
-  getMonotonicTime: () => performance.now(),
+  getMonotonicTime,
   generateId: randomUUID,
 });

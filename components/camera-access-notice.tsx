@@ -22,12 +22,13 @@ export function CameraAccessNotice({
   children,
 }: CameraAccessNoticeProps): ReactElement {
   const { t } = useTranslation();
+  const message = t(`hunt.cameraAccess.${purpose}.message`);
 
   return (
     <NoticeCard
       icon="camera"
       title={t(`hunt.cameraAccess.${purpose}.title`)}
-      message={t(`hunt.cameraAccess.${purpose}.message`)}
+      message={isDenied ? `${t('hunt.cameraAccess.denied')} ${message}` : message}
     >
       {isDenied ? (
         <Button label={t('common.openSettings')} onPress={onOpenSettings} />

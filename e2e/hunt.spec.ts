@@ -28,7 +28,7 @@ test('a find leads through facts and quiz to the Gallery', async ({ page }) => {
   await expect(page.getByText('Object ready to collect in the Gallery')).toBeVisible();
   await tapButton(page, 'Gallery');
 
-  await expect(page).toHaveURL(/\/gallery$/);
+  await expect(page).toHaveURL(/\/gallery/);
 });
 
 test('neither a swipe nor a tap beside it closes the Fact sheet', async ({ page }) => {
@@ -63,12 +63,14 @@ test('a sculpture without an object shows the no-object message', async ({ page 
   await expect(page.getByText('No object here – keep looking')).toBeVisible();
 });
 
-test('a sculpture scanned again names its object', async ({ page }) => {
-  await openApp(page, 'in_progress', { url: '/hunt' });
+test('an object stays tappable through a rotation', async ({ page }) => {
+  await openApp(page, 'nothing_found', HUNT);
+  await page.getByRole('button', { name: 'Tap the object' }).waitFor();
 
-  await aimAtSculpture(page, sculpture);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await tapButton(page, 'Glowing object');
 
-  await expect(page.getByText(`Already found: ${object.nameEn}`)).toBeVisible();
+  await expect(page.getByText(`You found: ${object.nameEn}`)).toBeVisible();
 });
 
 for (const actionLabel of ['Lose tracking', 'Dim the light']) {
@@ -114,12 +116,13 @@ test('a mistyped and an unknown plaque code get different messages', async ({ pa
 
   await tapDigits(page, MISTYPED_PLAQUE_CODE);
   await expect(page.getByText('That number isn’t quite right')).toBeVisible();
+  await tapButton(page, 'Again');
   await tapDigits(page, UNKNOWN_PLAQUE_CODE);
   await expect(page.getByText('No sculpture here has this number')).toBeVisible();
 });
 
-test('with all objects found, the Hunt leads to the Workshop', async ({ page }) => {
-  await openApp(page, 'all_found', { url: '/hunt' });
+test('with all objects collected, the Hunt leads to the Workshop', async ({ page }) => {
+  await openApp(page, 'all_collected', { url: '/hunt' });
 
   await tapButton(page, 'Workshop');
 

@@ -1,7 +1,7 @@
 import type { ContentPackage } from '@/domain/content';
 import type { Language } from '@/domain/language';
 
-import type { ArSession, ArViews } from './ar-session';
+import type { ArSession, ArViews } from './ar/ar-session';
 import type { AssetReader } from './asset-reader';
 import type { CameraPermission } from './camera-permission';
 import type { ErrorLog, LogError } from './error-log';

@@ -10,10 +10,12 @@ import { useRoomName } from '@/hooks/use-room-name';
 
 interface RoomChipProps {
   roomId: string | null;
+  /** Replaces the navigation, where the floor plan is not opened as a route. */
+  onPress?: () => void;
 }
 
 /** Names a room over a picture and opens the floor plan. Absent when `roomId` is null. */
-export function RoomChip({ roomId }: RoomChipProps): ReactElement | null {
+export function RoomChip({ roomId, onPress }: RoomChipProps): ReactElement | null {
   const { t } = useTranslation();
   const roomName = useRoomName(roomId);
 
@@ -24,7 +26,7 @@ export function RoomChip({ roomId }: RoomChipProps): ReactElement | null {
     <Touchable
       label={roomName}
       accessibilityHint={t('home.opensFloorPlan')}
-      onPress={() => router.navigate('/floor-plan')}
+      onPress={onPress ?? (() => router.navigate('/floor-plan'))}
       style={styles.target}
     >
       <Badge

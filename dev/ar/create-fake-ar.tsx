@@ -1,30 +1,35 @@
 import type { ComponentType } from 'react';
+import { createStore } from 'zustand';
 
-import type { ContentPackage } from '@/domain/content';
-import { createArSession } from '@/rendering/viro/session/create-ar-session';
-import { createTrackingStore } from '@/rendering/viro/session/tracking-store';
-import type { ArSession, ArViews } from '@/services/ar-session';
+import { getDisplayedSculptures, type ContentPackage } from '@/domain/content';
+import type { ArSession, ArViews } from '@/services/ar/ar-session';
+import { createArSession } from '@/services/ar/create-ar-session';
+import { createTrackingStore } from '@/services/ar/tracking-store';
 
+import { INITIAL_VISITOR_STATE, type VisitorState } from './camera-scene';
 import { FakeArControlPanel } from './fake-ar-control-panel';
-import { createFakeCamera } from './fake-camera';
 import { FakeHuntView } from './fake-hunt-view';
 import { FakeWorkshopView } from './fake-workshop-view';
+import { PHONE_PROFILES } from './simulated-phone';
 
 export interface FakeArOptions {
+  platform?: keyof typeof PHONE_PROFILES;
   isSupported?: boolean;
   /** False simulates a camera that never delivers a frame. */
   canStart?: boolean;
-  /** True sees the hinted sculpture or the floor after a moment. False waits for `arControls`. */
+  /** True reaches the hinted plaque or the floor after a moment. False waits for `arControls`. */
   isAutomatic?: boolean;
 }
 
+/** Each control changes what the visitor does. The phone reacts in its own time. */
 interface FakeArControls {
-  /** Null looks away from every marker. */
+  /** Fills the frame with the sculpture's plaque. Null walks on. */
   aimAtSculpture: (sculptureId: string | null) => void;
   /** The phone loses its own position until the next `aimAtSculpture` or `detectFloor`. */
   loseTracking: () => void;
   setLowLight: (isLightLow: boolean) => void;
   detectFloor: () => void;
+  updateVisitor: (change: Partial<VisitorState>) => void;
 }
 
 export interface FakeAr {
@@ -34,38 +39,41 @@ export interface FakeAr {
   ArControlPanel: ComponentType;
 }
 
-/** The production session and state machine, fed by a scripted camera in place of Viro. */
+/** The production session, schedule and state machine, fed by the simulated phone. */
 export function createFakeAr(
   content: ContentPackage,
-  { isSupported = true, canStart = true, isAutomatic = true }: FakeArOptions = {},
+  {
+    platform = 'android',
+    isSupported = true,
+    canStart = true,
+    isAutomatic = true,
+  }: FakeArOptions = {},
 ): FakeAr {
-  const trackingStore = createTrackingStore();
-  const fakeCamera = createFakeCamera();
-  const arSession = createArSession(trackingStore, () => Promise.resolve(isSupported));
-  const device = { trackingStore, fakeCamera, canStart, isAutomatic };
+  const trackingStore = createTrackingStore(() => performance.now());
+  const visitorStore = createStore(() => INITIAL_VISITOR_STATE);
+  const updateVisitor = visitorStore.setState;
+  const profile = PHONE_PROFILES[platform];
+  const device = { trackingStore, visitorStore, profile, canStart, isAutomatic };
 
   return {
-    arSession: {
-      ...arSession,
-      requestFloorPlane: () => {
-        arSession.requestFloorPlane();
-        // A phone sends frames continuously; the fake camera sends one for each `setState`.
-        fakeCamera.setState({});
-      },
-    },
+    arSession: createArSession(trackingStore, () => Promise.resolve(isSupported)),
     arViews: {
       HuntView: (props) => <FakeHuntView device={device} {...props} />,
       WorkshopView: (props) => <FakeWorkshopView device={device} {...props} />,
     },
     arControls: {
       aimAtSculpture: (aimedSculptureId) =>
-        fakeCamera.setState({ aimedSculptureId, isTrackingLost: false }),
-      loseTracking: () => fakeCamera.setState({ isTrackingLost: true }),
-      setLowLight: (isLightLow) => fakeCamera.setState({ isLightLow }),
-      detectFloor: () => fakeCamera.setState({ isFloorVisible: true, isTrackingLost: false }),
+        updateVisitor({ aimedSculptureId, distanceM: null, isTrackingLost: false }),
+      loseTracking: () => updateVisitor({ isTrackingLost: true }),
+      setLowLight: (isLightLow) => updateVisitor({ isLightLow }),
+      detectFloor: () => updateVisitor({ isFloorVisible: true, isTrackingLost: false }),
+      updateVisitor,
     },
     ArControlPanel: () => (
-      <FakeArControlPanel fakeCamera={fakeCamera} sculptures={content.sculptures} />
+      <FakeArControlPanel
+        visitorStore={visitorStore}
+        sculptures={getDisplayedSculptures(content)}
+      />
     ),
   };
 }

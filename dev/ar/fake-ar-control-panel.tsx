@@ -1,6 +1,6 @@
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -12,9 +12,12 @@ import { colorTokens, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import type { Sculpture } from '@/domain/content';
 
-import type { FakeCamera, FakeCameraState } from './fake-camera';
+import type { VisitorState } from './camera-scene';
 
 const WALK_STEP_RADIANS = Math.PI / 4;
+const FAR_DISTANCE_M = 1.5;
+const SHAKY_HAND = { tremorDegrees: 4, frameDropRateHz: 5 };
+const STEADY_HAND = { tremorDegrees: 0, frameDropRateHz: 0 };
 const LOCATION_POLL_INTERVAL_MS = 250;
 
 // The panel is outside the router's React tree, and `history.pushState` fires no event.
@@ -24,24 +27,25 @@ function subscribeToLocation(onChange: () => void): () => void {
 }
 
 interface FakeArControlPanelProps {
-  fakeCamera: FakeCamera;
+  visitorStore: StoreApi<VisitorState>;
   sculptures: readonly Sculpture[];
 }
 
 /**
- * Steers the fake camera on the Hunt and Workshop routes, and lists the plaque codes. It uses no
+ * Steers the simulated visitor on the Hunt and Workshop routes, and lists the plaque codes. It uses no
  * app context, so the dev entry can draw it above the app.
  */
 export function FakeArControlPanel({
-  fakeCamera,
+  visitorStore,
   sculptures,
 }: FakeArControlPanelProps): ReactElement | null {
   const isHunt = useSyncExternalStore(subscribeToLocation, () => location.pathname === '/hunt');
-  const { isTrackingLost, isLightLow, isFloorVisible, azimuth } = useStore(fakeCamera);
+  const { isTrackingLost, isLightLow, isFloorVisible, azimuth, tremorDegrees, distanceM } =
+    useStore(visitorStore);
   const [isOpen, setIsOpen] = useState(false);
 
-  const applyChange = (change: Partial<FakeCameraState>): void => {
-    fakeCamera.setState(change);
+  const applyChange = (change: Partial<VisitorState>): void => {
+    visitorStore.setState(change);
     setIsOpen(false);
   };
 
@@ -84,6 +88,30 @@ export function FakeArControlPanel({
           label={isLightLow ? 'Restore the light' : 'Dim the light'}
           onPress={() => applyChange({ isLightLow: !isLightLow })}
         />
+        {isHunt && (
+          <>
+            <Button
+              variant="secondary"
+              size="small"
+              label={distanceM === FAR_DISTANCE_M ? 'Step closer' : 'Step back'}
+              onPress={() =>
+                applyChange({ distanceM: distanceM === FAR_DISTANCE_M ? null : FAR_DISTANCE_M })
+              }
+            />
+            <Button
+              variant="secondary"
+              size="small"
+              label={tremorDegrees > 0 ? 'Hold still' : 'Shake'}
+              onPress={() => applyChange(tremorDegrees > 0 ? STEADY_HAND : SHAKY_HAND)}
+            />
+            <Button
+              variant="secondary"
+              size="small"
+              label="Walk away"
+              onPress={() => applyChange({ aimedSculptureId: null, distanceM: null })}
+            />
+          </>
+        )}
         {!isHunt && (
           <Button
             variant="secondary"
@@ -102,7 +130,13 @@ export function FakeArControlPanel({
             <Touchable
               key={id}
               label={`Aim at ${titleEn}, plaque ${plaqueCode}`}
-              onPress={() => applyChange({ aimedSculptureId: id, isTrackingLost: false })}
+              onPress={() =>
+                applyChange({
+                  aimedSculptureId: id,
+                  distanceM: distanceM === FAR_DISTANCE_M ? distanceM : null,
+                  isTrackingLost: false,
+                })
+              }
               style={styles.row}
             >
               <AppText variant="callout" numberOfLines={1} style={styles.flexibleText}>

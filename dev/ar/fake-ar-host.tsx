@@ -1,51 +1,74 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
 
 import { colorTokens } from '@/constants/colors';
-import type { TrackingStore } from '@/rendering/viro/session/tracking-store';
+import type { TrackingStore } from '@/services/ar/tracking-store';
 
-import { connectFakeCamera, type FakeCamera } from './fake-camera';
+import type { CameraScene, VisitorState } from './camera-scene';
+import { FRAME_INTERVAL_MS, startSimulatedSession, type PhoneProfile } from './simulated-phone';
 
 export interface FakeDevice {
   trackingStore: TrackingStore;
-  fakeCamera: FakeCamera;
+  visitorStore: StoreApi<VisitorState>;
+  profile: PhoneProfile;
   canStart: boolean;
   isAutomatic: boolean;
 }
 
 interface FakeArHostProps {
   device: FakeDevice;
-  view: 'hunt' | 'workshop';
+  testID: string;
+  getScene: (visitor: VisitorState, now: number) => CameraScene;
+  /** Called for each frame that the phone shows, so not while its picture is frozen. */
+  onFrame: (scene: CameraScene) => void;
   /** The simulated camera image. */
   children: ReactNode;
 }
 
-/** Runs one session while it is mounted. */
-export function FakeArHost({ device, view, children }: FakeArHostProps): ReactElement {
-  const { trackingStore, fakeCamera, canStart } = device;
-  const isLightLow = useStore(fakeCamera, (state) => state.isLightLow);
+/** Runs one session of the simulated phone while it is mounted. */
+export function FakeArHost({ device, testID, children, ...props }: FakeArHostProps): ReactElement {
+  const { trackingStore, visitorStore, profile, canStart } = device;
+  const isLightLow = useStore(visitorStore, (state) => state.isLightLow);
+  const getScene = useEffectEvent(props.getScene);
+  const showFrame = useEffectEvent(props.onFrame);
 
   useEffect(() => {
-    trackingStore.dispatch({ type: 'sessionStarted' });
-    const disconnect = canStart ? connectFakeCamera(fakeCamera, trackingStore, view) : null;
-    return () => {
-      disconnect?.();
-      trackingStore.dispatch({ type: 'sessionStopped' });
-      fakeCamera.setState(fakeCamera.getInitialState());
+    const session = startSimulatedSession(profile, trackingStore.dispatch, performance.now());
+    const stopAddingMarkers = trackingStore.subscribe(({ schedule }, previousState) =>
+      schedule.addedIds
+        .slice(previousState.schedule.addedIds.length)
+        .forEach((sculptureId) => session.addMarker(sculptureId, performance.now())),
+    );
+
+    const processFrame = (): void => {
+      const scene = getScene(visitorStore.getState(), performance.now());
+      if (canStart && session.processFrame(scene, performance.now())) {
+        showFrame(scene);
+      }
     };
-  }, [trackingStore, fakeCamera, canStart, view]);
+    const intervalId = setInterval(processFrame, FRAME_INTERVAL_MS);
+    const stopFollowingVisitor = visitorStore.subscribe(processFrame);
+
+    return () => {
+      clearInterval(intervalId);
+      stopFollowingVisitor();
+      stopAddingMarkers();
+      trackingStore.dispatch({ type: 'sessionStopped' });
+      visitorStore.setState(visitorStore.getInitialState());
+    };
+  }, [trackingStore, visitorStore, profile, canStart]);
 
   return (
     <View
       aria-hidden
-      testID={`fake-${view}-view`}
+      testID={testID}
       onLayout={({ nativeEvent: { layout } }) =>
-        fakeCamera.setState({ viewSize: { width: layout.width, height: layout.height } })
+        visitorStore.setState({ viewSize: { width: layout.width, height: layout.height } })
       }
       style={[StyleSheet.absoluteFill, styles.host]}
     >
-      {canStart && children}
+      {children}
       {isLightLow && <View style={[StyleSheet.absoluteFill, styles.darkness]} />}
     </View>
   );

@@ -1,86 +1,114 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
+import { StyleSheet, View } from 'react-native';
+import { Vector3 } from 'three';
+import { shallow } from 'zustand/shallow';
 
-import {
-  BlurredSculptureBackdrop,
-  SculptureBackdrop,
-} from '@/components/sculpture/sculpture-backdrop';
+import { BlurredSculptureBackdrop } from '@/components/sculpture/sculpture-backdrop';
+import { colorTokens } from '@/constants/colors';
+import { radii } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
-import { findById } from '@/domain/content';
-import type { ProjectedSphere } from '@/domain/figure/projection';
-import { useOverlayCircleReports } from '@/rendering/viro/session/use-frame-reports';
-import type { HuntViewProps } from '@/services/ar-session';
+import { findById, getById } from '@/domain/content';
+import { projectSphere, type ProjectedSphere } from '@/domain/figure/projection';
+import { OVERLAY_SIZE_IN_WIDTHS, RING_RADIUS_IN_WIDTHS } from '@/domain/tracking/marker-geometry';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
+import type { HuntViewProps } from '@/services/ar/ar-session';
+import { useMarkerSchedule, useOverlayCircleReports } from '@/services/ar/view-hooks';
 
+import { getHuntScene, type CameraScene } from './camera-scene';
 import { FakeArHost, type FakeDevice } from './fake-ar-host';
+import { FakeExhibit } from './fake-exhibit';
+import { walkToSculpture } from './walk-to-sculpture';
 
-const FIRST_AIM_DELAY_MS = 1500;
 // Longer than MARKER_RETENTION_MS, as a walk to the next sculpture is.
-const NEXT_AIM_DELAY_MS = 4000;
-const OBJECT_TO_RING_RATIO = 0.78;
+const NEXT_WALK_MS = 4000;
+const OBJECT_SIZE_PERCENT = (100 * OVERLAY_SIZE_IN_WIDTHS) / (2 * RING_RADIUS_IN_WIDTHS);
+
+/** `radius` is half the marker's width on the screen. */
+type ProjectedPlaque = ProjectedSphere & { sculptureId: string };
 
 interface FakeHuntViewProps extends HuntViewProps {
   device: FakeDevice;
 }
 
-/** Shows the photo of the sculpture that the fake camera aims at, and the object's picture. */
-export function FakeHuntView({
-  device,
-  hintedSculptureId,
-  overlayObject,
-  onOverlayMove,
-}: FakeHuntViewProps): ReactElement {
-  const { trackingStore, fakeCamera, isAutomatic } = device;
+/** Draws what the simulated phone sees: a sculpture, its plaque and the hidden object. */
+export function FakeHuntView({ device, ...props }: FakeHuntViewProps): ReactElement {
+  const { trackingStore, visitorStore, isAutomatic } = device;
+  const { overlayObject, isCovered } = props;
   const { sculptures } = useContent();
-  const { aimedSculptureId, isTrackingLost } = useStore(fakeCamera);
+  const hintedSculpture = findById(
+    sculptures,
+    useProgressSummary().nextObject?.sculptureId ?? null,
+  );
+  const [plaque, setPlaque] = useState<ProjectedPlaque | null>(null);
   const [circle, setCircle] = useState<ProjectedSphere | null>(null);
-  useOverlayCircleReports(trackingStore, overlayObject?.sculptureId, onOverlayMove);
-  useOverlayCircleReports(trackingStore, overlayObject?.sculptureId, setCircle);
+  useMarkerSchedule(trackingStore, props);
+  useOverlayCircleReports(trackingStore, props);
+  useOverlayCircleReports(trackingStore, { overlayObject, onOverlayMove: setCircle });
 
+  // The visitor walks to each new hint once the camera is visible again.
+  const [destination, setDestination] = useState(hintedSculpture);
+  if (!isCovered && destination !== hintedSculpture) {
+    setDestination(hintedSculpture);
+  }
   useEffect(() => {
-    if (!isAutomatic) {
-      return;
+    if (isAutomatic && destination) {
+      const isFirstWalk = visitorStore.getState().aimedSculptureId === null;
+      return walkToSculpture(visitorStore, destination, isFirstWalk ? 0 : NEXT_WALK_MS);
     }
-    const isFirstAim = fakeCamera.getState().aimedSculptureId === null;
-    fakeCamera.setState({ aimedSculptureId: null });
-    const timeoutId = setTimeout(
-      () =>
-        fakeCamera.setState((state) => ({
-          aimedSculptureId: state.aimedSculptureId ?? hintedSculptureId,
-        })),
-      isFirstAim ? FIRST_AIM_DELAY_MS : NEXT_AIM_DELAY_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, [fakeCamera, isAutomatic, hintedSculptureId]);
+  }, [visitorStore, isAutomatic, destination]);
 
-  const sculpture = findById(sculptures, aimedSculptureId ?? hintedSculptureId) ?? sculptures[0];
-  const objectRadius = (circle?.radius ?? 0) * OBJECT_TO_RING_RATIO;
+  const showFrame = (scene: CameraScene): void => {
+    const nextPlaque = projectPlaque(scene);
+    if (!shallow(plaque, nextPlaque)) {
+      setPlaque(nextPlaque);
+    }
+  };
+
+  const sculpture = plaque ? getById(sculptures, plaque.sculptureId) : hintedSculpture;
 
   return (
-    <FakeArHost device={device} view="hunt">
-      {aimedSculptureId === null || isTrackingLost ? (
-        <BlurredSculptureBackdrop sculpture={sculpture} />
-      ) : (
-        <SculptureBackdrop isBelowHeader sculpture={sculpture} />
-      )}
+    <FakeArHost
+      device={device}
+      testID="fake-hunt-view"
+      getScene={(visitor, now) => getHuntScene(sculptures, visitor, now)}
+      onFrame={showFrame}
+    >
+      <BlurredSculptureBackdrop sculpture={sculpture ?? sculptures[0]} />
+      {sculpture && plaque && <FakeExhibit sculpture={sculpture} marker={plaque} />}
       {overlayObject && circle && (
-        <Image
-          source={overlayObject.image}
+        <View
           style={[
-            styles.object,
+            styles.disc,
             {
-              left: circle.x - objectRadius,
-              top: circle.y - objectRadius,
-              width: 2 * objectRadius,
+              left: circle.x - circle.radius,
+              top: circle.y - circle.radius,
+              width: 2 * circle.radius,
             },
           ]}
-        />
+        >
+          <Image source={overlayObject.image} style={styles.object} />
+        </View>
       )}
     </FakeArHost>
   );
 }
 
+function projectPlaque({ plaques: [plaque], viewport }: CameraScene): ProjectedPlaque | null {
+  const circle =
+    plaque &&
+    projectSphere(viewport, { center: new Vector3(...plaque.position), radius: plaque.widthM / 2 });
+  return circle ? { ...circle, sculptureId: plaque.sculptureId } : null;
+}
+
 const styles = StyleSheet.create({
-  object: { position: 'absolute', aspectRatio: 1 },
+  disc: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    aspectRatio: 1,
+    borderRadius: radii.pill,
+    backgroundColor: colorTokens.cameraPanel,
+  },
+  object: { width: `${OBJECT_SIZE_PERCENT}%`, aspectRatio: 1 },
 });

@@ -26,12 +26,21 @@ export function createFigureAnchor(floorPoint: Vector3Tuple, cameraPose: CameraP
   return { position: floorPoint, yawRadians: Math.atan2(cameraX - x, cameraZ - z) };
 }
 
-export function convertPoseToFigureSpace(worldPose: CameraPose, anchor: FigureAnchor): CameraPose {
+/** `figureScale` is the uniform scale at which the figure is drawn. */
+export function convertPoseToFigureSpace(
+  worldPose: CameraPose,
+  anchor: FigureAnchor,
+  figureScale: number,
+): CameraPose {
   const removeYaw = (vector: Vector3): Vector3Tuple =>
     vector.applyAxisAngle(Y_AXIS, -anchor.yawRadians).toArray();
 
   return {
-    position: removeYaw(new Vector3(...worldPose.position).sub(new Vector3(...anchor.position))),
+    position: removeYaw(
+      new Vector3(...worldPose.position)
+        .sub(new Vector3(...anchor.position))
+        .divideScalar(figureScale),
+    ),
     forward: removeYaw(new Vector3(...worldPose.forward)),
     up: removeYaw(new Vector3(...worldPose.up)),
     verticalFovDegrees: worldPose.verticalFovDegrees,

@@ -1,18 +1,19 @@
 import type { Viewport } from '@/domain/figure/projection';
 
-import type { MarkerAnchor } from './marker-geometry';
-import { reduceTracking, type TrackingEvent } from './reduce-tracking';
 import {
-  FLOOR_RETENTION_MS,
+  COACHING_DELAY_MS,
+  COACHING_DURATION_MS,
   getArState,
   getNextDeadline,
-  getRecognizedMarker,
-  INITIAL_TRACKING_STATE,
-  MARKER_RETENTION_MS,
   START_TIMEOUT_MS,
   WARNING_DEBOUNCE_MS,
   WARNING_DURATION_MS,
-} from './tracking-state';
+} from './ar-state';
+import { FLOOR_RETENTION_MS } from './floor-state';
+import type { MarkerAnchor } from './marker-geometry';
+import { DROPOUT_TOLERANCE_MS, MARKER_RETENTION_MS } from './marker-tracks';
+import { reduceTracking, type TrackingEvent } from './reduce-tracking';
+import { INITIAL_TRACKING_STATE } from './tracking-state';
 
 type TimedEvent = [timestamp: number, event: TrackingEvent];
 
@@ -21,6 +22,9 @@ const VIEWPORT: Viewport = {
   width: 390,
   height: 844,
 };
+const FACING_CAMERA: MarkerAnchor['rotation'] = [Math.SQRT1_2, 0, 0, Math.SQRT1_2];
+const FACING_AWAY: MarkerAnchor['rotation'] = [-Math.SQRT1_2, 0, 0, Math.SQRT1_2];
+const SESSION_STARTED: TrackingEvent = { type: 'sessionStarted', restartsPerMarker: true };
 const CAMERA_LOST: TrackingEvent = { type: 'cameraTrackingChanged', isTracking: false };
 const CAMERA_TRACKING: TrackingEvent = { type: 'cameraTrackingChanged', isTracking: true };
 const POOR_LIGHT: TrackingEvent = { type: 'lightMeasured', isPoor: true };
@@ -34,7 +38,7 @@ function buildAnchorEvent(overrides: Partial<MarkerAnchor> = {}): TrackingEvent 
       sculptureId: 'a',
       widthM: 0.15,
       position: [0, 0, -1],
-      normal: [0, 0, 1],
+      rotation: FACING_CAMERA,
       isTracked: true,
       ...overrides,
     },
@@ -47,7 +51,7 @@ const MARKER_LOST = buildAnchorEvent({ isTracked: false });
 /** Returns the state at `now` of a session whose camera has tracked since time 0. */
 function getStateAt(now: number, ...events: TimedEvent[]) {
   const allEvents: TimedEvent[] = [
-    [0, { type: 'sessionStarted' }],
+    [0, SESSION_STARTED],
     [0, CAMERA_TRACKING],
     [0, { type: 'cameraMoved', viewport: VIEWPORT }],
     ...events,
@@ -59,32 +63,34 @@ function getStateAt(now: number, ...events: TimedEvent[]) {
   );
 }
 
+const getMarkerId = (state: typeof INITIAL_TRACKING_STATE) => getArState(state).markerSculptureId;
+
 describe('recognised marker', () => {
-  test('a gap before stability restarts stableMs', () => {
-    const state = getStateAt(600, [0, MARKER_SEEN], [499, MARKER_LOST], [500, MARKER_SEEN]);
+  test.each([
+    [DROPOUT_TOLERANCE_MS - 1, true],
+    [DROPOUT_TOLERANCE_MS, false],
+  ])('after a gap of %i ms, isMarkerStable at 500 ms is %s', (gapMs, expectedIsStable) => {
+    const state = getStateAt(500, [0, MARKER_SEEN], [100, MARKER_LOST], [100 + gapMs, MARKER_SEEN]);
 
-    expect(getRecognizedMarker(state)).toEqual({ sculptureId: 'a', stableMs: 100 });
-  });
-
-  test('a gap in camera tracking restarts stableMs', () => {
-    const state = getStateAt(600, [0, MARKER_SEEN], [200, CAMERA_LOST], [400, CAMERA_TRACKING]);
-
-    expect(getRecognizedMarker(state)?.stableMs).toBe(200);
+    expect(getArState(state).isMarkerStable).toBe(expectedIsStable);
   });
 
   test('an unstable marker is not retained', () => {
-    expect(getRecognizedMarker(getStateAt(499, [0, MARKER_SEEN], [499, MARKER_LOST]))).toBeNull();
+    const state = getStateAt(499 + DROPOUT_TOLERANCE_MS, [0, MARKER_SEEN], [499, MARKER_LOST]);
+
+    expect(getMarkerId(state)).toBeNull();
   });
 
   test('a marker that returns during its retention stays stable', () => {
     const returnAt = 500 + MARKER_RETENTION_MS - 1;
-    const events: TimedEvent[] = [
+    const state = getStateAt(
+      returnAt,
       [0, MARKER_SEEN],
       [500, MARKER_LOST],
       [returnAt, MARKER_SEEN],
-    ];
+    );
 
-    expect(getRecognizedMarker(getStateAt(returnAt + 10, ...events))?.stableMs).toBe(returnAt + 10);
+    expect(getArState(state).isMarkerStable).toBe(true);
   });
 
   test.each([
@@ -101,36 +107,36 @@ describe('recognised marker', () => {
         [700, secondMarker],
       );
 
-      expect(getRecognizedMarker(state)?.sculptureId).toBe(expectedId);
+      expect(getMarkerId(state)).toBe(expectedId);
     },
   );
 
   test('a slightly more central marker does not replace the current one', () => {
     const state = getStateAt(
-      100,
+      1000,
       [0, buildAnchorEvent({ position: [0.1, 0, -1] })],
       [50, buildAnchorEvent({ sculptureId: 'b', position: [-0.08, 0, -1] })],
     );
 
-    expect(getRecognizedMarker(state)).toEqual({ sculptureId: 'a', stableMs: 100 });
+    expect(getMarkerId(state)).toBe('a');
   });
 
   test('a removed anchor is not recognised', () => {
     const removal: TrackingEvent = { type: 'anchorRemoved', sculptureId: 'a' };
 
-    expect(getRecognizedMarker(getStateAt(200, [0, MARKER_SEEN], [100, removal]))).toBeNull();
+    expect(getMarkerId(getStateAt(400, [0, MARKER_SEEN], [100, removal]))).toBeNull();
   });
 
   test.each<[string, Partial<MarkerAnchor>]>([
     ['far away', { position: [0, 0, -4] }],
-    ['behind the camera', { position: [0, 0, 1], normal: [0, 0, -1] }],
+    ['behind the camera', { position: [0, 0, 1], rotation: FACING_AWAY }],
     ['beside the view', { position: [0.4, 0, -1] }],
     ['below the view', { position: [0, -0.7, -1] }],
-    ['seen from its back', { normal: [0, 0, -1] }],
-  ])('an anchor without a tracking method is not recognised when %s', (_title, overrides) => {
-    const state = getStateAt(500, [0, buildAnchorEvent({ isTracked: null, ...overrides })]);
+    ['seen from its back', { rotation: FACING_AWAY }],
+  ])('an anchor that is reported as tracked is not recognised when %s', (_title, overrides) => {
+    const state = getStateAt(500, [0, buildAnchorEvent(overrides)]);
 
-    expect(getRecognizedMarker(state)).toBeNull();
+    expect(getMarkerId(state)).toBeNull();
   });
 });
 
@@ -146,18 +152,27 @@ describe('tracking warning', () => {
     expect(getWarningAt(now, [0, MARKER_SEEN], [0, MARKER_LOST])).toBe(expectedWarning);
   });
 
-  test('ends when the marker returns', () => {
-    expect(getWarningAt(2000, [0, MARKER_SEEN], [0, MARKER_LOST], [2000, MARKER_SEEN])).toBeNull();
+  test('ends when the marker is stable again', () => {
+    expect(getWarningAt(2500, [0, MARKER_SEEN], [0, MARKER_LOST], [2000, MARKER_SEEN])).toBeNull();
+  });
+
+  test('appears while a marker keeps failing to settle', () => {
+    const glimpses = [0, 600, 1200].flatMap((seenAt): TimedEvent[] => [
+      [seenAt, MARKER_SEEN],
+      [seenAt + 200, MARKER_LOST],
+    ]);
+
+    expect(getWarningAt(1400, ...glimpses)).toBe('markerLost');
   });
 
   test('is absent when the camera loses tracking between works', () => {
     expect(getWarningAt(2000, [0, CAMERA_LOST])).toBeNull();
   });
 
-  test('appears when the camera loses tracking with a figure on the floor', () => {
+  test('lasts for as long as lost tracking hides the figure', () => {
     const confirmation: TrackingEvent = { type: 'floorConfirmed' };
 
-    expect(getWarningAt(2000, [0, FLOOR_HIT], [0, confirmation], [0, CAMERA_LOST])).toBe(
+    expect(getWarningAt(60_000, [0, FLOOR_HIT], [0, confirmation], [0, CAMERA_LOST])).toBe(
       'cameraLost',
     );
   });
@@ -166,15 +181,31 @@ describe('tracking warning', () => {
     expect(getWarningAt(WARNING_DEBOUNCE_MS, [0, POOR_LIGHT], [900, POOR_LIGHT])).toBe('poorLight');
   });
 
-  test('reports poor light that began during registration once registration ends', () => {
+  test('reports poor light that began below a sheet once the sheet closes', () => {
     const warning = getWarningAt(
       8000 + WARNING_DEBOUNCE_MS,
-      [0, { type: 'registrationChanged', isRegistering: true }],
+      [0, { type: 'coverChanged', isCovered: true }],
       [0, POOR_LIGHT],
-      [8000, { type: 'registrationChanged', isRegistering: false }],
+      [8000, { type: 'coverChanged', isCovered: false }],
     );
 
     expect(warning).toBe('poorLight');
+  });
+});
+
+describe('coaching', () => {
+  test.each([
+    [COACHING_DELAY_MS - 1, false],
+    [COACHING_DELAY_MS, true],
+    [COACHING_DELAY_MS + COACHING_DURATION_MS, false],
+  ])('after %i ms at rest, isCoachingVisible is %s', (now, expectedIsVisible) => {
+    expect(getArState(getStateAt(now)).isCoachingVisible).toBe(expectedIsVisible);
+  });
+
+  test('is absent while a marker is recognised', () => {
+    expect(getArState(getStateAt(COACHING_DELAY_MS, [0, MARKER_SEEN])).isCoachingVisible).toBe(
+      false,
+    );
   });
 });
 
@@ -197,7 +228,7 @@ describe('floor', () => {
 
 describe('deadline', () => {
   test('is the start timeout until a camera frame arrives', () => {
-    const state = reduceTracking(INITIAL_TRACKING_STATE, { type: 'sessionStarted' }, 100);
+    const state = reduceTracking(INITIAL_TRACKING_STATE, SESSION_STARTED, 100);
 
     expect(getNextDeadline(state)).toBe(100 + START_TIMEOUT_MS);
   });

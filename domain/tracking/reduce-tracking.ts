@@ -1,48 +1,77 @@
-import type { Vector3Tuple } from 'three';
+import { MathUtils, Vector3, type Vector3Tuple } from 'three';
 
+import type { CameraPose } from '@/domain/camera-pose';
 import type { Viewport } from '@/domain/figure/projection';
 
-import { createFigureAnchor } from './figure-anchor';
-import { selectAimedMarker, type MarkerAnchor } from './marker-geometry';
+import { WARNING_DEBOUNCE_MS, WARNING_DURATION_MS } from './ar-state';
 import {
-  getFloorPoint,
-  getRetainedMarker,
+  confirmFloor,
+  INITIAL_FLOOR_STATE,
+  setFloorHit,
+  setNodeAnchor,
+  type NodeAnchor,
+} from './floor-state';
+import { getVisibleMarkerIds, type MarkerAnchor } from './marker-geometry';
+import {
+  acknowledgeBatch,
+  advanceSchedule,
+  ANDROID_SCAN_WINDOW_MS,
+  recordResumedFrames,
+  requestMarkers,
+} from './marker-schedule';
+import { restartRetention, updateMarkerTracks } from './marker-tracks';
+import {
+  getScheduleConditions,
   INITIAL_TRACKING_STATE,
-  isTrackStable,
   type TrackingState,
 } from './tracking-state';
 
+// A camera that stays within these limits rests. They exceed a hand's tremor.
+const REST_DISTANCE_M = 0.25;
+const REST_ANGLE_RADIANS = MathUtils.degToRad(20);
+
 export type TrackingEvent =
-  | { type: 'sessionStarted' }
+  | { type: 'sessionStarted'; restartsPerMarker: boolean }
   | { type: 'sessionStopped' }
   | { type: 'startInterrupted' }
   | { type: 'deadlineReached' }
   /** Also proves that the camera delivers frames. */
   | { type: 'cameraTrackingChanged'; isTracking: boolean }
   | { type: 'cameraMoved'; viewport: Viewport }
+  | { type: 'frameTracked' }
   | { type: 'lightMeasured'; isPoor: boolean }
-  | { type: 'registrationChanged'; isRegistering: boolean }
+  | { type: 'coverChanged'; isCovered: boolean }
+  | { type: 'markersRequested'; sculptureIds: readonly string[] }
   | { type: 'anchorUpdated'; anchor: MarkerAnchor }
   | { type: 'anchorRemoved'; sculptureId: string }
   | { type: 'floorHitTested'; position: Vector3Tuple | null }
   | { type: 'floorConfirmed' }
-  | { type: 'floorRequested' };
+  | { type: 'floorRequested' }
+  | { type: 'nodeAnchorUpdated'; nodeAnchor: NodeAnchor };
 
 /** The tracking state machine. Send `deadlineReached` at each `getNextDeadline`. */
 export function reduceTracking(
-  state: TrackingState,
+  previousState: TrackingState,
   event: TrackingEvent,
   now: number,
 ): TrackingState {
-  return updateAimedMarker(applyEvent({ ...state, now }, event));
+  const state = updateTracks(applyEvent({ ...previousState, now }, event));
+  return {
+    ...state,
+    loss: getLoss(state, previousState),
+    rest: getRest(state),
+    schedule: advanceSchedule(state.schedule, getScheduleConditions(state), now),
+  };
 }
 
 function applyEvent(state: TrackingState, event: TrackingEvent): TrackingState {
-  const { now } = state;
+  const { now, floor, schedule, viewport } = state;
 
   switch (event.type) {
-    case 'sessionStarted':
-      return { ...INITIAL_TRACKING_STATE, now, startedAt: now };
+    case 'sessionStarted': {
+      const scanWindowMs = event.restartsPerMarker ? ANDROID_SCAN_WINDOW_MS : 0;
+      return { ...INITIAL_TRACKING_STATE, now, startedAt: now, scanWindowMs };
+    }
     case 'sessionStopped':
       return INITIAL_TRACKING_STATE;
     case 'startInterrupted':
@@ -50,23 +79,39 @@ function applyEvent(state: TrackingState, event: TrackingEvent): TrackingState {
     case 'deadlineReached':
       return state;
     case 'cameraTrackingChanged':
-      return setCameraTracking(state, event.isTracking);
+      return {
+        ...state,
+        firstFrameAt: state.firstFrameAt ?? now,
+        isCameraTracking: event.isTracking,
+        viewport: event.isTracking ? viewport : null,
+        schedule: event.isTracking ? schedule : recordResumedFrames(schedule, now),
+      };
     case 'cameraMoved':
-      return { ...state, viewport: event.viewport };
+      // Without tracking, Android reports an identity rotation.
+      return state.isCameraTracking ? { ...state, viewport: event.viewport } : state;
+    case 'frameTracked':
+      return { ...state, schedule: acknowledgeBatch(schedule, now) };
     case 'lightMeasured':
       return { ...state, poorLightSince: event.isPoor ? (state.poorLightSince ?? now) : null };
-    case 'registrationChanged':
-      return setRegistration(state, event.isRegistering);
+    case 'coverChanged': {
+      // The warning for light that is still poor starts when the visitor can see it.
+      const poorLightSince = state.poorLightSince === null ? null : now;
+      return { ...state, isCovered: event.isCovered, poorLightSince };
+    }
+    case 'markersRequested':
+      return { ...state, schedule: requestMarkers(schedule, event.sculptureIds) };
     case 'anchorUpdated':
       return { ...state, anchors: [...omitAnchor(state, event.anchor.sculptureId), event.anchor] };
     case 'anchorRemoved':
       return { ...state, anchors: omitAnchor(state, event.sculptureId) };
     case 'floorHitTested':
-      return setFloorHit(state, event.position);
+      return { ...state, floor: setFloorHit(floor, event.position, now) };
     case 'floorConfirmed':
-      return confirmFloor(state);
+      return viewport ? { ...state, floor: confirmFloor(floor, viewport.cameraPose, now) } : state;
     case 'floorRequested':
-      return { ...state, figureAnchor: null };
+      return { ...state, floor: INITIAL_FLOOR_STATE };
+    case 'nodeAnchorUpdated':
+      return { ...state, floor: setNodeAnchor(floor, event.nodeAnchor) };
   }
 }
 
@@ -74,63 +119,55 @@ function omitAnchor(state: TrackingState, sculptureId: string): MarkerAnchor[] {
   return state.anchors.filter((anchor) => anchor.sculptureId !== sculptureId);
 }
 
+function updateTracks(state: TrackingState): TrackingState {
+  const { anchors, viewport, schedule, now } = state;
+  const currentId = state.tracks.current?.sculptureId ?? null;
+  const visibleIds = viewport ? getVisibleMarkerIds(anchors, viewport, currentId) : [];
+  const isRestarting = schedule.batch !== null && state.scanWindowMs > 0;
+  const tracks = isRestarting ? restartRetention(state.tracks, now) : state.tracks;
+  return { ...state, tracks: updateMarkerTracks(tracks, visibleIds, now) };
+}
+
 // Losing the camera's position with nothing anchored is normal while walking between works.
-function setCameraTracking(state: TrackingState, isCameraTracking: boolean): TrackingState {
-  const nextState = { ...state, hasCameraFrames: true, isCameraTracking };
-  if (isCameraTracking && state.loss?.warning === 'cameraLost') {
-    return { ...nextState, loss: null };
+function getLoss(state: TrackingState, previousState: TrackingState): TrackingState['loss'] {
+  const { loss, tracks, isCameraTracking, now } = state;
+  if (state.floor.figureAnchor) {
+    return isCameraTracking ? null : (loss ?? { warning: 'cameraLost', since: now });
   }
-  if (!isCameraTracking && state.isCameraTracking && state.figureAnchor) {
-    return { ...nextState, loss: { warning: 'cameraLost', since: state.now } };
+
+  const isMarkerVisible = tracks.current?.lostAt === null;
+  const isRestarting = state.schedule.batch !== null && !isCameraTracking;
+  if (state.isCovered || isRestarting || (isMarkerVisible && tracks.current?.isStable)) {
+    return null;
   }
-  return nextState;
+
+  // A marker that keeps failing to settle does not restart the debounce.
+  const isLossPending = loss && now < loss.since + WARNING_DEBOUNCE_MS + WARNING_DURATION_MS;
+  const wasMarkerVisible = previousState.tracks.current?.lostAt === null;
+  return wasMarkerVisible && !isMarkerVisible && !isLossPending && state.startedAt !== null
+    ? { warning: isCameraTracking ? 'markerLost' : 'cameraLost', since: now }
+    : loss;
 }
 
-// Registration suppresses warnings, so the warning for light that is still poor starts afterwards.
-function setRegistration(state: TrackingState, isRegisteringMarkers: boolean): TrackingState {
-  const poorLightSince = state.poorLightSince === null ? null : state.now;
-  return { ...state, isRegisteringMarkers, poorLightSince, loss: null };
+function getRest(state: TrackingState): TrackingState['rest'] {
+  const { rest, viewport, now } = state;
+  if (state.isCovered || state.tracks.current) {
+    return null;
+  }
+  // The map may differ once tracking returns, so poses are not compared across the gap.
+  if (!viewport) {
+    return rest && { ...rest, pose: null };
+  }
+  const pose = viewport.cameraPose;
+  if (!rest || (rest.pose && hasMoved(rest.pose, pose))) {
+    return { pose, since: now };
+  }
+  return { ...rest, pose: rest.pose ?? pose };
 }
 
-function setFloorHit(state: TrackingState, position: Vector3Tuple | null): TrackingState {
-  const { floorHit, now } = state;
-  if (position) {
-    return { ...state, floorHit: { position, lostAt: null } };
-  }
-  return { ...state, floorHit: floorHit && { ...floorHit, lostAt: floorHit.lostAt ?? now } };
-}
-
-function confirmFloor(state: TrackingState): TrackingState {
-  const floorPoint = getFloorPoint(state);
-  if (!floorPoint || !state.viewport) {
-    return state;
-  }
-  const figureAnchor = createFigureAnchor(floorPoint, state.viewport.cameraPose);
-  return { ...state, figureAnchor, floorHit: null };
-}
-
-function updateAimedMarker(state: TrackingState): TrackingState {
-  const previousSculptureId = state.aimedMarker?.sculptureId ?? null;
-  const sculptureId = state.isCameraTracking
-    ? selectAimedMarker(state.anchors, state.viewport, previousSculptureId)
-    : null;
-  if (sculptureId === previousSculptureId) {
-    return state;
-  }
-
-  const { aimedMarker, now } = state;
-  const lastStableMarker =
-    aimedMarker && isTrackStable(aimedMarker, now)
-      ? { ...aimedMarker, lostAt: now }
-      : state.lastStableMarker;
-  if (sculptureId === null) {
-    const warning = state.isCameraTracking ? 'markerLost' : 'cameraLost';
-    return { ...state, lastStableMarker, aimedMarker: null, loss: { warning, since: now } };
-  }
-
-  // A marker that returns during its retention is still stable.
-  const retainedMarker = getRetainedMarker(state);
-  const trackedSince =
-    retainedMarker?.sculptureId === sculptureId ? retainedMarker.trackedSince : now;
-  return { ...state, lastStableMarker, aimedMarker: { sculptureId, trackedSince }, loss: null };
+function hasMoved(from: CameraPose, to: CameraPose): boolean {
+  return (
+    new Vector3(...from.position).distanceTo(new Vector3(...to.position)) > REST_DISTANCE_M ||
+    new Vector3(...from.forward).angleTo(new Vector3(...to.forward)) > REST_ANGLE_RADIANS
+  );
 }

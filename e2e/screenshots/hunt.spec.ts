@@ -13,30 +13,42 @@ import { defineScreenshots } from '../support/screenshots';
 import { openApp, tapButton } from '../support/test';
 
 // The next object of every scenario that is in progress.
-const { sculpture, correctAnswer, incorrectAnswer } = getHuntTarget(4);
+const { object, sculpture, correctAnswer, incorrectAnswer } = getHuntTarget(4);
 
 /** Stops the page's clock, so that a state that lasts a moment can be captured. */
 async function pauseClock(page: Page) {
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
 }
 
-defineScreenshots('hunt find', async ({ page, language, t, captureScreen }) => {
-  await page.clock.install();
+defineScreenshots('hunt search', async ({ page, language, t, captureScreen }) => {
   await openApp(page, 'in_progress', { url: '/hunt' });
   await page.getByRole('button', { name: t('hunt.tapObject') }).waitFor();
   await captureScreen('hunt-tappable');
 
+  await controlFakeCamera(page, 'Walk away');
+  await page.getByText(t('hunt.trackingWarning')).waitFor();
+  await captureScreen('hunt-tracking-warning', 0);
+  await page.getByText(t('hunt.trackingWarning')).waitFor({ state: 'hidden' });
+  await captureScreen('hunt-searching', 0);
+  await page
+    .getByRole('button', { name: object[language === 'de' ? 'hintDe' : 'hintEn'].slice(0, 20) })
+    .tap();
+  await captureScreen('hunt-hint');
+  await tapButton(page, t('home.changeOrder'));
+  await captureScreen('hunt-hint-order');
+  await tapButton(page, t('common.back'));
+
+  await controlFakeCamera(page, 'Step back');
+  await aimAtSculpture(page, sculpture);
+  await page.getByText(t('hunt.coaching.title')).waitFor();
+  await captureScreen('hunt-coaching');
+});
+
+defineScreenshots('hunt find', async ({ page, language, t, captureScreen }) => {
+  await page.clock.install();
+  await openApp(page, 'in_progress', { url: '/hunt' });
+  await page.getByRole('button', { name: t('hunt.tapObject') }).waitFor();
   await pauseClock(page);
-  await controlFakeCamera(page, 'Lose tracking');
-  await page.clock.fastForward(1500);
-  await captureScreen('hunt-tracking-warning');
-  await page.clock.fastForward(5000);
-  await page.clock.runFor(100);
-  await captureScreen('hunt-searching');
-  await controlFakeCamera(page, 'Restore tracking');
-  await page.clock.runFor(320);
-  await captureScreen('hunt-stabilizing');
-  await page.clock.runFor(200);
   await tapButton(page, t('hunt.glowingObject'));
   await page.clock.runFor(350);
   await captureScreen('hunt-found');
@@ -56,10 +68,12 @@ defineScreenshots('hunt find', async ({ page, language, t, captureScreen }) => {
 
 defineScreenshots('hunt nothing to find', async ({ page, t, captureScreen }) => {
   await openApp(page, 'in_progress', { url: '/hunt' });
-  await aimAtSculpture(page, getHuntTarget(0).sculpture);
-  await captureScreen('hunt-already-found', 1500);
+  await tapButton(page, t('hunt.plaqueCode.open'));
+  await tapDigits(page, getHuntTarget(0).sculpture.plaqueCode);
+  await captureScreen('hunt-already-found');
   await aimAtSculpture(page, sculptureWithoutObject);
-  await captureScreen('hunt-no-object', 1500);
+  await page.getByText(t('hunt.noObject')).waitFor();
+  await captureScreen('hunt-no-object');
   await tapButton(page, t('hunt.readMore'));
   await captureScreen('hunt-no-object-facts');
 
@@ -84,8 +98,10 @@ defineScreenshots('hunt without camera', async ({ page, t, captureScreen }) => {
   await captureScreen('hunt-code-entry');
   await tapDigits(page, MISTYPED_PLAQUE_CODE);
   await captureScreen('hunt-code-mistyped');
+  await tapButton(page, t('hunt.plaqueCode.clear'));
   await tapDigits(page, UNKNOWN_PLAQUE_CODE);
   await captureScreen('hunt-code-unknown');
+  await tapButton(page, t('hunt.plaqueCode.clear'));
   await tapDigits(page, sculpture.plaqueCode);
   await captureScreen('hunt-code-tappable');
 });

@@ -7,6 +7,7 @@ import { tapButton } from './test';
 
 const { objects, sculptures, quizzes } = generatedContent as ContentPackage<string>;
 
+/** In the first room, so its marker is among the first to register. */
 export const sculptureWithoutObject = sculptures.find(({ hiddenObjectId }) => !hiddenObjectId)!;
 
 export const UNKNOWN_PLAQUE_CODE = Array.from({ length: 900 }, (_, index) =>

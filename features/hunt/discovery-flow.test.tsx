@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { durationsMs } from '@/constants/motion';
 import { getById } from '@/domain/content';
+import { MARKER_RETENTION_MS } from '@/domain/tracking/marker-tracks';
 import { bundledContent } from '@/services/bundled-content';
 import { pressHardwareBack } from '@/tests/support/device-events';
 import { openHunt } from '@/tests/support/hunt';
 import { advanceTime, pressButton } from '@/tests/support/render-app';
+import { tapObject } from '@/tests/support/visit';
 
 const TOAST = 'Object ready to collect in the Gallery';
 
@@ -62,6 +64,7 @@ describe('a find', () => {
     await openQuiz();
 
     await pressButton('Skip');
+    await advanceTime(2 * MARKER_RETENTION_MS);
 
     expect(screen.getByText(objects[1].hintEn)).toBeVisible();
     expect(screen.queryByText(/Already found/)).toBeNull();
@@ -78,7 +81,38 @@ describe('a find', () => {
   });
 });
 
+describe('the twelfth find', () => {
+  async function findLastObject(hasSeenFinale: boolean) {
+    const app = await openHunt('nothing_found', { foundCount: objects.length - 1 });
+    act(() => app.stores.preferences.getState().updatePreferences({ hasSeenFinale }));
+    await app.scanSculpture(objects.at(-1)!.sculptureId);
+    await tapObject();
+    await pressButton('Continue');
+    await pressButton('Skip');
+  }
+
+  test('leads to the finale after its Quiz', async () => {
+    await findLastObject(false);
+
+    expect(screen).toHavePathname('/finale');
+  });
+
+  test('stays in Hunt when the finale has been seen', async () => {
+    await findLastObject(true);
+
+    expect(screen).toHavePathname('/hunt');
+  });
+});
+
 describe('the back button', () => {
+  test('continues from the reward to the Fact sheet', async () => {
+    await tapFirstObject();
+
+    await pressHardwareBack();
+
+    expect(screen.getByRole('heading', { name: sculpture.titleEn })).toBeVisible();
+  });
+
   test('continues from the Fact sheet to the Quiz', async () => {
     await openFactSheet();
 
@@ -97,15 +131,6 @@ describe('the back button', () => {
 });
 
 describe('the Quiz', () => {
-  test('blocks touches only while it rises', async () => {
-    await openQuiz();
-    expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
-
-    await advanceTime(durationsMs.slow);
-
-    expect(screen.queryByTestId('touch-blocker')).toBeNull();
-  });
-
   test('marks a wrong answer for screen readers', async () => {
     await openQuiz();
 

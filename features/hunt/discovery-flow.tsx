@@ -5,34 +5,31 @@ import { useTranslation } from 'react-i18next';
 import { FactSheet } from '@/components/sculpture/fact-sheet';
 import { QuizSheet } from '@/components/sculpture/quiz-sheet';
 import { Backdrop } from '@/components/ui/backdrop';
+import { ModalLayer } from '@/components/ui/modal-layer';
 import { showToast } from '@/components/ui/toast';
 import { durationsMs } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
-import type { CollectibleObject, Quiz, Sculpture } from '@/domain/content';
-import type { ProjectedSphere } from '@/domain/figure/projection';
+import { usePreferencesStore } from '@/context/stores-context';
 import { getSculptureFacts } from '@/domain/sculpture-facts';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useQuizHandlers } from '@/hooks/use-quiz-handlers';
 
+import type { Discovery } from './hunt-state';
 import { FoundReward } from './overlay/found-reward';
-
-export interface Discovery {
-  sculpture: Sculpture;
-  quiz: Quiz | undefined;
-  /** Set when the visitor has just tapped `object`, which was shown at `circle`. */
-  find?: { object: CollectibleObject; circle: ProjectedSphere | null };
-}
 
 interface DiscoveryFlowProps {
   discovery: Discovery;
   onFinish: () => void;
 }
 
-/** The reward for a find, the Fact sheet, the Quiz and the toast, in that order. */
+/** The reward for a find, the Fact sheet, the Quiz, and then the toast or the finale. */
 export function DiscoveryFlow({ discovery, onFinish }: DiscoveryFlowProps): ReactElement {
   const { sculpture, quiz, find } = discovery;
   const { t } = useTranslation();
   const content = useContent();
   const createQuizHandlers = useQuizHandlers();
+  const { nextObject } = useProgressSummary();
+  const hasSeenFinale = usePreferencesStore((state) => state.hasSeenFinale);
   const [step, setStep] = useState<'reward' | 'facts' | 'quiz'>(find ? 'reward' : 'facts');
 
   useEffect(() => {
@@ -45,17 +42,26 @@ export function DiscoveryFlow({ discovery, onFinish }: DiscoveryFlowProps): Reac
 
   const finishFlow = (): void => {
     onFinish();
-    if (find) {
+    if (find && !nextObject && !hasSeenFinale) {
+      router.replace('/finale');
+    } else if (find) {
       showToast({
         icon: 'sparkles',
         message: t('hunt.readyToCollect'),
-        action: { label: t('common.gallery'), onPress: () => router.dismissTo('/gallery') },
+        action: {
+          label: t('common.gallery'),
+          onPress: () => router.dismissTo('/gallery?section=objects'),
+        },
       });
     }
   };
 
   if (step === 'reward' && find) {
-    return <FoundReward object={find.object} origin={find.circle} />;
+    return (
+      <ModalLayer onClose={() => setStep('facts')}>
+        <FoundReward object={find.object} origin={find.circle} />
+      </ModalLayer>
+    );
   }
   if (step === 'quiz' && quiz) {
     return (

@@ -1,79 +1,73 @@
-import { useCallback, type ReactElement } from 'react';
-import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 
-import {
-  BlurredSculptureBackdrop,
-  SculptureBackdrop,
-} from '@/components/sculpture/sculpture-backdrop';
+import { BlurredSculptureBackdrop } from '@/components/sculpture/sculpture-backdrop';
 import { useDependencies } from '@/context/dependencies-context';
-import { findById, type Sculpture } from '@/domain/content';
+import { usePreferencesStore, useProgressStore } from '@/context/stores-context';
+import { findById, getById } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
-import { getLockedObject, type ScanResult } from '@/domain/tracking/scan-result';
+import { getMarkerOrder } from '@/domain/tracking/marker-order';
 
+import { getMarkerObject } from './hunt-state';
 import { ObjectOverlay } from './overlay/object-overlay';
+import type { Hunt } from './use-hunt';
 import type { HuntCamera } from './use-hunt-camera';
 
-// Over a photo, the object floats above the bottom panels.
-const PHOTO_CIRCLE_BOTTOM_OFFSET = 330;
-const PHOTO_CIRCLE_RADIUS_TO_HEIGHT_RATIO = 0.11;
-
 interface HuntSceneProps {
+  hunt: Hunt;
   camera: HuntCamera;
-  hintedSculptureId: string | null;
-  result: ScanResult | null;
-  /** The sculpture whose plaque code the visitor typed. */
-  typedSculpture: Sculpture | null;
-  onTapObject: (circle: ProjectedSphere | null) => void;
 }
 
-/** The camera image with the hidden object. A photo stands in wherever the camera is not used. */
-export function HuntScene({
-  camera,
-  hintedSculptureId,
-  result,
-  typedSculpture,
-  onTapObject,
-}: HuntSceneProps): ReactElement {
+/** The camera image with the hidden object. A blurred photo stands in where it is not used. */
+export function HuntScene({ hunt, camera }: HuntSceneProps): ReactElement {
+  const { state } = hunt;
   const { arViews, content } = useDependencies();
-  const { width, height } = useSafeAreaFrame();
-  const markerCircle = useSharedValue<ProjectedSphere | null>(null);
-  const photoCircle = useDerivedValue<ProjectedSphere | null>(() => ({
-    x: width / 2,
-    y: Math.max(height / 2, height - PHOTO_CIRCLE_BOTTOM_OFFSET),
-    radius: height * PHOTO_CIRCLE_RADIUS_TO_HEIGHT_RATIO,
-  }));
+  const hintOrder = usePreferencesStore((preferences) => preferences.hintOrder);
+  const objectStates = useProgressStore((progress) => progress.objectStates);
+  const seenSculptures = useProgressStore((progress) => progress.seenSculptures);
+  const circle = useSharedValue<ProjectedSphere | null>(null);
   const moveOverlay = useCallback(
-    (circle: ProjectedSphere | null) => markerCircle.set(circle),
-    [markerCircle],
+    (nextCircle: ProjectedSphere | null) => circle.set(nextCircle),
+    [circle],
   );
 
-  const circle = typedSculpture ? photoCircle : markerCircle;
-  const isTappable = result?.type === 'tappable';
-  const lockedObject = getLockedObject(result);
-  const hintedSculpture = findById(content.sculptures, hintedSculptureId) ?? content.sculptures[0];
-  const tapObject = (): void => onTapObject(circle.get());
+  const lockedSculptureIds = useMemo(
+    () =>
+      hintOrder
+        .filter((objectId) => objectStates[objectId].status === 'locked')
+        .map((objectId) => getById(content.objects, objectId).sculptureId),
+    [content, hintOrder, objectStates],
+  );
+  const sculptureIds = useMemo(
+    () => getMarkerOrder(content.sculptures, lockedSculptureIds, seenSculptures),
+    [content, lockedSculptureIds, seenSculptures],
+  );
+
+  const markerObject = getMarkerObject(state);
+  const isCameraShown = camera.isRunning && !(state.type === 'tappable' && state.source === 'code');
+  const backdropSculpture =
+    'sculpture' in state
+      ? state.sculpture
+      : (findById(content.sculptures, lockedSculptureIds[0] ?? null) ?? content.sculptures[0]);
 
   return (
     <>
       {camera.viewKey !== null && (
         <arViews.HuntView
           key={camera.viewKey}
-          hintedSculptureId={hintedSculptureId}
-          overlayObject={typedSculpture ? null : lockedObject}
-          onOverlayPress={tapObject}
+          sculptureIds={sculptureIds}
+          isCovered={hunt.isCameraCovered}
+          overlayObject={markerObject}
           onOverlayMove={moveOverlay}
         />
       )}
-      {!camera.isRunning && <BlurredSculptureBackdrop sculpture={hintedSculpture} />}
-      {typedSculpture && <SculptureBackdrop isBelowHeader sculpture={typedSculpture} />}
-      {lockedObject && (
+      {!isCameraShown && <BlurredSculptureBackdrop sculpture={backdropSculpture} />}
+      {markerObject && (
         <ObjectOverlay
-          key={lockedObject.id}
+          key={markerObject.id}
           circle={circle}
-          isTappable={isTappable}
-          image={typedSculpture ? lockedObject.image : undefined}
-          onPress={tapObject}
+          isTappable={state.type === 'tappable'}
+          onPress={() => hunt.tapObject(circle.get())}
         />
       )}
     </>

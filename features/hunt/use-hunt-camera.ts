@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useArState } from '@/hooks/use-ar-state';
 import { useArSupport } from '@/hooks/use-ar-support';
 import { useCameraAccess } from '@/hooks/use-camera-access';
-import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+import { useIsScreenInForeground } from '@/hooks/use-is-screen-visible';
 
-type CameraProblem = 'unsupported' | 'undetermined' | 'denied' | 'startFailure';
+import type { CameraProblem } from './hunt-state';
 
 export interface HuntCamera {
   /** The React key of the AR view, or null while that view must not be mounted. */
@@ -18,12 +18,12 @@ export interface HuntCamera {
 }
 
 export function useHuntCamera(): HuntCamera {
-  const isScreenVisible = useIsScreenVisible();
+  const isInForeground = useIsScreenInForeground();
   const arSupport = useArSupport();
   const { status: accessStatus, requestAccess, openSettings } = useCameraAccess();
   const { status: arStatus } = useArState();
   const [restartCount, setRestartCount] = useState(0);
-  const canMountView = isScreenVisible && arSupport === 'supported' && accessStatus === 'granted';
+  const canMountView = isInForeground && arSupport === 'supported' && accessStatus === 'granted';
 
   // Support comes first: a phone that cannot scan is never asked for its camera.
   function getProblem(): CameraProblem | null {

@@ -3,13 +3,14 @@ export const hunt = {
     hunt: {
       title: 'The hunt needs your camera',
       message:
-        'Findling uses it to recognise the sculptures. No picture is saved or sent anywhere.',
+        'Findling uses the camera to recognise the sculptures. No picture is saved or sent anywhere.',
     },
     workshop: {
       title: 'AR needs your camera',
       message:
-        'Findling uses it to stand your figure in the room. No picture is saved or sent anywhere.',
+        'Findling uses the camera to stand your figure in the room. No picture is saved or sent anywhere.',
     },
+    denied: 'Camera access is off. Turn it on in the settings.',
     request: 'Turn on the camera',
   },
   unsupported: {
@@ -24,18 +25,26 @@ export const hunt = {
   },
   starting: 'Starting the camera …',
   searching: 'Point at a sculpture’s plaque',
+  preparing: 'Getting plaques ready · {{readyMarkerCount}}/{{markerCount}}',
+  coaching: {
+    title: 'Fill the frame with the pattern',
+    message: 'Step closer and hold still.',
+    typeNumber: 'Type its number',
+  },
   stabilizing: 'Hold still …',
   trackingWarning: 'Move closer / more light',
   glowingObject: 'Glowing object',
   tapObject: 'Tap the object',
   objectAppeared: 'Something is hidden at {{title}}. Tap the object.',
   noObject: 'No object here – keep looking',
+  inAlbum: 'This work is now in your album.',
   alreadyFound: 'Already found: {{name}}',
   readMore: 'Read more',
   dismissCard: 'Got it',
   readyToCollect: 'Object ready to collect in the Gallery',
   collectFirst: 'Collect finds',
-  changeHintOrder: 'Opens the hint order',
+  opensHint: 'Opens the whole hint',
+  keepSearching: 'Keep searching',
   plaqueCode: {
     open: 'Type the plaque’s number',
     title: 'Plaque number',
@@ -43,7 +52,8 @@ export const hunt = {
     enteredDigits: 'Typed so far: {{digits}}',
     noDigits: 'Nothing typed yet',
     deleteDigit: 'Delete last digit',
-    mistyped: 'That number isn’t quite right.\nCheck it and type it again.',
-    unknown: 'No sculpture here has this number.\nTry another plaque.',
+    clear: 'Again',
+    mistyped: 'That number isn’t quite right. Tap “Again”.',
+    unknown: 'No sculpture here has this number. Tap “Again”.',
   },
 };

@@ -8,7 +8,7 @@ const { isARSupportedOnDevice } = viroNativeModules.VRTARSceneNavigatorModule;
 
 async function runCheck() {
   jest.useFakeTimers();
-  const result = checkArSupport();
+  const result = checkArSupport(jest.fn());
   await jest.runAllTimersAsync();
   return result;
 }

@@ -1,15 +1,18 @@
 import { isARSupportedOnDevice } from '@reactvision/react-viro';
 
+import type { LogError } from '@/services/error-log';
+
 const RETRY_DELAY_MS = 250;
 const MAX_RETRY_COUNT = 12;
 
 /** Android rejects with "UNSUPPORTED", "UNKNOWN" or, while ARCore is still checking, "TRANSIENT". */
-export async function checkArSupport(): Promise<boolean> {
+export async function checkArSupport(logError: LogError): Promise<boolean> {
   for (let retryCount = 0; retryCount <= MAX_RETRY_COUNT; retryCount++) {
     try {
       return (await isARSupportedOnDevice()).isARSupported;
     } catch (error) {
       if (!(error instanceof Error && error.message === 'TRANSIENT')) {
+        logError('ar.checkSupport', error);
         return false;
       }
     }

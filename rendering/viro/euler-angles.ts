@@ -8,7 +8,7 @@ export function convertToViroRotation(rotation: QuaternionTuple): Vector3Tuple {
   return [MathUtils.radToDeg(x), MathUtils.radToDeg(y), MathUtils.radToDeg(z)];
 }
 
-export function convertFromViroRotation(degrees: Vector3Tuple): Euler {
+export function convertFromViroRotation(degrees: Vector3Tuple): Quaternion {
   const [x, y, z] = degrees.map(MathUtils.degToRad);
-  return new Euler(x, y, z, EULER_ORDER);
+  return new Quaternion().setFromEuler(new Euler(x, y, z, EULER_ORDER));
 }

@@ -5,6 +5,7 @@ import type { CollectibleObject, ContentPackage, Finish, Surface } from '@/domai
 
 export const NEUTRAL_MATERIAL_NAME = 'neutral';
 export const FLOOR_RING_MATERIAL_NAME = 'floor_ring';
+export const OBJECT_BACKDROP_MATERIAL_NAME = 'backdrop';
 
 // Metals keep some diffuse colour, so they are not black until the lighting environment has loaded.
 const FINISH_PARAMETERS: Record<Finish, Pick<ViroMaterial, 'roughness' | 'metalness'>> = {
@@ -37,6 +38,11 @@ function createTexturedMaterial({ texture, finish }: CollectibleObject | Surface
 export function registerMaterials({ objects, surfaces }: ContentPackage): void {
   const materials: Record<string, ViroMaterial> = {
     [FLOOR_RING_MATERIAL_NAME]: { lightingModel: 'Constant', diffuseColor: colorTokens.goldLight },
+    [OBJECT_BACKDROP_MATERIAL_NAME]: {
+      lightingModel: 'Constant',
+      diffuseColor: colorTokens.text,
+      cullMode: 'Front',
+    },
     [NEUTRAL_MATERIAL_NAME]: {
       lightingModel: 'PBR',
       diffuseColor: sceneColors.neutralSurface,

@@ -17,14 +17,18 @@ const SHADOW_RANGE_M = 5;
 interface SceneLightingProps {
   /** In world space. Without it, nothing casts a shadow. */
   shadowCenter?: Vector3Tuple;
+  /** Multiplies `SHADOW_RANGE_M`. */
+  figureScale?: number;
 }
 
 export const SceneLighting = memo(function SceneLighting({
   shadowCenter,
+  figureScale = 1,
 }: SceneLightingProps): ReactElement {
+  const shadowRangeM = SHADOW_RANGE_M * figureScale;
   const lightPosition = new Vector3(...(shadowCenter ?? [])).addScaledVector(
     new Vector3(...KEY_LIGHT_DIRECTION),
-    -SHADOW_RANGE_M / 2,
+    -shadowRangeM / 2,
   );
 
   return (
@@ -37,8 +41,8 @@ export const SceneLighting = memo(function SceneLighting({
         direction={KEY_LIGHT_DIRECTION}
         castsShadow={shadowCenter !== undefined}
         shadowOrthographicPosition={lightPosition.toArray()}
-        shadowOrthographicSize={SHADOW_RANGE_M}
-        shadowFarZ={SHADOW_RANGE_M}
+        shadowOrthographicSize={shadowRangeM}
+        shadowFarZ={shadowRangeM}
         shadowMapSize={2048}
         shadowOpacity={0.4}
       />

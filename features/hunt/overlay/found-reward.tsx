@@ -1,10 +1,8 @@
 import { Image } from 'expo-image';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
-  FadeIn,
-  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -13,12 +11,12 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import sparkleBurst from '@/assets/lottie/collect_burst.json';
 import { LottieAnimation } from '@/components/lottie-animation';
+import { FOUND_OBJECT_SIZE } from '@/components/sculpture/flying-object';
 import { colorTokens } from '@/constants/colors';
 import { durationsMs } from '@/constants/motion';
 import type { CollectibleObject } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
 
-const OBJECT_SIZE = 240;
 const BURST_SIZE = 480;
 const START_SCALE = 0.5;
 const START_TILT_DEGREES = -14;
@@ -29,7 +27,7 @@ interface FoundRewardProps {
   origin: ProjectedSphere | null;
 }
 
-/** The object jumps forward among sparkles. Covers the screen, so a second tap does nothing. */
+/** The object jumps forward among sparkles. Fills the window. */
 export function FoundReward({ object, origin }: FoundRewardProps): ReactElement {
   const frame = useSafeAreaFrame();
   const offsetX = origin ? origin.x - frame.width / 2 : 0;
@@ -52,22 +50,17 @@ export function FoundReward({ object, origin }: FoundRewardProps): ReactElement 
   }));
 
   return (
-    <Animated.View
-      aria-hidden
-      testID="found-reward"
-      entering={FadeIn.duration(durationsMs.fast).reduceMotion(ReduceMotion.Never)}
-      style={[StyleSheet.absoluteFill, styles.scrim]}
-    >
+    <View aria-hidden testID="found-reward" style={[StyleSheet.absoluteFill, styles.scrim]}>
       <LottieAnimation source={sparkleBurst} style={styles.burst} />
       <Animated.View style={jumpStyle}>
         <Image source={object.image} contentFit="contain" style={styles.object} />
       </Animated.View>
-    </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colorTokens.scrim },
   burst: { position: 'absolute', width: BURST_SIZE, height: BURST_SIZE },
-  object: { width: OBJECT_SIZE, height: OBJECT_SIZE },
+  object: { width: FOUND_OBJECT_SIZE, height: FOUND_OBJECT_SIZE },
 });

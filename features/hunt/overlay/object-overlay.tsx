@@ -19,6 +19,7 @@ import { StabilityRing } from './stability-ring';
 const LAYOUT_RADIUS = 100;
 const MIN_RADIUS = 44;
 const MAX_RADIUS = 300;
+const OFF_SCREEN_CIRCLE = { x: -LAYOUT_RADIUS, y: -LAYOUT_RADIUS, radius: 0 };
 
 interface ObjectOverlayProps {
   circle: DerivedValue<ProjectedSphere | null>;
@@ -39,7 +40,7 @@ export function ObjectOverlay({
   const isScreenVisible = useIsScreenVisible();
 
   const positionStyle = useAnimatedStyle(() => {
-    const { x, y, radius } = circle.get() ?? { x: -LAYOUT_RADIUS, y: -LAYOUT_RADIUS, radius: 0 };
+    const { x, y, radius } = circle.get() ?? OFF_SCREEN_CIRCLE;
     return {
       transform: [
         { translateX: x - LAYOUT_RADIUS },

@@ -8,7 +8,7 @@ import Animated, {
 import { Path, Svg } from 'react-native-svg';
 
 import { colorTokens } from '@/constants/colors';
-import { STABLE_TRACKING_MS } from '@/domain/tracking/tracking-state';
+import { STABLE_TRACKING_MS } from '@/domain/tracking/marker-tracks';
 
 // A circle of radius 48.5 that starts at the top and runs clockwise.
 const RING_PATH = 'M 50 1.5 a 48.5 48.5 0 0 1 0 97 a 48.5 48.5 0 0 1 0 -97';

@@ -1,28 +1,47 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Path, Svg } from 'react-native-svg';
 
 import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 
-const CORNERS_PATH =
-  'M 3 22 V 13 Q 3 3 13 3 H 22 M 78 3 H 87 Q 97 3 97 13 V 22 ' +
-  'M 97 78 V 87 Q 97 97 87 97 H 78 M 22 97 H 13 Q 3 97 3 87 V 78';
+/** Four corners of a square of side 100. */
+export const CORNERS_PATH =
+  'M 2 16 V 9 Q 2 2 9 2 H 16 M 84 2 H 91 Q 98 2 98 9 V 16 ' +
+  'M 98 84 V 91 Q 98 98 91 98 H 84 M 16 98 H 9 Q 2 98 2 91 V 84';
 
-/** Four corners that show where to hold the plaque. The dark outline shows against white walls. */
+/** A marker that fills a quarter of the camera's frame spans this share of the window's long side. */
+const MARKER_SIZE_RATIO = 0.44;
+
+/** Shows how large the marker has to be. The dark outline shows against white walls. */
 export function Viewfinder(): ReactElement {
+  const { width, height } = useSafeAreaFrame();
+  const maxHeight = Math.max(width, height) * MARKER_SIZE_RATIO;
+
   return (
-    <Animated.View aria-hidden entering={FadeIn.duration(durationsMs.slow)} style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" fill="none" strokeLinecap="round">
-        <Path d={CORNERS_PATH} stroke={colorTokens.text} strokeOpacity={0.25} strokeWidth={3} />
-        <Path d={CORNERS_PATH} stroke={colorTokens.textOnDark} strokeWidth={1.8} />
+    <Animated.View
+      aria-hidden
+      entering={FadeIn.duration(durationsMs.slow)}
+      style={[styles.frame, { maxHeight }]}
+    >
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 100 100"
+        fill="none"
+        strokeLinecap="round"
+        style={StyleSheet.absoluteFill}
+      >
+        <Path d={CORNERS_PATH} stroke={colorTokens.text} strokeOpacity={0.25} strokeWidth={2.2} />
+        <Path d={CORNERS_PATH} stroke={colorTokens.textOnDark} strokeWidth={1.3} />
       </Svg>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, maxHeight: 220, marginVertical: spacing.lg },
+  frame: { flex: 1, marginVertical: spacing.sm },
 });

@@ -4,47 +4,50 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { SpokenText } from '@/components/spoken-text';
 import { Button } from '@/components/ui/button';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 
 /** Replaces the hint once no object is locked. */
 export function AllFoundPanel(): ReactElement {
   const { t } = useTranslation();
   const { objects } = useContent();
   const { uncollectedCount } = useProgressSummary();
+  const hasLargeText = useHasLargeText();
+  useReadAloud([t('common.allFound')]);
 
   return (
     <View style={styles.panel}>
-      <View aria-hidden style={styles.objects}>
-        {objects.map(({ id, image }) => (
-          <Image key={id} source={image} contentFit="contain" style={styles.object} />
-        ))}
-      </View>
-      <AppText role="heading" variant="headline" color="textOnDark" align="center">
+      {!hasLargeText && (
+        <View aria-hidden style={styles.objects}>
+          {objects.map(({ id, image }) => (
+            <Image key={id} source={image} contentFit="contain" style={styles.object} />
+          ))}
+        </View>
+      )}
+      <SpokenText role="heading" variant="headline" color="textOnDark" align="center">
         {t('common.allFound')}
-      </AppText>
-      <View style={styles.actions}>
-        {uncollectedCount > 0 && (
-          <Button
-            variant="raised"
-            size="medium"
-            label={t('hunt.collectFirst')}
-            onPress={() => router.dismissTo('/gallery')}
-            style={styles.action}
-          />
-        )}
+      </SpokenText>
+      {uncollectedCount > 0 ? (
+        <Button
+          variant="gold"
+          size="medium"
+          label={t('hunt.collectFirst')}
+          onPress={() => router.dismissTo('/gallery?section=objects')}
+        />
+      ) : (
         <Button
           variant="gold"
           size="medium"
           label={t('common.workshop')}
           onPress={() => router.replace('/workshop')}
-          style={styles.action}
         />
-      </View>
+      )}
     </View>
   );
 }
@@ -58,6 +61,4 @@ const styles = StyleSheet.create({
   },
   objects: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   object: { width: '16.6%', height: 40 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
 });

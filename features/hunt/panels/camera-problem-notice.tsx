@@ -5,28 +5,31 @@ import { ArStartFailureNotice } from '@/components/ar-start-failure-notice';
 import { CameraAccessNotice } from '@/components/camera-access-notice';
 import { NoticeCard } from '@/components/notice-card';
 import { Button } from '@/components/ui/button';
+import type { CameraProblem } from '@/features/hunt/hunt-state';
 import type { HuntCamera } from '@/features/hunt/use-hunt-camera';
 
 interface CameraProblemNoticeProps {
+  problem: CameraProblem;
   camera: HuntCamera;
   onOpenKeypad: () => void;
 }
 
-/** Explains `camera.problem`, and offers plaque codes as the way to play on. */
+/** Explains `problem`, and offers plaque codes as the way to play on. */
 export function CameraProblemNotice({
+  problem,
   camera,
   onOpenKeypad,
 }: CameraProblemNoticeProps): ReactElement {
   const { t } = useTranslation();
   const keypadButton = (
     <Button
-      variant={camera.problem === 'unsupported' ? 'primary' : 'secondary'}
+      variant={problem === 'unsupported' ? 'primary' : 'secondary'}
       label={t('hunt.plaqueCode.open')}
       onPress={onOpenKeypad}
     />
   );
 
-  if (camera.problem === 'unsupported') {
+  if (problem === 'unsupported') {
     return (
       <NoticeCard
         icon="keypad"
@@ -37,13 +40,13 @@ export function CameraProblemNotice({
       </NoticeCard>
     );
   }
-  if (camera.problem === 'startFailure') {
+  if (problem === 'startFailure') {
     return <ArStartFailureNotice onRetry={camera.restartView}>{keypadButton}</ArStartFailureNotice>;
   }
   return (
     <CameraAccessNotice
       purpose="hunt"
-      isDenied={camera.problem === 'denied'}
+      isDenied={problem === 'denied'}
       onRequestAccess={camera.requestAccess}
       onOpenSettings={camera.openSettings}
     >

@@ -1,69 +1,80 @@
-import { Image } from 'expo-image';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { HintThumbnail } from '@/components/hint/hint-picture';
+import { SpokenText } from '@/components/spoken-text';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { colorTokens } from '@/constants/colors';
-import { radii, spacing } from '@/constants/layout';
-import { useContent } from '@/context/dependencies-context';
-import { getById, type CollectibleObject } from '@/domain/content';
-import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
-import { useLocalizeField } from '@/locales/use-language';
+import { radii, sizes, spacing } from '@/constants/layout';
+import type { CollectibleObject } from '@/domain/content';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHint } from '@/hooks/use-hint';
+import { useReadAloud } from '@/hooks/use-read-aloud';
+
+/** `bar` has the room and the clue; `riddle` adds the riddle. */
+export type HintSize = 'riddle' | 'bar' | 'hidden';
 
 interface HintPanelProps {
   object: CollectibleObject;
+  size: HintSize;
+  onPress: () => void;
 }
 
-/** The hint for `object` and the clue to its sculpture. Opens Hint Order. */
-export function HintPanel({ object }: HintPanelProps): ReactElement {
+/** The hint for `object`. It is read aloud once, however often its `size` changes. */
+export function HintPanel({ object, size, onPress }: HintPanelProps): ReactElement | null {
   const { t } = useTranslation();
-  const localizeField = useLocalizeField();
-  const isCompact = useIsNarrowScreen();
-  const sculpture = getById(useContent().sculptures, object.sculptureId);
-  const hint = localizeField(object, 'hint');
-  const clue = [localizeField(sculpture, 'room'), localizeField(object, 'clue')]
-    .filter(Boolean)
-    .join(' · ');
+  const hasLargeText = useHasLargeText();
+  const { roomName, clue, lookFor, riddle } = useHint(object);
+  useReadAloud([roomName, lookFor, riddle]);
 
+  if (size === 'hidden') {
+    return null;
+  }
   return (
     <Touchable
-      label={`${clue}. ${hint}`}
-      accessibilityHint={t('hunt.changeHintOrder')}
-      onPress={() => router.navigate('/hint-order')}
+      label={[roomName, lookFor, riddle].filter(Boolean).join('. ')}
+      accessibilityHint={t('hunt.opensHint')}
+      onPress={onPress}
       style={styles.panel}
     >
-      <Image source={sculpture.photo} style={[styles.photo, isCompact && styles.compactPhoto]} />
-      <View style={styles.texts}>
-        <View style={styles.clueRow}>
-          <AppText variant={isCompact ? 'small' : 'overline'} color="goldLight" style={styles.clue}>
+      <View style={styles.bar}>
+        <HintThumbnail object={object} style={styles.thumbnail} />
+        <View style={styles.texts}>
+          {roomName !== '' && !hasLargeText && (
+            <AppText variant="overline" color="goldLight" numberOfLines={1}>
+              {roomName}
+            </AppText>
+          )}
+          <AppText
+            variant={hasLargeText ? 'captionStrong' : 'headline'}
+            color="textOnDark"
+            numberOfLines={2}
+          >
             {clue}
           </AppText>
-          <Icon name="swap-vertical" size={16} color="textOnDark" />
         </View>
-        <AppText variant={isCompact ? 'caption' : 'callout'} color="textOnDark">
-          {hint}
-        </AppText>
+        <Icon name="chevron-up" size={20} color="textOnDark" />
       </View>
+      {size === 'riddle' && (
+        <SpokenText variant="callout" color="textOnDark" style={styles.riddle}>
+          {riddle}
+        </SpokenText>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.large,
+    padding: spacing.sm,
+    borderRadius: radii.medium,
     backgroundColor: colorTokens.cameraPanel,
   },
-  photo: { alignSelf: 'flex-start', width: 72, height: 90, borderRadius: radii.small },
-  compactPhoto: { width: 58, height: 72 },
-  texts: { flex: 1, gap: spacing.xs, paddingRight: spacing.xs },
-  clueRow: { flexDirection: 'row', gap: spacing.sm },
-  clue: { flex: 1 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.sm },
+  thumbnail: { width: sizes.button, height: sizes.button, borderRadius: radii.small },
+  texts: { flex: 1 },
+  riddle: { paddingHorizontal: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

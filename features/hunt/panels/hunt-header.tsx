@@ -47,7 +47,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg - 2,
     paddingVertical: spacing.sm,
   },
   count: { flexShrink: 1, minHeight: sizes.smallButton },

@@ -1,17 +1,20 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { AppText } from '@/components/ui/app-text';
+import { SpokenText } from '@/components/spoken-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { spacing } from '@/constants/layout';
+import { radii, sizes, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
 import { getById, type CollectibleObject, type Sculpture } from '@/domain/content';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useLocalizeField } from '@/locales/use-language';
 
 interface ScanResultCardProps {
@@ -31,29 +34,46 @@ export function ScanResultCard({
 }: ScanResultCardProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
+  const hasLargeText = useHasLargeText();
   const firstFact = getById(useContent().facts, sculpture.factIds[0]);
   const title = localizeField(sculpture, 'title');
   const status = foundObject
     ? t('hunt.alreadyFound', { name: localizeField(foundObject, 'name') })
     : t('hunt.noObject');
-  const statusColor = foundObject ? 'success' : 'overline';
-  useAnnouncement(`${title}. ${status}`);
+  const fact = localizeField(firstFact, 'text');
+  const albumNote = foundObject ? '' : t('hunt.inAlbum');
+  useAnnouncement(`${title}. ${status}. ${albumNote}`.trim());
+  useReadAloud([status, title, fact, albumNote]);
 
   return (
     <Animated.View entering={FadeInDown.duration(durationsMs.normal)}>
       <Card style={styles.card}>
-        <View style={styles.statusRow}>
-          <Icon name={foundObject ? 'checkmark-circle' : 'search'} size={18} color={statusColor} />
-          <AppText variant="captionStrong" color={statusColor} style={styles.status}>
-            {status}
-          </AppText>
+        <View style={styles.header}>
+          {!hasLargeText && <Image source={sculpture.photo} style={styles.photo} />}
+          <View style={styles.titles}>
+            <SpokenText variant="captionStrong" color={foundObject ? 'success' : 'overline'}>
+              {status}
+            </SpokenText>
+            <SpokenText
+              role="heading"
+              variant={hasLargeText ? 'headline' : 'title'}
+              numberOfLines={2}
+            >
+              {title}
+            </SpokenText>
+          </View>
         </View>
-        <AppText role="heading" variant="title" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="callout" color="textSecondary" numberOfLines={3}>
-          {localizeField(firstFact, 'text')}
-        </AppText>
+        <SpokenText variant="callout" color="textSecondary" numberOfLines={hasLargeText ? 2 : 3}>
+          {fact}
+        </SpokenText>
+        {!foundObject && (
+          <View style={styles.albumRow}>
+            <Icon name="images" size={16} color="success" />
+            <SpokenText variant="captionStrong" color="success" style={styles.titles}>
+              {albumNote}
+            </SpokenText>
+          </View>
+        )}
         <View style={styles.actions}>
           <Button
             variant="secondary"
@@ -75,9 +95,11 @@ export function ScanResultCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.lg },
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
-  status: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  card: { gap: spacing.sm, padding: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  photo: { width: sizes.touchTarget, height: sizes.tile, borderRadius: radii.small },
+  titles: { flex: 1 },
+  albumRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: '45%' },
 });

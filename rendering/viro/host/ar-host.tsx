@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ContentPackage } from '@/domain/content';
 import { registerMaterials } from '@/rendering/viro/materials';
-import type { TrackingStore } from '@/rendering/viro/session/tracking-store';
+import type { LogError } from '@/services/error-log';
+import type { TrackingStore } from '@/services/ar/tracking-store';
 
 import type { Unproject } from './field-of-view';
 import type { AcquireLock } from './navigator-lock';
@@ -15,6 +16,7 @@ import { TrackedScene, type TrackedSceneProps } from './tracked-scene';
 export interface ViroRuntime {
   content: ContentPackage;
   trackingStore: TrackingStore;
+  logError: LogError;
   acquireNavigatorLock: AcquireLock;
 }
 
@@ -34,14 +36,14 @@ const INITIAL_SCENE = { scene: InitialScene as () => ReactElement };
 
 interface ArHostProps extends Pick<
   TrackedSceneProps,
-  'anchorDetectionTypes' | 'onCameraARHitTest' | 'children'
+  'anchorDetectionTypes' | 'onCameraARHitTest' | 'onAnchorFound' | 'onAnchorUpdated' | 'children'
 > {
   runtime: ViroRuntime;
 }
 
 /** The only component that mounts a Viro navigator. `children` are the nodes of its scene. */
 export function ArHost({ runtime, ...sceneProps }: ArHostProps): ReactElement {
-  const { content, trackingStore, acquireNavigatorLock } = runtime;
+  const { content, trackingStore, logError, acquireNavigatorLock } = runtime;
   const [hasLock, setHasLock] = useState(false);
   const [viewSize, setViewSize] = useState<TrackedSceneProps['viewSize'] | null>(null);
 
@@ -66,10 +68,10 @@ export function ArHost({ runtime, ...sceneProps }: ArHostProps): ReactElement {
       onLayout={({ nativeEvent: { layout } }) =>
         setViewSize({ width: layout.width, height: layout.height })
       }
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, styles.host]}
     >
       {hasLock && viewSize && (
-        <ScenePropsContext value={{ trackingStore, viewSize, ...sceneProps }}>
+        <ScenePropsContext value={{ trackingStore, logError, viewSize, ...sceneProps }}>
           <ViroARSceneNavigator
             initialScene={INITIAL_SCENE}
             provider="none"
@@ -82,3 +84,8 @@ export function ArHost({ runtime, ...sceneProps }: ArHostProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // On unmount, iOS frees Viro's input controller but keeps the gesture recognisers that call it.
+  host: { pointerEvents: 'none' },
+});

@@ -3,57 +3,77 @@ import {
   ViroARTrackingReasonConstants,
   ViroTrackingStateConstants,
   type ViroAmbientLightInfo,
+  type ViroAnchor,
   type ViroCameraARHitTest,
   type ViroCameraTransform,
   type ViroTrackingState,
 } from '@reactvision/react-viro';
-import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AppState, Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { TrackingStore } from '@/rendering/viro/session/tracking-store';
+import {
+  DEFAULT_FOV_DEGREES,
+  getVerticalFov,
+  type ViewSize,
+} from '@/domain/tracking/field-of-view';
+import type { LogError } from '@/services/error-log';
+import type { TrackingStore } from '@/services/ar/tracking-store';
 
-import { DEFAULT_VERTICAL_FOV_DEGREES, measureVerticalFov, type Unproject } from './field-of-view';
+import { measureFov, type Unproject } from './field-of-view';
 
 /** ARKit reports 1000 lumens for a well-lit room. */
 const POOR_LIGHT_LUMENS = 250;
 /** Android sends this reason, which Viro's TypeScript enum lacks. */
 const TRACKING_REASON_INSUFFICIENT_LIGHT = 4;
 
-const { TRACKING_NORMAL, TRACKING_UNAVAILABLE } = ViroTrackingStateConstants;
-const { TRACKING_REASON_NONE } = ViroARTrackingReasonConstants;
+const { TRACKING_NORMAL, TRACKING_LIMITED, TRACKING_UNAVAILABLE } = ViroTrackingStateConstants;
+const { TRACKING_REASON_NONE, TRACKING_REASON_EXCESSIVE_MOTION } = ViroARTrackingReasonConstants;
 
 export interface TrackedSceneProps {
   trackingStore: TrackingStore;
-  viewSize: { width: number; height: number };
+  logError: LogError;
+  viewSize: ViewSize;
   unproject: Unproject;
   anchorDetectionTypes: string[];
   onCameraARHitTest?: (hitTest: ViroCameraARHitTest) => void;
+  onAnchorFound?: (anchor: ViroAnchor) => void;
+  onAnchorUpdated?: (anchor: ViroAnchor) => void;
   children: ReactNode;
 }
 
 /** The Viro scene. Translates its camera events into events of `trackingStore`. */
 export function TrackedScene({
   trackingStore,
+  logError,
   viewSize,
   unproject,
   ...sceneProps
 }: TrackedSceneProps): ReactElement {
   const { dispatch, getState } = trackingStore;
-  const [verticalFovDegrees, setVerticalFovDegrees] = useState(DEFAULT_VERTICAL_FOV_DEGREES);
-  const hasCameraPose = useStore(
-    trackingStore,
-    (state) => state.isCameraTracking && state.viewport !== null,
-  );
+  const [fovDegrees, setFovDegrees] = useState(DEFAULT_FOV_DEGREES);
+  const hasCameraPose = useStore(trackingStore, (state) => state.viewport !== null);
+  // Not the width and height: a rotation keeps the field of view, and Viro lags behind the layout.
+  const longSide = Math.max(viewSize.width, viewSize.height);
+  const shortSide = Math.min(viewSize.width, viewSize.height);
+
+  const getViewSize = useEffectEvent(() => viewSize);
 
   useLayoutEffect(() => {
-    dispatch({ type: 'sessionStarted' });
+    dispatch({ type: 'sessionStarted', restartsPerMarker: Platform.OS === 'android' });
     return () => {
       // Without ARCore, each new navigator opens an install prompt, which backgrounds the app.
       const isInterrupted =
         Platform.OS === 'android' &&
         AppState.currentState !== 'active' &&
-        !getState().hasCameraFrames;
+        getState().firstFrameAt === null;
       dispatch({ type: isInterrupted ? 'startInterrupted' : 'sessionStopped' });
     };
   }, [dispatch, getState]);
@@ -61,34 +81,47 @@ export function TrackedScene({
   // `unproject` can reject or never settle. Nothing waits for it, and the previous value stays.
   useEffect(() => {
     const { viewport } = getState();
-    if (hasCameraPose && viewport) {
-      measureVerticalFov(unproject, { ...viewport, ...viewSize }).then(
-        setVerticalFovDegrees,
-        () => undefined,
-      );
+    if (!hasCameraPose || !viewport) {
+      return;
     }
-  }, [getState, hasCameraPose, unproject, viewSize]);
+    let isCurrent = true;
+    measureFov(unproject, viewport.cameraPose, getViewSize()).then(
+      (degrees) => isCurrent && setFovDegrees(degrees),
+      (error: unknown) => logError('ar.measureFov', error),
+    );
+    return () => {
+      isCurrent = false;
+    };
+  }, [getState, hasCameraPose, unproject, logError, longSide, shortSide]);
 
   const handleTrackingUpdate = (state: ViroTrackingState, reason: number): void => {
     // Viro sends this pair on creating the scene, even when the camera never starts.
     const isInitialValue = state === TRACKING_UNAVAILABLE && reason === TRACKING_REASON_NONE;
-    if (isInitialValue && !getState().hasCameraFrames) {
+    if (isInitialValue && getState().firstFrameAt === null) {
       return;
     }
-    dispatch({ type: 'cameraTrackingChanged', isTracking: state === TRACKING_NORMAL });
+    // ARKit keeps a usable pose through a quick movement.
+    const isTracking =
+      state === TRACKING_NORMAL ||
+      (Platform.OS === 'ios' &&
+        state === TRACKING_LIMITED &&
+        reason === TRACKING_REASON_EXCESSIVE_MOTION);
+    dispatch({ type: 'cameraTrackingChanged', isTracking });
     if (Platform.OS === 'android') {
       dispatch({ type: 'lightMeasured', isPoor: reason === TRACKING_REASON_INSUFFICIENT_LIGHT });
     }
   };
 
-  // On Android, `intensity` is not in lumens.
+  // Android sends this only for tracked frames, and its `intensity` is not in lumens.
   const handleAmbientLightUpdate = ({ intensity }: ViroAmbientLightInfo): void => {
+    dispatch({ type: 'frameTracked' });
     if (Platform.OS === 'ios') {
       dispatch({ type: 'lightMeasured', isPoor: intensity < POOR_LIGHT_LUMENS });
     }
   };
 
   const handleCameraMove = ({ position, forward, up }: ViroCameraTransform): void => {
+    const verticalFovDegrees = getVerticalFov(fovDegrees, viewSize);
     const cameraPose = { position, forward, up, verticalFovDegrees };
     dispatch({ type: 'cameraMoved', viewport: { cameraPose, ...viewSize } });
   };

@@ -1,10 +1,9 @@
 import { ViroARImageMarker, type ViroAnchor } from '@reactvision/react-viro';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { Vector3 } from 'three';
 
 import type { Sculpture } from '@/domain/content';
 import { convertFromViroRotation } from '@/rendering/viro/euler-angles';
-import type { TrackingStore } from '@/rendering/viro/session/tracking-store';
+import type { TrackingStore } from '@/services/ar/tracking-store';
 
 import { getTargetName } from './marker-targets';
 
@@ -27,7 +26,7 @@ export const MarkerNode = memo(function MarkerNode({
         sculptureId: sculpture.id,
         widthM: sculpture.markerWidthM,
         position,
-        normal: new Vector3(0, 1, 0).applyEuler(convertFromViroRotation(rotation)).toArray(),
+        rotation: convertFromViroRotation(rotation).toArray(),
         isTracked: trackingMethod === undefined ? null : trackingMethod === 'tracking',
       },
     });

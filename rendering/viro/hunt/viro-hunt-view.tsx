@@ -1,14 +1,14 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
+import { getById } from '@/domain/content';
 import { ArHost, type ViroRuntime } from '@/rendering/viro/host/ar-host';
 import { SceneLighting } from '@/rendering/viro/scene-lighting';
-import { useOverlayCircleReports } from '@/rendering/viro/session/use-frame-reports';
-import type { HuntViewProps } from '@/services/ar-session';
+import { useMarkerSchedule, useOverlayCircleReports } from '@/services/ar/view-hooks';
+import type { HuntViewProps } from '@/services/ar/ar-session';
 
 import { HiddenObjectNode, registerTurnAnimation } from './hidden-object-node';
 import { MarkerNode } from './marker-node';
-import { createMarkerTargets, getRegistrationOrder } from './marker-targets';
-import { useRegisteredCount } from './use-registered-count';
+import { createMarkerTargets } from './marker-targets';
 
 const NO_PLANE_DETECTION: string[] = [];
 
@@ -20,8 +20,8 @@ interface ViroHuntViewProps extends HuntViewProps {
 }
 
 export function ViroHuntView(props: ViroHuntViewProps): ReactElement {
-  const { runtime, overlayObject, onOverlayMove } = props;
-  useOverlayCircleReports(runtime.trackingStore, overlayObject?.sculptureId, onOverlayMove);
+  const { runtime } = props;
+  useOverlayCircleReports(runtime.trackingStore, props);
 
   useEffect(() => {
     if (!preparedRuntimes.has(runtime)) {
@@ -42,22 +42,18 @@ export function ViroHuntView(props: ViroHuntViewProps): ReactElement {
 
 function MarkerList({
   runtime: { content, trackingStore },
-  hintedSculptureId,
-  overlayObject,
-  onOverlayPress,
+  ...props
 }: ViroHuntViewProps): ReactElement[] {
-  // Fixed at mount: Viro cannot reorder markers.
-  const [sculptures] = useState(() => getRegistrationOrder(content.sculptures, hintedSculptureId));
-  const registeredCount = useRegisteredCount(trackingStore, sculptures.length);
+  const { overlayObject } = props;
 
-  return sculptures.slice(0, registeredCount).map((sculpture) => (
-    <MarkerNode key={sculpture.id} sculpture={sculpture} trackingStore={trackingStore}>
-      {overlayObject?.sculptureId === sculpture.id && (
-        <HiddenObjectNode
-          object={overlayObject}
-          markerWidthM={sculpture.markerWidthM}
-          onPress={onOverlayPress}
-        />
+  return useMarkerSchedule(trackingStore, props).map((sculptureId) => (
+    <MarkerNode
+      key={sculptureId}
+      sculpture={getById(content.sculptures, sculptureId)}
+      trackingStore={trackingStore}
+    >
+      {overlayObject?.sculptureId === sculptureId && (
+        <HiddenObjectNode object={overlayObject} trackingStore={trackingStore} />
       )}
     </MarkerNode>
   ));

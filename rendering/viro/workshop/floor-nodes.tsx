@@ -3,33 +3,38 @@ import { memo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { FLOOR_RING_POINTS } from '@/domain/tracking/figure-anchor';
-import { getFloorPoint } from '@/domain/tracking/tracking-state';
+import { getFloorPoint } from '@/domain/tracking/floor-state';
 import { FLOOR_RING_MATERIAL_NAME } from '@/rendering/viro/materials';
-import type { TrackingStore } from '@/rendering/viro/session/tracking-store';
+import type { TrackingStore } from '@/services/ar/tracking-store';
 
 const RING_THICKNESS_M = 0.006;
 const SHADOW_PLANE_SIZE_M = 4;
 
-interface FloorRingProps {
+export const FloorRing = memo(function FloorRing(): ReactElement {
+  return (
+    <ViroPolyline
+      points={FLOOR_RING_POINTS}
+      thickness={RING_THICKNESS_M}
+      materials={[FLOOR_RING_MATERIAL_NAME]}
+    />
+  );
+});
+
+interface ReticleProps {
   trackingStore: TrackingStore;
 }
 
-/** The reticle, which follows the floor hit every frame and then stays around the figure's base. */
-export const FloorRing = memo(function FloorRing({ trackingStore }: FloorRingProps): ReactElement {
-  const position = useStore(
-    trackingStore,
-    (state) => state.figureAnchor?.position ?? getFloorPoint(state),
+/** A ring that follows the floor hit every frame. The outer node is permanent, for iOS. */
+export const Reticle = memo(function Reticle({ trackingStore }: ReticleProps): ReactElement {
+  const position = useStore(trackingStore, ({ isCameraTracking, floor, now }) =>
+    isCameraTracking ? getFloorPoint(floor, now) : null,
   );
 
   return (
     <ViroNode>
       {position && (
         <ViroNode position={position}>
-          <ViroPolyline
-            points={FLOOR_RING_POINTS}
-            thickness={RING_THICKNESS_M}
-            materials={[FLOOR_RING_MATERIAL_NAME]}
-          />
+          <FloorRing />
         </ViroNode>
       )}
     </ViroNode>

@@ -25,7 +25,11 @@ export const PartSlotNode = memo(function PartSlotNode({
   part,
   ...modelProps
 }: PartSlotNodeProps): ReactElement {
-  return <ViroNode>{part && <PartModel key={part.id} part={part} {...modelProps} />}</ViroNode>;
+  return (
+    <ViroNode>
+      {part && <PartModel key={`${part.id} ${part.objectId}`} part={part} {...modelProps} />}
+    </ViroNode>
+  );
 });
 
 interface PartModelProps {

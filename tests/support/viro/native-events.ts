@@ -28,13 +28,17 @@ export function emitSceneEvent(eventName: string, nativeEvent: object) {
   emitNativeEvent(getNativeViews('VRTARScene')[0], eventName, nativeEvent);
 }
 
-export function layOutArHost() {
+export function layOutArHost(layout = VIEW_SIZE) {
   const host = screen.getByTestId('ar-host', { includeHiddenElements: true });
-  fireEvent(host, 'layout', { nativeEvent: { layout: VIEW_SIZE } });
+  fireEvent(host, 'layout', { nativeEvent: { layout } });
 }
 
 export function emitTrackingState(state: number, reason = TRACKING_REASONS.none) {
   emitSceneEvent('onTrackingUpdatedViro', { state, reason });
+}
+
+export function emitAmbientLight(intensity: number) {
+  emitSceneEvent('onAmbientLightUpdateViro', { ambientLightInfo: { intensity, color: '#ffffff' } });
 }
 
 export function emitCameraPose({
@@ -58,15 +62,23 @@ export function getMarkerView(sculpture: Sculpture): ReactTestInstance {
   return markers.find((marker) => marker.props.target === getTargetName(sculpture))!;
 }
 
-export function buildNativeAnchor(position = POSITION_AHEAD, trackingMethod = 'tracking') {
-  const anchor = { anchorId: 'anchor', position, rotation: UPRIGHT_ROTATION, scale: [1, 1, 1] };
+export function buildNativeAnchor(
+  position = POSITION_AHEAD,
+  trackingMethod = 'tracking',
+  rotation = UPRIGHT_ROTATION,
+) {
+  const anchor = { anchorId: 'anchor', position, rotation, scale: [1, 1, 1] };
   return Platform.OS === 'ios'
     ? { ...anchor, type: 'anchor' }
     : { ...anchor, type: 'image', trackingMethod };
 }
 
-export function emitMarkerFound(sculpture: Sculpture, position?: Vector3Tuple) {
-  const anchorFoundMap = buildNativeAnchor(position);
+export function emitMarkerFound(
+  sculpture: Sculpture,
+  position?: Vector3Tuple,
+  rotation?: Vector3Tuple,
+) {
+  const anchorFoundMap = buildNativeAnchor(position, 'tracking', rotation);
   emitNativeEvent(getMarkerView(sculpture), 'onAnchorFoundViro', { anchorFoundMap });
 }
 

@@ -1,30 +1,40 @@
 import './native-modules';
 
+import { ACKNOWLEDGEMENT_DELAY_MS } from '@/domain/tracking/marker-schedule';
 import { createViroAr } from '@/rendering/viro/create-viro-ar';
-import { REGISTRATION_INTERVAL_MS } from '@/rendering/viro/hunt/use-registered-count';
 import { bundledContent } from '@/services/bundled-content';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
 
-import { startCamera } from './native-events';
+import { emitAmbientLight, getNativeViews, startCamera } from './native-events';
 
 export const MARKER_COUNT = bundledContent.sculptures.filter(
   ({ markerImage }) => markerImage !== null,
 ).length;
 
+export function createTestViroAr(logError = jest.fn()) {
+  return createViroAr({
+    content: bundledContent,
+    getMonotonicTime: () => performance.now(),
+    logError,
+  });
+}
+
 /** Opens the Hunt route on Viro's real components, with nothing found. */
 export function renderViroHunt() {
-  return renderApp('nothing_found', { url: '/hunt', dependencies: createViroAr(bundledContent) });
+  return renderApp('nothing_found', { url: '/hunt', dependencies: createTestViroAr() });
 }
 
-export async function waitForRegistrations(markerCount = MARKER_COUNT) {
-  for (let index = 0; index < markerCount; index++) {
-    await advanceTime(REGISTRATION_INTERVAL_MS);
-  }
+export async function sendTrackedFrame() {
+  await advanceTime(ACKNOWLEDGEMENT_DELAY_MS);
+  emitAmbientLight(1000);
 }
 
-export async function startViroHunt(markerCount?: number) {
+/** Runs the camera until at least `markerCount` markers are mounted. */
+export async function startViroHunt(markerCount = 1) {
   const app = await renderViroHunt();
   startCamera();
-  await waitForRegistrations(markerCount);
+  do {
+    await sendTrackedFrame();
+  } while (getNativeViews('VRTARImageMarker').length < markerCount);
   return app;
 }

@@ -1,24 +1,21 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { getNextDeadline } from '@/domain/tracking/ar-state';
 import { reduceTracking, type TrackingEvent } from '@/domain/tracking/reduce-tracking';
-import {
-  getNextDeadline,
-  INITIAL_TRACKING_STATE,
-  type TrackingState,
-} from '@/domain/tracking/tracking-state';
+import { INITIAL_TRACKING_STATE, type TrackingState } from '@/domain/tracking/tracking-state';
 
 export interface TrackingStore extends Omit<StoreApi<TrackingState>, 'setState'> {
   dispatch: (event: TrackingEvent) => void;
 }
 
-/** Runs the tracking state machine on the system clock. Its state changes on every frame. */
-export function createTrackingStore(): TrackingStore {
+/** Runs the tracking state machine on a clock. Its state changes on every frame. */
+export function createTrackingStore(getMonotonicTime: () => number): TrackingStore {
   const store = createStore(() => INITIAL_TRACKING_STATE);
   let scheduledDeadline = Infinity;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function dispatch(event: TrackingEvent): void {
-    const state = reduceTracking(store.getState(), event, Date.now());
+    const state = reduceTracking(store.getState(), event, getMonotonicTime());
     scheduleDeadline(getNextDeadline(state), state.now);
     store.setState(state, true);
   }
@@ -30,10 +27,13 @@ export function createTrackingStore(): TrackingStore {
     clearTimeout(timeoutId);
     scheduledDeadline = deadline;
     if (deadline !== Infinity) {
-      timeoutId = setTimeout(() => {
-        scheduledDeadline = Infinity;
-        dispatch({ type: 'deadlineReached' });
-      }, deadline - now);
+      timeoutId = setTimeout(
+        () => {
+          scheduledDeadline = Infinity;
+          dispatch({ type: 'deadlineReached' });
+        },
+        Math.ceil(deadline - now),
+      );
     }
   }
 

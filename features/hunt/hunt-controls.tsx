@@ -1,0 +1,148 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TrackingWarningPill } from '@/components/camera-status-pill';
+import { ToastOutlet } from '@/components/ui/toast';
+import { sizes, spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useProgressSummary } from '@/hooks/use-progress-summary';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
+
+import type { HuntState } from './hunt-state';
+import { TypedObject } from './overlay/typed-object';
+import { Viewfinder } from './overlay/viewfinder';
+import { AllFoundPanel } from './panels/all-found-panel';
+import { CameraProblemNotice } from './panels/camera-problem-notice';
+import { CoachingPanel } from './panels/coaching-panel';
+import { HintPanel, type HintSize } from './panels/hint-panel';
+import { HuntHeader } from './panels/hunt-header';
+import { RegistrationProgress } from './panels/registration-progress';
+import { ScanPrompt } from './panels/scan-prompt';
+import { ScanResultCard } from './panels/scan-result-card';
+import type { Hunt } from './use-hunt';
+import type { HuntCamera } from './use-hunt-camera';
+
+interface HuntControlsProps {
+  hunt: Hunt;
+  camera: HuntCamera;
+}
+
+/** Everything above the camera image. The panels stand below it in portrait, beside it in landscape. */
+export function HuntControls({ hunt, camera }: HuntControlsProps): ReactElement {
+  const { state } = hunt;
+  const insets = useSafeAreaInsets();
+  const { sidePadding, isTablet } = useScreenLayout();
+  const isLandscape = useIsLandscape();
+  const hasLargeText = useHasLargeText();
+  const { nextObject } = useProgressSummary();
+  const openKeypad = (): void => hunt.openModal({ type: 'keypad' });
+  const hasNotice = state.type === 'cameraProblem';
+  const isAiming = state.type === 'searching' || state.type === 'coaching';
+  const hintSize = getHintSize(state, hasLargeText, isLandscape && !isTablet);
+  const padding = { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, spacing.lg) };
+
+  return (
+    <View style={[styles.controls, sidePadding, padding]}>
+      <HuntHeader onOpenKeypad={hasNotice ? undefined : openKeypad} />
+      <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
+        <View style={styles.cameraPane}>
+          {hasNotice && (
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.notice}>
+              <CameraProblemNotice
+                problem={state.problem}
+                camera={camera}
+                onOpenKeypad={openKeypad}
+              />
+            </ScrollView>
+          )}
+          {state.type === 'tappable' && state.source === 'code' && (
+            <TypedObject
+              sculpture={state.sculpture}
+              object={state.object}
+              onPress={() => hunt.tapObject(null)}
+            />
+          )}
+          {isAiming && (
+            <View style={styles.aimingAids}>
+              <Viewfinder />
+              <View style={styles.progress}>
+                <RegistrationProgress />
+              </View>
+            </View>
+          )}
+          <ToastOutlet style={styles.toast} />
+          <View style={styles.warning}>{hunt.isWarningVisible && <TrackingWarningPill />}</View>
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={[styles.panelPane, isLandscape && getLandscapePanelStyle(state, hasLargeText)]}
+          contentContainerStyle={styles.panels}
+        >
+          <ScanPrompt state={state} onTapObject={() => hunt.tapObject(null)} />
+          {state.type === 'coaching' && <CoachingPanel onOpenKeypad={openKeypad} />}
+          {state.type === 'card' && (
+            <ScanResultCard
+              key={state.sculpture.id}
+              sculpture={state.sculpture}
+              foundObject={state.foundObject}
+              onReadMore={hunt.openCardFacts}
+              onDismiss={hunt.dismissCard}
+            />
+          )}
+          {nextObject && state.type !== 'discovery' && (
+            <HintPanel
+              object={nextObject}
+              size={hintSize}
+              onPress={() => hunt.openModal({ type: 'hint' })}
+            />
+          )}
+          {!nextObject &&
+            (state.type === 'searching' || state.type === 'starting' || hasNotice) && (
+              <AllFoundPanel />
+            )}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+/** The hint gives way to whatever else the visitor has to see. */
+function getHintSize(state: HuntState, hasLargeText: boolean, isShort: boolean): HintSize {
+  switch (state.type) {
+    case 'starting':
+    case 'searching':
+    case 'cameraProblem':
+      return hasLargeText ? 'bar' : 'riddle';
+    case 'stabilizing':
+    case 'tappable':
+      return hasLargeText ? 'hidden' : 'bar';
+    case 'card':
+      return hasLargeText || isShort ? 'hidden' : 'bar';
+    default:
+      return 'hidden';
+  }
+}
+
+// Narrow beside an object, which floats near the centre of the screen.
+function getLandscapePanelStyle(state: HuntState, hasLargeText: boolean): ViewStyle {
+  const hasObject = state.type === 'stabilizing' || state.type === 'tappable';
+  const width = hasLargeText ? '50%' : '40%';
+  return { alignSelf: 'flex-end', maxHeight: '100%', width: hasObject ? '32%' : width };
+}
+
+const styles = StyleSheet.create({
+  controls: { flex: 1, pointerEvents: 'box-none' },
+  panes: { flex: 1, gap: spacing.md, pointerEvents: 'box-none' },
+  landscapePanes: { flexDirection: 'row', gap: spacing.lg },
+  cameraPane: { flex: 1, minHeight: sizes.tile, pointerEvents: 'box-none' },
+  notice: { flexGrow: 1, justifyContent: 'center' },
+  aimingAids: { flex: 1, justifyContent: 'center', pointerEvents: 'none' },
+  progress: { position: 'absolute', top: 0, alignSelf: 'center' },
+  toast: { position: 'absolute', top: 0, left: 0, right: 0 },
+  warning: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  // No larger than its content, so that touches around it reach the object.
+  panelPane: { flexGrow: 0 },
+  panels: { gap: spacing.md },
+});

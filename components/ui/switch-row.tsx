@@ -42,15 +42,22 @@ export function SwitchRow({
           </AppText>
         )}
       </View>
-      <View aria-hidden style={styles.switch}>
-        <Switch
-          value={isChecked}
-          trackColor={TRACK_COLORS}
-          thumbColor={colorTokens.card}
-          ios_backgroundColor={TRACK_COLORS.false}
-        />
-      </View>
+      <SwitchIndicator isChecked={isChecked} />
     </Touchable>
+  );
+}
+
+/** Only shows the state: the enclosing control takes the touch. */
+export function SwitchIndicator({ isChecked }: Pick<SwitchRowProps, 'isChecked'>): ReactElement {
+  return (
+    <View aria-hidden style={styles.switch}>
+      <Switch
+        value={isChecked}
+        trackColor={TRACK_COLORS}
+        thumbColor={colorTokens.card}
+        ios_backgroundColor={TRACK_COLORS.false}
+      />
+    </View>
   );
 }
 

@@ -32,6 +32,15 @@
       [data-testid='double-tap-blocker'] {
         position: fixed !important;
       }
+      /* Gesture Handler stops a browser from scrolling under a detector. A phone scrolls there. */
+      [data-testid='tray-tile'] {
+        touch-action: pan-x !important;
+      }
+      @media (orientation: landscape) {
+        [data-testid='tray-tile'] {
+          touch-action: pan-y !important;
+        }
+      }
       /* A wide desktop window shows the app at phone size. */
       @media (min-width: 600px) and (not (pointer: coarse)) {
         html {

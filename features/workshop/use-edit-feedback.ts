@@ -4,18 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { announceMessage, playTickHaptic } from '@/components/feedback';
 import { findById } from '@/domain/content';
 
+import { getCurrentParts } from './editor/editor-state';
 import { usePartName } from './use-part-name';
-import { useEditorStores } from './workshop-context';
+import { useEditor } from './workshop-context';
 
 /** Announces added, removed, joined and detached parts, whichever control caused the change. */
 export function useEditFeedback(): void {
   const { t } = useTranslation();
-  const { workshopStore } = useEditorStores();
+  const editor = useEditor();
   const getPartName = usePartName();
 
   useEffect(
     () =>
-      workshopStore.subscribe(({ parts, selectedPartId }, { parts: previousParts }) => {
+      editor.subscribe((state, previousState) => {
+        const { selectedPartId } = state;
+        const parts = getCurrentParts(state);
+        const previousParts = getCurrentParts(previousState);
         if (parts.length !== previousParts.length) {
           const isAdded = parts.length > previousParts.length;
           const [longer, shorter] = isAdded ? [parts, previousParts] : [previousParts, parts];
@@ -38,6 +42,6 @@ export function useEditFeedback(): void {
           announceMessage(t('workshop.notJoined'));
         }
       }),
-    [t, workshopStore, getPartName],
+    [t, editor, getPartName],
   );
 }

@@ -1,29 +1,29 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
-import type { ViewState, ViewStore } from '@/store/workshop/view-store';
-import type { WorkshopState, WorkshopStore } from '@/store/workshop/workshop-store';
+import type { DisplayStore } from './canvas/display-store';
+import type { Editor } from './editor/create-editor';
+import type { EditorState } from './editor/editor-state';
 
-/** The stores of one open creation. */
-export interface EditorStores {
-  workshopStore: WorkshopStore;
-  viewStore: ViewStore;
+export interface Workshop {
+  editor: Editor;
+  displayStore: DisplayStore;
 }
 
-export const WorkshopContext = createContext<EditorStores | null>(null);
+export const WorkshopContext = createContext<Workshop | null>(null);
 
-export function useEditorStores(): EditorStores {
-  const stores = use(WorkshopContext);
-  if (!stores) {
-    throw new Error('useEditorStores requires a WorkshopContext ancestor');
+export function useWorkshop(): Workshop {
+  const workshop = use(WorkshopContext);
+  if (!workshop) {
+    throw new Error('useWorkshop requires a WorkshopContext ancestor');
   }
-  return stores;
+  return workshop;
 }
 
-export function useWorkshopStore<Value>(selector: (state: WorkshopState) => Value): Value {
-  return useStore(useEditorStores().workshopStore, selector);
+export function useEditor(): Editor {
+  return useWorkshop().editor;
 }
 
-export function useViewStore<Value>(selector: (state: ViewState) => Value): Value {
-  return useStore(useEditorStores().viewStore, selector);
+export function useEditorState<Value>(selector: (state: EditorState) => Value): Value {
+  return useStore(useEditor(), selector);
 }

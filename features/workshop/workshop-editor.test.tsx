@@ -73,6 +73,38 @@ describe('in AR', () => {
     expect(screen.UNSAFE_root.findAll(({ props }) => !previousProps.has(props))).toHaveLength(0);
   });
 
+  test('disables Undo while it asks for the floor', async () => {
+    await openArWithOnePart();
+
+    await pressButton(workshop.floor.replace);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+
+  test('keeps the parts list working after backgrounding', async () => {
+    const { arControls } = await openArWithOnePart();
+    await pressButton('Parts');
+    await setAppState('background');
+    await setAppState('active');
+    act(arControls.detectFloor);
+    await advanceTime(AR_SETTLE_MS);
+    await pressButton(workshop.floor.confirm);
+    await advanceTime(AR_SETTLE_MS);
+
+    await pressButton('Move right');
+
+    expect(getDrawnFigure().parts[0].position[0]).toBeGreaterThan(0.005);
+  });
+
+  test('starts on the stage after the visitor chose it, also after a restart', async () => {
+    const { restartApp } = await openArWithOnePart();
+    await pressRadio('3D');
+
+    await restartApp('/workshop');
+
+    expect(await screen.findByRole('radio', { name: '3D' })).toBeChecked();
+  });
+
   test('asks for more light in a dark room', async () => {
     const { arControls } = await openArWithOnePart();
 

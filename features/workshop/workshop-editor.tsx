@@ -1,58 +1,61 @@
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArStartFailureNotice } from '@/components/ar-start-failure-notice';
 import { CameraAccessNotice } from '@/components/camera-access-notice';
-import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useArState } from '@/hooks/use-ar-state';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 import type { ModelLibrary } from '@/services/model-library';
-import type { EditTransaction } from '@/store/workshop/workshop-store';
 
-import { ArView } from './canvas/ar-view';
-import { GestureLayer } from './canvas/gesture-layer';
-import { SelectionOverlay } from './canvas/selection-overlay';
-import { StageView } from './canvas/stage-view';
-import { EditingControls } from './controls/editing-controls';
+import { WorkshopCanvas } from './canvas/workshop-canvas';
+import { FigureControls } from './controls/figure-controls';
 import { FloorPrompt } from './controls/floor-prompt';
+import { WorkshopPanel } from './controls/workshop-panel';
 import { WorkshopToolbar } from './controls/workshop-toolbar';
-import { PartsList } from './sheets/parts-list';
-import { SurfacePicker } from './sheets/surface-picker';
 import { useEditFeedback } from './use-edit-feedback';
 import { useWorkshopMode } from './use-workshop-mode';
-import { useViewStore, useWorkshopStore } from './workshop-context';
+import { useEditor, useEditorState } from './workshop-context';
 
 interface WorkshopEditorProps {
   modelLibrary: ModelLibrary;
 }
 
-/** Stacks the renderer, the gesture layer, the selection and the controls, from back to front. */
+/** Lays the toolbar, the controls and the panel over the canvas. */
 export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElement {
   const { t } = useTranslation();
+  const editor = useEditor();
   const isVisible = useIsScreenVisible();
+  const isLandscape = useIsLandscape();
   const arState = useArState();
-  const updateLayout = useViewStore((state) => state.updateLayout);
-  const hasParts = useWorkshopStore((state) => state.parts.length > 0);
+  const hasParts = useEditorState((state) => state.history.present.length > 0);
   const hasContent = useProgressSummary().collectedCount > 0 || hasParts;
   const modeState = useWorkshopMode(hasContent);
-  const beginTransaction = useWorkshopStore((state) => state.beginTransaction);
-  const [surfaceTransaction, setSurfaceTransaction] = useState<EditTransaction | null>(null);
   const [isPartsListOpen, setIsPartsListOpen] = useState(false);
   const [arAttemptCount, setArAttemptCount] = useState(0);
-  const openPartsList = useCallback(() => setIsPartsListOpen(true), []);
+  const screenRef = useRef<View>(null);
   useEditFeedback();
 
   const { mode, needsCameraAccess, cameraAccess, requestMode } = modeState;
   const isAr = mode === 'ar';
 
-  function renderControls(): ReactElement | null {
+  function reportLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    editor.updateLayout({ width: layout.width, height: layout.height });
+    screenRef.current?.measure((_x, _y, _width, _height, x, y) =>
+      editor.updateLayout({ windowOffset: { x, y } }),
+    );
+  }
+
+  /** Returns what replaces the controls while the figure cannot be shown in the requested mode. */
+  function renderNotice(): ReactElement | null {
     const stageButton = (
       <Button
         variant="secondary"
@@ -83,46 +86,39 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
         </NoticeArea>
       );
     }
-    if (isAr && arState.floorStatus !== 'confirmed') {
-      return <FloorPrompt />;
-    }
-    return (
-      mode && (
-        <EditingControls
-          isAr={isAr}
-          hasContent={hasContent}
-          onOpenPartsList={openPartsList}
-          onOpenSurfacePicker={() => setSurfaceTransaction(beginTransaction())}
-        />
-      )
-    );
+    return isAr && arState.floorStatus !== 'confirmed' ? <FloorPrompt /> : null;
   }
+
+  const notice = renderNotice();
+  const hasControls = mode !== null && notice === null;
 
   return (
     <View
+      ref={screenRef}
       testID="workshop-editor"
-      onLayout={({ nativeEvent: { layout } }) =>
-        updateLayout({ width: layout.width, height: layout.height })
-      }
-      style={[styles.screen, isAr && styles.cameraScreen]}
+      onLayout={reportLayout}
+      style={[styles.screen, isLandscape && styles.landscape, isAr && styles.cameraScreen]}
     >
-      {!isAr && <Backdrop variant="stage" />}
       {isVisible && isAr && <StatusBar style="light" />}
-      <View style={[StyleSheet.absoluteFill, styles.renderer]}>
-        {isVisible && isAr && <ArView key={arAttemptCount} />}
-        {isVisible && mode === 'stage' && hasContent && <StageView modelLibrary={modelLibrary} />}
+      <WorkshopCanvas
+        modelLibrary={modelLibrary}
+        renderer={hasContent && !needsCameraAccess ? mode : null}
+        arAttemptCount={arAttemptCount}
+      />
+      <View style={styles.column}>
+        <WorkshopToolbar modeState={modeState} isBesidePanel={isLandscape && hasControls} />
+        {notice}
+        {hasControls && (
+          <FigureControls
+            hasContent={hasContent}
+            isPartsListOpen={isPartsListOpen}
+            onOpenPartsList={() => setIsPartsListOpen(true)}
+          />
+        )}
       </View>
-      <GestureLayer canMoveCamera={!isAr} onMoveHandleTap={openPartsList} />
-      {!surfaceTransaction && <SelectionOverlay />}
-      <WorkshopToolbar modeState={modeState} />
-      {renderControls()}
-      {surfaceTransaction && (
-        <SurfacePicker
-          transaction={surfaceTransaction}
-          onClose={() => setSurfaceTransaction(null)}
-        />
+      {hasControls && (
+        <WorkshopPanel isPartsListOpen={isPartsListOpen} onPartsListToggle={setIsPartsListOpen} />
       )}
-      {isPartsListOpen && <PartsList onClose={() => setIsPartsListOpen(false)} />}
     </View>
   );
 }
@@ -133,8 +129,9 @@ interface NoticeAreaProps {
 
 function NoticeArea({ children }: NoticeAreaProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const { sidePadding } = useScreenLayout();
   return (
-    <ScrollView contentContainerStyle={[styles.noticeArea, { paddingBottom }]}>
+    <ScrollView contentContainerStyle={[styles.noticeArea, sidePadding, { paddingBottom }]}>
       {children}
     </ScrollView>
   );
@@ -142,7 +139,8 @@ function NoticeArea({ children }: NoticeAreaProps): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  landscape: { flexDirection: 'row' },
   cameraScreen: { backgroundColor: colorTokens.text },
-  renderer: { pointerEvents: 'none' },
-  noticeArea: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+  column: { flex: 1, pointerEvents: 'box-none' },
+  noticeArea: { flexGrow: 1, justifyContent: 'center', paddingTop: spacing.lg },
 });

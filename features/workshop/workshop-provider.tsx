@@ -1,14 +1,14 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AppState } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { AppState, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useDependencies } from '@/context/dependencies-context';
 import { useStores } from '@/context/stores-context';
 import type { Part } from '@/domain/creation';
 import type { GetGeometry } from '@/domain/figure/figure';
-import { createViewStore } from '@/store/workshop/view-store';
-import { createWorkshopStore } from '@/store/workshop/workshop-store';
 
+import { createDisplayStore, followEditor } from './canvas/display-store';
+import { openEditor } from './editor/open-editor';
 import { WorkshopContext } from './workshop-context';
 
 interface WorkshopProviderProps {
@@ -18,24 +18,30 @@ interface WorkshopProviderProps {
   children: ReactNode;
 }
 
-/** Owns the stores of one open creation, and saves it on backgrounding and on leaving. */
+/** Owns the editor of one open creation, and saves it on backgrounding and on leaving. */
 export function WorkshopProvider({ children, ...options }: WorkshopProviderProps): ReactElement {
   const { generateId } = useDependencies();
   const stores = useStores();
-  const { width, height } = useSafeAreaFrame();
-  const [editorStores] = useState(() => ({
-    workshopStore: createWorkshopStore({ ...options, stores, generateId }),
-    viewStore: createViewStore(width, height),
-  }));
+  const screenSize = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const [workshop] = useState(() => {
+    const editor = openEditor(stores, { ...options, screenSize, generateId });
+    return { editor, displayStore: createDisplayStore(editor) };
+  });
+  const { editor, displayStore } = workshop;
+
+  useEffect(
+    () => followEditor(displayStore, editor, isMotionReduced),
+    [displayStore, editor, isMotionReduced],
+  );
 
   useEffect(() => {
-    const { flushAutosave, closeCreation } = editorStores.workshopStore.getState();
-    const subscription = AppState.addEventListener('change', flushAutosave);
+    const subscription = AppState.addEventListener('change', editor.save);
     return () => {
       subscription.remove();
-      closeCreation();
+      editor.save();
     };
-  }, [editorStores]);
+  }, [editor]);
 
-  return <WorkshopContext value={editorStores}>{children}</WorkshopContext>;
+  return <WorkshopContext value={workshop}>{children}</WorkshopContext>;
 }

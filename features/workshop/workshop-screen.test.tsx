@@ -3,26 +3,10 @@ import { router } from 'expo-router';
 
 import { SAMPLE_FIGURES } from '@/dev/sample-figures';
 import { studio, workshop } from '@/locales/en';
-import { bundledContent } from '@/services/bundled-content';
-import { AUTOSAVE_DEBOUNCE_MS } from '@/store/workshop/workshop-store';
-import {
-  getDeviceListenerCount,
-  pressHardwareBack,
-  setAppState,
-} from '@/tests/support/device-events';
+import { AUTOSAVE_DEBOUNCE_MS } from '@/features/workshop/editor/autosave';
+import { getDeviceListenerCount, setAppState } from '@/tests/support/device-events';
 import { advanceTime, pressButton } from '@/tests/support/render-app';
-import {
-  getDrawnFigure,
-  OBJECT_NAMES,
-  openWorkshop,
-  pressRadio,
-} from '@/tests/support/workshop-driver';
-
-const [surface] = bundledContent.surfaces;
-
-function getSurfaceIds() {
-  return getDrawnFigure().parts.map((part) => part.surfaceId);
-}
+import { getDrawnFigure, OBJECT_NAMES, openWorkshop } from '@/tests/support/workshop-driver';
 
 describe('opening', () => {
   test('continues the latest draft', async () => {
@@ -96,7 +80,7 @@ describe('limits', () => {
     fireEvent.press(screen.getAllByRole('radio')[0]);
     await pressButton('Done');
 
-    expect(screen.getByText(workshop.refusals.partLimit)).toBeOnTheScreen();
+    expect(screen.getByText(workshop.errors.partLimit)).toBeOnTheScreen();
     for (const name of ['Duplicate', 'Mirror']) {
       expect(screen.getByRole('button', { name })).toBeDisabled();
     }
@@ -110,7 +94,7 @@ describe('limits', () => {
     }
 
     expect(screen.getByText('0.25×')).toBeOnTheScreen();
-    expect(screen.getByText(workshop.refusals.minScale)).toBeOnTheScreen();
+    expect(screen.getByText(workshop.errors.minScale)).toBeOnTheScreen();
   });
 
   test('explains why an empty figure cannot be finished', async () => {
@@ -140,6 +124,25 @@ describe('saving', () => {
     expect(screen.getByText('Not saved · 2/40 parts')).toBeOnTheScreen();
   });
 
+  test('lists no draft that was emptied', async () => {
+    const { stores } = await openWorkshop(1);
+    await advanceTime(AUTOSAVE_DEBOUNCE_MS);
+    await pressButton('Delete');
+
+    await pressButton('Back');
+
+    expect(stores.creations.getState().creations).toEqual([]);
+  });
+
+  test('stores the shown side as the front on Finish', async () => {
+    const { stores } = await openWorkshop(1);
+    await pressButton('Side');
+
+    await pressButton('Finish');
+
+    expect(stores.creations.getState().creations[0].frontAzimuthRad).toBeCloseTo(Math.PI / 2);
+  });
+
   test.each([
     ['backgrounding', () => setAppState('background')],
     ['leaving', () => pressButton('Back')],
@@ -150,83 +153,5 @@ describe('saving', () => {
     await triggerFlush();
 
     expect(stores.creations.getState().creations).toHaveLength(1);
-  });
-});
-
-describe('surface picker', () => {
-  async function previewSurface() {
-    await openWorkshop(2);
-    await pressButton('Surface');
-    await pressRadio(surface.nameEn);
-  }
-
-  test('previews a surface on the selected part', async () => {
-    await previewSurface();
-
-    expect(getSurfaceIds()).toEqual([null, surface.id]);
-  });
-
-  test('discards the preview on Cancel', async () => {
-    await previewSurface();
-
-    await pressButton('Cancel');
-
-    expect(getSurfaceIds()).toEqual([null, null]);
-  });
-
-  test('keeps the preview when the sheet is dismissed', async () => {
-    await previewSurface();
-
-    await pressHardwareBack();
-    await pressButton('Undo');
-    await pressButton('Redo');
-
-    expect(getSurfaceIds()).toEqual([null, surface.id]);
-  });
-
-  test('applies a surface to the whole figure in one undo step', async () => {
-    await previewSurface();
-    fireEvent.press(screen.getByRole('switch', { name: workshop.wholeFigure }));
-    await pressButton('Done');
-    expect(getSurfaceIds()).toEqual([surface.id, surface.id]);
-
-    await pressButton('Undo');
-
-    expect(getSurfaceIds()).toEqual([null, null]);
-  });
-});
-
-describe('parts list', () => {
-  beforeEach(async () => {
-    await openWorkshop(3);
-    await pressButton('Parts');
-  });
-
-  test('moves a chosen part and its descendants by a step', async () => {
-    await pressRadio(OBJECT_NAMES[1]);
-
-    await pressButton('Move right');
-
-    expect(getDrawnFigure().parts.map(({ position }) => position[0] > 0.005)).toEqual([
-      false,
-      true,
-      true,
-    ]);
-  });
-
-  test('rotates a part by a step', async () => {
-    await pressRadio('Rotate');
-
-    await pressButton('Lean left');
-
-    expect(getDrawnFigure().parts[2].rotation[2]).toBeCloseTo(Math.sin(Math.PI / 24));
-  });
-
-  test('joins a part to another without a drag', async () => {
-    await pressRadio('Put on');
-
-    await pressButton(`Put on ${OBJECT_NAMES[0]}`);
-
-    expect(screen.getByText(`Joined to ${OBJECT_NAMES[0]}`)).toBeOnTheScreen();
   });
 });

@@ -9,7 +9,6 @@ export const workshop: typeof english = {
   useStage: 'In 3D bauen',
   saveStatus: { idle: 'Gespeichert', writing: 'Wird gespeichert', failed: 'Nicht gespeichert' },
   partCount: '{{partCount}}/{{maxPartCount}} Teile',
-  firstPartHint: 'Tippe unten auf ein Objekt',
 
   parts: 'Teile',
   duplicate: 'Kopieren',
@@ -32,7 +31,15 @@ export const workshop: typeof english = {
   tools: { label: 'Werkzeug', move: 'Bewegen', rotate: 'Drehen', join: 'Aufsetzen' },
   stackOn: 'Auf {{name}} setzen',
   noJoinTarget: 'Es gibt kein anderes Teil, auf das du dieses setzen kannst.',
-  reachLimit: 'Weiter geht es in diese Richtung nicht.',
+  sides: {
+    label: 'Seite',
+    top: 'Oben',
+    bottom: 'Unten',
+    left: 'Links',
+    right: 'Rechts',
+    front: 'Vorn',
+    back: 'Hinten',
+  },
   steps: {
     right: {
       caption: 'Links · rechts',
@@ -50,14 +57,64 @@ export const workshop: typeof english = {
     yaw: { caption: 'Wenden', decrease: 'Nach links wenden', increase: 'Nach rechts wenden' },
   },
 
-  refusals: {
+  errors: {
+    moveBlocked: 'Weiter geht es in diese Richtung nicht.',
+    figureHidden: 'Bewege dein Gerät langsam, bis deine Figur wieder erscheint.',
     noSelection: 'Wähle zuerst ein Teil aus.',
     partLimit: 'Deine Figur hat 40 Teile. Entferne eins, um Platz zu schaffen.',
     objectLocked: 'Dieses Objekt ist nicht in deiner Sammlung. Darum kannst du es nicht kopieren.',
-    hiddenReflection: 'Das Spiegelbild wäre verdeckt. Schiebe das Teil zuerst zur Seite.',
+    mirrorOccupied: 'Für ein Spiegelbild ist kein Platz. Wähle ein Teil an der Seite.',
     lastPart: 'Ein signiertes Werk behält mindestens ein Teil. Löschen kannst du es im Atelier.',
     minScale: 'Kleiner geht dieses Teil nicht.',
     maxScale: 'Größer geht dieses Teil nicht.',
+  },
+
+  handles: { turn: 'Drehen', spin: 'Kreiseln', move: 'Bewegen', size: 'Größe' },
+  view: { front: 'Vorn', side: 'Seite', whole: 'Alles' },
+  symmetry: {
+    label: 'Symmetrie',
+    hint: 'Was du auf einer Seite baust, erscheint auch auf der anderen.',
+  },
+
+  empty: { title: 'Was baust du heute?', message: 'Wähle eine Idee oder tippe auf ein Objekt.' },
+  ideas: {
+    title: 'Ideen',
+    person: 'Mensch',
+    bird: 'Vogel',
+    fourLegs: 'Tier',
+    face: 'Gesicht',
+    free: 'Frei',
+  },
+  guide: {
+    first: 'Zuerst {{slot}}',
+    firstHint: 'Tippe auf das leuchtende Objekt oder ein anderes.',
+    next: 'Jetzt {{slot}}',
+    progress: '{{filledSlotCount}} von {{slotCount}}',
+    done: 'Gut gemacht!',
+    doneHint: 'Jetzt ändere, was du magst.',
+    close: 'Idee schließen',
+    suggested: 'Passt am besten',
+    slots: {
+      body: 'der Körper',
+      skirt: 'der Rock',
+      legs: 'die Beine',
+      frontLegs: 'die Vorderbeine',
+      backLegs: 'die Hinterbeine',
+      arms: 'die Arme',
+      tail: 'der Schwanz',
+      neck: 'der Hals',
+      head: 'der Kopf',
+      eyes: 'die Augen',
+      pupils: 'die Pupillen',
+      nose: 'die Nase',
+      beak: 'der Schnabel',
+      mouth: 'der Mund',
+      ears: 'die Ohren',
+      hair: 'die Haare',
+      hat: 'der Hut',
+      crest: 'der Kamm',
+      antlers: 'das Geweih',
+    },
   },
 
   emptyTray: {
@@ -75,6 +132,6 @@ export const workshop: typeof english = {
       message: 'Deine Figur steht gleich in diesem Ring.',
     },
     confirm: 'Hier bauen',
-    replace: 'Neu platzieren',
+    replace: 'Neuer Ort',
   },
 };

@@ -33,8 +33,8 @@ test('keeps the part of a removed object and surface when its creation is edited
   const { updatedDevice, stores } = await startUpdatedApp();
   const workshop = await openWorkshop(updatedDevice, stores, 'draft');
 
-  workshop.getState().addPart('sphere');
-  workshop.getState().closeCreation();
+  workshop.addPart('sphere');
+  workshop.save();
   await waitForWrites(stores);
 
   const parts = await (await startApp(updatedDevice)).creations.getState().loadParts('draft');

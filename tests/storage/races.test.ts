@@ -1,6 +1,6 @@
 import { waitForWrites } from '@/dev/storage/wait-for-writes';
 import { MAX_CREATION_COUNT } from '@/domain/creation';
-import { AUTOSAVE_DEBOUNCE_MS } from '@/store/workshop/workshop-store';
+import { AUTOSAVE_DEBOUNCE_MS } from '@/features/workshop/editor/autosave';
 
 import {
   buildParts,
@@ -24,7 +24,7 @@ afterEach(() => jest.useRealTimers());
 async function startWithPendingAutosave() {
   const { device, stores } = await startSeededApp();
   const workshop = await openWorkshop(device, stores, 'draft');
-  workshop.getState().addPart('sphere');
+  workshop.addPart('sphere');
   return { device, stores, workshop };
 }
 
@@ -71,10 +71,10 @@ describe('a double tap', () => {
 
 test('an undo during a write stores the undone figure', async () => {
   const { device, stores, workshop } = await startWithPendingAutosave();
-  workshop.getState().flushAutosave();
+  workshop.save();
   expect(stores.writeQueue.getState().status).toBe('writing');
 
-  workshop.getState().undo();
+  workshop.undo();
   await jest.advanceTimersByTimeAsync(AUTOSAVE_DEBOUNCE_MS);
 
   expect(await loadDraftAfterRestart(device)).toEqual(buildParts('draft', 3));

@@ -5,7 +5,7 @@ import { MAX_CREATION_COUNT, MAX_PART_COUNT, type Part } from '@/domain/creation
 import { MAX_SCALE, MIN_SCALE } from '@/domain/figure/scaling';
 import type { ObjectStates } from '@/domain/progress';
 import type { AppStores } from '@/store/create-app-stores';
-import type { WorkshopStore } from '@/store/workshop/workshop-store';
+import type { Editor } from '@/features/workshop/editor/create-editor';
 
 import { anyAction, closeWorkshop, type Action, type Session } from './random-actions';
 import { OBJECT_IDS, readState, retryWrites, startApp, startSeededApp } from './storage-harness';
@@ -56,7 +56,7 @@ async function runActionWithChecks(session: Session, action: Action) {
   expectHintOrderPermutation(stores);
   expect(stores.creations.getState().creations.length).toBeLessThanOrEqual(MAX_CREATION_COUNT);
   if (session.workshop) {
-    const { parts } = session.workshop.getState();
+    const parts = session.workshop.getState().history.present;
     expectPartsWithinLimits(parts);
     expectAcyclicJoins(parts);
     expectFiniteTransforms(parts);
@@ -110,11 +110,11 @@ function expectFiniteTransforms(parts: readonly Part[]) {
   expect(values.filter((value) => !Number.isFinite(value))).toEqual([]);
 }
 
-function expectUndoThenRedoIdentity(workshop: WorkshopStore) {
-  const { history: expectedHistory, undo, redo } = workshop.getState();
-  undo();
+function expectUndoThenRedoIdentity(workshop: Editor) {
+  const expectedHistory = workshop.getState().history;
+  workshop.undo();
   if (workshop.getState().history !== expectedHistory) {
-    redo();
+    workshop.redo();
     expect(workshop.getState().history).toEqual(expectedHistory);
   }
 }

@@ -7,9 +7,9 @@ import { waitForWrites } from '@/dev/storage/wait-for-writes';
 import type { ContentPackage } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 import { createErrorLog } from '@/services/error-log';
+import { openEditor } from '@/features/workshop/editor/open-editor';
 import { openStorage } from '@/services/open-storage';
 import { createAppStores, type AppStores } from '@/store/create-app-stores';
-import { createWorkshopStore } from '@/store/workshop/workshop-store';
 import { buildPart } from '@/tests/support/build-part';
 import { createSqliteDatabaseFile } from '@/tests/support/sqlite-database-file';
 
@@ -94,10 +94,10 @@ export function buildParts(creationId: string, partCount: number): Part[] {
 const partGeometry = new BoxGeometry(0.1, 0.1, 0.1);
 
 export async function openWorkshop(device: TestDevice, stores: AppStores, creationId: string) {
-  return createWorkshopStore({
+  return openEditor(stores, {
     creationId,
     initialParts: await stores.creations.getState().loadParts(creationId),
-    stores,
+    screenSize: { width: 390, height: 844 },
     getGeometry: () => partGeometry,
     generateId: device.generateId,
   });

@@ -4,9 +4,9 @@ import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Vector3, type Vector3Tuple } from 'three';
 
-import type { CameraPose } from '@/domain/camera-pose';
-import type { Part } from '@/domain/creation';
 import { projectPoint, type ScreenPoint } from '@/domain/figure/projection';
+import { SETTLE_DURATION_MS } from '@/features/workshop/canvas/display-store';
+import type { StageFrame } from '@/rendering/three/scene/stage-frame';
 import { bundledContent } from '@/services/bundled-content';
 
 import { getTestGeometry } from './build-figure';
@@ -14,7 +14,8 @@ import { loadTestModelLibrary } from './load-test-model-library';
 import { advanceTime, pressButton, renderApp } from './render-app';
 
 const SCREEN_SIZE = { width: 320, height: 640 };
-const CAMERA_SETTLE_MS = 400;
+const FIGURE_AREA = { x: 0, y: 60, width: 320, height: 430 };
+const FRAME_DURATION_MS = 20;
 
 export const OBJECT_NAMES = bundledContent.objects.map((object) => object.nameEn);
 
@@ -36,10 +37,13 @@ export async function openWorkshop(
   for (const editor of screen.queryAllByTestId('workshop-editor')) {
     fireEvent(editor, 'layout', { nativeEvent: { layout: SCREEN_SIZE } });
   }
+  for (const area of screen.queryAllByTestId('figure-area')) {
+    fireEvent(area, 'layout', { nativeEvent: { layout: FIGURE_AREA } });
+  }
   for (const name of OBJECT_NAMES.slice(0, partCount)) {
     await pressButton(`Add ${name}`);
   }
-  await advanceTime(CAMERA_SETTLE_MS);
+  await advanceTime(SETTLE_DURATION_MS + FRAME_DURATION_MS);
   return app;
 }
 
@@ -48,10 +52,13 @@ export async function pressRadio(name: string) {
   await advanceTime(0);
 }
 
-/** Returns what the stage or the fake AR view is given to draw. */
-export function getDrawnFigure() {
-  const canvas = screen.UNSAFE_root.find(({ props }) => props.cameraPose && props.plinth);
-  return canvas.props as { parts: Part[]; cameraPose: CameraPose };
+/** Returns what the stage or the fake AR view is given to draw, once the figure has settled. */
+export function getDrawnFigure(): Pick<StageFrame, 'parts' | 'cameraPose'> & Partial<StageFrame> {
+  act(() => jest.advanceTimersByTime(SETTLE_DURATION_MS + FRAME_DURATION_MS));
+  const [stage] = screen.UNSAFE_root.findAll(({ props }) => props.frameSource);
+  return stage
+    ? stage.props.frameSource.getFrame()
+    : screen.UNSAFE_root.find(({ props }) => props.cameraPose && props.plinth).props;
 }
 
 export function getScreenPoint(position: Vector3Tuple): ScreenPoint {
@@ -60,7 +67,10 @@ export function getScreenPoint(position: Vector3Tuple): ScreenPoint {
 }
 
 /** Unlike `fireGestureHandler`, this leaves the gesture active until `end` is called. */
-export function startGesture(kind: 'tap' | 'pan' | 'pinch' | `add-${string}`, startEvent: object) {
+export function startGesture(
+  kind: 'tap' | 'pan' | 'pinch' | `${string}-handle` | `add-${string}`,
+  startEvent: object,
+) {
   const { handlerTag } = getByGestureTestId(`workshop-${kind}`);
   let latestEvent = startEvent;
   const emit = (eventName: string, states: object) =>

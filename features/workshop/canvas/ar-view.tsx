@@ -1,26 +1,21 @@
-import { useCallback, useLayoutEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { useDependencies } from '@/context/dependencies-context';
-import type { CameraPose } from '@/domain/camera-pose';
-import { useEditorStores, useWorkshopStore } from '@/features/workshop/workshop-context';
+import { useWorkshop } from '@/features/workshop/workshop-context';
 import { useArState } from '@/hooks/use-ar-state';
 
 export function ArView(): ReactElement {
   const { WorkshopView } = useDependencies().arViews;
-  const { viewStore } = useEditorStores();
-  const parts = useWorkshopStore((state) => state.parts);
+  const { editor, displayStore } = useWorkshop();
+  const parts = useStore(displayStore, (state) => state.parts);
   const isFloorConfirmed = useArState().floorStatus === 'confirmed';
-
-  const setCameraPose = useCallback(
-    (cameraPose: CameraPose | null) => viewStore.setState({ cameraPose }),
-    [viewStore],
-  );
 
   // A pose is relative to the confirmed floor point, and meaningless without it.
   useLayoutEffect(
-    () => (isFloorConfirmed ? () => setCameraPose(null) : undefined),
-    [isFloorConfirmed, setCameraPose],
+    () => (isFloorConfirmed ? () => editor.setArCameraPose(null) : undefined),
+    [isFloorConfirmed, editor],
   );
 
-  return <WorkshopView parts={parts} onCameraPoseChange={setCameraPose} />;
+  return <WorkshopView parts={parts} onCameraPoseChange={editor.setArCameraPose} />;
 }

@@ -3,28 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 
 import type { ScreenPoint } from '@/domain/figure/projection';
-import { useEditorStores, type EditorStores } from '@/features/workshop/workshop-context';
-import { getViewport } from '@/store/workshop/view-store';
-
-import type { GestureSession } from './gesture-session';
-import { handleTap, startPan, startPinch, type CanvasTouch } from './touch-routing';
+import type { Editor } from '@/features/workshop/editor/create-editor';
+import type { GestureSession } from '@/features/workshop/editor/editor-core';
+import { useEditor } from '@/features/workshop/workshop-context';
 
 const PAN_ACTIVATION_DISTANCE = 8;
 /** Young visitors press for longer than the default of 500 ms. */
 const MAX_TAP_DURATION_MS = 2000;
 
-interface GestureLayerProps {
-  canMoveCamera: boolean;
-  onMoveHandleTap: () => void;
-}
-
 /** Receives every touch on the figure, above either renderer. */
-export function GestureLayer({ canMoveCamera, onMoveHandleTap }: GestureLayerProps): ReactElement {
-  const stores = useEditorStores();
-  const gesture = useMemo(
-    () => createCanvasGesture(stores, { canMoveCamera, onMoveHandleTap }),
-    [stores, canMoveCamera, onMoveHandleTap],
-  );
+export function GestureLayer(): ReactElement {
+  const editor = useEditor();
+  const gesture = useMemo(() => createCanvasGesture(editor), [editor]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -39,10 +29,7 @@ interface TouchState {
   pinchSession: GestureSession<number> | null;
 }
 
-function createCanvasGesture(
-  stores: EditorStores,
-  { canMoveCamera, onMoveHandleTap }: GestureLayerProps,
-): ComposedGesture {
+function createCanvasGesture(editor: Editor): ComposedGesture {
   // An object, because the worklets Babel plugin gives each callback a copy of a captured variable.
   const state: TouchState = {
     touchDownPoint: { x: 0, y: 0 },
@@ -50,27 +37,12 @@ function createCanvasGesture(
     pinchSession: null,
   };
 
-  function createTouch(point: ScreenPoint): CanvasTouch | null {
-    const viewport = getViewport(stores.viewStore.getState());
-    return viewport && { stores, viewport, point, canMoveCamera };
-  }
-
-  function endPan(isCompleted: boolean): void {
-    state.panSession?.end?.(isCompleted);
-    state.panSession = null;
-  }
-
   const tap = Gesture.Tap()
     .withTestId('workshop-tap')
     .runOnJS(true)
     .maxDistance(PAN_ACTIVATION_DISTANCE)
     .maxDuration(MAX_TAP_DURATION_MS)
-    .onStart((event) => {
-      const touch = createTouch(event);
-      if (touch) {
-        handleTap(touch, onMoveHandleTap);
-      }
-    });
+    .onStart(({ x, y }) => editor.selectPartAt({ x, y }));
 
   const pan = Gesture.Pan()
     .withTestId('workshop-pan')
@@ -82,27 +54,39 @@ function createCanvasGesture(
       state.touchDownPoint = { x, y };
     })
     .onStart(() => {
-      const touch = state.pinchSession ? null : createTouch(state.touchDownPoint);
-      state.panSession = touch && startPan(touch);
+      const point = state.touchDownPoint;
+      state.panSession = editor.beginMoveAt(point) ?? editor.beginOrbit(point);
     })
-    .onUpdate((event) => state.panSession?.update(event))
-    .onEnd((_, isCompleted) => endPan(isCompleted));
+    .onUpdate(({ x, y }) => state.panSession?.update({ x, y }))
+    // Android cancels the pan at a second finger. Any other cancellation, such as a rotation of the
+    // device, keeps what the visitor sees.
+    .onEnd(({ numberOfPointers }) =>
+      numberOfPointers > 1 ? state.panSession?.cancel() : state.panSession?.finish(),
+    );
 
   const pinch = Gesture.Pinch()
     .withTestId('workshop-pinch')
     .runOnJS(true)
     .onStart(({ focalX, focalY }) => {
-      // Android cancels the pan at the second finger, but iOS lets it continue with the first.
-      endPan(false);
-      const touch = createTouch({ x: focalX, y: focalY });
-      state.pinchSession = touch && startPinch(touch);
+      // iOS lets the pan continue with the first finger.
+      state.panSession?.cancel();
+      state.pinchSession = beginPinch(editor, { x: focalX, y: focalY });
     })
-    .onUpdate(({ scale }) => state.pinchSession?.update(scale))
-    .onEnd((_, isCompleted) => {
-      state.pinchSession?.end?.(isCompleted);
-      state.pinchSession = null;
-    });
+    .onUpdate(({ scale }) => {
+      // Two fingers on the same point make the scale 0 or NaN.
+      if (scale > 0) {
+        state.pinchSession?.update(scale);
+      }
+    })
+    .onEnd(() => state.pinchSession?.finish());
 
   // Simultaneous, because the first finger of a pinch often moves before the second one lands.
   return Gesture.Race(Gesture.Simultaneous(pan, pinch), tap);
+}
+
+/** In a zoomed view a pinch always zooms, because there may be no empty space to deselect in. */
+function beginPinch(editor: Editor, focalPoint: ScreenPoint): GestureSession<number> | null {
+  const { isZoomed, renderer } = editor.getState();
+  const scaleSession = isZoomed && renderer === 'stage' ? null : editor.beginScale();
+  return scaleSession ?? editor.beginZoom(focalPoint);
 }

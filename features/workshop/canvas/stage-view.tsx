@@ -1,28 +1,40 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
-import { useViewStore, useWorkshopStore } from '@/features/workshop/workshop-context';
-import { FigureCanvas } from '@/rendering/three/figure-canvas';
+import { findById } from '@/domain/content';
+import { getStagePose } from '@/domain/figure/stage-camera';
+import { useWorkshop } from '@/features/workshop/workshop-context';
+import type { StageFrame } from '@/rendering/three/scene/stage-frame';
+import { StageCanvas } from '@/rendering/three/stage-canvas';
 import type { ModelLibrary } from '@/services/model-library';
 
-import { useStageFraming } from './use-stage-framing';
+import type { DisplayState } from './display-store';
 
 interface StageViewProps {
   modelLibrary: ModelLibrary;
 }
 
-export function StageView({ modelLibrary }: StageViewProps): ReactElement | null {
-  const parts = useWorkshopStore((state) => state.parts);
-  const cameraPose = useViewStore((state) => state.cameraPose);
-  useStageFraming();
-
-  return (
-    cameraPose && (
-      <FigureCanvas
-        modelLibrary={modelLibrary}
-        parts={parts}
-        cameraPose={cameraPose}
-        plinth="low"
-      />
-    )
+export function StageView({ modelLibrary }: StageViewProps): ReactElement {
+  const { displayStore } = useWorkshop();
+  const frameSource = useMemo(
+    () => ({
+      getFrame: () => getStageFrame(displayStore.getState()),
+      subscribe: displayStore.subscribe,
+    }),
+    [displayStore],
   );
+
+  return <StageCanvas modelLibrary={modelLibrary} frameSource={frameSource} />;
+}
+
+function getStageFrame(state: DisplayState): StageFrame {
+  const { parts, selectedPartId, isSymmetryEnabled, guide } = state;
+  const selectedPart = findById(parts, selectedPartId);
+  return {
+    parts,
+    selectedPart,
+    twinPart: isSymmetryEnabled ? findById(parts, selectedPart?.twinPartId ?? null) : undefined,
+    ghostParts: guide?.step?.ghostParts ?? [],
+    cameraPose: getStagePose(state.stageCamera, state.layout.height),
+    frontAzimuthRad: state.frontAzimuthRad,
+  };
 }

@@ -8,15 +8,19 @@ import { playTickHaptic } from '@/components/feedback';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { colorTokens } from '@/constants/colors';
-import { contentColumn, radii, spacing } from '@/constants/layout';
+import { radii, spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useArState } from '@/hooks/use-ar-state';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 /** Guides the visitor until the figure stands on the floor. The AR view draws the reticle. */
 export function FloorPrompt(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { sidePadding } = useScreenLayout();
+  const isLandscape = useIsLandscape();
   const { arSession } = useDependencies();
   const { status, floorStatus, trackingWarning } = useArState();
   const isDetected = floorStatus === 'detected';
@@ -30,11 +34,13 @@ export function FloorPrompt(): ReactElement {
   }
 
   return (
-    <View style={[styles.column, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}>
+    <View
+      style={[styles.column, sidePadding, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+    >
       {trackingWarning !== null && <TrackingWarningPill />}
       <ScrollView
         alwaysBounceVertical={false}
-        style={styles.panel}
+        style={[styles.panel, isLandscape && styles.sidePanel]}
         contentContainerStyle={styles.content}
       >
         <AppText role="heading" variant="headline" color="textOnDark" align="center">
@@ -56,13 +62,15 @@ export function FloorPrompt(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { ...contentColumn, flex: 1, padding: spacing.lg, pointerEvents: 'box-none' },
+  column: { flex: 1, paddingTop: spacing.lg, pointerEvents: 'box-none' },
   panel: {
     flexGrow: 0,
     marginTop: 'auto',
     borderRadius: radii.large,
     backgroundColor: colorTokens.cameraPanel,
   },
+  // Leaves the centre of the screen, where the reticle lies, uncovered.
+  sidePanel: { alignSelf: 'flex-end', width: '38%' },
   content: { gap: spacing.xs, padding: spacing.lg },
   button: { marginTop: spacing.sm },
 });

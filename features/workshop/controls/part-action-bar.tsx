@@ -5,35 +5,25 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { contentColumn, spacing } from '@/constants/layout';
-import { useEditorStores, useWorkshopStore } from '@/features/workshop/workshop-context';
-import { isAtPartLimit } from '@/store/workshop/edit-refusals';
+import { spacing } from '@/constants/layout';
+import { MAX_PART_COUNT } from '@/domain/creation';
+import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
+import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
 
-import { useRefusalToast } from './use-refusal-toast';
-
-export interface PartActionBarProps {
+interface PartActionBarProps {
   onOpenPartsList: () => void;
-  onOpenSurfacePicker: () => void;
 }
 
-export function PartActionBar({
-  onOpenPartsList,
-  onOpenSurfacePicker,
-}: PartActionBarProps): ReactElement {
+export function PartActionBar({ onOpenPartsList }: PartActionBarProps): ReactElement {
   const { t } = useTranslation();
-  const { workshopStore } = useEditorStores();
-  const hasParts = useWorkshopStore((state) => state.parts.length > 0);
-  const hasSelection = useWorkshopStore((state) => state.selectedPartId !== null);
-  const isFull = useWorkshopStore((state) => isAtPartLimit(state.parts));
-  const showRefusal = useRefusalToast();
+  const editor = useEditor();
+  const hasParts = useEditorState((state) => state.history.present.length > 0);
+  const hasSelection = useEditorState((state) => state.selectedPartId !== null);
+  const isFull = useEditorState((state) => state.history.present.length >= MAX_PART_COUNT);
+  const showEditError = useEditErrorToast();
 
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      style={contentColumn}
-      contentContainerStyle={styles.bar}
-    >
+    <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.bar}>
       <ActionButton
         icon="list-outline"
         label={t('workshop.parts')}
@@ -44,25 +34,25 @@ export function PartActionBar({
         icon="copy-outline"
         label={t('workshop.duplicate')}
         isEnabled={hasSelection && !isFull}
-        onPress={() => showRefusal(workshopStore.getState().duplicateSelectedPart())}
+        onPress={() => showEditError(editor.editSelectedPart({ type: 'duplicate' }))}
       />
       <ActionButton
         icon="swap-horizontal-outline"
         label={t('workshop.mirror')}
         isEnabled={hasSelection && !isFull}
-        onPress={() => showRefusal(workshopStore.getState().mirrorSelectedPart())}
+        onPress={() => showEditError(editor.editSelectedPart({ type: 'mirror' }))}
       />
       <ActionButton
         icon="color-palette-outline"
         label={t('workshop.surface')}
         isEnabled={hasParts}
-        onPress={onOpenSurfacePicker}
+        onPress={() => showEditError(editor.beginSurface())}
       />
       <ActionButton
         icon="trash-outline"
         label={t('workshop.delete')}
         isEnabled={hasSelection}
-        onPress={() => showRefusal(workshopStore.getState().deleteSelectedPart())}
+        onPress={() => showEditError(editor.editSelectedPart({ type: 'delete' }))}
       />
     </ScrollView>
   );

@@ -7,7 +7,7 @@ import { Pill } from '@/components/ui/pill';
 import { spacing } from '@/constants/layout';
 import { useWriteQueueStore } from '@/context/stores-context';
 import { MAX_PART_COUNT } from '@/domain/creation';
-import { useWorkshopStore } from '@/features/workshop/workshop-context';
+import { useEditorState } from '@/features/workshop/workshop-context';
 
 const STATUS_ICONS = {
   idle: 'checkmark-circle',
@@ -21,8 +21,8 @@ interface SaveIndicatorProps {
 
 export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElement {
   const { t } = useTranslation();
-  const partCount = useWorkshopStore((state) => state.parts.length);
-  const isAutosavePending = useWorkshopStore((state) => state.isAutosavePending);
+  const partCount = useEditorState((state) => state.history.present.length);
+  const isAutosavePending = useEditorState((state) => state.isAutosavePending);
   const writeStatus = useWriteQueueStore((state) => state.status);
   const status = writeStatus === 'idle' && isAutosavePending ? 'writing' : writeStatus;
 
@@ -34,7 +34,7 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
       iconSize={14}
       iconColor={isOverCamera ? undefined : 'textSecondary'}
       label={`${t(`workshop.saveStatus.${status}`)} · ${partCountLabel}`}
-      textVariant="caption"
+      textVariant="small"
       style={styles.indicator}
     />
   );
@@ -42,6 +42,8 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
 
 const styles = StyleSheet.create({
   indicator: {
+    marginTop: 'auto',
+    marginBottom: spacing.xs,
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: 3,

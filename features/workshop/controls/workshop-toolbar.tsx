@@ -7,49 +7,57 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigateBack } from '@/components/navigate-back';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { showToast } from '@/components/ui/toast';
 import { spacing } from '@/constants/layout';
+import { isFigureVisible } from '@/features/workshop/editor/editor-state';
+import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import type { WorkshopModeState } from '@/features/workshop/use-workshop-mode';
-import { useEditorStores, useWorkshopStore } from '@/features/workshop/workshop-context';
-import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
+import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
 
-import { SegmentedControl } from './segmented-control';
-import { useRefusalToast } from './use-refusal-toast';
+import { usePanelLayout } from './use-panel-layout';
 
 /** Above this font scale, Finish fits into the row only as an icon. */
 const MAX_FINISH_LABEL_FONT_SCALE = 1.15;
+const MIN_REGULAR_WIDTH = 370;
 
 interface WorkshopToolbarProps {
   modeState: WorkshopModeState;
+  isBesidePanel: boolean;
 }
 
-export function WorkshopToolbar({ modeState }: WorkshopToolbarProps): ReactElement {
+export function WorkshopToolbar({ modeState, isBesidePanel }: WorkshopToolbarProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isNarrow = useIsNarrowScreen();
   const { fontScale } = useWindowDimensions();
-  const { workshopStore, viewStore } = useEditorStores();
-  const canUndo = useWorkshopStore((state) => state.history.past.length > 0);
-  const canRedo = useWorkshopStore((state) => state.history.future.length > 0);
-  const showRefusal = useRefusalToast();
+  const isNarrow = usePanelLayout().remainingWidth < MIN_REGULAR_WIDTH;
+  const editor = useEditor();
+  const canEdit = useEditorState(isFigureVisible);
+  const canUndo = useEditorState(
+    ({ history, interaction }) => history.past.length > 0 || interaction.kind === 'surface',
+  );
+  const canRedo = useEditorState((state) => state.history.future.length > 0);
+  const hasParts = useEditorState((state) => state.history.present.length > 0);
+  const showEditError = useEditErrorToast();
+  const finishVariant = hasParts ? 'primary' : 'secondary';
 
   function finishFigure(): void {
-    const { creationId, history, flushAutosave } = workshopStore.getState();
-    if (history.present.length === 0) {
+    if (!hasParts) {
       showToast({ message: t('workshop.finishNeedsPart') });
       return;
     }
-    flushAutosave();
-    router.navigate(`/sign/${creationId}`);
+    editor.prepareSigning();
+    router.navigate(`/sign/${editor.creationId}`);
   }
 
+  const insetMargins = {
+    marginTop: insets.top,
+    marginLeft: insets.left,
+    marginRight: isBesidePanel ? 0 : insets.right,
+  };
+
   return (
-    <View
-      onLayout={({ nativeEvent }) =>
-        viewStore.getState().updateLayout({ toolbarHeight: nativeEvent.layout.height })
-      }
-      style={[styles.toolbar, isNarrow && styles.narrow, { paddingTop: insets.top + spacing.sm }]}
-    >
+    <View style={[styles.toolbar, isNarrow && styles.narrow, insetMargins]}>
       <IconButton
         variant="raised"
         icon="chevron-back"
@@ -61,15 +69,17 @@ export function WorkshopToolbar({ modeState }: WorkshopToolbarProps): ReactEleme
           variant="raised"
           icon="arrow-undo"
           label={t('workshop.undo')}
-          disabled={!canUndo}
-          onPress={() => showRefusal(workshopStore.getState().undo())}
+          isRepeatable
+          disabled={!canEdit || !canUndo}
+          onPress={() => showEditError(editor.undo())}
         />
         <IconButton
           variant="raised"
           icon="arrow-redo"
           label={t('workshop.redo')}
-          disabled={!canRedo}
-          onPress={() => showRefusal(workshopStore.getState().redo())}
+          isRepeatable
+          disabled={!canEdit || !canRedo}
+          onPress={() => showEditError(editor.redo())}
         />
       </View>
       {modeState.isArSupported && (
@@ -86,13 +96,14 @@ export function WorkshopToolbar({ modeState }: WorkshopToolbarProps): ReactEleme
       )}
       {fontScale > MAX_FINISH_LABEL_FONT_SCALE ? (
         <IconButton
-          variant="primary"
+          variant={finishVariant}
           icon="checkmark"
           label={t('workshop.finish')}
           onPress={finishFigure}
         />
       ) : (
         <Button
+          variant={finishVariant}
           size={isNarrow ? 'small' : 'medium'}
           label={t('workshop.finish')}
           onPress={finishFigure}
@@ -107,6 +118,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs + 2,
+    paddingTop: spacing.sm,
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },

@@ -19,8 +19,8 @@ import {
   type Interaction,
 } from './editor-state';
 
-/** Keeps the framed figure clear of the handles at both sides. In points. */
-const HANDLE_COLUMN_WIDTH = 44;
+/** Keep the framed figure clear of the handles and the save indicator. In points. */
+const FRAME_MARGINS = { side: 44, bottom: 20 };
 
 export interface EditorOptions {
   creationId: string;
@@ -87,11 +87,12 @@ export function createEditorCore(options: EditorOptions): EditorCore {
 
   function getOverviewFraming({ history, guide, layout }: EditorState): StageFraming {
     const parts = [...history.present, ...(guide?.step?.ghostParts ?? [])];
-    const { left, right } = layout.figureArea;
+    const { left, top, right, bottom } = layout.figureArea;
     const area = {
-      ...layout.figureArea,
-      left: left + HANDLE_COLUMN_WIDTH,
-      right: right - HANDLE_COLUMN_WIDTH,
+      left: left + FRAME_MARGINS.side,
+      top,
+      right: right - FRAME_MARGINS.side,
+      bottom: bottom - FRAME_MARGINS.bottom,
     };
     return frameFigure({ parts, getGeometry }, area, layout.height);
   }
@@ -221,7 +222,12 @@ function createInitialState(options: EditorOptions): EditorState {
     isSymmetryEnabled: false,
     guide: null,
     isAutosavePending: false,
-    layout: { width, height, figureArea: { left: 0, top: 0, right: width, bottom: height } },
+    layout: {
+      width,
+      height,
+      windowOffset: { x: 0, y: 0 },
+      figureArea: { left: 0, top: 0, right: width, bottom: height },
+    },
     renderer: 'stage',
     arCameraPose: null,
     stageCamera: {

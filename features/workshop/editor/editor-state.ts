@@ -5,7 +5,7 @@ import type { FigureEditError } from '@/domain/figure/edit-context';
 import type { GesturePreview } from '@/domain/figure/gestures';
 import type { GuideProgress, GuideStep } from '@/domain/figure/guides/guide-steps';
 import type { History } from '@/domain/figure/history';
-import type { ScreenRect, Viewport } from '@/domain/figure/projection';
+import type { ScreenPoint, ScreenRect, Viewport } from '@/domain/figure/projection';
 import { getStagePose, type StageCamera } from '@/domain/figure/stage-camera';
 
 /** Why an action was not applied. */
@@ -39,6 +39,8 @@ export type Renderer = 'stage' | 'ar';
 export interface EditorLayout {
   width: number;
   height: number;
+  /** Where the Workshop's top left corner lies in the window. */
+  windowOffset: ScreenPoint;
   /** Below the toolbar, and above or left of the panel. */
   figureArea: ScreenRect;
 }

@@ -1,26 +1,26 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { ScrollView } from 'react-native-gesture-handler';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { sizes, spacing } from '@/constants/layout';
 import { findById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
+import type { Side } from '@/domain/figure/edits';
 import { getJoinCandidates } from '@/domain/figure/part-tree';
-import { stackPart } from '@/domain/figure/placement';
-import { ObjectTile } from '@/features/workshop/controls/object-tile';
-import { SegmentedControl } from '@/features/workshop/controls/segmented-control';
+import { ObjectTile } from '@/features/workshop/tray/object-tile';
+import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import { usePartName } from '@/features/workshop/use-part-name';
-import { useWorkshopStore } from '@/features/workshop/workshop-context';
-import { getSelectedPart } from '@/store/workshop/workshop-store';
+import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
 
 import { SHEET_ROW_GAP, SheetRow } from './sheet-row';
 import { StepButtons } from './step-buttons';
 import { WorkshopSheet } from './workshop-sheet';
 
 const TOOLS = ['move', 'rotate', 'join'] as const;
+const SIDES: readonly Side[] = ['top', 'bottom', 'left', 'right', 'front', 'back'];
 
 interface PartsListProps {
   onClose: () => void;
@@ -30,9 +30,13 @@ interface PartsListProps {
 export function PartsList({ onClose }: PartsListProps): ReactElement {
   const { t } = useTranslation();
   const getPartName = usePartName();
-  const parts = useWorkshopStore((state) => state.parts);
-  const selectedPart = useWorkshopStore(getSelectedPart);
-  const selectPart = useWorkshopStore((state) => state.selectPart);
+  const editor = useEditor();
+  const showEditError = useEditErrorToast();
+  const parts = useEditorState((state) => state.history.present);
+  const selectedPart = findById(
+    parts,
+    useEditorState((state) => state.selectedPartId),
+  );
   const [tool, setTool] = useState<(typeof TOOLS)[number]>('move');
   const rowRef = useRef<ScrollView>(null);
 
@@ -74,7 +78,7 @@ export function PartsList({ onClose }: PartsListProps): ReactElement {
               label={getPartName(part, parts)}
               accessibilityHint={describeJoin(part)}
               aria-checked={part === selectedPart}
-              onPress={() => selectPart(part.id)}
+              onPress={() => showEditError(editor.selectPart(part.id))}
             />
           ))}
         </SheetRow>
@@ -87,9 +91,9 @@ export function PartsList({ onClose }: PartsListProps): ReactElement {
         onChange={setTool}
       />
       <View style={styles.tool}>
-        {!selectedPart && <ToolHint message={t('workshop.refusals.noSelection')} />}
+        {!selectedPart && <ToolHint message={t('workshop.errors.noSelection')} />}
         {selectedPart && tool === 'join' && <JoinTargets partId={selectedPart.id} />}
-        {selectedPart && tool !== 'join' && <StepButtons partId={selectedPart.id} tool={tool} />}
+        {selectedPart && tool !== 'join' && <StepButtons tool={tool} />}
       </View>
     </WorkshopSheet>
   );
@@ -102,23 +106,40 @@ interface JoinTargetsProps {
 function JoinTargets({ partId }: JoinTargetsProps): ReactElement {
   const { t } = useTranslation();
   const getPartName = usePartName();
-  const { parts, getFigure, commitParts } = useWorkshopStore((state) => state);
+  const editor = useEditor();
+  const showEditError = useEditErrorToast();
+  const parts = useEditorState((state) => state.history.present);
+  const [side, setSide] = useState<Side>('top');
   const targets = getJoinCandidates(parts, partId);
 
   if (targets.length === 0) {
     return <ToolHint message={t('workshop.noJoinTarget')} />;
   }
   return (
-    <SheetRow>
-      {targets.map((target) => (
-        <ObjectTile
-          key={target.id}
-          objectId={target.objectId}
-          label={t('workshop.stackOn', { name: getPartName(target, parts) })}
-          onPress={() => commitParts(stackPart(getFigure(), partId, target.id))}
+    <>
+      <SheetRow>
+        <SegmentedControl
+          label={t('workshop.sides.label')}
+          options={SIDES.map((value) => ({ value, label: t(`workshop.sides.${value}`) }))}
+          value={side}
+          onChange={setSide}
         />
-      ))}
-    </SheetRow>
+      </SheetRow>
+      <SheetRow>
+        {targets.map((target) => (
+          <ObjectTile
+            key={target.id}
+            objectId={target.objectId}
+            label={t('workshop.stackOn', { name: getPartName(target, parts) })}
+            onPress={() =>
+              showEditError(
+                editor.editSelectedPart({ type: 'join', parentPartId: target.id, side }),
+              )
+            }
+          />
+        ))}
+      </SheetRow>
+    </>
   );
 }
 
@@ -137,6 +158,6 @@ function ToolHint({ message }: ToolHintProps): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
-  // The height of the tallest tool, so that switching tools does not move the figure.
-  tool: { justifyContent: 'center', minHeight: 68 },
+  // The height of the step buttons, so that a change of selection does not move the figure.
+  tool: { justifyContent: 'center', gap: spacing.sm, minHeight: 68 },
 });

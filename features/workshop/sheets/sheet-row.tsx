@@ -1,7 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet } from 'react-native';
-// React Native's own ScrollView loses its touches to the sheet's pan gesture on Android.
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 

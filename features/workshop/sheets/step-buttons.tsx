@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { showToast } from '@/components/ui/toast';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import { applyStep, type StepAxis } from '@/domain/figure/steps';
-import { useEditorStores } from '@/features/workshop/workshop-context';
+import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
+import { useEditor } from '@/features/workshop/workshop-context';
 
 const STEP_AXES = {
   move: ['right', 'up', 'forward'],
@@ -25,28 +24,14 @@ const STEP_ICONS = {
 } as const;
 
 interface StepButtonsProps {
-  partId: string;
   tool: keyof typeof STEP_AXES;
 }
 
 /** A pair of buttons for each of the three axes of `tool`. */
-export function StepButtons({ partId, tool }: StepButtonsProps): ReactElement {
+export function StepButtons({ tool }: StepButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { workshopStore, viewStore } = useEditorStores();
-
-  function stepPart(axis: StepAxis, stepCount: number): void {
-    const { getFigure, commitParts } = workshopStore.getState();
-    const { cameraPose } = viewStore.getState();
-    if (!cameraPose) {
-      return;
-    }
-    const figure = getFigure();
-    const parts = applyStep(figure, partId, { axis, stepCount, cameraPose });
-    if (parts === figure.parts) {
-      showToast({ message: t('workshop.reachLimit') });
-    }
-    commitParts(parts);
-  }
+  const editor = useEditor();
+  const showEditError = useEditErrorToast();
 
   return (
     <View style={styles.axes}>
@@ -59,7 +44,11 @@ export function StepButtons({ partId, tool }: StepButtonsProps): ReactElement {
                 variant="plain"
                 icon={STEP_ICONS[axis][direction]}
                 label={t(`workshop.steps.${axis}.${direction}`)}
-                onPress={() => stepPart(axis, direction === 'increase' ? 1 : -1)}
+                isRepeatable
+                onPress={() => {
+                  const stepCount = direction === 'increase' ? 1 : -1;
+                  showEditError(editor.editSelectedPart({ type: 'step', axis, stepCount }));
+                }}
               />
             ))}
           </View>

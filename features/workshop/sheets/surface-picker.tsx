@@ -6,55 +6,42 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { SheetTitleBar } from '@/components/ui/sheet-title-bar';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { Touchable } from '@/components/ui/touchable';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { findById, type AssetId } from '@/domain/content';
-import { applySurface, getSharedSurfaceId } from '@/domain/figure/surfaces';
-import { useWorkshopStore } from '@/features/workshop/workshop-context';
+import { getSharedSurfaceId } from '@/domain/figure/surfaces';
+import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
+import { getCurrentParts, getSelectedPart } from '@/features/workshop/editor/editor-state';
+import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
 import { useLocalizeField } from '@/locales/use-language';
-import { getSelectedPart, type EditTransaction } from '@/store/workshop/workshop-store';
 
 import { SheetRow } from './sheet-row';
-import { SwitchRow } from './switch-row';
 import { WorkshopSheet } from './workshop-sheet';
 
 /** On a lower screen, or with large text, one row of swatches leaves room for the figure. */
 const MIN_GRID_SCREEN_HEIGHT = 700;
 const SWATCH_SIZE = 52;
 
-interface SurfacePickerProps {
-  transaction: EditTransaction;
-  onClose: () => void;
-}
-
 /** Previews surfaces on the selected part, or on the whole figure when none is selected. */
-export function SurfacePicker({ transaction, onClose }: SurfacePickerProps): ReactElement {
+export function SurfacePicker(): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
   const { objects, surfaces } = useContent();
   const { fontScale } = useWindowDimensions();
-  const isGrid = useSafeAreaFrame().height >= MIN_GRID_SCREEN_HEIGHT * fontScale;
-  const parts = useWorkshopStore((state) => state.parts);
-  const selectedPart = useWorkshopStore(getSelectedPart);
+  const { height } = useSafeAreaFrame();
+  const isGrid = usePanelLayout().isSidePanel || height >= MIN_GRID_SCREEN_HEIGHT * fontScale;
+  const editor = useEditor();
+  const parts = useEditorState(getCurrentParts);
+  const selectedPart = useEditorState(getSelectedPart);
   const [isForWholeFigure, setIsForWholeFigure] = useState(false);
   const checkedSurfaceId = getSharedSurfaceId(selectedPart ? [selectedPart] : parts);
 
   function previewSurface(surfaceId: string | null, includesEveryPart: boolean): void {
-    const partId = selectedPart && !includesEveryPart ? selectedPart.id : null;
-    transaction.preview(applySurface(transaction.figure.parts, partId, surfaceId));
+    editor.previewSurface(surfaceId, includesEveryPart);
     setIsForWholeFigure(includesEveryPart);
-  }
-
-  function commitPreview(): void {
-    transaction.commit();
-    onClose();
-  }
-
-  function cancelPreview(): void {
-    transaction.cancel();
-    onClose();
   }
 
   const originalImage = findById(objects, (selectedPart ?? parts[0])?.objectId)?.image;
@@ -77,12 +64,12 @@ export function SurfacePicker({ transaction, onClose }: SurfacePickerProps): Rea
   ));
 
   return (
-    // Only Cancel discards the preview: a swipe or a tap on the figure keeps what the visitor sees.
-    <WorkshopSheet onClose={commitPreview}>
+    // Only Cancel discards the preview: every other way out keeps what the visitor sees.
+    <WorkshopSheet onClose={editor.finishInteraction}>
       <SheetTitleBar
         title={t('workshop.surface')}
-        onClose={cancelPreview}
-        onConfirm={commitPreview}
+        onClose={editor.cancelInteraction}
+        onConfirm={editor.finishInteraction}
       />
       <View role="radiogroup" aria-label={t('workshop.surface')} style={isGrid && styles.grid}>
         {isGrid ? swatches : <SheetRow>{swatches}</SheetRow>}

@@ -1,43 +1,44 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackHandler, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { ModalSheet } from '@/components/ui/modal-sheet';
+import { HeadingFocusProvider } from '@/components/ui/heading-focus';
 import { spacing } from '@/constants/layout';
-import { useEditorStores, WorkshopContext } from '@/features/workshop/workshop-context';
-
-/** The handle and the padding that `ModalSheet` adds around its children. */
-const SHEET_CHROME_HEIGHT = 40;
+import { durationsMs } from '@/constants/motion';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 
 interface WorkshopSheetProps {
+  /** Called on Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   children: ReactNode;
 }
 
-/** An undimmed sheet that reports its height, so that the stage frames the figure above it. */
+/** Takes over the panel. It is not modal, so the figure and the toolbar stay usable. */
 export function WorkshopSheet({ onClose, children }: WorkshopSheetProps): ReactElement {
-  const stores = useEditorStores();
-  const chromeHeight = SHEET_CHROME_HEIGHT + useSafeAreaInsets().bottom;
-  const { updateLayout } = stores.viewStore.getState();
+  const isVisible = useIsScreenVisible();
 
-  useEffect(() => () => updateLayout({ sheetHeight: null }), [updateLayout]);
+  useEffect(() => {
+    if (!isVisible) {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isVisible, onClose]);
 
   return (
-    <ModalSheet backdrop={null} onClose={onClose}>
-      <WorkshopContext value={stores}>
-        <View
-          onLayout={({ nativeEvent }) =>
-            updateLayout({ sheetHeight: nativeEvent.layout.height + chromeHeight })
-          }
-          style={styles.content}
-        >
-          {children}
-        </View>
-      </WorkshopContext>
-    </ModalSheet>
+    <Animated.View
+      entering={FadeIn.duration(durationsMs.normal)}
+      onAccessibilityEscape={onClose}
+      style={styles.sheet}
+    >
+      <HeadingFocusProvider>{children}</HeadingFocusProvider>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
+  sheet: { gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

@@ -4,35 +4,54 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { colorTokens } from '@/constants/colors';
+import { colorTokens, shadows } from '@/constants/colors';
 import { radii, sizes } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { findById } from '@/domain/content';
 
-const IMAGE_SIZE = 50;
+const IMAGE_TO_TILE_RATIO = 5 / 6;
 
 interface ObjectTileProps extends Omit<TouchableProps, 'children' | 'feedback' | 'style'> {
   objectId: string;
+  size?: number;
+  /** Glows, as the object that a guide suggests. */
+  isSuggested?: boolean;
 }
 
-export function ObjectTile({ objectId, ...touchableProps }: ObjectTileProps): ReactElement {
+export function ObjectTile({
+  objectId,
+  size = sizes.tile,
+  isSuggested = false,
+  ...touchableProps
+}: ObjectTileProps): ReactElement {
   const object = findById(useContent().objects, objectId);
   const isChecked = touchableProps['aria-checked'];
+  const isMarked = isChecked || isSuggested;
+  const imageSize = size * IMAGE_TO_TILE_RATIO;
 
   return (
     <Touchable
       feedback="tile"
-      style={[styles.tile, isChecked && styles.checked, touchableProps.disabled && styles.disabled]}
+      style={[
+        styles.tile,
+        { width: size, height: size },
+        isMarked && styles.marked,
+        isSuggested && styles.glow,
+      ]}
       {...touchableProps}
     >
       {object ? (
-        <Image source={object.image} contentFit="contain" style={styles.image} />
+        <Image
+          source={object.image}
+          contentFit="contain"
+          style={{ width: imageSize, height: imageSize }}
+        />
       ) : (
-        <Icon name="ellipse" size={IMAGE_SIZE} color="silhouette" />
+        <Icon name="ellipse" size={imageSize} color="silhouette" />
       )}
-      {isChecked && (
-        <View style={styles.checkmark}>
-          <Icon name="checkmark" size={12} />
+      {isMarked && (
+        <View testID={isSuggested ? 'suggestion-badge' : undefined} style={styles.badge}>
+          <Icon name={isSuggested ? 'add' : 'checkmark'} size={14} />
         </View>
       )}
     </Touchable>
@@ -43,17 +62,14 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: sizes.tile,
-    height: sizes.tile,
     borderWidth: 2,
     borderColor: colorTokens.tile,
     borderRadius: radii.medium,
     backgroundColor: colorTokens.tile,
   },
-  checked: { borderColor: colorTokens.gold, backgroundColor: colorTokens.goldBackground },
-  disabled: { opacity: 0.4 },
-  image: { width: IMAGE_SIZE, height: IMAGE_SIZE },
-  checkmark: {
+  marked: { borderColor: colorTokens.gold, backgroundColor: colorTokens.goldBackground },
+  glow: { boxShadow: shadows.goldGlow },
+  badge: {
     position: 'absolute',
     top: -2,
     right: -2,

@@ -1,70 +1,85 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { colorTokens } from '@/constants/colors';
-import { contentColumn, radii, sizes, spacing } from '@/constants/layout';
+import { radii, sizes, spacing } from '@/constants/layout';
 import type { CollectibleObject } from '@/domain/content';
-import { useWorkshopStore } from '@/features/workshop/workshop-context';
+import { MAX_PART_COUNT } from '@/domain/creation';
+import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
+import { useEditorState } from '@/features/workshop/workshop-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
-import { isAtPartLimit } from '@/store/workshop/edit-refusals';
 
 import { TrayTile } from './tray-tile';
 
+const TILE_GAP = 6;
+
 interface ObjectTrayProps {
-  /** The distance from the tray to the bottom of the screen. */
-  bottomOffset: number;
+  /** A hidden tray keeps its scroll position. */
+  isHidden: boolean;
 }
 
-export function ObjectTray({ bottomOffset }: ObjectTrayProps): ReactElement {
+export function ObjectTray({ isHidden }: ObjectTrayProps): ReactElement | null {
   const { collectedObjects, uncollectedCount } = useProgressSummary();
-  const isFull = useWorkshopStore((state) => isAtPartLimit(state.history.present));
+  const isFull = useEditorState((state) => state.history.present.length >= MAX_PART_COUNT);
 
-  if (collectedObjects.length === 0) {
-    return <EmptyTray hasUncollectedObject={uncollectedCount > 0} />;
+  if (collectedObjects.length > 0 && !isFull) {
+    return <TileList objects={collectedObjects} isHidden={isHidden} />;
   }
-  return isFull ? (
+  if (isHidden) {
+    return null;
+  }
+  return collectedObjects.length > 0 ? (
     <PartLimitNotice />
   ) : (
-    <TileRow objects={collectedObjects} bottomOffset={bottomOffset} />
+    <EmptyTray hasUncollectedObject={uncollectedCount > 0} />
   );
 }
 
-interface TileRowProps extends ObjectTrayProps {
+interface TileListProps extends ObjectTrayProps {
   objects: CollectibleObject[];
 }
 
-function TileRow({ objects, bottomOffset }: TileRowProps): ReactElement {
-  const scrollX = useSharedValue(0);
+/** A row that scrolls below the figure, and a grid beside it. */
+function TileList({ objects, isHidden }: TileListProps): ReactElement {
+  const { width } = useSafeAreaFrame();
+  const { isSidePanel, tileSize } = usePanelLayout();
+  const suggestedObjectId = useEditorState((state) => state.guide?.step?.suggestedObjectId);
+  const suggestedIndex = objects.findIndex(({ id }) => id === suggestedObjectId);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (suggestedIndex >= 0) {
+      const tileCenterX = spacing.lg + suggestedIndex * (tileSize + TILE_GAP) + tileSize / 2;
+      scrollViewRef.current?.scrollTo({ x: Math.max(tileCenterX - width / 2, 0) });
+    }
+  }, [suggestedIndex, tileSize, width]);
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => scrollX.set(nativeEvent.contentOffset.x)}
-      contentContainerStyle={styles.tiles}
-    >
-      {objects.map((object) => (
-        <TrayTile
-          key={object.id}
-          object={object}
-          trayScrollX={scrollX}
-          bottomOffset={bottomOffset}
-        />
-      ))}
-    </ScrollView>
+    <View aria-hidden={isHidden} style={isHidden && styles.collapsed}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        scrollEnabled={!isSidePanel}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.tiles, isSidePanel && styles.grid]}
+      >
+        {objects.map((object) => (
+          <TrayTile key={object.id} object={object} isSuggested={object.id === suggestedObjectId} />
+        ))}
+      </ScrollView>
+    </View>
   );
 }
 
 function PartLimitNotice(): ReactElement {
-  const message = useTranslation().t('workshop.refusals.partLimit');
+  const message = useTranslation().t('workshop.errors.partLimit');
   useAnnouncement(message);
 
   return (
@@ -104,6 +119,7 @@ function EmptyTray({ hasUncollectedObject }: EmptyTrayProps): ReactElement {
           />
         )}
         <Button
+          variant={hasUncollectedObject ? 'secondary' : 'primary'}
           size="medium"
           icon="scan"
           label={t('common.hunt')}
@@ -119,22 +135,27 @@ const styles = StyleSheet.create({
   tiles: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.sm - 2,
+    gap: TILE_GAP,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
+  grid: { flexWrap: 'wrap', width: '100%' },
+  collapsed: { height: 0, overflow: 'hidden' },
   limitNotice: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: sizes.tile,
+    marginTop: spacing.md,
     marginHorizontal: spacing.lg,
     padding: spacing.md,
     borderRadius: radii.medium,
     backgroundColor: colorTokens.goldBackground,
   },
   limitMessage: { flexShrink: 1 },
-  emptyTray: { ...contentColumn, gap: spacing.xs, paddingHorizontal: spacing.xl },
+  emptyTray: { gap: spacing.xs, paddingTop: spacing.md, paddingHorizontal: spacing.xl },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.sm },
   link: { flexGrow: 1 },
 });

@@ -1,0 +1,168 @@
+import { Image } from 'expo-image';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import emptyWorkshopImage from '@/assets/images/empty_workshop.webp';
+import { TrackingWarningPill } from '@/components/camera-status-pill';
+import { ToastOutlet } from '@/components/ui/toast';
+import { sizes, spacing } from '@/constants/layout';
+import { useDependencies } from '@/context/dependencies-context';
+import { isFigureVisible } from '@/features/workshop/editor/editor-state';
+import { isFrontShown } from '@/features/workshop/editor/view-actions';
+import { EmptyFigurePrompt } from '@/features/workshop/guides/empty-figure-prompt';
+import { GuideCard } from '@/features/workshop/guides/guide-card';
+import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
+import { useArState } from '@/hooks/use-ar-state';
+
+import { PartHandles } from './part-handles';
+import { RoundControl } from './round-control';
+import { SaveIndicator } from './save-indicator';
+import { SizeControl } from './size-control';
+import { SymmetrySwitch } from './symmetry-switch';
+import { usePanelLayout } from './use-panel-layout';
+
+interface FigureControlsProps {
+  /** False when there is neither a part to edit nor an object to add. */
+  hasContent: boolean;
+  isPartsListOpen: boolean;
+  onOpenPartsList: () => void;
+}
+
+/** Everything that floats around the figure, between the toolbar and the panel. */
+export function FigureControls({
+  hasContent,
+  isPartsListOpen,
+  onOpenPartsList,
+}: FigureControlsProps): ReactElement {
+  const editor = useEditor();
+  const insets = useSafeAreaInsets();
+  const { isSidePanel } = usePanelLayout();
+  const { trackingWarning } = useArState();
+  const isAr = useEditorState((state) => state.renderer === 'ar');
+  const hasParts = useEditorState((state) => state.history.present.length > 0);
+  const hasGuide = useEditorState((state) => state.guide !== null);
+  const isSheetOpen =
+    useEditorState(({ interaction }) => interaction.kind === 'surface') || isPartsListOpen;
+  const canEditPart = useEditorState(
+    (state) => state.selectedPartId !== null && isFigureVisible(state),
+  );
+  const hasHandles = canEditPart && hasParts && !isSheetOpen;
+  const hasSymmetrySwitch = hasParts && !hasGuide && !isSheetOpen;
+  const headroom = hasSymmetrySwitch ? sizes.touchTarget + spacing.md : spacing.sm;
+  const [area, setArea] = useState<LayoutRectangle | null>(null);
+
+  useLayoutEffect(() => {
+    if (area) {
+      const { x, y, width, height } = area;
+      const figureArea = { left: x, top: y + headroom, right: x + width, bottom: y + height };
+      editor.updateLayout({ figureArea });
+    }
+  }, [editor, area, headroom]);
+
+  if (!hasContent) {
+    return <Image source={emptyWorkshopImage} contentFit="contain" style={styles.illustration} />;
+  }
+
+  const insetMargins = { marginLeft: insets.left, marginBottom: isSidePanel ? insets.bottom : 0 };
+
+  return (
+    <>
+      {hasGuide && !isSheetOpen && <GuideCard />}
+      <View
+        testID="figure-area"
+        onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
+        style={[styles.area, insetMargins]}
+      >
+        {hasSymmetrySwitch && <SymmetrySwitch />}
+        {!hasGuide && !hasParts && <EmptyFigurePrompt isOverCamera={isAr} />}
+        {isAr && trackingWarning !== null && <TrackingWarningPill />}
+        {hasParts && !isSheetOpen && <SaveIndicator isOverCamera={isAr} />}
+        <View style={[styles.sideColumn, styles.left]}>
+          {!isAr && <ResetViewButton />}
+          {hasHandles && <PartHandles onMoveTap={onOpenPartsList} />}
+        </View>
+        <View style={[styles.sideColumn, styles.right]}>
+          {isAr ? <PlaceAgainButton /> : hasParts && <NextSideButton />}
+          {hasHandles && <SizeControl />}
+        </View>
+        <ToastOutlet style={styles.toast} />
+      </View>
+    </>
+  );
+}
+
+function ResetViewButton(): ReactElement | null {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const isZoomed = useEditorState((state) => state.isZoomed);
+  const isFront = useEditorState(isFrontShown);
+
+  if (isZoomed) {
+    return (
+      <RoundControl
+        icon="contract"
+        label={t('workshop.view.whole')}
+        onPress={editor.showWholeFigure}
+      />
+    );
+  }
+  return isFront ? null : (
+    <RoundControl
+      icon="happy-outline"
+      label={t('workshop.view.front')}
+      onPress={editor.showFront}
+    />
+  );
+}
+
+function NextSideButton(): ReactElement {
+  const { t } = useTranslation();
+  const { showNextSide } = useEditor();
+
+  return (
+    <RoundControl
+      icon="cube-outline"
+      label={t('workshop.view.side')}
+      isRepeatable
+      onPress={showNextSide}
+    />
+  );
+}
+
+function PlaceAgainButton(): ReactElement {
+  const { t } = useTranslation();
+  const { arSession } = useDependencies();
+  const editor = useEditor();
+
+  function requestFloor(): void {
+    editor.finishInteraction();
+    arSession.requestFloorPlane();
+  }
+
+  return <RoundControl icon="locate" label={t('workshop.floor.replace')} onPress={requestFloor} />;
+}
+
+const styles = StyleSheet.create({
+  illustration: { flex: 1, alignSelf: 'center', width: '80%', maxWidth: 440 },
+  area: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  sideColumn: {
+    position: 'absolute',
+    top: spacing.sm,
+    bottom: spacing.sm,
+    alignItems: 'center',
+    minWidth: 60,
+    maxWidth: 96,
+    pointerEvents: 'box-none',
+  },
+  toast: { position: 'absolute', top: spacing.sm, left: spacing.md, right: spacing.md },
+  left: { left: spacing.xs },
+  right: { right: spacing.xs },
+});

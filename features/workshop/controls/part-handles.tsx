@@ -1,0 +1,126 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+
+import { playTickHaptic } from '@/components/feedback';
+import type { IconName } from '@/components/ui/icon';
+import { spacing } from '@/constants/layout';
+import type { ScreenPoint } from '@/domain/figure/projection';
+import { snapAngle } from '@/domain/figure/rotation';
+import type { Editor } from '@/features/workshop/editor/create-editor';
+import type { GestureSession } from '@/features/workshop/editor/editor-core';
+import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
+import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
+
+import { RoundControl } from './round-control';
+
+const ACTIVATION_DISTANCE = 8;
+const DEGREES_PER_POINT = 0.9;
+/** Three steps of the parts list make an eighth of a turn. */
+const TAP_STEP_COUNT = 3;
+const ORIGIN = { x: 0, y: 0 };
+
+type HandleKind = 'turn' | 'spin' | 'move';
+
+const HANDLE_ICONS: Record<HandleKind, IconName> = { turn: 'refresh', spin: 'sync', move: 'move' };
+
+interface PartHandlesProps {
+  onMoveTap: () => void;
+}
+
+/** Handles that keep their position on the screen, so that they never cover a part. */
+export function PartHandles({ onMoveTap }: PartHandlesProps): ReactElement {
+  const editor = useEditor();
+  const showEditError = useEditErrorToast();
+
+  function stepPart(axis: 'roll' | 'spin'): void {
+    showEditError(editor.editSelectedPart({ type: 'step', axis, stepCount: TAP_STEP_COUNT }));
+  }
+
+  return (
+    <View style={styles.handles}>
+      <Handle kind="turn" onTap={() => stepPart('roll')} />
+      <Handle kind="spin" onTap={() => stepPart('spin')} />
+      <Handle kind="move" onTap={onMoveTap} />
+    </View>
+  );
+}
+
+interface HandleProps {
+  kind: HandleKind;
+  onTap: () => void;
+}
+
+function Handle({ kind, onTap }: HandleProps): ReactElement {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const isActive = useEditorState((state) => state.interaction.kind === kind);
+  const gesture = useMemo(() => createHandleGesture(editor, kind), [editor, kind]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false}>
+        <RoundControl
+          variant={isActive ? 'activeHandle' : 'handle'}
+          icon={HANDLE_ICONS[kind]}
+          label={t(`workshop.handles.${kind}`)}
+          isRepeatable={kind !== 'move'}
+          onPress={onTap}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+function createHandleGesture(editor: Editor, kind: HandleKind): PanGesture {
+  // An object, because the worklets Babel plugin gives each callback a copy of a captured variable.
+  const state: { session: GestureSession<ScreenPoint> | null } = { session: null };
+
+  return Gesture.Pan()
+    .withTestId(`workshop-${kind}-handle`)
+    .runOnJS(true)
+    .minDistance(ACTIVATION_DISTANCE)
+    .onStart(() => {
+      state.session = beginHandleDrag(editor, kind);
+    })
+    .onUpdate((event) => state.session?.update({ x: event.translationX, y: event.translationY }))
+    .onEnd(() => state.session?.finish());
+}
+
+/** The input of the session is the finger's translation. */
+function beginHandleDrag(editor: Editor, kind: HandleKind): GestureSession<ScreenPoint> | null {
+  switch (kind) {
+    case 'move':
+      return editor.beginMove(ORIGIN);
+    case 'turn':
+      return driveByAngle(editor.beginTurn(), (roll) => ({ roll }));
+    case 'spin':
+      return driveByAngle(editor.beginSpin(), (degrees) => degrees);
+  }
+}
+
+/** Rightwards and upwards is clockwise, as on the left rim of a dial. Ticks at each snapped angle. */
+function driveByAngle<Input>(
+  session: GestureSession<Input> | null,
+  getInput: (degrees: number) => Input,
+): GestureSession<ScreenPoint> | null {
+  let wasSnapped = true;
+
+  function update({ x, y }: ScreenPoint): void {
+    const angle = (x - y) * DEGREES_PER_POINT;
+    const snappedAngle = snapAngle(angle);
+    const isSnapped = snappedAngle !== angle;
+    if (isSnapped && !wasSnapped) {
+      playTickHaptic();
+    }
+    wasSnapped = isSnapped;
+    session?.update(getInput(snappedAngle));
+  }
+
+  return session && { ...session, update };
+}
+
+const styles = StyleSheet.create({
+  handles: { gap: spacing.xs, marginTop: 'auto' },
+});

@@ -1,0 +1,37 @@
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes } from '@/constants/layout';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
+
+const SIDE_PANEL_WIDTHS = { phone: 344, tablet: 380 };
+const MAX_SIDE_PANEL_FRACTION = 0.48;
+const TABLET_GRID_TILE_SIZE = 110;
+
+interface PanelLayout {
+  /** In landscape the panel stands right of the figure; otherwise it lies below. */
+  isSidePanel: boolean;
+  /** Includes the right inset. 0 in portrait. */
+  sidePanelWidth: number;
+  /** The width beside the panel, less the left inset. */
+  remainingWidth: number;
+  tileSize: number;
+}
+
+export function usePanelLayout(): PanelLayout {
+  const { width } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const { isTablet } = useScreenLayout();
+  const isSidePanel = useIsLandscape();
+  const preferredWidth = SIDE_PANEL_WIDTHS[isTablet ? 'tablet' : 'phone'] + insets.right;
+  const sidePanelWidth = isSidePanel
+    ? Math.min(preferredWidth, width * MAX_SIDE_PANEL_FRACTION)
+    : 0;
+
+  return {
+    isSidePanel,
+    sidePanelWidth,
+    remainingWidth: width - sidePanelWidth - insets.left,
+    tileSize: isSidePanel && isTablet ? TABLET_GRID_TILE_SIZE : sizes.tile,
+  };
+}

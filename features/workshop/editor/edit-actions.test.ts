@@ -1,0 +1,139 @@
+import { MAX_PART_COUNT } from '@/domain/creation';
+import { MAX_SCALE } from '@/domain/figure/scaling';
+import { buildCube } from '@/tests/support/build-figure';
+import {
+  createTestEditor,
+  getCommittedParts,
+  getPartScreenPoint,
+} from '@/tests/support/create-test-editor';
+
+jest.useFakeTimers();
+
+const CUBE = buildCube('cube', [0, 0.05, 0]);
+
+describe('adding', () => {
+  test('selects the new part', () => {
+    const editor = createTestEditor();
+
+    editor.addPart('rod');
+
+    expect(editor.getState().selectedPartId).toBe(getCommittedParts(editor)[3].id);
+  });
+
+  test('rejects an object that is not collected', () => {
+    expect(createTestEditor().addPart('sphere')).toBe('objectLocked');
+  });
+
+  test('rejects a part beyond MAX_PART_COUNT', () => {
+    const initialParts = Array.from({ length: MAX_PART_COUNT }, (_, index) =>
+      buildCube(`cube-${index}`, [0, 0.05, 0]),
+    );
+
+    expect(createTestEditor({ initialParts }).addPart('cube')).toBe('partLimit');
+  });
+});
+
+describe('selection', () => {
+  test('takes the part under the fingertip', () => {
+    const editor = createTestEditor();
+
+    editor.selectPartAt(getPartScreenPoint(editor, 'middle'));
+
+    expect(editor.getState().selectedPartId).toBe('middle');
+  });
+
+  test('is required for an edit of the selected part', () => {
+    expect(createTestEditor().editSelectedPart({ type: 'delete' })).toBe('noSelection');
+  });
+
+  test('is cleared when undo removes the selected part', () => {
+    const editor = createTestEditor();
+    editor.addPart('rod');
+
+    editor.undo();
+
+    expect(editor.getState().selectedPartId).toBeNull();
+  });
+});
+
+describe('history', () => {
+  test('keeps redo when the selection changes', () => {
+    const editor = createTestEditor();
+    editor.addPart('rod');
+    editor.undo();
+
+    editor.selectPart('base');
+    editor.redo();
+
+    expect(getCommittedParts(editor)).toHaveLength(4);
+  });
+
+  test('gains no step from enlarging a part at MAX_SCALE', () => {
+    const editor = createTestEditor({ initialParts: [{ ...CUBE, scale: MAX_SCALE }] });
+    editor.selectPart('cube');
+
+    expect(editor.editSelectedPart({ type: 'scaleStep', stepCount: 1 })).toBe('maxScale');
+    expect(editor.getState().history.past).toEqual([]);
+  });
+});
+
+describe('the last part of a finished work', () => {
+  test('cannot be deleted', () => {
+    const editor = createTestEditor({ initialParts: [CUBE], isCreationFinished: () => true });
+    editor.selectPart('cube');
+
+    expect(editor.editSelectedPart({ type: 'delete' })).toBe('lastPart');
+    expect(getCommittedParts(editor)).toEqual([CUBE]);
+  });
+
+  test('cannot be undone', () => {
+    const editor = createTestEditor({ initialParts: [], isCreationFinished: () => true });
+    editor.addPart('cube');
+
+    expect(editor.undo()).toBe('lastPart');
+    expect(getCommittedParts(editor)).toHaveLength(1);
+  });
+});
+
+describe('a guide', () => {
+  function startGuide() {
+    const editor = createTestEditor({ initialParts: [] });
+    editor.setGuide('bird');
+    return { editor, getStep: () => editor.getState().guide?.step };
+  }
+
+  test('advances on a tapped object', () => {
+    const { editor, getStep } = startGuide();
+
+    editor.addPart('rod');
+
+    expect(getStep()?.filledSlotCount).toBe(1);
+  });
+
+  test('advances on a dragged object', () => {
+    const { editor, getStep } = startGuide();
+
+    editor.beginAdd('rod', { x: 20, y: 200 })?.finish();
+
+    expect(getStep()?.filledSlotCount).toBe(1);
+  });
+
+  test('returns to the previous slot on undo', () => {
+    const { editor, getStep } = startGuide();
+    editor.addPart('cube');
+
+    editor.undo();
+
+    expect(getStep()?.filledSlotCount).toBe(0);
+  });
+
+  test('leaves its parts when it is closed', () => {
+    const { editor } = startGuide();
+    editor.addPart('cube');
+
+    editor.setGuide(null);
+
+    expect(editor.getState().guide).toBeNull();
+    expect(getCommittedParts(editor)).toHaveLength(1);
+  });
+});

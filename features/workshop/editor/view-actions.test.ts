@@ -1,0 +1,83 @@
+import { createTestEditor, getPartScreenPoint } from '@/tests/support/create-test-editor';
+
+import type { Editor } from './create-editor';
+import { isFrontShown } from './view-actions';
+
+jest.useFakeTimers();
+
+function orbitStage(editor: Editor, translationX: number) {
+  const session = editor.beginOrbit({ x: 0, y: 0 })!;
+  session.update({ x: translationX, y: 40 });
+  session.finish();
+}
+
+function zoomIn(editor: Editor) {
+  const session = editor.beginZoom(getPartScreenPoint(editor, 'top'))!;
+  session.update(3);
+  session.finish();
+}
+
+test('opens a work at its saved front', () => {
+  expect(createTestEditor({ frontAzimuthRad: 1 }).getState().stageCamera.azimuth).toBe(1);
+});
+
+test('returns to the front after an orbit', () => {
+  const editor = createTestEditor({ frontAzimuthRad: 1 });
+  const expectedCamera = editor.getState().stageCamera;
+  orbitStage(editor, 200);
+
+  editor.showFront();
+
+  expect(editor.getState().stageCamera).toEqual(expectedCamera);
+});
+
+test('shows the front again after all four sides', () => {
+  const editor = createTestEditor();
+
+  const frontFlags = [1, 2, 3, 4].map(() => {
+    editor.showNextSide();
+    return isFrontShown(editor.getState());
+  });
+
+  expect(frontFlags).toEqual([false, false, false, true]);
+});
+
+test('returns to the whole figure after zooming', () => {
+  const editor = createTestEditor();
+  const expectedCamera = editor.getState().stageCamera;
+  zoomIn(editor);
+
+  editor.showWholeFigure();
+
+  expect(editor.getState()).toMatchObject({ stageCamera: expectedCamera, isZoomed: false });
+});
+
+test('keeps a zoomed view during an edit', () => {
+  const editor = createTestEditor();
+  zoomIn(editor);
+  const expectedCamera = editor.getState().stageCamera;
+  editor.selectPart('top');
+
+  editor.editSelectedPart({ type: 'scaleStep', stepCount: 1 });
+
+  expect(editor.getState().stageCamera).toBe(expectedCamera);
+});
+
+test('leaves a zoomed view when a tap adds a part', () => {
+  const editor = createTestEditor();
+  zoomIn(editor);
+
+  editor.addPart('rod');
+
+  expect(editor.getState().isZoomed).toBe(false);
+});
+
+test('saves the shown side as the front for signing', () => {
+  const saveFrontAzimuth = jest.fn();
+  const editor = createTestEditor({ saveFrontAzimuth });
+  editor.showNextSide();
+
+  editor.prepareSigning();
+
+  expect(saveFrontAzimuth).toHaveBeenCalledWith(expect.closeTo(Math.PI / 2));
+});

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/app-text';
+import { Touchable } from '@/components/ui/touchable';
+import { ideaColors } from '@/constants/idea-colors';
+import { radii, spacing } from '@/constants/layout';
+import { GUIDE_IDS, type GuideId } from '@/domain/figure/guides/guides';
+import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
+import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
+import { useEditor } from '@/features/workshop/workshop-context';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
+
+import { IdeaPicture } from './idea-picture';
+
+const IDEA_COUNT = GUIDE_IDS.length + 1;
+const IDEA_GAP = 6;
+const MAX_ARCH_WIDTH = 112;
+const ARCH_HEIGHT_TO_WIDTH_RATIOS = { regular: 1.55, short: 1.2 };
+
+interface IdeaPickerProps {
+  onChooseFreeBuild: () => void;
+}
+
+/** The ways to begin an empty figure: each guide, or none. */
+export function IdeaPicker({ onChooseFreeBuild }: IdeaPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const showEditError = useEditErrorToast();
+
+  return (
+    <View style={styles.picker}>
+      <AppText role="heading" variant="headline" style={styles.heading}>
+        {t('workshop.ideas.title')}
+      </AppText>
+      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.row}>
+        {GUIDE_IDS.map((guideId) => (
+          <IdeaTile
+            key={guideId}
+            guideId={guideId}
+            onPress={() => showEditError(editor.setGuide(guideId))}
+          />
+        ))}
+        <IdeaTile guideId={null} onPress={onChooseFreeBuild} />
+      </ScrollView>
+    </View>
+  );
+}
+
+interface IdeaTileProps {
+  guideId: GuideId | null;
+  onPress: () => void;
+}
+
+function IdeaTile({ guideId, onPress }: IdeaTileProps): ReactElement {
+  const { t } = useTranslation();
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const { isSidePanel, sidePanelWidth } = usePanelLayout();
+  const rowWidth = (isSidePanel ? sidePanelWidth - insets.right : frame.width) - 2 * spacing.lg;
+  const width = Math.min(Math.floor((rowWidth + IDEA_GAP) / IDEA_COUNT) - IDEA_GAP, MAX_ARCH_WIDTH);
+  const height = width * ARCH_HEIGHT_TO_WIDTH_RATIOS[useIsShortScreen() ? 'short' : 'regular'];
+  const ideaId = guideId ?? 'free';
+  const label = t(`workshop.ideas.${ideaId}`);
+  const archShape = {
+    width,
+    height,
+    borderTopLeftRadius: width / 2,
+    borderTopRightRadius: width / 2,
+  };
+
+  return (
+    <Touchable label={label} feedback="tile" onPress={onPress} style={styles.tile}>
+      <View style={[styles.arch, archShape, { backgroundColor: ideaColors[ideaId] }]}>
+        <IdeaPicture guideId={guideId} width={width - spacing.sm} height={height - spacing.lg} />
+      </View>
+      <AppText variant="small">{label}</AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: spacing.sm, paddingVertical: spacing.sm },
+  heading: { paddingHorizontal: spacing.lg },
+  row: { flexGrow: 1, justifyContent: 'center', gap: IDEA_GAP, paddingHorizontal: spacing.lg },
+  tile: { alignItems: 'center', gap: spacing.xs },
+  arch: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.xs + 2,
+    borderBottomLeftRadius: radii.small,
+    borderBottomRightRadius: radii.small,
+    overflow: 'hidden',
+  },
+});

@@ -21,7 +21,7 @@ test('keeps a work in the Studio after find, collect, build, sign and a reload',
 
   await tapButton(page, 'Workshop');
   await tapButton(page, 'Skip');
-  await page.getByRole('radio', { name: '3D' }).tap();
+  await tapButton(page, 'Build here');
   await tapButton(page, `Add ${object.nameEn}`);
   await tapButton(page, 'Duplicate');
 

@@ -3,13 +3,13 @@
 // batches, which share one recovery, and the session is left to scan between two batches.
 
 /** Between the markers of one batch. Dozens of simultaneous additions freeze iOS. */
-export const ADDITION_INTERVAL_MS = 100;
+const ADDITION_INTERVAL_MS = 100;
 /** How long Android scans between two batches while the visitor can see the camera. */
 export const ANDROID_SCAN_WINDOW_MS = 1000;
 /** A tracked frame that follows an addition sooner than this may precede the restart. */
 export const ACKNOWLEDGEMENT_DELAY_MS = 150;
 /** Ends a batch when tracking does not recover, as with the lens against a coat. */
-export const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 /** The longest frozen picture that one batch should cause. */
 const FREEZE_BUDGET_MS = 1900;
 /** Applies until a restart has been measured. */
@@ -41,7 +41,7 @@ export interface MarkerSchedule {
 }
 
 export interface ScheduleConditions {
-  scanWindowMs: number;
+  restartsPerMarker: boolean;
   isCameraRunning: boolean;
   isCameraTracking: boolean;
   /** A sheet or screen hides the camera image. */
@@ -111,7 +111,7 @@ function getBatchTimeout({ batch }: MarkerSchedule): number {
 
 function getNextAdditionTime(
   { pendingIds, addedIds, batch, scanningSince }: MarkerSchedule,
-  { scanWindowMs, isCameraRunning, isCovered, hasMarker }: ScheduleConditions,
+  { restartsPerMarker, isCameraRunning, isCovered, hasMarker }: ScheduleConditions,
 ): number {
   if (pendingIds.length === 0 || (hasMarker && !isCovered)) {
     return Infinity;
@@ -123,7 +123,7 @@ function getNextAdditionTime(
   if (addedIds.length === 0 || (isCovered && isCameraRunning)) {
     return -Infinity;
   }
-  return (scanningSince ?? Infinity) + scanWindowMs;
+  return (scanningSince ?? Infinity) + (restartsPerMarker ? ANDROID_SCAN_WINDOW_MS : 0);
 }
 
 function addNextMarker(schedule: MarkerSchedule, now: number): MarkerSchedule {

@@ -15,7 +15,6 @@ import { getVisibleMarkerIds, type MarkerAnchor } from './marker-geometry';
 import {
   acknowledgeBatch,
   advanceSchedule,
-  ANDROID_SCAN_WINDOW_MS,
   recordResumedFrames,
   requestMarkers,
 } from './marker-schedule';
@@ -69,8 +68,8 @@ function applyEvent(state: TrackingState, event: TrackingEvent): TrackingState {
 
   switch (event.type) {
     case 'sessionStarted': {
-      const scanWindowMs = event.restartsPerMarker ? ANDROID_SCAN_WINDOW_MS : 0;
-      return { ...INITIAL_TRACKING_STATE, now, startedAt: now, scanWindowMs };
+      const { restartsPerMarker } = event;
+      return { ...INITIAL_TRACKING_STATE, now, startedAt: now, restartsPerMarker };
     }
     case 'sessionStopped':
       return INITIAL_TRACKING_STATE;
@@ -123,7 +122,7 @@ function updateTracks(state: TrackingState): TrackingState {
   const { anchors, viewport, schedule, now } = state;
   const currentId = state.tracks.current?.sculptureId ?? null;
   const visibleIds = viewport ? getVisibleMarkerIds(anchors, viewport, currentId) : [];
-  const isRestarting = schedule.batch !== null && state.scanWindowMs > 0;
+  const isRestarting = schedule.batch !== null && state.restartsPerMarker;
   const tracks = isRestarting ? restartRetention(state.tracks, now) : state.tracks;
   return { ...state, tracks: updateMarkerTracks(tracks, visibleIds, now) };
 }

@@ -22,7 +22,8 @@ export interface TrackingState {
   viewport: Viewport | null;
   /** Where the visible camera has rested without a marker. `pose` is null after lost tracking. */
   rest: { pose: CameraPose | null; since: number } | null;
-  scanWindowMs: number;
+  /** True on Android, where each added marker restarts the session. */
+  restartsPerMarker: boolean;
   schedule: MarkerSchedule;
   anchors: readonly MarkerAnchor[];
   tracks: MarkerTracks;
@@ -40,7 +41,7 @@ export const INITIAL_TRACKING_STATE: TrackingState = {
   isCovered: false,
   viewport: null,
   rest: null,
-  scanWindowMs: 0,
+  restartsPerMarker: false,
   schedule: EMPTY_SCHEDULE,
   anchors: [],
   tracks: NO_MARKER_TRACKS,
@@ -51,7 +52,7 @@ export const INITIAL_TRACKING_STATE: TrackingState = {
 
 export function getScheduleConditions(state: TrackingState): ScheduleConditions {
   return {
-    scanWindowMs: state.scanWindowMs,
+    restartsPerMarker: state.restartsPerMarker,
     isCameraRunning: state.firstFrameAt !== null,
     isCameraTracking: state.isCameraTracking,
     isCovered: state.isCovered,

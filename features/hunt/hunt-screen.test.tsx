@@ -224,13 +224,16 @@ describe('a sculpture with nothing to find', () => {
     expect(screen.getByRole('button', { name: 'Tap the object' })).toBeVisible();
   });
 
-  test('causes no tracking warning when the visitor walks on', async () => {
-    const { scanSculpture, arControls } = await openHunt('nothing_found');
-    await scanSculpture(emptySculpture.id);
+  test.each([WARNING_DEBOUNCE_MS, MARKER_RETENTION_MS])(
+    'causes no tracking warning %i ms after the visitor walks on',
+    async (walkMs) => {
+      const { scanSculpture, arControls } = await openHunt('nothing_found');
+      await scanSculpture(emptySculpture.id);
 
-    act(() => arControls.aimAtSculpture(null));
-    await advanceTime(WARNING_DEBOUNCE_MS);
+      act(() => arControls.aimAtSculpture(null));
+      await advanceTime(walkMs + 100);
 
-    expect(screen.queryByText(TRACKING_WARNING)).toBeNull();
-  });
+      expect(screen.queryByText(TRACKING_WARNING)).toBeNull();
+    },
+  );
 });

@@ -48,19 +48,19 @@ export function useHunt(cameraProblem: CameraProblem | null): Hunt {
   const state = getHuntState(inputs);
   const hasTypedObject = state.type === 'tappable' && state.source === 'code';
   // A visitor who turns away from a sculpture with nothing to find is walking to the next one.
+  const [latestMarkerId, setLatestMarkerId] = useState(arState.markerSculptureId);
+  if (arState.markerSculptureId !== null && arState.markerSculptureId !== latestMarkerId) {
+    setLatestMarkerId(arState.markerSculptureId);
+  }
   const isLossExpected =
     arState.trackingWarning !== 'poorLight' &&
-    arState.markerSculptureId !== null &&
-    !isObjectLockedAt(inputs, arState.markerSculptureId);
-
-  function recognizeSculpture(nextRecognition: Recognition): void {
-    markSculptureSeen(nextRecognition.sculptureId);
-    setRecognition(nextRecognition);
-  }
+    latestMarkerId !== null &&
+    !isObjectLockedAt(inputs, latestMarkerId);
 
   const recognizeMarker = useEffectEvent((sculptureId: string) => {
+    markSculptureSeen(sculptureId);
     if (!hasTypedObject) {
-      recognizeSculpture({ sculptureId, source: 'marker' });
+      setRecognition({ sculptureId, source: 'marker' });
     }
   });
   useEffect(
@@ -82,7 +82,8 @@ export function useHunt(cameraProblem: CameraProblem | null): Hunt {
     },
 
     submitPlaqueCode({ id }) {
-      recognizeSculpture({ sculptureId: id, source: 'code' });
+      markSculptureSeen(id);
+      setRecognition({ sculptureId: id, source: 'code' });
       setModal(null);
     },
 

@@ -19,6 +19,7 @@ const SCREENS: [name: string, scenario: string, url: string, buttonNames?: (stri
     ['Hint Order', 'in_progress', '/hint-order'],
     ['Hunt', 'in_progress', '/hunt'],
     ['Hunt with the camera denied', 'camera_denied', '/hunt'],
+    ['hint sheet', 'in_progress', '/hunt', [/Look for/]],
     ['plaque code sheet', 'in_progress', '/hunt', ['Type the plaque’s number']],
     ['Gallery', 'in_progress', '/gallery'],
     ['locked object sheet', 'in_progress', '/gallery', [/^Hidden object 12/]],

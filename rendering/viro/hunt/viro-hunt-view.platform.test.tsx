@@ -11,6 +11,7 @@ import { WARNING_DEBOUNCE_MS } from '@/domain/tracking/ar-state';
 import { ANDROID_SCAN_WINDOW_MS } from '@/domain/tracking/marker-schedule';
 import { MARKER_RETENTION_MS, STABLE_TRACKING_MS } from '@/domain/tracking/marker-tracks';
 import { HuntScreen } from '@/features/hunt/hunt-screen';
+import { NarrationProvider } from '@/features/read-aloud/narration-provider';
 import { convertFromViroRotation } from '@/rendering/viro/euler-angles';
 import { NAVIGATOR_TEARDOWN_MS } from '@/rendering/viro/host/navigator-lock';
 import { bundledContent } from '@/services/bundled-content';
@@ -164,9 +165,11 @@ describe('tracking', () => {
     await advanceTime(NAVIGATOR_TEARDOWN_MS);
     const countCommit = jest.fn();
     const ProfiledHunt = () => (
-      <Profiler id="hunt" onRender={countCommit}>
-        <HuntScreen embeddedScreens={{ hintOrder: () => null, floorPlan: () => null }} />
-      </Profiler>
+      <NarrationProvider>
+        <Profiler id="hunt" onRender={countCommit}>
+          <HuntScreen embeddedScreens={{ hintOrder: () => null, floorPlan: () => null }} />
+        </Profiler>
+      </NarrationProvider>
     );
     renderRouter(
       { index: ProfiledHunt },

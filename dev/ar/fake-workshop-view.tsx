@@ -63,7 +63,7 @@ export function FakeWorkshopView({ device, ...props }: FakeWorkshopViewProps): R
         <FigureCanvas
           modelLibrary={models.modelLibrary}
           parts={parts}
-          ghostPart={ghostParts?.[0]}
+          ghostParts={ghostParts}
           cameraPose={cameraPose}
           plinth="none"
         />

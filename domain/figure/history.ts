@@ -18,10 +18,13 @@ export function createHistory(parts: Snapshot): History {
 
 /** Returns `history` itself when `parts` equal its present. */
 export function recordEdit(history: History, parts: Snapshot): History {
-  if (JSON.stringify(parts) === JSON.stringify(history.present)) {
+  const { present } = history;
+  const isUnchanged = (part: Part, index: number): boolean =>
+    part === present[index] || JSON.stringify(part) === JSON.stringify(present[index]);
+  if (parts.length === present.length && parts.every(isUnchanged)) {
     return history;
   }
-  const past = [...history.past, history.present].slice(-MAX_UNDO_STEP_COUNT);
+  const past = [...history.past, present].slice(-MAX_UNDO_STEP_COUNT);
   return { past, present: parts, future: [] };
 }
 

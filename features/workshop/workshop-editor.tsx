@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArStartFailureNotice } from '@/components/ar-start-failure-notice';
 import { CameraAccessNotice } from '@/components/camera-access-notice';
+import { FloorPrompt } from '@/components/floor-prompt';
 import { Button } from '@/components/ui/button';
 import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
@@ -18,7 +19,6 @@ import type { ModelLibrary } from '@/services/model-library';
 
 import { WorkshopCanvas } from './canvas/workshop-canvas';
 import { FigureControls } from './controls/figure-controls';
-import { FloorPrompt } from './controls/floor-prompt';
 import { WorkshopPanel } from './controls/workshop-panel';
 import { WorkshopToolbar } from './controls/workshop-toolbar';
 import { useEditFeedback } from './use-edit-feedback';
@@ -86,7 +86,9 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
         </NoticeArea>
       );
     }
-    return isAr && arState.floorStatus !== 'confirmed' ? <FloorPrompt /> : null;
+    return isAr && arState.floorStatus !== 'confirmed' ? (
+      <FloorPrompt confirmLabel={t('workshop.floor.confirm')} />
+    ) : null;
   }
 
   const notice = renderNotice();

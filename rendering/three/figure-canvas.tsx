@@ -15,7 +15,7 @@ interface FigureCanvasProps {
   cameraPose: CameraPose;
   plinth: PlinthVariant;
   /** Drawn translucent, in addition to `parts`. */
-  ghostPart?: Part | null;
+  ghostParts?: readonly Part[];
 }
 
 /** Draws one frame for each change of its props. Mount it only while its screen is visible. */
@@ -44,17 +44,17 @@ function FigureSceneUpdater({
   figureScene,
   parts,
   cameraPose,
-  ghostPart,
+  ghostParts,
 }: FigureSceneUpdaterProps): null {
   const invalidate = useThree((state) => state.invalidate);
   const aspectRatio = useThree(({ size }) => size.width / size.height);
 
   useLayoutEffect(() => {
     figureScene.setParts(parts);
-    figureScene.setMarks({ ghostParts: ghostPart ? [ghostPart] : [] });
+    figureScene.setMarks({ ghostParts: ghostParts ?? [] });
     figureScene.setCameraPose(cameraPose, aspectRatio);
     invalidate();
-  }, [figureScene, parts, ghostPart, cameraPose, aspectRatio, invalidate]);
+  }, [figureScene, parts, ghostParts, cameraPose, aspectRatio, invalidate]);
 
   return null;
 }

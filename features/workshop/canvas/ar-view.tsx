@@ -2,20 +2,23 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useDependencies } from '@/context/dependencies-context';
-import { useWorkshop } from '@/features/workshop/workshop-context';
-import { useArState } from '@/hooks/use-ar-state';
+import { useEditorState, useWorkshop } from '@/features/workshop/workshop-context';
 
 export function ArView(): ReactElement {
   const { WorkshopView } = useDependencies().arViews;
   const { editor, displayStore } = useWorkshop();
   const parts = useStore(displayStore, (state) => state.parts);
-  const isFloorConfirmed = useArState().floorStatus === 'confirmed';
+  const ghostParts = useEditorState((state) => state.guide?.step?.ghostParts);
+  const frontAzimuthRad = useEditorState((state) => state.frontAzimuthRad);
 
-  // A pose is relative to the confirmed floor point, and meaningless without it.
-  useLayoutEffect(
-    () => (isFloorConfirmed ? () => editor.setArCameraPose(null) : undefined),
-    [isFloorConfirmed, editor],
+  useLayoutEffect(() => () => editor.setArCameraPose(null), [editor]);
+
+  return (
+    <WorkshopView
+      parts={parts}
+      ghostParts={ghostParts}
+      frontAzimuthRad={frontAzimuthRad}
+      onCameraPoseChange={editor.setArCameraPose}
+    />
   );
-
-  return <WorkshopView parts={parts} onCameraPoseChange={editor.setArCameraPose} />;
 }

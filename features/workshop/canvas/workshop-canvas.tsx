@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Backdrop } from '@/components/ui/backdrop';
 import { getCurrentParts, type Renderer } from '@/features/workshop/editor/editor-state';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
-import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+import { useIsScreenInForeground, useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import type { ModelLibrary } from '@/services/model-library';
 
 import { ArView } from './ar-view';
@@ -29,6 +29,7 @@ export function WorkshopCanvas({
 }: WorkshopCanvasProps): ReactElement {
   const editor = useEditor();
   const isVisible = useIsScreenVisible();
+  const isInForeground = useIsScreenInForeground();
   const marks = useFigureMarks();
   const isEmpty = useEditorState((state) => getCurrentParts(state).length === 0 && !state.guide);
   const isStage = renderer === 'stage';
@@ -41,7 +42,7 @@ export function WorkshopCanvas({
       {isStage && isEmpty && <Spotlight />}
       {isStage && <SymmetryLine marks={marks} />}
       <View style={[StyleSheet.absoluteFill, styles.renderer]}>
-        {isVisible && renderer === 'ar' && <ArView key={arAttemptCount} />}
+        {isInForeground && renderer === 'ar' && <ArView key={arAttemptCount} />}
         {isVisible && isStage && <StageView modelLibrary={modelLibrary} />}
       </View>
       {isStage && isEmpty && <FirstPartMarker />}

@@ -15,8 +15,12 @@ import { useArState } from '@/hooks/use-ar-state';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
+interface FloorPromptProps {
+  confirmLabel: string;
+}
+
 /** Guides the visitor until the figure stands on the floor. The AR view draws the reticle. */
-export function FloorPrompt(): ReactElement {
+export function FloorPrompt({ confirmLabel }: FloorPromptProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { sidePadding } = useScreenLayout();
@@ -51,7 +55,7 @@ export function FloorPrompt(): ReactElement {
         </AppText>
         <Button
           variant={isDetected ? 'gold' : 'secondary'}
-          label={t('workshop.floor.confirm')}
+          label={confirmLabel}
           disabled={!isDetected}
           onPress={confirmFloor}
           style={styles.button}

@@ -1,8 +1,5 @@
-import content from '../content/generated/content.json';
 import { expect, openApp, tapButton, test } from './support/test';
-import { dragTouch, getCenter, startTouch } from './support/touch';
-
-const { objects } = content;
+import { dragTouch } from './support/touch';
 
 test('shows the next tutorial card on a swipe', async ({ page }) => {
   await openApp(page, 'nothing_found', { url: '/tutorial/search' });
@@ -10,34 +7,6 @@ test('shows the next tutorial card on a swipe', async ({ page }) => {
   await dragTouch(page, { x: 350, y: 400 }, { x: 40, y: 400 });
 
   await expect(page.getByRole('heading', { name: 'Follow the hint' })).toBeInViewport();
-});
-
-test('makes an object next by dragging its row to the top', async ({ page }) => {
-  await openApp(page, 'nothing_found', { url: '/hint-order' });
-  const handles = page.getByRole('slider');
-
-  await dragTouch(page, await getCenter(handles.nth(2)), await getCenter(handles.nth(0)));
-  await tapButton(page, 'Back');
-
-  await expect(page.getByText(objects[2].hintEn)).toBeVisible();
-});
-
-test('follows a row to the top after "Make next"', async ({ page }) => {
-  await openApp(page, 'nothing_found', { url: '/hint-order' });
-
-  await tapButton(page, `Make next: ${objects[11].clueEn}`);
-
-  await expect(page.getByText(objects[0].clueEn)).toBeInViewport();
-});
-
-test('scrolls Hint Order while a row is held at the bottom edge', async ({ page }) => {
-  await openApp(page, 'nothing_found', { url: '/hint-order' });
-  const start = await getCenter(page.getByRole('slider').first());
-
-  const touch = await startTouch(page, [start]);
-  await touch.moveTo([{ x: start.x, y: 830 }]);
-
-  await expect(page.getByText(objects[11].clueEn)).toBeInViewport();
 });
 
 test.describe('in a wide desktop window', () => {

@@ -6,6 +6,8 @@ export interface Point {
 }
 
 const MOVE_STEP_COUNT = 8;
+/** `pauseAt` rejects a time that has passed when the call arrives. */
+const CLOCK_PAUSE_DELAY_MS = 30_000;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   const box = (await locator.boundingBox())!;
@@ -22,16 +24,22 @@ export async function tapPoint(page: Page, { x, y }: Point) {
   await page.touchscreen.tap(x, y);
 }
 
-/** Taps the centre of `locator` twice, whatever lies there at the second tap. */
-export async function doubleTap(locator: Locator, intervalMs = 200) {
+/**
+ * Taps the centre of `locator` twice, whatever lies there at the second tap. Requires
+ * `page.clock.install`, so that `intervalMs` holds however busy the machine is.
+ */
+export async function doubleTap(locator: Locator, intervalMs: number) {
   const page = locator.page();
-  await locator.tap({ trial: true });
-  const { x, y } = await getCenter(locator);
-  // Not awaited: the second tap is due after `intervalMs`, however long the page takes to respond.
-  const firstTap = page.touchscreen.tap(x, y);
-  await new Promise((resolve) => setTimeout(resolve, intervalMs));
-  await Promise.all([firstTap, page.touchscreen.tap(x, y)]);
   await waitForDoubleTapWindow(page);
+  await locator.tap({ trial: true });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + CLOCK_PAUSE_DELAY_MS);
+  await page.clock.runFor(1000);
+  const { x, y } = await getCenter(locator);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(intervalMs);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(1000);
+  await page.clock.resume();
 }
 
 /** Puts one finger on each of `startPoints` and keeps them down until `release`. */

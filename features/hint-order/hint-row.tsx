@@ -65,9 +65,10 @@ export function HintRow({
       {!hasLargeText && (
         <View style={styles.imageTile}>
           <Image
-            source={object.silhouette}
-            tintColor={isLocked ? colorTokens.text : colorTokens.silhouette}
-            style={styles.silhouette}
+            source={isLocked ? object.silhouette : object.image}
+            tintColor={isLocked ? colorTokens.text : undefined}
+            contentFit="contain"
+            style={styles.image}
           />
         </View>
       )}
@@ -131,7 +132,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
     backgroundColor: colorTokens.tile,
   },
-  silhouette: { width: 46, height: 46 },
+  image: { width: 46, height: 46 },
   body: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, paddingVertical: spacing.sm },
   singleLineBody: {
     flexDirection: 'row',

@@ -10,6 +10,7 @@ const ROUTES_AFTER_WELCOME = [
   '(tabs)',
   'hunt',
   'hint-order',
+  'floor-plan',
   'sculpture/[sculptureId]',
   'artist',
   'finale',

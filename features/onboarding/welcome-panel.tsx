@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import type { Language } from '@/domain/language';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
@@ -31,6 +32,7 @@ export function WelcomePanel({
   const insets = useSafeAreaInsets();
   const { sidePadding, isTablet } = useScreenLayout();
   const isLandscape = useIsLandscape();
+  const hasLargeText = useHasLargeText();
   const sidePanelWidth = useSidePanelWidth();
   const introduction = t('onboarding.introduction');
   useReadAloud([introduction]);
@@ -41,11 +43,29 @@ export function WelcomePanel({
     paddingTop: insets.top,
   };
 
+  // With large text the note scrolls, so that the button stays in view without crowding the text.
+  const privacyNote = (
+    <View style={styles.privacyNote}>
+      <Icon name="lock-closed" size={13} color="textSecondary" />
+      <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
+        {t('onboarding.privacyNote')}
+      </AppText>
+    </View>
+  );
+
   return (
-    <View style={[styles.panel, sidePadding, isLandscape ? landscapeStyle : styles.portraitPanel]}>
+    <View
+      style={[
+        styles.panel,
+        sidePadding,
+        { paddingBottom: insets.bottom + spacing.md },
+        isLandscape ? landscapeStyle : styles.portraitPanel,
+      ]}
+    >
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
       >
         <View>
           <AppText role="heading" variant="wordmarkLarge" align="center" maxFontSizeMultiplier={1}>
@@ -65,26 +85,23 @@ export function WelcomePanel({
           selectedVariant="outlined"
           onSelect={onSelectLanguage}
         />
-        <Button label={t('onboarding.start')} onPress={onStart} />
-        <View style={styles.privacyNote}>
-          <Icon name="lock-closed" size={13} color="textSecondary" />
-          <AppText variant="caption" color="textSecondary" style={styles.privacyText}>
-            {t('onboarding.privacyNote')}
-          </AppText>
-        </View>
+        {hasLargeText && privacyNote}
       </ScrollView>
+      <Button label={t('onboarding.start')} onPress={onStart} />
+      {!hasLargeText && privacyNote}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { backgroundColor: colorTokens.page },
+  panel: { justifyContent: 'center', gap: spacing.md, backgroundColor: colorTokens.page },
   portraitPanel: {
     flexShrink: 1,
     borderTopLeftRadius: radii.large,
     borderTopRightRadius: radii.large,
   },
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingTop: spacing.md },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingTop: spacing.md },
   introduction: { marginTop: -spacing.xs, marginBottom: spacing.xs },
   privacyNote: {
     flexDirection: 'row',

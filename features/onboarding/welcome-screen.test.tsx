@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp } from '@/tests/support/render-app';
+import { bundledContent } from '@/services/bundled-content';
+import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 
 test('preselects the device language', async () => {
   await renderApp('first_launch', { dependencies: { deviceLanguage: 'de' } });
@@ -34,3 +35,32 @@ test.each(['/hunt', '/workshop', '/gallery', '/settings'])(
     expect(screen.getByRole('button', { name: 'Let’s go' })).toBeOnTheScreen();
   },
 );
+
+test('names the museum', async () => {
+  const museum = { ...bundledContent.museum, nameEn: 'Town Museum' };
+
+  await renderApp('first_launch', { dependencies: { content: { ...bundledContent, museum } } });
+
+  expect(screen.getByText('Town Museum')).toBeOnTheScreen();
+});
+
+test.each([
+  [1, 1],
+  [null, 0],
+])('with the logo %s shows %i logos', async (logo, expectedCount) => {
+  const museum = { ...bundledContent.museum, logo };
+
+  await renderApp('first_launch', { dependencies: { content: { ...bundledContent, museum } } });
+
+  expect(screen.queryAllByTestId('museum-logo')).toHaveLength(expectedCount);
+});
+
+test('speaks the introduction in the selected language before confirmation', async () => {
+  const { speech } = await renderApp('first_launch');
+  fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Vorlesen' }));
+  await advanceTime(20_000);
+
+  expect(speech.spokenTexts[0]).toMatch(/^Heute/);
+});

@@ -22,7 +22,7 @@ export function WelcomeStage(): ReactElement {
   const localizeField = useLocalizeField();
   const { museum } = useContent();
   const insets = useSafeAreaInsets();
-  const { sidePadding } = useScreenLayout();
+  const { sidePadding, isTablet } = useScreenLayout();
   const isLandscape = useIsLandscape();
   const [logoAspectRatio, setLogoAspectRatio] = useState(1);
 
@@ -46,7 +46,7 @@ export function WelcomeStage(): ReactElement {
             style={[styles.logo, { width: LOGO_HEIGHT * logoAspectRatio }]}
           />
         )}
-        <AppText variant="captionStrong" style={styles.museumName}>
+        <AppText variant={isTablet ? 'headline' : 'captionStrong'} style={styles.museumName}>
           {localizeField(museum, 'name')}
         </AppText>
         <ReadAloudToggle variant="raised" />

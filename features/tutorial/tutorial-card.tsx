@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
-  wideTexts: { padding: spacing.xxl },
+  wideTexts: { paddingHorizontal: spacing.section, paddingVertical: spacing.xxl },
 });

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import LottieView from 'lottie-react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { tutorial } from '@/locales/en';
 import { setAppState } from '@/tests/support/device-events';
-import { pressButton, renderApp } from '@/tests/support/render-app';
+import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 
 function countPlayingAnimations() {
   return screen.UNSAFE_getAllByType(LottieView).filter(({ props }) => props.autoPlay).length;
@@ -12,7 +13,7 @@ function countPlayingAnimations() {
 afterEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
 
 test('shows the Build tutorial before the first Workshop visit', async () => {
-  await renderApp('in_progress', { buildTutorialDone: false });
+  await renderApp('in_progress', { buildTutorialDone: false, foundCount: 3 });
 
   await pressButton('Workshop');
 
@@ -67,4 +68,15 @@ test('plays no animation with reduced motion', async () => {
   await renderApp('in_progress', { url: '/tutorial/build' });
 
   expect(countPlayingAnimations()).toBe(0);
+});
+
+test('speaks only the current card', async () => {
+  const { title, text } = tutorial.cards.hint;
+  const { speech } = await renderApp('in_progress', { url: '/tutorial/search' });
+  await pressButton('Next');
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Read aloud' }));
+  await advanceTime(20_000);
+
+  expect(speech.spokenTexts.join(' ')).toBe(`${title} ${text}`);
 });

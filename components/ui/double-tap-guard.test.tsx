@@ -1,0 +1,83 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { DOUBLE_TAP_WINDOW_MS } from '@/constants/motion';
+import { tapElement } from '@/tests/support/touch';
+
+import { DoubleTapBlocker } from './double-tap-guard';
+import { Touchable } from './touchable';
+
+function renderControl({ isRepeatable = false } = {}) {
+  const onPress = jest.fn();
+  render(
+    <>
+      <Touchable label="Control" isRepeatable={isRepeatable} onPress={onPress} />
+      <DoubleTapBlocker />
+    </>,
+  );
+  return { onPress, control: screen.getByRole('button') };
+}
+
+function queryBlocker() {
+  return screen.queryByTestId('double-tap-blocker', { includeHiddenElements: true });
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => act(() => jest.runOnlyPendingTimers()));
+
+test.each([
+  [80, 1],
+  [450, 1],
+  [DOUBLE_TAP_WINDOW_MS, 2],
+])('counts two taps %i ms apart as %i', (intervalMs, expectedPressCount) => {
+  const { onPress, control } = renderControl();
+
+  tapElement(control);
+  act(() => jest.advanceTimersByTime(intervalMs));
+  tapElement(control);
+
+  expect(onPress).toHaveBeenCalledTimes(expectedPressCount);
+});
+
+test.each([
+  [25, 1],
+  [48, 2],
+])('counts two quick taps %i points apart as %i', (offset, expectedPressCount) => {
+  const { onPress, control } = renderControl();
+
+  tapElement(control, { pageX: 100, pageY: 100 });
+  tapElement(control, { pageX: 100 + offset, pageY: 100 });
+
+  expect(onPress).toHaveBeenCalledTimes(expectedPressCount);
+});
+
+test('takes a screen reader’s press straight after a tap', () => {
+  const { onPress, control } = renderControl();
+
+  tapElement(control);
+  fireEvent.press(control);
+
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('takes every tap on a repeatable control', () => {
+  const { onPress, control } = renderControl({ isRepeatable: true });
+
+  tapElement(control);
+  tapElement(control);
+
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('leaves a repeatable control uncovered', () => {
+  tapElement(renderControl({ isRepeatable: true }).control);
+
+  expect(queryBlocker()).toBeNull();
+});
+
+test('covers the tap on a repeatable control once that control is gone', () => {
+  tapElement(renderControl({ isRepeatable: true }).control);
+
+  screen.rerender(<DoubleTapBlocker />);
+
+  expect(queryBlocker()).not.toBeNull();
+});

@@ -12,14 +12,18 @@ const PAGE_COLOR = '#FAFAFA';
 const ICON_BACKGROUND_COLOR = '#1C1C1E';
 
 // The App Store requires a purpose string for each protected API that a binary references, called
-// or not, and Viro references the photo library.
+// or not, and Viro references the location, the microphone and the photo library.
 const PURPOSE_STRINGS = {
   de: {
     NSCameraUsageDescription: `${APP_NAME} erkennt mit der Kamera die Skulpturen und zeigt deine Figur im Raum. Kein Bild wird gespeichert oder gesendet.`,
+    NSLocationWhenInUseUsageDescription: `${APP_NAME} fragt nie nach deinem Standort.`,
+    NSMicrophoneUsageDescription: `${APP_NAME} nimmt nie Ton auf.`,
     NSPhotoLibraryUsageDescription: `${APP_NAME} greift nie auf deine Fotos zu.`,
   },
   en: {
     NSCameraUsageDescription: `${APP_NAME} uses the camera to recognise the sculptures and to show your figure in the room. No picture is saved or sent anywhere.`,
+    NSLocationWhenInUseUsageDescription: `${APP_NAME} never asks for your location.`,
+    NSMicrophoneUsageDescription: `${APP_NAME} never records sound.`,
     NSPhotoLibraryUsageDescription: `${APP_NAME} never accesses your photos.`,
   },
 };
@@ -30,7 +34,7 @@ const config: ExpoConfig = {
   scheme: 'findling',
   version,
   platforms: ['android', 'ios'],
-  orientation: 'portrait',
+  orientation: 'default',
   userInterfaceStyle: 'light',
   backgroundColor: PAGE_COLOR,
   icon: './assets/app-icon/icon.png',
@@ -61,7 +65,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
-    // Without this, an iPad ignores `orientation`.
+    // ViroKit's minimum.
+    deploymentTarget: '17.6',
+    // In Split View, iPadOS gives ARKit no camera.
     requireFullScreen: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { ...PURPOSE_STRINGS.en, disableMMKVBackup: true },
@@ -88,12 +94,16 @@ const config: ExpoConfig = {
       { image: './assets/app-icon/splash.png', imageWidth: 200, backgroundColor: PAGE_COLOR },
     ],
     ['expo-localization', { supportedLocales: Object.keys(PURPOSE_STRINGS), supportsRTL: false }],
+    ['expo-camera', { recordAudioAndroid: false, barcodeScannerEnabled: false }],
     [
-      'expo-camera',
-      { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+      'expo-build-properties',
+      {
+        // Viro has no x86 binaries, and the app would crash at launch on such a device.
+        android: { buildArchs: ['armeabi-v7a', 'arm64-v8a'] },
+        // Built with Xcode 27, an app without the scene lifecycle crashes at launch.
+        ios: { enableSceneSupport: true },
+      },
     ],
-    // Viro has no x86 binaries, and the app would crash at launch on such a device.
-    ['expo-build-properties', { android: { buildArchs: ['armeabi-v7a', 'arm64-v8a'] } }],
     './plugins/with-ios-backup-exclusion.ts',
     // Native edits run in reverse order of this list, so the corrections come before Viro.
     './plugins/with-viro-corrections.ts',

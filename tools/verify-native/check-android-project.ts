@@ -10,6 +10,7 @@ const { Manifest, Paths } = AndroidConfig;
 function checkAndroidManifest(androidManifest: AndroidConfig.Manifest.AndroidManifest): Check[] {
   const { manifest } = androidManifest;
   const application = Manifest.getMainApplicationOrThrow(androidManifest);
+  const activity = Manifest.getMainActivityOrThrow(androidManifest);
   const getPermissionNames = (mergeRule: 'remove' | undefined): string[] =>
     (manifest['uses-permission'] ?? [])
       .filter(({ $ }) => $['tools:node'] === mergeRule)
@@ -39,6 +40,16 @@ function checkAndroidManifest(androidManifest: AndroidConfig.Manifest.AndroidMan
         'WRITE_EXTERNAL_STORAGE',
         'com.oculus.permission.EYE_TRACKING',
       ],
+    },
+    {
+      description: 'does not lock the orientation',
+      actual: activity.$['android:screenOrientation'],
+      expected: 'unspecified',
+    },
+    {
+      description: 'keeps its activity through a rotation',
+      actual: activity.$['android:configChanges']?.match(/\b(orientation|screenSize)\b/g)?.sort(),
+      expected: ['orientation', 'screenSize'],
     },
     {
       description: 'allows no backup',

@@ -12,8 +12,7 @@ import { generateNativeProjects } from './generate-native-projects';
 const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
 // Printed and not enforced: a museum's own collection may be larger than the sample.
-const TARGET_BYTECODE_MB = 6.4;
-const TARGET_ASSETS_MB = 10.7;
+const TARGET_SIZE_MB = 16;
 
 function reportChecks(title: string, checks: Check[]): void {
   console.log(['', title, ...checks.map(formatCheck)].join('\n'));
@@ -22,8 +21,12 @@ function reportChecks(title: string, checks: Check[]): void {
   }
 }
 
-function reportSize(name: string, byteCount: number, targetMb: number): void {
-  console.log(`size  ${name}: ${(byteCount / 1e6).toFixed(2)} MB (target: at most ${targetMb} MB)`);
+function reportSize(bytecodeByteCount: number, assetByteCount: number): void {
+  const formatSize = (byteCount: number): string => `${(byteCount / 1e6).toFixed(2)} MB`;
+  console.log(
+    `size  ${formatSize(bytecodeByteCount)} bytecode + ${formatSize(assetByteCount)} assets = ` +
+      `${formatSize(bytecodeByteCount + assetByteCount)} (target: at most ${TARGET_SIZE_MB} MB)`,
+  );
 }
 
 async function verifyNativeProjects(): Promise<void> {
@@ -42,8 +45,7 @@ function verifyBundles(): void {
   console.log('\nExporting the production bundles to dist/…');
   for (const bundle of exportBundles(PROJECT_DIRECTORY, path.join(PROJECT_DIRECTORY, 'dist'))) {
     reportChecks(`The ${bundle.platform} bundle`, checkBundleModules(bundle.modulePaths));
-    reportSize('Hermes bytecode', bundle.bytecodeByteCount, TARGET_BYTECODE_MB);
-    reportSize('assets', bundle.assetByteCount, TARGET_ASSETS_MB);
+    reportSize(bundle.bytecodeByteCount, bundle.assetByteCount);
   }
 }
 

@@ -54,7 +54,6 @@ export function HintList({ contentStyle }: HintListProps): ReactElement {
   return (
     <Animated.ScrollView
       ref={scrollRef}
-      scrollEnabled={draggedRowId === null}
       onLayout={measureViewport}
       contentContainerStyle={contentStyle}
     >

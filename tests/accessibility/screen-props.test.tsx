@@ -17,6 +17,7 @@ const SCREENS: [name: string, scenario: string, url: string, buttonNames?: (stri
     ['Home', 'in_progress', '/'],
     ['Home with all found', 'all_found', '/'],
     ['Hint Order', 'in_progress', '/hint-order'],
+    ['floor plan', 'in_progress', '/floor-plan', [/^Room 6/]],
     ['Hunt', 'in_progress', '/hunt'],
     ['Hunt with the camera denied', 'camera_denied', '/hunt'],
     ['hint sheet', 'in_progress', '/hunt', [/Look for/]],

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TrackingWarningPill } from '@/components/camera-status-pill';
 import { ToastOutlet } from '@/components/ui/toast';
 import { sizes, spacing } from '@/constants/layout';
+import type { ArCamera } from '@/hooks/use-ar-camera';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
@@ -22,11 +23,10 @@ import { RegistrationProgress } from './panels/registration-progress';
 import { ScanPrompt } from './panels/scan-prompt';
 import { ScanResultCard } from './panels/scan-result-card';
 import type { Hunt } from './use-hunt';
-import type { HuntCamera } from './use-hunt-camera';
 
 interface HuntControlsProps {
   hunt: Hunt;
-  camera: HuntCamera;
+  camera: ArCamera;
 }
 
 /** Everything above the camera image. The panels stand below it in portrait, beside it in landscape. */

@@ -7,15 +7,15 @@ import { usePreferencesStore, useProgressStore } from '@/context/stores-context'
 import { findById, getById } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
 import { getMarkerOrder } from '@/domain/tracking/marker-order';
+import type { ArCamera } from '@/hooks/use-ar-camera';
 
 import { getMarkerObject } from './hunt-state';
 import { ObjectOverlay } from './overlay/object-overlay';
 import type { Hunt } from './use-hunt';
-import type { HuntCamera } from './use-hunt-camera';
 
 interface HuntSceneProps {
   hunt: Hunt;
-  camera: HuntCamera;
+  camera: ArCamera;
 }
 
 /** The camera image with the hidden object. A blurred photo stands in where it is not used. */

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { colorTokens } from '@/constants/colors';
 import { useContent } from '@/context/dependencies-context';
 import { getDisplayedSculptures } from '@/domain/content';
+import { useArCamera } from '@/hooks/use-ar-camera';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 
 import { DiscoveryFlow } from './discovery-flow';
@@ -15,7 +16,6 @@ import { HuntScene } from './hunt-scene';
 import { HintSheet } from './panels/hint-sheet';
 import { PlaqueCodeSheet } from './plaque-code/plaque-code-sheet';
 import { useHunt } from './use-hunt';
-import { useHuntCamera } from './use-hunt-camera';
 
 interface HuntScreenProps {
   /** Screens of other features, which open over the running AR session. */
@@ -26,7 +26,7 @@ export function HuntScreen({ embeddedScreens }: HuntScreenProps): ReactElement {
   const isFocused = useIsFocused();
   const content = useContent();
   const { nextObject } = useProgressSummary();
-  const camera = useHuntCamera();
+  const camera = useArCamera();
   const hunt = useHunt(camera.problem);
   const { state, openModal, closeModal } = hunt;
   const embeddedScreen =

@@ -9,8 +9,7 @@ import {
 import type { ProjectedSphere } from '@/domain/figure/projection';
 import type { ObjectStates } from '@/domain/progress';
 import type { ArState } from '@/domain/tracking/ar-state';
-
-export type CameraProblem = 'unsupported' | 'undetermined' | 'denied' | 'startFailure';
+import type { CameraProblem } from '@/hooks/use-ar-camera';
 
 export interface Discovery {
   type: 'discovery';

@@ -6,13 +6,13 @@ import { useDependencies } from '@/context/dependencies-context';
 import { useProgressStore } from '@/context/stores-context';
 import { findById, type Sculpture } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
+import type { CameraProblem } from '@/hooks/use-ar-camera';
 import { useArState } from '@/hooks/use-ar-state';
 import { useLocalizeField } from '@/locales/use-language';
 
 import {
   getHuntState,
   isObjectLockedAt,
-  type CameraProblem,
   type HuntModal,
   type HuntState,
   type Recognition,

@@ -5,12 +5,11 @@ import { ArStartFailureNotice } from '@/components/ar-start-failure-notice';
 import { CameraAccessNotice } from '@/components/camera-access-notice';
 import { NoticeCard } from '@/components/notice-card';
 import { Button } from '@/components/ui/button';
-import type { CameraProblem } from '@/features/hunt/hunt-state';
-import type { HuntCamera } from '@/features/hunt/use-hunt-camera';
+import type { ArCamera, CameraProblem } from '@/hooks/use-ar-camera';
 
 interface CameraProblemNoticeProps {
   problem: CameraProblem;
-  camera: HuntCamera;
+  camera: ArCamera;
   onOpenKeypad: () => void;
 }
 

@@ -5,9 +5,9 @@ import { useArSupport } from '@/hooks/use-ar-support';
 import { useCameraAccess } from '@/hooks/use-camera-access';
 import { useIsScreenInForeground } from '@/hooks/use-is-screen-visible';
 
-import type { CameraProblem } from './hunt-state';
+export type CameraProblem = 'unsupported' | 'undetermined' | 'denied' | 'startFailure';
 
-export interface HuntCamera {
+export interface ArCamera {
   /** The React key of the AR view, or null while that view must not be mounted. */
   viewKey: number | null;
   isRunning: boolean;
@@ -17,7 +17,7 @@ export interface HuntCamera {
   restartView: () => void;
 }
 
-export function useHuntCamera(): HuntCamera {
+export function useArCamera(): ArCamera {
   const isInForeground = useIsScreenInForeground();
   const arSupport = useArSupport();
   const { status: accessStatus, requestAccess, openSettings } = useCameraAccess();

@@ -7,6 +7,7 @@ import { MAX_MARKER_COUNT, needsMarker } from '../source/sheet-rules';
 import { checkFiles, findOversizedImages } from './check-files';
 import { checkMarkers, type MarkerCheckResult } from './check-markers';
 import { checkPlaqueTexts } from './check-plaque-texts';
+import { checkSharedPhotos } from './check-shared-photos';
 
 export interface CheckResult extends MarkerCheckResult {
   source: ContentSource<PlaqueSculpture>;
@@ -47,6 +48,7 @@ export async function checkContent(
       ...sheetProblems,
       ...files.problems,
       ...plaques.problems,
+      ...(await checkSharedPhotos(plaques.displayedPlaques, context.cache)),
       ...checkPlaqueTexts(checkedSource),
       ...markerResult.problems,
     ]),

@@ -70,7 +70,7 @@ async function readSculptureSheet(path: string): Promise<Table> {
 
 function formatSummary(
   path: string,
-  { file, works, hiddenRowCount }: Catalogue,
+  { file, works, hiddenRowCount, filteredRowCount }: Catalogue,
   { addedIds, changedCells, keptCells }: MergeResult,
   { dryRun }: ImportOptions,
 ): string {
@@ -82,6 +82,7 @@ function formatSummary(
     `${dryRun ? 'Would import' : 'Imported'} ${formatCount(works.length, 'sculpture')} into ${path}: ${addedIds.length} new, ${changedCount} changed, ${unchangedCount} unchanged.`,
     hiddenRowCount > 0 &&
       `Left out ${formatCount(hiddenRowCount, 'hidden row')} of ${file}. To import hidden rows, show them and save the file.`,
+    filteredRowCount > 0 && `The filter left out ${formatCount(filteredRowCount, 'row')}.`,
     addedIds.length > 0 && `New: ${formatList(addedIds, 'conjunction')}.`,
     filledCount > 0 && `Filled in ${formatCount(filledCount, 'empty cell')}.`,
     ...replacedCells.map(

@@ -50,6 +50,8 @@ export interface Catalogue {
   file: string;
   works: CatalogueWork[];
   hiddenRowCount: number;
+  /** The visible rows that the filters left out. */
+  filteredRowCount: number;
 }
 
 /** Reads a collection database's export. A work that is listed twice identically counts once. */
@@ -69,7 +71,8 @@ export async function readCatalogue(path: string, options: CatalogueOptions): Pr
   const visibleRecords = table.records.filter(
     ({ rowNumber }) => !table.hiddenRowIndexes.has(rowNumber - 1),
   );
-  const records = filterRecords({ ...table, records: visibleRecords }, filters);
+  const records =
+    visibleRecords.length > 0 ? filterRecords({ ...table, records: visibleRecords }, filters) : [];
   const works = records.map(({ rowNumber, cells }) => {
     const getCell = (column?: string): string => (column ? cells[column] : '');
     return {
@@ -95,7 +98,12 @@ export async function readCatalogue(path: string, options: CatalogueOptions): Pr
     ...findCorruptCells({ ...table, records }, dateColumn ? [dateColumn] : []),
     ...checkWorks(works, file, idColumn),
   ]);
-  return { file, works: uniqueWorks, hiddenRowCount: table.records.length - visibleRecords.length };
+  return {
+    file,
+    works: uniqueWorks,
+    hiddenRowCount: table.records.length - visibleRecords.length,
+    filteredRowCount: visibleRecords.length - records.length,
+  };
 }
 
 function assertWorkCount(file: string, workCount: number): void {
@@ -112,8 +120,13 @@ function getFileName(reference: string): string {
   return url ? unescape(posix.basename(url.pathname)) : win32.basename(reference);
 }
 
+/** Ignores what varies between hand-typed cells: letter case, spacing and closing punctuation. */
 function normalizeValue(text: string): string {
-  return text.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
+  return text
+    .normalize('NFKC')
+    .replace(/\s+/g, ' ')
+    .replace(/^ |[ .,;]+$/g, '')
+    .toLowerCase();
 }
 
 function filterRecords({ file, records }: Table, filters: CatalogueFilter[]): TableRecord[] {

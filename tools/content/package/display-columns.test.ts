@@ -213,7 +213,7 @@ test.each<[keyof Sheets, SheetRow, string, string]>([
 test.each<[SheetRow, string]>([
   [
     { key: 'logo', text_de: 'logo.png', text_en: 'photo.jpg' },
-    'Both languages show the same picture.',
+    'This is the same in both languages.',
   ],
   [{ key: 'artist_photo', text_de: 'photo.jpg' }, 'There is no row with the key "artist_name".'],
 ])('reports the museum row %j', async (row, message) => {

@@ -1,6 +1,8 @@
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import sharp from 'sharp';
+
 import { getById } from '@/domain/content';
 
 import { buildSheets, createPicture, type SheetRow } from '../testing/synthetic-source';
@@ -55,6 +57,20 @@ describe('before a plaque is printed', () => {
     collection.sheets.sculptures[0].marker = '';
 
     expect(await getCheckOutput()).toContain('The marker of "S1" in row 2 shows the same photo');
+  });
+
+  test('a smaller copy of a photo on a second marker is refused', async () => {
+    const photo = await createPicture('owl', 900);
+    writeTestFile('photos/owl.jpg', photo, collection.sourceDirectory);
+    writeTestFile(
+      'photos/copy.png',
+      await sharp(photo).resize(600).png().toBuffer(),
+      collection.sourceDirectory,
+    );
+    row.photo = 'owl.jpg';
+    Object.assign(collection.sheets.sculptures[0], { marker: '', photo: 'copy.png' });
+
+    expect(await getCheckOutput()).toContain('shows the same photo');
   });
 
   test('a PDF that cannot be saved does not count as printed', async () => {

@@ -79,16 +79,12 @@ export async function resolvePlaques(
       ids,
     },
     savedRegistry,
-    problems: [
-      ...problems,
-      ...plaques.flatMap(({ marker }) => marker.problem ?? []),
-      ...findSharedPhotos(displayedPlaques),
-    ],
+    problems: [...problems, ...plaques.flatMap(({ marker }) => marker.problem ?? [])],
     notices: [...notices, ...describeOutdatedPhotos(displayedPlaques, cache)],
   };
 }
 
-function hasOutdatedPhoto(
+export function hasOutdatedPhoto(
   { sculpture, marker }: Pick<ResolvedPlaque, 'sculpture' | 'marker'>,
   cache: BuildCache,
 ): boolean {
@@ -131,25 +127,6 @@ function updateRecord(
     markerFile === record.markerFile ? state : { markerHash: null, widthCm: null };
   const built = { markerHash, widthCm };
   return { ...record, markerFile, photoHash, built, printed: { ...state, ...built } };
-}
-
-/** Phones confuse markers that share a photo. Those that are both printed are left alone. */
-function findSharedPhotos(plaques: ResolvedPlaque[]): Problem[] {
-  const generatedPlaques = plaques
-    .filter(({ sculpture, marker }) => sculpture.markerOrigin === 'generated' && marker.path)
-    .sort((first, second) => Number(second.marker.isPrinted) - Number(first.marker.isPrinted));
-  return generatedPlaques.flatMap(({ sculpture, marker }) => {
-    const other = generatedPlaques.find((plaque) => plaque.marker.photoHash === marker.photoHash);
-    if (marker.isPrinted || !other || other.sculpture.id === sculpture.id) {
-      return [];
-    }
-    return {
-      ...sculpture.location,
-      column: 'photo',
-      message: `The marker of "${other.sculpture.id}" in row ${other.sculpture.location.row} shows the same photo, and a phone could mistake one for the other.`,
-      remedy: 'Use each photo on one marker only. Until you have another, enter "none" in marker.',
-    };
-  });
 }
 
 function describeOutdatedPhotos(plaques: ResolvedPlaque[], cache: BuildCache): string[] {

@@ -13,12 +13,11 @@ export interface CaptionMuseum extends Localized<'name'> {
 const DEFAULT_APP_NAME = 'Findling';
 const CODE_SIZE = { width: 42 * POINTS_PER_MM, height: 19 * POINTS_PER_MM };
 const COLUMN_GAP = 6 * POINTS_PER_MM;
-const TITLE_ROW_HEIGHT = 42 * POINTS_PER_MM;
-const TITLE_MARGIN = 5 * POINTS_PER_MM;
-const CREDIT_BOX = { top: 0.5 * POINTS_PER_MM, height: 4 * POINTS_PER_MM };
-const FOOTER_HEIGHT = 18 * POINTS_PER_MM;
-const FOOTER_MARGIN = 3 * POINTS_PER_MM;
-const MUSEUM_COLUMN_RATIO = 0.34;
+const CREDIT_HEIGHT = 7 * POINTS_PER_MM;
+const TITLE_HEIGHT = 33 * POINTS_PER_MM;
+const DIVIDER_GAP = 3 * POINTS_PER_MM;
+const FOOTER_HEIGHT = 13 * POINTS_PER_MM;
+const MUSEUM_COLUMN_RATIO = 0.38;
 
 function drawCode(document: PdfDocument, plaqueCode: string, box: Box): void {
   document
@@ -49,7 +48,7 @@ export function drawCaption(
         align: 'right',
       },
     ],
-    { x, y: y + CREDIT_BOX.top, width, height: CREDIT_BOX.height },
+    { x, y, width, height: CREDIT_HEIGHT },
   );
   const [title, translatedTitle = ''] = getBilingualTexts(plaque, 'title');
   const date = getBilingualTexts(plaque, 'date').join(' · ');
@@ -62,21 +61,21 @@ export function drawCaption(
     ],
     {
       x,
-      y: y + TITLE_MARGIN,
+      y: y + CREDIT_HEIGHT,
       width: width - CODE_SIZE.width - COLUMN_GAP,
-      height: TITLE_ROW_HEIGHT - 2 * TITLE_MARGIN,
+      height: TITLE_HEIGHT,
     },
   );
   drawCode(document, plaque.plaqueCode, {
     ...CODE_SIZE,
     x: x + width - CODE_SIZE.width,
-    y: y + (TITLE_ROW_HEIGHT - CODE_SIZE.height) / 2,
+    y: y + CREDIT_HEIGHT + (TITLE_HEIGHT - CODE_SIZE.height) / 2,
   });
 
-  const footerTop = y + TITLE_ROW_HEIGHT;
-  const footerRow = { y: footerTop + FOOTER_MARGIN, height: FOOTER_HEIGHT - 2 * FOOTER_MARGIN };
+  const dividerY = y + CREDIT_HEIGHT + TITLE_HEIGHT + DIVIDER_GAP;
+  const footerRow = { y: dividerY + DIVIDER_GAP, height: FOOTER_HEIGHT };
   const museumWidth = width * MUSEUM_COLUMN_RATIO;
-  drawDivider(document, x, footerTop, width);
+  drawDivider(document, x, dividerY, width);
   drawMuseum(document, museum, { ...footerRow, x, width: museumWidth });
   drawInstruction(document, plaque, museum.appName || DEFAULT_APP_NAME, {
     ...footerRow,

@@ -102,6 +102,17 @@ test('prints two titles of 115 characters in full on the narrowest plaque', asyn
   expect(texts).toEqual(expect.arrayContaining([titleDe, titleEn]));
 });
 
+test('prints a long credit and museum name in full on the narrowest plaque', async () => {
+  const photoCredit = '© Artists Rights Society, New York; '.repeat(6).slice(0, 200);
+  const job = buildJob({ photoCredit, marker: await buildMarker(400, 400, 8) });
+  const nameDe = 'Städtisches Museum für Bildhauerei Neustadt';
+  const nameEn = 'Neustadt Municipal Museum of Sculpture';
+
+  const texts = await getDrawnTexts({ ...job, museum: { ...job.museum, nameDe, nameEn } });
+
+  expect(texts).toEqual(expect.arrayContaining([photoCredit, nameDe, nameEn]));
+});
+
 test('does not ask visitors to scan a plaque that has only a code', async () => {
   expect((await getDrawnTexts(buildJob({}))).join()).not.toMatch(/scan/i);
 });

@@ -43,7 +43,7 @@ test.each([
   expect(getWrittenCell(text)).toBe(`${text}\t`);
 });
 
-test.each(['1950', 'Owl', "'Owl'"])('writes %s as is', (text) => {
+test.each(['1950', 'Owl', 'fact_1_de', "'Owl'"])('writes %s as is', (text) => {
   expect(getWrittenCell(text)).toBe(text);
 });
 

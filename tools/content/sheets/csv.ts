@@ -5,16 +5,16 @@ const FORMULA_PATTERN = /^['\s]*[=+\-@]/;
 
 // Whether a spreadsheet program converts a text depends on the program and its region: "94.121",
 // "3-12", "Mai 50", "5 %". So every text with a digit or a truth value counts as convertible,
-// except a whole number that any program saves unchanged.
+// except a name with an underscore and a whole number that any program saves unchanged.
 const CONVERTIBLE_PATTERN = /\d|^(true|false|wahr|falsch)$/i;
-const STABLE_NUMBER_PATTERN = /^[1-9]\d{0,8}$/;
+const STABLE_PATTERN = /_|^[1-9]\d{0,8}$/;
 
 /** An apostrophe disarms a formula. A trailing tab, which reading trims, keeps a number as text. */
 function escapeCell(text: string): string {
   if (FORMULA_PATTERN.test(text)) {
     return `'${text}`;
   }
-  const isConvertible = CONVERTIBLE_PATTERN.test(text) && !STABLE_NUMBER_PATTERN.test(text);
+  const isConvertible = CONVERTIBLE_PATTERN.test(text) && !STABLE_PATTERN.test(text);
   return isConvertible && !text.endsWith('\t') ? `${text}\t` : text;
 }
 

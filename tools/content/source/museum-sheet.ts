@@ -19,7 +19,7 @@ export const MUSEUM_KEYS = [
 
 // Both stores allow 30 characters for an app's name.
 const MAX_LENGTHS_BY_KEY: Partial<Record<MuseumKey, number>> = {
-  name: 150,
+  name: 100,
   artist_name: 100,
   app_name: 30,
 };

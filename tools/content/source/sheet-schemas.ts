@@ -34,7 +34,7 @@ const MAX_TEXT_LENGTHS: Partial<Record<string, number>> = {
   room: 60,
   material: 200,
   dimensions: 300,
-  photo_credit: 300,
+  photo_credit: 200,
   alt_text: 600,
   fact: 1000,
   name: 60,

@@ -22,6 +22,9 @@ import {
 } from './plaque-registry';
 import { resolveMarker, type ResolvedMarker } from './resolve-marker';
 
+const VERSION_1_NOTICE =
+  'The earlier version did not record what your plaques show, so they count as printed with the texts, markers and widths of today. If you have changed one since, use "print" with --id.';
+
 export interface ResolvedPlaque {
   sculpture: PlaqueSculpture;
   marker: ResolvedMarker;
@@ -70,6 +73,9 @@ export async function resolvePlaques(
   const updatedRecords = new Map(
     displayedPlaques.map(({ record }) => [record.sculptureId, record]),
   );
+  const hasVersion1Plaque = records.some(
+    ({ sculptureId, printed }) => printed === 'unknown' && updatedRecords.has(sculptureId),
+  );
 
   return {
     sculptures: plaques.map(({ sculpture }) => sculpture),
@@ -80,7 +86,11 @@ export async function resolvePlaques(
     },
     savedRegistry,
     problems: [...problems, ...plaques.flatMap(({ marker }) => marker.problem ?? [])],
-    notices: [...notices, ...describeOutdatedPhotos(displayedPlaques, cache)],
+    notices: [
+      ...notices,
+      ...(hasVersion1Plaque ? [VERSION_1_NOTICE] : []),
+      ...describeOutdatedPhotos(displayedPlaques, cache),
+    ],
   };
 }
 

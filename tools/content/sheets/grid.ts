@@ -2,7 +2,7 @@ import { formatCount, LimitError } from '../problem';
 
 // Together with the limits on file size, these bound the memory that a file can take.
 const MAX_GRID_ROW_COUNT = 1_100_000;
-const MAX_GRID_CELL_COUNT = 10_000_000;
+export const MAX_GRID_CELL_COUNT = 10_000_000;
 
 export const SAVE_AS_REMEDY =
   'Open it in your spreadsheet program and save it as "CSV UTF-8" (.csv) or as an Excel workbook (.xlsx) without a password.';

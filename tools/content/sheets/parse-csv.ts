@@ -3,7 +3,7 @@ import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
 import { ContentError } from '../problem';
-import { assertGridSize, SAVE_AS_REMEDY, type Grid } from './grid';
+import { assertGridSize, MAX_GRID_CELL_COUNT, SAVE_AS_REMEDY, type Grid } from './grid';
 import { compareHeaderMatches, findHeader, HEADER_SEARCH_ROW_COUNT } from './header';
 
 // With more candidates, such as Mac Roman, the detector misreads short Windows-1252 files.
@@ -64,14 +64,13 @@ export function parseCsv(file: string, bytes: Buffer, columns: readonly string[]
   };
 }
 
+/** Stops counting above the limit, so that an oversized file is refused quickly. */
 function countOccurrences(text: string, character: string): number {
   let count = 0;
-  for (
-    let index = text.indexOf(character);
-    index >= 0;
-    index = text.indexOf(character, index + 1)
-  ) {
+  let index = text.indexOf(character);
+  while (index >= 0 && count <= MAX_GRID_CELL_COUNT) {
     count += 1;
+    index = text.indexOf(character, index + 1);
   }
   return count;
 }

@@ -88,12 +88,12 @@ test('keeps the hidden rows of a sheet', async () => {
   expect((await readTable(path, { columns: ['id'] })).records).toHaveLength(2);
 });
 
-test('refuses a workbook above 25 MB unpacked', async () => {
-  const archive = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(25_000_001) }, { level: 1 });
+test('refuses a workbook above 15 MB unpacked', async () => {
+  const archive = zipSync({ 'xl/sharedStrings.xml': new Uint8Array(15_000_001) }, { level: 1 });
 
   await expect(
     readTable(writeTestFile('works.xlsx', Buffer.from(archive)), SCHEMA),
-  ).rejects.toThrow('The limit is 25 MB unpacked');
+  ).rejects.toThrow('The limit is 15 MB unpacked');
 });
 
 test.each([

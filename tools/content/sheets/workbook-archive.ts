@@ -5,18 +5,20 @@ import { strFromU8, unzipSync, type Unzipped } from 'fflate';
 
 import { LimitError } from '../problem';
 
-// An .xlsx file is a zip archive of XML parts. Parsing takes about 40 times their size in memory.
-const MAX_UNPACKED_MEGABYTES = 25;
+// An .xlsx file is a zip archive of XML parts. Parsing takes about 70 times their size in memory.
+const MAX_XML_MEGABYTES = 15;
+const MEDIA_PATH_PREFIX = 'xl/media/';
 const COLUMN_LETTER_COUNT = 26;
 
 /** Stops at the limit by the sizes that the archive states, before it unpacks that part. */
 export function unzipWorkbook(file: string, bytes: Buffer): Unzipped {
   let byteCount = 0;
   return unzipSync(bytes, {
-    filter: ({ originalSize }) => {
-      byteCount += originalSize;
-      if (byteCount > MAX_UNPACKED_MEGABYTES * 1e6) {
-        const message = `The workbook is too large. The limit is ${MAX_UNPACKED_MEGABYTES} MB unpacked, or about 400,000 cells.`;
+    filter: ({ name, size, originalSize }) => {
+      // Pictures are stored nearly as they are, and the limit on the file's size covers them.
+      byteCount += name.startsWith(MEDIA_PATH_PREFIX) ? originalSize - size : originalSize;
+      if (byteCount > MAX_XML_MEGABYTES * 1e6) {
+        const message = `The workbook is too large. The limit is ${MAX_XML_MEGABYTES} MB unpacked, or about 250,000 cells.`;
         const remedy = 'Save the tab with the list as "CSV UTF-8" (.csv), which may be larger.';
         throw new LimitError([{ file, message, remedy }]);
       }

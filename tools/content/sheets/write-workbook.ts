@@ -1,6 +1,6 @@
 import { XMLSerializer, type Document, type Element } from '@xmldom/xmldom';
 import { strToU8, zipSync } from 'fflate';
-import writeExcelFile from 'write-excel-file/universal';
+import writeExcelFile, { type CellObject } from 'write-excel-file/universal';
 import { escapeXString, getCellAddress } from 'write-excel-file/utility';
 
 import { ContentError } from '../problem';
@@ -22,7 +22,7 @@ const SPARE_COLUMN_COUNT = 20;
 /** A workbook in which every column is formatted as text, so that Excel converts nothing. */
 export async function createWorkbook(name: string, [header, ...rows]: string[][]): Promise<Buffer> {
   const headerStyle = { fontWeight: 'bold', backgroundColor: '#EEEEEE' } as const;
-  const createCell = (value: string) => ({ value, type: String, format: TEXT_FORMAT });
+  const createCell = (value: string): CellObject => ({ value, type: String, format: TEXT_FORMAT });
   const blob = await writeExcelFile(
     [
       header.map((value) => ({ ...createCell(value), ...headerStyle })),

@@ -22,13 +22,12 @@ export function CameraAccessNotice({
   children,
 }: CameraAccessNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const message = t(`hunt.cameraAccess.${purpose}.message`);
 
   return (
     <NoticeCard
       icon="camera"
       title={t(`hunt.cameraAccess.${purpose}.title`)}
-      message={isDenied ? `${t('hunt.cameraAccess.denied')} ${message}` : message}
+      message={t(isDenied ? 'hunt.cameraAccess.denied' : `hunt.cameraAccess.${purpose}.message`)}
     >
       {isDenied ? (
         <Button label={t('common.openSettings')} onPress={onOpenSettings} />

@@ -68,6 +68,7 @@ defineScreenshots('hunt find', async ({ page, language, t, captureScreen }) => {
 
 defineScreenshots('hunt nothing to find', async ({ page, t, captureScreen }) => {
   await openApp(page, 'in_progress', { url: '/hunt' });
+  await controlFakeCamera(page, 'Walk away');
   await tapButton(page, t('hunt.plaqueCode.open'));
   await tapDigits(page, getHuntTarget(0).sculpture.plaqueCode);
   await captureScreen('hunt-already-found');

@@ -45,7 +45,7 @@ export function HuntControls({ hunt, camera }: HuntControlsProps): ReactElement 
 
   return (
     <View style={[styles.controls, sidePadding, padding]}>
-      <HuntHeader onOpenKeypad={hasNotice ? undefined : openKeypad} />
+      <HuntHeader onOpenKeypad={openKeypad} />
       <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
         <View style={styles.cameraPane}>
           {hasNotice && (

@@ -4,15 +4,15 @@ export const hunt: typeof english = {
   cameraAccess: {
     hunt: {
       title: 'Die Suche braucht deine Kamera',
-      message:
-        'Findling erkennt mit der Kamera die Skulpturen. Kein Bild wird gespeichert oder verschickt.',
+      message: 'Findling erkennt damit die Skulpturen. Kein Bild wird gespeichert oder verschickt.',
     },
     workshop: {
       title: 'AR braucht deine Kamera',
       message:
-        'Findling stellt mit der Kamera deine Figur in den Raum. Kein Bild wird gespeichert oder verschickt.',
+        'Findling stellt damit deine Figur in den Raum. Kein Bild wird gespeichert oder verschickt.',
     },
-    denied: 'Der Zugriff auf die Kamera ist aus. Schalte ihn in den Einstellungen ein.',
+    denied:
+      'Der Kamerazugriff ist aus. Schalte ihn in den Einstellungen ein. Kein Bild wird gespeichert.',
     request: 'Kamera einschalten',
   },
   unsupported: {
@@ -50,6 +50,7 @@ export const hunt: typeof english = {
   keepSearching: 'Weitersuchen',
   plaqueCode: {
     open: 'Nummer vom Schild eingeben',
+    openFromNotice: 'Nummer eingeben',
     title: 'Nummer',
     instruction: 'Gib die vier Ziffern vom Schild ein.',
     enteredDigits: 'Bisher eingegeben: {{digits}}',

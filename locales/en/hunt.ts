@@ -3,14 +3,14 @@ export const hunt = {
     hunt: {
       title: 'The hunt needs your camera',
       message:
-        'Findling uses the camera to recognise the sculptures. No picture is saved or sent anywhere.',
+        'Findling uses it to recognise the sculptures. No picture is saved or sent anywhere.',
     },
     workshop: {
       title: 'AR needs your camera',
       message:
-        'Findling uses the camera to stand your figure in the room. No picture is saved or sent anywhere.',
+        'Findling uses it to stand your figure in the room. No picture is saved or sent anywhere.',
     },
-    denied: 'Camera access is off. Turn it on in the settings.',
+    denied: 'Camera access is off. Turn it on in the settings. No picture is saved.',
     request: 'Turn on the camera',
   },
   unsupported: {
@@ -47,6 +47,7 @@ export const hunt = {
   keepSearching: 'Keep searching',
   plaqueCode: {
     open: 'Type the plaque’s number',
+    openFromNotice: 'Type a plaque’s number',
     title: 'Plaque number',
     instruction: 'Type the four digits on the sculpture’s plaque.',
     enteredDigits: 'Typed so far: {{digits}}',

@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { PHONE_PROFILES } from '@/dev/ar/simulated-phone';
 
@@ -11,6 +12,8 @@ const SCAN_STEP_MS = 250;
 const SCAN_TIMEOUT_MS = 60_000;
 
 export async function openHunt(...[scenarioName, options]: Parameters<typeof renderApp>) {
+  // Jest's default is 200% text, at which Hunt shows the riddle only in its sheet.
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   const app = await renderApp(scenarioName, { url: '/hunt', ...options });
 
   /** Holds the camera on a sculpture's marker until it is registered, detected and stable. */

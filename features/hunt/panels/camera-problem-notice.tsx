@@ -23,7 +23,7 @@ export function CameraProblemNotice({
   const keypadButton = (
     <Button
       variant={problem === 'unsupported' ? 'primary' : 'secondary'}
-      label={t('hunt.plaqueCode.open')}
+      label={t('hunt.plaqueCode.openFromNotice')}
       onPress={onOpenKeypad}
     />
   );

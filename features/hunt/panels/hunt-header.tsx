@@ -9,8 +9,7 @@ import { sizes, spacing } from '@/constants/layout';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 
 interface HuntHeaderProps {
-  /** Omitted while a notice offers the same action. */
-  onOpenKeypad?: () => void;
+  onOpenKeypad: () => void;
 }
 
 export function HuntHeader({ onOpenKeypad }: HuntHeaderProps): ReactElement {
@@ -27,16 +26,12 @@ export function HuntHeader({ onOpenKeypad }: HuntHeaderProps): ReactElement {
         label={t('common.foundCount', { foundCount })}
         style={styles.count}
       />
-      <View style={styles.keypadSlot}>
-        {onOpenKeypad && (
-          <IconButton
-            variant="overlay"
-            icon="keypad"
-            label={t('hunt.plaqueCode.open')}
-            onPress={onOpenKeypad}
-          />
-        )}
-      </View>
+      <IconButton
+        variant="overlay"
+        icon="keypad"
+        label={t('hunt.plaqueCode.open')}
+        onPress={onOpenKeypad}
+      />
     </View>
   );
 }
@@ -50,5 +45,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   count: { flexShrink: 1, minHeight: sizes.smallButton },
-  keypadSlot: { width: sizes.touchTarget },
 });

@@ -26,6 +26,14 @@ test('a button that opens a sheet does not dismiss it', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Delete' })).toBeInViewport();
 });
 
+test('Build here adds no part', async ({ page }) => {
+  await openApp(page, 'all_collected', { url: '/workshop' });
+
+  await doubleTap(page.getByRole('button', { name: 'Build here' }), 300);
+
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
 test('Make next makes its own object next', async ({ page }) => {
   await openApp(page, 'nothing_found', { url: '/hint-order' });
 

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { DOUBLE_TAP_WINDOW_MS } from '@/constants/motion';
 import { tapElement } from '@/tests/support/touch';
 
-import { DoubleTapBlocker } from './double-tap-guard';
+import { DoubleTapBlocker, registerTap } from './double-tap-guard';
 import { Touchable } from './touchable';
 
 function renderControl({ isRepeatable = false } = {}) {
@@ -66,6 +66,15 @@ test('takes every tap on a repeatable control', () => {
   tapElement(control);
 
   expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('ignores a tap on a control that a gesture’s tap has revealed', () => {
+  const { onPress, control } = renderControl({ isRepeatable: true });
+
+  act(() => registerTap({ x: 100, y: 100 }, 'controls'));
+  tapElement(control, { pageX: 100, pageY: 100 });
+
+  expect(onPress).not.toHaveBeenCalled();
 });
 
 test('leaves a repeatable control uncovered', () => {

@@ -13,16 +13,19 @@ interface TapPoint {
   y: number;
 }
 
+/** What a second tap cannot reach. `controls` leaves gesture handlers free for a drag. */
+type BlockScope = 'none' | 'controls' | 'all';
+
 interface RecentTap {
   point: TapPoint;
-  isBlocking: boolean;
+  blockScope: BlockScope;
 }
 
 const recentTapStore = createStore<RecentTap | null>(() => null);
 
-/** Blocks touches around `point` for `DOUBLE_TAP_WINDOW_MS`, unless `isBlocking` is false. */
-export function registerTap(point: TapPoint, isBlocking = true): void {
-  recentTapStore.setState({ point, isBlocking }, true);
+/** Blocks `blockScope` around `point` for `DOUBLE_TAP_WINDOW_MS`. */
+export function registerTap(point: TapPoint, blockScope: BlockScope): void {
+  recentTapStore.setState({ point, blockScope }, true);
   setTimeout(() => {
     if (recentTapStore.getState()?.point === point) {
       recentTapStore.setState(null, true);
@@ -34,7 +37,7 @@ function isPointBlocked({ x, y }: TapPoint): boolean {
   const tap = recentTapStore.getState();
   return (
     tap !== null &&
-    tap.isBlocking &&
+    tap.blockScope !== 'none' &&
     Math.max(Math.abs(x - tap.point.x), Math.abs(y - tap.point.y)) < MAX_TAP_OFFSET
   );
 }
@@ -54,7 +57,7 @@ export function useGuardedPress(
     () => () => {
       const tap = recentTapStore.getState();
       if (tap?.point === lastTapPoint.current) {
-        recentTapStore.setState({ ...tap, isBlocking: true }, true);
+        recentTapStore.setState({ ...tap, blockScope: 'all' }, true);
       }
     },
     [],
@@ -77,7 +80,7 @@ export function useGuardedPress(
     }
     if (touch) {
       lastTapPoint.current = touch.point;
-      registerTap(touch.point, !isRepeatable);
+      registerTap(touch.point, isRepeatable ? 'none' : 'all');
     }
     onPress?.(event);
   }
@@ -91,7 +94,7 @@ export function useGuardedPress(
  */
 export function DoubleTapBlocker(): ReactElement | null {
   const tap = useStore(recentTapStore);
-  if (!tap?.isBlocking) {
+  if (tap?.blockScope !== 'all') {
     return null;
   }
 

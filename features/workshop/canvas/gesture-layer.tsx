@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 
+import { registerTap } from '@/components/ui/double-tap-guard';
 import type { ScreenPoint } from '@/domain/figure/projection';
 import type { Editor } from '@/features/workshop/editor/create-editor';
 import type { GestureSession } from '@/features/workshop/editor/editor-core';
@@ -42,7 +43,11 @@ function createCanvasGesture(editor: Editor): ComposedGesture {
     .runOnJS(true)
     .maxDistance(PAN_ACTIVATION_DISTANCE)
     .maxDuration(MAX_TAP_DURATION_MS)
-    .onStart(({ x, y }) => editor.selectPartAt({ x, y }));
+    .onStart(({ x, y, absoluteX, absoluteY }) => {
+      // A selection reveals controls, possibly under the finger.
+      registerTap({ x: absoluteX, y: absoluteY }, 'controls');
+      editor.selectPartAt({ x, y });
+    });
 
   const pan = Gesture.Pan()
     .withTestId('workshop-pan')

@@ -11,17 +11,8 @@ export const sizes = {
   tile: 60,
   navigationBar: 62,
   navigationDisc: 52,
-  /** Limits a sheet, a notice or a toast. Screens use the whole width. */
+  /** Limits a sheet or a notice. Screens use the whole width. */
   maxDialogWidth: 720,
-  /** Limits a content column on tablets. */
-  maxContentWidth: 600,
-} as const;
-
-/** Centres a full-width column and limits it to `sizes.maxContentWidth`. */
-export const contentColumn = {
-  width: '100%',
-  maxWidth: sizes.maxContentWidth,
-  alignSelf: 'center',
 } as const;
 
 /** The sphere that stands in for an object that the content package no longer holds. */

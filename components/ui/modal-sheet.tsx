@@ -10,7 +10,6 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { colorTokens, shadows } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { sheetSpring } from '@/constants/motion';
-import { useSidePanelWidth } from '@/hooks/use-side-panel-width';
 
 import { useGuardedPress } from './double-tap-guard';
 import { ModalLayer } from './modal-layer';
@@ -22,13 +21,6 @@ const OPEN_CHECK_INTERVAL_MS = 500;
 interface ModalSheetProps {
   /** Called on Android's back button, VoiceOver's escape gesture, a swipe and a backdrop tap. */
   onClose: () => void;
-  /**
-   * Where the sheet stands in landscape. `side` is a full-height panel on the right, as wide as
-   * `useSidePanelWidth`, whose `children` may grow to fill it.
-   */
-  placement?: 'bottom' | 'side';
-  /** Replaces the dimming scrim. Null leaves the screen behind the sheet undimmed. */
-  backdrop?: ReactNode;
   children: ReactNode;
 }
 
@@ -36,29 +28,14 @@ interface ModalSheetProps {
  * A bottom sheet that is open while it is mounted. It takes the height of `children` and scrolls
  * when they overflow.
  */
-export function ModalSheet({
-  onClose,
-  placement = 'bottom',
-  backdrop = <View style={styles.scrim} />,
-  children,
-}: ModalSheetProps): ReactElement {
+export function ModalSheet({ onClose, children }: ModalSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const sidePanelWidth = useSidePanelWidth();
-  const isSidePanel = placement === 'side' && sidePanelWidth > 0;
-  const bottomSheetMargin = Math.max(
+  const marginHorizontal = Math.max(
     (frame.width - sizes.maxDialogWidth) / 2,
     insets.left,
     insets.right,
   );
-  const margins = isSidePanel
-    ? { marginLeft: frame.width - sidePanelWidth }
-    : { marginHorizontal: bottomSheetMargin };
-  const sidePanelContentStyle = {
-    minHeight: frame.height,
-    paddingTop: insets.top + spacing.lg,
-    paddingRight: insets.right + spacing.xl,
-  };
   const backdropPressHandlers = useGuardedPress(onClose);
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(CLOSED_INDEX);
@@ -81,11 +58,9 @@ export function ModalSheet({
       <Pressable
         accessible={false}
         focusable={false}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
         {...backdropPressHandlers}
-      >
-        {backdrop}
-      </Pressable>
+      />
       <BottomSheet
         ref={sheetRef}
         animatedIndex={animatedIndex}
@@ -97,23 +72,16 @@ export function ModalSheet({
         activeOffsetY={ACTIVATION_OFFSET_Y}
         animationConfigs={sheetSpring}
         backgroundComponent={SheetBackground}
-        backgroundStyle={!isSidePanel && styles.roundedTop}
-        handleComponent={isSidePanel ? EmptyHandle : SheetHandle}
-        style={margins}
+        handleComponent={SheetHandle}
+        style={{ marginHorizontal }}
         enablePanDownToClose
         enableOverDrag={false}
         keyboardBlurBehavior="restore"
-        topInset={isSidePanel ? 0 : insets.top + spacing.sm}
+        topInset={insets.top + spacing.sm}
         onClose={onClose}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            style={[
-              styles.content,
-              isSidePanel && sidePanelContentStyle,
-              { paddingBottom: insets.bottom + spacing.lg },
-            ]}
-          >
+          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
             {children}
           </View>
         </BottomSheetScrollView>
@@ -130,18 +98,15 @@ function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
 
-function EmptyHandle(): ReactElement {
-  return <View />;
-}
-
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colorTokens.scrim },
+  scrim: { backgroundColor: colorTokens.scrim },
   background: {
     backgroundColor: colorTokens.card,
+    borderTopLeftRadius: radii.large,
+    borderTopRightRadius: radii.large,
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
-  roundedTop: { borderTopLeftRadius: radii.large, borderTopRightRadius: radii.large },
   handle: {
     alignSelf: 'center',
     width: 44,

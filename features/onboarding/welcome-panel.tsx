@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LanguagePicker } from '@/components/language-picker';
@@ -15,7 +15,6 @@ import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
-import { useSidePanelWidth } from '@/hooks/use-side-panel-width';
 
 interface WelcomePanelProps {
   selectedLanguage: Language;
@@ -33,12 +32,11 @@ export function WelcomePanel({
   const { sidePadding, isTablet } = useScreenLayout();
   const isLandscape = useIsLandscape();
   const hasLargeText = useHasLargeText();
-  const sidePanelWidth = useSidePanelWidth();
   const introduction = t('onboarding.introduction');
   useReadAloud([introduction]);
 
-  const landscapeStyle = {
-    width: sidePanelWidth,
+  const landscapeStyle: ViewStyle = {
+    width: hasLargeText ? '62%' : '48%',
     paddingLeft: sidePadding.paddingLeft - insets.left,
     paddingTop: insets.top,
   };

@@ -68,7 +68,7 @@ export function FactSheet({
   return (
     <ModalLayer onClose={onContinue}>
       <PhotoPage
-        picture={picture}
+        picture={picture} pictureAspectRatio={sculpture.photoAspectRatio}
         footer={<Button label={t('common.continue')} onPress={onContinue} />}
       >
         {hasHeader && <FoundObjectHeader object={foundObject} />}

@@ -19,12 +19,14 @@ const FADE_COLORS = [colorTokens.transparent, colorTokens.card] as const;
 /** In portrait, the panel's rounded top lies over this much of the picture. */
 const PANEL_OVERLAP = radii.large;
 
-/** In portrait. At `regular`, an upright photo fills the width of a tall phone. */
-const MIN_PICTURE_HEIGHTS = { regular: '56%', shortScreen: '45%', textPreferred: '30%' } as const;
+/** In portrait. At `large`, an upright photo fills the width of a tall phone. */
+const MIN_PICTURE_HEIGHTS = { large: '56%', medium: '45%', small: '30%' } as const;
 
 interface PhotoPageProps {
   /** Fills its pane. */
   picture: ReactNode;
+  /** A wide photo leaves more of the height to the text. */
+  pictureAspectRatio?: number;
   /** True shrinks the picture, in portrait, before the text scrolls. */
   isTextPreferred?: boolean;
   /** Stays in view below `children`. */
@@ -36,7 +38,7 @@ interface PhotoPageProps {
 export function usePictureInsets(): PhotoInsets & { left: number; right: number } {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return useIsLandscape()
-    ? { top, bottom, left, right: 0 }
+    ? { top: 0, bottom, left, right: 0 }
     : { top, bottom: PANEL_OVERLAP, left, right };
 }
 
@@ -46,6 +48,7 @@ export function usePictureInsets(): PhotoInsets & { left: number; right: number 
  */
 export function PhotoPage({
   picture,
+  pictureAspectRatio = 1,
   isTextPreferred = false,
   footer,
   children,
@@ -61,9 +64,9 @@ export function PhotoPage({
     paddingRight: gutter + insets.right,
   };
   const paddingBottom = Math.max(insets.bottom + spacing.xs, isTablet ? gutter : spacing.md);
-  const screenKind = useIsShortScreen() ? 'shortScreen' : 'regular';
+  const photoHeight = useIsShortScreen() || pictureAspectRatio > 1 ? 'medium' : 'large';
   const minHeight =
-    MIN_PICTURE_HEIGHTS[isTextPreferred || hasLargeText ? 'textPreferred' : screenKind];
+    MIN_PICTURE_HEIGHTS[isTextPreferred || hasLargeText ? 'small' : photoHeight];
   const pictureSize = isLandscape
     ? { flex: isTablet && !hasLargeText ? 1.25 : 0.75 }
     : { flex: 1, minHeight };

@@ -100,7 +100,7 @@ function SculpturePage({ sculpture, isFavorite }: SculpturePageProps): ReactElem
 
   return (
     <>
-      <PhotoPage picture={picture}>
+      <PhotoPage picture={picture} pictureAspectRatio={sculpture.photoAspectRatio}>
         <MuseumLabel sculpture={sculpture} isFavorite={isFavorite} />
         {hiddenObject?.isFound === false && (
           <Badge

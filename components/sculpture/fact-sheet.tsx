@@ -68,7 +68,8 @@ export function FactSheet({
   return (
     <ModalLayer onClose={onContinue}>
       <PhotoPage
-        picture={picture} pictureAspectRatio={sculpture.photoAspectRatio}
+        picture={picture}
+        pictureAspectRatio={sculpture.photoAspectRatio}
         footer={<Button label={t('common.continue')} onPress={onContinue} />}
       >
         {hasHeader && <FoundObjectHeader object={foundObject} />}

@@ -65,8 +65,7 @@ export function PhotoPage({
   };
   const paddingBottom = Math.max(insets.bottom + spacing.xs, isTablet ? gutter : spacing.md);
   const photoHeight = useIsShortScreen() || pictureAspectRatio > 1 ? 'medium' : 'large';
-  const minHeight =
-    MIN_PICTURE_HEIGHTS[isTextPreferred || hasLargeText ? 'small' : photoHeight];
+  const minHeight = MIN_PICTURE_HEIGHTS[isTextPreferred || hasLargeText ? 'small' : photoHeight];
   const pictureSize = isLandscape
     ? { flex: isTablet && !hasLargeText ? 1.25 : 0.75 }
     : { flex: 1, minHeight };

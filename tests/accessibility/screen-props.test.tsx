@@ -8,6 +8,7 @@ import { bundledContent } from '@/services/bundled-content';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 
 const objectName = bundledContent.objects[0].nameEn;
+const sculptureUrl = `/sculpture/${bundledContent.objects[0].sculptureId}`;
 const menuButtonName = `Actions for ${SAMPLE_FIGURES[0].title}`;
 
 const SCREENS: [name: string, scenario: string, url: string, buttonNames?: (string | RegExp)[]][] =
@@ -27,6 +28,12 @@ const SCREENS: [name: string, scenario: string, url: string, buttonNames?: (stri
     ['object detail sheet', 'in_progress', '/gallery', [objectName]],
     ['Fact sheet', 'in_progress', '/gallery', [objectName, 'Facts']],
     ['Quiz', 'in_progress', '/gallery', [objectName, 'Quiz']],
+    ['album', 'in_progress', '/gallery?section=sculptures'],
+    ['sculpture page', 'in_progress', sculptureUrl],
+    ['enlarged photo', 'in_progress', sculptureUrl, ['Enlarge the photo']],
+    ['artist page', 'in_progress', '/artist'],
+    ['finale', 'all_found', '/finale'],
+    ['offer to collect first', 'in_progress', '/collect-first'],
     ['empty Workshop', 'nothing_found', '/workshop'],
     ['Workshop in AR', 'in_progress', '/workshop'],
     ['Workshop on the stage', 'ar_unsupported', '/workshop', [`Add ${objectName}`]],

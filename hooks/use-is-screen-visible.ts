@@ -1,6 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
+import { use, useSyncExternalStore } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
+
+import { ScreenCoveredContext } from '@/context/screen-covered-context';
 
 function subscribeToAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange);
@@ -11,11 +13,17 @@ function useAppState(): AppStateStatus {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
 }
 
+function useIsScreenOnTop(): boolean {
+  const isFocused = useIsFocused();
+  const isCovered = use(ScreenCoveredContext);
+  return isFocused && !isCovered;
+}
+
 /** Canvases and looping animations run only while this is true. */
 export function useIsScreenVisible(): boolean {
-  const isFocused = useIsFocused();
+  const isOnTop = useIsScreenOnTop();
   const appState = useAppState();
-  return isFocused && appState === 'active';
+  return isOnTop && appState === 'active';
 }
 
 /**
@@ -23,7 +31,7 @@ export function useIsScreenVisible(): boolean {
  * pauses and resumes the session by itself and so keeps its markers and floor position.
  */
 export function useIsScreenInForeground(): boolean {
-  const isFocused = useIsFocused();
+  const isOnTop = useIsScreenOnTop();
   const appState = useAppState();
-  return isFocused && appState !== 'background';
+  return isOnTop && appState !== 'background';
 }

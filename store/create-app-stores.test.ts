@@ -59,13 +59,13 @@ describe('eraseVisitor', () => {
     expect((await readStateAfterRestart(device)).preferences.isLoanModeEnabled).toBe(true);
   });
 
-  test('shows a dismissed notice again', async () => {
+  test('closes the idle prompt', async () => {
     const { stores } = await startSeededApp();
-    stores.notices.getState().dismissCameraNotice();
+    stores.notices.getState().setIdlePromptOpen(true);
 
     await stores.eraseVisitor();
 
-    expect(stores.notices.getState().isCameraNoticeDismissed).toBe(false);
+    expect(stores.notices.getState().isIdlePromptOpen).toBe(false);
   });
 
   test('deletes every thumbnail', async () => {

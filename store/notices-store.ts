@@ -1,9 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-/** Not persisted, so a dismissed notice returns at the next launch. */
+/** Not persisted. Every reset restores the initial state. */
 export interface NoticesState {
-  isCameraNoticeDismissed: boolean;
-  dismissCameraNotice: () => void;
   /** True while loan mode's "Still you?" covers every screen. */
   isIdlePromptOpen: boolean;
   setIdlePromptOpen: (isOpen: boolean) => void;
@@ -11,8 +9,6 @@ export interface NoticesState {
 
 export function createNoticesStore(): StoreApi<NoticesState> {
   return createStore<NoticesState>((set) => ({
-    isCameraNoticeDismissed: false,
-    dismissCameraNotice: () => set({ isCameraNoticeDismissed: true }),
     isIdlePromptOpen: false,
     setIdlePromptOpen: (isIdlePromptOpen) => set({ isIdlePromptOpen }),
   }));

@@ -134,6 +134,17 @@ describe('"Still you?"', () => {
     expect(screen.queryByText('Night Owl')).toBeNull();
   });
 
+  test('stops the camera below it', async () => {
+    await renderApp('loan_device_idle', { url: '/hunt', foundCount: 4, collectedCount: 4 });
+    const queryCamera = () =>
+      screen.queryByTestId('fake-hunt-view', { includeHiddenElements: true });
+    expect(queryCamera()).toBeNull();
+
+    await pressButton(/^Yes, carry on/);
+
+    expect(queryCamera()).not.toBeNull();
+  });
+
   test('stays closed after "Yes, carry on"', async () => {
     await renderApp('loan_device_idle');
 

@@ -4,7 +4,7 @@ import { createMemoryKeyValueStorage } from '@/dev/storage/memory-key-value-stor
 import { createMemoryThumbnailStorage } from '@/dev/storage/memory-thumbnail-storage';
 import { injectStorageFaults, type StorageOperation } from '@/dev/storage/storage-faults';
 import { waitForWrites } from '@/dev/storage/wait-for-writes';
-import type { ContentPackage } from '@/domain/content';
+import { findById, type ContentPackage } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 import { createErrorLog } from '@/services/error-log';
 import { openEditor } from '@/features/workshop/editor/open-editor';
@@ -93,10 +93,12 @@ export function buildParts(creationId: string, partCount: number): Part[] {
 
 const partGeometry = new BoxGeometry(0.1, 0.1, 0.1);
 
+/** As in the app, a new figure reads no parts. */
 export async function openWorkshop(device: TestDevice, stores: AppStores, creationId: string) {
+  const { creations, loadParts } = stores.creations.getState();
   return openEditor(stores, {
     creationId,
-    initialParts: await stores.creations.getState().loadParts(creationId),
+    initialParts: findById(creations, creationId) ? await loadParts(creationId) : [],
     screenSize: { width: 390, height: 844 },
     getGeometry: () => partGeometry,
     generateId: device.generateId,

@@ -1,81 +1,139 @@
-import { DoubleSide, Quaternion, Sphere, Vector3, type BufferGeometry, type Ray } from 'three';
+import { DoubleSide, Quaternion, Ray, Sphere, Vector3, type BufferGeometry } from 'three';
 
+import { getById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
-import type { GetGeometry } from './figure';
+import type { Figure, GetGeometry } from './figure';
 import { memoizeByIdentity } from './memoize-by-identity';
-import { getModelBvh, getModelRadius, getModelSamples, getModelVertices } from './model-index';
-import { getPartMatrix } from './part-matrix';
+import { findExtremeVertex, getModelBvh, getModelTriangles } from './model-index';
+import { getModelShape, type ModelShape } from './model-shape';
+
+/** At a sharp edge an outside point can lie behind one face, but never squarely behind it. */
+const INSIDE_COSINE = -0.95;
 
 /** A part prepared for geometric queries. Arguments and results are in figure space. */
 export interface Collider {
   part: Part;
   geometry: BufferGeometry;
+  shape: ModelShape;
   /** Encloses the part, centred on `part.position`. */
   sphere: Sphere;
 }
 
-const getInverseMatrix = memoizeByIdentity((part: Part) => getPartMatrix(part).invert());
+export interface SurfacePoint {
+  point: Vector3;
+  /** The outward normal of the triangle that holds `point`. */
+  faceNormal: Vector3;
+  /** From the query's point or the ray's origin. Negative when that point is inside the part. */
+  distance: number;
+}
 
 export function createCollider(part: Part, getGeometry: GetGeometry): Collider {
   const geometry = getGeometry(part.objectId);
-  const center = new Vector3().fromArray(part.position);
-  return { part, geometry, sphere: new Sphere(center, getModelRadius(geometry) * part.scale) };
+  const shape = getModelShape(geometry);
+  const sphere = new Sphere(new Vector3().fromArray(part.position), shape.radius * part.scale);
+  return { part, geometry, shape, sphere };
 }
 
 export function createColliders(parts: readonly Part[], getGeometry: GetGeometry): Collider[] {
   return parts.map((part) => createCollider(part, getGeometry));
 }
 
-/** Returns the distance along `ray` to the surface, or Infinity when it exceeds `maxDistance`. */
-export function getHitDistance(
-  { part, geometry }: Collider,
-  ray: Ray,
-  maxDistance = Infinity,
-): number {
-  const modelRay = ray.clone().applyMatrix4(getInverseMatrix(part));
-  const hit = getModelBvh(geometry).raycastFirst(modelRay, DoubleSide, 0, maxDistance / part.scale);
-  return hit ? hit.distance * part.scale : Infinity;
+export function getCollider({ parts, getGeometry }: Figure, partId: string): Collider {
+  return createCollider(getById(parts, partId), getGeometry);
 }
 
-export function getClosestSurfacePoint({ part, geometry }: Collider, point: Vector3): Vector3 {
-  const modelPoint = point.clone().applyMatrix4(getInverseMatrix(part));
-  // The result is null only when a maximum distance is passed.
-  return getModelBvh(geometry)
-    .closestPointToPoint(modelPoint)!
-    .point.applyMatrix4(getPartMatrix(part));
+/** Returns a collider of the same model, with `changes` applied to its part. */
+export function updateCollider({ part, geometry }: Collider, changes: Partial<Part>): Collider {
+  return createCollider({ ...part, ...changes }, () => geometry);
 }
 
-export const getSurfaceSamples = memoizeByIdentity(({ part, geometry }: Collider) => {
-  const matrix = getPartMatrix(part);
-  return getModelSamples(geometry).map((sample) => sample.clone().applyMatrix4(matrix));
+export function offsetCollider(collider: Collider, offset: Vector3): Collider {
+  return updateCollider(collider, { position: collider.sphere.center.clone().add(offset).toArray() });
+}
+
+const getRotations = memoizeByIdentity((rotation: Part['rotation']) => {
+  const toFigure = new Quaternion().fromArray(rotation);
+  return { toFigure, toModel: toFigure.clone().invert() };
 });
 
+export function toFigureDirection({ part }: Collider, direction: Vector3): Vector3 {
+  return direction.clone().applyQuaternion(getRotations(part.rotation).toFigure);
+}
+
+export function toFigurePoint(collider: Collider, point: Vector3): Vector3 {
+  return toFigureDirection(collider, point).multiplyScalar(collider.part.scale).add(collider.sphere.center);
+}
+
+export function toModelDirection({ part }: Collider, direction: Vector3): Vector3 {
+  return direction.clone().applyQuaternion(getRotations(part.rotation).toModel);
+}
+
+export function toModelPoint({ part, sphere }: Collider, point: Vector3): Vector3 {
+  return new Vector3()
+    .subVectors(point, sphere.center)
+    .applyQuaternion(getRotations(part.rotation).toModel)
+    .divideScalar(part.scale);
+}
+
+/** Returns where `ray` first meets the surface, or null when that is not within `maxDistance`. */
+export function castRay(collider: Collider, ray: Ray, maxDistance = Infinity): SurfacePoint | null {
+  const { scale } = collider.part;
+  const modelRay = new Ray(toModelPoint(collider, ray.origin), toModelDirection(collider, ray.direction));
+  const hit = getModelBvh(collider.geometry).raycastFirst(modelRay, DoubleSide, 0, maxDistance / scale);
+  return (
+    hit && {
+      point: ray.at(hit.distance * scale, hit.point),
+      faceNormal: toFigureDirection(collider, hit.face!.normal),
+      distance: hit.distance * scale,
+    }
+  );
+}
+
+export function getClosestSurfacePoint(collider: Collider, point: Vector3): SurfacePoint {
+  const modelPoint = toModelPoint(collider, point);
+  // The result is null only when a maximum distance is passed.
+  const closest = getModelBvh(collider.geometry).closestPointToPoint(modelPoint)!;
+  const normal = getModelTriangles(collider.geometry)[closest.faceIndex].getNormal(new Vector3());
+  const isInside = modelPoint.sub(closest.point).dot(normal) < INSIDE_COSINE * closest.distance;
+  return {
+    point: toFigurePoint(collider, closest.point),
+    faceNormal: toFigureDirection(collider, normal),
+    distance: (isInside ? -1 : 1) * closest.distance * collider.part.scale,
+  };
+}
+
+/** Returns the surface point that lies furthest along `direction`. */
+export function getExtremePoint(collider: Collider, direction: Vector3): Vector3 {
+  return toFigurePoint(collider, findExtremeVertex(collider.geometry, toModelDirection(collider, direction)));
+}
+
 /** Returns how far the surface extends from the part's centre along the unit vector `direction`. */
-export function getExtent({ part, geometry }: Collider, direction: Vector3): number {
-  const { x, y, z } = getModelDirection(part, direction);
-  let extent = -Infinity;
-  for (const vertex of getModelVertices(geometry)) {
-    extent = Math.max(extent, vertex.x * x + vertex.y * y + vertex.z * z);
-  }
-  return extent * part.scale;
+export function getExtent(collider: Collider, direction: Vector3): number {
+  return getExtremePoint(collider, direction).sub(collider.sphere.center).dot(direction);
 }
 
-/** Returns the vertices that lie within `depthM` of the extreme along the unit vector `direction`. */
-export function getExtremeVertices(
-  collider: Collider,
-  direction: Vector3,
-  depthM: number,
-): Vector3[] {
-  const { part, geometry } = collider;
-  const modelDirection = getModelDirection(part, direction);
-  const threshold = (getExtent(collider, direction) - depthM) / part.scale;
-  const matrix = getPartMatrix(part);
-  return getModelVertices(geometry)
-    .filter((vertex) => vertex.dot(modelDirection) >= threshold)
-    .map((vertex) => vertex.clone().applyMatrix4(matrix));
+/** A cheap `getExtent`, which takes the part for an ellipsoid. */
+export function estimateExtent(collider: Collider, direction: Vector3): number {
+  const { side, up, front, halfSize } = collider.shape;
+  const modelDirection = toModelDirection(collider, direction);
+  return (
+    collider.part.scale *
+    Math.hypot(
+      halfSize.x * modelDirection.dot(side),
+      halfSize.y * modelDirection.dot(up),
+      halfSize.z * modelDirection.dot(front),
+    )
+  );
 }
 
-function getModelDirection(part: Part, direction: Vector3): Vector3 {
-  return direction.clone().applyQuaternion(new Quaternion().fromArray(part.rotation).invert());
+/** Returns the direction from the part's base to its tip. */
+export function getAxis(collider: Collider): Vector3 {
+  return toFigureDirection(collider, collider.shape.up);
+}
+
+/** Returns the centre of the end face, base or tip, that lies further along `direction`. */
+export function getEndPoint(collider: Collider, direction: Vector3): Vector3 {
+  const { base, tip } = collider.shape;
+  return toFigurePoint(collider, getAxis(collider).dot(direction) >= 0 ? tip : base);
 }

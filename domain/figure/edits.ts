@@ -1,16 +1,20 @@
 import { getById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
-import { createNewPart, getAddError, type EditContext, type EditResult } from './edit-context';
-import { addReflection, isReflectionHidden } from './mirroring';
-import { deletePart } from './part-tree';
-import { addPart, stackPart } from './placement';
-import { getSteppedScale, scalePart } from './scaling';
-import { applyStep, type StepAxis } from './steps';
+import { deletePart } from './deletion';
+import { createNewPart, getAddError, type EditContext, type EditResult, type FigureEditError } from './edit-context';
+import { beginResize, beginSpin, beginTurn, getEditedPartIds } from './gestures';
+import { settlePlacement } from './joining';
+import { mirrorSubtree } from './mirroring';
+import { getSubtree } from './part-tree';
+import { addDuplicate, addPart } from './placement';
+import { getSteppedScale } from './scaling';
+import { joinPartAtSide, movePartByStep, type Side, type StepAxis } from './steps';
 import { applySurface } from './surfaces';
 
-/** A side of a part, as the visitor sees it. */
-export type Side = 'top' | 'bottom' | 'left' | 'right' | 'front' | 'back';
+export type { Side, StepAxis };
+
+const ROTATION_STEP_DEGREES = 15;
 
 /** An edit that one press of a button makes. */
 export type Edit =
@@ -24,53 +28,82 @@ export type Edit =
   | { type: 'surface'; partId: string | null; surfaceId: string | null };
 
 export function applyEdit(context: EditContext, edit: Edit): EditResult {
-  const select = (parts: readonly Part[], selectedPartId: string | null): EditResult => ({
-    isApplied: true,
-    parts,
-    selectedPartId,
-  });
-  if (edit.type === 'surface') {
-    return select(applySurface(context.parts, edit.partId, edit.surfaceId), edit.partId);
-  }
-  if (edit.type === 'add') {
-    const error = getAddError(context, [edit.objectId]);
-    const part = createNewPart(context, edit.objectId);
-    return error
-      ? { isApplied: false, error }
-      : select(addPart(context, part, edit.supportPartId), part.id);
-  }
-  const part = getById(context.parts, edit.partId);
   switch (edit.type) {
+    case 'add':
+      return applyAdd(context, edit.objectId, edit.supportPartId);
     case 'duplicate':
-    case 'mirror': {
-      const isOccupied = edit.type === 'mirror' && isReflectionHidden(context.parts, part);
-      const error = getAddError(context, [part.objectId]) ?? (isOccupied ? 'mirrorOccupied' : null);
-      if (error) {
-        return { isApplied: false, error };
-      }
-      const { id, order } = createNewPart(context, part.objectId);
-      const copy = { ...part, id, order };
-      return select(
-        edit.type === 'mirror' ? addReflection(context, copy) : addPart(context, copy, part.id),
-        id,
-      );
-    }
+      return applyDuplicate(context, edit.partId);
+    case 'mirror':
+      return applyMirror(context, edit.partId);
     case 'delete':
-      return select(deletePart(context.parts, part.id), null);
-    case 'scaleStep': {
-      const scale = getSteppedScale(part.scale, edit.stepCount);
-      return scale === part.scale
-        ? { isApplied: false, error: edit.stepCount > 0 ? 'maxScale' : 'minScale' }
-        : select(scalePart(context, part.id, scale), part.id);
-    }
-    case 'step': {
-      const axis = edit.axis === 'spin' ? 'yaw' : edit.axis;
-      const parts = applyStep(context, part.id, { ...edit, axis, cameraPose: context.cameraPose });
-      return parts === context.parts
-        ? { isApplied: false, error: 'moveBlocked' }
-        : select(parts, part.id);
-    }
+      return accept(getEditedPartIds(context, edit.partId).reduce((parts, id) => deletePart({ ...context, parts }, id), context.parts), null);
+    case 'scaleStep':
+      return applyScaleStep(context, edit.partId, edit.stepCount);
+    case 'step':
+      return applyStep(context, edit.partId, edit.axis, edit.stepCount);
     case 'join':
-      return select(stackPart(context, part.id, edit.parentPartId), part.id);
+      return accept(joinPartAtSide(context, edit.partId, edit.parentPartId, edit.side), edit.partId);
+    case 'surface': {
+      const partIds = edit.partId === null ? null : getEditedPartIds(context, edit.partId);
+      return accept(applySurface(context.parts, partIds, edit.surfaceId), edit.partId);
+    }
   }
+}
+
+function accept(parts: readonly Part[], selectedPartId: string | null): EditResult {
+  return { isApplied: true, parts, selectedPartId };
+}
+
+function reject(error: FigureEditError): EditResult {
+  return { isApplied: false, error };
+}
+
+function applyAdd(context: EditContext, objectId: string, supportPartId: string | null): EditResult {
+  const error = getAddError(context, [objectId]);
+  if (error) {
+    return reject(error);
+  }
+  const part = createNewPart(context, objectId);
+  return accept(addPart(context, part, supportPartId), part.id);
+}
+
+function applyDuplicate(context: EditContext, partId: string): EditResult {
+  const original = getById(context.parts, partId);
+  const error = getAddError(context, [original.objectId]);
+  if (error) {
+    return reject(error);
+  }
+  const { id, order } = createNewPart(context, original.objectId);
+  return accept(addDuplicate(context, { ...original, id, order, twinPartId: null }, partId), id);
+}
+
+function applyMirror(context: EditContext, partId: string): EditResult {
+  const error = getAddError(context, getSubtree(context.parts, partId).map(({ objectId }) => objectId));
+  if (error) {
+    return reject(error);
+  }
+  const mirrored = mirrorSubtree(context, partId);
+  return mirrored
+    ? accept(settlePlacement(context, mirrored.parts, mirrored.copyId), mirrored.copyId)
+    : reject('mirrorOccupied');
+}
+
+function applyScaleStep(context: EditContext, partId: string, stepCount: number): EditResult {
+  const currentScale = getById(context.parts, partId).scale;
+  const scale = getSteppedScale(currentScale, stepCount);
+  return scale === currentScale
+    ? reject(stepCount > 0 ? 'maxScale' : 'minScale')
+    : accept(beginResize(context, partId).finish(scale), partId);
+}
+
+function applyStep(context: EditContext, partId: string, axis: StepAxis | 'spin', stepCount: number): EditResult {
+  const degrees = stepCount * ROTATION_STEP_DEGREES;
+  if (axis === 'spin') {
+    return accept(beginSpin(context, partId).finish(degrees), partId);
+  }
+  if (axis === 'roll' || axis === 'pitch' || axis === 'yaw') {
+    return accept(beginTurn(context, partId).finish({ [axis]: degrees }), partId);
+  }
+  const parts = movePartByStep(context, partId, axis, stepCount);
+  return parts ? accept(parts, partId) : reject('moveBlocked');
 }

@@ -13,3 +13,5 @@ export interface Figure {
 /** Figure-space directions. Clone them before calling a mutating method. */
 export const UP = new Vector3(0, 1, 0);
 export const DOWN = new Vector3(0, -1, 0);
+export const FRONT = new Vector3(0, 0, 1);
+export const RIGHT = new Vector3(1, 0, 0);

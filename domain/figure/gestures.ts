@@ -1,15 +1,18 @@
-import { Plane, Vector3 } from 'three';
+import { Vector3, type Plane, type Quaternion } from 'three';
 
-import { getById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
-import { createNewPart, type EditContext } from './edit-context';
+import { getCollider } from './collider';
+import type { EditContext } from './edit-context';
 import type { Figure } from './figure';
-import { getParentContact } from './joining';
-import { getLevelAxes, projectPoint, type ScreenPoint, type Viewport } from './projection';
-import { getViewRotation, rotatePart, type ViewAngles } from './rotation';
-import { previewScale, scalePart } from './scaling';
-import { beginPartDrag, dragPart } from './translation';
+import { findJoint } from './joint';
+import { moveSubtree } from './part-tree';
+import { getAxisRotation, getSpinAxis, getViewRotation, rotateAtJoint, type ViewAngles } from './rotation';
+import { clampScale, createScaleTarget, scaleAtJoint } from './scaling';
+import { settleTrees } from './standing';
+import { findActiveTwin, getMirrorNormal, getMirrorPlane, reflectRotation } from './symmetry';
+
+export { beginAddDrag, beginMoveDrag, type DragInput } from './dragging';
 
 export interface GesturePreview {
   parts: readonly Part[];
@@ -25,75 +28,94 @@ export interface PartGesture<Input> {
   finish: (input: Input) => readonly Part[];
 }
 
-export interface DragInput {
-  /** In AR the camera keeps moving during a drag. */
-  viewport: Viewport;
-  point: ScreenPoint;
-}
-
-/** Drags a new part out of the tray. Check `getAddError` first. */
-export function beginAddDrag(context: EditContext, objectId: string): PartGesture<DragInput> {
-  const part = createNewPart(context, objectId);
-  return beginDrag({ ...context, parts: [...context.parts, part] }, part.id, { x: 0, y: 0 });
-}
-
-/** The part moves as far as the finger does from `start`, which may lie on a handle. */
-export function beginMoveDrag(
-  context: EditContext,
-  partId: string,
-  start: DragInput,
-): PartGesture<DragInput> {
-  const position = new Vector3(...getById(context.parts, partId).position);
-  const { x, y } = projectPoint(start.viewport, position) ?? start.point;
-  return beginDrag(context, partId, { x: x - start.point.x, y: y - start.point.y });
-}
-
-function beginDrag(figure: Figure, partId: string, offset: ScreenPoint): PartGesture<DragInput> {
-  const drag = beginPartDrag(figure, partId);
-  const preview = ({ viewport, point }: DragInput): GesturePreview => {
-    const result = dragPart(drag, viewport, { x: point.x + offset.x, y: point.y + offset.y });
-    return { parts: result.parts, jointPoint: result.contact?.point ?? null };
-  };
-  return { partId, preview, finish: (input) => preview(input).parts };
-}
-
 /** Turns the part about its joint. */
 export function beginTurn(context: EditContext, partId: string): PartGesture<ViewAngles> {
-  const finish = (angles: ViewAngles): readonly Part[] =>
-    rotatePart(context, partId, getViewRotation(context.cameraPose, angles));
-  return { partId, preview: (angles) => ({ parts: finish(angles), jointPoint: null }), finish };
+  return beginRotation(context, partId, (angles) => getViewRotation(context.cameraPose, angles));
 }
 
 /** Rolls the part around the axis that leaves its joint. The input is in degrees. */
 export function beginSpin(context: EditContext, partId: string): PartGesture<number> {
-  const { preview, finish } = beginTurn(context, partId);
-  return { partId, preview: (yaw) => preview({ yaw }), finish: (yaw) => finish({ yaw }) };
+  const axis = getSpinAxis(getCollider(context, partId), findJoint(context, partId));
+  return beginRotation(context, partId, (degrees) => getAxisRotation(axis, degrees));
+}
+
+function beginRotation<Input>(
+  context: EditContext,
+  partId: string,
+  getRotation: (input: Input) => Quaternion,
+): PartGesture<Input> {
+  const partIds = getEditedPartIds(context, partId);
+  const targets = partIds.map((id) => ({ collider: getCollider(context, id), joint: findJoint(context, id) }));
+  const mirrorNormal = getMirrorNormal(context, partId);
+
+  function preview(input: Input): GesturePreview {
+    const rotation = getRotation(input);
+    const isIdentity = Math.abs(rotation.w) > 1 - Number.EPSILON;
+    const rotations = [rotation, reflectRotation(rotation, mirrorNormal)];
+    const parts = isIdentity
+      ? context.parts
+      : targets.reduce<readonly Part[]>(
+          (current, { collider, joint }, index) => moveSubtree(current, rotateAtJoint(collider, joint, rotations[index]).part),
+          context.parts,
+        );
+    return settlePreview(context, parts, partIds, targets[0].joint?.point);
+  }
+  return { partId, preview, finish: (input) => preview(input).parts };
 }
 
 /** The input multiplies the scale that the part had at the start. */
 export function beginScale(context: EditContext, partId: string): PartGesture<number> {
-  const { scale } = getById(context.parts, partId);
-  return {
-    partId,
-    preview: (factor) => ({
-      parts: previewScale(context, partId, scale * factor),
-      jointPoint: null,
-    }),
-    finish: (factor) => scalePart(context, partId, scale * factor),
-  };
+  const { preview, finish } = beginResize(context, partId);
+  const { scale } = getCollider(context, partId).part;
+  return { partId, preview: (factor) => preview(scale * factor), finish: (factor) => finish(scale * factor) };
+}
+
+/** The input is the new scale. */
+export function beginResize(context: EditContext, partId: string): PartGesture<number> {
+  const partIds = getEditedPartIds(context, partId);
+  const targets = partIds.map((id) => createScaleTarget(context, id));
+
+  function resize(requestedScale: number, quality: 'preview' | 'exact'): GesturePreview {
+    const scale = clampScale(requestedScale);
+    const parts =
+      scale === targets[0].collider.part.scale
+        ? context.parts
+        : targets.reduce((current, target) => scaleAtJoint(current, target, scale, quality), context.parts);
+    return settlePreview(context, parts, partIds, targets[0].joint?.point);
+  }
+  return { partId, preview: (scale) => resize(scale, 'preview'), finish: (scale) => resize(scale, 'exact').parts };
+}
+
+/** Returns `partId`, followed by the id of its twin when the edit applies to both. */
+export function getEditedPartIds(context: EditContext, partId: string): string[] {
+  const twin = findActiveTwin(context, partId);
+  return twin ? [partId, twin.id] : [partId];
+}
+
+/** `jointPoint` moves with the tree of the first of `partIds`. An unchanged figure stays as saved. */
+function settlePreview(
+  context: EditContext,
+  parts: readonly Part[],
+  partIds: readonly string[],
+  jointPoint: Vector3 | undefined,
+): GesturePreview {
+  const settledParts = parts === context.parts ? parts : settleTrees({ ...context, parts }, partIds);
+  const index = parts.findIndex(({ id }) => id === partIds[0]);
+  const riseM = settledParts[index].position[1] - parts[index].position[1];
+  return { parts: settledParts, jointPoint: jointPoint?.clone().setY(jointPoint.y + riseM) ?? null };
 }
 
 /** Returns the point about which the part turns and grows, or null when it has no parent. */
 export function getJointPoint(figure: Figure, partId: string): Vector3 | null {
-  return getParentContact(figure, partId)?.point ?? null;
+  return findJoint(figure, partId)?.point ?? null;
 }
 
 /** Returns the vertical plane in which the part `partId` is mirrored. */
 export function getSymmetryPlane(
-  { parts, cameraPose }: Pick<EditContext, 'parts' | 'getGeometry' | 'cameraPose'>,
+  context: Pick<EditContext, 'parts' | 'getGeometry' | 'cameraPose'>,
   partId: string,
 ): Plane {
-  const body = getById(parts, getById(parts, partId).parentPartId ?? partId);
-  const { right } = getLevelAxes(cameraPose);
-  return new Plane().setFromNormalAndCoplanarPoint(right, new Vector3(...body.position));
+  const { parentPartId, position } = getCollider(context, partId).part;
+  const plane = getMirrorPlane(context, partId, getMirrorNormal(context, partId));
+  return parentPartId === null ? plane.setFromNormalAndCoplanarPoint(plane.normal, new Vector3(...position)) : plane;
 }

@@ -1,67 +1,55 @@
-import { Vector3 } from 'three';
-
-import { findById, getById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
-import { createCollider, createColliders } from './collider';
-import { CONTACT_TOLERANCE_M, findContact, findJoinTarget, type Contact } from './contact';
+import { getCollider, type Collider } from './collider';
+import { closeGap } from './contact';
+import type { EditContext } from './edit-context';
 import type { Figure } from './figure';
-import { getClearance } from './figure-bounds';
-import { getJoinCandidates, getSubtree, offsetSubtree, setParent } from './part-tree';
-import { clampPartToBounds } from './reach';
+import { findJoint, type Joint } from './joint';
+import { arrangeLegs } from './legs';
+import { getAncestry, moveSubtree } from './part-tree';
+import { getBuildAxes } from './projection';
+import { settleTrees } from './standing';
+import { findActiveTwin, getJoinedReflection, getMirrorNormal, getMirrorPlane } from './symmetry';
 
-/** Returns where the part `partId` is nearest to its parent, or null when it has none. */
-export function getParentContact({ parts, getGeometry }: Figure, partId: string): Contact | null {
-  const part = getById(parts, partId);
-  const parent = findById(parts, part.parentPartId);
-  if (!parent) {
-    return null;
-  }
-  const [collider, parentCollider] = createColliders([part, parent], getGeometry);
-  return findContact(collider, parentCollider, Infinity);
+/** Moves each of `partIds`, with its descendants, into contact with its parent. */
+export function closeGaps(figure: Figure, partIds: readonly string[]): readonly Part[] {
+  return partIds.reduce((parts, partId) => {
+    const collider = getCollider({ ...figure, parts }, partId);
+    const joint = findJoint({ ...figure, parts }, partId);
+    const joined = joint ? closeGap(collider, joint.parent, joint.point) : collider;
+    return joined === collider ? parts : moveSubtree(parts, joined.part);
+  }, figure.parts);
 }
 
-/** Moves the subtree of `partId` into contact with its parent, as far as reach allows. */
-export function closeParentGap(figure: Figure, partId: string): readonly Part[] {
-  const gap = getParentContact(figure, partId)?.gap;
-  if (!gap || gap.length() <= CONTACT_TOLERANCE_M) {
-    return figure.parts;
+/** Puts a part where `moved` is, at `joint`. With Symmetry on, its twin goes to the mirrored position. */
+export function movePair(context: EditContext, moved: Collider, joint: Joint | null): readonly Part[] {
+  const partId = moved.part.id;
+  const parts = moveSubtree(context.parts, moved.part);
+  const figure = { ...context, parts };
+  const twin = findActiveTwin(figure, partId);
+  if (!twin) {
+    return parts;
   }
-  return clampPartToBounds({ ...figure, parts: offsetSubtree(figure.parts, partId, gap) }, partId);
-}
-
-/** Joins the part `partId` to a part within `maxGapM`, or detaches it. Moves nothing. */
-export function updateParent(
-  { parts, getGeometry }: Figure,
-  partId: string,
-  maxGapM: number,
-): readonly Part[] {
-  const collider = createCollider(getById(parts, partId), getGeometry);
-  const candidates = createColliders(getJoinCandidates(parts, partId), getGeometry);
-  const currentParent = candidates.filter(({ part }) => part.id === collider.part.parentPartId);
-  const contact =
-    findJoinTarget(collider, currentParent, maxGapM) ??
-    findJoinTarget(collider, candidates, maxGapM);
-  return setParent(parts, partId, contact?.targetPartId ?? null);
+  const plane = getMirrorPlane(figure, partId, getMirrorNormal(context, partId));
+  const { position, rotation, parentPartId } = getJoinedReflection(figure, partId, plane, joint).part;
+  const formsCycle = parentPartId !== null && getAncestry(parts, parentPartId).includes(twin);
+  if (formsCycle) {
+    return parts;
+  }
+  const movedParts = moveSubtree(parts, { ...twin, position, rotation, parentPartId });
+  const isCongruent = twin.scale === moved.part.scale;
+  return isCongruent ? movedParts : closeGaps({ ...context, parts: movedParts }, [twin.id]);
 }
 
 /**
- * Clamps the subtree of `partId` in `editedParts`. If it has no parent and stood on the plinth in
- * `figure`, it stands there again.
+ * Completes an edit that added or moved the part `partId` and gave `parts`: legs are arranged, and
+ * the trees that it and its twin left and joined settle.
  */
-export function restorePlinthContact(
-  figure: Figure,
-  editedParts: readonly Part[],
-  partId: string,
-): readonly Part[] {
-  const getSubtreeClearance = (parts: readonly Part[]): number =>
-    getClearance(getSubtree(parts, partId), figure.getGeometry);
-  const wasStanding =
-    getById(figure.parts, partId).parentPartId === null &&
-    getSubtreeClearance(figure.parts) <= CONTACT_TOLERANCE_M;
-
-  const parts = wasStanding
-    ? offsetSubtree(editedParts, partId, new Vector3(0, -getSubtreeClearance(editedParts), 0))
-    : editedParts;
-  return clampPartToBounds({ ...figure, parts }, partId);
+export function settlePlacement(context: EditContext, parts: readonly Part[], partId: string): readonly Part[] {
+  const twin = findActiveTwin({ ...context, parts }, partId);
+  const partIds = twin ? [partId, twin.id] : [partId];
+  const axes = getBuildAxes(context.cameraPose);
+  const arrangedParts = partIds.reduce((current, id) => arrangeLegs({ ...context, parts: current }, id, axes), parts);
+  const formerParentIds = context.parts.filter(({ id }) => partIds.includes(id)).map((part) => part.parentPartId);
+  return settleTrees({ ...context, parts: arrangedParts }, [...formerParentIds, ...partIds]);
 }

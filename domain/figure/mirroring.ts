@@ -1,49 +1,80 @@
-import { Quaternion, Vector3 } from 'three';
+import { Vector3, type Plane } from 'three';
 
 import type { Part } from '@/domain/creation';
 
-import { SNAP_DISTANCE_M } from './contact';
-import type { Figure } from './figure';
-import { closeParentGap, restorePlinthContact, updateParent } from './joining';
+import { createCollider, createColliders, getCollider, type Collider } from './collider';
+import { closeGaps } from './joining';
+import { createNewPart, type EditContext } from './edit-context';
+import { findJoint } from './joint';
+import { getSubtree, moveSubtree, replaceParts } from './part-tree';
+import { isPartVisible } from './picking';
+import { getBuildAxes } from './projection';
+import { getJoinedReflection, getMirrorPlane, isOffCenter, reflectCollider } from './symmetry';
 
-/** At scale 1. */
-const MIN_VISIBLE_DISTANCE_M = 0.025;
-const MIN_VISIBLE_ANGLE_RADIANS = 0.05;
+/** A part whose radius is above this share of its parent's is a limb, not a detail of a face. */
+const MIN_LIMB_RADIUS_RATIO = 0.6;
+/** Parts of one object coincide when their centres are within this share of the radius. */
+const COINCIDENCE_RATIO = 0.2;
 
-/** Returns whether the reflection of `part` would coincide with `part` or an earlier reflection. */
-export function isReflectionHidden(parts: readonly Part[], part: Part): boolean {
-  const reflection = reflectPart(part);
-  const position = new Vector3(...reflection.position);
-  const rotation = new Quaternion(...reflection.rotation);
+/**
+ * Adds a copy of the subtree of `partId` on the other side of its body, or returns null when that
+ * position is not free. A limb that has no free position sideways is mirrored front to back.
+ */
+export function mirrorSubtree(
+  context: EditContext,
+  partId: string,
+): { parts: readonly Part[]; copyId: string } | null {
+  const original = getCollider(context, partId);
+  const joint = findJoint(context, partId);
+  const { right, forward } = getBuildAxes(context.cameraPose);
+  const isLimb = joint && original.shape.kind === 'long' && original.sphere.radius > MIN_LIMB_RADIUS_RATIO * joint.parent.sphere.radius;
 
-  return parts.some(
-    (other) =>
-      other.objectId === part.objectId &&
-      other.scale === part.scale &&
-      position.distanceTo(new Vector3(...other.position)) < MIN_VISIBLE_DISTANCE_M * part.scale &&
-      rotation.angleTo(new Quaternion(...other.rotation)) < MIN_VISIBLE_ANGLE_RADIANS,
+  for (const normal of isLimb ? [right, forward] : [right]) {
+    const plane = getMirrorPlane(context, partId, normal);
+    const reflection = isOffCenter(original, plane) && getJoinedReflection(context, partId, plane, joint);
+    if (reflection && isPositionFree(context, reflection, plane)) {
+      const parts = addCopies(context, reflection, plane);
+      return { parts, copyId: parts[context.parts.length].id };
+    }
+  }
+  return null;
+}
+
+function isPositionFree(context: EditContext, reflection: Collider, plane: Plane): boolean {
+  const colliders = createColliders(context.parts, context.getGeometry);
+  const isOccupied = colliders.some(
+    ({ part, sphere }) =>
+      part.objectId === reflection.part.objectId &&
+      sphere.center.distanceTo(reflection.sphere.center) < COINCIDENCE_RATIO * reflection.sphere.radius,
+  );
+  // The body may hide the copy from the visitor, but nothing may hide it from its own side too.
+  const eyePoint = new Vector3(...context.cameraPose.position);
+  const outsidePoint = reflection.sphere.center.clone().addScaledVector(plane.normal, Math.sign(plane.distanceToPoint(reflection.sphere.center)) * 10);
+  return (
+    !isOccupied &&
+    [eyePoint, outsidePoint].some((point) => isPartVisible([reflection, ...colliders], reflection.part.id, point))
   );
 }
 
-/** Adds `copy` reflected in the plane x = 0, joined to the part that it meets there. */
-export function addReflection(figure: Figure, copy: Part): readonly Part[] {
-  // An asymmetric model needs a small correction to touch its support as the original does.
-  const reflectedParts = restorePlinthContact(
-    { ...figure, parts: [...figure.parts, copy] },
-    [...figure.parts, reflectPart(copy)],
-    copy.id,
-  );
-  const parts = updateParent({ ...figure, parts: reflectedParts }, copy.id, SNAP_DISTANCE_M);
-  return closeParentGap({ ...figure, parts }, copy.id);
-}
+/** Each copy becomes the twin of its original, unless that is one of a pair already. */
+function addCopies(context: EditContext, reflection: Collider, plane: Plane): readonly Part[] {
+  const originals = getSubtree(context.parts, reflection.part.id);
+  const { order } = createNewPart(context, reflection.part.objectId);
+  const copyIds = new Map<string | null, string>(originals.map(({ id }) => [id, context.generateId()]));
 
-// The mesh itself is not reflected: Viro cannot draw a negative scale.
-function reflectPart(part: Part): Part {
-  const [x, y, z] = part.position;
-  const [rotationX, rotationY, rotationZ, rotationW] = part.rotation;
-  return {
-    ...part,
-    position: [-x, y, z],
-    rotation: [rotationX, -rotationY, -rotationZ, rotationW],
-  };
+  const copies = originals.map((original, index): Part => ({
+    ...reflectCollider(createCollider(original, context.getGeometry), plane).part,
+    id: copyIds.get(original.id)!,
+    parentPartId: copyIds.get(original.parentPartId) ?? null,
+    twinPartId: original.twinPartId === null ? original.id : (copyIds.get(original.twinPartId) ?? null),
+    order: order + index,
+  }));
+  const linkedOriginals = originals.map((original) => ({
+    ...original,
+    twinPartId: original.twinPartId ?? copyIds.get(original.id)!,
+  }));
+  const { position, parentPartId } = reflection.part;
+  const joinedCopies = moveSubtree(copies, { ...copies[0], position, parentPartId });
+  const parts = [...replaceParts(context.parts, linkedOriginals), ...joinedCopies];
+  return closeGaps({ ...context, parts }, copies.slice(1).map(({ id }) => id));
 }

@@ -1,63 +1,65 @@
-import { Triangle, Vector3, type BufferGeometry } from 'three';
+import { BufferGeometry, Triangle, Vector3 } from 'three';
 import { CENTER, MeshBVH } from 'three-mesh-bvh';
 
 import { memoizeByIdentity } from './memoize-by-identity';
 
 /** In an interpreter a triangle test costs far more than a box test, so leaves are small. */
-const BVH_LEAF_SIZE = 3;
-const SURFACE_SAMPLE_COUNT = 96;
-// Multiples of these irrational numbers, modulo 1, cover the unit square evenly.
-const SEQUENCE_STEP_U = 0.7548776662;
-const SEQUENCE_STEP_V = 0.569840291;
+const BVH_LEAF_SIZE = 2;
 
-// Each value is computed when its model is first used. Every part of that model then shares it.
+// Each value is computed once for a model, and every part of that model shares it.
 
-export const getModelBvh = memoizeByIdentity(
-  (geometry: BufferGeometry) =>
-    new MeshBVH(geometry, { strategy: CENTER, targetLeafSize: BVH_LEAF_SIZE }),
-);
+/** The coarse triangles that the content build stores in a model, else the drawn ones. */
+const getCollisionMesh = memoizeByIdentity((geometry: BufferGeometry) => {
+  const positions = geometry.getAttribute('position');
+  const sourceIndices: number[] = geometry.userData.collisionIndices ?? [
+    ...(geometry.index?.array ?? Array(positions.count).keys()),
+  ];
+  const usedIndices = [...new Set(sourceIndices)];
+  const compactIndices = new Map(usedIndices.map((sourceIndex, index) => [sourceIndex, index]));
+  return {
+    vertices: usedIndices.map((index) => new Vector3().fromBufferAttribute(positions, index)),
+    indices: sourceIndices.map((sourceIndex) => compactIndices.get(sourceIndex)!),
+  };
+});
 
-export const getModelVertices = memoizeByIdentity(
-  (geometry: BufferGeometry): readonly Vector3[] => {
-    const positions = geometry.getAttribute('position');
-    return Array.from({ length: positions.count }, (_, index) =>
-      new Vector3().fromBufferAttribute(positions, index),
-    );
+export function getModelVertices(geometry: BufferGeometry): readonly Vector3[] {
+  return getCollisionMesh(geometry).vertices;
+}
+
+export const getModelBvh = memoizeByIdentity((geometry: BufferGeometry) => {
+  const { vertices, indices } = getCollisionMesh(geometry);
+  const mesh = new BufferGeometry().setFromPoints(vertices).setIndex(indices);
+  return new MeshBVH(mesh, { strategy: CENTER, targetLeafSize: BVH_LEAF_SIZE });
+});
+
+/** The array index of a triangle is the `faceIndex` that the BVH reports for it. */
+export const getModelTriangles = memoizeByIdentity(
+  (geometry: BufferGeometry): readonly Triangle[] => {
+    const vertices = getModelVertices(geometry);
+    const indices = getModelBvh(geometry).geometry.index!.array;
+    return Array.from({ length: indices.length / 3 }, (_, index) => {
+      const start = 3 * index;
+      return new Triangle(
+        vertices[indices[start]],
+        vertices[indices[start + 1]],
+        vertices[indices[start + 2]],
+      );
+    });
   },
 );
 
-/** Returns the radius of a bounding sphere around the model's origin. */
-export const getModelRadius = memoizeByIdentity((geometry: BufferGeometry) =>
-  getModelVertices(geometry).reduce((radius, vertex) => Math.max(radius, vertex.length()), 0),
-);
-
-/** Returns points that cover the surface evenly, whatever the density of its vertices. */
-export const getModelSamples = memoizeByIdentity((geometry: BufferGeometry): readonly Vector3[] => {
-  const triangles = getTriangles(geometry);
-  const areas = triangles.map((triangle) => triangle.getArea());
-  const areaPerSample = areas.reduce((sum, area) => sum + area, 0) / SURFACE_SAMPLE_COUNT;
-
-  const samples: Vector3[] = [];
-  let cumulativeArea = 0;
-  triangles.forEach((triangle, index) => {
-    cumulativeArea += areas[index];
-    while ((samples.length + 0.5) * areaPerSample < cumulativeArea) {
-      const u = (samples.length * SEQUENCE_STEP_U) % 1;
-      const v = (samples.length * SEQUENCE_STEP_V) % 1;
-      const edgePoint = triangle.b.clone().lerp(triangle.c, v);
-      samples.push(triangle.a.clone().lerp(edgePoint, Math.sqrt(u)));
-    }
-  });
-  return samples;
-});
-
-function getTriangles(geometry: BufferGeometry): Triangle[] {
+/** Returns the vertex that lies furthest along the model-space `direction`. */
+export function findExtremeVertex(geometry: BufferGeometry, { x, y, z }: Vector3): Vector3 {
   const vertices = getModelVertices(geometry);
-  const corners = geometry.index
-    ? Array.from(geometry.index.array, (vertexIndex) => vertices[vertexIndex])
-    : vertices;
-  return Array.from(
-    { length: corners.length / 3 },
-    (_, index) => new Triangle(corners[3 * index], corners[3 * index + 1], corners[3 * index + 2]),
-  );
+  let extremeVertex = vertices[0];
+  let extremeCoordinate = -Infinity;
+  for (let index = 0; index < vertices.length; index++) {
+    const vertex = vertices[index];
+    const coordinate = vertex.x * x + vertex.y * y + vertex.z * z;
+    if (coordinate > extremeCoordinate) {
+      extremeVertex = vertex;
+      extremeCoordinate = coordinate;
+    }
+  }
+  return extremeVertex;
 }

@@ -1,19 +1,21 @@
-import type { Ray, Sphere } from 'three';
+import { Ray, Vector3, type Sphere } from 'three';
 
-import { getHitDistance, type Collider } from './collider';
+import { castRay, toFigurePoint, type Collider, type SurfacePoint } from './collider';
+import { getModelTriangles } from './model-index';
 import { getScreenRay, type ScreenPoint, type Viewport } from './projection';
 
 const TOUCH_RADII = [7, 14, 22];
 const TOUCH_RAY_COUNT = 8;
+const VISIBILITY_PROBE_COUNT = 6;
+const MIN_VISIBLE_PROBE_COUNT = 3;
 
-export interface PartHit {
+export interface PartHit extends SurfacePoint {
   collider: Collider;
-  distance: number;
 }
 
 /** Returns the first part that `ray` hits. */
 export function pickPart(colliders: readonly Collider[], ray: Ray): PartHit | null {
-  const candidates: PartHit[] = [];
+  const candidates: { collider: Collider; distance: number }[] = [];
   for (const collider of colliders) {
     const distance = getEntryDistance(collider.sphere, ray);
     if (distance < Infinity) {
@@ -22,20 +24,36 @@ export function pickPart(colliders: readonly Collider[], ray: Ray): PartHit | nu
   }
   candidates.sort((a, b) => a.distance - b.distance);
 
-  let nearestCollider: Collider | null = null;
+  let nearestHit: PartHit | null = null;
   let nearestDistance = Infinity;
-  for (const candidate of candidates) {
+  for (const { collider, distance } of candidates) {
     // No surface is nearer than its bounding sphere, so the remaining candidates are occluded.
-    if (candidate.distance >= nearestDistance) {
+    if (distance >= nearestDistance) {
       break;
     }
-    const distance = getHitDistance(candidate.collider, ray, nearestDistance);
-    if (distance < nearestDistance) {
-      nearestCollider = candidate.collider;
-      nearestDistance = distance;
+    const hit = castRay(collider, ray, nearestDistance);
+    if (hit) {
+      nearestHit = { collider, ...hit };
+      nearestDistance = hit.distance;
     }
   }
-  return nearestCollider && { collider: nearestCollider, distance: nearestDistance };
+  return nearestHit;
+}
+
+/** Returns whether `minProbeCount` of six points on the part `partId` show from `eyePoint`. */
+export function isPartVisible(colliders: readonly Collider[], partId: string, eyePoint: Vector3, minProbeCount = MIN_VISIBLE_PROBE_COUNT): boolean {
+  const collider = colliders.find(({ part }) => part.id === partId)!;
+  // Neighbours in the BVH's order are neighbours in space, so a stride covers the model.
+  const triangles = getModelTriangles(collider.geometry);
+  let visibleCount = 0;
+  for (let index = 0; index < VISIBILITY_PROBE_COUNT; index++) {
+    const triangle = triangles[Math.floor(((index + 0.5) / VISIBILITY_PROBE_COUNT) * triangles.length)];
+    const ray = new Ray(eyePoint).lookAt(toFigurePoint(collider, triangle.getMidpoint(new Vector3())));
+    if (pickPart(colliders, ray)?.collider === collider && ++visibleCount === minProbeCount) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /**

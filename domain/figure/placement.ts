@@ -1,103 +1,142 @@
-import { Box3, Ray, Vector3 } from 'three';
+import { MathUtils, Vector3 } from 'three';
 
-import { getById } from '@/domain/content';
+import { findById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
-import {
-  createCollider,
-  createColliders,
-  getExtent,
-  getExtremeVertices,
-  getHitDistance,
-  getSurfaceSamples,
-  type Collider,
-} from './collider';
-import { DOWN, UP, type Figure } from './figure';
-import { findExtremePart, getClearance } from './figure-bounds';
-import { offsetSubtree, setParent } from './part-tree';
-import { clampPartToBounds, REACH_BOUNDS } from './reach';
+import { createCollider, createColliders, estimateExtent, getCollider, getExtremePoint, type Collider } from './collider';
+import { closeGap } from './contact';
+import type { EditContext } from './edit-context';
+import { UP } from './figure';
+import { findExtremePart } from './figure-bounds';
+import { settlePlacement } from './joining';
+import { createJoint, findJoint, findOuterPoint, getSideJoint, type Joint } from './joint';
+import { getLegJoint, isLeg } from './legs';
+import { isPartVisible } from './picking';
+import { getBuildAxes } from './projection';
+import { aimMovedPart, aimNewPart, orientPart, placeAtJoint } from './seating';
+import { POSITION_BOUNDS } from './standing';
+import { addTwin } from './symmetry';
 
-const FRONT = new Vector3(0, 0, 1);
-/** How far stacked parts overlap, relative to the smaller one's half height. */
-const OVERLAP_RATIO = 0.12;
-/** The depth of the layer that counts as a part's top or bottom face. */
-const FACE_DEPTH_M = 0.003;
-/** Parts that do not fit on top stand on a circle of this radius. */
-const OVERFLOW_RADIUS_M = 0.28;
-const GOLDEN_ANGLE_RADIANS = 2.4;
+/** Degrees around the support as the visitor sees it, clockwise from its top. */
+const ADD_ANGLES = [0, 60, -60, 100, -100];
+/** Degrees around the parent, from the original. */
+const DUPLICATE_ANGLES = [35, -35, 70, -70, 110, -110, 180];
+/** Two parts crowd each other when their centres are within this share of their summed widths. */
+const CROWDING_RATIO = 0.7;
+/** A visibility test costs as much as several picks. */
+const MAX_VISIBILITY_TEST_COUNT = 2;
 
-/** Adds `part` on top of `supportPartId`, else on top of the figure, else on the plinth. */
-export function addPart(figure: Figure, part: Part, supportPartId: string | null): readonly Part[] {
-  const { getGeometry } = figure;
-  const supportId =
-    supportPartId ?? findExtremePart(createColliders(figure.parts, getGeometry), UP).part?.id;
-  const position = new Vector3();
+/** Candidates are computed one at a time, because the first is usually free. */
+type GetJoint = () => Joint;
 
-  if (supportId !== undefined) {
-    const parts = getStackedParts(
-      { ...figure, parts: [...figure.parts, part] },
-      part.id,
-      supportId,
-    );
-    if (REACH_BOUNDS.containsPoint(new Vector3(...getById(parts, part.id).position))) {
-      return parts;
+/** Adds `part` at a free, visible position on `supportPartId`, else on the highest part. */
+export function addPart(context: EditContext, part: Part, supportPartId: string | null): readonly Part[] {
+  const { forward } = getBuildAxes(context.cameraPose);
+  const toViewer = forward.clone().negate();
+  const collider = createCollider(part, context.getGeometry);
+  const support =
+    findById(context.parts, supportPartId) ??
+    findExtremePart(createColliders(context.parts, context.getGeometry), UP).part;
+  if (!support) {
+    return settlePlacement(context, [orientPart(collider, UP, toViewer).part], part.id);
+  }
+  const parent = createCollider(support, context.getGeometry);
+  const candidates = ADD_ANGLES.map(
+    (degrees) => () => getSideJoint(parent, UP.clone().applyAxisAngle(forward, MathUtils.degToRad(degrees))),
+  );
+  return addAtFreeJoint(context, candidates, ({ normal }) => aimNewPart(collider, normal, toViewer));
+}
+
+/** Adds `copy` beside the part `originalId` on the same parent, or on it when it has no parent. */
+export function addDuplicate(context: EditContext, copy: Part, originalId: string): readonly Part[] {
+  const joint = findJoint(context, originalId);
+  if (!joint) {
+    return addPart(context, copy, originalId);
+  }
+  const { parent } = joint;
+  const axes = getBuildAxes(context.cameraPose);
+  const toViewer = axes.forward.clone().negate();
+  const collider = createCollider(copy, context.getGeometry);
+  const offset = joint.point.clone().sub(parent.sphere.center);
+
+  const candidates = DUPLICATE_ANGLES.map((degrees): GetJoint => () => {
+    const turnedOffset = offset.clone().applyAxisAngle(axes.forward, MathUtils.degToRad(degrees));
+    const isOnFace = Math.abs(joint.normal.dot(toViewer)) > Math.SQRT1_2;
+    const direction = isOnFace ? toViewer : turnedOffset.clone().normalize();
+    return createJoint(parent, findOuterPoint(parent, turnedOffset.add(parent.sphere.center), direction));
+  });
+  const legCandidates = isLeg(collider, parent) ? getLegCandidates(context, parent) : [];
+  return addAtFreeJoint(context, [...legCandidates, ...candidates], ({ normal }) =>
+    aimMovedPart(collider, normal, toViewer),
+  );
+}
+
+/** The two sides of the underside of `body`, then its four corners. */
+function getLegCandidates({ cameraPose }: EditContext, body: Collider): GetJoint[] {
+  const { right, forward } = getBuildAxes(cameraPose);
+  return [0, -0.7, 0.7].flatMap((depthRatio) =>
+    [0.6, -0.6].map((sideRatio) => () => {
+      const point = body.sphere.center
+        .clone()
+        .addScaledVector(right, sideRatio * estimateExtent(body, right))
+        .addScaledVector(forward, depthRatio * estimateExtent(body, forward));
+      return getLegJoint(body, point);
+    }),
+  );
+}
+
+function addAtFreeJoint(
+  context: EditContext,
+  candidates: GetJoint[],
+  aimPart: (joint: Joint) => Collider,
+): readonly Part[] {
+  const colliders = createColliders(context.parts, context.getGeometry);
+  const eyePoint = new Vector3(...context.cameraPose.position);
+  const twinId = context.generateId();
+  const insertPart = (placed: Collider, joint: Joint): readonly Part[] => {
+    const { part } = closeGap(placed, joint.parent, joint.point);
+    const parts = addTwin({ ...context, parts: [...context.parts, part] }, part.id, twinId, joint);
+    return settlePlacement(context, parts, part.id);
+  };
+
+  let testCount = 0;
+  for (const getCandidate of candidates) {
+    const joint = getCandidate();
+    const placed = placeAtJoint(aimPart(joint), joint);
+    if (!POSITION_BOUNDS.containsPoint(placed.sphere.center) || isCrowded(placed, colliders)) {
+      continue;
     }
-    const angle = GOLDEN_ANGLE_RADIANS * figure.parts.length;
-    position.setFromCylindricalCoords(OVERFLOW_RADIUS_M, angle, 0);
+    if (isPartVisible([placed, ...colliders], placed.part.id, eyePoint)) {
+      return insertPart(placed, joint);
+    }
+    if (++testCount === MAX_VISIBILITY_TEST_COUNT) {
+      break;
+    }
   }
-
-  position.y = part.position[1] - getClearance([part], getGeometry);
-  return [...figure.parts, { ...part, parentPartId: null, position: position.toArray() }];
+  const joint = getOutlineJoint(context, colliders);
+  return insertPart(placeAtJoint(aimPart(joint), joint), joint);
 }
 
-/** Joins the subtree of `partId` to the top of `supportPartId`, one of its join candidates. */
-export function stackPart(figure: Figure, partId: string, supportPartId: string): readonly Part[] {
-  return clampPartToBounds(
-    { ...figure, parts: getStackedParts(figure, partId, supportPartId) },
-    partId,
+function isCrowded(collider: Collider, others: readonly Collider[]): boolean {
+  const getHalfWidth = ({ shape, part }: Collider): number => shape.halfSize.x * part.scale;
+  return others.some(
+    (other) =>
+      other.part.id !== collider.part.parentPartId &&
+      other.sphere.center.distanceTo(collider.sphere.center) <
+        CROWDING_RATIO * (getHalfWidth(collider) + getHalfWidth(other)),
   );
 }
 
-function getStackedParts(figure: Figure, partId: string, supportPartId: string): Part[] {
-  const { parts, getGeometry } = figure;
-  const offset = getStackingOffset(
-    createCollider(getById(parts, partId), getGeometry),
-    createCollider(getById(parts, supportPartId), getGeometry),
-  );
-  return setParent(offsetSubtree(parts, partId, offset), partId, supportPartId);
-}
-
-/** Centres the bottom of `collider` over the top of `support` and lowers it until they overlap. */
-function getStackingOffset(collider: Collider, support: Collider): Vector3 {
-  const topVertices = getExtremeVertices(support, UP, FACE_DEPTH_M);
-  const bottomVertices = getExtremeVertices(collider, DOWN, FACE_DEPTH_M);
-  const halfHeightM = getExtent(collider, UP);
-  const overlapM = OVERLAP_RATIO * Math.min(halfHeightM, getExtent(support, UP));
-
-  const offset = getCenter(topVertices).sub(getCenter(bottomVertices));
-  offset.y += 2 * FACE_DEPTH_M;
-  const dropDistanceM = Math.min(
-    ...[bottomVertices[0], ...getSurfaceSamples(collider)].map((point) =>
-      getHitDistance(support, new Ray(point.clone().add(offset), DOWN)),
-    ),
-    ...[topVertices[0], ...getSurfaceSamples(support)].map((point) =>
-      getHitDistance(collider, new Ray(point.clone().sub(offset), UP)),
-    ),
-  );
-  offset.y -= dropDistanceM + overlapM;
-
-  const upperPoint = collider.sphere.center
-    .clone()
-    .add(offset)
-    .addScaledVector(UP, halfHeightM / 2);
-  const isVisible = getHitDistance(support, new Ray(upperPoint, FRONT)) === Infinity;
-  if (dropDistanceM < Infinity && isVisible) {
-    return offset;
-  }
-  // The part would fall through a fork or disappear into a vessel, so it stands on the rim.
-  return topVertices[0].sub(bottomVertices[0]).addScaledVector(DOWN, overlapM);
-}
-
-function getCenter(points: Vector3[]): Vector3 {
-  return new Box3().setFromPoints(points).getCenter(new Vector3());
+/** Returns the joint at the top, right or left of the whole figure, where nothing can hide a part. */
+function getOutlineJoint(context: EditContext, colliders: readonly Collider[]): Joint {
+  const up = new Vector3(...context.cameraPose.up);
+  const right = new Vector3(...context.cameraPose.forward).cross(up);
+  const center = colliders[0].sphere.center;
+  const outlines = [up, right, right.clone().negate()].map((normal) => {
+    const { part, coordinate } = findExtremePart(colliders, normal);
+    return { normal, partId: part!.id, distanceM: coordinate - center.dot(normal) };
+  });
+  const { normal, partId } = outlines.sort((a, b) => a.distanceM - b.distanceM)[0];
+  const parent = getCollider(context, partId);
+  return { parent, point: getExtremePoint(parent, normal), normal };
 }

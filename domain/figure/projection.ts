@@ -35,6 +35,8 @@ export interface ViewAxes {
 }
 
 const NEAR_DEPTH_M = 0.01;
+/** The cosine of 25°. */
+const HEADING_SNAP_COSINE = 0.906;
 
 export function getScreenDistance(a: ScreenPoint, b: ScreenPoint): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
@@ -80,12 +82,28 @@ export function getLevelAxes(cameraPose: CameraPose): ViewAxes {
   return { right: heading.clone().cross(UP), up: UP.clone(), forward: heading };
 }
 
+/**
+ * Returns the level axes in which parts are placed and mirrored. A view that is nearly square to the
+ * figure counts as square, so that a slight orbit does not skew the figure.
+ */
+export function getBuildAxes(cameraPose: CameraPose): ViewAxes {
+  const forward = snapToAxis(getLevelAxes(cameraPose).forward);
+  return { right: forward.clone().cross(UP), up: UP.clone(), forward };
+}
+
+/** Returns the X or Z axis when the unit vector `direction` is near it, else `direction`. */
+export function snapToAxis(direction: Vector3): Vector3 {
+  const isNearAxis = Math.max(Math.abs(direction.x), Math.abs(direction.z)) > HEADING_SNAP_COSINE;
+  return isNearAxis ? direction.clone().round() : direction;
+}
+
 function getCameraAxes(cameraPose: CameraPose): ViewAxes {
   const forward = new Vector3().fromArray(cameraPose.forward);
   const up = new Vector3().fromArray(cameraPose.up);
   return { right: forward.clone().cross(up), up, forward };
 }
 
-function getFocalLength({ cameraPose, height }: Viewport): number {
+/** In points. */
+export function getFocalLength({ cameraPose, height }: Viewport): number {
   return height / 2 / Math.tan(MathUtils.degToRad(cameraPose.verticalFovDegrees) / 2);
 }

@@ -1,15 +1,18 @@
-import { MathUtils, Quaternion, Vector3 } from 'three';
+import { MathUtils, Quaternion, type Vector3 } from 'three';
 
 import type { CameraPose } from '@/domain/camera-pose';
-import type { Part } from '@/domain/creation';
 
-import type { Figure } from './figure';
-import { closeParentGap, restorePlinthContact } from './joining';
-import { getSubtree, replaceParts } from './part-tree';
+import { getAxis, offsetCollider, updateCollider, type Collider } from './collider';
+import { closeGap } from './contact';
+import { UP } from './figure';
+import { getRestingHeight, type Joint } from './joint';
 import { getLevelAxes } from './projection';
+import { seatPart } from './seating';
 
 const SNAP_INTERVAL_DEGREES = 45;
 const SNAP_TOLERANCE_DEGREES = 7;
+/** A limb that points further into its parent than this cosine changes the end that is joined. */
+const MIN_OUTWARD_COSINE = -0.5;
 
 /** Degrees, as seen from the camera. */
 export interface ViewAngles {
@@ -27,36 +30,44 @@ export function snapAngle(degrees: number): number {
   return Math.abs(degrees - nearestMultiple) <= SNAP_TOLERANCE_DEGREES ? nearestMultiple : degrees;
 }
 
-export function getViewRotation(
-  cameraPose: CameraPose,
-  { roll = 0, pitch = 0, yaw = 0 }: ViewAngles,
-): Quaternion {
-  const { right, up, forward } = getLevelAxes(cameraPose);
-  const getAxisRotation = (axis: Vector3, degrees: number): Quaternion =>
-    new Quaternion().setFromAxisAngle(axis, MathUtils.degToRad(degrees));
-
-  return getAxisRotation(up, yaw)
-    .multiply(getAxisRotation(right, pitch))
-    .multiply(getAxisRotation(forward, roll));
+export function getAxisRotation(axis: Vector3, degrees: number): Quaternion {
+  return new Quaternion().setFromAxisAngle(axis, MathUtils.degToRad(degrees));
 }
 
-/** Rotates the subtree of `partId` about that part's centre, and keeps it on its support. */
-export function rotatePart(figure: Figure, partId: string, rotation: Quaternion): readonly Part[] {
-  if (Math.abs(rotation.w) === 1) {
-    return figure.parts;
-  }
-  const subtree = getSubtree(figure.parts, partId);
-  const pivot = new Vector3().fromArray(subtree[0].position);
-  const rotatedParts = subtree.map((part): Part => {
-    const offset = new Vector3().fromArray(part.position).sub(pivot);
-    const orientation = new Quaternion().fromArray(part.rotation).premultiply(rotation);
-    return {
-      ...part,
-      position: offset.applyQuaternion(rotation).add(pivot).toArray(),
-      rotation: orientation.normalize().toArray(),
-    };
-  });
+export function getViewRotation(cameraPose: CameraPose, { roll = 0, pitch = 0, yaw = 0 }: ViewAngles): Quaternion {
+  const { right, up, forward } = getLevelAxes(cameraPose);
+  return getAxisRotation(up, yaw).multiply(getAxisRotation(right, pitch)).multiply(getAxisRotation(forward, roll));
+}
 
-  const parts = restorePlinthContact(figure, replaceParts(figure.parts, rotatedParts), partId);
-  return closeParentGap({ ...figure, parts }, partId);
+/** Returns a limb's own axis, the normal of any other part's joint, or the vertical. */
+export function getSpinAxis(collider: Collider, joint: Joint | null): Vector3 {
+  if (!joint) {
+    return UP;
+  }
+  const axis = collider.shape.kind === 'long' ? getAxis(collider) : joint.normal.clone();
+  return axis.y < 0 ? axis.negate() : axis;
+}
+
+/**
+ * A long part pivots at `joint`. Any other rolls in it like a ball in a socket, so that a half turn
+ * puts it upside down on its parent and not inside it. Without a joint, a part turns about its centre.
+ */
+export function rotateAtJoint(collider: Collider, joint: Joint | null, rotation: Quaternion): Collider {
+  const orientation = new Quaternion().fromArray(collider.part.rotation).premultiply(rotation);
+  const rotated = updateCollider(collider, { rotation: orientation.normalize().toArray() });
+  if (!joint) {
+    return rotated;
+  }
+  const { parent, point, normal } = joint;
+  if (collider.shape.kind !== 'long') {
+    const riseM = getRestingHeight(rotated, joint) - getRestingHeight(collider, joint);
+    return closeGap(offsetCollider(rotated, normal.clone().multiplyScalar(riseM)), parent, point);
+  }
+
+  const arm = collider.sphere.center.clone().sub(point).applyQuaternion(rotation);
+  const isJoinedByEnd = arm.length() > collider.sphere.radius / 2;
+  if (isJoinedByEnd && arm.dot(normal) < MIN_OUTWARD_COSINE * arm.length()) {
+    return seatPart(rotated, joint);
+  }
+  return closeGap(updateCollider(rotated, { position: arm.add(point).toArray() }), parent, point);
 }

@@ -1,18 +1,18 @@
-import { Line3, MathUtils, Vector3 } from 'three';
+import { MathUtils, type Vector3 } from 'three';
 
-import { findById, getById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
-import { createCollider, getClosestSurfacePoint } from './collider';
+import { createCollider, getCollider, offsetCollider, updateCollider, type Collider } from './collider';
+import { closeGap } from './contact';
 import type { Figure } from './figure';
-import { closeParentGap, restorePlinthContact } from './joining';
+import { findJoint, getJoint, type Joint } from './joint';
 import { getChildren, getSubtree, offsetPart, replaceParts } from './part-tree';
 
 export const MIN_SCALE = 0.25;
 export const MAX_SCALE = 4;
 const STEPS_PER_DOUBLING = 4;
 
-function clampScale(scale: number): number {
+export function clampScale(scale: number): number {
   return MathUtils.clamp(scale, MIN_SCALE, MAX_SCALE);
 }
 
@@ -22,57 +22,48 @@ export function getSteppedScale(scale: number, stepCount: number): number {
   return clampScale(2 ** (stepIndex / STEPS_PER_DOUBLING));
 }
 
-/** Resizes the part `partId` about its join. Its children keep their size and follow its surface. */
-export function scalePart(figure: Figure, partId: string, requestedScale: number): readonly Part[] {
-  const scaledParts = previewScale(figure, partId, requestedScale);
-  if (scaledParts === figure.parts) {
-    return scaledParts;
-  }
-  return getChildren(scaledParts, partId).reduce(
-    (parts, child) => closeParentGap({ ...figure, parts }, child.id),
-    scaledParts,
-  );
+/** What stays constant while one part is resized. */
+export interface ScaleTarget {
+  collider: Collider;
+  joint: Joint | null;
+  children: { collider: Collider; jointPoint: Vector3; subtree: Part[] }[];
 }
 
-/** `scalePart` without the contact search for each child, which is too slow for every frame. */
-export function previewScale(
-  figure: Figure,
-  partId: string,
-  requestedScale: number,
-): readonly Part[] {
-  const part = getById(figure.parts, partId);
-  const scale = clampScale(requestedScale);
-  if (scale === part.scale) {
-    return figure.parts;
-  }
-
-  const pivot = getJoinPivot(figure, part);
-  const getOffset = (point: Vector3): Vector3 =>
-    point.sub(pivot).multiplyScalar(scale / part.scale - 1);
-
-  const scaledPart = offsetPart({ ...part, scale }, getOffset(new Vector3(...part.position)));
-  const descendants = getChildren(figure.parts, partId).flatMap((child) => {
-    const offset = getOffset(getJoinPivot(figure, child));
-    return getSubtree(figure.parts, child.id).map((member) => offsetPart(member, offset));
+export function createScaleTarget(figure: Figure, partId: string): ScaleTarget {
+  const collider = getCollider(figure, partId);
+  const children = getChildren(figure.parts, partId).map((part) => {
+    const child = createCollider(part, figure.getGeometry);
+    const subtree = getSubtree(figure.parts, part.id);
+    return { collider: child, jointPoint: getJoint(child, collider).point, subtree };
   });
-
-  const scaledParts = replaceParts(figure.parts, [scaledPart, ...descendants]);
-  const parts = restorePlinthContact(figure, scaledParts, partId);
-  return closeParentGap({ ...figure, parts }, partId);
+  return { collider, joint: findJoint(figure, partId), children };
 }
 
 /**
- * Returns the point between the centres of `part` and its parent that is level with the parent's
- * surface. Unlike a contact point it is never off to one side, so symmetric joins stay symmetric.
+ * Resizes the part about its joint. Its children keep their size and follow its surface. Their
+ * contact search is too slow for every frame, so a preview leaves it out.
  */
-function getJoinPivot({ parts, getGeometry }: Figure, part: Part): Vector3 {
-  const center = new Vector3().fromArray(part.position);
-  const parent = findById(parts, part.parentPartId);
-  const parentCollider = parent && createCollider(parent, getGeometry);
-  if (!parentCollider || parentCollider.sphere.center.equals(center)) {
-    return center;
-  }
-  const surfacePoint = getClosestSurfacePoint(parentCollider, center);
-  const axis = new Line3(center, parentCollider.sphere.center);
-  return axis.closestPointToPoint(surfacePoint, true, new Vector3());
+export function scaleAtJoint(
+  parts: readonly Part[],
+  { collider, joint, children }: ScaleTarget,
+  scale: number,
+  quality: 'preview' | 'exact',
+): readonly Part[] {
+  const factor = scale / collider.part.scale;
+  const oldCenter = collider.sphere.center;
+  const pivot = joint?.point ?? oldCenter;
+  const position = pivot.clone().lerp(oldCenter, factor).toArray();
+  const resized = updateCollider(collider, { position, scale });
+  const scaled = joint ? closeGap(resized, joint.parent, joint.point) : resized;
+
+  const descendants = children.flatMap((child) => {
+    const jointPoint = child.jointPoint.clone().sub(oldCenter).multiplyScalar(factor).add(scaled.sphere.center);
+    const offset = jointPoint.clone().sub(child.jointPoint);
+    if (quality === 'exact') {
+      const joined = closeGap(offsetCollider(child.collider, offset), scaled, jointPoint);
+      offset.subVectors(joined.sphere.center, child.collider.sphere.center);
+    }
+    return child.subtree.map((member) => offsetPart(member, offset));
+  });
+  return replaceParts(parts, [scaled.part, ...descendants]);
 }

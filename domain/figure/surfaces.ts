@@ -1,13 +1,13 @@
 import type { Part } from '@/domain/creation';
 
-/** Sets the surface of the part `partId`, or of every part when `partId` is null. */
+/** Sets the surface of the parts `partIds`, or of every part when `partIds` is null. */
 export function applySurface(
   parts: readonly Part[],
-  partId: string | null,
+  partIds: readonly string[] | null,
   surfaceId: string | null,
 ): readonly Part[] {
   return parts.map((part) =>
-    partId === null || part.id === partId ? { ...part, surfaceId } : part,
+    partIds === null || partIds.includes(part.id) ? { ...part, surfaceId } : part,
   );
 }
 

@@ -1,0 +1,216 @@
+import { Line3, MathUtils, Plane, Vector3, type Ray } from 'three';
+
+import { estimateExtent, getAxis, getEndPoint, toFigurePoint, type Collider } from './collider';
+import { DOWN, UP } from './figure';
+import { createJoint, findOuterPoint, getEndJoint, type Joint } from './joint';
+import { getLegJoint } from './legs';
+import { getPerpendicular } from './model-shape';
+import { pickPart } from './picking';
+import { getSteppedScale } from './scaling';
+
+// Distances on the screen, in points.
+const SNAP_MARGIN = 16;
+const CENTER_SNAP_DISTANCE = 12;
+const LEG_CENTER_SNAP_DISTANCE = 7;
+const END_SNAP_DISTANCE = 16;
+
+/** The outer share of a parent's outline in which a drop goes on the rim and not on the face. */
+const RIM_RATIOS = { limb: 0.55, onBody: 0.42, onOtherPart: 0.15 };
+/** Between these values of a rim normal's Y, a limb swings down to become a leg. */
+const LEG_NORMAL_Y = { start: -0.35, end: -0.62 };
+/** A leg stays within this share of its body's half width. */
+const MAX_LEG_OFFSET_RATIO = 0.7;
+/** A new part on a face spans at most this share of it. A long one is a nose, and is narrower. */
+const DETAIL_WIDTH_RATIO = 0.3;
+/** A part with a radius below this share of the dragged part's is a detail and has no rim. */
+const DETAIL_RADIUS_RATIO = 0.35;
+
+/** The finger, and the plane in which it builds. */
+export interface Aim {
+  ray: Ray;
+  /** The normal of the plane. It is level, unless the camera looks down steeply. */
+  toViewer: Vector3;
+  right: Vector3;
+  /** The length that one point on the screen covers, at one metre from the camera. */
+  metersPerPoint: number;
+}
+
+export interface DropTarget {
+  joint: Joint;
+  /** The largest scale at which the dragged part leaves the face under it visible. */
+  maxScale: number;
+}
+
+/** Returns where the dragged `collider` joins one of `candidates`, or null when none is near. */
+export function findDropTarget(collider: Collider, candidates: readonly Collider[], aim: Aim): DropTarget | null {
+  const hit = pickPart(candidates, aim.ray);
+  const parent = hit?.collider ?? findNearbyPart(collider, candidates, aim);
+  if (!parent) {
+    return null;
+  }
+  const pointSizeM = aim.metersPerPoint * aim.ray.origin.distanceTo(parent.sphere.center);
+  const point = intersectBuildPlane(aim, parent.sphere.center);
+  const endJoint = findEndJoint(parent, point, END_SNAP_DISTANCE * pointSizeM);
+  if (endJoint) {
+    return { joint: endJoint, maxScale: Infinity };
+  }
+
+  const { joint, depthRatio } = findRimJoint(collider, parent, point, aim, pointSizeM);
+  const isOnRim = !isDetail(parent, collider) && depthRatio < getRimRatio(collider, parent);
+  if (!hit || isOnRim) {
+    return { joint, maxScale: Infinity };
+  }
+  const maxScale = getDetailScale(collider, parent, aim);
+  const halfWidthM = collider.shape.halfSize.x * Math.min(collider.part.scale, maxScale);
+  const facePoint = snapOnFace(collider, halfWidthM, parent, hit.point, aim, pointSizeM);
+  const surfacePoint = facePoint ? findOuterPoint(parent, facePoint, aim.toViewer) : hit;
+  return { joint: createJoint(parent, surfacePoint), maxScale };
+}
+
+/** Returns the point under the finger at the depth of `depthPoint`. */
+export function intersectBuildPlane({ ray, toViewer }: Aim, depthPoint: Vector3): Vector3 {
+  const plane = new Plane().setFromNormalAndCoplanarPoint(toViewer, depthPoint);
+  return ray.intersectPlane(plane, new Vector3()) ?? ray.closestPointToPoint(depthPoint, new Vector3());
+}
+
+function isDetail(parent: Collider, collider: Collider): boolean {
+  return parent.part.parentPartId !== null && parent.sphere.radius < DETAIL_RADIUS_RATIO * collider.sphere.radius;
+}
+
+function getRimRatio(collider: Collider, parent: Collider): number {
+  if (collider.shape.kind === 'long') {
+    return RIM_RATIOS.limb;
+  }
+  return parent.part.parentPartId === null ? RIM_RATIOS.onBody : RIM_RATIOS.onOtherPart;
+}
+
+/** Returns the part whose outline is nearest to the finger, if the dragged part can reach it. */
+function findNearbyPart(collider: Collider, candidates: readonly Collider[], aim: Aim): Collider | null {
+  const { ray } = aim;
+  const reachM = collider.sphere.radius + SNAP_MARGIN * aim.metersPerPoint * ray.origin.length();
+  // A limb held by its far end, such as a leg at the plinth, is a whole length from its parent.
+  const legReachM = collider.shape.kind === 'long' ? reachM + collider.sphere.radius : reachM;
+
+  let nearestPart: Collider | null = null;
+  let nearestGapM = Infinity;
+  const offset = new Vector3();
+  for (const candidate of candidates) {
+    const { center, radius } = candidate.sphere;
+    const minGapM = ray.distanceToPoint(center) - radius;
+    if (minGapM > Math.min(nearestGapM, legReachM) || isDetail(candidate, collider)) {
+      continue;
+    }
+    const origin = getCorePoint(candidate, ray.closestPointToPoint(center, offset));
+    const distanceM = ray.closestPointToPoint(origin, offset).sub(origin).length();
+    offset.normalize();
+    const gapM = distanceM - estimateExtent(candidate, offset) + origin.sub(center).dot(offset);
+    if (gapM < Math.min(nearestGapM, offset.y < LEG_NORMAL_Y.end ? legReachM : reachM)) {
+      nearestPart = candidate;
+      nearestGapM = gapM;
+    }
+  }
+  return nearestPart;
+}
+
+/** Returns the centre of `parent`, or for a long one the point of its axis nearest to `point`. */
+function getCorePoint(parent: Collider, point: Vector3): Vector3 {
+  const { center } = parent.sphere;
+  if (parent.shape.kind !== 'long') {
+    return center.clone();
+  }
+  const [start, end] = [parent.shape.base, parent.shape.tip].map((endPoint) =>
+    toFigurePoint(parent, endPoint).lerp(center, 0.25),
+  );
+  return new Line3(start, end).closestPointToPoint(point, true, new Vector3());
+}
+
+/** A part near the end of a long one continues it, as a head does a neck. */
+function findEndJoint(parent: Collider, point: Vector3, snapDistanceM: number): Joint | null {
+  if (parent.shape.kind !== 'long') {
+    return null;
+  }
+  const offset = point.clone().sub(parent.sphere.center);
+  const axis = getAxis(parent);
+  const endOffsetM = getEndPoint(parent, offset).sub(parent.sphere.center).dot(axis);
+  const isNearEnd = Math.abs(offset.dot(axis)) > Math.abs(endOffsetM) - Math.min(snapDistanceM, Math.abs(endOffsetM) / 3);
+  return isNearEnd ? getEndJoint(parent, offset) : null;
+}
+
+/**
+ * Returns the joint on the outline of `parent` that is nearest to `point`, and how far `point` lies
+ * inside that outline: 0 on it, and 1 at the centre.
+ */
+function findRimJoint(
+  collider: Collider,
+  parent: Collider,
+  point: Vector3,
+  { toViewer, right }: Aim,
+  pointSizeM: number,
+): { joint: Joint; depthRatio: number } {
+  const isLong = collider.shape.kind === 'long';
+  const origin = getCorePoint(parent, point);
+  const offset = point.clone().sub(origin).projectOnPlane(toViewer);
+  const distanceM = offset.length();
+  const sideOffsetM = offset.dot(right);
+  const halfWidthM = collider.shape.halfSize.x * collider.part.scale;
+  const snapDistanceM = Math.max(
+    CENTER_SNAP_DISTANCE * pointSizeM,
+    isLong ? 0 : Math.min(0.6 * halfWidthM, 0.4 * estimateExtent(parent, right)),
+  );
+  const isCentered = Math.abs(sideOffsetM) < Math.min(snapDistanceM, distanceM * Math.SQRT1_2);
+  if (isCentered) {
+    offset.projectOnPlane(right);
+  }
+
+  const direction = distanceM > 0 ? offset.normalize() : getPerpendicular(toViewer, UP);
+  const joint = createJoint(parent, findOuterPoint(parent, origin, direction));
+  const rimDistanceM = joint.point.clone().sub(origin).dot(direction);
+  const depthRatio = 1 - distanceM / Math.max(rimDistanceM, estimateExtent(parent, direction) / 2);
+  const normal = joint.normal.clone().projectOnPlane(toViewer);
+  const isOutward = !isCentered && normal.dot(direction) > 0.3;
+  joint.normal = isOutward ? normal.normalize() : direction;
+
+  const legWeight = isLong ? MathUtils.smoothstep(-joint.normal.y, -LEG_NORMAL_Y.start, -LEG_NORMAL_Y.end) : 0;
+  if (legWeight === 1) {
+    const legOffsetM = Math.abs(sideOffsetM) < LEG_CENTER_SNAP_DISTANCE * pointSizeM
+      ? 0
+      : Math.min(Math.max(Math.abs(sideOffsetM), 1.1 * halfWidthM), MAX_LEG_OFFSET_RATIO * estimateExtent(parent, right));
+    const legPoint = origin.addScaledVector(right, Math.sign(sideOffsetM) * legOffsetM);
+    return { joint: getLegJoint(parent, legPoint), depthRatio };
+  }
+  joint.normal.lerp(DOWN, legWeight).normalize();
+  return { joint, depthRatio };
+}
+
+function getDetailScale(collider: Collider, parent: Collider, { right, toViewer }: Aim): number {
+  const faceHalfSizeM = Math.sqrt(
+    estimateExtent(parent, right) * estimateExtent(parent, toViewer.clone().cross(right)),
+  );
+  const { kind, halfSize } = collider.shape;
+  const halfWidthM = kind === 'long' ? Math.max(halfSize.x, 0.6 * halfSize.y) : halfSize.x;
+  return getSteppedScale((DETAIL_WIDTH_RATIO * faceHalfSizeM) / halfWidthM, 0);
+}
+
+/**
+ * A nose or a mouth snaps to the centre line of a face. An eye, which lies in the upper half, keeps
+ * clear of that line, so that it has room for its twin. Returns null when `point` needs no change.
+ */
+function snapOnFace(
+  collider: Collider,
+  halfWidthM: number,
+  parent: Collider,
+  point: Vector3,
+  { ray, right }: Aim,
+  pointSizeM: number,
+): Vector3 | null {
+  const offset = point.clone().sub(parent.sphere.center);
+  const sideOffsetM = offset.dot(right);
+  const isInUpperHalf = offset.clone().projectOnPlane(ray.direction).y > -halfWidthM / 2;
+  const isEye = collider.shape.kind !== 'long' && isInUpperHalf && estimateExtent(parent, right) > 2.5 * halfWidthM && Math.abs(sideOffsetM) > pointSizeM;
+  const snapDistanceM = isEye ? 1.1 * halfWidthM : CENTER_SNAP_DISTANCE * pointSizeM;
+  if (Math.abs(sideOffsetM) >= snapDistanceM) {
+    return null;
+  }
+  const snappedOffsetM = isEye ? Math.sign(sideOffsetM) * snapDistanceM : 0;
+  return point.clone().addScaledVector(right, snappedOffsetM - sideOffsetM);
+}

@@ -49,7 +49,9 @@ export function updateCollider({ part, geometry }: Collider, changes: Partial<Pa
 }
 
 export function offsetCollider(collider: Collider, offset: Vector3): Collider {
-  return updateCollider(collider, { position: collider.sphere.center.clone().add(offset).toArray() });
+  return updateCollider(collider, {
+    position: collider.sphere.center.clone().add(offset).toArray(),
+  });
 }
 
 const getRotations = memoizeByIdentity((rotation: Part['rotation']) => {
@@ -62,7 +64,9 @@ export function toFigureDirection({ part }: Collider, direction: Vector3): Vecto
 }
 
 export function toFigurePoint(collider: Collider, point: Vector3): Vector3 {
-  return toFigureDirection(collider, point).multiplyScalar(collider.part.scale).add(collider.sphere.center);
+  return toFigureDirection(collider, point)
+    .multiplyScalar(collider.part.scale)
+    .add(collider.sphere.center);
 }
 
 export function toModelDirection({ part }: Collider, direction: Vector3): Vector3 {
@@ -79,8 +83,16 @@ export function toModelPoint({ part, sphere }: Collider, point: Vector3): Vector
 /** Returns where `ray` first meets the surface, or null when that is not within `maxDistance`. */
 export function castRay(collider: Collider, ray: Ray, maxDistance = Infinity): SurfacePoint | null {
   const { scale } = collider.part;
-  const modelRay = new Ray(toModelPoint(collider, ray.origin), toModelDirection(collider, ray.direction));
-  const hit = getModelBvh(collider.geometry).raycastFirst(modelRay, DoubleSide, 0, maxDistance / scale);
+  const modelRay = new Ray(
+    toModelPoint(collider, ray.origin),
+    toModelDirection(collider, ray.direction),
+  );
+  const hit = getModelBvh(collider.geometry).raycastFirst(
+    modelRay,
+    DoubleSide,
+    0,
+    maxDistance / scale,
+  );
   return (
     hit && {
       point: ray.at(hit.distance * scale, hit.point),
@@ -105,7 +117,10 @@ export function getClosestSurfacePoint(collider: Collider, point: Vector3): Surf
 
 /** Returns the surface point that lies furthest along `direction`. */
 export function getExtremePoint(collider: Collider, direction: Vector3): Vector3 {
-  return toFigurePoint(collider, findExtremeVertex(collider.geometry, toModelDirection(collider, direction)));
+  return toFigurePoint(
+    collider,
+    findExtremeVertex(collider.geometry, toModelDirection(collider, direction)),
+  );
 }
 
 /** Returns how far the surface extends from the part's centre along the unit vector `direction`. */

@@ -35,12 +35,16 @@ export function closeGap(collider: Collider, parent: Collider, startPoint: Vecto
 /** `distance` is the signed distance of one surface point of `inner` from the surface of `outer`. */
 function isInContact(inner: Collider, outer: Collider, distance: number): boolean {
   return (
-    distance <= CONTACT_TOLERANCE_M && (distance > -MIN_ENCLOSED_DEPTH_M || !isEnclosed(inner, outer))
+    distance <= CONTACT_TOLERANCE_M &&
+    (distance > -MIN_ENCLOSED_DEPTH_M || !isEnclosed(inner, outer))
   );
 }
 
 function isEnclosed(inner: Collider, outer: Collider): boolean {
-  const outermostPoint = getExtremePoint(inner, inner.sphere.center.clone().sub(outer.sphere.center));
+  const outermostPoint = getExtremePoint(
+    inner,
+    inner.sphere.center.clone().sub(outer.sphere.center),
+  );
   return (
     outer.sphere.containsPoint(outermostPoint) &&
     getClosestSurfacePoint(outer, outermostPoint).distance < 0

@@ -27,7 +27,8 @@ export function deletePart(figure: Figure, partId: string): readonly Part[] {
     parentPartId === null
       ? remainingParts
       : childIds.reduce<readonly Part[]>(
-          (parts, childId) => moveSubtree(parts, rejoinChild({ ...figure, parts }, childId, parentPartId)),
+          (parts, childId) =>
+            moveSubtree(parts, rejoinChild({ ...figure, parts }, childId, parentPartId)),
           remainingParts,
         );
   return settleTrees({ ...figure, parts: rejoinedParts }, [parentPartId, ...childIds]);

@@ -2,7 +2,13 @@ import { Vector3 } from 'three';
 
 import type { Part } from '@/domain/creation';
 
-import { createCollider, createColliders, getCollider, updateCollider, type Collider } from './collider';
+import {
+  createCollider,
+  createColliders,
+  getCollider,
+  updateCollider,
+  type Collider,
+} from './collider';
 import { findDropTarget, intersectBuildPlane, type Aim } from './drop-target';
 import { createNewPart, type EditContext } from './edit-context';
 import { UP } from './figure';
@@ -13,7 +19,14 @@ import { getLegJoint, isLeg } from './legs';
 import { getJoinCandidates, getSubtree } from './part-tree';
 import { isPartVisible } from './picking';
 import { addPart } from './placement';
-import { getBuildAxes, getFocalLength, getScreenRay, projectPoint, type ScreenPoint, type Viewport } from './projection';
+import {
+  getBuildAxes,
+  getFocalLength,
+  getScreenRay,
+  projectPoint,
+  type ScreenPoint,
+  type Viewport,
+} from './projection';
 import { aimMovedPart, aimNewPart, MAX_LEG_NORMAL_Y, orientPart, seatPart } from './seating';
 import { liftTree, POSITION_BOUNDS } from './standing';
 import { addTwin, findActiveTwin } from './symmetry';
@@ -37,7 +50,7 @@ export function beginAddDrag(context: EditContext, objectId: string): PartGestur
   const candidates = getDropCandidates(context, newPart, context.parts);
 
   function place({ viewport, point }: DragInput): GesturePreview {
-    const aim = getAim(viewport, point);
+    const aim = getAim(context, viewport, point);
     const target = findDropTarget(newPart, candidates, aim);
     if (!target) {
       const toViewer = getBuildAxes(viewport.cameraPose).forward.negate();
@@ -56,7 +69,8 @@ export function beginAddDrag(context: EditContext, objectId: string): PartGestur
     const parts = settlePlacement({ ...context, cameraPose }, place(input).parts, partId);
     const colliders = createColliders(parts, context.getGeometry);
     // The figure may have risen, and the camera rises with it.
-    const riseM = context.parts.length > 0 ? parts[0].position[1] - context.parts[0].position[1] : 0;
+    const riseM =
+      context.parts.length > 0 ? parts[0].position[1] - context.parts[0].position[1] : 0;
     const eyePoint = new Vector3(...cameraPose.position).addScaledVector(UP, riseM);
     const { parentPartId } = getCollider({ ...context, parts }, partId).part;
     return isPartVisible(colliders, partId, eyePoint, 1)
@@ -68,20 +82,29 @@ export function beginAddDrag(context: EditContext, objectId: string): PartGestur
 }
 
 /** The part moves as far as the finger does from `start`, which may lie on a handle. */
-export function beginMoveDrag(context: EditContext, partId: string, start: DragInput): PartGesture<DragInput> {
+export function beginMoveDrag(
+  context: EditContext,
+  partId: string,
+  start: DragInput,
+): PartGesture<DragInput> {
   const collider = getCollider(context, partId);
   const startJoint = findJoint(context, partId);
   const twin = findActiveTwin(context, partId);
   const twinSubtree = twin ? getSubtree(context.parts, twin.id) : [];
-  const freeParts = getJoinCandidates(context.parts, partId).filter((part) => !twinSubtree.includes(part));
+  const freeParts = getJoinCandidates(context.parts, partId).filter(
+    (part) => !twinSubtree.includes(part),
+  );
   const candidates = getDropCandidates(context, collider, freeParts);
-  const grabPoint = startJoint && collider.shape.kind === 'long' ? startJoint.point : collider.sphere.center;
+  const grabPoint =
+    startJoint && collider.shape.kind === 'long' ? startJoint.point : collider.sphere.center;
   const grabScreenPoint = projectPoint(start.viewport, grabPoint) ?? start.point;
 
   /** A leg that slides along its body stays in its row. */
   function keepLegDepth(joint: Joint, { toViewer }: Aim): Joint {
     const isSameLeg =
-      startJoint?.parent.part === joint.parent.part && isLeg(collider, joint.parent) && joint.normal.y < MAX_LEG_NORMAL_Y;
+      startJoint?.parent.part === joint.parent.part &&
+      isLeg(collider, joint.parent) &&
+      joint.normal.y < MAX_LEG_NORMAL_Y;
     if (!isSameLeg) {
       return joint;
     }
@@ -90,7 +113,7 @@ export function beginMoveDrag(context: EditContext, partId: string, start: DragI
   }
 
   function place({ viewport, point }: DragInput): GesturePreview {
-    const aim = getAim(viewport, {
+    const aim = getAim(context, viewport, {
       x: grabScreenPoint.x + point.x - start.point.x,
       y: grabScreenPoint.y + point.y - start.point.y,
     });
@@ -105,12 +128,21 @@ export function beginMoveDrag(context: EditContext, partId: string, start: DragI
   return {
     partId,
     preview: (input) => liftPreview(context, place(input), partId),
-    finish: (input) => settlePlacement({ ...context, cameraPose: input.viewport.cameraPose }, place(input).parts, partId),
+    finish: (input) =>
+      settlePlacement(
+        { ...context, cameraPose: input.viewport.cameraPose },
+        place(input).parts,
+        partId,
+      ),
   };
 }
 
 /** A long part passes the legs of a body and joins the body, so that a new leg can go anywhere. */
-function getDropCandidates(context: EditContext, collider: Collider, parts: readonly Part[]): Collider[] {
+function getDropCandidates(
+  context: EditContext,
+  collider: Collider,
+  parts: readonly Part[],
+): Collider[] {
   const colliders = createColliders(parts, context.getGeometry);
   if (collider.shape.kind !== 'long') {
     return colliders;
@@ -121,7 +153,7 @@ function getDropCandidates(context: EditContext, collider: Collider, parts: read
   });
 }
 
-function getAim(viewport: Viewport, point: ScreenPoint): Aim {
+function getAim({ isSymmetryEnabled }: EditContext, viewport: Viewport, point: ScreenPoint): Aim {
   const { right, forward } = getBuildAxes(viewport.cameraPose);
   const isSteep = viewport.cameraPose.forward[1] < -MAX_LEVEL_PITCH_SINE;
   return {
@@ -129,6 +161,7 @@ function getAim(viewport: Viewport, point: ScreenPoint): Aim {
     toViewer: isSteep ? UP : forward.negate(),
     right,
     metersPerPoint: 1 / getFocalLength(viewport),
+isSymmetryEnabled,
   };
 }
 
@@ -143,9 +176,16 @@ function moveInAir(collider: Collider, grabPoint: Vector3, aim: Aim): Collider {
 }
 
 /** A preview rises but never falls, because the finger aims at the figure where it stood. */
-function liftPreview(context: EditContext, { parts, jointPoint }: GesturePreview, partId: string): GesturePreview {
+function liftPreview(
+  context: EditContext,
+  { parts, jointPoint }: GesturePreview,
+  partId: string,
+): GesturePreview {
   const liftedParts = liftTree({ ...context, parts }, partId);
   const index = parts.findIndex(({ id }) => id === partId);
   const riseM = liftedParts[index].position[1] - parts[index].position[1];
-  return { parts: liftedParts, jointPoint: jointPoint && jointPoint.clone().addScaledVector(UP, riseM) };
+  return {
+    parts: liftedParts,
+    jointPoint: jointPoint && jointPoint.clone().addScaledVector(UP, riseM),
+  };
 }

@@ -15,13 +15,15 @@ const LEG_CENTER_SNAP_DISTANCE = 7;
 const END_SNAP_DISTANCE = 16;
 
 /** The outer share of a parent's outline in which a drop goes on the rim and not on the face. */
-const RIM_RATIOS = { limb: 0.55, onBody: 0.42, onOtherPart: 0.15 };
+const RIM_RATIOS = { limb: 0.55, onBody: 0.42, onTop: 0.25, onOtherPart: 0.04 };
 /** Between these values of a rim normal's Y, a limb swings down to become a leg. */
 const LEG_NORMAL_Y = { start: -0.35, end: -0.62 };
 /** A leg stays within this share of its body's half width. */
 const MAX_LEG_OFFSET_RATIO = 0.7;
 /** A new part on a face spans at most this share of it. A long one is a nose, and is narrower. */
 const DETAIL_WIDTH_RATIO = 0.3;
+/** An eye stays within this share of the half size of a round face, so that it looks forward. */
+const MAX_EYE_OFFSET_RATIO = 0.62;
 /** A part with a radius below this share of the dragged part's is a detail and has no rim. */
 const DETAIL_RADIUS_RATIO = 0.35;
 
@@ -33,6 +35,7 @@ export interface Aim {
   right: Vector3;
   /** The length that one point on the screen covers, at one metre from the camera. */
   metersPerPoint: number;
+isSymmetryEnabled: boolean;
 }
 
 export interface DropTarget {
@@ -42,7 +45,11 @@ export interface DropTarget {
 }
 
 /** Returns where the dragged `collider` joins one of `candidates`, or null when none is near. */
-export function findDropTarget(collider: Collider, candidates: readonly Collider[], aim: Aim): DropTarget | null {
+export function findDropTarget(
+  collider: Collider,
+  candidates: readonly Collider[],
+  aim: Aim,
+): DropTarget | null {
   const hit = pickPart(candidates, aim.ray);
   const parent = hit?.collider ?? findNearbyPart(collider, candidates, aim);
   if (!parent) {
@@ -56,36 +63,48 @@ export function findDropTarget(collider: Collider, candidates: readonly Collider
   }
 
   const { joint, depthRatio } = findRimJoint(collider, parent, point, aim, pointSizeM);
-  const isOnRim = !isDetail(parent, collider) && depthRatio < getRimRatio(collider, parent);
+  const isOnRim = !isDetail(parent, collider) && depthRatio < getRimRatio(collider, joint);
   if (!hit || isOnRim) {
     return { joint, maxScale: Infinity };
   }
   const maxScale = getDetailScale(collider, parent, aim);
   const halfWidthM = collider.shape.halfSize.x * Math.min(collider.part.scale, maxScale);
-  const facePoint = snapOnFace(collider, halfWidthM, parent, hit.point, aim, pointSizeM);
-  const surfacePoint = facePoint ? findOuterPoint(parent, facePoint, aim.toViewer) : hit;
+  const offset = getFaceSnapOffset(collider, halfWidthM, parent, hit.point, aim, pointSizeM);
+const surfacePoint = offset.lengthSq() > 0 ? findOuterPoint(parent, offset.add(hit.point), aim.toViewer) : hit;
   return { joint: createJoint(parent, surfacePoint), maxScale };
 }
 
 /** Returns the point under the finger at the depth of `depthPoint`. */
 export function intersectBuildPlane({ ray, toViewer }: Aim, depthPoint: Vector3): Vector3 {
   const plane = new Plane().setFromNormalAndCoplanarPoint(toViewer, depthPoint);
-  return ray.intersectPlane(plane, new Vector3()) ?? ray.closestPointToPoint(depthPoint, new Vector3());
+  return (
+    ray.intersectPlane(plane, new Vector3()) ?? ray.closestPointToPoint(depthPoint, new Vector3())
+  );
 }
 
 function isDetail(parent: Collider, collider: Collider): boolean {
-  return parent.part.parentPartId !== null && parent.sphere.radius < DETAIL_RADIUS_RATIO * collider.sphere.radius;
+  return (
+    parent.part.parentPartId !== null &&
+    parent.sphere.radius < DETAIL_RADIUS_RATIO * collider.sphere.radius
+  );
 }
 
-function getRimRatio(collider: Collider, parent: Collider): number {
+function getRimRatio(collider: Collider, { parent, normal }: Joint): number {
   if (collider.shape.kind === 'long') {
     return RIM_RATIOS.limb;
   }
-  return parent.part.parentPartId === null ? RIM_RATIOS.onBody : RIM_RATIOS.onOtherPart;
+  if (parent.part.parentPartId === null) {
+return RIM_RATIOS.onBody;
+}
+return normal.equals(UP) ? RIM_RATIOS.onTop : RIM_RATIOS.onOtherPart;
 }
 
 /** Returns the part whose outline is nearest to the finger, if the dragged part can reach it. */
-function findNearbyPart(collider: Collider, candidates: readonly Collider[], aim: Aim): Collider | null {
+function findNearbyPart(
+  collider: Collider,
+  candidates: readonly Collider[],
+  aim: Aim,
+): Collider | null {
   const { ray } = aim;
   const reachM = collider.sphere.radius + SNAP_MARGIN * aim.metersPerPoint * ray.origin.length();
   // A limb held by its far end, such as a leg at the plinth, is a whole length from its parent.
@@ -132,7 +151,9 @@ function findEndJoint(parent: Collider, point: Vector3, snapDistanceM: number): 
   const offset = point.clone().sub(parent.sphere.center);
   const axis = getAxis(parent);
   const endOffsetM = getEndPoint(parent, offset).sub(parent.sphere.center).dot(axis);
-  const isNearEnd = Math.abs(offset.dot(axis)) > Math.abs(endOffsetM) - Math.min(snapDistanceM, Math.abs(endOffsetM) / 3);
+  const isNearEnd =
+    Math.abs(offset.dot(axis)) >
+    Math.abs(endOffsetM) - Math.min(snapDistanceM, Math.abs(endOffsetM) / 3);
   return isNearEnd ? getEndJoint(parent, offset) : null;
 }
 
@@ -170,11 +191,17 @@ function findRimJoint(
   const isOutward = !isCentered && normal.dot(direction) > 0.3;
   joint.normal = isOutward ? normal.normalize() : direction;
 
-  const legWeight = isLong ? MathUtils.smoothstep(-joint.normal.y, -LEG_NORMAL_Y.start, -LEG_NORMAL_Y.end) : 0;
+  const legWeight = isLong
+    ? MathUtils.smoothstep(-joint.normal.y, -LEG_NORMAL_Y.start, -LEG_NORMAL_Y.end)
+    : 0;
   if (legWeight === 1) {
-    const legOffsetM = Math.abs(sideOffsetM) < LEG_CENTER_SNAP_DISTANCE * pointSizeM
-      ? 0
-      : Math.min(Math.max(Math.abs(sideOffsetM), 1.1 * halfWidthM), MAX_LEG_OFFSET_RATIO * estimateExtent(parent, right));
+    const legOffsetM =
+      Math.abs(sideOffsetM) < LEG_CENTER_SNAP_DISTANCE * pointSizeM
+        ? 0
+        : Math.min(
+            Math.max(Math.abs(sideOffsetM), 1.1 * halfWidthM),
+            MAX_LEG_OFFSET_RATIO * estimateExtent(parent, right),
+          );
     const legPoint = origin.addScaledVector(right, Math.sign(sideOffsetM) * legOffsetM);
     return { joint: getLegJoint(parent, legPoint), depthRatio };
   }
@@ -192,25 +219,29 @@ function getDetailScale(collider: Collider, parent: Collider, { right, toViewer 
 }
 
 /**
- * A nose or a mouth snaps to the centre line of a face. An eye, which lies in the upper half, keeps
- * clear of that line, so that it has room for its twin. Returns null when `point` needs no change.
+ * Returns how far a drop at `point` on a face shifts. A nose or a mouth snaps to the centre line.
+ * With Symmetry on, an eye keeps clear of that line, so that it has room for its twin.
  */
-function snapOnFace(
+function getFaceSnapOffset(
   collider: Collider,
   halfWidthM: number,
   parent: Collider,
   point: Vector3,
-  { ray, right }: Aim,
+  { toViewer, right, isSymmetryEnabled }: Aim,
   pointSizeM: number,
-): Vector3 | null {
+): Vector3 {
+  const up = toViewer.clone().cross(right);
   const offset = point.clone().sub(parent.sphere.center);
-  const sideOffsetM = offset.dot(right);
-  const isInUpperHalf = offset.clone().projectOnPlane(ray.direction).y > -halfWidthM / 2;
-  const isEye = collider.shape.kind !== 'long' && isInUpperHalf && estimateExtent(parent, right) > 2.5 * halfWidthM && Math.abs(sideOffsetM) > pointSizeM;
-  const snapDistanceM = isEye ? 1.1 * halfWidthM : CENTER_SNAP_DISTANCE * pointSizeM;
-  if (Math.abs(sideOffsetM) >= snapDistanceM) {
-    return null;
+  const [x, y] = [offset.dot(right), offset.dot(up)];
+  const [faceHalfWidthM, faceHalfHeightM] = [right, up].map((axis) => estimateExtent(parent, axis));
+  const isEye = collider.shape.kind !== 'long' && y > -faceHalfHeightM / 5 && halfWidthM < 0.4 * faceHalfWidthM;
+  if (!isEye) {
+    return right.clone().multiplyScalar(Math.abs(x) < CENTER_SNAP_DISTANCE * pointSizeM ? -x : 0);
   }
-  const snappedOffsetM = isEye ? Math.sign(sideOffsetM) * snapDistanceM : 0;
-  return point.clone().addScaledVector(right, snappedOffsetM - sideOffsetM);
+
+  const offsetRatio = Math.hypot(x / faceHalfWidthM, y / faceHalfHeightM);
+  const factor = parent.shape.kind === 'round' ? Math.min(1, MAX_EYE_OFFSET_RATIO / offsetRatio) : 1;
+  const minDistanceM = isSymmetryEnabled ? 1.1 * halfWidthM : 0;
+  const eyeX = (x < 0 ? -1 : 1) * Math.max(factor * Math.abs(x), minDistanceM);
+  return right.clone().multiplyScalar(eyeX - x).addScaledVector(up, (factor - 1) * y);
 }

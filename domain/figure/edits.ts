@@ -2,7 +2,13 @@ import { getById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
 import { deletePart } from './deletion';
-import { createNewPart, getAddError, type EditContext, type EditResult, type FigureEditError } from './edit-context';
+import {
+  createNewPart,
+  getAddError,
+  type EditContext,
+  type EditResult,
+  type FigureEditError,
+} from './edit-context';
 import { beginResize, beginSpin, beginTurn, getEditedPartIds } from './gestures';
 import { settlePlacement } from './joining';
 import { mirrorSubtree } from './mirroring';
@@ -36,13 +42,22 @@ export function applyEdit(context: EditContext, edit: Edit): EditResult {
     case 'mirror':
       return applyMirror(context, edit.partId);
     case 'delete':
-      return accept(getEditedPartIds(context, edit.partId).reduce((parts, id) => deletePart({ ...context, parts }, id), context.parts), null);
+      return accept(
+        getEditedPartIds(context, edit.partId).reduce(
+          (parts, id) => deletePart({ ...context, parts }, id),
+          context.parts,
+        ),
+        null,
+      );
     case 'scaleStep':
       return applyScaleStep(context, edit.partId, edit.stepCount);
     case 'step':
       return applyStep(context, edit.partId, edit.axis, edit.stepCount);
     case 'join':
-      return accept(joinPartAtSide(context, edit.partId, edit.parentPartId, edit.side), edit.partId);
+      return accept(
+        joinPartAtSide(context, edit.partId, edit.parentPartId, edit.side),
+        edit.partId,
+      );
     case 'surface': {
       const partIds = edit.partId === null ? null : getEditedPartIds(context, edit.partId);
       return accept(applySurface(context.parts, partIds, edit.surfaceId), edit.partId);
@@ -58,7 +73,11 @@ function reject(error: FigureEditError): EditResult {
   return { isApplied: false, error };
 }
 
-function applyAdd(context: EditContext, objectId: string, supportPartId: string | null): EditResult {
+function applyAdd(
+  context: EditContext,
+  objectId: string,
+  supportPartId: string | null,
+): EditResult {
   const error = getAddError(context, [objectId]);
   if (error) {
     return reject(error);
@@ -78,7 +97,10 @@ function applyDuplicate(context: EditContext, partId: string): EditResult {
 }
 
 function applyMirror(context: EditContext, partId: string): EditResult {
-  const error = getAddError(context, getSubtree(context.parts, partId).map(({ objectId }) => objectId));
+  const error = getAddError(
+    context,
+    getSubtree(context.parts, partId).map(({ objectId }) => objectId),
+  );
   if (error) {
     return reject(error);
   }
@@ -96,7 +118,12 @@ function applyScaleStep(context: EditContext, partId: string, stepCount: number)
     : accept(beginResize(context, partId).finish(scale), partId);
 }
 
-function applyStep(context: EditContext, partId: string, axis: StepAxis | 'spin', stepCount: number): EditResult {
+function applyStep(
+  context: EditContext,
+  partId: string,
+  axis: StepAxis | 'spin',
+  stepCount: number,
+): EditResult {
   const degrees = stepCount * ROTATION_STEP_DEGREES;
   if (axis === 'spin') {
     return accept(beginSpin(context, partId).finish(degrees), partId);

@@ -7,7 +7,13 @@ import type { EditContext } from './edit-context';
 import type { Figure } from './figure';
 import { findJoint } from './joint';
 import { moveSubtree } from './part-tree';
-import { getAxisRotation, getSpinAxis, getViewRotation, rotateAtJoint, type ViewAngles } from './rotation';
+import {
+  getAxisRotation,
+  getSpinAxis,
+  getViewRotation,
+  rotateAtJoint,
+  type ViewAngles,
+} from './rotation';
 import { clampScale, createScaleTarget, scaleAtJoint } from './scaling';
 import { settleTrees } from './standing';
 import { findActiveTwin, getMirrorNormal, getMirrorPlane, reflectRotation } from './symmetry';
@@ -45,7 +51,10 @@ function beginRotation<Input>(
   getRotation: (input: Input) => Quaternion,
 ): PartGesture<Input> {
   const partIds = getEditedPartIds(context, partId);
-  const targets = partIds.map((id) => ({ collider: getCollider(context, id), joint: findJoint(context, id) }));
+  const targets = partIds.map((id) => ({
+    collider: getCollider(context, id),
+    joint: findJoint(context, id),
+  }));
   const mirrorNormal = getMirrorNormal(context, partId);
 
   function preview(input: Input): GesturePreview {
@@ -55,7 +64,8 @@ function beginRotation<Input>(
     const parts = isIdentity
       ? context.parts
       : targets.reduce<readonly Part[]>(
-          (current, { collider, joint }, index) => moveSubtree(current, rotateAtJoint(collider, joint, rotations[index]).part),
+          (current, { collider, joint }, index) =>
+            moveSubtree(current, rotateAtJoint(collider, joint, rotations[index]).part),
           context.parts,
         );
     return settlePreview(context, parts, partIds, targets[0].joint?.point);
@@ -67,7 +77,11 @@ function beginRotation<Input>(
 export function beginScale(context: EditContext, partId: string): PartGesture<number> {
   const { preview, finish } = beginResize(context, partId);
   const { scale } = getCollider(context, partId).part;
-  return { partId, preview: (factor) => preview(scale * factor), finish: (factor) => finish(scale * factor) };
+  return {
+    partId,
+    preview: (factor) => preview(scale * factor),
+    finish: (factor) => finish(scale * factor),
+  };
 }
 
 /** The input is the new scale. */
@@ -80,10 +94,17 @@ export function beginResize(context: EditContext, partId: string): PartGesture<n
     const parts =
       scale === targets[0].collider.part.scale
         ? context.parts
-        : targets.reduce((current, target) => scaleAtJoint(current, target, scale, quality), context.parts);
+        : targets.reduce(
+            (current, target) => scaleAtJoint(current, target, scale, quality),
+            context.parts,
+          );
     return settlePreview(context, parts, partIds, targets[0].joint?.point);
   }
-  return { partId, preview: (scale) => resize(scale, 'preview'), finish: (scale) => resize(scale, 'exact').parts };
+  return {
+    partId,
+    preview: (scale) => resize(scale, 'preview'),
+    finish: (scale) => resize(scale, 'exact').parts,
+  };
 }
 
 /** Returns `partId`, followed by the id of its twin when the edit applies to both. */
@@ -99,10 +120,14 @@ function settlePreview(
   partIds: readonly string[],
   jointPoint: Vector3 | undefined,
 ): GesturePreview {
-  const settledParts = parts === context.parts ? parts : settleTrees({ ...context, parts }, partIds);
+  const settledParts =
+    parts === context.parts ? parts : settleTrees({ ...context, parts }, partIds);
   const index = parts.findIndex(({ id }) => id === partIds[0]);
   const riseM = settledParts[index].position[1] - parts[index].position[1];
-  return { parts: settledParts, jointPoint: jointPoint?.clone().setY(jointPoint.y + riseM) ?? null };
+  return {
+    parts: settledParts,
+    jointPoint: jointPoint?.clone().setY(jointPoint.y + riseM) ?? null,
+  };
 }
 
 /** Returns the point about which the part turns and grows, or null when it has no parent. */
@@ -117,5 +142,7 @@ export function getSymmetryPlane(
 ): Plane {
   const { parentPartId, position } = getCollider(context, partId).part;
   const plane = getMirrorPlane(context, partId, getMirrorNormal(context, partId));
-  return parentPartId === null ? plane.setFromNormalAndCoplanarPoint(plane.normal, new Vector3(...position)) : plane;
+  return parentPartId === null
+    ? plane.setFromNormalAndCoplanarPoint(plane.normal, new Vector3(...position))
+    : plane;
 }

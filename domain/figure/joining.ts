@@ -22,7 +22,11 @@ export function closeGaps(figure: Figure, partIds: readonly string[]): readonly 
 }
 
 /** Puts a part where `moved` is, at `joint`. With Symmetry on, its twin goes to the mirrored position. */
-export function movePair(context: EditContext, moved: Collider, joint: Joint | null): readonly Part[] {
+export function movePair(
+  context: EditContext,
+  moved: Collider,
+  joint: Joint | null,
+): readonly Part[] {
   const partId = moved.part.id;
   const parts = moveSubtree(context.parts, moved.part);
   const figure = { ...context, parts };
@@ -31,7 +35,12 @@ export function movePair(context: EditContext, moved: Collider, joint: Joint | n
     return parts;
   }
   const plane = getMirrorPlane(figure, partId, getMirrorNormal(context, partId));
-  const { position, rotation, parentPartId } = getJoinedReflection(figure, partId, plane, joint).part;
+  const { position, rotation, parentPartId } = getJoinedReflection(
+    figure,
+    partId,
+    plane,
+    joint,
+  ).part;
   const formsCycle = parentPartId !== null && getAncestry(parts, parentPartId).includes(twin);
   if (formsCycle) {
     return parts;
@@ -45,11 +54,20 @@ export function movePair(context: EditContext, moved: Collider, joint: Joint | n
  * Completes an edit that added or moved the part `partId` and gave `parts`: legs are arranged, and
  * the trees that it and its twin left and joined settle.
  */
-export function settlePlacement(context: EditContext, parts: readonly Part[], partId: string): readonly Part[] {
+export function settlePlacement(
+  context: EditContext,
+  parts: readonly Part[],
+  partId: string,
+): readonly Part[] {
   const twin = findActiveTwin({ ...context, parts }, partId);
   const partIds = twin ? [partId, twin.id] : [partId];
   const axes = getBuildAxes(context.cameraPose);
-  const arrangedParts = partIds.reduce((current, id) => arrangeLegs({ ...context, parts: current }, id, axes), parts);
-  const formerParentIds = context.parts.filter(({ id }) => partIds.includes(id)).map((part) => part.parentPartId);
+  const arrangedParts = partIds.reduce(
+    (current, id) => arrangeLegs({ ...context, parts: current }, id, axes),
+    parts,
+  );
+  const formerParentIds = context.parts
+    .filter(({ id }) => partIds.includes(id))
+    .map((part) => part.parentPartId);
   return settleTrees({ ...context, parts: arrangedParts }, [...formerParentIds, ...partIds]);
 }

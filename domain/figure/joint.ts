@@ -3,10 +3,20 @@ import { Ray, Vector3 } from 'three';
 import { getById } from '@/domain/content';
 
 import {
-  castRay, estimateExtent, getAxis, getClosestSurfacePoint, getCollider, getEndPoint, getExtent,
-  toFigureDirection, toModelDirection, toModelPoint, type Collider, type SurfacePoint,
+  castRay,
+  estimateExtent,
+  getAxis,
+  getClosestSurfacePoint,
+  getCollider,
+  getEndPoint,
+  getExtent,
+  toFigureDirection,
+  toModelDirection,
+  toModelPoint,
+  type Collider,
+  type SurfacePoint,
 } from './collider';
-import type { Figure } from './figure';
+import { FRONT, type Figure } from './figure';
 
 /** A face whose normal agrees less than this with the smooth normal lines a cavity. */
 const MIN_SMOOTH_NORMAL_COSINE = 0.3;
@@ -38,13 +48,17 @@ export function findJoint(figure: Figure, partId: string): Joint | null {
 
 export function getJoint(collider: Collider, parent: Collider): Joint {
   const surfacePoint = collider.shape.kind === 'long' ? findEndContact(collider, parent) : null;
-  return createJoint(parent, surfacePoint ?? getClosestSurfacePoint(parent, collider.sphere.center));
+  return createJoint(
+    parent,
+    surfacePoint ?? getClosestSurfacePoint(parent, collider.sphere.center),
+  );
 }
 
 /** Returns null when neither end of the long `collider` is at `parent`. */
 function findEndContact(collider: Collider, parent: Collider): SurfacePoint | null {
   const axis = getAxis(collider);
-  const outward = axis.dot(collider.sphere.center) >= axis.dot(parent.sphere.center) ? axis : axis.negate();
+  const outward =
+    axis.dot(collider.sphere.center) >= axis.dot(parent.sphere.center) ? axis : axis.negate();
   const maxDistanceM = collider.shape.halfSize.y * collider.part.scale * 2 * LIMB_SINK_RATIO;
   for (const direction of [outward, outward.clone().negate()]) {
     const contact = getClosestSurfacePoint(parent, getSocket(collider, parent, direction));
@@ -60,7 +74,7 @@ export function getSocket(collider: Collider, parent: Collider, outward: Vector3
   const axis = getAxis(collider);
   const sinkDepthM = Math.min(
     LIMB_SINK_RATIO * collider.shape.halfSize.y * collider.part.scale,
-    PARENT_SINK_RATIO * estimateExtent(parent, outward),
+    getMaxSinkDepth(parent, outward),
   );
   return getEndPoint(collider, outward.clone().negate()).addScaledVector(
     axis,
@@ -71,11 +85,14 @@ export function getSocket(collider: Collider, parent: Collider, outward: Vector3
 /** Returns the height of the centre of `collider` above `joint` when it sits on the surface. */
 export function getRestingHeight(collider: Collider, { parent, normal }: Joint): number {
   const halfThicknessM = getExtent(collider, normal.clone().negate());
-  const sinkDepthM = Math.min(
-    SURFACE_SINK_RATIO * halfThicknessM,
-    PARENT_SINK_RATIO * estimateExtent(parent, normal),
-  );
+  const sinkDepthM = Math.min(SURFACE_SINK_RATIO * halfThicknessM, getMaxSinkDepth(parent, normal));
   return halfThicknessM - sinkDepthM;
+}
+
+/** Sunk deeper than a thin parent is thick, a part would show through it. */
+function getMaxSinkDepth(parent: Collider, normal: Vector3): number {
+  const thicknessM = 2 * parent.shape.halfSize.z * parent.part.scale;
+  return Math.min(PARENT_SINK_RATIO * estimateExtent(parent, normal), 0.75 * thicknessM);
 }
 
 /** The normal is that of the parent's overall form, so ribs and bumps do not make a limb jump. */
@@ -107,7 +124,8 @@ export function findOuterPoint(parent: Collider, point: Vector3, direction: Vect
     point.clone().addScaledVector(direction, centerOffsetM + heightM);
   const ray = new Ray(getLinePoint(1.1 * parent.sphere.radius), direction.clone().negate());
   return (
-    castRay(parent, ray) ?? getClosestSurfacePoint(parent, getLinePoint(estimateExtent(parent, direction) / 2))
+    castRay(parent, ray) ??
+    getClosestSurfacePoint(parent, getLinePoint(estimateExtent(parent, direction) / 2))
   );
 }
 
@@ -125,9 +143,10 @@ export function getSideJoint(
   const { point, faceNormal } = findOuterPoint(parent, linePoint, direction);
   const extentM = estimateExtent(parent, direction);
   const heightM = point.clone().sub(parent.sphere.center).dot(direction);
-  // A part on the floor of a vessel would be hidden, so it goes on the brim.
-  const isInVessel = parent.shape.kind === 'round' && heightM < -extentM / 2 && faceNormal.dot(direction) > 0;
-  const brimPoint = point.clone().addScaledVector(direction, extentM - heightM);
+  // A part on the floor of a vessel would be hidden, so it goes on the back of the brim.
+  const isInVessel =
+    parent.shape.kind === 'round' && heightM < -extentM / 2 && faceNormal.dot(direction) > 0;
+  const brimPoint = point.clone().addScaledVector(direction, extentM - heightM).addScaledVector(FRONT, -extentM / 2);
   return {
     parent,
     point: isInVessel ? getClosestSurfacePoint(parent, brimPoint).point : point,

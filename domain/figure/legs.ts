@@ -4,7 +4,13 @@ import { getById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
 import {
-  createColliders, estimateExtent, getAxis, getCollider, getExtremePoint, offsetCollider, type Collider,
+  createColliders,
+  estimateExtent,
+  getAxis,
+  getCollider,
+  getExtremePoint,
+  offsetCollider,
+  type Collider,
 } from './collider';
 import { closeGap, CONTACT_TOLERANCE_M } from './contact';
 import { DOWN, type Figure } from './figure';
@@ -49,28 +55,44 @@ export function arrangeLegs(figure: Figure, partId: string, axes: ViewAxes): rea
   if (!leg) {
     return figure.parts;
   }
-  const parts = spreadLegs(leg, legs, body, axes).map(({ part }) => part).reduce(moveSubtree, figure.parts);
+  const parts = spreadLegs(leg, legs, body, axes)
+    .map(({ part }) => part)
+    .reduce(moveSubtree, figure.parts);
   return levelLegs({ ...figure, parts }, parentPartId);
 }
 
 function getLegs({ parts, getGeometry }: Figure, body: Collider): Collider[] {
-  return createColliders(getChildren(parts, body.part.id), getGeometry).filter((child) => isLeg(child, body));
+  return createColliders(getChildren(parts, body.part.id), getGeometry).filter((child) =>
+    isLeg(child, body),
+  );
 }
 
 /** Returns the legs that move. */
-function spreadLegs(leg: Collider, legs: Collider[], body: Collider, { right, forward }: ViewAxes): Collider[] {
+function spreadLegs(
+  leg: Collider,
+  legs: Collider[],
+  body: Collider,
+  { right, forward }: ViewAxes,
+): Collider[] {
   const getOffset = (collider: Collider): Vector3 =>
     getSocket(collider, body, DOWN).sub(body.sphere.center).setY(0);
   const offset = getOffset(leg);
   const maxDistanceM = SAME_POSITION_RATIO * estimateExtent(body, right);
-  const neighbor = legs.find((other) => other !== leg && getOffset(other).distanceTo(offset) < maxDistanceM);
+  const neighbor = legs.find(
+    (other) => other !== leg && getOffset(other).distanceTo(offset) < maxDistanceM,
+  );
   if (!neighbor) {
     return [];
   }
 
-  const depthM = Math.max(SPREAD_RATIO * estimateExtent(body, forward), estimateExtent(leg, forward));
+  const depthM = Math.max(
+    SPREAD_RATIO * estimateExtent(body, forward),
+    estimateExtent(leg, forward),
+  );
   const moveToDepth = (collider: Collider, signedDepthM: number): Collider => {
-    const point = getOffset(collider).projectOnPlane(forward).addScaledVector(forward, signedDepthM);
+    const point = getOffset(collider)
+      .projectOnPlane(forward)
+      .addScaledVector(forward, signedDepthM);
     return seatPart(collider, getLegJoint(body, point.add(body.sphere.center)));
   };
   return [moveToDepth(leg, -depthM), moveToDepth(neighbor, depthM)];
@@ -82,8 +104,10 @@ export function levelLegs(figure: Figure, bodyPartId: string): readonly Part[] {
   const legs = getLegs(figure, body);
   const footHeights = legs.map((leg) => getExtremePoint(leg, DOWN).y);
   return legs.reduce((parts, leg, index) => {
-    const maxHeightM = footHeights[index] + MAX_LEVELING_RATIO * leg.shape.halfSize.y * leg.part.scale;
-    const riseM = Math.max(...footHeights.filter((heightM) => heightM <= maxHeightM)) - footHeights[index];
+    const maxHeightM =
+      footHeights[index] + MAX_LEVELING_RATIO * leg.shape.halfSize.y * leg.part.scale;
+    const riseM =
+      Math.max(...footHeights.filter((heightM) => heightM <= maxHeightM)) - footHeights[index];
     if (riseM < CONTACT_TOLERANCE_M) {
       return parts;
     }

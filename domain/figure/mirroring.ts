@@ -27,11 +27,15 @@ export function mirrorSubtree(
   const original = getCollider(context, partId);
   const joint = findJoint(context, partId);
   const { right, forward } = getBuildAxes(context.cameraPose);
-  const isLimb = joint && original.shape.kind === 'long' && original.sphere.radius > MIN_LIMB_RADIUS_RATIO * joint.parent.sphere.radius;
+  const isLimb =
+    joint &&
+    original.shape.kind === 'long' &&
+    original.sphere.radius > MIN_LIMB_RADIUS_RATIO * joint.parent.sphere.radius;
 
   for (const normal of isLimb ? [right, forward] : [right]) {
     const plane = getMirrorPlane(context, partId, normal);
-    const reflection = isOffCenter(original, plane) && getJoinedReflection(context, partId, plane, joint);
+    const reflection =
+      isOffCenter(original, plane) && getJoinedReflection(context, partId, plane, joint);
     if (reflection && isPositionFree(context, reflection, plane)) {
       const parts = addCopies(context, reflection, plane);
       return { parts, copyId: parts[context.parts.length].id };
@@ -45,14 +49,19 @@ function isPositionFree(context: EditContext, reflection: Collider, plane: Plane
   const isOccupied = colliders.some(
     ({ part, sphere }) =>
       part.objectId === reflection.part.objectId &&
-      sphere.center.distanceTo(reflection.sphere.center) < COINCIDENCE_RATIO * reflection.sphere.radius,
+      sphere.center.distanceTo(reflection.sphere.center) <
+        COINCIDENCE_RATIO * reflection.sphere.radius,
   );
   // The body may hide the copy from the visitor, but nothing may hide it from its own side too.
   const eyePoint = new Vector3(...context.cameraPose.position);
-  const outsidePoint = reflection.sphere.center.clone().addScaledVector(plane.normal, Math.sign(plane.distanceToPoint(reflection.sphere.center)) * 10);
+  const outsidePoint = reflection.sphere.center
+    .clone()
+    .addScaledVector(plane.normal, Math.sign(plane.distanceToPoint(reflection.sphere.center)) * 10);
   return (
     !isOccupied &&
-    [eyePoint, outsidePoint].some((point) => isPartVisible([reflection, ...colliders], reflection.part.id, point))
+    [eyePoint, outsidePoint].some((point) =>
+      isPartVisible([reflection, ...colliders], reflection.part.id, point),
+    )
   );
 }
 
@@ -60,13 +69,16 @@ function isPositionFree(context: EditContext, reflection: Collider, plane: Plane
 function addCopies(context: EditContext, reflection: Collider, plane: Plane): readonly Part[] {
   const originals = getSubtree(context.parts, reflection.part.id);
   const { order } = createNewPart(context, reflection.part.objectId);
-  const copyIds = new Map<string | null, string>(originals.map(({ id }) => [id, context.generateId()]));
+  const copyIds = new Map<string | null, string>(
+    originals.map(({ id }) => [id, context.generateId()]),
+  );
 
   const copies = originals.map((original, index): Part => ({
     ...reflectCollider(createCollider(original, context.getGeometry), plane).part,
     id: copyIds.get(original.id)!,
     parentPartId: copyIds.get(original.parentPartId) ?? null,
-    twinPartId: original.twinPartId === null ? original.id : (copyIds.get(original.twinPartId) ?? null),
+    twinPartId:
+      original.twinPartId === null ? original.id : (copyIds.get(original.twinPartId) ?? null),
     order: order + index,
   }));
   const linkedOriginals = originals.map((original) => ({
@@ -76,5 +88,8 @@ function addCopies(context: EditContext, reflection: Collider, plane: Plane): re
   const { position, parentPartId } = reflection.part;
   const joinedCopies = moveSubtree(copies, { ...copies[0], position, parentPartId });
   const parts = [...replaceParts(context.parts, linkedOriginals), ...joinedCopies];
-  return closeGaps({ ...context, parts }, copies.slice(1).map(({ id }) => id));
+  return closeGaps(
+    { ...context, parts },
+    copies.slice(1).map(({ id }) => id),
+  );
 }

@@ -48,6 +48,14 @@ export const getModelTriangles = memoizeByIdentity(
   },
 );
 
+/** Neighbours in the BVH's order are neighbours in space, so a constant stride covers the model. */
+export function getSurfaceSamples(geometry: BufferGeometry, sampleCount: number): Vector3[] {
+  const triangles = getModelTriangles(geometry);
+  return Array.from({ length: sampleCount }, (_, index) =>
+    triangles[Math.floor(((index + 0.5) / sampleCount) * triangles.length)].getMidpoint(new Vector3()),
+  );
+}
+
 /** Returns the vertex that lies furthest along the model-space `direction`. */
 export function findExtremeVertex(geometry: BufferGeometry, { x, y, z }: Vector3): Vector3 {
   const vertices = getModelVertices(geometry);

@@ -2,20 +2,23 @@ import { Box3, Matrix3, Vector3, type BufferGeometry } from 'three';
 
 import { FRONT, UP } from './figure';
 import { memoizeByIdentity } from './memoize-by-identity';
-import { findExtremeVertex, getModelTriangles, getModelVertices } from './model-index';
+import { findExtremeVertex, getModelBvh, getModelTriangles, getModelVertices, getSurfaceSamples } from './model-index';
 
 // These compare the standard deviations of the surface along its principal axes.
 const MIN_LONG_RATIO = 1.55;
 const MAX_FLAT_RATIO = 0.6;
+/** Of a long model's overall length to its width. A crescent passes the first test but not this. */
+const MIN_LONG_SIZE_RATIO = 1.45;
 
 const POWER_ITERATION_COUNT = 48;
+const MIRROR_SAMPLE_COUNT = 12;
 /** A principal axis this close to a model axis is that axis: the cosine of 6°. */
 const AXIS_SNAP_COSINE = 0.995;
 // Shares of the length.
 const END_FACE_RATIO = 0.03;
 const END_SECTION_RATIO = 0.3;
-/** The front plane mirrors a model only where it matches this much better than the side plane. */
-const FRONT_MIRROR_ERROR_RATIO = 0.5;
+/** A model whose mean mirror error is below this share of its half length is symmetric. */
+const MAX_SYMMETRY_ERROR_RATIO = 0.02;
 
 /** What the rules know about a model. All of it follows from the geometry, in model space. */
 export interface ModelShape {
@@ -38,15 +41,15 @@ export interface ModelShape {
 
 /** Also builds the model's spatial index, so call it for every model before the first touch. */
 export const getModelShape = memoizeByIdentity((geometry: BufferGeometry): ModelShape => {
-  const { kind, up, front } = getPrincipalFrame(getCovariance(geometry));
+  const { kind, up, front } = getPrincipalFrame(geometry);
   const side = up.clone().cross(front);
   const [x, y, z] = [side, up, front].map(
-    (axis) => (getSupport(geometry, axis) + getSupport(geometry, axis.clone().negate())) / 2,
+    (axis) => getSize(geometry, axis) / 2,
   );
   const base = measureEnd(geometry, up.clone().negate(), 2 * y);
   const tip = measureEnd(geometry, up, 2 * y);
-  const isMirroredByFront =
-    getMirrorError(geometry, front) < FRONT_MIRROR_ERROR_RATIO * getMirrorError(geometry, side) - 0.01 * y;
+  const sideError = getMirrorError(geometry, side);
+const isMirroredByFront = sideError > MAX_SYMMETRY_ERROR_RATIO * y && getMirrorError(geometry, front) < sideError;
 
   return {
     kind,
@@ -88,19 +91,29 @@ function getCovariance(geometry: BufferGeometry): Matrix3 {
   return new Matrix3().fromArray(columns.flatMap((column) => column.toArray()));
 }
 
-function getPrincipalFrame(covariance: Matrix3): Pick<ModelShape, 'kind' | 'up' | 'front'> {
+function getPrincipalFrame(geometry: BufferGeometry): Pick<ModelShape, 'kind' | 'up' | 'front'> {
+const covariance = getCovariance(geometry);
   const getVariance = (axis: Vector3): number => axis.clone().applyMatrix3(covariance).dot(axis);
-  const major = findEigenvector(new Vector3(0.02, 1, 0.01), (axis) => axis.applyMatrix3(covariance));
+  const major = findEigenvector(new Vector3(0.02, 1, 0.01), (axis) =>
+    axis.applyMatrix3(covariance),
+  );
   // Subtracting the matrix from its largest eigenvalue makes the smallest one dominant.
   const minor = findEigenvector(new Vector3(0.01, 0.02, 1), (axis) =>
-    axis.clone().multiplyScalar(1.01 * getVariance(major)).sub(axis.applyMatrix3(covariance)).projectOnPlane(major),
+    axis
+      .clone()
+      .multiplyScalar(1.01 * getVariance(major))
+      .sub(axis.applyMatrix3(covariance))
+      .projectOnPlane(major),
   );
-  const [length, width, thickness] = [major, major.clone().cross(minor), minor].map((axis) =>
+  const middle = major.clone().cross(minor);
+const [length, width, thickness] = [major, middle, minor].map((axis) =>
     Math.sqrt(Math.abs(getVariance(axis))),
   );
   const isThin = thickness < MAX_FLAT_RATIO * width;
 
-  if (length > MIN_LONG_RATIO * width) {
+  const isLong = length > MIN_LONG_RATIO * width && getSize(geometry, major) > MIN_LONG_SIZE_RATIO * getSize(geometry, middle);
+
+if (isLong) {
     return { kind: 'long', up: major, front: getPerpendicular(major, isThin ? minor : FRONT) };
   }
   return isThin
@@ -129,6 +142,10 @@ function getSupport(geometry: BufferGeometry, direction: Vector3): number {
   return findExtremeVertex(geometry, direction).dot(direction);
 }
 
+function getSize(geometry: BufferGeometry, axis: Vector3): number {
+return getSupport(geometry, axis) + getSupport(geometry, axis.clone().negate());
+}
+
 function measureEnd(
   geometry: BufferGeometry,
   direction: Vector3,
@@ -142,19 +159,17 @@ function measureEnd(
         .map((vertex) => vertex.clone().projectOnPlane(direction)),
     );
   return {
-    center: getSectionBounds(END_FACE_RATIO).getCenter(new Vector3()).addScaledVector(direction, support),
+    center: getSectionBounds(END_FACE_RATIO)
+      .getCenter(new Vector3())
+      .addScaledVector(direction, support),
     width: getSectionBounds(END_SECTION_RATIO).getSize(new Vector3()).length(),
   };
 }
 
-/** Compares the model's outline with that of its reflection, along the cube's edge diagonals. */
+/** Returns the mean distance of a few reflected surface points from the surface. */
 function getMirrorError(geometry: BufferGeometry, normal: Vector3): number {
-  const directions = [-1, 1].flatMap((sign) => [
-    new Vector3(1, sign, 0), new Vector3(0, sign, 1), new Vector3(1, 0, sign),
-  ]);
-  return directions.reduce(
-    (error, direction) =>
-      error + Math.abs(getSupport(geometry, direction) - getSupport(geometry, direction.clone().reflect(normal))),
-    0,
+  const distances = getSurfaceSamples(geometry, MIRROR_SAMPLE_COUNT).map(
+    (sample) => getModelBvh(geometry).closestPointToPoint(sample.reflect(normal))!.distance,
   );
+  return distances.reduce((sum, distance) => sum + distance) / distances.length;
 }

@@ -54,7 +54,10 @@ export function replaceParts(parts: readonly Part[], replacements: readonly Part
 
 export function offsetPart(part: Part, offset: Vector3): Part {
   const { position } = part;
-  return { ...part, position: [position[0] + offset.x, position[1] + offset.y, position[2] + offset.z] };
+  return {
+    ...part,
+    position: [position[0] + offset.x, position[1] + offset.y, position[2] + offset.z],
+  };
 }
 
 /** Moves the part `partId` and its descendants, without checking bounds or contact. */
@@ -70,7 +73,10 @@ export function moveSubtree(parts: readonly Part[], movedPart: Part): readonly P
   const newCenter = new Vector3().fromArray(movedPart.position);
   if (movedPart.rotation === part.rotation) {
     const offset = newCenter.sub(oldCenter);
-    return replaceParts(parts, [movedPart, ...descendants.map((member) => offsetPart(member, offset))]);
+    return replaceParts(parts, [
+      movedPart,
+      ...descendants.map((member) => offsetPart(member, offset)),
+    ]);
   }
 
   const rotation = new Quaternion()
@@ -81,7 +87,12 @@ export function moveSubtree(parts: readonly Part[], movedPart: Part): readonly P
   const orientation = new Quaternion();
   const movedDescendants = descendants.map((member): Part => ({
     ...member,
-    position: position.fromArray(member.position).sub(oldCenter).applyQuaternion(rotation).add(newCenter).toArray(),
+    position: position
+      .fromArray(member.position)
+      .sub(oldCenter)
+      .applyQuaternion(rotation)
+      .add(newCenter)
+      .toArray(),
     rotation: orientation.fromArray(member.rotation).premultiply(rotation).toArray(),
   }));
   return replaceParts(parts, [movedPart, ...movedDescendants]);

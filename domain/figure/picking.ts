@@ -1,7 +1,7 @@
-import { Ray, Vector3, type Sphere } from 'three';
+import { Ray, type Sphere, type Vector3 } from 'three';
 
 import { castRay, toFigurePoint, type Collider, type SurfacePoint } from './collider';
-import { getModelTriangles } from './model-index';
+import { getSurfaceSamples } from './model-index';
 import { getScreenRay, type ScreenPoint, type Viewport } from './projection';
 
 const TOUCH_RADII = [7, 14, 22];
@@ -41,19 +41,19 @@ export function pickPart(colliders: readonly Collider[], ray: Ray): PartHit | nu
 }
 
 /** Returns whether `minProbeCount` of six points on the part `partId` show from `eyePoint`. */
-export function isPartVisible(colliders: readonly Collider[], partId: string, eyePoint: Vector3, minProbeCount = MIN_VISIBLE_PROBE_COUNT): boolean {
+export function isPartVisible(
+  colliders: readonly Collider[],
+  partId: string,
+  eyePoint: Vector3,
+  minProbeCount = MIN_VISIBLE_PROBE_COUNT,
+): boolean {
   const collider = colliders.find(({ part }) => part.id === partId)!;
-  // Neighbours in the BVH's order are neighbours in space, so a stride covers the model.
-  const triangles = getModelTriangles(collider.geometry);
   let visibleCount = 0;
-  for (let index = 0; index < VISIBILITY_PROBE_COUNT; index++) {
-    const triangle = triangles[Math.floor(((index + 0.5) / VISIBILITY_PROBE_COUNT) * triangles.length)];
-    const ray = new Ray(eyePoint).lookAt(toFigurePoint(collider, triangle.getMidpoint(new Vector3())));
-    if (pickPart(colliders, ray)?.collider === collider && ++visibleCount === minProbeCount) {
-      return true;
-    }
-  }
-  return false;
+  return getSurfaceSamples(collider.geometry, VISIBILITY_PROBE_COUNT).some((sample) => {
+    const ray = new Ray(eyePoint).lookAt(toFigurePoint(collider, sample));
+    visibleCount += pickPart(colliders, ray)?.collider === collider ? 1 : 0;
+    return visibleCount === minProbeCount;
+  });
 }
 
 /**

@@ -3,7 +3,14 @@ import { MathUtils, Vector3 } from 'three';
 import { findById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
-import { createCollider, createColliders, estimateExtent, getCollider, getExtremePoint, type Collider } from './collider';
+import {
+  createCollider,
+  createColliders,
+  estimateExtent,
+  getCollider,
+  getExtremePoint,
+  type Collider,
+} from './collider';
 import { closeGap } from './contact';
 import type { EditContext } from './edit-context';
 import { UP } from './figure';
@@ -30,7 +37,11 @@ const MAX_VISIBILITY_TEST_COUNT = 2;
 type GetJoint = () => Joint;
 
 /** Adds `part` at a free, visible position on `supportPartId`, else on the highest part. */
-export function addPart(context: EditContext, part: Part, supportPartId: string | null): readonly Part[] {
+export function addPart(
+  context: EditContext,
+  part: Part,
+  supportPartId: string | null,
+): readonly Part[] {
   const { forward } = getBuildAxes(context.cameraPose);
   const toViewer = forward.clone().negate();
   const collider = createCollider(part, context.getGeometry);
@@ -42,13 +53,20 @@ export function addPart(context: EditContext, part: Part, supportPartId: string 
   }
   const parent = createCollider(support, context.getGeometry);
   const candidates = ADD_ANGLES.map(
-    (degrees) => () => getSideJoint(parent, UP.clone().applyAxisAngle(forward, MathUtils.degToRad(degrees))),
+    (degrees) => () =>
+      getSideJoint(parent, UP.clone().applyAxisAngle(forward, MathUtils.degToRad(degrees))),
   );
-  return addAtFreeJoint(context, candidates, ({ normal }) => aimNewPart(collider, normal, toViewer));
+  return addAtFreeJoint(context, candidates, ({ normal }) =>
+    aimNewPart(collider, normal, toViewer),
+  );
 }
 
 /** Adds `copy` beside the part `originalId` on the same parent, or on it when it has no parent. */
-export function addDuplicate(context: EditContext, copy: Part, originalId: string): readonly Part[] {
+export function addDuplicate(
+  context: EditContext,
+  copy: Part,
+  originalId: string,
+): readonly Part[] {
   const joint = findJoint(context, originalId);
   if (!joint) {
     return addPart(context, copy, originalId);
@@ -63,7 +81,10 @@ export function addDuplicate(context: EditContext, copy: Part, originalId: strin
     const turnedOffset = offset.clone().applyAxisAngle(axes.forward, MathUtils.degToRad(degrees));
     const isOnFace = Math.abs(joint.normal.dot(toViewer)) > Math.SQRT1_2;
     const direction = isOnFace ? toViewer : turnedOffset.clone().normalize();
-    return createJoint(parent, findOuterPoint(parent, turnedOffset.add(parent.sphere.center), direction));
+    return createJoint(
+      parent,
+      findOuterPoint(parent, turnedOffset.add(parent.sphere.center), direction),
+    );
   });
   const legCandidates = isLeg(collider, parent) ? getLegCandidates(context, parent) : [];
   return addAtFreeJoint(context, [...legCandidates, ...candidates], ({ normal }) =>

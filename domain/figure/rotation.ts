@@ -34,9 +34,14 @@ export function getAxisRotation(axis: Vector3, degrees: number): Quaternion {
   return new Quaternion().setFromAxisAngle(axis, MathUtils.degToRad(degrees));
 }
 
-export function getViewRotation(cameraPose: CameraPose, { roll = 0, pitch = 0, yaw = 0 }: ViewAngles): Quaternion {
+export function getViewRotation(
+  cameraPose: CameraPose,
+  { roll = 0, pitch = 0, yaw = 0 }: ViewAngles,
+): Quaternion {
   const { right, up, forward } = getLevelAxes(cameraPose);
-  return getAxisRotation(up, yaw).multiply(getAxisRotation(right, pitch)).multiply(getAxisRotation(forward, roll));
+  return getAxisRotation(up, yaw)
+    .multiply(getAxisRotation(right, pitch))
+    .multiply(getAxisRotation(forward, roll));
 }
 
 /** Returns a limb's own axis, the normal of any other part's joint, or the vertical. */
@@ -52,7 +57,11 @@ export function getSpinAxis(collider: Collider, joint: Joint | null): Vector3 {
  * A long part pivots at `joint`. Any other rolls in it like a ball in a socket, so that a half turn
  * puts it upside down on its parent and not inside it. Without a joint, a part turns about its centre.
  */
-export function rotateAtJoint(collider: Collider, joint: Joint | null, rotation: Quaternion): Collider {
+export function rotateAtJoint(
+  collider: Collider,
+  joint: Joint | null,
+  rotation: Quaternion,
+): Collider {
   const orientation = new Quaternion().fromArray(collider.part.rotation).premultiply(rotation);
   const rotated = updateCollider(collider, { rotation: orientation.normalize().toArray() });
   if (!joint) {

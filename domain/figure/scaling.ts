@@ -2,7 +2,13 @@ import { MathUtils, type Vector3 } from 'three';
 
 import type { Part } from '@/domain/creation';
 
-import { createCollider, getCollider, offsetCollider, updateCollider, type Collider } from './collider';
+import {
+  createCollider,
+  getCollider,
+  offsetCollider,
+  updateCollider,
+  type Collider,
+} from './collider';
 import { closeGap } from './contact';
 import type { Figure } from './figure';
 import { findJoint, getJoint, type Joint } from './joint';
@@ -57,7 +63,11 @@ export function scaleAtJoint(
   const scaled = joint ? closeGap(resized, joint.parent, joint.point) : resized;
 
   const descendants = children.flatMap((child) => {
-    const jointPoint = child.jointPoint.clone().sub(oldCenter).multiplyScalar(factor).add(scaled.sphere.center);
+    const jointPoint = child.jointPoint
+      .clone()
+      .sub(oldCenter)
+      .multiplyScalar(factor)
+      .add(scaled.sphere.center);
     const offset = jointPoint.clone().sub(child.jointPoint);
     if (quality === 'exact') {
       const joined = closeGap(offsetCollider(child.collider, offset), scaled, jointPoint);

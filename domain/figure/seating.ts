@@ -1,8 +1,6 @@
 import { Matrix4, Quaternion, type Vector3 } from 'three';
 
-import {
-  getAxis, toFigureDirection, updateCollider, type Collider,
-} from './collider';
+import { getAxis, toFigureDirection, updateCollider, type Collider } from './collider';
 import { closeGap } from './contact';
 import { UP } from './figure';
 import { getRestingHeight, getSocket, type Joint } from './joint';
@@ -23,10 +21,11 @@ export function seatPart(collider: Collider, joint: Joint): Collider {
 /** `seatPart` without the contact search, for a part whose position may still be rejected. */
 export function placeAtJoint(collider: Collider, joint: Joint): Collider {
   const { parent, point, normal } = joint;
-  const isJoinedByEnd = collider.shape.kind === 'long' && Math.abs(getAxis(collider).dot(normal)) > MIN_END_COSINE;
+  const isJoinedByEnd =
+    collider.shape.kind === 'long' && Math.abs(getAxis(collider).dot(normal)) > MIN_END_COSINE;
   const anchor = isJoinedByEnd
-      ? getSocket(collider, parent, normal)
-      : collider.sphere.center.clone().addScaledVector(normal, -getRestingHeight(collider, joint));
+    ? getSocket(collider, parent, normal)
+    : collider.sphere.center.clone().addScaledVector(normal, -getRestingHeight(collider, joint));
   const position = collider.sphere.center.clone().add(point).sub(anchor).toArray();
   return updateCollider(collider, { position, parentPartId: parent.part.id });
 }
@@ -62,7 +61,9 @@ export function aimMovedPart(collider: Collider, normal: Vector3, toViewer: Vect
     const turnedFront = rotation.w < 0.5 ? front : front.applyQuaternion(rotation);
     return orientPart(collider, up, getPerpendicular(up, turnedFront));
   }
-  const isLyingOnFace = [front, normal].every((vector) => Math.abs(vector.dot(toViewer)) > MIN_FACE_COSINE);
+  const isLyingOnFace = [front, normal].every(
+    (vector) => Math.abs(vector.dot(toViewer)) > MIN_FACE_COSINE,
+  );
   if (collider.shape.kind === 'round' || !isLyingOnFace) {
     return collider;
   }

@@ -8,7 +8,14 @@ import { CONTACT_TOLERANCE_M } from './contact';
 import { DOWN, type Figure } from './figure';
 import { getClearance } from './figure-bounds';
 import { findOuterPoint } from './joint';
-import { getJoinCandidates, getRoot, getSubtree, moveSubtree, offsetPart, offsetSubtree } from './part-tree';
+import {
+  getJoinCandidates,
+  getRoot,
+  getSubtree,
+  moveSubtree,
+  offsetPart,
+  offsetSubtree,
+} from './part-tree';
 import { pickPart } from './picking';
 
 /** A part without a parent is moved, and a new one is added, only inside this box. */
@@ -23,7 +30,9 @@ const LEVEL_UNDERSIDE_RATIO = 0.25;
 export function liftTree({ parts, getGeometry }: Figure, partId: string): readonly Part[] {
   const root = getRoot(parts, partId);
   const clearanceM = getClearance(getSubtree(parts, root.id), getGeometry);
-  return clearanceM < -MIN_OFFSET_M ? offsetSubtree(parts, root.id, new Vector3(0, -clearanceM, 0)) : parts;
+  return clearanceM < -MIN_OFFSET_M
+    ? offsetSubtree(parts, root.id, new Vector3(0, -clearanceM, 0))
+    : parts;
 }
 
 /**
@@ -31,8 +40,13 @@ export function liftTree({ parts, getGeometry }: Figure, partId: string): readon
  * onto. Other trees stay as they are, even if they were saved floating.
  */
 export function settleTrees(figure: Figure, partIds: readonly (string | null)[]): readonly Part[] {
-  const rootIds = new Set(partIds.flatMap((id) => (id === null ? [] : getRoot(figure.parts, id).id)));
-  return [...rootIds].reduce((parts, rootId) => settleTree({ ...figure, parts }, rootId), figure.parts);
+  const rootIds = new Set(
+    partIds.flatMap((id) => (id === null ? [] : getRoot(figure.parts, id).id)),
+  );
+  return [...rootIds].reduce(
+    (parts, rootId) => settleTree({ ...figure, parts }, rootId),
+    figure.parts,
+  );
 }
 
 function settleTree(figure: Figure, rootId: string): readonly Part[] {
@@ -41,7 +55,8 @@ function settleTree(figure: Figure, rootId: string): readonly Part[] {
   if (Math.abs(clearanceM) < MIN_OFFSET_M) {
     return parts;
   }
-  const landedPart = clearanceM > CONTACT_TOLERANCE_M ? findLanding(figure, rootId, clearanceM) : null;
+  const landedPart =
+    clearanceM > CONTACT_TOLERANCE_M ? findLanding(figure, rootId, clearanceM) : null;
   return landedPart
     ? moveSubtree(parts, landedPart)
     : offsetSubtree(parts, rootId, new Vector3(0, -clearanceM, 0));
@@ -67,5 +82,7 @@ export function findLanding(
 function getLowestPoint(collider: Collider): Vector3 {
   const lowestPoint = getExtremePoint(collider, DOWN);
   const middle = findOuterPoint(collider, collider.sphere.center, DOWN).point;
-  return middle.y - lowestPoint.y < LEVEL_UNDERSIDE_RATIO * collider.sphere.radius ? middle : lowestPoint;
+  return middle.y - lowestPoint.y < LEVEL_UNDERSIDE_RATIO * collider.sphere.radius
+    ? middle
+    : lowestPoint;
 }

@@ -2,7 +2,13 @@ import { Quaternion, type Vector3 } from 'three';
 
 import type { Part } from '@/domain/creation';
 
-import { getClosestSurfacePoint, getCollider, offsetCollider, updateCollider, type Collider } from './collider';
+import {
+  getClosestSurfacePoint,
+  getCollider,
+  offsetCollider,
+  updateCollider,
+  type Collider,
+} from './collider';
 import { closeGap } from './contact';
 import type { EditContext } from './edit-context';
 import { movePair, settlePlacement } from './joining';
@@ -32,30 +38,58 @@ export function movePartByStep(
   const offset = getBuildAxes(context.cameraPose)[axis].multiplyScalar(stepCount * MOVE_STEP_M);
   const collider = getCollider(context, partId);
   const joint = findJoint(context, partId);
-  const newJoint = joint && createJoint(joint.parent, getClosestSurfacePoint(joint.parent, offset.clone().add(joint.point)));
+  const newJoint =
+    joint &&
+    createJoint(
+      joint.parent,
+      getClosestSurfacePoint(joint.parent, offset.clone().add(joint.point)),
+    );
   const isBlocked = newJoint
     ? newJoint.point.distanceTo(joint.point) < MIN_PROGRESS_RATIO * MOVE_STEP_M
-    : axis === 'up' || POSITION_BOUNDS.distanceToPoint(offset.clone().add(collider.sphere.center)) > POSITION_BOUNDS.distanceToPoint(collider.sphere.center);
+    : axis === 'up' ||
+      POSITION_BOUNDS.distanceToPoint(offset.clone().add(collider.sphere.center)) >
+        POSITION_BOUNDS.distanceToPoint(collider.sphere.center);
   if (isBlocked) {
     return null;
   }
-  const moved = newJoint ? slideToJoint(collider, joint, newJoint) : offsetCollider(collider, offset);
+  const moved = newJoint
+    ? slideToJoint(collider, joint, newJoint)
+    : offsetCollider(collider, offset);
   const parts = movePair(context, moved, newJoint);
-  return settleTrees({ ...context, parts }, [partId, context.isSymmetryEnabled ? collider.part.twinPartId : null]);
+  return settleTrees({ ...context, parts }, [
+    partId,
+    context.isSymmetryEnabled ? collider.part.twinPartId : null,
+  ]);
 }
 
 /** The part keeps its pose relative to the surface, except that a leg stays vertical. */
 function slideToJoint(collider: Collider, from: Joint, to: Joint): Collider {
-  const rotation = isLeg(collider, from.parent) ? new Quaternion() : new Quaternion().setFromUnitVectors(from.normal, to.normal);
+  const rotation = isLeg(collider, from.parent)
+    ? new Quaternion()
+    : new Quaternion().setFromUnitVectors(from.normal, to.normal);
   const moved = updateCollider(collider, {
-    position: collider.sphere.center.clone().sub(from.point).applyQuaternion(rotation).add(to.point).toArray(),
-    rotation: rotation.clone().multiply(new Quaternion().fromArray(collider.part.rotation)).normalize().toArray(),
+    position: collider.sphere.center
+      .clone()
+      .sub(from.point)
+      .applyQuaternion(rotation)
+      .add(to.point)
+      .toArray(),
+    rotation: rotation
+      .clone()
+      .multiply(new Quaternion().fromArray(collider.part.rotation))
+      .normalize()
+      .toArray(),
   });
   return closeGap(moved, to.parent, to.point);
 }
 
 /** Joins the part to `side` of `parentPartId`, one of its join candidates, as a drop there would. */
-export function joinPartAtSide(context: EditContext, partId: string, parentPartId: string, side: Side): readonly Part[] {
+export function joinPartAtSide(
+  context: EditContext,
+  partId: string,
+  parentPartId: string,
+  side: Side,
+): readonly Part[] {
   const { right, up, forward } = getBuildAxes(context.cameraPose);
   const toViewer = forward.clone().negate();
   const directions: Record<Side, Vector3> = {

@@ -4,8 +4,15 @@ import { findById, getById } from '@/domain/content';
 import { MAX_PART_COUNT, type Part } from '@/domain/creation';
 
 import {
-  createCollider, estimateExtent, getAxis, getClosestSurfacePoint, getCollider,
-  offsetCollider, toFigureDirection, updateCollider, type Collider,
+  createCollider,
+  estimateExtent,
+  getAxis,
+  getClosestSurfacePoint,
+  getCollider,
+  offsetCollider,
+  toFigureDirection,
+  updateCollider,
+  type Collider,
 } from './collider';
 import { closeGap } from './contact';
 import type { EditContext } from './edit-context';
@@ -20,7 +27,10 @@ const MIN_UPRIGHT_AXIS_Y = 0.9;
 const MIN_OFF_CENTER_RATIO = 0.6;
 
 /** Returns the twin that an edit to `partId` also applies to, or null. */
-export function findActiveTwin({ parts, isSymmetryEnabled }: EditContext, partId: string): Part | null {
+export function findActiveTwin(
+  { parts, isSymmetryEnabled }: EditContext,
+  partId: string,
+): Part | null {
   const twin = isSymmetryEnabled ? findById(parts, getById(parts, partId).twinPartId) : undefined;
   const carries = (ancestorId: string, descendantId: string): boolean =>
     getAncestry(parts, descendantId).some(({ id }) => id === ancestorId);
@@ -31,16 +41,24 @@ export function findActiveTwin({ parts, isSymmetryEnabled }: EditContext, partId
  * Returns the plane with `normal` through the body that carries the part `partId`: its nearest
  * ancestor that is neither one of a pair nor a limb. Without a parent, the plinth carries it.
  */
-export function getMirrorPlane({ parts, getGeometry }: Figure, partId: string, normal: Vector3): Plane {
+export function getMirrorPlane(
+  { parts, getGeometry }: Figure,
+  partId: string,
+  normal: Vector3,
+): Plane {
   const body = getAncestry(parts, partId)
     .slice(1)
     .map((ancestor) => createCollider(ancestor, getGeometry))
     .find((ancestor) => {
-      const isLimb = ancestor.shape.kind === 'long' && Math.abs(getAxis(ancestor).y) < MIN_UPRIGHT_AXIS_Y;
+      const isLimb =
+        ancestor.shape.kind === 'long' && Math.abs(getAxis(ancestor).y) < MIN_UPRIGHT_AXIS_Y;
       return ancestor.part.parentPartId === null || (ancestor.part.twinPartId === null && !isLimb);
     });
   const isUnpaired = body && body.part.twinPartId === null;
-  return new Plane().setFromNormalAndCoplanarPoint(normal, isUnpaired ? body.sphere.center : new Vector3());
+  return new Plane().setFromNormalAndCoplanarPoint(
+    normal,
+    isUnpaired ? body.sphere.center : new Vector3(),
+  );
 }
 
 /** Returns the direction in which the part `partId` is mirrored: towards its twin, else sideways. */
@@ -81,7 +99,12 @@ export function reflectCollider(collider: Collider, plane: Plane): Collider {
  * Returns the reflection of the part `partId`, joined to the part on the other side. `joint` is the
  * original's. A body is rarely quite symmetric, so the reflection moves onto its real surface.
  */
-export function getJoinedReflection(figure: Figure, partId: string, plane: Plane, joint: Joint | null): Collider {
+export function getJoinedReflection(
+  figure: Figure,
+  partId: string,
+  plane: Plane,
+  joint: Joint | null,
+): Collider {
   const reflection = reflectCollider(getCollider(figure, partId), plane);
   if (!joint) {
     return reflection;
@@ -95,25 +118,44 @@ export function getJoinedReflection(figure: Figure, partId: string, plane: Plane
   return closeGap(joined, parent, surfacePoint);
 }
 
-function findMirroredParent(figure: Figure, parent: Collider, point: Vector3, plane: Plane): Collider {
+function findMirroredParent(
+  figure: Figure,
+  parent: Collider,
+  point: Vector3,
+  plane: Plane,
+): Collider {
   const candidates = getAncestry(figure.parts, parent.part.id).flatMap(({ id, twinPartId }) =>
     twinPartId === null ? [id] : [twinPartId, id],
   );
   const colliders = candidates.map((id) => getCollider(figure, id));
   const isOnPlane = (collider: Collider): boolean => !isOffCenter(collider, plane);
   const isOnMirroredSide = ({ sphere }: Collider): boolean =>
-    plane.distanceToPoint(sphere.center) * plane.distanceToPoint(point) > 0 && sphere.containsPoint(point);
-  return colliders.find((collider) => isOnPlane(collider) || isOnMirroredSide(collider)) ?? colliders[colliders.length - 1];
+    plane.distanceToPoint(sphere.center) * plane.distanceToPoint(point) > 0 &&
+    sphere.containsPoint(point);
+  return (
+    colliders.find((collider) => isOnPlane(collider) || isOnMirroredSide(collider)) ??
+    colliders[colliders.length - 1]
+  );
 }
 
 export function isOffCenter(collider: Collider, plane: Plane): boolean {
   const { x, z } = collider.shape.halfSize;
-  const halfWidthM = collider.shape.kind === 'long' ? Math.min(x, z) * collider.part.scale : estimateExtent(collider, plane.normal);
-  return Math.abs(plane.distanceToPoint(collider.sphere.center)) > MIN_OFF_CENTER_RATIO * halfWidthM;
+  const halfWidthM =
+    collider.shape.kind === 'long'
+      ? Math.min(x, z) * collider.part.scale
+      : estimateExtent(collider, plane.normal);
+  return (
+    Math.abs(plane.distanceToPoint(collider.sphere.center)) > MIN_OFF_CENTER_RATIO * halfWidthM
+  );
 }
 
 /** With Symmetry on, gives the new part `partId` a twin with the id `twinId`, if it is off centre. */
-export function addTwin(context: EditContext, partId: string, twinId: string, knownJoint?: Joint): readonly Part[] {
+export function addTwin(
+  context: EditContext,
+  partId: string,
+  twinId: string,
+  knownJoint?: Joint,
+): readonly Part[] {
   const { parts } = context;
   const collider = getCollider(context, partId);
   const { parentPartId } = collider.part;
@@ -125,7 +167,12 @@ export function addTwin(context: EditContext, partId: string, twinId: string, kn
   if (!isOffCenter(collider, plane)) {
     return parts;
   }
-  const { part } = getJoinedReflection(context, partId, plane, knownJoint ?? getJoint(collider, parent));
+  const { part } = getJoinedReflection(
+    context,
+    partId,
+    plane,
+    knownJoint ?? getJoint(collider, parent),
+  );
   const twin = { ...part, id: twinId, twinPartId: partId, order: part.order + 1 };
   return [...replaceParts(parts, [{ ...collider.part, twinPartId: twinId }]), twin];
 }

@@ -2,7 +2,12 @@ import type { Vector3 } from 'three';
 
 import { findById } from '@/domain/content';
 import { createPart, type Part } from '@/domain/creation';
-import { createNewPart, getAddError, type EditContext, type EditResult } from '@/domain/figure/edit-context';
+import {
+  createNewPart,
+  getAddError,
+  type EditContext,
+  type EditResult,
+} from '@/domain/figure/edit-context';
 import type { Figure, GetGeometry } from '@/domain/figure/figure';
 import { findJoint } from '@/domain/figure/joint';
 import { levelLegs } from '@/domain/figure/legs';
@@ -30,7 +35,11 @@ export interface GuideStep {
 }
 
 /** Returns the first empty slot, or null when all are filled. `objectIds` must not be empty. */
-export function getGuideStep(figure: Figure, progress: GuideProgress, objectIds: readonly string[]): GuideStep | null {
+export function getGuideStep(
+  figure: Figure,
+  progress: GuideProgress,
+  objectIds: readonly string[],
+): GuideStep | null {
   const slotCount = GUIDES[progress.guideId].length;
   const emptySlots = getEmptySlots(figure, progress);
   if (emptySlots.length === 0) {
@@ -57,7 +66,10 @@ export function fillGuideSlot(
 ): { result: EditResult; progress: GuideProgress } {
   const [slot] = getEmptySlots(context, progress);
   const newParts = createSlotParts(slot, () => createNewPart(context, objectId));
-  const error = getAddError(context, newParts.map((part) => part.objectId));
+  const error = getAddError(
+    context,
+    newParts.map((part) => part.objectId),
+  );
   if (error) {
     return { result: { isApplied: false, error }, progress };
   }
@@ -69,7 +81,11 @@ export function fillGuideSlot(
 }
 
 /** Returns the figure that results from accepting every suggestion. */
-export function buildGuideFigure(guideId: GuideId, objectIds: readonly string[], getGeometry: GetGeometry): readonly Part[] {
+export function buildGuideFigure(
+  guideId: GuideId,
+  objectIds: readonly string[],
+  getGeometry: GetGeometry,
+): readonly Part[] {
   let figure: Figure = { parts: [], getGeometry };
   let progress: GuideProgress = { guideId, slotPartIds: {} };
   for (const slot of GUIDES[guideId]) {
@@ -80,17 +96,30 @@ export function buildGuideFigure(guideId: GuideId, objectIds: readonly string[],
   return figure.parts;
 }
 
-function getSlotParts({ parts }: Figure, { slotPartIds }: GuideProgress, name: SlotName | undefined): Part[] {
+function getSlotParts(
+  { parts }: Figure,
+  { slotPartIds }: GuideProgress,
+  name: SlotName | undefined,
+): Part[] {
   const partIds = (name && slotPartIds[name]) ?? [];
   return partIds.flatMap((id) => findById(parts, id) ?? []);
 }
 
 function getEmptySlots(figure: Figure, progress: GuideProgress): Slot[] {
-  return GUIDES[progress.guideId].filter(({ name }) => getSlotParts(figure, progress, name).length === 0);
+  return GUIDES[progress.guideId].filter(
+    ({ name }) => getSlotParts(figure, progress, name).length === 0,
+  );
 }
 
-function recordSlot(progress: GuideProgress, { name }: Slot, parts: readonly Part[]): GuideProgress {
-  return { ...progress, slotPartIds: { ...progress.slotPartIds, [name]: parts.map(({ id }) => id) } };
+function recordSlot(
+  progress: GuideProgress,
+  { name }: Slot,
+  parts: readonly Part[],
+): GuideProgress {
+  return {
+    ...progress,
+    slotPartIds: { ...progress.slotPartIds, [name]: parts.map(({ id }) => id) },
+  };
 }
 
 function createSlotParts(slot: Slot, createSlotPart: (index: number) => Part): Part[] {
@@ -99,31 +128,60 @@ function createSlotParts(slot: Slot, createSlotPart: (index: number) => Part): P
     return [part];
   }
   const twin = createSlotPart(1);
-  return [{ ...part, twinPartId: twin.id }, { ...twin, twinPartId: part.id, order: part.order + 1 }];
+  return [
+    { ...part, twinPartId: twin.id },
+    { ...twin, twinPartId: part.id, order: part.order + 1 },
+  ];
 }
 
-function createSuggestedParts(figure: Figure, progress: GuideProgress, slot: Slot, objectIds: readonly string[]): Part[] {
+function createSuggestedParts(
+  figure: Figure,
+  progress: GuideProgress,
+  slot: Slot,
+  objectIds: readonly string[],
+): Part[] {
   const parent = getSlotParts(figure, progress, slot.parent).at(0);
   const objectId = findBestObject(slot, objectIds, parent?.objectId, figure.getGeometry);
   return createSlotParts(slot, (index) =>
-    createPart({ id: `${slot.name}-${index}`, creationId: progress.guideId, objectId, order: figure.parts.length }),
+    createPart({
+      id: `${slot.name}-${index}`,
+      creationId: progress.guideId,
+      objectId,
+      order: figure.parts.length,
+    }),
   );
 }
 
 /** Appends `newParts`. Parts that stood on the plinth while this slot was empty then join it. */
-function insertIntoSlot(figure: Figure, progress: GuideProgress, slot: Slot, newParts: readonly Part[]): readonly Part[] {
+function insertIntoSlot(
+  figure: Figure,
+  progress: GuideProgress,
+  slot: Slot,
+  newParts: readonly Part[],
+): readonly Part[] {
   const slots = GUIDES[progress.guideId];
   const scale = getSlotScale(slot, getModelShape(figure.getGeometry(newParts[0].objectId)));
   const parentPartId = getSlotParts(figure, progress, slot.parent).at(0)?.id ?? null;
   const sizedParts = newParts.map((part) => ({ ...part, scale }));
-  let parts: readonly Part[] = [...figure.parts, ...poseInSlot(figure, slots, slot, sizedParts, parentPartId)];
+  let parts: readonly Part[] = [
+    ...figure.parts,
+    ...poseInSlot(figure, slots, slot, sizedParts, parentPartId),
+  ];
 
   for (const childSlot of slots.filter(({ parent }) => parent === slot.name)) {
-    const looseParts = getSlotParts(figure, progress, childSlot.name).filter((part) => part.parentPartId === null);
+    const looseParts = getSlotParts(figure, progress, childSlot.name).filter(
+      (part) => part.parentPartId === null,
+    );
     if (looseParts.length > 0) {
-      parts = poseInSlot({ ...figure, parts }, slots, childSlot, looseParts, newParts[0].id).reduce(moveSubtree, parts);
+      parts = poseInSlot({ ...figure, parts }, slots, childSlot, looseParts, newParts[0].id).reduce(
+        moveSubtree,
+        parts,
+      );
     }
   }
   parts = levelLegs({ ...figure, parts }, parentPartId ?? newParts[0].id);
-  return settleTrees({ ...figure, parts }, newParts.map(({ id }) => id));
+  return settleTrees(
+    { ...figure, parts },
+    newParts.map(({ id }) => id),
+  );
 }

@@ -5,8 +5,25 @@ export const GUIDE_IDS = ['person', 'bird', 'fourLegs', 'face'] as const;
 export type GuideId = (typeof GUIDE_IDS)[number];
 
 export type SlotName =
-  | 'body' | 'skirt' | 'legs' | 'frontLegs' | 'backLegs' | 'arms' | 'tail' | 'neck' | 'head'
-  | 'eyes' | 'pupils' | 'nose' | 'beak' | 'mouth' | 'ears' | 'hair' | 'hat' | 'crest' | 'antlers';
+  | 'body'
+  | 'skirt'
+  | 'legs'
+  | 'frontLegs'
+  | 'backLegs'
+  | 'arms'
+  | 'tail'
+  | 'neck'
+  | 'head'
+  | 'eyes'
+  | 'pupils'
+  | 'nose'
+  | 'beak'
+  | 'mouth'
+  | 'ears'
+  | 'hair'
+  | 'hat'
+  | 'crest'
+  | 'antlers';
 
 /** Directions are in figure space, where +Z faces the visitor. They need not have unit length. */
 export interface Slot {
@@ -74,7 +91,7 @@ export const GUIDES: Record<GuideId, readonly Slot[]> = {
     { name: 'pupils', sizeCm: [3.2, 3.2, 3.2], parent: 'eyes', side: FRONT, pairAxis: RIGHT },
     { name: 'nose', sizeCm: [3.2, 5.2, 3.2], parent: 'head', side: FRONT, offset: [0, -0.1, 0], direction: UP },
     { name: 'mouth', sizeCm: [6.6, 5.2, 1.4], parent: 'head', side: FRONT, offset: [0, -0.48, 0] },
-    { name: 'ears', sizeCm: [7, 7, 3.7], parent: 'head', side: RIGHT, direction: UP, pairAxis: RIGHT },
+    { name: 'ears', sizeCm: [7, 7, 3.7], parent: 'head', side: RIGHT, direction: [0.3, 1, 0], pairAxis: RIGHT },
     { name: 'hair', sizeCm: [14, 12.8, 2.3], parent: 'head' },
   ],
 };

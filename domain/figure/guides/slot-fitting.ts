@@ -1,7 +1,15 @@
 import { Ray, Vector3 } from 'three';
 
 import type { Part } from '@/domain/creation';
-import { castRay, createCollider, estimateExtent, getAxis, getCollider, updateCollider, type Collider } from '@/domain/figure/collider';
+import {
+  castRay,
+  createCollider,
+  estimateExtent,
+  getAxis,
+  getCollider,
+  updateCollider,
+  type Collider,
+} from '@/domain/figure/collider';
 import { DOWN, FRONT, RIGHT, UP, type Figure, type GetGeometry } from '@/domain/figure/figure';
 import { getSideJoint, type Joint } from '@/domain/figure/joint';
 import { getModelShape, type ModelShape } from '@/domain/figure/model-shape';
@@ -33,14 +41,23 @@ export function findBestObject(
     const { x, y, z } = getSizeInSlot(slot, getModelShape(getGeometry(objectId)));
     const outlineError = Math.abs(Math.log(x / y / (width / length)));
     const depthError = Math.abs(Math.log(z / y / (depth / length)));
-    return outlineError + DEPTH_ERROR_WEIGHT * depthError + (objectId === parentObjectId ? SAME_OBJECT_ERROR : 0);
+    return (
+      outlineError +
+      DEPTH_ERROR_WEIGHT * depthError +
+      (objectId === parentObjectId ? SAME_OBJECT_ERROR : 0)
+    );
   });
   return objectIds[errors.indexOf(Math.min(...errors))];
 }
 
 /** A wide, round model stands on its side in a long slot. */
-function isTurnedInSlot({ sizeCm: [width, length] }: Slot, { kind, halfSize }: ModelShape): boolean {
-  return kind === 'round' && length > MIN_ELONGATION * width && halfSize.x > MIN_ELONGATION * halfSize.y;
+function isTurnedInSlot(
+  { sizeCm: [width, length] }: Slot,
+  { kind, halfSize }: ModelShape,
+): boolean {
+  return (
+    kind === 'round' && length > MIN_ELONGATION * width && halfSize.x > MIN_ELONGATION * halfSize.y
+  );
 }
 
 function getSizeInSlot(slot: Slot, shape: ModelShape): Vector3 {
@@ -69,20 +86,34 @@ export function poseInSlot(
 ): Part[] {
   const oriented = orientInSlot(createCollider(part, figure.getGeometry), slots, slot);
   const joint = parentPartId === null ? null : getSlotJoint(figure, slot, parentPartId);
-  const posed = joint ? seatPart(oriented, joint) : updateCollider(oriented, { position: getStandingPosition(slots, slot).toArray() });
+  const posed = joint
+    ? seatPart(oriented, joint)
+    : updateCollider(oriented, { position: getStandingPosition(slots, slot).toArray() });
   if (!twin || !slot.pairAxis) {
     return [posed.part];
   }
 
-  const posedFigure = { ...figure, parts: [...figure.parts.filter(({ id }) => id !== part.id), posed.part] };
+  const posedFigure = {
+    ...figure,
+    parts: [...figure.parts.filter(({ id }) => id !== part.id), posed.part],
+  };
   const plane = getMirrorPlane(posedFigure, part.id, new Vector3(...slot.pairAxis));
-  const { position, rotation, parentPartId: twinParentId } = getJoinedReflection(posedFigure, part.id, plane, joint).part;
+  const {
+    position,
+    rotation,
+    parentPartId: twinParentId,
+  } = getJoinedReflection(posedFigure, part.id, plane, joint).part;
   return [posed.part, { ...twin, position, rotation, parentPartId: twinParentId }];
 }
 
-function getStandingPosition(slots: readonly Slot[], { parent, offset = [0, 0, 0] }: Slot): Vector3 {
+function getStandingPosition(
+  slots: readonly Slot[],
+  { parent, offset = [0, 0, 0] }: Slot,
+): Vector3 {
   const parentSizeCm = slots.find(({ name }) => name === parent)?.sizeCm ?? [0, 0, 0];
-  return new Vector3(...offset).multiply(new Vector3(...parentSizeCm)).multiplyScalar(METERS_PER_CM / 2);
+  return new Vector3(...offset)
+    .multiply(new Vector3(...parentSizeCm))
+    .multiplyScalar(METERS_PER_CM / 2);
 }
 
 function orientInSlot(collider: Collider, slots: readonly Slot[], slot: Slot): Collider {
@@ -92,22 +123,35 @@ function orientInSlot(collider: Collider, slots: readonly Slot[], slot: Slot): C
   if (isTurnedInSlot(slot, collider.shape)) {
     return orientPart(aimed, getAxis(aimed).cross(FRONT), FRONT);
   }
-  // A vessel goes upside down, so that the next part stands on it and does not fall into it.
-  const carriesPart = slots.some(({ parent, side = UP.toArray() }) => parent === slot.name && side[1] > 0.5);
+  // A vessel at the root goes upside down, so that the next part stands on it and does not fall into it.
+  const carriesPart = !slot.parent && slots.some(
+    ({ parent, side = UP.toArray() }) => parent === slot.name && side[1] > 0.5,
+  );
   const { center, radius } = aimed.sphere;
-  const topHit = carriesPart && castRay(aimed, new Ray(center.clone().addScaledVector(UP, radius), DOWN));
-  return topHit && topHit.point.y < center.y ? orientPart(aimed, getAxis(aimed).negate(), FRONT) : aimed;
+  const topHit =
+    carriesPart && castRay(aimed, new Ray(center.clone().addScaledVector(UP, radius), DOWN));
+  return topHit && topHit.point.y < center.y
+    ? orientPart(aimed, getAxis(aimed).negate(), FRONT)
+    : aimed;
 }
 
-function getSlotJoint(figure: Figure, { side = UP.toArray(), offset = [0, 0, 0] }: Slot, parentPartId: string): Joint {
+function getSlotJoint(
+  figure: Figure,
+  { side = UP.toArray(), offset = [0, 0, 0] }: Slot,
+  parentPartId: string,
+): Joint {
   const parent = getCollider(figure, parentPartId);
   const direction = new Vector3(...side).normalize();
   const halfSize = new Vector3(...[RIGHT, UP, FRONT].map((axis) => estimateExtent(parent, axis)));
   const linePoint = new Vector3(...offset).multiply(halfSize).add(parent.sphere.center);
 
   // Through the hole of a ring, a pupil lands on the face behind it.
-  const ray = new Ray(linePoint.clone().addScaledVector(direction, parent.sphere.radius), direction.clone().negate());
-  const isOverHole = direction.equals(FRONT) && offset.every((share) => share === 0) && !castRay(parent, ray);
+  const ray = new Ray(
+    linePoint.clone().addScaledVector(direction, parent.sphere.radius),
+    direction.clone().negate(),
+  );
+  const isOverHole =
+    direction.equals(FRONT) && offset.every((share) => share === 0) && !castRay(parent, ray);
   const supportId = (isOverHole && parent.part.parentPartId) || parentPartId;
   return getSideJoint(getCollider(figure, supportId), direction, linePoint);
 }

@@ -36,6 +36,9 @@ const MAX_LEVEL_PITCH_SINE = 0.85;
 /** A part in the air snaps to the middle of the plinth from this distance. */
 const CENTER_SNAP_DISTANCE_M = 0.02;
 
+/** Lower than for a tap, because the visitor chose this position. */
+const MIN_VISIBLE_PROBE_COUNT = 2;
+
 export interface DragInput {
   /** In AR the camera keeps moving during a drag. */
   viewport: Viewport;
@@ -73,7 +76,7 @@ export function beginAddDrag(context: EditContext, objectId: string): PartGestur
       context.parts.length > 0 ? parts[0].position[1] - context.parts[0].position[1] : 0;
     const eyePoint = new Vector3(...cameraPose.position).addScaledVector(UP, riseM);
     const { parentPartId } = getCollider({ ...context, parts }, partId).part;
-    return isPartVisible(colliders, partId, eyePoint, 1)
+    return isPartVisible(colliders, partId, eyePoint, MIN_VISIBLE_PROBE_COUNT)
       ? parts
       : addPart({ ...context, cameraPose }, newPart.part, parentPartId);
   }
@@ -161,7 +164,7 @@ function getAim({ isSymmetryEnabled }: EditContext, viewport: Viewport, point: S
     toViewer: isSteep ? UP : forward.negate(),
     right,
     metersPerPoint: 1 / getFocalLength(viewport),
-isSymmetryEnabled,
+    isSymmetryEnabled,
   };
 }
 

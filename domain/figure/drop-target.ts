@@ -35,7 +35,7 @@ export interface Aim {
   right: Vector3;
   /** The length that one point on the screen covers, at one metre from the camera. */
   metersPerPoint: number;
-isSymmetryEnabled: boolean;
+  isSymmetryEnabled: boolean;
 }
 
 export interface DropTarget {
@@ -70,7 +70,8 @@ export function findDropTarget(
   const maxScale = getDetailScale(collider, parent, aim);
   const halfWidthM = collider.shape.halfSize.x * Math.min(collider.part.scale, maxScale);
   const offset = getFaceSnapOffset(collider, halfWidthM, parent, hit.point, aim, pointSizeM);
-const surfacePoint = offset.lengthSq() > 0 ? findOuterPoint(parent, offset.add(hit.point), aim.toViewer) : hit;
+  const surfacePoint =
+    offset.lengthSq() > 0 ? findOuterPoint(parent, offset.add(hit.point), aim.toViewer) : hit;
   return { joint: createJoint(parent, surfacePoint), maxScale };
 }
 
@@ -94,9 +95,9 @@ function getRimRatio(collider: Collider, { parent, normal }: Joint): number {
     return RIM_RATIOS.limb;
   }
   if (parent.part.parentPartId === null) {
-return RIM_RATIOS.onBody;
-}
-return normal.equals(UP) ? RIM_RATIOS.onTop : RIM_RATIOS.onOtherPart;
+    return RIM_RATIOS.onBody;
+  }
+  return normal.equals(UP) ? RIM_RATIOS.onTop : RIM_RATIOS.onOtherPart;
 }
 
 /** Returns the part whose outline is nearest to the finger, if the dragged part can reach it. */
@@ -234,14 +235,19 @@ function getFaceSnapOffset(
   const offset = point.clone().sub(parent.sphere.center);
   const [x, y] = [offset.dot(right), offset.dot(up)];
   const [faceHalfWidthM, faceHalfHeightM] = [right, up].map((axis) => estimateExtent(parent, axis));
-  const isEye = collider.shape.kind !== 'long' && y > -faceHalfHeightM / 5 && halfWidthM < 0.4 * faceHalfWidthM;
+  const isEye =
+    collider.shape.kind !== 'long' && y > -faceHalfHeightM / 5 && halfWidthM < 0.4 * faceHalfWidthM;
   if (!isEye) {
     return right.clone().multiplyScalar(Math.abs(x) < CENTER_SNAP_DISTANCE * pointSizeM ? -x : 0);
   }
 
   const offsetRatio = Math.hypot(x / faceHalfWidthM, y / faceHalfHeightM);
-  const factor = parent.shape.kind === 'round' ? Math.min(1, MAX_EYE_OFFSET_RATIO / offsetRatio) : 1;
+  const factor =
+    parent.shape.kind === 'round' ? Math.min(1, MAX_EYE_OFFSET_RATIO / offsetRatio) : 1;
   const minDistanceM = isSymmetryEnabled ? 1.1 * halfWidthM : 0;
   const eyeX = (x < 0 ? -1 : 1) * Math.max(factor * Math.abs(x), minDistanceM);
-  return right.clone().multiplyScalar(eyeX - x).addScaledVector(up, (factor - 1) * y);
+  return right
+    .clone()
+    .multiplyScalar(eyeX - x)
+    .addScaledVector(up, (factor - 1) * y);
 }

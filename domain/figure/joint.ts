@@ -146,7 +146,10 @@ export function getSideJoint(
   // A part on the floor of a vessel would be hidden, so it goes on the back of the brim.
   const isInVessel =
     parent.shape.kind === 'round' && heightM < -extentM / 2 && faceNormal.dot(direction) > 0;
-  const brimPoint = point.clone().addScaledVector(direction, extentM - heightM).addScaledVector(FRONT, -extentM / 2);
+  const brimPoint = point
+    .clone()
+    .addScaledVector(direction, extentM - heightM)
+    .addScaledVector(FRONT, -extentM / 2);
   return {
     parent,
     point: isInVessel ? getClosestSurfacePoint(parent, brimPoint).point : point,

@@ -52,7 +52,9 @@ export const getModelTriangles = memoizeByIdentity(
 export function getSurfaceSamples(geometry: BufferGeometry, sampleCount: number): Vector3[] {
   const triangles = getModelTriangles(geometry);
   return Array.from({ length: sampleCount }, (_, index) =>
-    triangles[Math.floor(((index + 0.5) / sampleCount) * triangles.length)].getMidpoint(new Vector3()),
+    triangles[Math.floor(((index + 0.5) / sampleCount) * triangles.length)].getMidpoint(
+      new Vector3(),
+    ),
   );
 }
 

@@ -2,7 +2,13 @@ import { Box3, Matrix3, Vector3, type BufferGeometry } from 'three';
 
 import { FRONT, UP } from './figure';
 import { memoizeByIdentity } from './memoize-by-identity';
-import { findExtremeVertex, getModelBvh, getModelTriangles, getModelVertices, getSurfaceSamples } from './model-index';
+import {
+  findExtremeVertex,
+  getModelBvh,
+  getModelTriangles,
+  getModelVertices,
+  getSurfaceSamples,
+} from './model-index';
 
 // These compare the standard deviations of the surface along its principal axes.
 const MIN_LONG_RATIO = 1.55;
@@ -43,13 +49,12 @@ export interface ModelShape {
 export const getModelShape = memoizeByIdentity((geometry: BufferGeometry): ModelShape => {
   const { kind, up, front } = getPrincipalFrame(geometry);
   const side = up.clone().cross(front);
-  const [x, y, z] = [side, up, front].map(
-    (axis) => getSize(geometry, axis) / 2,
-  );
+  const [x, y, z] = [side, up, front].map((axis) => getSize(geometry, axis) / 2);
   const base = measureEnd(geometry, up.clone().negate(), 2 * y);
   const tip = measureEnd(geometry, up, 2 * y);
   const sideError = getMirrorError(geometry, side);
-const isMirroredByFront = sideError > MAX_SYMMETRY_ERROR_RATIO * y && getMirrorError(geometry, front) < sideError;
+  const isMirroredByFront =
+    sideError > MAX_SYMMETRY_ERROR_RATIO * y && getMirrorError(geometry, front) < sideError;
 
   return {
     kind,
@@ -92,7 +97,7 @@ function getCovariance(geometry: BufferGeometry): Matrix3 {
 }
 
 function getPrincipalFrame(geometry: BufferGeometry): Pick<ModelShape, 'kind' | 'up' | 'front'> {
-const covariance = getCovariance(geometry);
+  const covariance = getCovariance(geometry);
   const getVariance = (axis: Vector3): number => axis.clone().applyMatrix3(covariance).dot(axis);
   const major = findEigenvector(new Vector3(0.02, 1, 0.01), (axis) =>
     axis.applyMatrix3(covariance),
@@ -106,14 +111,16 @@ const covariance = getCovariance(geometry);
       .projectOnPlane(major),
   );
   const middle = major.clone().cross(minor);
-const [length, width, thickness] = [major, middle, minor].map((axis) =>
+  const [length, width, thickness] = [major, middle, minor].map((axis) =>
     Math.sqrt(Math.abs(getVariance(axis))),
   );
   const isThin = thickness < MAX_FLAT_RATIO * width;
 
-  const isLong = length > MIN_LONG_RATIO * width && getSize(geometry, major) > MIN_LONG_SIZE_RATIO * getSize(geometry, middle);
+  const isLong =
+    length > MIN_LONG_RATIO * width &&
+    getSize(geometry, major) > MIN_LONG_SIZE_RATIO * getSize(geometry, middle);
 
-if (isLong) {
+  if (isLong) {
     return { kind: 'long', up: major, front: getPerpendicular(major, isThin ? minor : FRONT) };
   }
   return isThin
@@ -143,7 +150,7 @@ function getSupport(geometry: BufferGeometry, direction: Vector3): number {
 }
 
 function getSize(geometry: BufferGeometry, axis: Vector3): number {
-return getSupport(geometry, axis) + getSupport(geometry, axis.clone().negate());
+  return getSupport(geometry, axis) + getSupport(geometry, axis.clone().negate());
 }
 
 function measureEnd(

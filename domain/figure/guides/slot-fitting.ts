@@ -124,9 +124,9 @@ function orientInSlot(collider: Collider, slots: readonly Slot[], slot: Slot): C
     return orientPart(aimed, getAxis(aimed).cross(FRONT), FRONT);
   }
   // A vessel at the root goes upside down, so that the next part stands on it and does not fall into it.
-  const carriesPart = !slot.parent && slots.some(
-    ({ parent, side = UP.toArray() }) => parent === slot.name && side[1] > 0.5,
-  );
+  const carriesPart =
+    !slot.parent &&
+    slots.some(({ parent, side = UP.toArray() }) => parent === slot.name && side[1] > 0.5);
   const { center, radius } = aimed.sphere;
   const topHit =
     carriesPart && castRay(aimed, new Ray(center.clone().addScaledVector(UP, radius), DOWN));

@@ -1,0 +1,97 @@
+import { DoubleSide, Ray, Vector3, type BufferGeometry } from 'three';
+import { MeshBVH } from 'three-mesh-bvh';
+
+import { getById } from '@/domain/content';
+import type { Part } from '@/domain/creation';
+import type { Figure } from '@/domain/figure/figure';
+import { memoizeByIdentity } from '@/domain/figure/memoize-by-identity';
+import { getPartMatrix } from '@/domain/figure/part-matrix';
+import { getChildren, getSubtree } from '@/domain/figure/part-tree';
+
+// These measure the drawn meshes, and share no query with the rules, which use coarse ones.
+
+export const MAX_GAP_M = 0.005;
+const VISIBILITY_SAMPLE_COUNT = 64;
+
+const getMesh = memoizeByIdentity((source: BufferGeometry) => {
+  const geometry = source.clone();
+  const bvh = new MeshBVH(geometry);
+  geometry.boundsTree = bvh;
+  const positions = geometry.getAttribute('position');
+  const vertices = Array.from({ length: positions.count }, (_, index) =>
+    new Vector3().fromBufferAttribute(positions, index),
+  );
+  return { geometry, bvh, vertices, verifiedJoins: new Set<string>() };
+});
+
+/** Returns whether the surfaces of `part` and `other` are less than MAX_GAP_M apart. */
+export function areTouching({ getGeometry }: Figure, part: Part, other: Part) {
+  const { bvh, verifiedJoins } = getMesh(getGeometry(other.objectId));
+  const { geometry } = getMesh(getGeometry(part.objectId));
+  const matrix = getPartMatrix(other).invert().multiply(getPartMatrix(part));
+  // Most joins are carried along unchanged by an edit.
+  const key = [
+    geometry.id,
+    other.scale,
+    ...matrix.elements.map((value) => Math.round(value * 1e5)),
+  ].join();
+  const maxGap = MAX_GAP_M / other.scale;
+  const isTouching =
+    verifiedJoins.has(key) ||
+    bvh.intersectsGeometry(geometry, matrix) ||
+    (bvh.closestPointToGeometry(geometry, matrix, undefined, undefined, maxGap, maxGap)?.distance ??
+      Infinity) < maxGap;
+  if (isTouching) {
+    verifiedJoins.add(key);
+  }
+  return isTouching;
+}
+
+export function findLooseParts(figure: Figure) {
+  return figure.parts.filter(
+    (part) =>
+      part.parentPartId !== null &&
+      !areTouching(figure, part, getById(figure.parts, part.parentPartId)),
+  );
+}
+
+export function getLowestY({ getGeometry }: Figure, part: Part) {
+  const { elements } = getPartMatrix(part);
+  return getMesh(getGeometry(part.objectId)).vertices.reduce(
+    (lowestY, { x, y, z }) =>
+      Math.min(lowestY, elements[1] * x + elements[5] * y + elements[9] * z + elements[13]),
+    Infinity,
+  );
+}
+
+/** Returns the roots of the trees that hover above the plinth or are sunk into it. */
+export function findUngroundedRoots(figure: Figure) {
+  return getChildren(figure.parts, null).filter((root) => {
+    const heights = getSubtree(figure.parts, root.id).map((part) => getLowestY(figure, part));
+    return Math.abs(Math.min(...heights)) >= MAX_GAP_M;
+  });
+}
+
+/** Returns the share of the sight lines from `eyePoint` to the part `partId` that reach it. */
+export function getVisibleShare({ parts, getGeometry }: Figure, partId: string, eyePoint: Vector3) {
+  const meshes = parts.map((part) => ({
+    part,
+    inverse: getPartMatrix(part).invert(),
+    ...getMesh(getGeometry(part.objectId)),
+  }));
+  const target = meshes.find(({ part }) => part.id === partId)!;
+  const getDistance = ({ part, inverse, bvh }: typeof target, ray: Ray) =>
+    (bvh.raycastFirst(ray.clone().applyMatrix4(inverse), DoubleSide)?.distance ?? Infinity) *
+    part.scale;
+
+  const visibleSamples = Array.from({ length: VISIBILITY_SAMPLE_COUNT }, (_, index) =>
+    target.vertices[Math.floor((index / VISIBILITY_SAMPLE_COUNT) * target.vertices.length)]
+      .clone()
+      .applyMatrix4(getPartMatrix(target.part)),
+  ).filter((sample) => {
+    const ray = new Ray(eyePoint).lookAt(sample);
+    const distance = Math.min(getDistance(target, ray), eyePoint.distanceTo(sample));
+    return meshes.every((mesh) => mesh === target || getDistance(mesh, ray) > distance + 1e-5);
+  });
+  return visibleSamples.length / VISIBILITY_SAMPLE_COUNT;
+}

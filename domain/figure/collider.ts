@@ -1,12 +1,13 @@
-import { DoubleSide, Quaternion, Ray, Sphere, Vector3, type BufferGeometry } from 'three';
+import { Quaternion, Ray, Sphere, Vector3 } from 'three';
 
 import { getById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
 import type { Figure, GetGeometry } from './figure';
 import { memoizeByIdentity } from './memoize-by-identity';
-import { findExtremeVertex, getModelBvh, getModelTriangles } from './model-index';
+
 import { getModelShape, type ModelShape } from './model-shape';
+import { findClosestPoint, findExtremeVertex, findRayHit } from './triangle-tree';
 
 /** At a sharp edge an outside point can lie behind one face, but never squarely behind it. */
 const INSIDE_COSINE = -0.95;
@@ -14,7 +15,7 @@ const INSIDE_COSINE = -0.95;
 /** A part prepared for geometric queries. Arguments and results are in figure space. */
 export interface Collider {
   part: Part;
-  geometry: BufferGeometry;
+  
   shape: ModelShape;
   /** Encloses the part, centred on `part.position`. */
   sphere: Sphere;
@@ -29,10 +30,13 @@ export interface SurfacePoint {
 }
 
 export function createCollider(part: Part, getGeometry: GetGeometry): Collider {
-  const geometry = getGeometry(part.objectId);
-  const shape = getModelShape(geometry);
-  const sphere = new Sphere(new Vector3().fromArray(part.position), shape.radius * part.scale);
-  return { part, geometry, shape, sphere };
+  return createShapeCollider(part, getModelShape(getGeometry(part.objectId)));
+}
+
+function createShapeCollider(part: Part, shape: ModelShape): Collider {
+  const { position, scale } = part;
+  const center = new Vector3(position[0], position[1], position[2]);
+  return { part, shape, sphere: new Sphere(center, shape.radius * scale) };
 }
 
 export function createColliders(parts: readonly Part[], getGeometry: GetGeometry): Collider[] {
@@ -44,8 +48,8 @@ export function getCollider({ parts, getGeometry }: Figure, partId: string): Col
 }
 
 /** Returns a collider of the same model, with `changes` applied to its part. */
-export function updateCollider({ part, geometry }: Collider, changes: Partial<Part>): Collider {
-  return createCollider({ ...part, ...changes }, () => geometry);
+export function updateCollider({ part, shape }: Collider, changes: Partial<Part>): Collider {
+  return createShapeCollider({ ...part, ...changes }, shape);
 }
 
 export function offsetCollider(collider: Collider, offset: Vector3): Collider {
@@ -87,16 +91,11 @@ export function castRay(collider: Collider, ray: Ray, maxDistance = Infinity): S
     toModelPoint(collider, ray.origin),
     toModelDirection(collider, ray.direction),
   );
-  const hit = getModelBvh(collider.geometry).raycastFirst(
-    modelRay,
-    DoubleSide,
-    0,
-    maxDistance / scale,
-  );
+  const hit = findRayHit(collider.shape.index.tree, modelRay, maxDistance / scale);
   return (
     hit && {
       point: ray.at(hit.distance * scale, hit.point),
-      faceNormal: toFigureDirection(collider, hit.face!.normal),
+      faceNormal: toFigureDirection(collider, hit.triangle.getNormal(new Vector3())),
       distance: hit.distance * scale,
     }
   );
@@ -104,9 +103,9 @@ export function castRay(collider: Collider, ray: Ray, maxDistance = Infinity): S
 
 export function getClosestSurfacePoint(collider: Collider, point: Vector3): SurfacePoint {
   const modelPoint = toModelPoint(collider, point);
-  // The result is null only when a maximum distance is passed.
-  const closest = getModelBvh(collider.geometry).closestPointToPoint(modelPoint)!;
-  const normal = getModelTriangles(collider.geometry)[closest.faceIndex].getNormal(new Vector3());
+  
+  const closest = findClosestPoint(collider.shape.index.tree, modelPoint);
+  const normal = closest.triangle.getNormal(new Vector3());
   const isInside = modelPoint.sub(closest.point).dot(normal) < INSIDE_COSINE * closest.distance;
   return {
     point: toFigurePoint(collider, closest.point),
@@ -115,11 +114,17 @@ export function getClosestSurfacePoint(collider: Collider, point: Vector3): Surf
   };
 }
 
+/** Returns whether `point` is inside the part: a ray along `direction` then meets a face from behind. */
+export function containsPoint(collider: Collider, point: Vector3, direction: Vector3): boolean {
+  const hit = collider.sphere.containsPoint(point) && castRay(collider, new Ray(point, direction));
+  return Boolean(hit && hit.faceNormal.dot(direction) > 0);
+}
+
 /** Returns the surface point that lies furthest along `direction`. */
 export function getExtremePoint(collider: Collider, direction: Vector3): Vector3 {
   return toFigurePoint(
     collider,
-    findExtremeVertex(collider.geometry, toModelDirection(collider, direction)),
+    findExtremeVertex(collider.shape.index.tree, toModelDirection(collider, direction), -Infinity)!,
   );
 }
 

@@ -1,11 +1,11 @@
 import type { Vector3 } from 'three';
 
-import { getClosestSurfacePoint, getExtremePoint, offsetCollider, type Collider } from './collider';
+import { containsPoint, getClosestSurfacePoint, getExtremePoint, offsetCollider, type Collider } from './collider';
 
 /** Surfaces at most this far apart are in contact. */
 export const CONTACT_TOLERANCE_M = 0.001;
 
-const MAX_ROUND_COUNT = 3;
+const MAX_ROUND_COUNT = 2;
 /** A part that is enclosed by less than this is still in contact. */
 const MIN_ENCLOSED_DEPTH_M = 0.003;
 
@@ -15,7 +15,13 @@ const MIN_ENCLOSED_DEPTH_M = 0.003;
  * between the two surfaces, starting from `startPoint` on the surface of `parent`.
  */
 export function closeGap(collider: Collider, parent: Collider, startPoint: Vector3): Collider {
-  let parentPoint = startPoint;
+  // Most joints overlap, which one ray shows.
+const outward = startPoint.clone().sub(collider.sphere.center).normalize();
+if (containsPoint(collider, startPoint, outward) && !isEnclosed(parent, collider)) {
+  return collider;
+}
+
+let parentPoint = startPoint;
   for (let round = 1; ; round++) {
     const onPart = getClosestSurfacePoint(collider, parentPoint);
     if (isInContact(parent, collider, onPart.distance)) {
@@ -41,12 +47,9 @@ function isInContact(inner: Collider, outer: Collider, distance: number): boolea
 }
 
 function isEnclosed(inner: Collider, outer: Collider): boolean {
-  const outermostPoint = getExtremePoint(
-    inner,
-    inner.sphere.center.clone().sub(outer.sphere.center),
-  );
+  const outward = inner.sphere.center.clone().sub(outer.sphere.center).normalize();
   return (
-    outer.sphere.containsPoint(outermostPoint) &&
-    getClosestSurfacePoint(outer, outermostPoint).distance < 0
+    inner.sphere.radius < outer.sphere.radius &&
+    containsPoint(outer, getExtremePoint(inner, outward), outward)
   );
 }

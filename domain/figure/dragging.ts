@@ -13,7 +13,7 @@ import { findDropTarget, intersectBuildPlane, type Aim } from './drop-target';
 import { createNewPart, type EditContext } from './edit-context';
 import { UP } from './figure';
 import type { GesturePreview, PartGesture } from './gestures';
-import { movePair, settlePlacement } from './joining';
+import { movePair, settleDrop } from './joining';
 import { findJoint, type Joint } from './joint';
 import { getLegJoint, isLeg } from './legs';
 import { getJoinCandidates, getSubtree } from './part-tree';
@@ -69,7 +69,7 @@ export function beginAddDrag(context: EditContext, objectId: string): PartGestur
 
   function finish(input: DragInput): readonly Part[] {
     const { cameraPose } = input.viewport;
-    const parts = settlePlacement({ ...context, cameraPose }, place(input).parts, partId);
+    const parts = settleDrop({ ...context, cameraPose }, place(input).parts, partId);
     const colliders = createColliders(parts, context.getGeometry);
     // The figure may have risen, and the camera rises with it.
     const riseM =
@@ -132,7 +132,7 @@ export function beginMoveDrag(
     partId,
     preview: (input) => liftPreview(context, place(input), partId),
     finish: (input) =>
-      settlePlacement(
+      settleDrop(
         { ...context, cameraPose: input.viewport.cameraPose },
         place(input).parts,
         partId,

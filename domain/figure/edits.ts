@@ -9,7 +9,7 @@ import {
   type EditResult,
   type FigureEditError,
 } from './edit-context';
-import { beginResize, beginSpin, beginTurn, getEditedPartIds } from './gestures';
+import { beginResize, beginSpin, beginTurn } from './gestures';
 import { settlePlacement } from './joining';
 import { mirrorSubtree } from './mirroring';
 import { getSubtree } from './part-tree';
@@ -17,6 +17,7 @@ import { addDuplicate, addPart } from './placement';
 import { getSteppedScale } from './scaling';
 import { joinPartAtSide, movePartByStep, type Side, type StepAxis } from './steps';
 import { applySurface } from './surfaces';
+import { getEditedPartIds } from './symmetry';
 
 export type { Side, StepAxis };
 

@@ -2,8 +2,9 @@ import { Box3, Vector3 } from 'three';
 
 import type { Part } from '@/domain/creation';
 
-import { createColliders, getExtent, type Collider } from './collider';
+import { createColliders, toModelDirection, type Collider } from './collider';
 import { DOWN, type GetGeometry } from './figure';
+import { findExtremeVertex } from './triangle-tree';
 
 /** Returns the smallest figure-space box around `parts`. The box is empty when `parts` is. */
 export function getFigureBounds(parts: readonly Part[], getGeometry: GetGeometry): Box3 {
@@ -29,18 +30,20 @@ interface ExtremePart {
 
 /** Returns the part that extends furthest along the unit vector `direction`, and how far. */
 export function findExtremePart(colliders: readonly Collider[], direction: Vector3): ExtremePart {
-  const getUpperBound = ({ sphere }: Collider): number =>
-    sphere.center.dot(direction) + sphere.radius;
-  const candidates = [...colliders].sort((a, b) => getUpperBound(b) - getUpperBound(a));
-
+  const upperBounds = colliders.map(({ sphere }) => sphere.center.dot(direction) + sphere.radius);
   let extreme: ExtremePart = { part: null, coordinate: -Infinity };
-  for (const collider of candidates) {
-    if (getUpperBound(collider) <= extreme.coordinate) {
-      break;
-    }
-    const coordinate = collider.sphere.center.dot(direction) + getExtent(collider, direction);
-    if (coordinate > extreme.coordinate) {
-      extreme = { part: collider.part, coordinate };
+
+  // In descending order of their bounding spheres, until no sphere reaches beyond the result.
+  for (let bound = Math.max(...upperBounds); bound > extreme.coordinate; bound = Math.max(...upperBounds)) {
+    const index = upperBounds.indexOf(bound);
+    upperBounds[index] = -Infinity;
+    const collider = colliders[index];
+    const { part, sphere, shape } = collider;
+    const centerCoordinate = sphere.center.dot(direction);
+    const modelDirection = toModelDirection(collider, direction);
+    const vertex = findExtremeVertex(shape.index.tree, modelDirection, (extreme.coordinate - centerCoordinate) / part.scale);
+    if (vertex) {
+      extreme = { part, coordinate: centerCoordinate + part.scale * vertex.dot(modelDirection) };
     }
   }
   return extreme;

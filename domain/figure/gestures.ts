@@ -16,7 +16,7 @@ import {
 } from './rotation';
 import { clampScale, createScaleTarget, scaleAtJoint } from './scaling';
 import { settleTrees } from './standing';
-import { findActiveTwin, getMirrorNormal, getMirrorPlane, reflectRotation } from './symmetry';
+import { getEditedPartIds, getMirrorNormal, getMirrorPlane, reflectRotation } from './symmetry';
 
 export { beginAddDrag, beginMoveDrag, type DragInput } from './dragging';
 
@@ -107,11 +107,7 @@ export function beginResize(context: EditContext, partId: string): PartGesture<n
   };
 }
 
-/** Returns `partId`, followed by the id of its twin when the edit applies to both. */
-export function getEditedPartIds(context: EditContext, partId: string): string[] {
-  const twin = findActiveTwin(context, partId);
-  return twin ? [partId, twin.id] : [partId];
-}
+
 
 /** `jointPoint` moves with the tree of the first of `partIds`. An unchanged figure stays as saved. */
 function settlePreview(

@@ -5,11 +5,11 @@ import { closeGap } from './contact';
 import type { EditContext } from './edit-context';
 import type { Figure } from './figure';
 import { findJoint, type Joint } from './joint';
-import { arrangeLegs } from './legs';
+import { levelLegs, spreadLegs } from './legs';
 import { getAncestry, moveSubtree } from './part-tree';
 import { getBuildAxes } from './projection';
 import { settleTrees } from './standing';
-import { findActiveTwin, getJoinedReflection, getMirrorNormal, getMirrorPlane } from './symmetry';
+import { findActiveTwin, getEditedPartIds, getJoinedReflection, getMirrorNormal, getMirrorPlane } from './symmetry';
 
 /** Moves each of `partIds`, with its descendants, into contact with its parent. */
 export function closeGaps(figure: Figure, partIds: readonly string[]): readonly Part[] {
@@ -50,24 +50,24 @@ export function movePair(
   return isCongruent ? movedParts : closeGaps({ ...context, parts: movedParts }, [twin.id]);
 }
 
-/**
- * Completes an edit that added or moved the part `partId` and gave `parts`: legs are arranged, and
- * the trees that it and its twin left and joined settle.
- */
-export function settlePlacement(
-  context: EditContext,
-  parts: readonly Part[],
-  partId: string,
-): readonly Part[] {
-  const twin = findActiveTwin({ ...context, parts }, partId);
-  const partIds = twin ? [partId, twin.id] : [partId];
+/** Settles the trees that the part `partId` and its twin left and joined in an edit that gave `parts`. */
+export function settleMove(context: EditContext, parts: readonly Part[], partId: string): readonly Part[] {
+  const partIds = getEditedPartIds({ ...context, parts }, partId);
+  const formerParentIds = context.parts.filter(({ id }) => partIds.includes(id)).map((part) => part.parentPartId);
+  return settleTrees({ ...context, parts }, [...formerParentIds, ...partIds]);
+}
+
+/** `settleMove` for a position that the visitor chose, which another leg may hold already. */
+export function settleDrop(context: EditContext, parts: readonly Part[], partId: string): readonly Part[] {
   const axes = getBuildAxes(context.cameraPose);
-  const arrangedParts = partIds.reduce(
-    (current, id) => arrangeLegs({ ...context, parts: current }, id, axes),
+  const spreadParts = getEditedPartIds({ ...context, parts }, partId).reduce(
+    (current, id) => spreadLegs({ ...context, parts: current }, id, axes),
     parts,
   );
-  const formerParentIds = context.parts
-    .filter(({ id }) => partIds.includes(id))
-    .map((part) => part.parentPartId);
-  return settleTrees({ ...context, parts: arrangedParts }, [...formerParentIds, ...partIds]);
+  return settlePlacement(context, spreadParts, partId);
+}
+
+/** `settleMove` for a new joint. If the part is a leg, all legs of its body end up level. */
+export function settlePlacement(context: EditContext, parts: readonly Part[], partId: string): readonly Part[] {
+  return settleMove(context, levelLegs({ ...context, parts }, partId), partId);
 }

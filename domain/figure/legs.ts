@@ -1,6 +1,5 @@
 import { Vector3 } from 'three';
 
-import { getById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
 import {
@@ -40,68 +39,48 @@ export function getLegJoint(parent: Collider, point: Vector3): Joint {
   return { parent, point: findOuterPoint(parent, point, DOWN).point, normal: DOWN };
 }
 
-/**
- * Makes the part `partId` stand with the other legs of its body, if it is a leg. It steps in front
- * of a leg whose position it took, which steps back, and all feet end up level.
- */
-export function arrangeLegs(figure: Figure, partId: string, axes: ViewAxes): readonly Part[] {
-  const { parentPartId } = getById(figure.parts, partId);
-  if (parentPartId === null) {
-    return figure.parts;
+/** Returns the leg `partId`, its body and all legs of that body, or null when the part is no leg. */
+function findLegs(figure: Figure, partId: string): { leg: Collider; body: Collider; legs: Collider[] } | null {
+  const leg = getCollider(figure, partId);
+  const body = leg.part.parentPartId === null ? null : getCollider(figure, leg.part.parentPartId);
+  if (!body || !isLeg(leg, body)) {
+    return null;
   }
-  const body = getCollider(figure, parentPartId);
-  const legs = getLegs(figure, body);
-  const leg = legs.find(({ part }) => part.id === partId);
-  if (!leg) {
-    return figure.parts;
-  }
-  const parts = spreadLegs(leg, legs, body, axes)
-    .map(({ part }) => part)
-    .reduce(moveSubtree, figure.parts);
-  return levelLegs({ ...figure, parts }, parentPartId);
+  const children = createColliders(getChildren(figure.parts, body.part.id), figure.getGeometry);
+  return { leg, body, legs: children.filter((child) => isLeg(child, body)) };
 }
 
-function getLegs({ parts, getGeometry }: Figure, body: Collider): Collider[] {
-  return createColliders(getChildren(parts, body.part.id), getGeometry).filter((child) =>
-    isLeg(child, body),
-  );
-}
-
-/** Returns the legs that move. */
-function spreadLegs(
-  leg: Collider,
-  legs: Collider[],
-  body: Collider,
-  { right, forward }: ViewAxes,
-): Collider[] {
-  const getOffset = (collider: Collider): Vector3 =>
-    getSocket(collider, body, DOWN).sub(body.sphere.center).setY(0);
-  const offset = getOffset(leg);
+/** If the leg `partId` took the position of another, it steps forward and the other steps back. */
+export function spreadLegs(figure: Figure, partId: string, { right, forward }: ViewAxes): readonly Part[] {
+  const found = findLegs(figure, partId);
+  if (!found) {
+    return figure.parts;
+  }
+  const { leg, body, legs } = found;
+  const getOffset = (collider: Collider): Vector3 => getSocket(collider, body, DOWN).sub(body.sphere.center).setY(0);
   const maxDistanceM = SAME_POSITION_RATIO * estimateExtent(body, right);
-  const neighbor = legs.find(
-    (other) => other !== leg && getOffset(other).distanceTo(offset) < maxDistanceM,
-  );
+  const neighbor = legs
+    .filter(({ part }) => part.id !== partId && part.twinPartId !== partId)
+    .find((other) => getOffset(other).distanceTo(getOffset(leg)) < maxDistanceM);
   if (!neighbor) {
-    return [];
+    return figure.parts;
   }
 
-  const depthM = Math.max(
-    SPREAD_RATIO * estimateExtent(body, forward),
-    estimateExtent(leg, forward),
-  );
-  const moveToDepth = (collider: Collider, signedDepthM: number): Collider => {
-    const point = getOffset(collider)
-      .projectOnPlane(forward)
-      .addScaledVector(forward, signedDepthM);
-    return seatPart(collider, getLegJoint(body, point.add(body.sphere.center)));
+  const depthM = Math.max(SPREAD_RATIO * estimateExtent(body, forward), estimateExtent(leg, forward));
+  const moveToDepth = (collider: Collider, signedDepthM: number): Part => {
+    const point = getOffset(collider).projectOnPlane(forward).addScaledVector(forward, signedDepthM);
+    return seatPart(collider, getLegJoint(body, point.add(body.sphere.center))).part;
   };
-  return [moveToDepth(leg, -depthM), moveToDepth(neighbor, depthM)];
+  return [moveToDepth(leg, -depthM), moveToDepth(neighbor, depthM)].reduce(moveSubtree, figure.parts);
 }
 
-/** Pushes the lower legs of `bodyPartId` into it, until their feet are level with the highest. */
-export function levelLegs(figure: Figure, bodyPartId: string): readonly Part[] {
-  const body = getCollider(figure, bodyPartId);
-  const legs = getLegs(figure, body);
+/** If `partId` is a leg, pushes the lower legs of its body into that body until all feet are level. */
+export function levelLegs(figure: Figure, partId: string): readonly Part[] {
+  const found = findLegs(figure, partId);
+  if (!found) {
+    return figure.parts;
+  }
+  const { body, legs } = found;
   const footHeights = legs.map((leg) => getExtremePoint(leg, DOWN).y);
   return legs.reduce((parts, leg, index) => {
     const maxHeightM =

@@ -2,13 +2,8 @@ import { Box3, Matrix3, Vector3, type BufferGeometry } from 'three';
 
 import { FRONT, UP } from './figure';
 import { memoizeByIdentity } from './memoize-by-identity';
-import {
-  findExtremeVertex,
-  getModelBvh,
-  getModelTriangles,
-  getModelVertices,
-  getSurfaceSamples,
-} from './model-index';
+import { getModelIndex, getSurfaceSamples, type ModelIndex } from './model-index';
+import { findClosestPoint, findExtremeVertex } from './triangle-tree';
 
 // These compare the standard deviations of the surface along its principal axes.
 const MIN_LONG_RATIO = 1.55;
@@ -28,6 +23,7 @@ const MAX_SYMMETRY_ERROR_RATIO = 0.02;
 
 /** What the rules know about a model. All of it follows from the geometry, in model space. */
 export interface ModelShape {
+  index: ModelIndex;
   kind: 'long' | 'flat' | 'round';
   /** An orthonormal frame. `up` runs along a long model, and `front` is a flat one's normal. */
   side: Vector3;
@@ -47,22 +43,24 @@ export interface ModelShape {
 
 /** Also builds the model's spatial index, so call it for every model before the first touch. */
 export const getModelShape = memoizeByIdentity((geometry: BufferGeometry): ModelShape => {
-  const { kind, up, front } = getPrincipalFrame(geometry);
+  const index = getModelIndex(geometry);
+  const { kind, up, front } = getPrincipalFrame(index);
   const side = up.clone().cross(front);
-  const [x, y, z] = [side, up, front].map((axis) => getSize(geometry, axis) / 2);
-  const base = measureEnd(geometry, up.clone().negate(), 2 * y);
-  const tip = measureEnd(geometry, up, 2 * y);
-  const sideError = getMirrorError(geometry, side);
+  const [x, y, z] = [side, up, front].map((axis) => getSize(index, axis) / 2);
+  const base = measureEnd(index, up.clone().negate(), 2 * y);
+  const tip = measureEnd(index, up, 2 * y);
+  const sideError = getMirrorError(index, side);
   const isMirroredByFront =
-    sideError > MAX_SYMMETRY_ERROR_RATIO * y && getMirrorError(geometry, front) < sideError;
+    sideError > MAX_SYMMETRY_ERROR_RATIO * y && getMirrorError(index, front) < sideError;
 
   return {
+    index,
     kind,
     side,
     up,
     front,
     halfSize: new Vector3(x, y, z),
-    radius: Math.max(...getModelVertices(geometry).map((vertex) => vertex.length())),
+    radius: Math.max(...index.vertices.map((vertex) => vertex.length())),
     base: base.center,
     tip: tip.center,
     isTipThinner: tip.width < 0.9 * base.width,
@@ -71,7 +69,7 @@ export const getModelShape = memoizeByIdentity((geometry: BufferGeometry): Model
 });
 
 /** Integrates over the surface, so the density of the vertices does not matter. */
-function getCovariance(geometry: BufferGeometry): Matrix3 {
+function getCovariance(index: ModelIndex): Matrix3 {
   const mean = new Vector3();
   const columns = [new Vector3(), new Vector3(), new Vector3()];
   const addMoment = (point: Vector3, weight: number): void => {
@@ -82,7 +80,7 @@ function getCovariance(geometry: BufferGeometry): Matrix3 {
 
   let totalArea = 0;
   const centroid = new Vector3();
-  for (const triangle of getModelTriangles(geometry)) {
+  for (const triangle of index.triangles) {
     const area = triangle.getArea();
     totalArea += area;
     mean.addScaledVector(triangle.getMidpoint(centroid), area);
@@ -96,8 +94,8 @@ function getCovariance(geometry: BufferGeometry): Matrix3 {
   return new Matrix3().fromArray(columns.flatMap((column) => column.toArray()));
 }
 
-function getPrincipalFrame(geometry: BufferGeometry): Pick<ModelShape, 'kind' | 'up' | 'front'> {
-  const covariance = getCovariance(geometry);
+function getPrincipalFrame(index: ModelIndex): Pick<ModelShape, 'kind' | 'up' | 'front'> {
+  const covariance = getCovariance(index);
   const getVariance = (axis: Vector3): number => axis.clone().applyMatrix3(covariance).dot(axis);
   const major = findEigenvector(new Vector3(0.02, 1, 0.01), (axis) =>
     axis.applyMatrix3(covariance),
@@ -118,7 +116,7 @@ function getPrincipalFrame(geometry: BufferGeometry): Pick<ModelShape, 'kind' | 
 
   const isLong =
     length > MIN_LONG_RATIO * width &&
-    getSize(geometry, major) > MIN_LONG_SIZE_RATIO * getSize(geometry, middle);
+    getSize(index, major) > MIN_LONG_SIZE_RATIO * getSize(index, middle);
 
   if (isLong) {
     return { kind: 'long', up: major, front: getPerpendicular(major, isThin ? minor : FRONT) };
@@ -145,23 +143,23 @@ export function getPerpendicular(axis: Vector3, preferred: Vector3): Vector3 {
   return (isParallel ? substitute : preferred).clone().projectOnPlane(axis).normalize();
 }
 
-function getSupport(geometry: BufferGeometry, direction: Vector3): number {
-  return findExtremeVertex(geometry, direction).dot(direction);
+function getSupport(index: ModelIndex, direction: Vector3): number {
+  return findExtremeVertex(index.tree, direction, -Infinity)!.dot(direction);
 }
 
-function getSize(geometry: BufferGeometry, axis: Vector3): number {
-  return getSupport(geometry, axis) + getSupport(geometry, axis.clone().negate());
+function getSize(index: ModelIndex, axis: Vector3): number {
+  return getSupport(index, axis) + getSupport(index, axis.clone().negate());
 }
 
 function measureEnd(
-  geometry: BufferGeometry,
+  index: ModelIndex,
   direction: Vector3,
   length: number,
 ): { center: Vector3; width: number } {
-  const support = getSupport(geometry, direction);
+  const support = getSupport(index, direction);
   const getSectionBounds = (depthRatio: number): Box3 =>
     new Box3().setFromPoints(
-      getModelVertices(geometry)
+      index.vertices
         .filter((vertex) => vertex.dot(direction) >= support - depthRatio * length)
         .map((vertex) => vertex.clone().projectOnPlane(direction)),
     );
@@ -174,9 +172,9 @@ function measureEnd(
 }
 
 /** Returns the mean distance of a few reflected surface points from the surface. */
-function getMirrorError(geometry: BufferGeometry, normal: Vector3): number {
-  const distances = getSurfaceSamples(geometry, MIRROR_SAMPLE_COUNT).map(
-    (sample) => getModelBvh(geometry).closestPointToPoint(sample.reflect(normal))!.distance,
+function getMirrorError(index: ModelIndex, normal: Vector3): number {
+  const distances = getSurfaceSamples(index, MIRROR_SAMPLE_COUNT).map(
+    (sample) => findClosestPoint(index.tree, sample.reflect(normal)).distance,
   );
   return distances.reduce((sum, distance) => sum + distance) / distances.length;
 }

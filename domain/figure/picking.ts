@@ -33,7 +33,7 @@ export function pickPart(colliders: readonly Collider[], ray: Ray): PartHit | nu
     }
     const hit = castRay(collider, ray, nearestDistance);
     if (hit) {
-      nearestHit = { collider, ...hit };
+      nearestHit = { collider, point: hit.point, faceNormal: hit.faceNormal, distance: hit.distance };
       nearestDistance = hit.distance;
     }
   }
@@ -49,7 +49,7 @@ export function isPartVisible(
 ): boolean {
   const collider = colliders.find(({ part }) => part.id === partId)!;
   let visibleCount = 0;
-  return getSurfaceSamples(collider.geometry, VISIBILITY_PROBE_COUNT).some((sample) => {
+  return getSurfaceSamples(collider.shape.index, VISIBILITY_PROBE_COUNT).some((sample) => {
     const ray = new Ray(eyePoint).lookAt(toFigurePoint(collider, sample));
     visibleCount += pickPart(colliders, ray)?.collider === collider ? 1 : 0;
     return visibleCount === minProbeCount;

@@ -11,13 +11,13 @@ import {
 } from './collider';
 import { closeGap } from './contact';
 import type { EditContext } from './edit-context';
-import { movePair, settlePlacement } from './joining';
+import { movePair, settleDrop, settleMove } from './joining';
 import { createJoint, findJoint, getSideJoint, type Joint } from './joint';
 import { isLeg } from './legs';
 import { getBuildAxes, type ViewAxes } from './projection';
 import type { ViewAngles } from './rotation';
 import { aimMovedPart, seatPart } from './seating';
-import { POSITION_BOUNDS, settleTrees } from './standing';
+import { POSITION_BOUNDS } from './standing';
 
 const MOVE_STEP_M = 0.01;
 /** A step that gains less than this share of its length leads off the surface. */
@@ -55,11 +55,7 @@ export function movePartByStep(
   const moved = newJoint
     ? slideToJoint(collider, joint, newJoint)
     : offsetCollider(collider, offset);
-  const parts = movePair(context, moved, newJoint);
-  return settleTrees({ ...context, parts }, [
-    partId,
-    context.isSymmetryEnabled ? collider.part.twinPartId : null,
-  ]);
+  return settleMove(context, movePair(context, moved, newJoint), partId);
 }
 
 /** The part keeps its pose relative to the surface, except that a leg stays vertical. */
@@ -105,5 +101,5 @@ export function joinPartAtSide(
   // On the centre line, a twin would coincide with the part.
   const isSideways = side === 'left' || side === 'right';
   const pairContext = { ...context, isSymmetryEnabled: context.isSymmetryEnabled && isSideways };
-  return settlePlacement(pairContext, movePair(pairContext, moved, joint), partId);
+  return settleDrop(pairContext, movePair(pairContext, moved, joint), partId);
 }

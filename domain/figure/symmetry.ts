@@ -37,6 +37,9 @@ export function findActiveTwin(
   return twin && !carries(twin.id, partId) && !carries(partId, twin.id) ? twin : null;
 }
 
+/** Returns `partId`, followed by the id of its twin when an edit applies to both. */
+export function getEditedPartIds(context: EditContext, partId: string): string[] { const twin = findActiveTwin(context, partId); return twin ? [partId, twin.id] : [partId]; }
+
 /**
  * Returns the plane with `normal` through the body that carries the part `partId`: its nearest
  * ancestor that is neither one of a pair nor a limb. Without a parent, the plinth carries it.

@@ -173,13 +173,11 @@ function insertIntoSlot(
       (part) => part.parentPartId === null,
     );
     if (looseParts.length > 0) {
-      parts = poseInSlot({ ...figure, parts }, slots, childSlot, looseParts, newParts[0].id).reduce(
-        moveSubtree,
-        parts,
-      );
+      parts = poseInSlot({ ...figure, parts }, slots, childSlot, looseParts, newParts[0].id).reduce(moveSubtree, parts);
+parts = levelLegs({ ...figure, parts }, looseParts[0].id);
     }
   }
-  parts = levelLegs({ ...figure, parts }, parentPartId ?? newParts[0].id);
+  parts = levelLegs({ ...figure, parts }, newParts[0].id);
   return settleTrees(
     { ...figure, parts },
     newParts.map(({ id }) => id),

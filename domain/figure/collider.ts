@@ -15,7 +15,7 @@ const INSIDE_COSINE = -0.95;
 /** A part prepared for geometric queries. Arguments and results are in figure space. */
 export interface Collider {
   part: Part;
-  
+
   shape: ModelShape;
   /** Encloses the part, centred on `part.position`. */
   sphere: Sphere;
@@ -101,10 +101,15 @@ export function castRay(collider: Collider, ray: Ray, maxDistance = Infinity): S
   );
 }
 
-export function getClosestSurfacePoint(collider: Collider, point: Vector3): SurfacePoint {
+/** The result is at most `errorFactor` times as far as the closest point. */
+export function getClosestSurfacePoint(
+  collider: Collider,
+  point: Vector3,
+  errorFactor = 1,
+): SurfacePoint {
   const modelPoint = toModelPoint(collider, point);
-  
-  const closest = findClosestPoint(collider.shape.index.tree, modelPoint);
+
+  const closest = findClosestPoint(collider.shape.index.tree, modelPoint, errorFactor);
   const normal = closest.triangle.getNormal(new Vector3());
   const isInside = modelPoint.sub(closest.point).dot(normal) < INSIDE_COSINE * closest.distance;
   return {

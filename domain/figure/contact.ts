@@ -1,11 +1,19 @@
 import type { Vector3 } from 'three';
 
-import { containsPoint, getClosestSurfacePoint, getExtremePoint, offsetCollider, type Collider } from './collider';
+import {
+  containsPoint,
+  getClosestSurfacePoint,
+  getExtremePoint,
+  offsetCollider,
+  type Collider,
+} from './collider';
 
 /** Surfaces at most this far apart are in contact. */
 export const CONTACT_TOLERANCE_M = 0.001;
 
 const MAX_ROUND_COUNT = 2;
+/** Any two surface points give a contact, so they need not be the very closest. */
+const SEARCH_ERROR_FACTOR = 1.6;
 /** A part that is enclosed by less than this is still in contact. */
 const MIN_ENCLOSED_DEPTH_M = 0.003;
 
@@ -16,18 +24,18 @@ const MIN_ENCLOSED_DEPTH_M = 0.003;
  */
 export function closeGap(collider: Collider, parent: Collider, startPoint: Vector3): Collider {
   // Most joints overlap, which one ray shows.
-const outward = startPoint.clone().sub(collider.sphere.center).normalize();
-if (containsPoint(collider, startPoint, outward) && !isEnclosed(parent, collider)) {
-  return collider;
-}
+  const outward = startPoint.clone().sub(collider.sphere.center).normalize();
+  if (containsPoint(collider, startPoint, outward) && !isEnclosed(parent, collider)) {
+    return collider;
+  }
 
-let parentPoint = startPoint;
+  let parentPoint = startPoint;
   for (let round = 1; ; round++) {
-    const onPart = getClosestSurfacePoint(collider, parentPoint);
+    const onPart = getClosestSurfacePoint(collider, parentPoint, SEARCH_ERROR_FACTOR);
     if (isInContact(parent, collider, onPart.distance)) {
       return collider;
     }
-    const onParent = getClosestSurfacePoint(parent, onPart.point);
+    const onParent = getClosestSurfacePoint(parent, onPart.point, SEARCH_ERROR_FACTOR);
     if (isInContact(collider, parent, onParent.distance)) {
       return collider;
     }

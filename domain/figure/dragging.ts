@@ -132,11 +132,7 @@ export function beginMoveDrag(
     partId,
     preview: (input) => liftPreview(context, place(input), partId),
     finish: (input) =>
-      settleDrop(
-        { ...context, cameraPose: input.viewport.cameraPose },
-        place(input).parts,
-        partId,
-      ),
+      settleDrop({ ...context, cameraPose: input.viewport.cameraPose }, place(input).parts, partId),
   };
 }
 

@@ -34,14 +34,22 @@ export function findExtremePart(colliders: readonly Collider[], direction: Vecto
   let extreme: ExtremePart = { part: null, coordinate: -Infinity };
 
   // In descending order of their bounding spheres, until no sphere reaches beyond the result.
-  for (let bound = Math.max(...upperBounds); bound > extreme.coordinate; bound = Math.max(...upperBounds)) {
+  for (
+    let bound = Math.max(...upperBounds);
+    bound > extreme.coordinate;
+    bound = Math.max(...upperBounds)
+  ) {
     const index = upperBounds.indexOf(bound);
     upperBounds[index] = -Infinity;
     const collider = colliders[index];
     const { part, sphere, shape } = collider;
     const centerCoordinate = sphere.center.dot(direction);
     const modelDirection = toModelDirection(collider, direction);
-    const vertex = findExtremeVertex(shape.index.tree, modelDirection, (extreme.coordinate - centerCoordinate) / part.scale);
+    const vertex = findExtremeVertex(
+      shape.index.tree,
+      modelDirection,
+      (extreme.coordinate - centerCoordinate) / part.scale,
+    );
     if (vertex) {
       extreme = { part, coordinate: centerCoordinate + part.scale * vertex.dot(modelDirection) };
     }

@@ -107,8 +107,6 @@ export function beginResize(context: EditContext, partId: string): PartGesture<n
   };
 }
 
-
-
 /** `jointPoint` moves with the tree of the first of `partIds`. An unchanged figure stays as saved. */
 function settlePreview(
   context: EditContext,

@@ -9,7 +9,13 @@ import { levelLegs, spreadLegs } from './legs';
 import { getAncestry, moveSubtree } from './part-tree';
 import { getBuildAxes } from './projection';
 import { settleTrees } from './standing';
-import { findActiveTwin, getEditedPartIds, getJoinedReflection, getMirrorNormal, getMirrorPlane } from './symmetry';
+import {
+  findActiveTwin,
+  getEditedPartIds,
+  getJoinedReflection,
+  getMirrorNormal,
+  getMirrorPlane,
+} from './symmetry';
 
 /** Moves each of `partIds`, with its descendants, into contact with its parent. */
 export function closeGaps(figure: Figure, partIds: readonly string[]): readonly Part[] {
@@ -51,14 +57,24 @@ export function movePair(
 }
 
 /** Settles the trees that the part `partId` and its twin left and joined in an edit that gave `parts`. */
-export function settleMove(context: EditContext, parts: readonly Part[], partId: string): readonly Part[] {
+export function settleMove(
+  context: EditContext,
+  parts: readonly Part[],
+  partId: string,
+): readonly Part[] {
   const partIds = getEditedPartIds({ ...context, parts }, partId);
-  const formerParentIds = context.parts.filter(({ id }) => partIds.includes(id)).map((part) => part.parentPartId);
+  const formerParentIds = context.parts
+    .filter(({ id }) => partIds.includes(id))
+    .map((part) => part.parentPartId);
   return settleTrees({ ...context, parts }, [...formerParentIds, ...partIds]);
 }
 
 /** `settleMove` for a position that the visitor chose, which another leg may hold already. */
-export function settleDrop(context: EditContext, parts: readonly Part[], partId: string): readonly Part[] {
+export function settleDrop(
+  context: EditContext,
+  parts: readonly Part[],
+  partId: string,
+): readonly Part[] {
   const axes = getBuildAxes(context.cameraPose);
   const spreadParts = getEditedPartIds({ ...context, parts }, partId).reduce(
     (current, id) => spreadLegs({ ...context, parts: current }, id, axes),
@@ -68,6 +84,10 @@ export function settleDrop(context: EditContext, parts: readonly Part[], partId:
 }
 
 /** `settleMove` for a new joint. If the part is a leg, all legs of its body end up level. */
-export function settlePlacement(context: EditContext, parts: readonly Part[], partId: string): readonly Part[] {
+export function settlePlacement(
+  context: EditContext,
+  parts: readonly Part[],
+  partId: string,
+): readonly Part[] {
   return settleMove(context, levelLegs({ ...context, parts }, partId), partId);
 }

@@ -29,6 +29,9 @@ const SURFACE_SINK_RATIO = 0.5;
 /** No part sinks further than this share of its parent's half thickness. */
 const PARENT_SINK_RATIO = 0.3;
 
+/** Bounds the search from deep inside a round parent, where the whole surface is equally far. */
+const SEARCH_ERROR_FACTOR = 1.05;
+
 /** Where a part meets its parent. It is not stored: `getJoint` derives it from the two parts. */
 export interface Joint {
   parent: Collider;
@@ -50,7 +53,7 @@ export function getJoint(collider: Collider, parent: Collider): Joint {
   const surfacePoint = collider.shape.kind === 'long' ? findEndContact(collider, parent) : null;
   return createJoint(
     parent,
-    surfacePoint ?? getClosestSurfacePoint(parent, collider.sphere.center),
+    surfacePoint ?? getClosestSurfacePoint(parent, collider.sphere.center, SEARCH_ERROR_FACTOR),
   );
 }
 
@@ -61,7 +64,11 @@ function findEndContact(collider: Collider, parent: Collider): SurfacePoint | nu
     axis.dot(collider.sphere.center) >= axis.dot(parent.sphere.center) ? axis : axis.negate();
   const maxDistanceM = collider.shape.halfSize.y * collider.part.scale * 2 * LIMB_SINK_RATIO;
   for (const direction of [outward, outward.clone().negate()]) {
-    const contact = getClosestSurfacePoint(parent, getSocket(collider, parent, direction));
+    const contact = getClosestSurfacePoint(
+      parent,
+      getSocket(collider, parent, direction),
+      SEARCH_ERROR_FACTOR,
+    );
     if (contact.distance < maxDistanceM) {
       return contact;
     }

@@ -40,7 +40,10 @@ export function getLegJoint(parent: Collider, point: Vector3): Joint {
 }
 
 /** Returns the leg `partId`, its body and all legs of that body, or null when the part is no leg. */
-function findLegs(figure: Figure, partId: string): { leg: Collider; body: Collider; legs: Collider[] } | null {
+function findLegs(
+  figure: Figure,
+  partId: string,
+): { leg: Collider; body: Collider; legs: Collider[] } | null {
   const leg = getCollider(figure, partId);
   const body = leg.part.parentPartId === null ? null : getCollider(figure, leg.part.parentPartId);
   if (!body || !isLeg(leg, body)) {
@@ -51,13 +54,18 @@ function findLegs(figure: Figure, partId: string): { leg: Collider; body: Collid
 }
 
 /** If the leg `partId` took the position of another, it steps forward and the other steps back. */
-export function spreadLegs(figure: Figure, partId: string, { right, forward }: ViewAxes): readonly Part[] {
+export function spreadLegs(
+  figure: Figure,
+  partId: string,
+  { right, forward }: ViewAxes,
+): readonly Part[] {
   const found = findLegs(figure, partId);
   if (!found) {
     return figure.parts;
   }
   const { leg, body, legs } = found;
-  const getOffset = (collider: Collider): Vector3 => getSocket(collider, body, DOWN).sub(body.sphere.center).setY(0);
+  const getOffset = (collider: Collider): Vector3 =>
+    getSocket(collider, body, DOWN).sub(body.sphere.center).setY(0);
   const maxDistanceM = SAME_POSITION_RATIO * estimateExtent(body, right);
   const neighbor = legs
     .filter(({ part }) => part.id !== partId && part.twinPartId !== partId)
@@ -66,12 +74,20 @@ export function spreadLegs(figure: Figure, partId: string, { right, forward }: V
     return figure.parts;
   }
 
-  const depthM = Math.max(SPREAD_RATIO * estimateExtent(body, forward), estimateExtent(leg, forward));
+  const depthM = Math.max(
+    SPREAD_RATIO * estimateExtent(body, forward),
+    estimateExtent(leg, forward),
+  );
   const moveToDepth = (collider: Collider, signedDepthM: number): Part => {
-    const point = getOffset(collider).projectOnPlane(forward).addScaledVector(forward, signedDepthM);
+    const point = getOffset(collider)
+      .projectOnPlane(forward)
+      .addScaledVector(forward, signedDepthM);
     return seatPart(collider, getLegJoint(body, point.add(body.sphere.center))).part;
   };
-  return [moveToDepth(leg, -depthM), moveToDepth(neighbor, depthM)].reduce(moveSubtree, figure.parts);
+  return [moveToDepth(leg, -depthM), moveToDepth(neighbor, depthM)].reduce(
+    moveSubtree,
+    figure.parts,
+  );
 }
 
 /** If `partId` is a leg, pushes the lower legs of its body into that body until all feet are level. */

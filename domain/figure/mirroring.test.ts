@@ -1,64 +1,111 @@
-import { BoxGeometry, Euler, Quaternion, Vector3 } from 'three';
+import { Vector3 } from 'three';
 
-import { getById } from '@/domain/content';
-import { buildCube, buildFigure, matchCloseTo } from '@/tests/support/build-figure';
+import { buildCube, buildTower } from '@/tests/support/build-figure';
+import {
+  ARM,
+  BODY,
+  buildContext,
+  dropObject,
+  getDirection,
+  getEditedParts,
+  HAND,
+  matchNear,
+  SIDE_CAMERA_POSE,
+} from '@/tests/support/edit-figure';
 
-import { getClearance } from './figure-bounds';
-import { addReflection, isReflectionHidden } from './mirroring';
-import { getPartMatrix } from './part-matrix';
+import { applyEdit } from './edits';
+import { offsetPart } from './part-tree';
 
-const rotation = new Quaternion().setFromEuler(new Euler(0.3, 0.2, -1)).toArray();
-const arm = buildCube('copy', [0.12, 0.25, 0], { objectId: 'rod', rotation, parentPartId: 'body' });
+const MIRROR_ARM = { type: 'mirror', partId: 'arm' } as const;
 
-test('reflects the tip of a rotated part in the plane x = 0', () => {
-  const tip = new Vector3(0, 0.1, 0).applyMatrix4(getPartMatrix(arm));
+test('copies an arm and its hand to the other side', () => {
+  const [, , , arm, hand] = getEditedParts(buildContext([BODY, ARM, HAND]), MIRROR_ARM);
 
-  const [copy] = addReflection(buildFigure([]), arm);
-
-  const reflectedTip = new Vector3(0, 0.1, 0).applyMatrix4(getPartMatrix(copy));
-  expect(reflectedTip.toArray()).toEqual(matchCloseTo([-tip.x, tip.y, tip.z]));
+  expect([arm, hand]).toMatchObject([
+    { parentPartId: 'body', position: matchNear([-0.18, 0.1, 0]) },
+    { parentPartId: arm.id, position: matchNear([-0.3, 0.1, 0]) },
+  ]);
 });
 
-test('joins the copy to a parent that it also touches', () => {
-  const parts = addReflection(buildFigure([buildCube('body', [0, 0.2, 0])]), arm);
+test('points the copy of a limb outward, without a negative scale', () => {
+  const [, , copy] = getEditedParts(buildContext([BODY, ARM]), MIRROR_ARM);
 
-  expect(getById(parts, 'copy').parentPartId).toBe('body');
+  expect([getDirection(copy), copy.scale]).toEqual([matchNear([-1, 0, 0]), 1]);
 });
 
-test('leaves the copy unjoined when the parent is on the other side', () => {
-  const parts = addReflection(buildFigure([buildCube('body', [0.22, 0.3, 0])]), arm);
+test('makes the original and the copy twins', () => {
+  const [, arm, copy] = getEditedParts(buildContext([BODY, ARM]), MIRROR_ARM);
 
-  expect(getById(parts, 'copy').parentPartId).toBeNull();
+  expect([arm.twinPartId, copy.twinPartId]).toEqual([copy.id, 'arm']);
 });
 
-test('stands the copy of an asymmetric model on the plinth', () => {
-  const geometry = new BoxGeometry(0.1, 0.1, 0.1).translate(0.02, 0, 0);
-  const getGeometry = () => geometry;
-  const standingPart = buildCube('copy', [0.2, 0.03, 0], {
-    rotation: [0, 0, Math.SQRT1_2, Math.SQRT1_2],
-  });
+test('mirrors about a body that stands off centre', () => {
+  const parts = [BODY, ARM].map((part) => offsetPart(part, new Vector3(0.015, 0, 0)));
 
-  const parts = addReflection({ parts: [], getGeometry }, standingPart);
-
-  expect(getClearance(parts, getGeometry)).toBeCloseTo(0, 6);
+  expect(getEditedParts(buildContext(parts), MIRROR_ARM)[2].position).toEqual(
+    matchNear([-0.165, 0.1, 0]),
+  );
 });
 
-describe('isReflectionHidden', () => {
-  test('is true for an upright part on the mirror plane', () => {
-    const body = buildCube('body', [0, 0.2, 0.1]);
+test('mirrors left and right as a visitor at the side sees them', () => {
+  const ear = buildCube('ear', [0, 0.1, 0.11], {
+    objectId: 'sphere',
+    scale: 0.5,
+    parentPartId: 'body',
+  });
+  const context = buildContext([BODY, ear], { cameraPose: SIDE_CAMERA_POSE });
 
-    expect(isReflectionHidden([body], body)).toBe(true);
+  expect(getEditedParts(context, { type: 'mirror', partId: 'ear' })[2].position).toEqual(
+    matchNear([0, 0.1, -0.11]),
+  );
+});
+
+test('mirrors an arm that points at the visitor to the back', () => {
+  const context = buildContext([BODY, ARM], { cameraPose: SIDE_CAMERA_POSE });
+
+  expect(getEditedParts(context, MIRROR_ARM)[2].position).toEqual(matchNear([-0.18, 0.1, 0]));
+});
+
+test("joins the copy of a hand to the arm's twin", () => {
+  const twoArms = getEditedParts(buildContext([BODY, ARM]), MIRROR_ARM);
+
+  const parts = getEditedParts(buildContext([...twoArms, HAND]), {
+    type: 'mirror',
+    partId: 'hand',
   });
 
-  test('is true for a part that has been mirrored', () => {
-    const parts = addReflection(buildFigure([{ ...arm, id: 'original' }]), arm);
+  expect(parts[4].parentPartId).toBe(twoArms[2].id);
+});
 
-    expect(isReflectionHidden(parts, parts[0])).toBe(true);
+test('keeps the copy of a leg on the plinth', () => {
+  const standing = dropObject(buildContext([BODY]), 'rod', [0.05, 0, 0]);
+
+  const [, leg, copy] = getEditedParts(buildContext(standing), {
+    type: 'mirror',
+    partId: standing[1].id,
   });
 
-  test('is false for a leaning part on the mirror plane', () => {
-    const leaningPart = buildCube('arm', [0, 0.2, 0], { rotation });
+  expect(copy.position).toEqual(matchNear([-leg.position[0], 0.1, 0]));
+});
 
-    expect(isReflectionHidden([leaningPart], leaningPart)).toBe(false);
+test('rejects a centred part', () => {
+  expect(applyEdit(buildContext(buildTower().parts), { type: 'mirror', partId: 'top' })).toEqual({
+    isApplied: false,
+    error: 'mirrorOccupied',
   });
+});
+
+test('rejects a second copy at the same position', () => {
+  const twoArms = getEditedParts(buildContext([BODY, ARM]), MIRROR_ARM);
+
+  expect(applyEdit(buildContext(twoArms), MIRROR_ARM)).toEqual({
+    isApplied: false,
+    error: 'mirrorOccupied',
+  });
+});
+
+test('rejects a copy whose descendant is not collected', () => {
+  const context = buildContext([BODY, ARM, HAND], { isObjectCollected: (id) => id === 'rod' });
+
+  expect(applyEdit(context, MIRROR_ARM)).toEqual({ isApplied: false, error: 'objectLocked' });
 });

@@ -17,13 +17,17 @@ export const getModelIndex = memoizeByIdentity((geometry: BufferGeometry): Model
     ...(geometry.index?.array ?? Array(positions.count).keys()),
   ];
   const vertices = new Map(
-    [...new Set(indices)].map((index) => [index, new Vector3().fromBufferAttribute(positions, index)]),
+    [...new Set(indices)].map((index) => [
+      index,
+      new Vector3().fromBufferAttribute(positions, index),
+    ]),
   );
   const corners = indices.map((index) => vertices.get(index)!);
   const tree = createTriangleTree(
     Array.from(
       { length: corners.length / 3 },
-      (_, index) => new Triangle(corners[3 * index], corners[3 * index + 1], corners[3 * index + 2]),
+      (_, index) =>
+        new Triangle(corners[3 * index], corners[3 * index + 1], corners[3 * index + 2]),
     ),
   );
   return { vertices: [...vertices.values()], triangles: listTriangles(tree), tree };
@@ -36,6 +40,8 @@ export function getModelVertices(geometry: BufferGeometry): readonly Vector3[] {
 /** Returns points that are spread over the model's surface. */
 export function getSurfaceSamples({ triangles }: ModelIndex, sampleCount: number): Vector3[] {
   return Array.from({ length: sampleCount }, (_, index) =>
-    triangles[Math.floor(((index + 0.5) / sampleCount) * triangles.length)].getMidpoint(new Vector3()),
+    triangles[Math.floor(((index + 0.5) / sampleCount) * triangles.length)].getMidpoint(
+      new Vector3(),
+    ),
   );
 }

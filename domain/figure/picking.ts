@@ -33,7 +33,12 @@ export function pickPart(colliders: readonly Collider[], ray: Ray): PartHit | nu
     }
     const hit = castRay(collider, ray, nearestDistance);
     if (hit) {
-      nearestHit = { collider, point: hit.point, faceNormal: hit.faceNormal, distance: hit.distance };
+      nearestHit = {
+        collider,
+        point: hit.point,
+        faceNormal: hit.faceNormal,
+        distance: hit.distance,
+      };
       nearestDistance = hit.distance;
     }
   }

@@ -1,13 +1,22 @@
 import { Vector3 } from 'three';
 
-import { getById } from '@/domain/content';
 import { getCameraPose } from '@/domain/orbit-camera';
-import { buildCube, buildFigure, buildTower, matchCloseTo } from '@/tests/support/build-figure';
+import { buildCube, buildTower, matchCloseTo } from '@/tests/support/build-figure';
+import {
+  ARM,
+  BODY,
+  buildContext,
+  getDirection,
+  getPosition,
+  HAND,
+  matchNear,
+} from '@/tests/support/edit-figure';
 
-import { getViewRotation, rotatePart, snapAngle } from './rotation';
+import { beginSpin, beginTurn } from './gestures';
+import { getViewRotation, snapAngle } from './rotation';
 
 const elevatedPose = getCameraPose({ target: [0, 0, 0], distance: 2, azimuth: 0, elevation: 0.6 });
-const quarterRoll = getViewRotation(elevatedPose, { roll: 90 });
+const context = buildContext([BODY, ARM, HAND]);
 
 test.each([
   { angles: { roll: 90 }, from: [0, 1, 0], expected: [1, 0, 0] },
@@ -30,31 +39,50 @@ test.each([
   expect(snapAngle(degrees)).toBe(expectedDegrees);
 });
 
-test('carries the descendants around the rotated part', () => {
-  const parts = rotatePart(buildTower(), 'middle', quarterRoll);
+test('pivots an arm at the shoulder and carries its hand', () => {
+  const parts = beginTurn(context, 'arm').finish({ roll: -90 });
 
-  expect(getById(parts, 'top')).toMatchObject({
-    position: matchCloseTo([0.1, 0.15, 0]),
-    rotation: matchCloseTo(quarterRoll.toArray()),
+  expect(getPosition(parts, 'hand')).toEqual(matchNear([0.1, 0.3, 0]));
+});
+
+test('raises the figure when an arm turns into the plinth', () => {
+  const [body] = beginTurn(buildContext([BODY, ARM]), 'arm').finish({ roll: 90 });
+
+  expect(body.position).toEqual(matchNear([0, 0.18, 0]));
+});
+
+test('joins a limb by its other end instead of turning it into the body', () => {
+  const [, arm] = beginTurn(buildContext([BODY, ARM]), 'arm').finish({ roll: 180 });
+
+  expect([arm.position, getDirection(arm)]).toEqual([
+    matchNear(ARM.position),
+    matchNear([-1, 0, 0]),
+  ]);
+});
+
+test('turns a part that is not long upside down on its parent', () => {
+  const parts = beginTurn(buildContext(buildTower().parts), 'top').finish({ roll: 180 });
+
+  expect(getPosition(parts, 'top')).toEqual(matchNear([0, 0.25, 0]));
+});
+
+test('spins a limb around its own axis', () => {
+  const [, arm] = beginSpin(context, 'arm').finish(90);
+
+  expect(arm).toMatchObject({
+    position: matchNear(ARM.position),
+    rotation: matchCloseTo([0.5, 0.5, -0.5, 0.5]),
   });
 });
 
 test('keeps a standing part on the plinth', () => {
-  const figure = buildFigure([buildCube('rod', [0, 0.1, 0], { objectId: 'rod' })]);
+  const rod = buildCube('rod', [0, 0.1, 0], { objectId: 'rod' });
 
-  expect(rotatePart(figure, 'rod', quarterRoll)[0].position).toEqual(matchCloseTo([0, 0.005, 0]));
-});
-
-test('keeps a joined part in contact with its parent', () => {
-  const rod = buildCube('rod', [0, 0.2, 0], { objectId: 'rod', parentPartId: 'base' });
-
-  const parts = rotatePart(buildFigure([buildCube('base', [0, 0.05, 0]), rod]), 'rod', quarterRoll);
-
-  expect(getById(parts, 'rod').position).toEqual(matchCloseTo([0, 0.105, 0]));
+  expect(beginTurn(buildContext([rod]), 'rod').finish({ roll: 90 })[0].position).toEqual(
+    matchCloseTo([0, 0.005, 0]),
+  );
 });
 
 test('changes nothing for a rotation of 0°', () => {
-  const figure = buildTower();
-
-  expect(rotatePart(figure, 'middle', getViewRotation(elevatedPose, {}))).toBe(figure.parts);
+  expect(beginTurn(context, 'arm').finish({})).toBe(context.parts);
 });

@@ -1,7 +1,15 @@
 import { getById } from '@/domain/content';
-import { buildTower, matchCloseTo } from '@/tests/support/build-figure';
+import { findLooseParts } from '@/tests/figure/true-geometry';
+import { buildCube, buildFigure, buildTower, matchCloseTo } from '@/tests/support/build-figure';
+import { BODY, buildContext } from '@/tests/support/edit-figure';
 
-import { getSteppedScale, MAX_SCALE, MIN_SCALE, scalePart } from './scaling';
+import type { Figure } from './figure';
+import { beginResize } from './gestures';
+import { getSteppedScale, MAX_SCALE, MIN_SCALE } from './scaling';
+
+function scalePart({ parts }: Figure, partId: string, scale: number) {
+  return beginResize(buildContext(parts), partId).finish(scale);
+}
 
 test('doubles the scale in exactly four steps', () => {
   expect([1, 1, 1, 1].reduce((scale, step) => getSteppedScale(scale, step), 1)).toBe(2);
@@ -38,4 +46,18 @@ test('keeps descendants on the surface at their own size', () => {
     { scale: 1, position: matchCloseTo([0, 0.25, 0]) },
     { scale: 1, position: matchCloseTo([0, 0.35, 0]) },
   ]);
+});
+
+test('keeps a sunken eye on the face when it shrinks', () => {
+  const eye = buildCube('eye', [0, 0.1, 0.07], { objectId: 'sphere', parentPartId: 'body' });
+
+  const [, shrunkenEye] = scalePart(buildFigure([BODY, eye]), 'eye', MIN_SCALE);
+
+  expect(shrunkenEye.position[2] + 0.05 * MIN_SCALE).toBeGreaterThan(0.1);
+});
+
+test('closes the gap of a join that was saved floating', () => {
+  const top = buildCube('top', [0, 0.4, 0], { parentPartId: 'body' });
+
+  expect(findLooseParts(buildFigure(scalePart(buildFigure([BODY, top]), 'top', 1.2)))).toEqual([]);
 });

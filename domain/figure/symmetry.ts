@@ -38,7 +38,10 @@ export function findActiveTwin(
 }
 
 /** Returns `partId`, followed by the id of its twin when an edit applies to both. */
-export function getEditedPartIds(context: EditContext, partId: string): string[] { const twin = findActiveTwin(context, partId); return twin ? [partId, twin.id] : [partId]; }
+export function getEditedPartIds(context: EditContext, partId: string): string[] {
+  const twin = findActiveTwin(context, partId);
+  return twin ? [partId, twin.id] : [partId];
+}
 
 /**
  * Returns the plane with `normal` through the body that carries the part `partId`: its nearest

@@ -15,7 +15,10 @@ interface Bounds {
 
 /** A leaf holds one triangle, and any other node two children. */
 export type TriangleTree = Bounds &
-  ({ triangle: Triangle; left: null; right: null } | { triangle: null; left: TriangleTree; right: TriangleTree });
+  (
+    | { triangle: Triangle; left: null; right: null }
+    | { triangle: null; left: TriangleTree; right: TriangleTree }
+  );
 
 export interface TrianglePoint {
   triangle: Triangle;
@@ -32,9 +35,15 @@ export function createTriangleTree(triangles: readonly Triangle[]): TriangleTree
 function createLeaf(triangle: Triangle): TriangleTree {
   const { a, b, c } = triangle;
   return {
-    minX: min(a.x, b.x, c.x), minY: min(a.y, b.y, c.y), minZ: min(a.z, b.z, c.z),
-    maxX: max(a.x, b.x, c.x), maxY: max(a.y, b.y, c.y), maxZ: max(a.z, b.z, c.z),
-    triangle, left: null, right: null,
+    minX: min(a.x, b.x, c.x),
+    minY: min(a.y, b.y, c.y),
+    minZ: min(a.z, b.z, c.z),
+    maxX: max(a.x, b.x, c.x),
+    maxY: max(a.y, b.y, c.y),
+    maxZ: max(a.z, b.z, c.z),
+    triangle,
+    left: null,
+    right: null,
   };
 }
 
@@ -44,9 +53,15 @@ function mergeLeaves(leaves: TriangleTree[]): TriangleTree {
   }
   const [left, right] = splitLeaves(leaves).map(mergeLeaves);
   return {
-    minX: min(left.minX, right.minX), minY: min(left.minY, right.minY), minZ: min(left.minZ, right.minZ),
-    maxX: max(left.maxX, right.maxX), maxY: max(left.maxY, right.maxY), maxZ: max(left.maxZ, right.maxZ),
-    triangle: null, left, right,
+    minX: min(left.minX, right.minX),
+    minY: min(left.minY, right.minY),
+    minZ: min(left.minZ, right.minZ),
+    maxX: max(left.maxX, right.maxX),
+    maxY: max(left.maxY, right.maxY),
+    maxZ: max(left.maxZ, right.maxZ),
+    triangle: null,
+    left,
+    right,
   };
 }
 
@@ -116,7 +131,11 @@ function findCheapestTriangle(
 }
 
 /** Returns where `ray` first meets either side of a triangle, within `maxDistance`. */
-export function findRayHit(tree: TriangleTree, ray: Ray, maxDistance: number): TrianglePoint | null {
+export function findRayHit(
+  tree: TriangleTree,
+  ray: Ray,
+  maxDistance: number,
+): TrianglePoint | null {
   const { x, y, z } = ray.origin;
   // A zero component would give 0 × Infinity for a ray that lies in the plane of a box's face.
   const inverseX = 1 / (ray.direction.x || Number.EPSILON);
@@ -132,7 +151,12 @@ export function findRayHit(tree: TriangleTree, ray: Ray, maxDistance: number): T
     if (entryX > exitY || entryY > exitX) {
       return Infinity;
     }
-    const entry = max(entryX, entryY, ((inverseZ > 0 ? bounds.minZ : bounds.maxZ) - z) * inverseZ, 0);
+    const entry = max(
+      entryX,
+      entryY,
+      ((inverseZ > 0 ? bounds.minZ : bounds.maxZ) - z) * inverseZ,
+      0,
+    );
     const exit = min(exitX, exitY, ((inverseZ > 0 ? bounds.maxZ : bounds.minZ) - z) * inverseZ);
     return entry <= exit ? entry : Infinity;
   }
@@ -143,31 +167,60 @@ export function findRayHit(tree: TriangleTree, ray: Ray, maxDistance: number): T
   return triangle && { triangle, distance: getHitDistance(triangle), point };
 }
 
-export function findClosestPoint(tree: TriangleTree, target: Vector3): TrianglePoint {
+/**
+ * The result is at most `errorFactor` times as far as the closest point. A factor above 1 saves
+ * most where many triangles are about equally far, as from the middle of a ring.
+ */
+export function findClosestPoint(
+  tree: TriangleTree,
+  target: Vector3,
+  errorFactor = 1,
+): TrianglePoint {
   const { x, y, z } = target;
+  const boundFactor = errorFactor ** 2;
   const point = new Vector3();
 
   function getBoundsDistanceSquared({ minX, minY, minZ, maxX, maxY, maxZ }: Bounds): number {
     const deltaX = x < minX ? minX - x : x > maxX ? x - maxX : 0;
     const deltaY = y < minY ? minY - y : y > maxY ? y - maxY : 0;
     const deltaZ = z < minZ ? minZ - z : z > maxZ ? z - maxZ : 0;
-    return deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ;
+    return boundFactor * (deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ);
   }
   const getDistanceSquared = (triangle: Triangle): number =>
     triangle.closestPointToPoint(target, point).distanceToSquared(target);
 
-  const triangle = findCheapestTriangle(tree, Infinity, getBoundsDistanceSquared, getDistanceSquared)!;
+  const triangle = findCheapestTriangle(
+    tree,
+    Infinity,
+    getBoundsDistanceSquared,
+    getDistanceSquared,
+  )!;
   return { triangle, distance: Math.sqrt(getDistanceSquared(triangle)), point };
 }
 
 /** Returns the vertex that lies furthest along `direction`, or null if none is beyond `minCoordinate`. */
-export function findExtremeVertex(tree: TriangleTree, direction: Vector3, minCoordinate: number): Vector3 | null {
+export function findExtremeVertex(
+  tree: TriangleTree,
+  direction: Vector3,
+  minCoordinate: number,
+): Vector3 | null {
   const { x, y, z } = direction;
   const triangle = findCheapestTriangle(
     tree,
     -minCoordinate,
-    (bounds) => -(x * (x > 0 ? bounds.maxX : bounds.minX) + y * (y > 0 ? bounds.maxY : bounds.minY) + z * (z > 0 ? bounds.maxZ : bounds.minZ)),
-    ({ a, b, c }) => -max(a.x * x + a.y * y + a.z * z, b.x * x + b.y * y + b.z * z, c.x * x + c.y * y + c.z * z),
+    (bounds) =>
+      -(
+        x * (x > 0 ? bounds.maxX : bounds.minX) +
+        y * (y > 0 ? bounds.maxY : bounds.minY) +
+        z * (z > 0 ? bounds.maxZ : bounds.minZ)
+      ),
+    ({ a, b, c }) =>
+      -max(a.x * x + a.y * y + a.z * z, b.x * x + b.y * y + b.z * z, c.x * x + c.y * y + c.z * z),
   );
-  return triangle && [triangle.a, triangle.b, triangle.c].reduce((a, b) => (a.dot(direction) >= b.dot(direction) ? a : b));
+  return (
+    triangle &&
+    [triangle.a, triangle.b, triangle.c].reduce((a, b) =>
+      a.dot(direction) >= b.dot(direction) ? a : b,
+    )
+  );
 }

@@ -6,6 +6,7 @@ import matteMatcap from '@/assets/matcaps/matcap_matte.png';
 import metalMatcap from '@/assets/matcaps/matcap_metal.png';
 import { NEUTRAL_SHAPE_RADIUS_M } from '@/constants/layout';
 import type { CollectibleObject, ContentPackage, Surface } from '@/domain/content';
+import { getModelShape } from '@/domain/figure/model-shape';
 import type { AssetReader } from '@/services/asset-reader';
 import type { ModelLibrary, ModelLibraryLoader, SurfaceAppearance } from '@/services/model-library';
 
@@ -64,6 +65,8 @@ async function loadGeometry(
   if (!(mesh instanceof Mesh)) {
     throw new Error(`The model of object "${id}" contains no mesh`);
   }
+  // Indexed here, one model for each finished read, so that no touch has to wait for it.
+  getModelShape(mesh.geometry);
   return mesh.geometry;
 }
 

@@ -18,6 +18,8 @@ export interface EditRecord {
   label: string;
   name: string;
   before: readonly Part[];
+  /** Taken before the edit, so that it also shows a mutation of `before`. */
+  beforeJson: string;
   after: readonly Part[];
   afterUndo: readonly Part[];
   selectedPartId: string | null;
@@ -79,6 +81,7 @@ export function recordRandomEdits(getGeometry: GetGeometry, seed: string, editCo
 
   return Array.from({ length: editCount }, (_, index): EditRecord => {
     const before = getParts();
+    const beforeJson = JSON.stringify(before);
     const bounds = getFigureBounds(before, getGeometry).expandByPoint(new Vector3());
     const cameraPose = getCameraPose({
       target: bounds.getCenter(new Vector3()).toArray(),
@@ -100,11 +103,15 @@ export function recordRandomEdits(getGeometry: GetGeometry, seed: string, editCo
       afterUndo = getParts();
       editor.redo();
     }
-    const eyePoint = new Vector3(...cameraPose.position);
+    // The stage's camera rises with a figure that is lifted.
+    const riseM =
+      before.length > 0 && after.length > 0 ? after[0].position[1] - before[0].position[1] : 0;
+    const eyePoint = new Vector3(...cameraPose.position).add(new Vector3(0, riseM, 0));
     return {
       label: `${name} at edit ${index} of seed ${seed}`,
       name,
       before,
+      beforeJson,
       after,
       afterUndo,
       selectedPartId,

@@ -25,7 +25,7 @@ const getMesh = memoizeByIdentity((source: BufferGeometry) => {
 });
 
 /** Returns whether the surfaces of `part` and `other` are less than MAX_GAP_M apart. */
-export function areTouching({ getGeometry }: Figure, part: Part, other: Part) {
+function areTouching({ getGeometry }: Figure, part: Part, other: Part) {
   const { bvh, verifiedJoins } = getMesh(getGeometry(other.objectId));
   const { geometry } = getMesh(getGeometry(part.objectId));
   const matrix = getPartMatrix(other).invert().multiply(getPartMatrix(part));

@@ -173,8 +173,11 @@ function insertIntoSlot(
       (part) => part.parentPartId === null,
     );
     if (looseParts.length > 0) {
-      parts = poseInSlot({ ...figure, parts }, slots, childSlot, looseParts, newParts[0].id).reduce(moveSubtree, parts);
-parts = levelLegs({ ...figure, parts }, looseParts[0].id);
+      parts = poseInSlot({ ...figure, parts }, slots, childSlot, looseParts, newParts[0].id).reduce(
+        moveSubtree,
+        parts,
+      );
+      parts = levelLegs({ ...figure, parts }, looseParts[0].id);
     }
   }
   parts = levelLegs({ ...figure, parts }, newParts[0].id);

@@ -9,6 +9,8 @@ import { getViewport } from '@/features/workshop/editor/editor-state';
 import { createHeadlessEditor } from '@/tools/bench/figure/headless-editor';
 import { createSeededRandom } from '@/tools/seeded-random';
 
+export const SAMPLE_OBJECT_IDS = ['pebble', 'sphere', 'ring', 'bottle', 'spoon', 'branch', 'cone'];
+
 const DROP_ERROR = 10;
 
 /**
@@ -50,18 +52,18 @@ function startWithBody(getGeometry: GetGeometry, seed: string) {
 export function buildPerson(getGeometry: GetGeometry, seed: string, legObjectId = 'bottle') {
   const { editor, body, drop } = startWithBody(getGeometry, seed);
   editor.setSymmetry(true);
-  const leg = drop(legObjectId, body, 0.5, -1);
+  drop(legObjectId, body, 0.5, -1);
   const head = drop('sphere', body, 0, 1.1);
-  const arm = drop('spoon', body, 1, 0.2);
-  const eye = drop('ring', head, 0.4, 0.25);
-  return { parts: editor.getState().history.present, body, leg, head, arm, eye };
+  drop('spoon', body, 1, 0.2);
+  drop('ring', head, 0.4, 0.25);
+  return { parts: editor.getState().history.present, body, head };
 }
 
 /** Seven gestures, all from the front: the body, four legs, a head and a tail. */
 export function buildAnimal(getGeometry: GetGeometry, seed: string, legObjectId = 'bottle') {
   const { editor, body, drop } = startWithBody(getGeometry, seed);
-  const legs = [-0.55, 0.55, -0.55, 0.55].map((x) => drop(legObjectId, body, x, -1));
-  const head = drop('sphere', body, 0.9, 0.7);
-  const tail = drop('cone', body, -1, 0.3);
-  return { parts: editor.getState().history.present, body, legs, head, tail };
+  [-0.55, 0.55, -0.55, 0.55].forEach((x) => drop(legObjectId, body, x, -1));
+  drop('sphere', body, 0.9, 0.7);
+  drop('cone', body, -1, 0.3);
+  return { parts: editor.getState().history.present, body };
 }

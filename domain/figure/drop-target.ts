@@ -15,7 +15,7 @@ const LEG_CENTER_SNAP_DISTANCE = 7;
 const END_SNAP_DISTANCE = 16;
 
 /** The outer share of a parent's outline in which a drop goes on the rim and not on the face. */
-const RIM_RATIOS = { limb: 0.55, onBody: 0.42, onTop: 0.25, onOtherPart: 0.04 };
+const RIM_RATIOS = { limb: 0.55, onBody: 0.42, onTop: 0.12, onOtherPart: 0.04 };
 /** Between these values of a rim normal's Y, a limb swings down to become a leg. */
 const LEG_NORMAL_Y = { start: -0.35, end: -0.62 };
 /** A leg stays within this share of its body's half width. */

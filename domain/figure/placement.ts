@@ -139,7 +139,8 @@ function addAtFreeJoint(
 }
 
 function isCrowded(collider: Collider, others: readonly Collider[]): boolean {
-  const getHalfWidth = ({ shape, part }: Collider): number => shape.halfSize.x * part.scale;
+  // A thin limb needs more room than its own width to be told from its neighbour.
+const getHalfWidth = ({ shape: { halfSize }, part }: Collider): number => Math.max(halfSize.x, halfSize.y / 4) * part.scale;
   return others.some(
     (other) =>
       other.part.id !== collider.part.parentPartId &&

@@ -50,7 +50,8 @@ export function getSpinAxis(collider: Collider, joint: Joint | null): Vector3 {
     return UP;
   }
   const axis = collider.shape.kind === 'long' ? getAxis(collider) : joint.normal.clone();
-  return axis.y < 0 ? axis.negate() : axis;
+  // A leg then spins the same way as an upright part.
+return axis.y < -0.5 ? axis.negate() : axis;
 }
 
 /**

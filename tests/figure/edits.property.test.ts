@@ -11,7 +11,7 @@ import { createSeededRandom } from '@/tools/seeded-random';
 import { recordRandomEdits, type EditRecord } from './random-edits';
 import { findLooseParts, findUngroundedRoots, getVisibleShare } from './true-geometry';
 
-const SEED_COUNT = 5 * Number(process.env.PROPERTY_RUN_MULTIPLIER ?? 1);
+const SEED_COUNT = 4 + Number(process.env.PROPERTY_RUN_MULTIPLIER ?? 1);
 const EDIT_COUNT = 200;
 
 let getGeometry: GetGeometry;

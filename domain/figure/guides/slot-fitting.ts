@@ -22,6 +22,7 @@ import type { Slot } from './guides';
 const METERS_PER_CM = 0.01;
 /** Depth matters less than the outline, which is what the visitor sees first. */
 const DEPTH_ERROR_WEIGHT = 0.35;
+const SLENDER_ERROR_WEIGHT = 0.3;
 /** A part of its parent's object would not stand out against it. */
 const SAME_OBJECT_ERROR = 0.8;
 /** A model of other proportions may exceed the slot's longer side by this factor. */
@@ -39,8 +40,8 @@ export function findBestObject(
   const [width, length, depth] = slot.sizeCm;
   const errors = objectIds.map((objectId) => {
     const { x, y, z } = getSizeInSlot(slot, getModelShape(getGeometry(objectId)));
-    const outlineError = Math.abs(Math.log(x / y / (width / length)));
-    const depthError = Math.abs(Math.log(z / y / (depth / length)));
+    const outlineError = getRatioError(x / y, width / length);
+const depthError = getRatioError(z / y, depth / length);
     return (
       outlineError +
       DEPTH_ERROR_WEIGHT * depthError +
@@ -48,6 +49,12 @@ export function findBestObject(
     );
   });
   return objectIds[errors.indexOf(Math.min(...errors))];
+}
+
+/** Both ratios are relative to the length. In a slender slot, any slender model is a fair fit. */
+function getRatioError(ratio: number, expectedRatio: number): number {
+  const isSlender = Math.max(ratio, expectedRatio) < 1 / MIN_ELONGATION;
+  return (isSlender ? SLENDER_ERROR_WEIGHT : 1) * Math.abs(Math.log(ratio / expectedRatio));
 }
 
 /** A wide, round model stands on its side in a long slot. */

@@ -103,3 +103,19 @@ test('rejects the duplicate of an object that is not collected', () => {
     error: 'objectLocked',
   });
 });
+
+test('starts a second row of legs with the duplicate of one of two', () => {
+  const twoLegs = dropObject(
+    buildContext([BODY], { isSymmetryEnabled: true }),
+    'rod',
+    [0.05, 0, 0],
+  );
+
+  const [, leg, , copy] = duplicatePart(twoLegs, twoLegs[1].id);
+
+  expect(copy.position[2] - leg.position[2]).toBeGreaterThan(0.1);
+});
+
+test('adds at the free end of a selected limb', () => {
+  expect(addObject([BODY, ARM], 'sphere', 'arm')[2].position).toEqual(matchNear([0.325, 0.1, 0]));
+});

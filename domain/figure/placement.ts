@@ -15,9 +15,17 @@ import { closeGap } from './contact';
 import type { EditContext } from './edit-context';
 import { UP } from './figure';
 import { findExtremePart } from './figure-bounds';
-import { settlePlacement } from './joining';
-import { createJoint, findJoint, findOuterPoint, getSideJoint, type Joint } from './joint';
+import { settleDrop, settlePlacement } from './joining';
+import {
+  createJoint,
+  findJoint,
+  findOuterPoint,
+  getEndJoint,
+  getSideJoint,
+  type Joint,
+} from './joint';
 import { getLegJoint, isLeg } from './legs';
+import { getChildren } from './part-tree';
 import { isPartVisible } from './picking';
 import { getBuildAxes } from './projection';
 import { aimMovedPart, aimNewPart, orientPart, placeAtJoint } from './seating';
@@ -56,6 +64,13 @@ export function addPart(
     (degrees) => () =>
       getSideJoint(parent, UP.clone().applyAxisAngle(forward, MathUtils.degToRad(degrees))),
   );
+  // On a limb, the free end comes first.
+  const limbJoint = parent.shape.kind === 'long' ? findJoint(context, support.id) : null;
+  if (limbJoint) {
+    candidates.unshift(() =>
+      getEndJoint(parent, parent.sphere.center.clone().sub(limbJoint.point)),
+    );
+  }
   return addAtFreeJoint(context, candidates, ({ normal }) =>
     aimNewPart(collider, normal, toViewer),
   );
@@ -86,10 +101,39 @@ export function addDuplicate(
       findOuterPoint(parent, turnedOffset.add(parent.sphere.center), direction),
     );
   });
-  const legCandidates = isLeg(collider, parent) ? getLegCandidates(context, parent) : [];
-  return addAtFreeJoint(context, [...legCandidates, ...candidates], ({ normal }) =>
-    aimMovedPart(collider, normal, toViewer),
+  const aimPart = ({ normal }: Joint): Collider => aimMovedPart(collider, normal, toViewer);
+  if (!isLeg(collider, parent)) {
+    return addAtFreeJoint(context, candidates, aimPart);
+  }
+  return (
+    addSecondRowLeg(context, copy, joint) ??
+    addAtFreeJoint(context, [...getLegCandidates(context, parent), ...candidates], aimPart)
   );
+}
+
+/** On a body with one row of legs, the copy steps forward from its original, which steps back. */
+function addSecondRowLeg(context: EditContext, copy: Part, joint: Joint): readonly Part[] | null {
+  const { parent: body, point } = joint;
+  const { forward } = getBuildAxes(context.cameraPose);
+  const legCount = createColliders(
+    getChildren(context.parts, body.part.id),
+    context.getGeometry,
+  ).filter((child) => isLeg(child, body)).length;
+  const depthM = Math.abs(point.clone().sub(body.sphere.center).dot(forward));
+  if (legCount < 2 || depthM > estimateExtent(body, forward) / 4) {
+    return null;
+  }
+  const addedParts = addTwin(
+    { ...context, parts: [...context.parts, copy] },
+    copy.id,
+    context.generateId(),
+    joint,
+  );
+  const parts = settleDrop(context, addedParts, copy.id);
+  const eyePoint = new Vector3(...context.cameraPose.position);
+  return isPartVisible(createColliders(parts, context.getGeometry), copy.id, eyePoint)
+    ? parts
+    : null;
 }
 
 /** The two sides of the underside of `body`, then its four corners. */
@@ -140,7 +184,8 @@ function addAtFreeJoint(
 
 function isCrowded(collider: Collider, others: readonly Collider[]): boolean {
   // A thin limb needs more room than its own width to be told from its neighbour.
-const getHalfWidth = ({ shape: { halfSize }, part }: Collider): number => Math.max(halfSize.x, halfSize.y / 4) * part.scale;
+  const getHalfWidth = ({ shape: { halfSize }, part }: Collider): number =>
+    Math.max(halfSize.x, halfSize.y / 4) * part.scale;
   return others.some(
     (other) =>
       other.part.id !== collider.part.parentPartId &&

@@ -86,3 +86,11 @@ test('keeps a standing part on the plinth', () => {
 test('changes nothing for a rotation of 0°', () => {
   expect(beginTurn(context, 'arm').finish({})).toBe(context.parts);
 });
+
+test('pivots a flat part at its base', () => {
+  const ring = buildCube('ring', [0, 0.25, 0], { objectId: 'ring', parentPartId: 'body' });
+
+  const parts = beginTurn(buildContext([BODY, ring]), 'ring').finish({ roll: 30 });
+
+  expect(getPosition(parts, 'ring')).toEqual(matchNear([0.025, 0.243, 0]));
+});

@@ -2,7 +2,14 @@ import { MathUtils, Quaternion, type Vector3 } from 'three';
 
 import type { CameraPose } from '@/domain/camera-pose';
 
-import { getAxis, offsetCollider, updateCollider, type Collider } from './collider';
+import {
+  getAxis,
+  getClosestSurfacePoint,
+  toFigureDirection,
+  toFigurePoint,
+  updateCollider,
+  type Collider,
+} from './collider';
 import { closeGap } from './contact';
 import { UP } from './figure';
 import { getRestingHeight, type Joint } from './joint';
@@ -13,6 +20,9 @@ const SNAP_INTERVAL_DEGREES = 45;
 const SNAP_TOLERANCE_DEGREES = 7;
 /** A limb that points further into its parent than this cosine changes the end that is joined. */
 const MIN_OUTWARD_COSINE = -0.5;
+
+/** Between these cosines to the normal, a flat part changes from rotating in place to pivoting. */
+const HINGE_COSINES = { min: -0.3, max: 0.5 };
 
 /** Degrees, as seen from the camera. */
 export interface ViewAngles {
@@ -51,12 +61,13 @@ export function getSpinAxis(collider: Collider, joint: Joint | null): Vector3 {
   }
   const axis = collider.shape.kind === 'long' ? getAxis(collider) : joint.normal.clone();
   // A leg then spins the same way as an upright part.
-return axis.y < -0.5 ? axis.negate() : axis;
+  return axis.y < -0.5 ? axis.negate() : axis;
 }
 
 /**
- * A long part pivots at `joint`. Any other rolls in it like a ball in a socket, so that a half turn
- * puts it upside down on its parent and not inside it. Without a joint, a part turns about its centre.
+ * A long part pivots at `joint`, and so does a flat one that stands on its base. Any other rotates
+ * in the joint like a ball in a socket, so that a half turn puts it upside down on its parent and
+ * not inside it. Without a joint, a part turns about its centre.
  */
 export function rotateAtJoint(
   collider: Collider,
@@ -71,7 +82,22 @@ export function rotateAtJoint(
   const { parent, point, normal } = joint;
   if (collider.shape.kind !== 'long') {
     const riseM = getRestingHeight(rotated, joint) - getRestingHeight(collider, joint);
-    return closeGap(offsetCollider(rotated, normal.clone().multiplyScalar(riseM)), parent, point);
+    const center = collider.sphere.center.clone().addScaledVector(normal, riseM);
+    const hinge = findHinge(collider, joint);
+    if (hinge) {
+      const arm = collider.sphere.center.clone().sub(hinge).applyQuaternion(rotation);
+      const weight = MathUtils.smoothstep(
+        arm.dot(normal) / arm.length(),
+        HINGE_COSINES.min,
+        HINGE_COSINES.max,
+      );
+      center.lerp(arm.add(hinge), weight);
+    }
+    return closeGap(
+      updateCollider(rotated, { position: center.toArray() }),
+      parent,
+      hinge ?? point,
+    );
   }
 
   const arm = collider.sphere.center.clone().sub(point).applyQuaternion(rotation);
@@ -80,4 +106,14 @@ export function rotateAtJoint(
     return seatPart(rotated, joint);
   }
   return closeGap(updateCollider(rotated, { position: arm.add(point).toArray() }), parent, point);
+}
+
+/** Returns where the base of a flat part meets its parent edge-on, as a shell does at its hinge. */
+function findHinge(collider: Collider, { parent, normal }: Joint): Vector3 | null {
+  const { kind, front, base } = collider.shape;
+  if (kind !== 'flat' || Math.abs(toFigureDirection(collider, front).dot(normal)) > 0.5) {
+    return null;
+  }
+  const { point, distance } = getClosestSurfacePoint(parent, toFigurePoint(collider, base));
+  return distance < collider.sphere.radius / 8 ? point : null;
 }

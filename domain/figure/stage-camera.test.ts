@@ -3,7 +3,7 @@ import { Vector3 } from 'three';
 import { FRONT_ANGLES } from '@/domain/orbit-camera';
 import { buildCube, buildFigure, buildTower } from '@/tests/support/build-figure';
 
-import { createColliders, getSurfaceSamples } from './collider';
+import { createColliders, toFigurePoint } from './collider';
 import { getScreenDistance, projectPoint } from './projection';
 import { frameFigure, getStagePose, zoomStage, type StageCamera } from './stage-camera';
 
@@ -22,7 +22,9 @@ function projectOnStage(stageCamera: StageCamera, point: Vector3) {
 
 test.each([0, 1, 2, 3, 4, 5])('frames the whole figure in the area at azimuth %d', (azimuth) => {
   const pointsOutsideArea = createColliders(figure.parts, figure.getGeometry)
-    .flatMap(getSurfaceSamples)
+    .flatMap((collider) =>
+      collider.shape.index.vertices.map((vertex) => toFigurePoint(collider, vertex)),
+    )
     .map((point) => projectOnStage({ ...camera, azimuth }, point))
     .filter(({ x, y }) => x < area.left || x > area.right || y < area.top || y > area.bottom);
 

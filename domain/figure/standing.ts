@@ -26,6 +26,14 @@ const MIN_OFFSET_M = 1e-6;
 /** An underside is level when its middle is within this share of the radius of its lowest point. */
 const LEVEL_UNDERSIDE_RATIO = 0.25;
 
+/** A falling part is also probed at its lower flanks, so that it does not pass between two others. */
+const FLANK_DIRECTIONS = [
+  new Vector3(1, -1, 0),
+  new Vector3(-1, -1, 0),
+  new Vector3(0, -1, 1),
+  new Vector3(0, -1, -1),
+];
+
 /** Raises the tree that holds `partId` until nothing of it is below the plinth. */
 export function liftTree({ parts, getGeometry }: Figure, partId: string): readonly Part[] {
   const root = getRoot(parts, partId);
@@ -69,8 +77,16 @@ export function findLanding(
   maxDistanceM: number,
 ): Part | null {
   const part = getById(parts, partId);
-  const ray = new Ray(getLowestPoint(createCollider(part, getGeometry)), DOWN);
-  const hit = pickPart(createColliders(getJoinCandidates(parts, partId), getGeometry), ray);
+  const collider = createCollider(part, getGeometry);
+  const candidates = createColliders(getJoinCandidates(parts, partId), getGeometry);
+  const hit = [
+    getLowestPoint(collider),
+    ...FLANK_DIRECTIONS.map((direction) => getExtremePoint(collider, direction)),
+  ]
+    .flatMap((point) => pickPart(candidates, new Ray(point, DOWN)) ?? [])
+    .filter(({ faceNormal }) => faceNormal.y > 0)
+    .sort((a, b) => a.distance - b.distance)
+    .at(0);
   if (!hit || hit.distance > maxDistanceM) {
     return null;
   }

@@ -41,7 +41,7 @@ export function findBestObject(
   const errors = objectIds.map((objectId) => {
     const { x, y, z } = getSizeInSlot(slot, getModelShape(getGeometry(objectId)));
     const outlineError = getRatioError(x / y, width / length);
-const depthError = getRatioError(z / y, depth / length);
+    const depthError = getRatioError(z / y, depth / length);
     return (
       outlineError +
       DEPTH_ERROR_WEIGHT * depthError +

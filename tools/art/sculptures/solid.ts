@@ -1,6 +1,8 @@
 import { Box3, DoubleSide, Ray, Vector3, type BufferGeometry, type Matrix4 } from 'three';
 import { MeshBVH } from 'three-mesh-bvh';
 
+import { memoizeByIdentity } from '@/domain/figure/memoize-by-identity';
+
 import { getVertices } from '@/tools/art/photo/vertices';
 
 const PLINTH_TOLERANCE_CM = 0.01;
@@ -17,11 +19,10 @@ export interface Solid {
   bounds: Box3;
 }
 
-const bvhCache = new WeakMap<BufferGeometry, MeshBVH>();
+const getBvh = memoizeByIdentity((geometry: BufferGeometry) => new MeshBVH(geometry.clone()));
 
 export function createSolid(shapeGeometry: BufferGeometry, matrix: Matrix4): Solid {
-  const bvh = bvhCache.get(shapeGeometry) ?? new MeshBVH(shapeGeometry.clone());
-  bvhCache.set(shapeGeometry, bvh);
+  const bvh = getBvh(shapeGeometry);
   return {
     bvh,
     matrix,

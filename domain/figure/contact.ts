@@ -6,6 +6,7 @@ import {
   getExtremePoint,
   offsetCollider,
   type Collider,
+  type SurfacePoint,
 } from './collider';
 
 /** Surfaces at most this far apart are in contact. */
@@ -14,8 +15,6 @@ export const CONTACT_TOLERANCE_M = 0.001;
 const MAX_ROUND_COUNT = 2;
 /** Any two surface points give a contact, so they need not be the very closest. */
 const SEARCH_ERROR_FACTOR = 1.6;
-/** A part that is enclosed by less than this is still in contact. */
-const MIN_ENCLOSED_DEPTH_M = 0.003;
 
 /**
  * Returns `collider` moved until its surface meets that of `parent`, or itself when they already
@@ -32,11 +31,11 @@ export function closeGap(collider: Collider, parent: Collider, startPoint: Vecto
   let parentPoint = startPoint;
   for (let round = 1; ; round++) {
     const onPart = getClosestSurfacePoint(collider, parentPoint, SEARCH_ERROR_FACTOR);
-    if (isInContact(parent, collider, onPart.distance)) {
+    if (isInContact(parent, collider, parentPoint, onPart)) {
       return collider;
     }
     const onParent = getClosestSurfacePoint(parent, onPart.point, SEARCH_ERROR_FACTOR);
-    if (isInContact(collider, parent, onParent.distance)) {
+    if (isInContact(collider, parent, onPart.point, onParent)) {
       return collider;
     }
     if (round === MAX_ROUND_COUNT) {
@@ -46,12 +45,22 @@ export function closeGap(collider: Collider, parent: Collider, startPoint: Vecto
   }
 }
 
-/** `distance` is the signed distance of one surface point of `inner` from the surface of `outer`. */
-function isInContact(inner: Collider, outer: Collider, distance: number): boolean {
-  return (
-    distance <= CONTACT_TOLERANCE_M &&
-    (distance > -MIN_ENCLOSED_DEPTH_M || !isEnclosed(inner, outer))
-  );
+/** `point` lies on the surface of `inner`, and `closest` is its closest point on that of `outer`. */
+function isInContact(
+  inner: Collider,
+  outer: Collider,
+  point: Vector3,
+  closest: SurfacePoint,
+): boolean {
+  if (Math.abs(closest.distance) <= CONTACT_TOLERANCE_M) {
+    return true;
+  }
+  // Behind a thin shell, the closest face found may be on its far side, so a ray has to confirm it.
+  const isInside =
+    closest.distance < 0 &&
+    containsPoint(outer, point, closest.faceNormal) &&
+    containsPoint(outer, point, closest.faceNormal.clone().negate());
+  return isInside && !isEnclosed(inner, outer);
 }
 
 function isEnclosed(inner: Collider, outer: Collider): boolean {

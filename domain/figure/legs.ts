@@ -39,6 +39,12 @@ export function getLegJoint(parent: Collider, point: Vector3): Joint {
   return { parent, point: findOuterPoint(parent, point, DOWN).point, normal: DOWN };
 }
 
+export function getLegs({ parts, getGeometry }: Figure, body: Collider): Collider[] {
+  return createColliders(getChildren(parts, body.part.id), getGeometry).filter((child) =>
+    isLeg(child, body),
+  );
+}
+
 /** Returns the leg `partId`, its body and all legs of that body, or null when the part is no leg. */
 function findLegs(
   figure: Figure,
@@ -49,8 +55,7 @@ function findLegs(
   if (!body || !isLeg(leg, body)) {
     return null;
   }
-  const children = createColliders(getChildren(figure.parts, body.part.id), figure.getGeometry);
-  return { leg, body, legs: children.filter((child) => isLeg(child, body)) };
+  return { leg, body, legs: getLegs(figure, body) };
 }
 
 /** If the leg `partId` took the position of another, it steps forward and the other steps back. */

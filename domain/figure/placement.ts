@@ -24,11 +24,10 @@ import {
   getSideJoint,
   type Joint,
 } from './joint';
-import { getLegJoint, isLeg } from './legs';
-import { getChildren } from './part-tree';
+import { getLegJoint, getLegs, isLeg } from './legs';
 import { isPartVisible } from './picking';
 import { getBuildAxes } from './projection';
-import { aimMovedPart, aimNewPart, orientPart, placeAtJoint } from './seating';
+import { aimMovedPart, aimNewPart, orientPart, placeAtJoint, seatPart } from './seating';
 import { POSITION_BOUNDS } from './standing';
 import { addTwin } from './symmetry';
 
@@ -106,32 +105,37 @@ export function addDuplicate(
     return addAtFreeJoint(context, candidates, aimPart);
   }
   return (
-    addSecondRowLeg(context, copy, joint) ??
+    addSecondRowLeg(context, collider, parent) ??
     addAtFreeJoint(context, [...getLegCandidates(context, parent), ...candidates], aimPart)
   );
 }
 
-/** On a body with one row of legs, the copy steps forward from its original, which steps back. */
-function addSecondRowLeg(context: EditContext, copy: Part, joint: Joint): readonly Part[] | null {
-  const { parent: body, point } = joint;
+/** On a body with several legs, the copy steps forward from one in the middle row, which steps back. */
+function addSecondRowLeg(
+  context: EditContext,
+  copy: Collider,
+  body: Collider,
+): readonly Part[] | null {
   const { forward } = getBuildAxes(context.cameraPose);
-  const legCount = createColliders(
-    getChildren(context.parts, body.part.id),
-    context.getGeometry,
-  ).filter((child) => isLeg(child, body)).length;
-  const depthM = Math.abs(point.clone().sub(body.sphere.center).dot(forward));
-  if (legCount < 2 || depthM > estimateExtent(body, forward) / 4) {
+  const getDistance = ({ sphere }: Collider): number =>
+    sphere.center.distanceTo(copy.sphere.center);
+  const isInMiddleRow = ({ sphere }: Collider): boolean =>
+    Math.abs(sphere.center.clone().sub(body.sphere.center).dot(forward)) <
+    estimateExtent(body, forward) / 4;
+  const legs = getLegs(context, body).sort((a, b) => getDistance(a) - getDistance(b));
+  const middleLeg = legs.length > 1 && legs.find(isInMiddleRow);
+  if (!middleLeg) {
     return null;
   }
+  const { part } = seatPart(copy, getLegJoint(body, middleLeg.sphere.center));
   const addedParts = addTwin(
-    { ...context, parts: [...context.parts, copy] },
-    copy.id,
+    { ...context, parts: [...context.parts, part] },
+    part.id,
     context.generateId(),
-    joint,
   );
-  const parts = settleDrop(context, addedParts, copy.id);
+  const parts = settleDrop(context, addedParts, part.id);
   const eyePoint = new Vector3(...context.cameraPose.position);
-  return isPartVisible(createColliders(parts, context.getGeometry), copy.id, eyePoint)
+  return isPartVisible(createColliders(parts, context.getGeometry), part.id, eyePoint)
     ? parts
     : null;
 }

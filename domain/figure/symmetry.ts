@@ -137,7 +137,7 @@ function findMirroredParent(
   const isOnPlane = (collider: Collider): boolean => !isOffCenter(collider, plane);
   const isOnMirroredSide = ({ sphere }: Collider): boolean =>
     plane.distanceToPoint(sphere.center) * plane.distanceToPoint(point) > 0 &&
-    sphere.containsPoint(point);
+    sphere.distanceToPoint(point) < sphere.radius / 4;
   return (
     colliders.find((collider) => isOnPlane(collider) || isOnMirroredSide(collider)) ??
     colliders[colliders.length - 1]

@@ -2,7 +2,6 @@ import { Box3, DoubleSide, Ray, Vector3, type BufferGeometry, type Matrix4 } fro
 import { MeshBVH } from 'three-mesh-bvh';
 
 import { memoizeByIdentity } from '@/domain/figure/memoize-by-identity';
-
 import { getVertices } from '@/tools/art/photo/vertices';
 
 const PLINTH_TOLERANCE_CM = 0.01;

@@ -109,3 +109,15 @@ defineScreenshots('studio postcard', async ({ page, t, captureScreen }) => {
   await waitForFigure(page);
   await captureScreen('postcard');
 });
+
+defineScreenshots('studio room', async ({ page, t, captureScreen }) => {
+  await openApp(page, 'with_creations', { url: '/room/creation-1' });
+  await page.getByText(t('workshop.floor.detected.title')).waitFor();
+  await captureScreen('room-floor');
+  await tapButton(page, t('studio.room.confirm'));
+  await waitForFigure(page);
+  await captureScreen('room');
+
+  await openApp(page, 'with_creations', { url: '/room/creation-1', cameraStatus: 'denied' });
+  await captureScreen('room-camera-denied');
+});

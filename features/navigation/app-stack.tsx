@@ -20,6 +20,7 @@ const ROUTES_AFTER_WELCOME = [
   'rename/[creationId]',
   'creation/[creationId]',
   'postcard/[creationId]',
+  'room/[creationId]',
   'settings/index',
   'settings/about',
   'settings/licenses',

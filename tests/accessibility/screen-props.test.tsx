@@ -45,6 +45,7 @@ const SCREENS: [name: string, scenario: string, url: string, buttonNames?: (stri
     ['Studio menu', 'with_creations', '/studio', [menuButtonName]],
     ['Studio detail', 'with_creations', '/creation/creation-1'],
     ['postcard', 'with_creations', '/postcard/creation-1'],
+    ['Show in the room', 'with_creations', '/room/creation-1'],
     ['Settings', 'in_progress', '/settings'],
     ['reset sheet', 'in_progress', '/settings', ['Reset progress']],
     ['handover sheet', 'loan_device', '/', ['Next visitor']],

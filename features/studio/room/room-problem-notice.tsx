@@ -36,7 +36,9 @@ export function RoomProblemNotice({ camera, creationId }: RoomProblemNoticeProps
     );
   }
   if (camera.problem === 'startFailure') {
-    return <ArStartFailureNotice onRetry={camera.restartView}>{postcardButton}</ArStartFailureNotice>;
+    return (
+      <ArStartFailureNotice onRetry={camera.restartView}>{postcardButton}</ArStartFailureNotice>
+    );
   }
   return (
     <CameraAccessNotice

@@ -85,7 +85,12 @@ export function RoomView({ creation, parts }: RoomViewProps): ReactElement {
         />
       )}
       <View style={[styles.header, sidePadding, { paddingTop: insets.top + spacing.sm }]}>
-        <IconButton variant="overlay" icon="close" label={t('common.close')} onPress={navigateBack} />
+        <IconButton
+          variant="overlay"
+          icon="close"
+          label={t('common.close')}
+          onPress={navigateBack}
+        />
         {isFigureShown && (
           <Button
             variant="overlay"

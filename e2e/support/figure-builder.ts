@@ -1,103 +1,122 @@
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 
 import content from '../../content/generated/content.json';
 import { getById } from '../../domain/content';
 import { tapButton } from './test';
 import { dragTouch, getCenter, startTouch, type Point } from './touch';
 
-const PINCH_CENTER = { x: 170, y: 400 };
+const DROP_ERROR = 10;
+/** Successive drops miss their targets in directions that are this far apart. */
+const GOLDEN_ANGLE_RAD = 2.4;
+/** Leaves out the controls around the figure. In points. */
+const FIGURE_MARGINS = { side: 70, top: 64, bottom: 30 };
+/** A row or column with fewer matching pixels is noise, or a thin part. */
+const MIN_RUN_LENGTH = 8;
+
+const COLOR_TESTS = {
+  grey: (red: number, green: number, blue: number) =>
+    Math.max(red, green, blue) < 150 &&
+    blue >= red &&
+    blue - red < 25 &&
+    Math.abs(green - red) < 15,
+  blue: (red: number, _green: number, blue: number) => blue > 100 && blue > 1.8 * red,
+};
 
 export function getObjectName(objectId: string) {
   return getById(content.objects, objectId).nameEn;
 }
 
+/** Returns a screenshot once two in a row are equal, so that the figure has settled. */
+async function captureSettledScreen(page: Page) {
+  let previousImage = await page.screenshot();
+  for (;;) {
+    await page.waitForTimeout(100);
+    const image = await page.screenshot();
+    if (image.equals(previousImage)) {
+      return image;
+    }
+    previousImage = image;
+  }
+}
+
 /** Operates the Workshop by touch alone, from what the screen shows, and counts the gestures. */
 export function createFigureBuilder(page: Page) {
   let gestureCount = 0;
+  let dropCount = 0;
 
-  const getMark = (testId: string) => getCenter(page.getByTestId(testId));
-
-  /** Performs one gesture, then waits until the camera and the tray have come to rest. */
-  async function perform(gesture: Promise<void>) {
-    gestureCount++;
-    await gesture;
-    await page.evaluate(async () => {
-      const readLayout = () =>
-        JSON.stringify(
-          [...document.querySelectorAll('[data-testid], button')].map((element) =>
-            element.getBoundingClientRect(),
-          ),
-        );
-      for (let stableFrameCount = 0; stableFrameCount < 6;) {
-        const layout = readLayout();
-        await new Promise(requestAnimationFrame);
-        stableFrameCount = readLayout() === layout ? stableFrameCount + 1 : 0;
-      }
-    });
-  }
-
-  async function tapPoint({ x, y }: Point) {
-    await perform(page.touchscreen.tap(x, y));
-  }
-
-  async function dragMark(testId: string, x: number, y: number) {
-    const start = await getMark(testId);
-    await perform(dragTouch(page, start, { x: start.x + x, y: start.y + y }));
+  /** Swipes the tray until the object is on the screen, and returns the centre of its tile. */
+  async function findTile(objectId: string) {
+    const { width } = page.viewportSize()!;
+    const tile = page.getByRole('button', { name: `Add ${getObjectName(objectId)}`, exact: true });
+    let center = await getCenter(tile);
+    while (center.x < 10 || center.x > width - 10) {
+      const startX = center.x < 10 ? 10 : width - 10;
+      gestureCount++;
+      await dragTouch(page, { x: startX, y: center.y }, { x: width - startX, y: center.y });
+      await captureSettledScreen(page);
+      center = await getCenter(tile);
+    }
+    return center;
   }
 
   return {
     getGestureCount: () => gestureCount,
-    tapPoint,
-    tapButton: (name: string) => perform(tapButton(page, name)),
-    tapHandle: async (kind: 'rotate' | 'tilt') => tapPoint(await getMark(`${kind}-handle`)),
 
-    /** Taps the object in the tray, after swiping the tray until the object is on the screen. */
-    async addObject(objectId: string) {
-      const name = getObjectName(objectId);
-      const { width } = page.viewportSize()!;
-      const tile = page.getByRole('button', { name: `Add ${name}`, exact: true });
-      let center = await getCenter(tile);
-      while (center.x < 10 || center.x > width - 10) {
-        const startX = center.x < 10 ? 10 : width - 10;
-        await perform(
-          dragTouch(page, { x: startX, y: center.y }, { x: width - startX, y: center.y }),
-        );
-        center = await getCenter(tile);
-      }
-      await tapPoint(center);
+    async tapControl(role: 'button' | 'switch', name: string) {
+      gestureCount++;
+      await page.getByRole(role, { name, exact: true }).tap();
     },
 
-    /** Drags the selected part by `x` and `y` points. */
-    dragPart: (x: number, y: number) => dragMark('selection-ring', x, y),
-
-    /** Drags the rotate handle clockwise around the selected part. */
-    async rotatePart(degrees: number) {
-      const center = await getMark('selection-ring');
-      const handle = await getMark('rotate-handle');
-      const radius = Math.hypot(handle.x - center.x, handle.y - center.y);
-      const angle =
-        Math.atan2(handle.y - center.y, handle.x - center.x) + (degrees * Math.PI) / 180;
-      const end = {
-        x: center.x + radius * Math.cos(angle),
-        y: center.y + radius * Math.sin(angle),
+    /**
+     * Drags an object out of the tray and drops it DROP_ERROR points from its target. `fraction`
+     * locates the target in the box around the figure's pixels of `color`.
+     */
+    async dropObject(objectId: string, color: keyof typeof COLOR_TESTS, fraction: Point) {
+      const tileCenter = await findTile(objectId);
+      const box = await findColorBox(page, color);
+      const errorAngle = GOLDEN_ANGLE_RAD * dropCount++;
+      const point = {
+        x: box.x + fraction.x * box.width + DROP_ERROR * Math.cos(errorAngle),
+        y: box.y + fraction.y * box.height + DROP_ERROR * Math.sin(errorAngle),
       };
-      await perform(dragTouch(page, handle, end));
+      gestureCount++;
+      const touch = await startTouch(page, [tileCenter]);
+      await touch.moveTo([{ x: tileCenter.x, y: tileCenter.y - 60 }]);
+      await touch.moveTo([point]);
+      // The finger rests before it lifts: Chromium ignores the first tap after a fling.
+      await touch.moveTo([point]);
+      await touch.release();
     },
+  };
+}
 
-    /** Drags the tilt handle by `x` and `y` points. */
-    tiltPart: (x: number, y: number) => dragMark('tilt-handle', x, y),
+/** Returns the box around the pixels of `color` in the figure's area. */
+export async function findColorBox(page: Page, color: keyof typeof COLOR_TESTS) {
+  const image = await captureSettledScreen(page);
+  const area = (await page.getByTestId('figure-area').boundingBox())!;
+  const { data, info } = await sharp(image).raw().toBuffer({ resolveWithObject: true });
+  const columnCounts = new Array<number>(info.width).fill(0);
+  const rowCounts = new Array<number>(info.height).fill(0);
 
-    /** Pinches a part of scale 1 until the scale control shows `scale`. */
-    async pinch(scale: number) {
-      const getFingers = (offset: number) =>
-        [-offset, offset].map((y) => ({ x: PINCH_CENTER.x, y: PINCH_CENTER.y + y }));
-      const [startOffset, activeOffset] = scale < 1 ? [230, 180] : [70, 120];
-      const touch = await startTouch(page, getFingers(startOffset));
-      await touch.moveTo(getFingers(activeOffset));
-      const activeScale = parseFloat(await page.getByText(/×$/).innerText());
-      await touch.moveTo(getFingers((activeOffset * scale) / activeScale));
-      await perform(touch.release());
-    },
+  const { side, top, bottom } = FIGURE_MARGINS;
+  for (let y = Math.round(area.y + top); y < area.y + area.height - bottom; y++) {
+    for (let x = Math.round(area.x + side); x < area.x + area.width - side; x++) {
+      const offset = (y * info.width + x) * info.channels;
+      if (COLOR_TESTS[color](data[offset], data[offset + 1], data[offset + 2])) {
+        columnCounts[x]++;
+        rowCounts[y]++;
+      }
+    }
+  }
+
+  const isRun = (count: number) => count >= MIN_RUN_LENGTH;
+  const [x, y] = [columnCounts.findIndex(isRun), rowCounts.findIndex(isRun)];
+  return {
+    x,
+    y,
+    width: columnCounts.findLastIndex(isRun) - x,
+    height: rowCounts.findLastIndex(isRun) - y,
   };
 }
 

@@ -7,8 +7,8 @@ import { object, signWork } from '@/tests/support/visit';
 import { getDrawnFigure, openWorkshop } from '@/tests/support/workshop-driver';
 
 describe('5. collect', () => {
-  async function collectObject() {
-    await renderApp('ar_unsupported', { url: '/gallery', foundCount: 5, collectedCount: 0 });
+  async function collectObject(collectedCount = 0) {
+    await renderApp('ar_unsupported', { url: '/gallery', foundCount: 5, collectedCount });
     await pressButton(`Collect ${object.nameEn}`);
   }
 
@@ -21,7 +21,7 @@ describe('5. collect', () => {
   });
 
   test('adds the object to the Workshop tray', async () => {
-    await collectObject();
+    await collectObject(4);
 
     await pressButton('Workshop');
 

@@ -8,8 +8,7 @@ import { applyStageFrame, type StageFrame } from './scene/stage-frame';
 import { SceneCanvas } from './scene-canvas';
 
 export interface StageFrameSource {
-  /** Null keeps the previous frame. */
-  getFrame: () => StageFrame | null;
+  getFrame: () => StageFrame;
   /** Calls `onChange` whenever `getFrame` changes. Returns a function that unsubscribes. */
   subscribe: (onChange: () => void) => () => void;
 }
@@ -48,12 +47,9 @@ function StageSceneUpdater({ figureScene, frameSource }: StageSceneUpdaterProps)
     return frameSource.subscribe(() => invalidate());
   }, [frameSource, invalidate]);
 
-  useFrame(({ size }) => {
-    const frame = frameSource.getFrame();
-    if (frame) {
-      applyStageFrame(figureScene, frame, size.width / size.height);
-    }
-  });
+  useFrame(({ size }) =>
+    applyStageFrame(figureScene, frameSource.getFrame(), size.width / size.height),
+  );
 
   return null;
 }

@@ -23,6 +23,8 @@ import { useWorkshop } from '@/features/workshop/workshop-context';
 
 import type { DisplayState } from './display-store';
 
+const JOINT_INPUTS = ['parts', 'selectedPartId', 'interaction', 'guide'] as const;
+
 /** Where the flat marks on the figure lie on the screen. */
 export interface FigureMarks {
   /** Encloses the selected part in AR, which draws no outline. */
@@ -41,8 +43,16 @@ export function useFigureMarks(): SharedValue<FigureMarks> {
   const marks = useSharedValue<FigureMarks>({});
 
   useEffect(() => {
-    const updateMarks = (state: DisplayState): void =>
-      marks.set(getFigureMarks(state, editor.getGeometry));
+    let jointPoint: Vector3 | null = null;
+
+    function updateMarks(state: DisplayState, previousState?: DisplayState): void {
+      // Finding a joint searches two meshes, which a moving camera need not repeat.
+      if (JOINT_INPUTS.some((key) => state[key] !== previousState?.[key])) {
+        jointPoint = findJointPoint(state, editor.getGeometry);
+      }
+      marks.set(getFigureMarks(state, jointPoint, editor.getGeometry));
+    }
+
     updateMarks(displayStore.getState());
     return displayStore.subscribe(updateMarks);
   }, [editor, displayStore, marks]);
@@ -50,7 +60,11 @@ export function useFigureMarks(): SharedValue<FigureMarks> {
   return marks;
 }
 
-function getFigureMarks(state: DisplayState, getGeometry: GetGeometry): FigureMarks {
+function getFigureMarks(
+  state: DisplayState,
+  jointPoint: Vector3 | null,
+  getGeometry: GetGeometry,
+): FigureMarks {
   const viewport = getViewport(state);
   if (!viewport) {
     return {};
@@ -59,7 +73,6 @@ function getFigureMarks(state: DisplayState, getGeometry: GetGeometry): FigureMa
   const projectPart = (part: Part | undefined): ProjectedSphere | null =>
     part ? projectSphere(viewport, createCollider(part, getGeometry).sphere) : null;
   const selectedPart = findById(parts, state.selectedPartId);
-  const jointPoint = findJointPoint(state, getGeometry);
   const marks: FigureMarks = {
     selectionRing: renderer === 'ar' ? projectPart(selectedPart) : null,
     jointPoint: jointPoint && projectPoint(viewport, jointPoint),

@@ -40,6 +40,8 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
   const hasContent = useProgressSummary().collectedCount > 0 || hasParts;
   const modeState = useWorkshopMode(hasContent);
   const [isPartsListOpen, setIsPartsListOpen] = useState(false);
+  const isSurfacePickerOpen = useEditorState((state) => state.interaction.kind === 'surface');
+  const isSheetOpen = isPartsListOpen || isSurfacePickerOpen;
   const [arAttemptCount, setArAttemptCount] = useState(0);
   const screenRef = useRef<View>(null);
   useEditFeedback();
@@ -108,12 +110,16 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
         arAttemptCount={arAttemptCount}
       />
       <View style={styles.column}>
-        <WorkshopToolbar modeState={modeState} isBesidePanel={isLandscape && hasControls} />
+        <WorkshopToolbar
+          modeState={modeState}
+          isBesidePanel={isLandscape && hasControls}
+          isSheetOpen={isSheetOpen && hasControls}
+        />
         {notice}
         {hasControls && (
           <FigureControls
             hasContent={hasContent}
-            isPartsListOpen={isPartsListOpen}
+            isSheetOpen={isSheetOpen}
             onOpenPartsList={() => setIsPartsListOpen(true)}
           />
         )}

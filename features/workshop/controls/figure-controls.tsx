@@ -26,14 +26,14 @@ import { usePanelLayout } from './use-panel-layout';
 interface FigureControlsProps {
   /** False when there is neither a part to edit nor an object to add. */
   hasContent: boolean;
-  isPartsListOpen: boolean;
+  isSheetOpen: boolean;
   onOpenPartsList: () => void;
 }
 
 /** Everything that floats around the figure, between the toolbar and the panel. */
 export function FigureControls({
   hasContent,
-  isPartsListOpen,
+  isSheetOpen,
   onOpenPartsList,
 }: FigureControlsProps): ReactElement {
   const editor = useEditor();
@@ -43,8 +43,6 @@ export function FigureControls({
   const isAr = useEditorState((state) => state.renderer === 'ar');
   const hasParts = useEditorState((state) => state.history.present.length > 0);
   const hasGuide = useEditorState((state) => state.guide !== null);
-  const isSheetOpen =
-    useEditorState(({ interaction }) => interaction.kind === 'surface') || isPartsListOpen;
   const canEditPart = useEditorState(
     (state) => state.selectedPartId !== null && isFigureVisible(state),
   );

@@ -24,12 +24,17 @@ const MIN_REGULAR_WIDTH = 370;
 interface WorkshopToolbarProps {
   modeState: WorkshopModeState;
   isBesidePanel: boolean;
+  /** A sheet has a Done button of its own, which Finish would be mistaken for. */
+  isSheetOpen: boolean;
 }
 
-export function WorkshopToolbar({ modeState, isBesidePanel }: WorkshopToolbarProps): ReactElement {
+export function WorkshopToolbar({
+  modeState,
+  isBesidePanel,
+  isSheetOpen,
+}: WorkshopToolbarProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { fontScale } = useWindowDimensions();
   const isNarrow = usePanelLayout().remainingWidth < MIN_REGULAR_WIDTH;
   const editor = useEditor();
   const canEdit = useEditorState(isFigureVisible);
@@ -37,18 +42,7 @@ export function WorkshopToolbar({ modeState, isBesidePanel }: WorkshopToolbarPro
     ({ history, interaction }) => history.past.length > 0 || interaction.kind === 'surface',
   );
   const canRedo = useEditorState((state) => state.history.future.length > 0);
-  const hasParts = useEditorState((state) => state.history.present.length > 0);
   const showEditError = useEditErrorToast();
-  const finishVariant = hasParts ? 'primary' : 'secondary';
-
-  function finishFigure(): void {
-    if (!hasParts) {
-      showToast({ message: t('workshop.finishNeedsPart') });
-      return;
-    }
-    editor.prepareSigning();
-    router.navigate(`/sign/${editor.creationId}`);
-  }
 
   const insetMargins = {
     marginTop: insets.top,
@@ -82,7 +76,7 @@ export function WorkshopToolbar({ modeState, isBesidePanel }: WorkshopToolbarPro
           onPress={() => showEditError(editor.redo())}
         />
       </View>
-      {modeState.isArSupported && (
+      {modeState.isArSupported && !isSheetOpen && (
         <SegmentedControl
           variant="raised"
           label={t('workshop.mode.label')}
@@ -94,22 +88,45 @@ export function WorkshopToolbar({ modeState, isBesidePanel }: WorkshopToolbarPro
           onChange={modeState.requestMode}
         />
       )}
-      {fontScale > MAX_FINISH_LABEL_FONT_SCALE ? (
-        <IconButton
-          variant={finishVariant}
-          icon="checkmark"
-          label={t('workshop.finish')}
-          onPress={finishFigure}
-        />
-      ) : (
-        <Button
-          variant={finishVariant}
-          size={isNarrow ? 'small' : 'medium'}
-          label={t('workshop.finish')}
-          onPress={finishFigure}
-        />
-      )}
+      {!isSheetOpen && <FinishButton isNarrow={isNarrow} />}
     </View>
+  );
+}
+
+interface FinishButtonProps {
+  isNarrow: boolean;
+}
+
+function FinishButton({ isNarrow }: FinishButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const editor = useEditor();
+  const hasParts = useEditorState((state) => state.history.present.length > 0);
+  const finishVariant = hasParts ? 'primary' : 'secondary';
+
+  function finishFigure(): void {
+    if (!hasParts) {
+      showToast({ message: t('workshop.finishNeedsPart') });
+      return;
+    }
+    editor.prepareSigning();
+    router.navigate(`/sign/${editor.creationId}`);
+  }
+
+  return fontScale > MAX_FINISH_LABEL_FONT_SCALE ? (
+    <IconButton
+      variant={finishVariant}
+      icon="checkmark"
+      label={t('workshop.finish')}
+      onPress={finishFigure}
+    />
+  ) : (
+    <Button
+      variant={finishVariant}
+      size={isNarrow ? 'small' : 'medium'}
+      label={t('workshop.finish')}
+      onPress={finishFigure}
+    />
   );
 }
 

@@ -55,11 +55,13 @@ function TileList({ objects, isHidden }: TileListProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
-    if (suggestedIndex >= 0) {
+    if (isSidePanel) {
+      scrollViewRef.current?.scrollTo({ x: 0, animated: false });
+    } else if (suggestedIndex >= 0) {
       const tileCenterX = spacing.lg + suggestedIndex * (tileSize + TILE_GAP) + tileSize / 2;
       scrollViewRef.current?.scrollTo({ x: Math.max(tileCenterX - width / 2, 0) });
     }
-  }, [suggestedIndex, tileSize, width]);
+  }, [isSidePanel, suggestedIndex, tileSize, width]);
 
   return (
     <View aria-hidden={isHidden} style={isHidden && styles.collapsed}>

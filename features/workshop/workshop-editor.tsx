@@ -1,14 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArStartFailureNotice } from '@/components/ar-start-failure-notice';
 import { CameraAccessNotice } from '@/components/camera-access-notice';
 import { FloorPrompt } from '@/components/floor-prompt';
 import { Button } from '@/components/ui/button';
-import { colorTokens } from '@/constants/colors';
+import { colorTokens, gradients } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useArState } from '@/hooks/use-ar-state';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
@@ -23,7 +23,7 @@ import { WorkshopPanel } from './controls/workshop-panel';
 import { WorkshopToolbar } from './controls/workshop-toolbar';
 import { useEditFeedback } from './use-edit-feedback';
 import { useWorkshopMode } from './use-workshop-mode';
-import { useEditor, useEditorState } from './workshop-context';
+import { useEditorState } from './workshop-context';
 
 interface WorkshopEditorProps {
   modelLibrary: ModelLibrary;
@@ -32,7 +32,6 @@ interface WorkshopEditorProps {
 /** Lays the toolbar, the controls and the panel over the canvas. */
 export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElement {
   const { t } = useTranslation();
-  const editor = useEditor();
   const isVisible = useIsScreenVisible();
   const isLandscape = useIsLandscape();
   const arState = useArState();
@@ -43,18 +42,10 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
   const isSurfacePickerOpen = useEditorState((state) => state.interaction.kind === 'surface');
   const isSheetOpen = isPartsListOpen || isSurfacePickerOpen;
   const [arAttemptCount, setArAttemptCount] = useState(0);
-  const screenRef = useRef<View>(null);
   useEditFeedback();
 
   const { mode, needsCameraAccess, cameraAccess, requestMode } = modeState;
   const isAr = mode === 'ar';
-
-  function reportLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    editor.updateLayout({ width: layout.width, height: layout.height });
-    screenRef.current?.measure((_x, _y, _width, _height, x, y) =>
-      editor.updateLayout({ windowOffset: { x, y } }),
-    );
-  }
 
   /** Returns what replaces the controls while the figure cannot be shown in the requested mode. */
   function renderNotice(): ReactElement | null {
@@ -97,17 +88,13 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
   const hasControls = mode !== null && notice === null;
 
   return (
-    <View
-      ref={screenRef}
-      testID="workshop-editor"
-      onLayout={reportLayout}
-      style={[styles.screen, isLandscape && styles.landscape, isAr && styles.cameraScreen]}
-    >
+    <View style={[styles.screen, isLandscape && styles.landscape, isAr && styles.cameraScreen]}>
       {isVisible && isAr && <StatusBar style="light" />}
       <WorkshopCanvas
         modelLibrary={modelLibrary}
         renderer={hasContent && !needsCameraAccess ? mode : null}
         arAttemptCount={arAttemptCount}
+        hasPanel={hasControls}
       />
       <View style={styles.column}>
         <WorkshopToolbar
@@ -146,7 +133,7 @@ function NoticeArea({ children }: NoticeAreaProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  screen: { flex: 1, backgroundColor: gradients.stage[1] },
   landscape: { flexDirection: 'row' },
   cameraScreen: { backgroundColor: colorTokens.text },
   column: { flex: 1, pointerEvents: 'box-none' },

@@ -7,7 +7,7 @@ export const workshop: typeof english = {
   finishNeedsPart: 'Deine Figur braucht mindestens ein Teil.',
   mode: { label: 'Ansicht', stage: '3D', ar: 'AR' },
   useStage: 'In 3D bauen',
-  saveStatus: { idle: 'Gespeichert', writing: 'Wird gespeichert', failed: 'Nicht gespeichert' },
+  saveStatus: { idle: 'Gespeichert', writing: 'Speichert', failed: 'Nicht gespeichert' },
   partCount: '{{partCount}}/{{maxPartCount}} Teile',
 
   parts: 'Teile',

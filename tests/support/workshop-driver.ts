@@ -34,7 +34,7 @@ export async function openWorkshop(
     dependencies: { loadModelLibrary: async () => modelLibrary },
     ...options,
   });
-  for (const editor of screen.queryAllByTestId('workshop-editor')) {
+  for (const editor of screen.queryAllByTestId('workshop-canvas')) {
     fireEvent(editor, 'layout', { nativeEvent: { layout: SCREEN_SIZE } });
   }
   for (const area of screen.queryAllByTestId('figure-area')) {

@@ -1,7 +1,9 @@
-import { useLayoutEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Backdrop } from '@/components/ui/backdrop';
+import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
 import { getCurrentParts, type Renderer } from '@/features/workshop/editor/editor-state';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
 import { useIsScreenInForeground, useIsScreenVisible } from '@/hooks/use-is-screen-visible';
@@ -19,13 +21,15 @@ interface WorkshopCanvasProps {
   renderer: Renderer | null;
   /** A change restarts the AR view. */
   arAttemptCount: number;
+  hasPanel: boolean;
 }
 
-/** Fills the screen with the renderer, the marks on the figure and the gesture layer. */
+/** Stacks the renderer, the marks on the figure and the gesture layer, behind the controls. */
 export function WorkshopCanvas({
   modelLibrary,
   renderer,
   arAttemptCount,
+  hasPanel,
 }: WorkshopCanvasProps): ReactElement {
   const editor = useEditor();
   const isVisible = useIsScreenVisible();
@@ -33,11 +37,29 @@ export function WorkshopCanvas({
   const marks = useFigureMarks();
   const isEmpty = useEditorState((state) => getCurrentParts(state).length === 0 && !state.guide);
   const isStage = renderer === 'stage';
+  const canvasRef = useRef<View>(null);
+  const { sidePanelWidth } = usePanelLayout();
+  const insets = useSafeAreaInsets();
+  // Both renderers centre the figure, so the canvas is symmetric about the area beside the panel.
+  const right = hasPanel ? Math.max(sidePanelWidth - insets.left, 0) : 0;
 
   useLayoutEffect(() => editor.setRenderer(renderer), [editor, renderer]);
 
+  function reportLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    editor.updateLayout({ width: layout.width, height: layout.height });
+    canvasRef.current?.measure((_x, _y, _width, _height, x, y) =>
+      editor.updateLayout({ windowOffset: { x, y } }),
+    );
+  }
+
   return (
-    <>
+    <View
+      ref={canvasRef}
+      collapsable={false}
+      testID="workshop-canvas"
+      onLayout={reportLayout}
+      style={[StyleSheet.absoluteFill, { right }]}
+    >
       {renderer !== 'ar' && <Backdrop variant="stage" />}
       {isStage && isEmpty && <Spotlight />}
       {isStage && <SymmetryLine marks={marks} />}
@@ -48,7 +70,7 @@ export function WorkshopCanvas({
       {isStage && isEmpty && <FirstPartMarker />}
       <FigureOverlay marks={marks} />
       <GestureLayer />
-    </>
+    </View>
   );
 }
 

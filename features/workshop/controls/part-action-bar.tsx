@@ -9,6 +9,7 @@ import { spacing } from '@/constants/layout';
 import { MAX_PART_COUNT } from '@/domain/creation';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 interface PartActionBarProps {
   onOpenPartsList: () => void;
@@ -20,10 +21,15 @@ export function PartActionBar({ onOpenPartsList }: PartActionBarProps): ReactEle
   const hasParts = useEditorState((state) => state.history.present.length > 0);
   const hasSelection = useEditorState((state) => state.selectedPartId !== null);
   const isFull = useEditorState((state) => state.history.present.length >= MAX_PART_COUNT);
+  const hasLargeText = useHasLargeText();
   const showEditError = useEditErrorToast();
 
   return (
-    <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.bar}>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      contentContainerStyle={[styles.bar, hasLargeText && styles.spacedBar]}
+    >
       <ActionButton
         icon="list-outline"
         label={t('workshop.parts')}
@@ -80,6 +86,7 @@ function ActionButton({ icon, label, isEnabled, onPress }: ActionButtonProps): R
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  spacedBar: { columnGap: spacing.md, paddingHorizontal: spacing.md },
   button: {
     flexGrow: 1,
     alignItems: 'center',

@@ -8,6 +8,7 @@ import { spacing } from '@/constants/layout';
 import { useWriteQueueStore } from '@/context/stores-context';
 import { MAX_PART_COUNT } from '@/domain/creation';
 import { useEditorState } from '@/features/workshop/workshop-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 const STATUS_ICONS = {
   idle: 'checkmark-circle',
@@ -26,6 +27,9 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
   const writeStatus = useWriteQueueStore((state) => state.status);
   const status = writeStatus === 'idle' && isAutosavePending ? 'writing' : writeStatus;
 
+  // With large text, only the icon has room to show the status.
+  const hasLargeText = useHasLargeText();
+  const statusLabel = t(`workshop.saveStatus.${status}`);
   const partCountLabel = t('workshop.partCount', { partCount, maxPartCount: MAX_PART_COUNT });
   return (
     <Pill
@@ -33,7 +37,7 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
       icon={STATUS_ICONS[status]}
       iconSize={14}
       iconColor={isOverCamera ? undefined : 'textSecondary'}
-      label={`${t(`workshop.saveStatus.${status}`)} · ${partCountLabel}`}
+      label={hasLargeText ? partCountLabel : `${statusLabel} · ${partCountLabel}`}
       textVariant="small"
       style={styles.indicator}
     />

@@ -35,7 +35,7 @@ export type Interaction = { kind: 'idle' } | { kind: 'orbit' | 'zoom' } | PartIn
 
 export type Renderer = 'stage' | 'ar';
 
-/** In points. The renderer fills the screen. */
+/** In points. `width` and `height` are the renderer's. */
 export interface EditorLayout {
   width: number;
   height: number;

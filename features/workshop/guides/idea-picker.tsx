@@ -11,6 +11,7 @@ import { GUIDE_IDS, type GuideId } from '@/domain/figure/guides/guides';
 import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import { useEditor } from '@/features/workshop/workshop-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 import { IdeaPicture } from './idea-picture';
@@ -28,6 +29,7 @@ interface IdeaPickerProps {
 export function IdeaPicker({ onChooseFreeBuild }: IdeaPickerProps): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
+  const hasLargeText = useHasLargeText();
   const showEditError = useEditErrorToast();
 
   return (
@@ -35,7 +37,11 @@ export function IdeaPicker({ onChooseFreeBuild }: IdeaPickerProps): ReactElement
       <AppText role="heading" variant="headline" style={styles.heading}>
         {t('workshop.ideas.title')}
       </AppText>
-      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.row}>
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        contentContainerStyle={[styles.row, hasLargeText && styles.spacedRow]}
+      >
         {GUIDE_IDS.map((guideId) => (
           <IdeaTile
             key={guideId}
@@ -85,6 +91,7 @@ const styles = StyleSheet.create({
   picker: { gap: spacing.sm, paddingVertical: spacing.sm },
   heading: { paddingHorizontal: spacing.lg },
   row: { flexGrow: 1, justifyContent: 'center', gap: IDEA_GAP, paddingHorizontal: spacing.lg },
+  spacedRow: { gap: spacing.lg },
   tile: { alignItems: 'center', gap: spacing.xs },
   arch: {
     alignItems: 'center',

@@ -37,6 +37,8 @@ const SCREENS: [name: string, scenario: string, url: string, buttonNames?: (stri
     ['empty Workshop', 'nothing_found', '/workshop'],
     ['Workshop in AR', 'in_progress', '/workshop'],
     ['Workshop on the stage', 'ar_unsupported', '/workshop', [`Add ${objectName}`]],
+    ['Workshop ideas', 'ar_unsupported', '/workshop'],
+    ['Workshop guide', 'ar_unsupported', '/workshop', ['Bird']],
     ['Surface sheet', 'ar_unsupported', '/workshop', [`Add ${objectName}`, 'Surface']],
     ['parts list', 'ar_unsupported', '/workshop', [`Add ${objectName}`, 'Parts']],
     ['Sign & Title', 'with_creations', '/sign/creation-4'],

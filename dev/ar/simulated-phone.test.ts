@@ -41,7 +41,7 @@ function startSession(
 describe.each(Object.values(PHONE_PROFILES))('tracking on $platform', (profile) => {
   function startReadySession() {
     const session = startSession(profile, 2);
-    session.runFrames(5000);
+    session.runFrames(7000);
     return session;
   }
 
@@ -105,7 +105,7 @@ describe('marker schedule on Android', () => {
   test('recognises the last marker in front of the camera', () => {
     const { runFrames, getState } = startSession();
 
-    runFrames(20_000, { aimedSculptureId: 's23' });
+    runFrames(22_000, { aimedSculptureId: 's23' });
 
     expect(getState().markerSculptureId).toBe('s23');
   });
@@ -133,7 +133,7 @@ describe('marker schedule on Android', () => {
     (restartMs) => {
       const { runFrames } = startSession({ ...PHONE_PROFILES.android, restartMs });
       // The first two batches measure the restart.
-      runFrames(3500 + 4 * restartMs);
+      runFrames(5000 + 4 * restartMs);
 
       const frozenRuns = runFrames(15_000)
         .map(({ isFrozen }) => (isFrozen ? 'x' : ' '))
@@ -153,7 +153,7 @@ describe('marker schedule on Android', () => {
   test('reports its durations', () => {
     const { runFrames, getState } = startSession();
 
-    runFrames(20_000);
+    runFrames(22_000);
 
     expect(getState()).toMatchObject({
       startDurationMs: expect.closeTo(1800, -2),

@@ -5,7 +5,9 @@
 /** Between the markers of one batch. Dozens of simultaneous additions freeze iOS. */
 const ADDITION_INTERVAL_MS = 100;
 /** How long Android scans between two batches while the visitor can see the camera. */
-export const ANDROID_SCAN_WINDOW_MS = 1000;
+const SCAN_WINDOW_MS = 1000;
+/** Longer after the hinted marker: the visitor is still raising the phone to its plaque. */
+export const FIRST_SCAN_WINDOW_MS = 2500;
 /** A tracked frame that follows an addition sooner than this may precede the restart. */
 export const ACKNOWLEDGEMENT_DELAY_MS = 150;
 /** Ends a batch when tracking does not recover, as with the lens against a coat. */
@@ -123,7 +125,8 @@ function getNextAdditionTime(
   if (addedIds.length === 0 || (isCovered && isCameraRunning)) {
     return -Infinity;
   }
-  return (scanningSince ?? Infinity) + (restartsPerMarker ? ANDROID_SCAN_WINDOW_MS : 0);
+  const scanWindowMs = addedIds.length === 1 ? FIRST_SCAN_WINDOW_MS : SCAN_WINDOW_MS;
+  return (scanningSince ?? Infinity) + (restartsPerMarker ? scanWindowMs : 0);
 }
 
 function addNextMarker(schedule: MarkerSchedule, now: number): MarkerSchedule {

@@ -21,7 +21,7 @@ test('plays a whole visit by role and label, with no camera and no drag', async 
     await pressButton('Skip');
   }
 
-  await pressButton('Collect finds');
+  await pressButton('Collect them in the Gallery');
   for (const { nameEn } of objects) {
     await pressButton(`Collect ${nameEn}`);
   }

@@ -8,7 +8,7 @@ import { Vector3, type Vector3Tuple } from 'three';
 import { AppRoot } from '@/app-root';
 import { getById } from '@/domain/content';
 import { WARNING_DEBOUNCE_MS } from '@/domain/tracking/ar-state';
-import { ANDROID_SCAN_WINDOW_MS } from '@/domain/tracking/marker-schedule';
+import { FIRST_SCAN_WINDOW_MS } from '@/domain/tracking/marker-schedule';
 import { MARKER_RETENTION_MS, STABLE_TRACKING_MS } from '@/domain/tracking/marker-tracks';
 import { HuntScreen } from '@/features/hunt/hunt-screen';
 import { NarrationProvider } from '@/features/read-aloud/narration-provider';
@@ -77,11 +77,11 @@ describe('registration', () => {
   test('adds further markers only after a tracked frame', async () => {
     await renderViroHunt();
     startCamera();
-    await advanceTime(2 * ANDROID_SCAN_WINDOW_MS);
+    await advanceTime(FIRST_SCAN_WINDOW_MS);
     expect(getRegisteredTargets()).toHaveLength(1);
 
     await sendTrackedFrame();
-    await advanceTime(ANDROID_SCAN_WINDOW_MS);
+    await advanceTime(FIRST_SCAN_WINDOW_MS);
 
     expect(getRegisteredTargets().length).toBeGreaterThan(1);
   });
@@ -180,6 +180,7 @@ describe('tracking', () => {
     await sendTrackedFrame();
     emitMarkerFound(hintedSculpture);
     await advanceTime(STABLE_TRACKING_MS);
+    await sendTrackedFrame();
     const [scene] = getNativeViews('VRTARScene');
     const marker = getMarkerView(hintedSculpture);
     expect(countCommit).toHaveBeenCalled();

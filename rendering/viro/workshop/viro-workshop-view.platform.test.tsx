@@ -1,41 +1,29 @@
 import { viroNativeModules } from '@/tests/support/viro/native-modules';
 
 import { Viro3DObject } from '@reactvision/react-viro';
-import { act, render, screen } from '@testing-library/react-native';
-import { Asset } from 'expo-asset';
-import { PixelRatio } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
 import { MathUtils, Matrix4, Quaternion, Vector3, type Vector3Tuple } from 'three';
 
 import { MAX_PART_COUNT, type Part } from '@/domain/creation';
-import { DEFAULT_FOV_DEGREES } from '@/domain/tracking/field-of-view';
 import { createFigureScene } from '@/rendering/three/scene/figure-scene';
 import { NEUTRAL_MATERIAL_NAME } from '@/rendering/viro/materials';
-import type { WorkshopViewProps } from '@/services/ar/ar-session';
 import { bundledContent } from '@/services/bundled-content';
 import { buildPart } from '@/tests/support/build-part';
 import { loadTestModelLibrary } from '@/tests/support/load-test-model-library';
 import {
-  emitCameraPose,
-  emitSceneEvent,
   emitTrackingState,
   getNativeViews,
-  layOutArHost,
-  startCamera,
   TRACKING_STATES,
-  VIEW_SIZE,
 } from '@/tests/support/viro/native-events';
-import { createTestViroAr } from '@/tests/support/viro/render-viro-hunt';
+import {
+  emitHitTest,
+  expectCloseTo,
+  MODEL_URI,
+  renderWorkshopView,
+} from '@/tests/support/viro/render-viro-workshop';
 import { createSeededRandom } from '@/tools/seeded-random';
 
 const { objects, surfaces } = bundledContent;
-const { unproject } = viroNativeModules.VRTARSceneNavigatorModule;
-
-const MODEL_URI = 'file:///cache/model.glb';
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest.spyOn(Asset.prototype, 'downloadAsync').mockResolvedValue({ localUri: MODEL_URI } as Asset);
-});
 
 function buildRandomParts(partCount: number): Part[] {
   const getRandom = createSeededRandom('viro parts');
@@ -62,48 +50,8 @@ function getViroMatrix({ position, rotation, scale }: Record<string, Vector3Tupl
     .setPosition(...position);
 }
 
-function expectCloseTo(actual: readonly number[], expected: readonly number[]) {
-  expect(actual).toEqual(expected.map((value) => expect.closeTo(value, 5)));
-}
-
 function getFigureNode() {
   return getNativeViews('VRTViewContainer').find(({ props }) => props.rotation)!;
-}
-
-function emitNodeAnchor(anchorId: string, position: Vector3Tuple) {
-  const anchor = { type: 'anchor', anchorId, position, rotation: [0, 0, 0] };
-  emitSceneEvent('onAnchorUpdatedViro', { anchor });
-}
-
-function emitHitTest(position: Vector3Tuple, type = 'ExistingPlaneUsingExtent') {
-  emitSceneEvent('onCameraARHitTestViro', {
-    hitTestResults: [{ type, transform: { position } }],
-    cameraOrientation: [0, 0, 0, 0, 0, 0, 0, 0, -1, 0, 1, 0],
-  });
-}
-
-async function renderWorkshopView(
-  initialParts: Part[] = [],
-  props: Partial<WorkshopViewProps> = {},
-) {
-  const { arSession, arViews } = createTestViroAr();
-  const reportPose = jest.fn();
-  const createView = (parts: Part[]) => (
-    <arViews.WorkshopView parts={parts} onCameraPoseChange={reportPose} {...props} />
-  );
-  render(createView(initialParts));
-  startCamera();
-  await act(async () => undefined);
-
-  return {
-    arSession,
-    getReportedPose: () => reportPose.mock.lastCall?.[0],
-    setParts: (parts: Part[]) => screen.rerender(createView(parts)),
-    confirmFloor: (position: Vector3Tuple = [0, -1, -1]) => {
-      emitHitTest(position);
-      act(() => arSession.confirmFloorPlane());
-    },
-  };
 }
 
 describe('floor', () => {
@@ -181,78 +129,6 @@ describe('figure', () => {
 
     const ghostNode = getNativeViews('VRTViewContainer').find(({ props }) => props.opacity < 1)!;
     expect(ghostNode.findAllByType(Viro3DObject)).toHaveLength(2);
-  });
-});
-
-describe('camera pose', () => {
-  test('is null while tracking is lost', async () => {
-    const { confirmFloor, getReportedPose } = await renderWorkshopView();
-    confirmFloor();
-
-    emitTrackingState(TRACKING_STATES.unavailable);
-    emitCameraPose();
-
-    expect(getReportedPose()).toBeNull();
-  });
-
-  test('follows a map correction of the figure, and of no other node', async () => {
-    const { confirmFloor, getReportedPose } = await renderWorkshopView();
-    confirmFloor();
-    emitNodeAnchor('reticle', [0, 0, 0]);
-    emitNodeAnchor('figure', [0, -1, -1]);
-
-    emitNodeAnchor('figure', [0.2, -1, -1]);
-    emitNodeAnchor('reticle', [0.5, 0, 0]);
-
-    expectCloseTo(getReportedPose().position, [-0.2, 1, 1]);
-  });
-
-  test('keeps its focal length after a rotation to landscape', async () => {
-    const { confirmFloor, getReportedPose } = await renderWorkshopView();
-    confirmFloor();
-
-    layOutArHost({ width: VIEW_SIZE.height, height: VIEW_SIZE.width });
-    emitCameraPose();
-
-    expect(getReportedPose().verticalFovDegrees).toBeCloseTo(29.9, 1);
-  });
-
-  test('is reported in figure space', async () => {
-    const { confirmFloor, getReportedPose } = await renderWorkshopView();
-    emitCameraPose({ forward: [1, 0, 0] });
-
-    confirmFloor([2, -1, 0]);
-
-    expectCloseTo(getReportedPose().position, [0, 1, 2]);
-    expectCloseTo(getReportedPose().forward, [0, 0, -1]);
-  });
-
-  test('has the field of view that unproject implies', async () => {
-    const halfHeightPx = (VIEW_SIZE.height * PixelRatio.get()) / 2;
-    const slope = Math.tan(MathUtils.degToRad(68 / 2));
-    unproject.mockImplementation(async (_viewTag, [, yPx]) => ({
-      position: [0, 50 * slope * (1 - yPx / halfHeightPx), -50],
-    }));
-    const { confirmFloor, getReportedPose } = await renderWorkshopView();
-    confirmFloor();
-
-    emitCameraPose();
-
-    expect(getReportedPose().verticalFovDegrees).toBeCloseTo(68);
-  });
-
-  test.each([
-    ['never settles', () => new Promise(() => undefined)],
-    ['rejects', () => Promise.reject(new Error('AR view has been unmounted'))],
-    ['returns the zero vector', async () => ({ position: [0, 0, 0] })],
-  ])('has the default field of view when unproject %s', async (_title, implementation) => {
-    unproject.mockImplementation(implementation);
-    const { confirmFloor, getReportedPose } = await renderWorkshopView();
-    confirmFloor();
-
-    emitCameraPose();
-
-    expect(getReportedPose().verticalFovDegrees).toBeCloseTo(DEFAULT_FOV_DEGREES);
   });
 });
 

@@ -22,6 +22,7 @@ export function installBrowserAccommodations(): void {
   Object.assign(AccessibilityInfo, { isScreenReaderEnabled: async () => false });
 
   mapEscapeKeyToBackButton();
+  window.addEventListener('resize', remeasureSafeAreaFrame);
   document.addEventListener('scroll', revertClippedViewScroll, { capture: true });
   document.addEventListener('touchmove', consumeGestureTouch, { passive: false });
 
@@ -30,6 +31,16 @@ export function installBrowserAccommodations(): void {
   if (rootFontSize !== DEFAULT_ROOT_FONT_SIZE) {
     simulateFontScale(rootFontSize / DEFAULT_ROOT_FONT_SIZE);
   }
+}
+
+/**
+ * react-native-safe-area-context measures the window only when the padding of its probe element
+ * ends a transition, so a resize with unchanged insets would keep the old orientation.
+ */
+function remeasureSafeAreaFrame(): void {
+  document
+    .querySelectorAll('body > [style*="safe-area-inset-top"]')
+    .forEach((probe) => probe.dispatchEvent(new Event('transitionend')));
 }
 
 /** A browser scrolls a clipping view to reveal a focused element. A phone never does. */

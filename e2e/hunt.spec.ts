@@ -44,7 +44,7 @@ test('neither a swipe nor a tap beside it closes the Fact sheet', async ({ page 
   await expect(page.getByRole('button', { name: 'Continue' })).toBeInViewport();
 });
 
-test('the quiz scrolls its feedback into view on a small phone', async ({ page }) => {
+test('the quiz keeps Continue in view on a small phone', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 480 });
   await openApp(page, 'nothing_found', HUNT);
   await tapButton(page, 'Tap the object');

@@ -1,1 +1,1 @@
-export { GalleryScreen as default } from '@/features/gallery/gallery-screen';
+export { GalleryTabScreen as default } from '@/features/gallery/gallery-tab-screen';

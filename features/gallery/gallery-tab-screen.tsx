@@ -35,7 +35,7 @@ type OpenSheet =
   { name: 'locked' | 'collected'; object: CollectibleObject } | { name: 'invitation' };
 
 /** One list serves both sections, so the header that switches them keeps a screen reader's focus. */
-export function GalleryScreen(): ReactElement {
+export function GalleryTabScreen(): ReactElement {
   const isAlbum = useLocalSearchParams<{ section?: string }>().section === 'sculptures';
   const insets = useTabScreenInsets();
   const { sidePadding } = useScreenLayout();

@@ -48,11 +48,15 @@ export async function checkSharedPhotos(
 }
 
 async function getThumbnail({ sculpture }: ResolvedPlaque, cache: BuildCache): Promise<Buffer> {
-  const photo = await cache.getResult(createPhotoStep(sculpture));
-  return sharp(photo)
-    .resize(THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX, { fit: 'fill', fastShrinkOnLoad: false })
-    .raw()
-    .toBuffer();
+  const photoPath = await cache.getResultPath(createPhotoStep(sculpture));
+  const options = { fit: 'fill', fastShrinkOnLoad: false } as const;
+  return cache.getResult({
+    name: 'thumbnail',
+    inputPaths: [photoPath],
+    parameters: THUMBNAIL_SIDE_PX,
+    run: () =>
+      sharp(photoPath).resize(THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX, options).raw().toBuffer(),
+  });
 }
 
 function isSamePhoto(first: MarkerPhoto, second: MarkerPhoto): boolean {

@@ -10,7 +10,7 @@ import type { ImportHistory } from './import-history';
 import type { CatalogueWork } from './read-catalogue';
 
 /** A cell of an existing row that differs from the export. */
-export interface CellDifference {
+interface CellDifference {
   id: string;
   column: string;
   sheetText: string;

@@ -7,12 +7,12 @@ export const MAX_GRID_CELL_COUNT = 10_000_000;
 export const SAVE_AS_REMEDY =
   'Open it in your spreadsheet program and save it as "CSV UTF-8" (.csv) or as an Excel workbook (.xlsx) without a password.';
 
-export type GridFormat =
+type GridFormat =
   | { type: 'csv'; delimiter: string; isUnicode: boolean }
   | { type: 'workbook'; worksheetName: string };
 
 /** What a workbook stores behind the text that a cell shows. */
-export interface NumberCell {
+interface NumberCell {
   value: number;
   isDate: boolean;
 }

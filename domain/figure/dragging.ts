@@ -52,7 +52,7 @@ export function beginAddDrag(context: EditContext, objectId: string): PartGestur
   const twinId = context.generateId();
   const candidates = getDropCandidates(context, newPart, context.parts);
 
-  function place({ viewport, point }: DragInput): GesturePreview {
+  function getPreview({ viewport, point }: DragInput): GesturePreview {
     const aim = getAim(context, viewport, point);
     const target = findDropTarget(newPart, candidates, aim);
     if (!target) {
@@ -69,7 +69,7 @@ export function beginAddDrag(context: EditContext, objectId: string): PartGestur
 
   function finish(input: DragInput): readonly Part[] {
     const { cameraPose } = input.viewport;
-    const parts = settleDrop({ ...context, cameraPose }, place(input).parts, partId);
+    const parts = settleDrop({ ...context, cameraPose }, getPreview(input).parts, partId);
     const colliders = createColliders(parts, context.getGeometry);
     // The figure may have risen, and the camera rises with it.
     const riseM =
@@ -81,7 +81,7 @@ export function beginAddDrag(context: EditContext, objectId: string): PartGestur
       : addPart({ ...context, cameraPose }, newPart.part, parentPartId);
   }
 
-  return { partId, preview: (input) => liftPreview(context, place(input), partId), finish };
+  return { partId, preview: (input) => liftPreview(context, getPreview(input), partId), finish };
 }
 
 /** The part moves as far as the finger does from `start`, which may lie on a handle. */
@@ -115,7 +115,7 @@ export function beginMoveDrag(
     return getLegJoint(joint.parent, joint.point.clone().addScaledVector(toViewer, depthM));
   }
 
-  function place({ viewport, point }: DragInput): GesturePreview {
+  function getPreview({ viewport, point }: DragInput): GesturePreview {
     const aim = getAim(context, viewport, {
       x: grabScreenPoint.x + point.x - start.point.x,
       y: grabScreenPoint.y + point.y - start.point.y,
@@ -130,9 +130,13 @@ export function beginMoveDrag(
 
   return {
     partId,
-    preview: (input) => liftPreview(context, place(input), partId),
+    preview: (input) => liftPreview(context, getPreview(input), partId),
     finish: (input) =>
-      settleDrop({ ...context, cameraPose: input.viewport.cameraPose }, place(input).parts, partId),
+      settleDrop(
+        { ...context, cameraPose: input.viewport.cameraPose },
+        getPreview(input).parts,
+        partId,
+      ),
   };
 }
 

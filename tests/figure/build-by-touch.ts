@@ -1,4 +1,12 @@
-import { Vector3 } from 'three';
+import {
+  BoxGeometry,
+  ConeGeometry,
+  CylinderGeometry,
+  SphereGeometry,
+  TorusGeometry,
+  Vector3,
+  type BufferGeometry,
+} from 'three';
 
 import { getById } from '@/domain/content';
 import type { GetGeometry } from '@/domain/figure/figure';
@@ -9,7 +17,17 @@ import { getViewport } from '@/features/workshop/editor/editor-state';
 import { createHeadlessEditor } from '@/tools/bench/figure/headless-editor';
 import { createSeededRandom } from '@/tools/seeded-random';
 
-export const SAMPLE_OBJECT_IDS = ['pebble', 'sphere', 'ring', 'bottle', 'spoon', 'branch', 'cone'];
+/** In the sizes of the sample's objects, which a museum replaces. */
+const GEOMETRIES: Record<string, BufferGeometry> = {
+  pebble: new SphereGeometry(0.045, 24, 12).scale(1.55, 1, 1),
+  sphere: new SphereGeometry(0.045, 24, 12),
+  ring: new TorusGeometry(0.045, 0.015, 8, 24),
+  bottle: new CylinderGeometry(0.014, 0.034, 0.18),
+  spoon: new BoxGeometry(0.03, 0.18, 0.01),
+  cone: new ConeGeometry(0.043, 0.14),
+};
+
+export const getGeometry: GetGeometry = (objectId) => GEOMETRIES[objectId];
 
 const DROP_ERROR = 10;
 
@@ -42,15 +60,15 @@ function createDropper(editor: Editor, seed: string) {
   };
 }
 
-function startWithBody(getGeometry: GetGeometry, seed: string) {
-  const editor = createHeadlessEditor(getGeometry);
+function startWithBody(seed: string) {
+  const editor = createHeadlessEditor(getGeometry, [], Object.keys(GEOMETRIES));
   editor.addPart('pebble');
   return { editor, body: editor.getState().selectedPartId!, drop: createDropper(editor, seed) };
 }
 
 /** Six gestures: the body, Symmetry, and one drop each for legs, head, arms and eyes. */
-export function buildPerson(getGeometry: GetGeometry, seed: string, legObjectId = 'bottle') {
-  const { editor, body, drop } = startWithBody(getGeometry, seed);
+export function buildPerson(seed: string, legObjectId: string) {
+  const { editor, body, drop } = startWithBody(seed);
   editor.setSymmetry(true);
   drop(legObjectId, body, 0.5, -1);
   const head = drop('sphere', body, 0, 1.1);
@@ -60,8 +78,8 @@ export function buildPerson(getGeometry: GetGeometry, seed: string, legObjectId 
 }
 
 /** Seven gestures, all from the front: the body, four legs, a head and a tail. */
-export function buildAnimal(getGeometry: GetGeometry, seed: string, legObjectId = 'bottle') {
-  const { editor, body, drop } = startWithBody(getGeometry, seed);
+export function buildAnimal(seed: string, legObjectId: string) {
+  const { editor, body, drop } = startWithBody(seed);
   [-0.55, 0.55, -0.55, 0.55].forEach((x) => drop(legObjectId, body, x, -1));
   drop('sphere', body, 0.9, 0.7);
   drop('cone', body, -1, 0.3);

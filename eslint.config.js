@@ -33,8 +33,8 @@ const IMPORT_RULES = {
 };
 
 const DOMAIN_PACKAGE_PATTERN = {
-  regex: '^(?!\\.|@/|three$|three-mesh-bvh|unicode-segmenter)',
-  message: 'domain/ imports only three, three-mesh-bvh and unicode-segmenter.',
+  regex: '^(?!\\.|@/|three$|unicode-segmenter)',
+  message: 'domain/ imports only three and unicode-segmenter.',
 };
 
 function createImportConfig([directory, { values, types }]) {

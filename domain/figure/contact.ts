@@ -56,10 +56,7 @@ function isInContact(
     return true;
   }
   // Behind a thin shell, the closest face found may be on its far side, so a ray has to confirm it.
-  const isInside =
-    closest.distance < 0 &&
-    containsPoint(outer, point, closest.faceNormal) &&
-    containsPoint(outer, point, closest.faceNormal.clone().negate());
+  const isInside = closest.distance < 0 && containsPoint(outer, point, closest.faceNormal);
   return isInside && !isEnclosed(inner, outer);
 }
 

@@ -30,7 +30,7 @@ const SURFACE_SINK_RATIO = 0.5;
 const PARENT_SINK_RATIO = 0.3;
 
 /** Bounds the search from deep inside a round parent, where the whole surface is equally far. */
-const SEARCH_ERROR_FACTOR = 1.05;
+const SEARCH_ERROR_FACTOR = 1.1;
 
 /** Where a part meets its parent. It is not stored: `getJoint` derives it from the two parts. */
 export interface Joint {
@@ -50,10 +50,13 @@ export function findJoint(figure: Figure, partId: string): Joint | null {
 }
 
 export function getJoint(collider: Collider, parent: Collider): Joint {
+  return createJoint(parent, findJointPoint(collider, parent));
+}
+
+export function findJointPoint(collider: Collider, parent: Collider): SurfacePoint {
   const surfacePoint = collider.shape.kind === 'long' ? findEndContact(collider, parent) : null;
-  return createJoint(
-    parent,
-    surfacePoint ?? getClosestSurfacePoint(parent, collider.sphere.center, SEARCH_ERROR_FACTOR),
+  return (
+    surfacePoint ?? getClosestSurfacePoint(parent, collider.sphere.center, SEARCH_ERROR_FACTOR)
   );
 }
 

@@ -11,7 +11,7 @@ import {
 } from './collider';
 import { closeGap } from './contact';
 import type { Figure } from './figure';
-import { findJoint, getJoint, type Joint } from './joint';
+import { findJoint, findJointPoint, type Joint } from './joint';
 import { getChildren, getSubtree, offsetPart, replaceParts } from './part-tree';
 
 export const MIN_SCALE = 0.25;
@@ -40,7 +40,7 @@ export function createScaleTarget(figure: Figure, partId: string): ScaleTarget {
   const children = getChildren(figure.parts, partId).map((part) => {
     const child = createCollider(part, figure.getGeometry);
     const subtree = getSubtree(figure.parts, part.id);
-    return { collider: child, jointPoint: getJoint(child, collider).point, subtree };
+    return { collider: child, jointPoint: findJointPoint(child, collider).point, subtree };
   });
   return { collider, joint: findJoint(figure, partId), children };
 }

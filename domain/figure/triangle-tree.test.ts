@@ -1,9 +1,9 @@
-import { TorusKnotGeometry, Vector3 } from 'three';
+import { Ray, TorusGeometry, TorusKnotGeometry, Vector3 } from 'three';
 
 import { createSeededRandom } from '@/tools/seeded-random';
 
 import { getModelIndex } from './model-index';
-import { findClosestPoint, findExtremeVertex } from './triangle-tree';
+import { findClosestPoint, findExtremeVertex, findRayHit } from './triangle-tree';
 
 // picking.test.ts compares `findRayHit` with three's Raycaster.
 
@@ -44,4 +44,15 @@ test('finds the same extreme as a search of every vertex', () => {
       expect.closeTo(Math.max(...vertices.map((vertex) => vertex.dot(direction))), 6),
     ),
   );
+});
+
+test('meets the outside of a ring along the seam of its mesh', () => {
+  const ring = getModelIndex(new TorusGeometry(1, 0.25, 8, 24));
+  const distances = points.map(({ x, y, z }) => {
+    const origin = new Vector3(x, y, 0).setLength(2).setZ(z * 1e-17);
+    return findRayHit(ring.tree, new Ray(origin, origin.clone().normalize().negate()), Infinity)
+      ?.distance;
+  });
+
+  expect(distances).toEqual(points.map(() => expect.closeTo(0.75, 1)));
 });

@@ -26,6 +26,9 @@ export interface TrianglePoint {
   distance: number;
 }
 
+/** Without it, rounding lets a ray along a seam of the mesh pass between two boxes. */
+const PADDING = 1e-9;
+
 const { min, max } = Math;
 
 export function createTriangleTree(triangles: readonly Triangle[]): TriangleTree {
@@ -35,12 +38,12 @@ export function createTriangleTree(triangles: readonly Triangle[]): TriangleTree
 function createLeaf(triangle: Triangle): TriangleTree {
   const { a, b, c } = triangle;
   return {
-    minX: min(a.x, b.x, c.x),
-    minY: min(a.y, b.y, c.y),
-    minZ: min(a.z, b.z, c.z),
-    maxX: max(a.x, b.x, c.x),
-    maxY: max(a.y, b.y, c.y),
-    maxZ: max(a.z, b.z, c.z),
+    minX: min(a.x, b.x, c.x) - PADDING,
+    minY: min(a.y, b.y, c.y) - PADDING,
+    minZ: min(a.z, b.z, c.z) - PADDING,
+    maxX: max(a.x, b.x, c.x) + PADDING,
+    maxY: max(a.y, b.y, c.y) + PADDING,
+    maxZ: max(a.z, b.z, c.z) + PADDING,
     triangle,
     left: null,
     right: null,

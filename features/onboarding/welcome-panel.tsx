@@ -41,7 +41,14 @@ export function WelcomePanel({
     paddingTop: insets.top,
   };
 
-  // With large text the note scrolls, so that the button stays in view without crowding the text.
+  // With large text the picker comes first and the note scrolls, so that both controls are in view.
+  const languagePicker = (
+    <LanguagePicker
+      selectedLanguage={selectedLanguage}
+      selectedVariant="outlined"
+      onSelect={onSelectLanguage}
+    />
+  );
   const privacyNote = (
     <View style={styles.privacyNote}>
       <Icon name="lock-closed" size={13} color="textSecondary" />
@@ -65,6 +72,7 @@ export function WelcomePanel({
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
+        {hasLargeText && languagePicker}
         <View>
           <AppText role="heading" variant="wordmarkLarge" align="center" maxFontSizeMultiplier={1}>
             {t('common.appName')}
@@ -78,11 +86,7 @@ export function WelcomePanel({
             {introduction}
           </SpokenText>
         </View>
-        <LanguagePicker
-          selectedLanguage={selectedLanguage}
-          selectedVariant="outlined"
-          onSelect={onSelectLanguage}
-        />
+        {!hasLargeText && languagePicker}
         {hasLargeText && privacyNote}
       </ScrollView>
       <Button label={t('onboarding.start')} onPress={onStart} />

@@ -2,9 +2,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SAMPLE_FIGURES } from '@/dev/sample-figures';
 import { bundledContent } from '@/services/bundled-content';
+import { openHunt } from '@/tests/support/hunt';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 import { doubleTapButtons } from '@/tests/support/touch';
-import { correctAnswer, incorrectAnswer, object, quiz } from '@/tests/support/visit';
+import {
+  correctAnswer,
+  incorrectAnswer,
+  object,
+  quiz,
+  sculpture,
+  tapObject,
+} from '@/tests/support/visit';
 
 // Each test aims the second tap at the control that has appeared, wherever the layout puts it.
 
@@ -41,6 +49,16 @@ test('Save does not duplicate the work', async () => {
   await doubleTapButtons('Save', 'Duplicate');
 
   expect(stores.creations.getState().creations).toHaveLength(creationCount);
+});
+
+test('Continue on the Fact sheet does not answer the Quiz', async () => {
+  const { stores, scanSculpture } = await openHunt('in_progress');
+  await scanSculpture(sculpture.id);
+  await tapObject();
+
+  await doubleTapButtons('Continue', correctAnswer.en);
+
+  expect(stores.progress.getState().quizResults[quiz.id]).toBeUndefined();
 });
 
 describe('in the Quiz', () => {

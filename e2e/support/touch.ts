@@ -15,7 +15,7 @@ export async function getCenter(locator: Locator): Promise<Point> {
 }
 
 /** A locator's `tap` waits for this by itself; a touch at coordinates does not. */
-export async function waitForDoubleTapWindow(page: Page) {
+async function waitForDoubleTapWindow(page: Page) {
   await page.getByTestId('double-tap-blocker').waitFor({ state: 'detached' });
 }
 

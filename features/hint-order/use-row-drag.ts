@@ -25,7 +25,7 @@ interface RowDragOptions {
   onDrop: (rowId: string, toIndex: number) => void;
 }
 
-export interface RowDragState {
+interface RowDragState {
   rowId: string;
   top: number;
   startTop: number;

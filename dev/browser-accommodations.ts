@@ -35,12 +35,13 @@ export function installBrowserAccommodations(): void {
 
 /**
  * react-native-safe-area-context measures the window only when the padding of its probe element
- * ends a transition, so a resize with unchanged insets would keep the old orientation.
+ * ends a transition, so a resize with unchanged insets would keep the old orientation. In
+ * Chromium it listens for the prefixed event.
  */
 function remeasureSafeAreaFrame(): void {
   document
     .querySelectorAll('body > [style*="safe-area-inset-top"]')
-    .forEach((probe) => probe.dispatchEvent(new Event('transitionend')));
+    .forEach((probe) => probe.dispatchEvent(new Event('webkitTransitionEnd')));
 }
 
 /** A browser scrolls a clipping view to reveal a focused element. A phone never does. */

@@ -8,6 +8,7 @@ import { sizes, spacing } from '@/constants/layout';
 import type { ArCamera } from '@/hooks/use-ar-camera';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
@@ -36,11 +37,12 @@ export function HuntControls({ hunt, camera }: HuntControlsProps): ReactElement 
   const { sidePadding, isTablet } = useScreenLayout();
   const isLandscape = useIsLandscape();
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowScreen();
   const { nextObject } = useProgressSummary();
   const openKeypad = (): void => hunt.openModal({ type: 'keypad' });
   const hasNotice = state.type === 'cameraProblem';
   const isAiming = state.type === 'searching' || state.type === 'coaching';
-  const hintSize = getHintSize(state, hasLargeText, isLandscape && !isTablet);
+  const hintSize = getHintSize(state, hasLargeText, isLandscape ? !isTablet : isNarrow);
   const padding = { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, spacing.lg) };
 
   return (
@@ -113,8 +115,9 @@ function getHintSize(state: HuntState, hasLargeText: boolean, isShort: boolean):
   switch (state.type) {
     case 'starting':
     case 'searching':
-    case 'cameraProblem':
       return hasLargeText ? 'bar' : 'riddle';
+    case 'cameraProblem':
+      return hasLargeText || isShort ? 'bar' : 'riddle';
     case 'stabilizing':
     case 'tappable':
       return hasLargeText ? 'hidden' : 'bar';

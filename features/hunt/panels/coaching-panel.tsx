@@ -10,6 +10,7 @@ import { radii, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 
 import { CoachingDiagram } from './coaching-diagram';
@@ -22,6 +23,8 @@ interface CoachingPanelProps {
 export function CoachingPanel({ onOpenKeypad }: CoachingPanelProps): ReactElement {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
+  // The diagram would make the panel cover the plaque.
+  const isCompact = useIsNarrowScreen() || hasLargeText;
   const title = t('hunt.coaching.title');
   const message = t('hunt.coaching.message');
   useAnnouncement(`${title}. ${message}`);
@@ -29,7 +32,7 @@ export function CoachingPanel({ onOpenKeypad }: CoachingPanelProps): ReactElemen
 
   return (
     <Animated.View entering={FadeIn.duration(durationsMs.normal)} style={styles.panel}>
-      {!hasLargeText && <CoachingDiagram />}
+      {!isCompact && <CoachingDiagram />}
       <SpokenText
         role="heading"
         variant={hasLargeText ? 'label' : 'headline'}

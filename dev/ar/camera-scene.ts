@@ -18,7 +18,7 @@ const TREMOR_PERIOD_MS = 400;
 const FRAME_DROP_MS = 1000 / 60;
 const TILT_DEGREES = { wall: 90, lectern: 40, plinthTop: 0 };
 
-export type PlaqueMount = keyof typeof TILT_DEGREES;
+type PlaqueMount = keyof typeof TILT_DEGREES;
 
 /** What the visitor does with the phone, and what the room is like. */
 export interface VisitorState {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Vector3 } from 'three';
 import { shallow } from 'zustand/shallow';
 
-import { BlurredSculptureBackdrop } from '@/components/sculpture/sculpture-backdrop';
+import { BlurredPhoto } from '@/components/sculpture/sculpture-photo';
 import { colorTokens } from '@/constants/colors';
 import { radii } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
@@ -74,7 +74,7 @@ export function FakeHuntView({ device, ...props }: FakeHuntViewProps): ReactElem
       getScene={(visitor, now) => getHuntScene(sculptures, visitor, now)}
       onFrame={showFrame}
     >
-      <BlurredSculptureBackdrop sculpture={sculpture ?? sculptures[0]} />
+      <BlurredPhoto source={(sculpture ?? sculptures[0]).photo} />
       {sculpture && plaque && <FakeExhibit sculpture={sculpture} marker={plaque} />}
       {overlayObject && circle && (
         <View

@@ -11,7 +11,7 @@ export const COACHING_DELAY_MS = 4000;
 export const COACHING_DURATION_MS = 10_000;
 
 /** `cameraLost`: the device lost its own position while a marker or a figure was anchored. */
-export type TrackingWarning = 'poorLight' | 'markerLost' | 'cameraLost';
+type TrackingWarning = 'poorLight' | 'markerLost' | 'cameraLost';
 
 /** What a screen needs to know about the mounted AR view. Changes only on transitions. */
 export interface ArState {

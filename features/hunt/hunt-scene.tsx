@@ -1,7 +1,7 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { BlurredSculptureBackdrop } from '@/components/sculpture/sculpture-backdrop';
+import { BlurredPhoto } from '@/components/sculpture/sculpture-photo';
 import { useDependencies } from '@/context/dependencies-context';
 import { usePreferencesStore, useProgressStore } from '@/context/stores-context';
 import { findById, getById } from '@/domain/content';
@@ -61,7 +61,7 @@ export function HuntScene({ hunt, camera }: HuntSceneProps): ReactElement {
           onOverlayMove={moveOverlay}
         />
       )}
-      {!isCameraShown && <BlurredSculptureBackdrop sculpture={backdropSculpture} />}
+      {!isCameraShown && <BlurredPhoto source={backdropSculpture.photo} />}
       {markerObject && (
         <ObjectOverlay
           key={markerObject.id}

@@ -78,7 +78,7 @@ describe('hint', () => {
     async (scenarioName) => {
       await openHunt(scenarioName, { foundCount: 0, collectedCount: 0 });
 
-      expect(screen.getByText(firstObject.hintEn)).toBeVisible();
+      expect(screen.getByText(firstObject.clueEn)).toBeVisible();
     },
   );
 

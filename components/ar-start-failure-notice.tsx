@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { NoticeCard } from './notice-card';
+import { SpokenNoticeCard } from './spoken-notice-card';
 import { Button } from './ui/button';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
@@ -23,9 +23,13 @@ export function ArStartFailureNotice({
   useAnnouncement(title);
 
   return (
-    <NoticeCard icon="videocam-off" title={title} message={t(`hunt.startFailure.${messageKey}`)}>
+    <SpokenNoticeCard
+      icon="videocam-off"
+      title={title}
+      message={t(`hunt.startFailure.${messageKey}`)}
+    >
       <Button label={t('common.retry')} onPress={onRetry} />
       {children}
-    </NoticeCard>
+    </SpokenNoticeCard>
   );
 }

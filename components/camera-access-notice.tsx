@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoticeCard } from './notice-card';
+import { SpokenNoticeCard } from './spoken-notice-card';
 import { Button } from './ui/button';
 
 interface CameraAccessNoticeProps {
@@ -24,7 +24,7 @@ export function CameraAccessNotice({
   const { t } = useTranslation();
 
   return (
-    <NoticeCard
+    <SpokenNoticeCard
       icon="camera"
       title={t(`hunt.cameraAccess.${purpose}.title`)}
       message={t(isDenied ? 'hunt.cameraAccess.denied' : `hunt.cameraAccess.${purpose}.message`)}
@@ -35,6 +35,6 @@ export function CameraAccessNotice({
         <Button label={t('hunt.cameraAccess.request')} onPress={onRequestAccess} />
       )}
       {children}
-    </NoticeCard>
+    </SpokenNoticeCard>
   );
 }

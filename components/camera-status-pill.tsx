@@ -7,6 +7,7 @@ import { sizes, spacing } from '@/constants/layout';
 import type { IconName } from './ui/icon';
 import { Pill } from './ui/pill';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 
 interface CameraStatusPillProps {
   icon: IconName;
@@ -37,7 +38,9 @@ export function CameraStatusPill({
 
 export function TrackingWarningPill(): ReactElement {
   const { t } = useTranslation();
-  return <CameraStatusPill variant="raised" icon="sunny" message={t('hunt.trackingWarning')} />;
+  const message = t('hunt.trackingWarning');
+  useReadAloud([message]);
+  return <CameraStatusPill variant="raised" icon="sunny" message={message} />;
 }
 
 const styles = StyleSheet.create({

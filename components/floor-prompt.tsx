@@ -13,6 +13,7 @@ import { useDependencies } from '@/context/dependencies-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useArState } from '@/hooks/use-ar-state';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 interface FloorPromptProps {
@@ -30,7 +31,9 @@ export function FloorPrompt({ confirmLabel }: FloorPromptProps): ReactElement {
   const isDetected = floorStatus === 'detected';
   const step = isDetected ? 'detected' : 'searching';
   const title = status === 'starting' ? t('hunt.starting') : t(`workshop.floor.${step}.title`);
+  const message = t(`workshop.floor.${step}.message`);
   useAnnouncement(title);
+  useReadAloud(status === 'starting' ? [] : [title, message]);
 
   function confirmFloor(): void {
     arSession.confirmFloorPlane();
@@ -51,7 +54,7 @@ export function FloorPrompt({ confirmLabel }: FloorPromptProps): ReactElement {
           {title}
         </AppText>
         <AppText variant="caption" color="textOnDark" align="center">
-          {t(`workshop.floor.${step}.message`)}
+          {message}
         </AppText>
         <Button
           variant={isDetected ? 'gold' : 'secondary'}

@@ -2,13 +2,15 @@ export const LANGUAGES = ['de', 'en'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 
-/** A pair of content fields, such as `titleDe` and `titleEn` for `Field` "title". */
-export type Localized<Field extends string> = Record<`${Field}De` | `${Field}En`, string>;
+/** Content fields in every language, such as `titleDe` and `titleEn` for `Field` "title". */
+export type Localized<Field extends string> = Record<`${Field}${Capitalize<Language>}`, string>;
+
+const FIELD_SUFFIXES: { [Code in Language]: Capitalize<Code> } = { de: 'De', en: 'En' };
 
 export function getLocalizedText<Field extends string>(
   record: Localized<NoInfer<Field>>,
   field: Field,
   language: Language,
 ): string {
-  return language === 'de' ? record[`${field}De`] : record[`${field}En`];
+  return record[`${field}${FIELD_SUFFIXES[language]}`];
 }

@@ -11,11 +11,16 @@ declare module 'i18next' {
   }
 }
 
+const RESOURCES: Record<Language, { translation: typeof en }> = {
+  de: { translation: de },
+  en: { translation: en },
+};
+
 export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    resources: { de: { translation: de }, en: { translation: en } },
+    resources: RESOURCES,
     initAsync: false,
     // React Native's Text does not parse markup.
     interpolation: { escapeValue: false },

@@ -10,6 +10,7 @@ import { colorTokens, shadows } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { AppText } from './app-text';
@@ -20,6 +21,7 @@ const VISIBILITY_MS = 4000;
 const VISIBILITY_WITH_ACTION_MS = 7000;
 
 interface ToastContent {
+  /** It is read aloud, so it holds nothing that a visitor typed. */
   message: string;
   icon?: IconName;
   /** A toast with an action is hidden when its screen is left or a sheet opens. */
@@ -53,6 +55,7 @@ export function ToastHost(): ReactElement {
   const pathname = usePathname();
   const top = useSafeAreaInsets().top + sizes.touchTarget + spacing.lg;
   const { sidePadding } = useScreenLayout();
+  useReadAloud(content ? [content.message] : []);
 
   useEffect(() => {
     if (content) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ArStartFailureNotice } from '@/components/ar-start-failure-notice';
 import { CameraAccessNotice } from '@/components/camera-access-notice';
-import { NoticeCard } from '@/components/notice-card';
+import { SpokenNoticeCard } from '@/components/spoken-notice-card';
 import { Button } from '@/components/ui/button';
 import type { ArCamera, CameraProblem } from '@/hooks/use-ar-camera';
 
@@ -30,13 +30,13 @@ export function CameraProblemNotice({
 
   if (problem === 'unsupported') {
     return (
-      <NoticeCard
+      <SpokenNoticeCard
         icon="keypad"
         title={t('hunt.unsupported.title')}
         message={t('hunt.unsupported.message')}
       >
         {keypadButton}
-      </NoticeCard>
+      </SpokenNoticeCard>
     );
   }
   if (problem === 'startFailure') {

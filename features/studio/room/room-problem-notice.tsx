@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ArStartFailureNotice } from '@/components/ar-start-failure-notice';
 import { CameraAccessNotice } from '@/components/camera-access-notice';
-import { NoticeCard } from '@/components/notice-card';
+import { SpokenNoticeCard } from '@/components/spoken-notice-card';
 import { Button } from '@/components/ui/button';
 import type { ArCamera } from '@/hooks/use-ar-camera';
 
@@ -26,13 +26,13 @@ export function RoomProblemNotice({ camera, creationId }: RoomProblemNoticeProps
 
   if (camera.problem === 'unsupported') {
     return (
-      <NoticeCard
+      <SpokenNoticeCard
         icon="image"
         title={t('studio.room.unsupportedTitle')}
         message={t('studio.room.unsupportedMessage')}
       >
         {postcardButton}
-      </NoticeCard>
+      </SpokenNoticeCard>
     );
   }
   if (camera.problem === 'startFailure') {

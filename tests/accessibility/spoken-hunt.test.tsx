@@ -31,6 +31,8 @@ test('speaks everything that a player needs during a whole hunt', async () => {
     await pressButton(cardName === 'collect' ? 'Done' : 'Next');
   }
   await pressButton('Hunt');
+  await expectSpoken(hunt.cameraAccess.hunt.message);
+  await pressButton(hunt.cameraAccess.request);
 
   for (const object of objects) {
     const sculpture = getById(sculptures, object.sculptureId);

@@ -39,7 +39,7 @@ export function CameraStatusPill({
 export function TrackingWarningPill(): ReactElement {
   const { t } = useTranslation();
   const message = t('hunt.trackingWarning');
-  useReadAloud([message]);
+  useReadAloud([message], { isDeferred: true });
   return <CameraStatusPill variant="raised" icon="sunny" message={message} />;
 }
 

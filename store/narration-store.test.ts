@@ -63,6 +63,17 @@ test('interrupts a passage for a later one and does not resume it', async () => 
   expect(speech.spokenTexts).toEqual(['A fact.']);
 });
 
+test('finishes a passage before a deferred one', async () => {
+  const { store, speech, addTexts } = createNarration();
+  addTexts('A long riddle about a bird.');
+  await jest.advanceTimersByTimeAsync(500);
+
+  store.getState().addPassage({ texts: ['Step closer.'], language: 'en', isDeferred: true });
+  await jest.runAllTimersAsync();
+
+  expect(speech.spokenTexts).toEqual(['A long riddle about a bird.', 'Step closer.']);
+});
+
 test('speaks both of two passages that appear together', async () => {
   const { speech, addTexts } = createNarration();
 

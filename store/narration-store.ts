@@ -8,11 +8,13 @@ import type { Speech } from '@/services/speech';
 export interface Passage {
   texts: readonly string[];
   language: Language;
+  /** True waits until the other passages have been read, instead of interrupting them. */
+  isDeferred?: boolean;
 }
 
 export interface NarrationState {
   currentSentence: { text: string; sentenceIndex: number } | null;
-  /** Interrupts the current passage. The returned function removes `passage` and stops it. */
+  /** The returned function removes `passage` and stops it. */
   addPassage: (passage: Passage) => () => void;
   /** Switching on reads the latest passage from its start. */
   setIsEnabled: (isEnabled: boolean) => void;
@@ -84,8 +86,12 @@ export function createNarrationStore({
       currentSentence: null,
       addPassage(passage) {
         visiblePassages = [...visiblePassages, passage];
-        pendingPassages = [...pendingPassages, passage];
-        playNextPassage();
+        pendingPassages = passage.isDeferred
+          ? [passage, ...pendingPassages]
+          : [...pendingPassages, passage];
+        if (!passage.isDeferred || !activePlayback) {
+          playNextPassage();
+        }
         return () => {
           visiblePassages = visiblePassages.filter((other) => other !== passage);
           pendingPassages = pendingPassages.filter((other) => other !== passage);

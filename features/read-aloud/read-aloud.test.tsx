@@ -53,6 +53,15 @@ test.each([
   expect(speech.getCurrentText()).toBeNull();
 });
 
+test('explains why the Hunt cannot use the camera', async () => {
+  const { speech } = await startReadingHome({ cameraStatus: 'denied' });
+
+  await pressButton('Hunt');
+  await advanceTime(10_000);
+
+  expect(speech.spokenTexts).toContain('Camera access is off.');
+});
+
 test('is silent while a screen reader runs', async () => {
   jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
 

@@ -12,7 +12,10 @@ const { objects, sculptures, quizzes } = bundledContent;
 const SEARCH_CARDS = ['artist', 'hint', 'scan', 'collect'] as const;
 
 test('speaks everything that a player needs during a whole hunt', async () => {
-  const { speech, scanSculpture, arControls } = await openHunt('first_launch', { url: '/' });
+  const { speech, scanSculpture, arControls } = await openHunt('first_launch', {
+    url: '/',
+    cameraStatus: 'granted',
+  });
 
   /** Listens until the speech ends, and expects each of `texts` since the last call. */
   async function expectSpoken(...texts: string[]) {
@@ -31,8 +34,6 @@ test('speaks everything that a player needs during a whole hunt', async () => {
     await pressButton(cardName === 'collect' ? 'Done' : 'Next');
   }
   await pressButton('Hunt');
-  await expectSpoken(hunt.cameraAccess.hunt.message);
-  await pressButton(hunt.cameraAccess.request);
 
   for (const object of objects) {
     const sculpture = getById(sculptures, object.sculptureId);

@@ -28,7 +28,7 @@ export function CoachingPanel({ onOpenKeypad }: CoachingPanelProps): ReactElemen
   const title = t('hunt.coaching.title');
   const message = t('hunt.coaching.message');
   useAnnouncement(`${title}. ${message}`);
-  useReadAloud([title, message]);
+  useReadAloud([title, message], { isDeferred: true });
 
   return (
     <Animated.View entering={FadeIn.duration(durationsMs.normal)} style={styles.panel}>

@@ -19,7 +19,7 @@ import { joinPartAtSide, movePartByStep, type Side, type StepAxis } from './step
 import { applySurface } from './surfaces';
 import { getEditedPartIds } from './symmetry';
 
-export type { Side, StepAxis };
+export type { Side };
 
 const ROTATION_STEP_DEGREES = 15;
 

@@ -84,7 +84,7 @@ export function reflectRotation({ x, y, z, w }: Quaternion, normal: Vector3): Qu
   return new Quaternion(axis.x, axis.y, axis.z, w);
 }
 
-export function reflectPoint(point: Vector3, plane: Plane): Vector3 {
+function reflectPoint(point: Vector3, plane: Plane): Vector3 {
   return point.clone().addScaledVector(plane.normal, -2 * plane.distanceToPoint(point));
 }
 

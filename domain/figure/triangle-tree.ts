@@ -1,4 +1,4 @@
-import { Vector3, type Ray, type Triangle } from 'three';
+import { Ray, Vector3, type Triangle } from 'three';
 
 // A bounding volume hierarchy for an interpreter such as Hermes, where calls cost more than
 // arithmetic. Its box tests are therefore written out, which makes the queries several times as
@@ -26,8 +26,8 @@ export interface TrianglePoint {
   distance: number;
 }
 
-/** Without it, rounding lets a ray along a seam of the mesh pass between two boxes. */
-const PADDING = 1e-9;
+/** Seams lie in a model's planes of symmetry, and a ray exactly in one passes between triangles. */
+const RAY_OFFSET = new Vector3(1e-9, 1.7e-9, 2.3e-9);
 
 const { min, max } = Math;
 
@@ -38,12 +38,12 @@ export function createTriangleTree(triangles: readonly Triangle[]): TriangleTree
 function createLeaf(triangle: Triangle): TriangleTree {
   const { a, b, c } = triangle;
   return {
-    minX: min(a.x, b.x, c.x) - PADDING,
-    minY: min(a.y, b.y, c.y) - PADDING,
-    minZ: min(a.z, b.z, c.z) - PADDING,
-    maxX: max(a.x, b.x, c.x) + PADDING,
-    maxY: max(a.y, b.y, c.y) + PADDING,
-    maxZ: max(a.z, b.z, c.z) + PADDING,
+    minX: min(a.x, b.x, c.x),
+    minY: min(a.y, b.y, c.y),
+    minZ: min(a.z, b.z, c.z),
+    maxX: max(a.x, b.x, c.x),
+    maxY: max(a.y, b.y, c.y),
+    maxZ: max(a.z, b.z, c.z),
     triangle,
     left: null,
     right: null,
@@ -136,9 +136,10 @@ function findCheapestTriangle(
 /** Returns where `ray` first meets either side of a triangle, within `maxDistance`. */
 export function findRayHit(
   tree: TriangleTree,
-  ray: Ray,
+  { origin, direction }: Ray,
   maxDistance: number,
 ): TrianglePoint | null {
+  const ray = new Ray(origin.clone().add(RAY_OFFSET), direction);
   const { x, y, z } = ray.origin;
   // A zero component would give 0 × Infinity for a ray that lies in the plane of a box's face.
   const inverseX = 1 / (ray.direction.x || Number.EPSILON);

@@ -1,8 +1,8 @@
 import { Ray, Vector3, type Triangle } from 'three';
 
 // A bounding volume hierarchy for an interpreter such as Hermes, where calls cost more than
-// arithmetic. Its box tests are therefore written out, which makes the queries several times as
-// fast as those of three-mesh-bvh there. See docs/performance.md.
+// arithmetic. Its box tests are therefore written out, which makes an edit about twice as fast
+// there as three-mesh-bvh on the same triangles.
 
 interface Bounds {
   minX: number;

@@ -19,7 +19,7 @@ const SECTIONS = ['objects', 'sculptures'] as const;
 /** The title shares its row with the count and the map button, and is the largest text anyway. */
 const MAX_TITLE_FONT_SCALE = 1.3;
 
-export type GallerySection = (typeof SECTIONS)[number];
+type GallerySection = (typeof SECTIONS)[number];
 
 interface GalleryHeaderProps {
   section: GallerySection;

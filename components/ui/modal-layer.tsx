@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -20,6 +20,8 @@ interface ModalLayerProps {
  * `children` render in a portal, outside the contexts of the calling screen.
  */
 export function ModalLayer({ onClose, children }: ModalLayerProps): ReactElement {
+  // The portal host has no keys, so a layer would inherit the scroll offset of the one it replaces.
+  const contentKey = useId();
   useOpenSheetRegistration();
   useEffect(hideActionToast, []);
 
@@ -40,7 +42,7 @@ export function ModalLayer({ onClose, children }: ModalLayerProps): ReactElement
         exiting={FadeOut.duration(durationsMs.fast)}
         style={StyleSheet.absoluteFill}
       >
-        <HeadingFocusProvider>{children}</HeadingFocusProvider>
+        <HeadingFocusProvider key={contentKey}>{children}</HeadingFocusProvider>
       </Animated.View>
     </Portal>
   );

@@ -7,9 +7,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BlurredPhoto } from '@/components/sculpture/sculpture-photo';
 import { IconButton } from '@/components/ui/icon-button';
 import { ModalLayer } from '@/components/ui/modal-layer';
+import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import type { Sculpture } from '@/domain/content';
@@ -71,7 +71,6 @@ export function PhotoViewer({ sculpture, onClose }: PhotoViewerProps): ReactElem
   return (
     <ModalLayer onClose={onClose}>
       <StatusBar hidden />
-      <BlurredPhoto source={sculpture.photo} />
       <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
         <View collapsable={false} style={styles.viewport}>
           <Animated.View
@@ -113,6 +112,12 @@ export function PhotoViewer({ sculpture, onClose }: PhotoViewerProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  viewport: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colorTokens.text,
+  },
   control: { position: 'absolute', gap: spacing.xs },
 });

@@ -2,10 +2,10 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getById, type ContentPackage } from '@/domain/content';
-import { bundledContent } from '@/services/bundled-content';
 import { removeOptionalContent } from '@/tests/support/content-variants';
 import { typePlaqueCode } from '@/tests/support/hunt';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 import {
   correctAnswer,
   incorrectAnswer,
@@ -25,7 +25,7 @@ function layOutView(testId: string, width: number, height: number) {
   fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width, height } } });
 }
 
-async function openFactSheet(content: ContentPackage = bundledContent) {
+async function openFactSheet(content: ContentPackage = testContent) {
   const app = await renderApp('ar_unsupported', { url: '/hunt', dependencies: { content } });
   await typePlaqueCode(sculpture.plaqueCode);
   await tapObject();
@@ -55,7 +55,7 @@ describe('the Fact sheet after a find', () => {
   });
 
   test('only pins the name when the object has no region', async () => {
-    await openFactSheet(removeOptionalContent(bundledContent));
+    await openFactSheet(removeOptionalContent(testContent));
 
     expect(screen.getByTestId('object-pin', HIDDEN)).toHaveTextContent(object.nameEn);
     expect(screen.queryByTestId('spotlight', HIDDEN)).toBeNull();
@@ -77,7 +77,7 @@ describe('the Fact sheet after a find', () => {
 
     await readAloud(app);
 
-    const facts = sculpture.factIds.map((id) => getById(bundledContent.facts, id).textEn);
+    const facts = sculpture.factIds.map((id) => getById(testContent.facts, id).textEn);
     expect(app.speech.spokenTexts.join(' ')).toBe(
       [`You found: ${object.nameEn}`, sculpture.titleEn, ...facts].join(' '),
     );

@@ -1,17 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getById, type ContentPackage } from '@/domain/content';
-import { bundledContent } from '@/services/bundled-content';
 import { removeOptionalContent } from '@/tests/support/content-variants';
 import { pressHardwareBack } from '@/tests/support/device-events';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
-const { objects, sculptures, facts, quizzes, museum } = bundledContent;
+const { objects, sculptures, facts, quizzes, museum } = testContent;
 const sculpture = getById(sculptures, objects[0].sculptureId);
 const quiz = getById(quizzes, sculpture.quizId!);
 const url = `/sculpture/${sculpture.id}`;
 
-function openPage(content: ContentPackage = bundledContent) {
+function openPage(content: ContentPackage = testContent) {
   return renderApp('nothing_found', { url, foundCount: 1, dependencies: { content } });
 }
 
@@ -39,7 +39,7 @@ test('names only the shapes that the visitor has found', async () => {
 });
 
 test('has no heading for shapes that the content does not list', async () => {
-  await openPage(removeOptionalContent(bundledContent));
+  await openPage(removeOptionalContent(testContent));
 
   expect(screen.queryByText('Built from')).toBeNull();
 });
@@ -48,7 +48,7 @@ test('says that a seen work is no longer on display', async () => {
   const offDisplay = { ...sculpture, isOnDisplay: false, roomId: null };
 
   await openPage({
-    ...bundledContent,
+    ...testContent,
     sculptures: sculptures.map((other) => (other === sculpture ? offDisplay : other)),
   });
 
@@ -100,7 +100,7 @@ describe("the artist's page", () => {
   });
 
   test('leads to the album when the content names no artist', async () => {
-    const content = removeOptionalContent(bundledContent);
+    const content = removeOptionalContent(testContent);
 
     await renderApp('nothing_found', { url: '/artist', dependencies: { content } });
 

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { durationsMs } from '@/constants/motion';
-import { bundledContent } from '@/services/bundled-content';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
-const { objects, quizzes } = bundledContent;
+const { objects, quizzes } = testContent;
 
 describe('the finale', () => {
   test('recaps the visit', async () => {

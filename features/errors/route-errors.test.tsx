@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { bundledContent } from '@/services/bundled-content';
 import { pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
 test('leads from an unknown route to Home', async () => {
   await renderApp('nothing_found', { url: '/missing' });
@@ -13,7 +13,7 @@ test('leads from an unknown route to Home', async () => {
 
 test('leads from a render error to Home', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const contentWithoutMuseum = { ...bundledContent, museum: undefined as never };
+  const contentWithoutMuseum = { ...testContent, museum: undefined as never };
   await renderApp('nothing_found', {
     url: '/settings',
     dependencies: { content: contentWithoutMuseum },

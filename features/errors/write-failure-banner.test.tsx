@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { bundledContent } from '@/services/bundled-content';
 import { pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
-const lastObject = bundledContent.objects[11];
+const lastObject = testContent.objects[11];
 
 async function failHintOrderWrite() {
   const app = await renderApp('write_failure', { url: '/hint-order' });

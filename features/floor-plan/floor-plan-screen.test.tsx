@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getById, type Room } from '@/domain/content';
-import { bundledContent } from '@/services/bundled-content';
 import { pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
 const PLAN = { image: 1, aspectRatio: 1, x: 0, y: 0, width: 1, height: 1 };
 const ROOM_OBJECT_COUNT = 4;
@@ -15,14 +15,14 @@ function buildRoom(number: number, plan: Room['plan']): Room {
 /** Spreads the objects over one room per entry of `plans`, `ROOM_OBJECT_COUNT` to a room. */
 function openFloorPlan(plans: Room['plan'][], foundCount = 0) {
   const rooms = plans.map((plan, index) => buildRoom(index + 1, plan));
-  const objectSculptures = bundledContent.objects.map(({ sculptureId }, index) => ({
-    ...getById(bundledContent.sculptures, sculptureId),
+  const objectSculptures = testContent.objects.map(({ sculptureId }, index) => ({
+    ...getById(testContent.sculptures, sculptureId),
     roomId: rooms[Math.floor(index / ROOM_OBJECT_COUNT)]?.id ?? null,
   }));
   return renderApp('nothing_found', {
     url: '/floor-plan',
     foundCount,
-    dependencies: { content: { ...bundledContent, rooms, sculptures: objectSculptures } },
+    dependencies: { content: { ...testContent, rooms, sculptures: objectSculptures } },
   });
 }
 
@@ -42,7 +42,7 @@ test('shows the progress of each room and marks the room of the next hint', asyn
 
 test('stores an order that begins in the tapped room and continues through the others', async () => {
   const { restartApp } = await openFloorPlan([PLAN, PLAN, PLAN]);
-  const objectIds = bundledContent.objects.map(({ id }) => id);
+  const objectIds = testContent.objects.map(({ id }) => id);
 
   await pressButton(/^Hall 2,/);
   await pressButton('Start here: Hall 2');

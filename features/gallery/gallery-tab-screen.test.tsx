@@ -5,15 +5,15 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { durationsMs } from '@/constants/motion';
-import { bundledContent } from '@/services/bundled-content';
 import { setAppState } from '@/tests/support/device-events';
 import { glRecord, layOutCanvas, resetGlRecord } from '@/tests/support/mock-expo-gl';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
 jest.mock('expo-gl', () => require('@/tests/support/mock-expo-gl'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 
-const { objects } = bundledContent;
+const { objects } = testContent;
 const [collectedObject, foundObject] = objects;
 const lastObject = objects[11];
 const CELEBRATION_TITLE = 'All twelve are yours!';

@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { bundledContent } from '@/services/bundled-content';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
-const { objects } = bundledContent;
+const { objects } = testContent;
 
 async function dragFirstRow(translationY: number, finalState: State = State.END) {
   act(() =>

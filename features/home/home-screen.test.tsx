@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getById } from '@/domain/content';
-import { bundledContent } from '@/services/bundled-content';
 import { removeOptionalContent } from '@/tests/support/content-variants';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
 test('counts collected objects as found', async () => {
   await renderApp('in_progress', { foundCount: 5, collectedCount: 4 });
@@ -14,12 +14,12 @@ test('counts collected objects as found', async () => {
 test('shows the hint of the first locked object', async () => {
   await renderApp('in_progress', { foundCount: 5 });
 
-  expect(screen.getByText(bundledContent.objects[5].hintEn)).toBeOnTheScreen();
+  expect(screen.getByText(testContent.objects[5].hintEn)).toBeOnTheScreen();
 });
 
 describe('the hint', () => {
-  const [object] = bundledContent.objects;
-  const sculpture = getById(bundledContent.sculptures, object.sculptureId);
+  const [object] = testContent.objects;
+  const sculpture = getById(testContent.sculptures, object.sculptureId);
   const queryPhoto = () => screen.queryByRole('img', { name: sculpture.altTextEn });
 
   test('shows a close-up and not the sculpture', async () => {
@@ -47,7 +47,7 @@ describe('the hint', () => {
   });
 
   test('is the whole sculpture when the content has no close-up', async () => {
-    const content = removeOptionalContent(bundledContent);
+    const content = removeOptionalContent(testContent);
 
     await renderApp('nothing_found', { dependencies: { content } });
 

@@ -4,15 +4,15 @@ import { AccessibilityInfo } from 'react-native';
 import { durationsMs } from '@/constants/motion';
 import { getById } from '@/domain/content';
 import { MARKER_RETENTION_MS } from '@/domain/tracking/marker-tracks';
-import { bundledContent } from '@/services/bundled-content';
 import { pressHardwareBack } from '@/tests/support/device-events';
 import { openHunt } from '@/tests/support/hunt';
 import { advanceTime, pressButton } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 import { tapObject } from '@/tests/support/visit';
 
 const TOAST = 'Object ready to collect in the Gallery';
 
-const { objects, sculptures, facts, quizzes } = bundledContent;
+const { objects, sculptures, facts, quizzes } = testContent;
 const sculpture = getById(sculptures, objects[0].sculptureId);
 const quiz = getById(quizzes, sculpture.quizId!);
 const correctAnswer = quiz.answers[quiz.correctIndex].en;

@@ -4,16 +4,16 @@ import { AccessibilityInfo } from 'react-native';
 import { getById } from '@/domain/content';
 import { START_TIMEOUT_MS, WARNING_DEBOUNCE_MS } from '@/domain/tracking/ar-state';
 import { MARKER_RETENTION_MS, STABLE_TRACKING_MS } from '@/domain/tracking/marker-tracks';
-import { bundledContent } from '@/services/bundled-content';
 import { pressHardwareBack, setAppState } from '@/tests/support/device-events';
 import { CAMERA_START_MS, openHunt } from '@/tests/support/hunt';
 import { advanceTime, pressButton } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
 const NO_OBJECT = 'No object here – keep looking';
 const TRACKING_WARNING = 'Move closer / more light';
 const SEARCH_PROMPT = 'Point at a sculpture’s plaque';
 
-const { objects, sculptures, facts } = bundledContent;
+const { objects, sculptures, facts } = testContent;
 const [firstObject] = objects;
 const firstSculpture = getById(sculptures, firstObject.sculptureId);
 const emptySculpture = sculptures.find(({ hiddenObjectId }) => hiddenObjectId === null)!;

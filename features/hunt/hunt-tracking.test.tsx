@@ -5,17 +5,17 @@ import {
   WARNING_DEBOUNCE_MS,
   WARNING_DURATION_MS,
 } from '@/domain/tracking/ar-state';
-import { bundledContent } from '@/services/bundled-content';
 import { setAppState } from '@/tests/support/device-events';
 import { CAMERA_START_MS, openHunt } from '@/tests/support/hunt';
 import { advanceTime, pressButton } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 import { tapObject } from '@/tests/support/visit';
 
 const COACHING_TITLE = 'Fill the frame with the pattern';
 const TRACKING_WARNING = 'Move closer / more light';
 
-const hintedSculptureId = bundledContent.objects[0].sculptureId;
-const emptySculpture = bundledContent.sculptures.find(({ hiddenObjectId }) => !hiddenObjectId)!;
+const hintedSculptureId = testContent.objects[0].sculptureId;
+const emptySculpture = testContent.sculptures.find(({ hiddenObjectId }) => !hiddenObjectId)!;
 
 async function openFactSheet() {
   const app = await openHunt('nothing_found');

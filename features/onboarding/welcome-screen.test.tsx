@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { bundledContent } from '@/services/bundled-content';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
 test('preselects the device language', async () => {
   await renderApp('first_launch', { dependencies: { deviceLanguage: 'de' } });
@@ -37,9 +37,9 @@ test.each(['/hunt', '/workshop', '/gallery', '/settings'])(
 );
 
 test('names the museum', async () => {
-  const museum = { ...bundledContent.museum, nameEn: 'Town Museum' };
+  const museum = { ...testContent.museum, nameEn: 'Town Museum' };
 
-  await renderApp('first_launch', { dependencies: { content: { ...bundledContent, museum } } });
+  await renderApp('first_launch', { dependencies: { content: { ...testContent, museum } } });
 
   expect(screen.getByText('Town Museum')).toBeOnTheScreen();
 });
@@ -48,9 +48,9 @@ test.each([
   [1, 1],
   [null, 0],
 ])('with the logo %s shows %i logos', async (logo, expectedCount) => {
-  const museum = { ...bundledContent.museum, logo };
+  const museum = { ...testContent.museum, logo };
 
-  await renderApp('first_launch', { dependencies: { content: { ...bundledContent, museum } } });
+  await renderApp('first_launch', { dependencies: { content: { ...testContent, museum } } });
 
   expect(screen.queryAllByTestId('museum-logo')).toHaveLength(expectedCount);
 });

@@ -5,9 +5,9 @@ import { colorTokens } from '@/constants/colors';
 import { createFakeSpeech } from '@/dev/speech/fake-speech';
 import { splitSentences } from '@/domain/sentences';
 import { readAloud } from '@/locales/en';
-import { bundledContent } from '@/services/bundled-content';
 import { setAppState } from '@/tests/support/device-events';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
 async function pressToggle() {
   fireEvent.press(screen.getByRole('switch', { name: readAloud.toggle }));
@@ -30,7 +30,7 @@ test('is silent by default', async () => {
 
 test('marks the sentence that is being read', async () => {
   const { speech } = await startReadingHome();
-  const [, secondSentence] = splitSentences(bundledContent.objects[0].hintEn);
+  const [, secondSentence] = splitSentences(testContent.objects[0].hintEn);
   for (let step = 0; step < 100 && speech.getCurrentText() !== secondSentence; step++) {
     await advanceTime(200);
   }

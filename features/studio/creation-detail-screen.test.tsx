@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { studio } from '@/locales/en';
-import { bundledContent } from '@/services/bundled-content';
 import { buildPart } from '@/tests/support/build-part';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
 const CREATION_ID = 'creation-1';
-const [surface] = bundledContent.surfaces;
+const [surface] = testContent.surfaces;
 
 function renderDetail() {
   return renderApp('all_collected', {

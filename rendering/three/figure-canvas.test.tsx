@@ -7,17 +7,17 @@ import { BufferGeometry, EventDispatcher, Material, Texture } from 'three';
 
 import { MAX_PART_COUNT, type Part } from '@/domain/creation';
 import { FRONT_ANGLES, getCameraPose } from '@/domain/orbit-camera';
-import { bundledContent } from '@/services/bundled-content';
 import { buildPart } from '@/tests/support/build-part';
 import { loadTestModelLibrary } from '@/tests/support/load-test-model-library';
 import { glRecord, layOutCanvas, resetGlRecord } from '@/tests/support/mock-expo-gl';
+import { testContent } from '@/tests/support/test-content';
 
 import { FigureCanvas } from './figure-canvas';
 
 jest.mock('expo-gl', () => require('@/tests/support/mock-expo-gl'));
 jest.useFakeTimers();
 
-const { objects } = bundledContent;
+const { objects } = testContent;
 const CAMERA_POSE = getCameraPose({ ...FRONT_ANGLES, target: [0, 0.2, 0], distance: 2 });
 const PARTS = Array.from({ length: MAX_PART_COUNT }, (_, index) =>
   buildPart({ id: `part-${index}`, objectId: objects[index % objects.length].id }),

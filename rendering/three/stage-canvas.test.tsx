@@ -2,10 +2,10 @@ import { act, render } from '@testing-library/react-native';
 import { createStore } from 'zustand/vanilla';
 
 import { FRONT_ANGLES, getCameraPose } from '@/domain/orbit-camera';
-import { bundledContent } from '@/services/bundled-content';
 import { buildPart } from '@/tests/support/build-part';
 import { loadTestModelLibrary } from '@/tests/support/load-test-model-library';
 import { glRecord, layOutCanvas, resetGlRecord } from '@/tests/support/mock-expo-gl';
+import { testContent } from '@/tests/support/test-content';
 
 import type { StageFrame } from './scene/stage-frame';
 import { StageCanvas } from './stage-canvas';
@@ -13,7 +13,7 @@ import { StageCanvas } from './stage-canvas';
 jest.mock('expo-gl', () => require('@/tests/support/mock-expo-gl'));
 jest.useFakeTimers();
 
-const PART = buildPart({ objectId: bundledContent.objects[0].id });
+const PART = buildPart({ objectId: testContent.objects[0].id });
 // The part, the plinth, its shadow and the front marker.
 const BASE_DRAW_CALL_COUNT = 4;
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SAMPLE_FIGURES } from '@/dev/sample-figures';
-import { bundledContent } from '@/services/bundled-content';
 import { openHunt } from '@/tests/support/hunt';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 import { doubleTapButtons } from '@/tests/support/touch';
 import {
   correctAnswer,
@@ -16,7 +16,7 @@ import {
 
 // Each test aims the second tap at the control that has appeared, wherever the layout puts it.
 
-const { objects } = bundledContent;
+const { objects } = testContent;
 
 function getHeading(name: string | RegExp) {
   return screen.getByRole('heading', { name });

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { bundledContent } from '@/services/bundled-content';
 import { openHunt } from '@/tests/support/hunt';
 import { pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 import {
   correctAnswer,
   firstFact,
@@ -34,7 +34,7 @@ describe('1. first launch', () => {
   });
 
   test('shows Home with 0/12 found and the first hint after Done', async () => {
-    const firstObject = bundledContent.objects.find(({ defaultOrder }) => defaultOrder === 1)!;
+    const firstObject = testContent.objects.find(({ defaultOrder }) => defaultOrder === 1)!;
     await chooseEnglish();
 
     for (const buttonName of ['Next', 'Next', 'Next', 'Done']) {

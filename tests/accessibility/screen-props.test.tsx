@@ -4,11 +4,11 @@ import type { ReactTestInstance } from 'react-test-renderer';
 
 import { sizes } from '@/constants/layout';
 import { SAMPLE_FIGURES } from '@/dev/sample-figures';
-import { bundledContent } from '@/services/bundled-content';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
-const objectName = bundledContent.objects[0].nameEn;
-const sculptureUrl = `/sculpture/${bundledContent.objects[0].sculptureId}`;
+const objectName = testContent.objects[0].nameEn;
+const sculptureUrl = `/sculpture/${testContent.objects[0].sculptureId}`;
 const menuButtonName = `Actions for ${SAMPLE_FIGURES[0].title}`;
 
 const SCREENS: [name: string, scenario: string, url: string, buttonNames?: (string | RegExp)[]][] =

@@ -3,12 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getById } from '@/domain/content';
 import { getSculptureFacts } from '@/domain/sculpture-facts';
 import { ending, facts, hunt, onboarding, readAloud, tutorial } from '@/locales/en';
-import { bundledContent } from '@/services/bundled-content';
 import { openHunt } from '@/tests/support/hunt';
 import { advanceTime, pressButton } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 import { tapObject } from '@/tests/support/visit';
 
-const { objects, sculptures, quizzes } = bundledContent;
+const { objects, sculptures, quizzes } = testContent;
 const SEARCH_CARDS = ['artist', 'hint', 'scan', 'collect'] as const;
 
 test('speaks everything that a player needs during a whole hunt', async () => {
@@ -47,7 +47,7 @@ test('speaks everything that a player needs during a whole hunt', async () => {
     await expectSpoken('Tap the object');
     await tapObject();
     act(() => arControls.aimAtSculpture(null));
-    const paragraphs = getSculptureFacts(bundledContent, sculpture).map(({ textEn }) => textEn);
+    const paragraphs = getSculptureFacts(testContent, sculpture).map(({ textEn }) => textEn);
     await expectSpoken(object.nameEn, sculpture.titleEn, ...paragraphs);
     await pressButton('Continue');
     await expectSpoken(quiz.questionEn, ...answers);

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getById } from '@/domain/content';
-import { bundledContent } from '@/services/bundled-content';
 import { typePlaqueCode } from '@/tests/support/hunt';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 import { signWork, tapObject } from '@/tests/support/visit';
 
-const { objects, sculptures } = bundledContent;
+const { objects, sculptures } = testContent;
 
 test('plays a whole visit by role and label, with no camera and no drag', async () => {
   const { restartApp } = await renderApp('first_launch', { isArSupported: false });

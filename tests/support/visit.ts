@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { durationsMs } from '@/constants/motion';
 import { getById } from '@/domain/content';
-import { bundledContent } from '@/services/bundled-content';
+import { testContent } from '@/tests/support/test-content';
 
 import { advanceTime, pressButton } from './render-app';
 
-const { objects, sculptures, facts, quizzes } = bundledContent;
+const { objects, sculptures, facts, quizzes } = testContent;
 
 /** The object whose `defaultOrder` is 5, which the acceptance checks use, and its content. */
 export const object = objects[4];

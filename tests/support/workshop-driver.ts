@@ -7,7 +7,7 @@ import { Vector3, type Vector3Tuple } from 'three';
 import { projectPoint, type ScreenPoint } from '@/domain/figure/projection';
 import { SETTLE_DURATION_MS } from '@/features/workshop/canvas/display-store';
 import type { StageFrame } from '@/rendering/three/scene/stage-frame';
-import { bundledContent } from '@/services/bundled-content';
+import { testContent } from '@/tests/support/test-content';
 
 import { getTestGeometry } from './build-figure';
 import { loadTestModelLibrary } from './load-test-model-library';
@@ -17,7 +17,7 @@ const SCREEN_SIZE = { width: 320, height: 640 };
 const FIGURE_AREA = { x: 0, y: 60, width: 320, height: 430 };
 const FRAME_DURATION_MS = 20;
 
-export const OBJECT_NAMES = bundledContent.objects.map((object) => object.nameEn);
+export const OBJECT_NAMES = testContent.objects.map((object) => object.nameEn);
 
 /** Opens a new figure on the stage and stacks `partCount` objects. Every model is a 10 cm cube. */
 export async function openWorkshop(

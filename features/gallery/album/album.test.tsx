@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { getById } from '@/domain/content';
-import { bundledContent } from '@/services/bundled-content';
 import { removeOptionalContent, resizeCollection } from '@/tests/support/content-variants';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
-const { objects, sculptures, museum } = bundledContent;
+const { objects, sculptures, museum } = testContent;
 const seenSculpture = getById(sculptures, objects[0].sculptureId);
 const url = '/gallery?section=sculptures';
 
@@ -68,7 +68,7 @@ describe('without rooms and an artist', () => {
   beforeEach(() =>
     renderApp('in_progress', {
       url,
-      dependencies: { content: removeOptionalContent(bundledContent) },
+      dependencies: { content: removeOptionalContent(testContent) },
     }),
   );
 
@@ -82,7 +82,7 @@ describe('without rooms and an artist', () => {
 });
 
 test.each([0, 1, 6])('mounts under 40 of 720 seen sculptures in %d rooms', async (roomCount) => {
-  const content = resizeCollection(bundledContent, 720, roomCount);
+  const content = resizeCollection(testContent, 720, roomCount);
 
   await renderApp('all_collected', { url, seenWithoutObjectCount: 720, dependencies: { content } });
 

@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getById } from '@/domain/content';
 import { gallery } from '@/locales/en/gallery';
-import { bundledContent } from '@/services/bundled-content';
 import { pressHardwareBack } from '@/tests/support/device-events';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
-const { objects, sculptures, facts, quizzes } = bundledContent;
+const { objects, sculptures, facts, quizzes } = testContent;
 
 describe('the sheet of a locked object', () => {
   const object = objects[4];

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { getById } from '@/domain/content';
 import { appendCheckDigit } from '@/domain/plaque-code';
-import { bundledContent } from '@/services/bundled-content';
 import { openHunt, typePlaqueCode } from '@/tests/support/hunt';
 import { pressButton } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
 const NO_OBJECT = 'No object here – keep looking';
 
-const { objects, sculptures } = bundledContent;
+const { objects, sculptures } = testContent;
 const [firstObject] = objects;
 const firstSculpture = getById(sculptures, firstObject.sculptureId);
 const emptySculpture = sculptures.find(({ hiddenObjectId }) => hiddenObjectId === null)!;

@@ -3,8 +3,8 @@ import { selectionAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
-import { bundledContent } from '@/services/bundled-content';
 import { pressButton } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 import {
   dragCanvas,
   getDrawnFigure,
@@ -142,7 +142,7 @@ describe('drag out of the tray', () => {
   test('adds a part where the finger lifts', async () => {
     await openWorkshop(1);
     const { x, y } = getPartPoint(0);
-    const pan = startGesture(`add-${bundledContent.objects[1].id}`, TRAY_EVENT);
+    const pan = startGesture(`add-${testContent.objects[1].id}`, TRAY_EVENT);
 
     pan.update({ absoluteX: x, absoluteY: y });
     pan.end();
@@ -153,14 +153,14 @@ describe('drag out of the tray', () => {
 
   test('ignores a second finger on another tile', async () => {
     await openWorkshop(1);
-    const pan = startGesture(`add-${bundledContent.objects[1].id}`, TRAY_EVENT);
+    const pan = startGesture(`add-${testContent.objects[1].id}`, TRAY_EVENT);
     pan.update({ absoluteX: 100, absoluteY: 300 });
 
     await pressButton(`Add ${OBJECT_NAMES[2]}`);
     pan.end();
 
     expect(getDrawnFigure().parts.map(({ objectId }) => objectId)).toEqual(
-      bundledContent.objects.slice(0, 2).map(({ id }) => id),
+      testContent.objects.slice(0, 2).map(({ id }) => id),
     );
   });
 });

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { workshop } from '@/locales/en';
-import { bundledContent } from '@/services/bundled-content';
 import { pressHardwareBack, setAppState } from '@/tests/support/device-events';
 import { pressButton } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 import {
   getDrawnFigure,
   OBJECT_NAMES,
@@ -11,7 +11,7 @@ import {
   pressRadio,
 } from '@/tests/support/workshop-driver';
 
-const [surface] = bundledContent.surfaces;
+const [surface] = testContent.surfaces;
 
 function getSurfaceIds() {
   return getDrawnFigure().parts.map((part) => part.surfaceId);

@@ -4,14 +4,14 @@ import { sceneColors } from '@/constants/colors';
 import type { Part } from '@/domain/creation';
 import { getModelVertices } from '@/domain/figure/model-index';
 import { frameBounds, getCameraPose } from '@/domain/orbit-camera';
-import { bundledContent } from '@/services/bundled-content';
 import { buildPart } from '@/tests/support/build-part';
 import { loadTestModelLibrary } from '@/tests/support/load-test-model-library';
+import { testContent } from '@/tests/support/test-content';
 
 import { getExhibitBounds } from './exhibit-framing';
 import { createFigureScene } from './figure-scene';
 
-const objectId = bundledContent.objects[0].id;
+const objectId = testContent.objects[0].id;
 const BASE = buildPart({ id: 'base', objectId, position: [0, 0.07, 0] });
 const ARM = buildPart({ id: 'arm', objectId, position: [0.3, 0.5, 0.1], scale: 2 });
 

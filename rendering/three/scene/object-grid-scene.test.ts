@@ -1,13 +1,13 @@
 import { Box3, Vector3 } from 'three';
 
 import { OBJECT_IMAGE_FILL_RATIO } from '@/domain/object-image';
-import { bundledContent } from '@/services/bundled-content';
 import { loadTestModelLibrary } from '@/tests/support/load-test-model-library';
+import { testContent } from '@/tests/support/test-content';
 
 import { createObjectGridScene } from './object-grid-scene';
 
 const CANVAS_SIZE = { width: 300, height: 400 };
-const PREVIEW = { objectId: bundledContent.objects[0].id, centerX: 50, centerY: 60, size: 80 };
+const PREVIEW = { objectId: testContent.objects[0].id, centerX: 50, centerY: 60, size: 80 };
 
 async function setUpScene() {
   const gridScene = createObjectGridScene(await loadTestModelLibrary());
@@ -25,7 +25,7 @@ test('centres an object on its preview, in a scene whose origin is the canvas ce
   expect(center.distanceTo(new Vector3(-100, 140, 0))).toBeCloseTo(0);
 });
 
-test.each(bundledContent.objects)('starts $id at the size of its image', async ({ id }) => {
+test.each(testContent.objects)('starts $id at the size of its image', async ({ id }) => {
   const { setPreviews, measureBounds } = await setUpScene();
 
   setPreviews([{ ...PREVIEW, objectId: id }], CANVAS_SIZE);

@@ -14,8 +14,8 @@ import { HuntScreen } from '@/features/hunt/hunt-screen';
 import { NarrationProvider } from '@/features/read-aloud/narration-provider';
 import { convertFromViroRotation } from '@/rendering/viro/euler-angles';
 import { NAVIGATOR_TEARDOWN_MS } from '@/rendering/viro/host/navigator-lock';
-import { bundledContent } from '@/services/bundled-content';
 import { advanceTime, pressButton } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 import {
   buildNativeAnchor,
   emitMarkerFound,
@@ -37,7 +37,7 @@ import {
 
 import { getTargetName } from './marker-targets';
 
-const { objects, sculptures } = bundledContent;
+const { objects, sculptures } = testContent;
 const objectSculptures = objects.map(({ sculptureId }) => getById(sculptures, sculptureId));
 const [hintedSculpture] = objectSculptures;
 // Registered second: it hides an object in the room where a visit begins.

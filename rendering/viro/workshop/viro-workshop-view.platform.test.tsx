@@ -7,9 +7,9 @@ import { MathUtils, Matrix4, Quaternion, Vector3, type Vector3Tuple } from 'thre
 import { MAX_PART_COUNT, type Part } from '@/domain/creation';
 import { createFigureScene } from '@/rendering/three/scene/figure-scene';
 import { NEUTRAL_MATERIAL_NAME } from '@/rendering/viro/materials';
-import { bundledContent } from '@/services/bundled-content';
 import { buildPart } from '@/tests/support/build-part';
 import { loadTestModelLibrary } from '@/tests/support/load-test-model-library';
+import { testContent } from '@/tests/support/test-content';
 import {
   emitTrackingState,
   getNativeViews,
@@ -23,7 +23,7 @@ import {
 } from '@/tests/support/viro/render-viro-workshop';
 import { createSeededRandom } from '@/tools/seeded-random';
 
-const { objects, surfaces } = bundledContent;
+const { objects, surfaces } = testContent;
 
 function buildRandomParts(partCount: number): Part[] {
   const getRandom = createSeededRandom('viro parts');

@@ -2,18 +2,18 @@ import './native-modules';
 
 import { ACKNOWLEDGEMENT_DELAY_MS } from '@/domain/tracking/marker-schedule';
 import { createViroAr } from '@/rendering/viro/create-viro-ar';
-import { bundledContent } from '@/services/bundled-content';
 import { advanceTime, renderApp } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 
 import { emitAmbientLight, getNativeViews, startCamera } from './native-events';
 
-export const MARKER_COUNT = bundledContent.sculptures.filter(
+export const MARKER_COUNT = testContent.sculptures.filter(
   ({ markerImage }) => markerImage !== null,
 ).length;
 
 export function createTestViroAr(logError = jest.fn()) {
   return createViroAr({
-    content: bundledContent,
+    content: testContent,
     getMonotonicTime: () => performance.now(),
     logError,
   });

@@ -3,11 +3,13 @@ import './polyfills';
 import { randomUUID } from 'expo-crypto';
 
 import { createModelLibraryLoader } from '@/rendering/three/model-library-loader';
+import { readDeviceThumbnail } from '@/rendering/three/read-device-thumbnail';
 import { renderDeviceThumbnail } from '@/rendering/three/render-device-thumbnail';
 import { createViroAr } from '@/rendering/viro/create-viro-ar';
 import { bundledContent } from '@/services/bundled-content';
 import { deviceCameraPermission } from '@/services/device/camera-permission';
 import { deviceDatabaseFile } from '@/services/device/database-file';
+import { getDeviceDescription } from '@/services/device/description';
 import { createDeviceKeyValueStorage } from '@/services/device/key-value-storage';
 import { getDeviceLanguage } from '@/services/device/language';
 import { deviceSpeech } from '@/services/device/speech';
@@ -29,6 +31,7 @@ const loadModelLibrary = createModelLibraryLoader(bundledContent, deviceAssetRea
 registerApp({
   content: bundledContent,
   deviceLanguage: getDeviceLanguage(),
+  deviceDescription: getDeviceDescription(),
   ...createViroAr({ content: bundledContent, getMonotonicTime, logError }),
   cameraPermission: deviceCameraPermission,
   databaseFile: deviceDatabaseFile,
@@ -36,8 +39,10 @@ registerApp({
   settingsStorage,
   errorLog,
   logError,
-  thumbnailStorage: createDeviceThumbnailStorage(async (parts, frontAzimuthRad) =>
-    renderDeviceThumbnail(await loadModelLibrary(), parts, frontAzimuthRad),
+  thumbnailStorage: createDeviceThumbnailStorage(
+    async (parts, frontAzimuthRad) =>
+      renderDeviceThumbnail(await loadModelLibrary(), parts, frontAzimuthRad),
+    readDeviceThumbnail,
   ),
   speech: deviceSpeech,
   assetReader: deviceAssetReader,

@@ -26,6 +26,7 @@ export async function createBrowserDependencies(
   return {
     content: bundledContent,
     deviceLanguage: getDeviceLanguage(),
+    deviceDescription: 'Simulated phone',
     arSession,
     arViews,
     cameraPermission: createFakeCameraPermission(scenario.cameraStatus),

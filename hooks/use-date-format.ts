@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 
 import { useLanguage } from '@/locales/use-language';
 
-const DATE_LOCALES = { de: 'de-DE', en: 'en-GB' } as const;
+export const FORMAT_LOCALES = { de: 'de-DE', en: 'en-GB' } as const;
 
 export function useDateFormat(month: 'short' | 'long'): Intl.DateTimeFormat {
-  const locale = DATE_LOCALES[useLanguage()];
+  const locale = FORMAT_LOCALES[useLanguage()];
   return useMemo(
     () => new Intl.DateTimeFormat(locale, { day: 'numeric', month, year: 'numeric' }),
     [locale, month],

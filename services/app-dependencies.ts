@@ -15,6 +15,8 @@ import type { ThumbnailStorage } from './thumbnail-storage';
 export interface AppDependencies {
   content: ContentPackage;
   deviceLanguage: Language;
+  /** The model and operating system, as the device check shows them. */
+  deviceDescription: string;
   arSession: ArSession;
   arViews: ArViews;
   cameraPermission: CameraPermission;

@@ -11,7 +11,7 @@ const WORD = /[^\s.,:;!?()'"]+/g;
 /** `operation` is a fixed name such as "thumbnail.render". Never throws. */
 export type LogError = (operation: string, error: unknown) => void;
 
-interface ErrorLogEntry {
+export interface ErrorLogEntry {
   operation: string;
   /** The name and message of the error and of its causes. */
   message: string;

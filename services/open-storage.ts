@@ -9,6 +9,7 @@ import { addSculpturesOfFoundObjects, type SeenSculptures } from '@/domain/seen-
 import type { AppDependencies } from './app-dependencies';
 import { createCreationRepository, type CreationRepository } from './database/creation-repository';
 import { createDatabase, type Database } from './database/database';
+import { probeDatabase } from './database/probe';
 import { createProgressRepository, type ProgressRepository } from './database/progress-repository';
 import { createPreferencesRepository, type PreferencesRepository } from './preferences-repository';
 
@@ -48,6 +49,7 @@ export interface AppStorage extends Repositories {
    * it is opened, which may be at the next start.
    */
   database: Pick<Database, 'open' | 'deleteFile'>;
+  probeDatabase: () => Promise<void>;
 }
 
 /** Rejects with `DatabaseTooNewError` or the cause, with the connection closed and no data lost. */
@@ -61,7 +63,7 @@ export async function openStorage(dependencies: StorageDependencies): Promise<Ap
   try {
     await database.open();
     const savedData = await loadSavedData(repositories, dependencies.content);
-    return { ...repositories, database, savedData };
+    return { ...repositories, database, savedData, probeDatabase: () => probeDatabase(database) };
   } catch (error) {
     await database.closeAsync();
     throw error;

@@ -7,6 +7,7 @@ import type { AppStorage } from '@/services/open-storage';
 
 import { createCreationsStore, type CreationsState } from './creations-store';
 import { createNoticesStore, type NoticesState } from './notices-store';
+import { createPlaqueWalkStore, type PlaqueWalkState } from './plaque-walk-store';
 import { createPreferencesStore, type PreferencesState } from './preferences-store';
 import { createProgressStore, type ProgressState } from './progress-store';
 import { createThumbnailsStore, type ThumbnailsState } from './thumbnails-store';
@@ -18,7 +19,10 @@ export interface AppStores {
   creations: StoreApi<CreationsState>;
   thumbnails: StoreApi<ThumbnailsState>;
   notices: StoreApi<NoticesState>;
+  plaqueWalk: StoreApi<PlaqueWalkState>;
   writeQueue: StoreApi<WriteQueueState>;
+  /** Writes to and reads from the database, and leaves it as it was. Rejects with the cause. */
+  probeDatabase: () => Promise<void>;
   /**
    * Locks every object, and clears the quiz results, the album and the hint order. The creations
    * stay. Resolves to false, with nothing changed, when the reset could not be stored.
@@ -40,7 +44,7 @@ export function createAppStores(
 ): AppStores {
   const objectIds = dependencies.content.objects.map((object) => object.id);
   const writeQueue = createWriteQueueStore(dependencies.logError);
-  const { enqueueWrite, runDeletion } = writeQueue.getState();
+  const { enqueueWrite, runDeletion, runProbe } = writeQueue.getState();
   const storeDependencies = { ...dependencies, storage, enqueueWrite, runDeletion };
 
   const preferences = createPreferencesStore(storeDependencies);
@@ -48,6 +52,8 @@ export function createAppStores(
   const creations = createCreationsStore(storeDependencies, preferences);
   const thumbnails = createThumbnailsStore(dependencies, creations);
   const notices = createNoticesStore();
+  const plaqueWalk = createPlaqueWalkStore();
+  const probeDatabase = (): Promise<void> => runProbe(storage.probeDatabase);
 
   function clearProgress(): void {
     const objectStates = createObjectStates(objectIds);
@@ -99,8 +105,8 @@ export function createAppStores(
     completeReset();
   }
 
-  const stores = { preferences, progress, creations, thumbnails, notices, writeQueue };
-  return { ...stores, resetProgress, eraseVisitor };
+  const stores = { preferences, progress, creations, thumbnails, notices, plaqueWalk, writeQueue };
+  return { ...stores, probeDatabase, resetProgress, eraseVisitor };
 }
 
 /** Every stored text that the visitor typed. */

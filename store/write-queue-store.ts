@@ -37,6 +37,8 @@ export interface WriteQueueState {
    * not retried. Resolves to false, with nothing changed, when it fails.
    */
   runDeletion: (deletion: Deletion) => Promise<boolean>;
+  /** Runs `probe` between two writes. Its failure goes to the caller, not to the queue. */
+  runProbe: (probe: () => Promise<void>) => Promise<void>;
   retryWrites: () => void;
 }
 
@@ -99,6 +101,15 @@ export function createWriteQueueStore(logError: LogError): StoreApi<WriteQueueSt
           set({ status: 'writing' });
         }
         void drainQueue();
+      },
+
+      runProbe(probe) {
+        const probePromise = lastTask.then(probe);
+        lastTask = probePromise.then(
+          () => true,
+          () => false,
+        );
+        return probePromise;
       },
 
       runDeletion: ({ deleteStoredData, supersedes, onDeleted }) =>

@@ -27,6 +27,13 @@ export async function createBrowserThumbnailStorage(
       await cache.put(`/${fileName}`, new Response(png));
       objectUrls.set(fileName, URL.createObjectURL(png));
     },
+    async readPixels(fileName) {
+      const response = await cache.match(`/${fileName}`);
+      const image = await createImageBitmap(await response!.blob());
+      const context = new OffscreenCanvas(image.width, image.height).getContext('2d')!;
+      context.drawImage(image, 0, 0);
+      return new Uint8Array(context.getImageData(0, 0, image.width, image.height).data.buffer);
+    },
     async deleteThumbnail(fileName) {
       await cache.delete(`/${fileName}`);
       URL.revokeObjectURL(getUri(fileName));

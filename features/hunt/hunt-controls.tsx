@@ -14,7 +14,7 @@ import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import type { HuntState } from './hunt-state';
 import { TypedObject } from './overlay/typed-object';
-import { Viewfinder } from './overlay/viewfinder';
+import { Viewfinder } from '@/components/viewfinder';
 import { AllFoundPanel } from './panels/all-found-panel';
 import { CameraProblemNotice } from './panels/camera-problem-notice';
 import { CoachingPanel } from './panels/coaching-panel';

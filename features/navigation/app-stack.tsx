@@ -24,6 +24,9 @@ const ROUTES_AFTER_WELCOME = [
   'settings/index',
   'settings/about',
   'settings/licenses',
+  'settings/device-check',
+  'settings/plaque-walk',
+  'settings/plaque-list',
   'tutorial/search',
   'tutorial/build',
 ];

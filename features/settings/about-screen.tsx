@@ -6,7 +6,7 @@ import { spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { useLocalizeField } from '@/locales/use-language';
 
-import { SettingsColumns, SettingsPage } from './settings-page';
+import { SettingsColumns, SettingsPage } from '@/components/settings-page';
 import { SettingsSection } from './settings-section';
 
 export function AboutScreen(): ReactElement {

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
-import { SettingsColumns, SettingsPage } from './settings-page';
+import { SettingsColumns, SettingsPage } from '@/components/settings-page';
 import { SettingsSection } from './settings-section';
 
 type LicensedPackage = (typeof licenses.packages)[number];
@@ -57,7 +57,7 @@ export function LicensesScreen(): ReactElement {
       {selectedPackage && (
         <ModalSheet onClose={closeSheet}>
           <SheetTitleBar title={selectedPackage.license} onClose={closeSheet} />
-<AppText variant="headline">{selectedPackage.name}</AppText>
+          <AppText variant="headline">{selectedPackage.name}</AppText>
           <AppText variant="callout">{selectedPackage.copyright}</AppText>
           <AppText variant="caption" color="textSecondary" accessibilityLanguage="en">
             {LICENSE_TEXTS[selectedPackage.license]}

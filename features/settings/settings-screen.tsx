@@ -11,7 +11,7 @@ import { useLanguage } from '@/locales/use-language';
 
 import { PrivacyNote } from './privacy-note';
 import { ResetSheet } from './reset-sheet';
-import { SettingsColumns, SettingsPage } from './settings-page';
+import { SettingsColumns, SettingsPage } from '@/components/settings-page';
 import { SettingsRow } from './settings-row';
 import { SettingsSection } from './settings-section';
 import { StaffSection } from './staff-section';

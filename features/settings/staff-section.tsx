@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +9,7 @@ import { spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
 import { usePreferencesStore } from '@/context/stores-context';
 
+import { SettingsRow } from './settings-row';
 import { SettingsSection } from './settings-section';
 
 export function StaffSection(): ReactElement {
@@ -26,6 +28,11 @@ export function StaffSection(): ReactElement {
           updatePreferences({ isLoanModeEnabled: isChecked, lastUsedAt: getTimestamp() })
         }
         style={styles.switchRow}
+      />
+      <SettingsRow
+        icon="pulse-outline"
+        label={t('deviceCheck.title')}
+        onPress={() => router.push('/settings/device-check')}
       />
     </SettingsSection>
   );

@@ -1,5 +1,6 @@
 export { album } from './album';
 export { common } from './common';
+export { deviceCheck } from './device-check';
 export { ending } from './ending';
 export { errors } from './errors';
 export { facts } from './facts';

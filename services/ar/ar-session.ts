@@ -15,8 +15,13 @@ type Unsubscribe = () => void;
 export interface ArSession {
   /** Never rejects. */
   isSupported(): Promise<boolean>;
-  /** Fires when a marker becomes stable, after `stableMs` of tracking. */
-  onMarkerTracked(listener: (sculptureId: string, stableMs: number) => void): Unsubscribe;
+  /**
+   * Fires when a marker becomes stable, after `stableMs` of tracking. `recognitionMs` also counts
+   * the time for which the camera rested before it detected the marker.
+   */
+  onMarkerTracked(
+    listener: (sculptureId: string, stableMs: number, recognitionMs: number) => void,
+  ): Unsubscribe;
   /** Fires when a stable marker has been lost for MARKER_RETENTION_MS. */
   onTrackingLost(listener: () => void): Unsubscribe;
   /** Removes the figure from the floor and shows the reticle again. */

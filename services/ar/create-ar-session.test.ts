@@ -42,7 +42,7 @@ test('onMarkerTracked fires once, when the marker becomes stable', () => {
 
   jest.advanceTimersByTime(10 * STABLE_TRACKING_MS);
 
-  expect(listener.mock.calls).toEqual([['owl', STABLE_TRACKING_MS]]);
+  expect(listener.mock.calls).toEqual([['owl', STABLE_TRACKING_MS, STABLE_TRACKING_MS]]);
 });
 
 test('onTrackingLost fires when the retention of a lost marker ends', () => {

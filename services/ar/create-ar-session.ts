@@ -18,7 +18,11 @@ export function createArSession(
   isSupported: ArSession['isSupported'],
 ): ArSession {
   const arStateStore = createStore(() => getArState(trackingStore.getState()));
-  trackingStore.subscribe((state) => {
+  let restedBeforeDetectionMs = 0;
+  trackingStore.subscribe((state, { tracks, rest }) => {
+    if (state.tracks.current?.sculptureId !== tracks.current?.sculptureId) {
+      restedBeforeDetectionMs = rest ? state.now - rest.since : 0;
+    }
     const arState = getArState(state);
     if (!shallow(arState, arStateStore.getState())) {
       arStateStore.setState(arState);
@@ -36,7 +40,8 @@ export function createArSession(
       trackingStore.subscribe((state, previousState) => {
         const track = getStableTrack(state);
         if (track && track.sculptureId !== getStableTrack(previousState)?.sculptureId) {
-          listener(track.sculptureId, state.now - track.trackedSince);
+          const stableMs = state.now - track.trackedSince;
+          listener(track.sculptureId, stableMs, restedBeforeDetectionMs + stableMs);
         }
       }),
 

@@ -6,6 +6,7 @@ import type { ThumbnailStorage } from '@/services/thumbnail-storage';
 /** `renderThumbnail` resolves to the URI of a PNG file in the cache directory. */
 export function createDeviceThumbnailStorage(
   renderThumbnail: (parts: readonly Part[], frontAzimuthRad: number) => Promise<string>,
+  readThumbnail: (uri: string) => Promise<Uint8Array>,
 ): ThumbnailStorage {
   const directory = new Directory(Paths.document, 'thumbnails');
   return {
@@ -15,6 +16,7 @@ export function createDeviceThumbnailStorage(
       const cacheFile = new File(await renderThumbnail(parts, frontAzimuthRad));
       await cacheFile.move(new File(directory, fileName));
     },
+    readPixels: (fileName) => readThumbnail(new File(directory, fileName).uri),
     deleteThumbnail: async (fileName) => new File(directory, fileName).delete(),
     listFileNames: async () => (directory.exists ? directory.list().map(({ name }) => name) : []),
     getUri: (fileName) => new File(directory, fileName).uri,

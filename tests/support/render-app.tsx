@@ -42,6 +42,7 @@ export async function renderApp(scenarioName: string, options: RenderAppOptions 
   const baseDependencies: AppDependencies = {
     content: bundledContent,
     deviceLanguage: 'en',
+    deviceDescription: 'Test phone · iOS 18.2',
     arSession,
     arViews,
     cameraPermission,

@@ -4,7 +4,7 @@ import { Circle, G, Path, Rect, Svg } from 'react-native-svg';
 
 import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
-import { CORNERS_PATH } from '@/features/hunt/overlay/viewfinder';
+import { CORNERS_PATH } from '@/components/viewfinder';
 
 const DIAGRAM_HEIGHT = 104;
 

@@ -1,0 +1,1 @@
+export { DeviceCheckScreen as default } from '@/features/device-check/device-check-screen';

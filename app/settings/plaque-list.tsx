@@ -1,0 +1,1 @@
+export { PlaqueListScreen as default } from '@/features/device-check/walk/plaque-list-screen';

@@ -1,0 +1,1 @@
+export { PlaqueWalkScreen as default } from '@/features/device-check/walk/plaque-walk-screen';

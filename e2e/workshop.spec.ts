@@ -33,7 +33,8 @@ test('builds a person in at most 16 inexact gestures', async ({ page }, testInfo
   await builder.tapControl('switch', 'Symmetry');
   await builder.dropObject('bottle', 'grey', { x: 0.25, y: 1.1 });
   await builder.dropObject('sphere', 'grey', { x: 0.5, y: -0.1 });
-  await builder.dropObject('ring', 'blue', { x: 0.25, y: 0.35 });
+  await builder.tapControl('button', 'Enlarge');
+  await builder.dropObject('ring', 'blue', { x: 0.28, y: 0.45 });
   await builder.dropObject('spoon', 'grey', { x: -0.05, y: 0.4 });
 
   await captureFrontAndSide(page, testInfo);
@@ -60,6 +61,8 @@ test('builds an animal on four legs in at most 18 inexact gestures', async ({ pa
     await builder.dropObject('bottle', 'grey', { x, y: 1.05 });
   }
   await builder.dropObject('sphere', 'grey', { x: 0.95, y: 0.1 });
+  await builder.tapControl('button', 'Enlarge');
+  await builder.dropObject('ring', 'blue', { x: 0.55, y: 0.4 });
   await builder.dropObject('cone', 'grey', { x: 0, y: 0.3 });
 
   await captureFrontAndSide(page, testInfo);

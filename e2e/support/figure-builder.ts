@@ -20,7 +20,7 @@ const COLOR_TESTS = {
     blue >= red &&
     blue - red < 25 &&
     Math.abs(green - red) < 15,
-  blue: (red: number, _green: number, blue: number) => blue > 100 && blue > 1.8 * red,
+  blue: (red: number, green: number, blue: number) => blue > 1.8 * red && blue > 1.3 * green,
 };
 
 export function getObjectName(objectId: string) {

@@ -96,6 +96,25 @@ describe('in AR', () => {
     expect(getDrawnFigure().parts[0].position[0]).toBeGreaterThan(0.005);
   });
 
+  test('keeps the figure on the floor while the app is inactive', async () => {
+    await openArWithOnePart();
+
+    await setAppState('inactive');
+    await setAppState('active');
+    await advanceTime(AR_SETTLE_MS);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
+  });
+
+  test('hides the handles while tracking is lost', async () => {
+    const { arControls } = await openArWithOnePart();
+
+    act(arControls.loseTracking);
+    await advanceTime(AR_SETTLE_MS);
+
+    expect(screen.queryByRole('button', { name: 'Turn' })).not.toBeOnTheScreen();
+  });
+
   test('starts on the stage after the visitor chose it, also after a restart', async () => {
     const { restartApp } = await openArWithOnePart();
     await pressRadio('3D');

@@ -72,6 +72,15 @@ test('leaves a zoomed view when a tap adds a part', () => {
   expect(editor.getState().isZoomed).toBe(false);
 });
 
+test('keeps the Surface sheet open while another side is shown', () => {
+  const editor = createTestEditor();
+  editor.beginSurface();
+
+  editor.showNextSide();
+
+  expect(editor.getState().interaction.kind).toBe('surface');
+});
+
 test('saves the shown side as the front for signing', () => {
   const saveFrontAzimuth = jest.fn();
   const editor = createTestEditor({ saveFrontAzimuth });

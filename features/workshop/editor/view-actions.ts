@@ -4,7 +4,7 @@ import type { CameraPose } from '@/domain/camera-pose';
 import { getFigureBounds } from '@/domain/figure/figure-bounds';
 import { getScreenRay, type ScreenPoint } from '@/domain/figure/projection';
 import { zoomStage, type StageCamera } from '@/domain/figure/stage-camera';
-import { FRONT_ANGLES, rotateOrbit } from '@/domain/orbit-camera';
+import { FRONT_ANGLES, rotateOrbit, type OrbitAngles } from '@/domain/orbit-camera';
 
 import type { EditorCore, GestureSession } from './editor-core';
 import {
@@ -39,21 +39,26 @@ export function isFrontShown({ stageCamera, frontAzimuthRad }: EditorState): boo
 }
 
 export function createViewActions(core: EditorCore): ViewActions {
-  const { store, runAction, beginGesture, startSession, getOverviewFraming } = core;
+  const { store, beginGesture, startSession, getOverviewFraming } = core;
 
   function updateStageCamera(changes: Partial<StageCamera>, isZoomed: boolean): void {
     store.setState({ stageCamera: { ...store.getState().stageCamera, ...changes }, isZoomed });
   }
 
-  /** Turns to the nearest azimuth that is a multiple of `intervalRad` from the front, plus `offsetRad`. */
+  /** Frames the whole figure. Unlike an edit, it leaves the Surface sheet open. */
+  function showOverview(angles?: OrbitAngles): void {
+    const state = store.getState();
+    if (!isGestureActive(state)) {
+      updateStageCamera({ ...getOverviewFraming(state), ...angles }, false);
+    }
+  }
+
+  /** Turns to the nearest multiple of `intervalRad` from the front, and on by `offsetRad`. */
   function showSide(intervalRad: number, offsetRad: number): void {
-    runAction(() => {
-      const state = store.getState();
-      const { stageCamera, frontAzimuthRad } = state;
-      const intervalCount = Math.round((stageCamera.azimuth - frontAzimuthRad) / intervalRad);
-      const azimuth = frontAzimuthRad + intervalCount * intervalRad + offsetRad;
-      updateStageCamera({ ...getOverviewFraming(state), ...FRONT_ANGLES, azimuth }, false);
-    });
+    const { stageCamera, frontAzimuthRad } = store.getState();
+    const intervalCount = Math.round((stageCamera.azimuth - frontAzimuthRad) / intervalRad);
+    const azimuth = frontAzimuthRad + intervalCount * intervalRad + offsetRad;
+    showOverview({ ...FRONT_ANGLES, azimuth });
   }
 
   return {
@@ -111,9 +116,6 @@ export function createViewActions(core: EditorCore): ViewActions {
 
     showNextSide: () => showSide(QUARTER_TURN_RAD, QUARTER_TURN_RAD),
     showFront: () => showSide(FULL_TURN_RAD, 0),
-
-    showWholeFigure() {
-      runAction(() => updateStageCamera(getOverviewFraming(store.getState()), false));
-    },
+    showWholeFigure: () => showOverview(),
   };
 }

@@ -116,8 +116,8 @@ function Swatch({ label, image, isChecked, isInGrid, onPress }: SwatchProps): Re
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginBottom: spacing.sm },
   // Five cells of exactly 20% can exceed the row in Yoga's 32-bit arithmetic.
-  gridCell: { minWidth: '19.9%', paddingHorizontal: 1 },
-  swatch: { alignItems: 'center', gap: 2 },
+  gridCell: { minWidth: '19.9%', paddingHorizontal: 0 },
+  swatch: { alignItems: 'center', gap: 2, paddingHorizontal: spacing.xs },
   outline: {
     padding: 2,
     borderWidth: 2,

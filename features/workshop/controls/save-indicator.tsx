@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { IconName } from '@/components/ui/icon';
-import { Pill } from '@/components/ui/pill';
-import { spacing } from '@/constants/layout';
+import { AppText } from '@/components/ui/app-text';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { colorTokens } from '@/constants/colors';
+import { radii, spacing } from '@/constants/layout';
 import { useWriteQueueStore } from '@/context/stores-context';
 import { MAX_PART_COUNT } from '@/domain/creation';
 import { useEditorState } from '@/features/workshop/workshop-context';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
+
+import { MAX_FLOATING_FONT_SCALE } from './round-control';
 
 const STATUS_ICONS = {
   idle: 'checkmark-circle',
@@ -27,30 +29,30 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
   const writeStatus = useWriteQueueStore((state) => state.status);
   const status = writeStatus === 'idle' && isAutosavePending ? 'writing' : writeStatus;
 
-  // With large text, only the icon has room to show the status.
-  const hasLargeText = useHasLargeText();
-  const statusLabel = t(`workshop.saveStatus.${status}`);
   const partCountLabel = t('workshop.partCount', { partCount, maxPartCount: MAX_PART_COUNT });
+  const color = isOverCamera ? 'textOnDark' : 'textSecondary';
+
   return (
-    <Pill
-      variant={isOverCamera ? 'overlay' : 'plain'}
-      icon={STATUS_ICONS[status]}
-      iconSize={14}
-      iconColor={isOverCamera ? undefined : 'textSecondary'}
-      label={hasLargeText ? partCountLabel : `${statusLabel} · ${partCountLabel}`}
-      textVariant="small"
-      style={styles.indicator}
-    />
+    <View style={[styles.indicator, isOverCamera && styles.overCamera]}>
+      <Icon name={STATUS_ICONS[status]} size={14} color={color} />
+      <AppText variant="small" color={color} maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
+        {`${t(`workshop.saveStatus.${status}`)} · ${partCountLabel}`}
+      </AppText>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   indicator: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     marginTop: 'auto',
     marginBottom: spacing.xs,
-    gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 3,
+    borderRadius: radii.pill,
     pointerEvents: 'none',
   },
+  overCamera: { backgroundColor: colorTokens.cameraPanel },
 });

@@ -41,6 +41,10 @@
           touch-action: pan-y !important;
         }
       }
+      /* A mouse would otherwise drag the image itself, which cancels the gesture. */
+      img {
+        pointer-events: none;
+      }
       /* A wide desktop window shows the app at phone size. */
       @media (min-width: 600px) and (not (pointer: coarse)) {
         html {

@@ -23,6 +23,9 @@ import { useWorkshop } from '@/features/workshop/workshop-context';
 
 import type { DisplayState } from './display-store';
 
+/** The joint's dot would cover a smaller part, such as an eye. In points. */
+const MIN_RADIUS_WITH_JOINT = 20;
+const TWIN_BADGE_OFFSET = 12;
 const JOINT_INPUTS = ['parts', 'selectedPartId', 'interaction', 'guide'] as const;
 
 /** Where the flat marks on the figure lie on the screen. */
@@ -73,16 +76,18 @@ function getFigureMarks(
   const projectPart = (part: Part | undefined): ProjectedSphere | null =>
     part ? projectSphere(viewport, createCollider(part, getGeometry).sphere) : null;
   const selectedPart = findById(parts, state.selectedPartId);
+  const selection = projectPart(selectedPart);
+  const isTooSmallForJoint = selection !== null && selection.radius < MIN_RADIUS_WITH_JOINT;
   const marks: FigureMarks = {
-    selectionRing: renderer === 'ar' ? projectPart(selectedPart) : null,
-    jointPoint: jointPoint && projectPoint(viewport, jointPoint),
+    selectionRing: renderer === 'ar' ? selection : null,
+    jointPoint: jointPoint && !isTooSmallForJoint ? projectPoint(viewport, jointPoint) : null,
   };
 
   const committedParts = state.history.present;
   const planePart = findById(committedParts, state.selectedPartId) ?? committedParts.at(0);
   if (isSymmetryEnabled && planePart) {
     const twin = projectPart(findById(parts, selectedPart?.twinPartId ?? null));
-    marks.twinPoint = twin && { x: twin.x, y: twin.y - twin.radius };
+    marks.twinPoint = twin && { x: twin.x, y: twin.y - twin.radius - TWIN_BADGE_OFFSET };
     const figure = { parts: committedParts, getGeometry, cameraPose: viewport.cameraPose };
     const plane = getSymmetryPlane(figure, planePart.id);
     marks.symmetryPoint = projectPoint(viewport, plane.coplanarPoint(new Vector3()));

@@ -92,7 +92,7 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
       {isVisible && isAr && <StatusBar style="light" />}
       <WorkshopCanvas
         modelLibrary={modelLibrary}
-        renderer={hasContent && !needsCameraAccess ? mode : null}
+        renderer={isAr || (hasContent && !needsCameraAccess) ? mode : null}
         arAttemptCount={arAttemptCount}
         hasPanel={hasControls}
       />

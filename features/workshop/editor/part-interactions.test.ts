@@ -58,6 +58,16 @@ describe('a gesture', () => {
     expect(getShownParts(editor)).toHaveLength(3);
   });
 
+  test('out of the tray adds its part when a rotation moves the panel under the finger', () => {
+    const editor = createTestEditor();
+    editor.beginAdd('rod', FREE_POINT);
+
+    editor.updateLayout({ figureArea: { left: 0, top: 60, right: 450, bottom: 400 } });
+    editor.updateLayout({ width: 450, height: 400 });
+
+    expect(getCommittedParts(editor)).toHaveLength(4);
+  });
+
   test('cannot end the interaction that followed it', () => {
     const editor = createTestEditor();
     const endedSession = startMove(editor);

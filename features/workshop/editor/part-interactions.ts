@@ -109,9 +109,10 @@ export function createPartInteractions(core: EditorCore): PartInteractions {
         return null;
       }
       const gesture = beginAddDrag(context, objectId);
+      // Read now, because a rotation changes the layout before it finishes the gesture.
+      const { layout, guide } = store.getState();
 
       function commitDrop(input: DragInput): void {
-        const { layout, guide } = store.getState();
         if (input.point.x > layout.figureArea.right || input.point.y > layout.figureArea.bottom) {
           core.cancelInteraction();
         } else if (!guide?.step) {

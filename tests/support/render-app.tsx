@@ -13,7 +13,7 @@ import { createFakeCameraPermission } from '@/dev/storage/fake-camera-permission
 import { createMemoryKeyValueStorage } from '@/dev/storage/memory-key-value-storage';
 import { createMemoryThumbnailStorage } from '@/dev/storage/memory-thumbnail-storage';
 import type { AppDependencies } from '@/services/app-dependencies';
-import { bundledContent } from '@/services/bundled-content';
+import { testContent } from '@/tests/support/test-content';
 import { createErrorLog } from '@/services/error-log';
 import type { AppStores } from '@/store/create-app-stores';
 
@@ -29,7 +29,7 @@ interface RenderAppOptions extends Partial<Scenario> {
 export async function renderApp(scenarioName: string, options: RenderAppOptions = {}) {
   const { url = '/', dependencies: replacedDependencies, ...overrides } = options;
   const scenario = getScenario(scenarioName, overrides);
-  const { arSession, arViews, arControls } = createFakeAr(bundledContent, {
+  const { arSession, arViews, arControls } = createFakeAr(testContent, {
     isSupported: scenario.isArSupported,
     canStart: scenario.canArStart,
     isAutomatic: false,
@@ -40,7 +40,7 @@ export async function renderApp(scenarioName: string, options: RenderAppOptions 
   const speech = createFakeSpeech();
   let idCount = 0;
   const baseDependencies: AppDependencies = {
-    content: bundledContent,
+    content: testContent,
     deviceLanguage: 'en',
     deviceDescription: 'Test phone · iOS 18.2',
     arSession,

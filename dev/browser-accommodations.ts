@@ -6,6 +6,7 @@ import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 import { simulateFontScale } from './simulate-font-scale';
 
 const DEFAULT_ROOT_FONT_SIZE = 16;
+const MAX_CLICK_DISTANCE = 10;
 
 /** Supplies what the app's native libraries lack in a browser. */
 export function installBrowserAccommodations(): void {
@@ -22,6 +23,7 @@ export function installBrowserAccommodations(): void {
   Object.assign(AccessibilityInfo, { isScreenReaderEnabled: async () => false });
 
   mapEscapeKeyToBackButton();
+  dropClickAfterMouseDrag();
   window.addEventListener('resize', remeasureSafeAreaFrame);
   document.addEventListener('scroll', revertClippedViewScroll, { capture: true });
   document.addEventListener('touchmove', consumeGestureTouch, { passive: false });
@@ -68,6 +70,22 @@ function consumeGestureTouch(event: TouchEvent): void {
   if (owner?.touchAction === 'none' && event.cancelable) {
     event.preventDefault();
   }
+}
+
+/** A mouse drag that a gesture handler captured ends in a click. On a phone it cancels the press. */
+function dropClickAfterMouseDrag(): void {
+  let downPoint = { x: 0, y: 0 };
+  document.addEventListener('pointerdown', ({ x, y }) => (downPoint = { x, y }), { capture: true });
+  document.addEventListener(
+    'click',
+    (event) => {
+      const distance = Math.hypot(event.x - downPoint.x, event.y - downPoint.y);
+      if (event.pointerType === 'mouse' && distance > MAX_CLICK_DISTANCE) {
+        event.stopPropagation();
+      }
+    },
+    { capture: true },
+  );
 }
 
 /** Replaces react-native-web's BackHandler, which only logs an error. */

@@ -7,7 +7,7 @@ import { createFigureScene, type FigureScene } from './scene/figure-scene';
 import { applyStageFrame, type StageFrame } from './scene/stage-frame';
 import { SceneCanvas } from './scene-canvas';
 
-export interface StageFrameSource {
+interface StageFrameSource {
   getFrame: () => StageFrame;
   /** Calls `onChange` whenever `getFrame` changes. Returns a function that unsubscribes. */
   subscribe: (onChange: () => void) => () => void;

@@ -14,7 +14,7 @@ import type { EditError } from './editor-state';
 type WithoutPartId<Union> = Union extends { partId: string } ? Omit<Union, 'partId'> : never;
 
 /** An `Edit` whose `partId` is the selection. */
-export type SelectedPartEdit = WithoutPartId<Edit>;
+type SelectedPartEdit = WithoutPartId<Edit>;
 
 /** What one press does. Each action returns why it was not applied, or null. */
 export interface EditActions {

@@ -41,7 +41,7 @@ interface AppRootProps extends PropsWithChildren {
 
 /** Renders `children` inside the providers once the fonts and the saved data have loaded. */
 export function AppRoot({ dependencies, children }: AppRootProps): ReactElement | null {
-  const areFontsReady = useAppFonts();
+  const areFontsReady = useAppFonts(dependencies.logError);
   const [loadResult, setLoadResult] = useState<LoadResult | null>(null);
   const isReady = areFontsReady && loadResult !== null;
 

@@ -67,7 +67,7 @@ const featureImportRules = require('node:fs')
 // These type-check and pass in Node, but Hermes does not implement them.
 const HERMES_MESSAGE = 'Hermes does not implement this.';
 const ITERATOR_HELPERS = 'map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find';
-const hermesRules = {
+const phoneRules = {
   'no-restricted-globals': [
     'error',
     ...['WebAssembly', 'FinalizationRegistry', 'Iterator'].map((name) => ({
@@ -100,6 +100,11 @@ const hermesRules = {
       selector: `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/][object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name='Object'])`,
       message: 'Hermes does not implement iterator helpers: spread the iterator into an array.',
     },
+    {
+      selector: `JSXOpeningElement:has(> JSXAttribute[name.name='aria-hidden'][value.expression]):not(:has(> JSXAttribute[name.name=/^(collapsable|accessible)$/]))`,
+      message:
+        'Add collapsable={false}: a change of aria-hidden otherwise re-parents the native children, which ends GL contexts and gestures on iOS.',
+    },
   ],
 };
 
@@ -131,7 +136,7 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     ignores: [...TEST_FILES, 'dev/**', 'tools/**', '*.config.ts'],
-    rules: hermesRules,
+    rules: phoneRules,
   },
   ...[...Object.entries(IMPORT_RULES), ...featureImportRules].map(createImportConfig),
   {

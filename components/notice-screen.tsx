@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
@@ -24,6 +25,6 @@ export function NoticeScreen(noticeProps: NoticeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  screen: { flex: 1, backgroundColor: colorTokens.touchBarrier },
   content: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.lg },
 });

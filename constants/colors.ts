@@ -24,6 +24,8 @@ export const colorTokens = {
   pictureWash: '#FFFFFF88',
   scrim: '#00000080',
   transparent: '#FFFFFF00',
+  /** Invisible. On Android, gesture handlers receive touches through a view without a background. */
+  touchBarrier: '#00000001',
 } as const;
 
 export type ColorToken = keyof typeof colorTokens;

@@ -6,8 +6,10 @@ import boldFont from '@expo-google-fonts/mona-sans/700Bold/MonaSans_700Bold.ttf'
 import signatureFont from '@expo-google-fonts/montez/Montez_400Regular.ttf';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
 
 import { fontNames } from '@/constants/fonts';
+import type { LogError } from '@/services/error-log';
 
 const FONT_SOURCES = {
   [fontNames.regular]: regularFont,
@@ -20,7 +22,14 @@ const FONT_SOURCES = {
 };
 
 /** Returns true once loading has ended. After a failure, text uses the system font. */
-export function useAppFonts(): boolean {
+export function useAppFonts(logError: LogError): boolean {
   const [isLoaded, error] = useFonts(FONT_SOURCES);
+
+  useEffect(() => {
+    if (error) {
+      logError('fonts.load', error);
+    }
+  }, [error, logError]);
+
   return isLoaded || error !== null;
 }

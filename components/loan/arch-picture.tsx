@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useEffect, useId, type ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, Path, RadialGradient, Stop, Svg } from 'react-native-svg';
 
@@ -17,20 +17,14 @@ interface ArchPictureProps {
   creation?: Creation;
 }
 
-/** The thumbnail of `creation` in the postcard's arch. Fills a parent of ARCH_ASPECT_RATIO. */
+/**
+ * The thumbnail of `creation` in the postcard's arch. Fills a parent of ARCH_ASPECT_RATIO. The
+ * caller runs `useThumbnailRefresh`.
+ */
 export function ArchPicture({ creation }: ArchPictureProps): ReactElement {
   const gradientId = useId();
   const fileName = creation?.thumbnailPath;
   const uri = useThumbnailsStore((state) => fileName && state.thumbnailUris[fileName]);
-  const refreshThumbnails = useThumbnailsStore((state) => state.refreshThumbnails);
-
-  useEffect(() => {
-    const controller = new AbortController();
-    if (fileName && !uri) {
-      void refreshThumbnails(controller.signal);
-    }
-    return () => controller.abort();
-  }, [fileName, uri, refreshThumbnails]);
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -44,11 +38,13 @@ export function ArchPicture({ creation }: ArchPictureProps): ReactElement {
         <Path d={ARCH_PATH} fill={`url(#${gradientId})`} />
       </Svg>
       {creation && !uri && (
-<View style={[StyleSheet.absoluteFill, styles.placeholder]}><Icon name="easel-outline" size={28} color="textOnDark" /></View>
-)}
+        <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+          <Icon name="easel-outline" size={28} color="textOnDark" />
+        </View>
+      )}
       {uri && (
         <Image
- testID="arch-thumbnail"
+          testID="arch-thumbnail"
           source={{ uri }}
           // A copy in the disk cache would outlive the visitor.
           cachePolicy="memory"

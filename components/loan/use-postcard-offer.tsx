@@ -10,6 +10,7 @@ import { radii, spacing } from '@/constants/layout';
 import { useCreationsStore } from '@/context/stores-context';
 import type { Creation } from '@/domain/creation';
 
+import { useThumbnailRefresh } from '@/hooks/use-thumbnail-refresh';
 import { ARCH_ASPECT_RATIO, ArchPicture } from './arch-picture';
 import { BilingualText } from './bilingual';
 
@@ -23,12 +24,34 @@ interface PostcardOffer {
 }
 
 export function usePostcardOffer(): PostcardOffer {
-  const { t } = useTranslation();
   const creations = useCreationsStore((state) => state.creations);
   const [openCreation, setOpenCreation] = useState<Creation | null>(null);
   const closePostcard = (): void => setOpenCreation(null);
 
-  const previews = (
+  return {
+    previews:
+      creations.length > 0 ? (
+        <PostcardPreviews creations={creations} onOpen={setOpenCreation} />
+      ) : null,
+    openPostcard: openCreation && (
+      <ModalLayer onClose={closePostcard}>
+        <Postcard creation={openCreation} onClose={closePostcard} />
+      </ModalLayer>
+    ),
+  };
+}
+
+interface PostcardPreviewsProps {
+  creations: readonly Creation[];
+  onOpen: (creation: Creation) => void;
+}
+
+function PostcardPreviews({ creations, onOpen }: PostcardPreviewsProps): ReactElement {
+  const { t } = useTranslation();
+
+  useThumbnailRefresh();
+
+  return (
     <View style={styles.card}>
       <BilingualText
         variant="label"
@@ -41,7 +64,7 @@ export function usePostcardOffer(): PostcardOffer {
             key={creation.id}
             label={t('loan.postcards.open', { postcardNumber: index + 1 })}
             feedback="tile"
-            onPress={() => setOpenCreation(creation)}
+            onPress={() => onOpen(creation)}
             style={styles.preview}
           >
             <ArchPicture creation={creation} />
@@ -50,15 +73,6 @@ export function usePostcardOffer(): PostcardOffer {
       </ScrollView>
     </View>
   );
-
-  return {
-    previews: creations.length > 0 ? previews : null,
-    openPostcard: openCreation && (
-      <ModalLayer onClose={closePostcard}>
-        <Postcard creation={openCreation} onClose={closePostcard} />
-      </ModalLayer>
-    ),
-  };
 }
 
 const styles = StyleSheet.create({

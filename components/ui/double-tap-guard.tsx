@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
+import { colorTokens } from '@/constants/colors';
 import { DOUBLE_TAP_WINDOW_MS } from '@/constants/motion';
 
 /** The largest offset between the two taps of a double tap, on each axis. */
@@ -107,7 +108,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: 2 * MAX_TAP_OFFSET,
     height: 2 * MAX_TAP_OFFSET,
-    // On Android, gesture handlers receive touches through a view that has no background.
-    backgroundColor: '#00000001',
+    backgroundColor: colorTokens.touchBarrier,
   },
 });

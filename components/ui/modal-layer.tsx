@@ -1,10 +1,11 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { durationsMs } from '@/constants/motion';
 
+import { useBackButton } from '@/hooks/use-back-button';
 import { HeadingFocusProvider } from './heading-focus';
 import { useOpenSheetRegistration } from './sheet-host';
 import { hideActionToast } from './toast';
@@ -25,13 +26,7 @@ export function ModalLayer({ onClose, children }: ModalLayerProps): ReactElement
   useOpenSheetRegistration();
   useEffect(hideActionToast, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <Portal>

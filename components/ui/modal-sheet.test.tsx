@@ -2,6 +2,7 @@ import BottomSheet from '@gorhom/bottom-sheet';
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { pressHardwareBack } from '@/tests/support/device-events';
 import { AppText } from './app-text';
 import { ModalSheet } from './modal-sheet';
 import { SheetHost } from './sheet-host';
@@ -69,4 +70,20 @@ test('leaves a sheet alone that is on screen', () => {
   advanceOneSecond();
 
   expect(snapToIndex).not.toHaveBeenCalled();
+});
+
+test('closes the upper sheet on the back button after the lower one has rendered again', async () => {
+  const closeUpperSheet = jest.fn();
+  const createSheets = () => (
+    <SheetHost>
+      <ModalSheet onClose={jest.fn()}>{null}</ModalSheet>
+      <ModalSheet onClose={closeUpperSheet}>{null}</ModalSheet>
+    </SheetHost>
+  );
+  render(createSheets());
+  screen.rerender(createSheets());
+
+  await pressHardwareBack();
+
+  expect(closeUpperSheet).toHaveBeenCalledTimes(1);
 });

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { colorTokens } from '@/constants/colors';
 import { sizes } from '@/constants/layout';
 import { pressedStyles } from '@/constants/motion';
 
@@ -47,5 +48,9 @@ export function Touchable({
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    backgroundColor: colorTokens.touchBarrier,
+  },
 });

@@ -41,36 +41,27 @@ export function ObjectRing(): ReactElement {
 function SizedRing({ size }: { size: number }): ReactElement {
   const { t } = useTranslation();
   const { objects } = useContent();
-  const getSquare = (ratio: number): { width: number; height: number } => ({
+  const getSquareStyle = (ratio: number): { width: number; height: number } => ({
     width: size * ratio,
     height: size * ratio,
   });
-  const getType = (ratio: number): { fontSize: number; lineHeight: number } => ({
+  const getFontStyle = (ratio: number): { fontSize: number; lineHeight: number } => ({
     fontSize: size * ratio,
     lineHeight: size * ratio * 1.15,
   });
   const centerOffset = (size * (1 - RATIOS.object)) / 2;
 
   return (
-    <View style={[styles.container, getSquare(1)]}>
-      <Svg viewBox="-1 -1 2 2" {...getSquare(RATIOS.rays)} style={styles.layer}>
-        <Defs>
-          <RadialGradient id="rays" cx={0} cy={0} r={1} gradientUnits="userSpaceOnUse">
-            <Stop offset={0.2} stopColor={colorTokens.card} stopOpacity={0.6} />
-            <Stop offset={1} stopColor={colorTokens.card} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Circle r={1} fill="url(#rays)" />
-        <Path d={RAYS_PATH} fill="url(#rays)" />
-      </Svg>
-      <LottieAnimation source={celebration} style={[styles.layer, getSquare(1.3)]} />
-      <View style={[styles.container, styles.medal, getSquare(RATIOS.medal)]}>
+    <View style={[styles.container, getSquareStyle(1)]}>
+      <Rays />
+      <LottieAnimation source={celebration} style={[styles.layer, getSquareStyle(1.3)]} />
+      <View style={[styles.container, styles.medal, getSquareStyle(RATIOS.medal)]}>
         <GradientFill name="primary" />
         <AppText
           variant="display"
           color="goldLight"
           allowFontScaling={false}
-          style={getType(RATIOS.count)}
+          style={getFontStyle(RATIOS.count)}
         >
           {objects.length}
         </AppText>
@@ -78,7 +69,7 @@ function SizedRing({ size }: { size: number }): ReactElement {
           variant="overline"
           color="textOnDark"
           allowFontScaling={false}
-          style={getType(RATIOS.caption)}
+          style={getFontStyle(RATIOS.caption)}
         >
           {t('ending.ofAllFound')}
         </AppText>
@@ -95,7 +86,7 @@ function SizedRing({ size }: { size: number }): ReactElement {
             entering={ZoomIn.delay(durationsMs.normal + index * STAGGER_MS)}
             style={[styles.layer, position]}
           >
-            <Image source={object.image} style={getSquare(RATIOS.object)} />
+            <Image source={object.image} style={getSquareStyle(RATIOS.object)} />
           </Animated.View>
         );
       })}
@@ -103,9 +94,28 @@ function SizedRing({ size }: { size: number }): ReactElement {
   );
 }
 
+/** Enlarged by a transform: Android draws an SVG into a bitmap of its layout size. */
+function Rays(): ReactElement {
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.rays]}>
+      <Svg width="100%" height="100%" viewBox="-1 -1 2 2">
+        <Defs>
+          <RadialGradient id="rays" cx={0} cy={0} r={1} gradientUnits="userSpaceOnUse">
+            <Stop offset={0.2} stopColor={colorTokens.card} stopOpacity={0.6} />
+            <Stop offset={1} stopColor={colorTokens.card} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Circle r={1} fill="url(#rays)" />
+        <Path d={RAYS_PATH} fill="url(#rays)" />
+      </Svg>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   layer: { position: 'absolute' },
+  rays: { transform: [{ scale: RATIOS.rays }] },
   medal: {
     borderWidth: 5,
     borderColor: colorTokens.card,

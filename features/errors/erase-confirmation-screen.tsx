@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NoticeScreen } from '@/components/notice-screen';
 import { Button } from '@/components/ui/button';
+import { useBackButton } from '@/hooks/use-back-button';
 
 interface EraseConfirmationScreenProps {
   onErase: () => void;
@@ -14,6 +15,8 @@ export function EraseConfirmationScreen({
   onCancel,
 }: EraseConfirmationScreenProps): ReactElement {
   const { t } = useTranslation();
+
+  useBackButton(onCancel);
 
   return (
     <NoticeScreen

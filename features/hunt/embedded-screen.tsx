@@ -1,10 +1,12 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useEffect, type ComponentType, type ReactElement } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { useNavigation } from 'expo-router';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { colorTokens } from '@/constants/colors';
 import { durationsMs } from '@/constants/motion';
+import { useBackButton } from '@/hooks/use-back-button';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 
 export interface ClosableScreenProps {
   onClose: () => void;
@@ -21,15 +23,7 @@ interface EmbeddedScreenProps extends ClosableScreenProps {
 export function EmbeddedScreen({ component: Screen, onClose }: EmbeddedScreenProps): ReactElement {
   const navigation = useNavigation();
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackButton(onClose, useIsScreenVisible());
 
   // The back swipe of iOS would close Hunt itself.
   useEffect(() => {

@@ -135,6 +135,18 @@ describe('"Still you?"', () => {
     expect(screen.queryByText('Night Owl')).toBeNull();
   });
 
+  test('renders a missing thumbnail only once the app is active', async () => {
+    const { dependencies } = await renderApp('loan_device');
+    await setAppState('background');
+    await leaveUnused(IDLE_TIMEOUT_MS + MINUTE_MS);
+    expect(await dependencies.thumbnailStorage.listFileNames()).toEqual([]);
+
+    await setAppState('active');
+    await advanceTime(0);
+
+    expect(await dependencies.thumbnailStorage.listFileNames()).not.toEqual([]);
+  });
+
   test('stops the camera below it', async () => {
     await renderApp('loan_device_idle', { url: '/hunt', foundCount: 4, collectedCount: 4 });
     const queryCamera = () =>

@@ -1,11 +1,13 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type ImageStyle } from 'react-native';
 
 import welcomeImage from '@/assets/images/welcome.webp';
 import { ARCH_ASPECT_RATIO, ArchPicture } from '@/components/loan/arch-picture';
 import { useContent } from '@/context/dependencies-context';
 import { useCreationsStore, useProgressStore } from '@/context/stores-context';
+import { useLayoutSize } from '@/hooks/use-layout-size';
+import { useThumbnailRefresh } from '@/hooks/use-thumbnail-refresh';
 
 /** The arch's largest share of the width, which leaves room for the objects at its sides. */
 const MAX_ARCH_WIDTH_RATIO = 0.72;
@@ -22,19 +24,16 @@ export function VisitPicture(): ReactElement {
   const { objects } = useContent();
   const objectStates = useProgressStore((state) => state.objectStates);
   const latestCreation = useCreationsStore((state) => state.creations.at(0));
-  const [areaSize, setAreaSize] = useState({ width: 0, height: 0 });
-  const width = Math.min(
-    areaSize.width * MAX_ARCH_WIDTH_RATIO,
-    areaSize.height * ARCH_ASPECT_RATIO,
-  );
+  const [area, handleLayout] = useLayoutSize();
+  const width = area
+    ? Math.min(area.width * MAX_ARCH_WIDTH_RATIO, area.height * ARCH_ASPECT_RATIO)
+    : 0;
   const foundObjects = objects.filter(({ id }) => objectStates[id].status !== 'locked');
 
+  useThumbnailRefresh();
+
   return (
-    <View
-      aria-hidden
-      onLayout={(event) => setAreaSize(event.nativeEvent.layout)}
-      style={styles.area}
-    >
+    <View aria-hidden onLayout={handleLayout} style={styles.area}>
       <View style={[styles.arch, { width }]}>
         <ArchPicture creation={latestCreation} />
         {latestCreation ? (

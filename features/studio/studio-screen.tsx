@@ -11,12 +11,12 @@ import { useDateFormat } from '@/hooks/use-date-format';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useTabScreenInsets } from '@/hooks/use-tab-screen-insets';
 
+import { useThumbnailRefresh } from '@/hooks/use-thumbnail-refresh';
 import { CreationMenuSheet } from './actions/creation-menu-sheet';
 import { useCreationActions } from './actions/use-creation-actions';
 import { getCardGrid, GRID_GAP } from './list/card-grid';
 import { CreationCard } from './list/creation-card';
 import { EmptyStudio } from './list/empty-studio';
-import { useThumbnailRefresh } from './list/use-thumbnail-refresh';
 
 const INITIAL_ROW_COUNT = 3;
 // In screen heights. Each mounted card holds a decoded thumbnail.

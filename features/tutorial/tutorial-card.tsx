@@ -29,7 +29,7 @@ export function TutorialCard({ textKey, animation, isCurrent }: TutorialCardProp
   useReadAloud(isCurrent ? [title, text] : []);
 
   return (
-    <Card aria-hidden={!isCurrent} style={styles.card}>
+    <Card aria-hidden={!isCurrent} collapsable={false} style={styles.card}>
       <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
         <View style={styles.stage}>
           <Backdrop variant="stage" />

@@ -64,6 +64,7 @@ export function ObjectGrid({
           layout={layout}
           isCanvasDrawn={isCanvasDrawn && isScreenVisible}
           isAnimating={isAnimating}
+          isCollecting={collectingObjects.includes(object)}
           onPress={() => onSlotPress(object, objectStates[object.id].status)}
         />
       ))}

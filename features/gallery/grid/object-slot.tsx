@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeOut, ReduceMotion } from 'react-native-reanimated';
+import Animated, { ReduceMotion, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import foundGlow from '@/assets/lottie/found_glow.json';
 import { LottieAnimation } from '@/components/lottie-animation';
@@ -18,6 +18,8 @@ import { useLocalizeField } from '@/locales/use-language';
 
 import { getSlotPosition, SLOT_PADDING, type GridLayout } from './grid-layout';
 
+const GLOW_FADE = { duration: durationsMs.slow, reduceMotion: ReduceMotion.Never };
+
 interface ObjectSlotProps {
   object: CollectibleObject;
   status: ObjectStatus;
@@ -26,6 +28,8 @@ interface ObjectSlotProps {
   /** True while the grid's canvas draws the collected objects in place of their images. */
   isCanvasDrawn: boolean;
   isAnimating: boolean;
+  /** True while the object's Collect animation runs. */
+  isCollecting: boolean;
   onPress: () => void;
 }
 
@@ -37,6 +41,7 @@ export function ObjectSlot({
   layout,
   isCanvasDrawn,
   isAnimating,
+  isCollecting,
   onPress,
 }: ObjectSlotProps): ReactElement {
   const { t } = useTranslation();
@@ -69,7 +74,9 @@ export function ObjectSlot({
         <Image source={object.silhouette} tintColor={colorTokens.silhouette} style={previewStyle} />
       ) : (
         <>
-          {status === 'found' && <FoundGlow isAnimating={isAnimating} />}
+          {(status === 'found' || isCollecting) && (
+            <FoundGlow isVisible={status === 'found'} isAnimating={isAnimating} />
+          )}
           <Image
             source={object.image}
             testID={`object-image-${object.id}`}
@@ -97,12 +104,19 @@ export function ObjectSlot({
   );
 }
 
-function FoundGlow({ isAnimating }: Pick<ObjectSlotProps, 'isAnimating'>): ReactElement {
+interface FoundGlowProps {
+  isVisible: boolean;
+  isAnimating: boolean;
+}
+
+// No `exiting` animation, which would also keep the slot on screen when the album replaces the grid.
+function FoundGlow({ isVisible, isAnimating }: FoundGlowProps): ReactElement {
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isVisible ? 1 : 0, GLOW_FADE),
+  }));
+
   return (
-    <Animated.View
-      exiting={FadeOut.duration(durationsMs.slow).reduceMotion(ReduceMotion.Never)}
-      style={[StyleSheet.absoluteFill, styles.glow]}
-    >
+    <Animated.View style={[StyleSheet.absoluteFill, styles.glow, fadeStyle]}>
       <LottieAnimation source={foundGlow} isLooping isPlaying={isAnimating} style={styles.halo} />
     </Animated.View>
   );

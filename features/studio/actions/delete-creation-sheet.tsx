@@ -7,8 +7,8 @@ import { Notice } from '@/components/notice-card';
 import { Button } from '@/components/ui/button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import type { Creation } from '@/domain/creation';
-import { useThumbnailRefresh } from '@/features/studio/list/use-thumbnail-refresh';
 import { useCreationTitle } from '@/hooks/use-creation-title';
+import { useThumbnailRefresh } from '@/hooks/use-thumbnail-refresh';
 
 interface DeleteCreationSheetProps {
   creation: Creation;

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { HeadingFocusProvider } from '@/components/ui/heading-focus';
 import { spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 
 interface WorkshopSheetProps {
@@ -15,18 +16,7 @@ interface WorkshopSheetProps {
 
 /** Takes over the panel. It is not modal, so the figure and the toolbar stay usable. */
 export function WorkshopSheet({ onClose, children }: WorkshopSheetProps): ReactElement {
-  const isVisible = useIsScreenVisible();
-
-  useEffect(() => {
-    if (!isVisible) {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible, onClose]);
+  useBackButton(onClose, useIsScreenVisible());
 
   return (
     <Animated.View

@@ -64,7 +64,7 @@ function TileList({ objects, isHidden }: TileListProps): ReactElement {
   }, [isSidePanel, suggestedIndex, tileSize, width]);
 
   return (
-    <View aria-hidden={isHidden} style={isHidden && styles.collapsed}>
+    <View aria-hidden={isHidden} collapsable={false} style={isHidden && styles.collapsed}>
       <ScrollView
         ref={scrollViewRef}
         horizontal

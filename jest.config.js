@@ -14,6 +14,7 @@ const NODE_ESM_PACKAGES = [
   'unicode-trie',
   'linebreak',
   'meshoptimizer',
+  'watlas',
 ];
 
 const NATIVE_ESM_PACKAGES = [

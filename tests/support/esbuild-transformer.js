@@ -7,6 +7,7 @@ module.exports = {
   process: (source, path) =>
     transformSync(source, {
       format: 'cjs',
+      supported: { 'dynamic-import': false },
       define: { 'import.meta.url': JSON.stringify(pathToFileURL(path)) },
     }),
 };

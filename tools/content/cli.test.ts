@@ -158,13 +158,13 @@ describe('check', () => {
     expect((await collection.run('check')).output).toContain('does not fit on an A4 page');
   });
 
-  test('refuses an image above 100 megapixels before it converts any', async () => {
-    const create = { width: 10_001, height: 10_000, channels: 3, background: 'white' } as const;
+  test('refuses an image above 210 megapixels before it converts any', async () => {
+    const create = { width: 14_001, height: 15_000, channels: 3, background: 'white' } as const;
     supplyMarker(1, await sharp({ create }).jpeg({ optimiseCoding: false }).toBuffer());
 
     const { output } = await collection.run('check');
 
-    expect(output).toContain('has 101 megapixels');
+    expect(output).toContain('has 211 megapixels');
     expect(output).not.toContain('Reading pictures');
   });
 

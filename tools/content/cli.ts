@@ -99,7 +99,7 @@ function createProgram({ stdout, stderr }: Terminal, onProgress: ProgressListene
     .addOption(sourceOption)
     .option(
       '--report <file.html>',
-      'also write a page that shows every marker',
+      'also write a proof of every text, picture and model',
       requireExtension('.html'),
     )
     .addOption(cacheOption)

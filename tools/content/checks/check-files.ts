@@ -6,11 +6,11 @@ import type { BuildStep } from '../pipeline/build-cache';
 import {
   createLogoStep,
   createMarkerStep,
-  createModelStep,
   createPhotoStep,
   createPlanStep,
   createTextureStep,
 } from '../pipeline/build-steps';
+import { createPreparationStep } from '../pipeline/model-steps';
 import { InvalidFileError, type Problem, type ProblemLocation } from '../problem';
 import { mapWithProgress } from '../progress';
 import type { ContentSource, SourceRow } from '../source/content-source';
@@ -26,7 +26,11 @@ interface FileCheckResult {
   invalidPaths: Set<string>;
 }
 
-function listFileReferences(source: ContentSource): FileReference[] {
+function createReference(row: SourceRow, column: string, step: BuildStep): FileReference {
+  return { location: { column, ...row.location }, path: step.inputPaths[0], step };
+}
+
+function listPictureReferences(source: ContentSource): FileReference[] {
   const {
     sculptures,
     objects,
@@ -34,19 +38,10 @@ function listFileReferences(source: ContentSource): FileReference[] {
     rooms,
     museum: { artistPhoto, logo },
   } = source;
-  const createReference = (row: SourceRow, column: string, step: BuildStep): FileReference => ({
-    location: { column, ...row.location },
-    path: step.inputPaths[0],
-    step,
-  });
   return [
     ...sculptures.map((row) => createReference(row, 'photo', createPhotoStep(row))),
     ...sculptures.map((row) =>
       createReference(row, 'marker', createMarkerStep(row.suppliedMarkerPath)),
-    ),
-    // A model is checked even when its size_cm cell is invalid.
-    ...objects.map((row) =>
-      createReference(row, 'model', createModelStep({ ...row, sizeM: row.sizeM || 1 })),
     ),
     ...[...objects, ...surfaces].map((row) =>
       createReference(row, 'texture', createTextureStep(row)),
@@ -64,7 +59,7 @@ function listFileReferences(source: ContentSource): FileReference[] {
 /** Reads headers only, so that an oversized image is refused before any is decoded. */
 export async function findOversizedImages(source: ContentSource): Promise<Problem[]> {
   const problems = await Promise.all(
-    listFileReferences(source).map(async ({ location, path }) => {
+    listPictureReferences(source).map(async ({ location, path }) => {
       const megapixels = await countMegapixels(path);
       if (megapixels <= MAX_MEGAPIXELS) {
         return [];
@@ -85,26 +80,31 @@ export async function checkFiles(
   { cache, onProgress }: CommandContext,
 ): Promise<FileCheckResult> {
   const invalidPaths = new Set<string>();
-  const problems = await mapWithProgress(
-    listFileReferences(source),
-    'Reading pictures and models',
-    onProgress,
-    async ({ location, path, step }) => {
-      try {
-        await cache.getResultPath(step);
-        return [];
-      } catch (error) {
-        if (!(error instanceof InvalidFileError)) {
-          throw error;
-        }
-        invalidPaths.add(path);
-        return {
-          ...location,
-          message: `"${basename(path)}" ${error.predicate}`,
-          remedy: error.remedy,
-        };
+  async function checkFile({ location, path, step }: FileReference): Promise<Problem[]> {
+    try {
+      await cache.getResultPath(step);
+      return [];
+    } catch (error) {
+      if (!(error instanceof InvalidFileError)) {
+        throw error;
       }
-    },
+      invalidPaths.add(path);
+      const message = `"${basename(path)}" ${error.predicate}`;
+      return [{ ...location, message, remedy: error.remedy }];
+    }
+  }
+
+  const pictures = listPictureReferences(source);
+  const pictureProblems = await mapWithProgress(
+    pictures,
+    'Reading pictures',
+    onProgress,
+    checkFile,
   );
-  return { problems: problems.flat(), invalidPaths };
+  // A model is prepared with its texture, whose problem would be reported a second time.
+  const models = source.objects
+    .filter(({ modelPath, texturePath }) => modelPath && !invalidPaths.has(texturePath))
+    .map((object) => createReference(object, 'model', createPreparationStep(object)));
+  const modelProblems = await mapWithProgress(models, 'Reading models', onProgress, checkFile);
+  return { problems: [...pictureProblems, ...modelProblems].flat(), invalidPaths };
 }

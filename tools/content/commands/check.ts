@@ -5,6 +5,7 @@ import type { MarkerCheckResult } from '../checks/check-markers';
 import type { CommandContext } from '../command-context';
 import { describePlaqueTasks } from '../plaques/plaque-changes';
 import { assertNoProblems, ContentError, formatCount } from '../problem';
+import { loadProof, type Proof } from '../report/load-proof';
 import { renderReport } from '../report/render-report';
 import { writeFilesAtomically } from '../write-files';
 
@@ -16,12 +17,12 @@ export async function runCheck(
   const result = await checkContent(context).catch((error: unknown) => {
     // A check that ends early must not leave an earlier report standing.
     if (reportPath && error instanceof ContentError) {
-      writeReport(reportPath, { problems: error.problems, markers: [], confusablePairs: [] });
+      writeReport(reportPath, { problems: error.problems, markers: [], confusablePairs: [] }, null);
     }
     throw error;
   });
   if (reportPath) {
-    writeReport(reportPath, result);
+    writeReport(reportPath, result, await loadProof(result.source, context));
   }
   assertNoProblems(result.problems);
   return [
@@ -33,6 +34,7 @@ export async function runCheck(
 function writeReport(
   path: string,
   { problems, markers, confusablePairs }: MarkerCheckResult,
+  proof: Proof | null,
 ): void {
   const reportMarkers = markers.map(({ sculpture, imagePath, analysis }) => ({
     sculptureId: sculpture.id,
@@ -41,6 +43,6 @@ function writeReport(
     analysis,
   }));
   writeFilesAtomically([
-    { path, data: renderReport({ problems, markers: reportMarkers, confusablePairs }) },
+    { path, data: renderReport({ problems, markers: reportMarkers, confusablePairs, proof }) },
   ]);
 }

@@ -2,7 +2,7 @@ import sharp, { type Sharp } from 'sharp';
 
 import { createPicture } from '../testing/synthetic-source';
 import { getFixturePath, writeTestFile } from '../testing/test-files';
-import { decodeImage } from './convert-image';
+import { convertImage, decodeImage } from './convert-image';
 
 const RED_BLUE_SVG = `<svg width="128" height="64">
   <rect width="64" height="64" fill="red"/><rect x="64" width="64" height="64" fill="blue"/>
@@ -24,6 +24,7 @@ test.each<[string, (image: Sharp) => Sharp]>([
   ['16-bit PNG', (image) => image.toColourspace('rgb16').png()],
   ['WebP', (image) => image.webp()],
   ['TIFF', (image) => image.tiff({ compression: 'lzw' })],
+  ['Lab TIFF', (image) => image.toColourspace('labs').tiff({ compression: 'lzw' })],
 ])('downscales %s and keeps its colours', async (_, encode) => {
   const image = await decodeImage(await writeRedBlueImage(encode), 64);
 
@@ -34,6 +35,23 @@ test('downscales HEIC and keeps its colours', async () => {
   const image = await decodeImage(getFixturePath('red-blue.heic'), 64);
 
   expect(await describeImage(image)).toEqual({ width: 64, height: 32, startsRed: true });
+});
+
+// Both hold the Display P3 colour (200, 80, 60).
+test.each(['p3-profile.heic', 'p3-primaries.heic'])('converts %s to sRGB', async (name) => {
+  const image = await decodeImage(getFixturePath(name), 64);
+
+  const [red, green, blue] = await sharp(image).raw().toBuffer();
+  const errors = [red - 216, green - 69, blue - 50].map(Math.abs);
+  expect(Math.max(...errors)).toBeLessThanOrEqual(3);
+});
+
+test('rejects a picture below minSidePx with the limit', async () => {
+  const path = await writeRedBlueImage((image) => image.resize(1, 1).png());
+
+  await expect(convertImage(path, 960, (image) => image, { minSidePx: 100 })).rejects.toThrow(
+    'has 1 × 1 pixels. It needs at least 100 on each side.',
+  );
 });
 
 test('applies the EXIF orientation', async () => {

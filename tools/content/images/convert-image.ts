@@ -1,14 +1,17 @@
-import { readFile } from 'node:fs/promises';
-
-import decodeHeic from 'heic-decode';
+import pLimit from 'p-limit';
 import sharp, { type Metadata, type Region, type Sharp } from 'sharp';
 import { MathUtils } from 'three';
 
 import type { PhotoRegion } from '@/domain/content';
 
 import { InvalidFileError } from '../problem';
+import { convertFromProfile, openHeic } from './heic';
 
-export const MAX_MEGAPIXELS = 100;
+export const MAX_MEGAPIXELS = 210;
+
+// Some formats are decoded whole, so larger pictures are converted one at a time.
+const MAX_CONCURRENT_MEGAPIXELS = 30;
+const runExclusively = pLimit(1);
 
 // libvips caches by file name, and would return a replaced file's previous pixels.
 sharp.cache(false);
@@ -31,14 +34,15 @@ export async function readAspectRatio(path: string): Promise<number> {
   return Math.round((width / height) * 10_000) / 10_000;
 }
 
-async function openImage(path: string): Promise<Sharp> {
-  // sharp's binaries read the header of a HEIC file but lack its codec.
-  if ((await readMetadata(path)).compression === 'hevc') {
-    const { data, width, height } = await decodeHeic({ buffer: await readFile(path) });
-    return sharp(data, { raw: { width, height, channels: 4 } });
+async function openImage(path: string): Promise<{ image: Sharp; profile?: Buffer }> {
+  const { compression, icc, space } = await readMetadata(path);
+  if (compression === 'hevc') {
+    return openHeic(path, icc);
   }
   // Scanners and cameras write files that decode correctly with warnings.
-  return sharp(path, { failOn: 'error' }).autoOrient();
+  const image = sharp(path, { failOn: 'error' }).autoOrient();
+  // libvips cannot flatten Lab pixels.
+  return { image: space.startsWith('lab') ? image.pipelineColourspace('srgb') : image };
 }
 
 /** The square around `region`, moved and reduced as far as needed to lie inside the picture. */
@@ -57,6 +61,8 @@ interface ConversionOptions {
   cropRegion?: PhotoRegion;
   /** Otherwise transparent areas become white. */
   keepsTransparency?: boolean;
+  /** A picture with a shorter side is refused. */
+  minSidePx?: number;
 }
 
 /** Passes `encode` an upright sRGB image without metadata that fits `maxSidePx`. */
@@ -64,24 +70,36 @@ export async function convertImage(
   path: string,
   maxSidePx: number,
   encode: (image: Sharp) => Sharp,
-  { cropRegion, keepsTransparency = false }: ConversionOptions = {},
+  { cropRegion, keepsTransparency = false, minSidePx = 1 }: ConversionOptions = {},
 ): Promise<Buffer> {
-  try {
-    const image = await openImage(path);
+  async function convertPixels(): Promise<Buffer> {
+    const { image, profile } = await openImage(path);
     if (cropRegion) {
       image.extract(await getCropRectangle(path, cropRegion));
     }
     image
       .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })
       .flatten(!keepsTransparency && { background: 'white' });
-    return await encode(image).toBuffer();
-  } catch (cause) {
+    return encode(profile ? await convertFromProfile(image, profile) : image).toBuffer();
+  }
+
+  const { width, height } = (await readMetadata(path).catch(rejectUnreadableImage)).autoOrient;
+  if (Math.min(width, height) < minSidePx) {
     throw new InvalidFileError(
-      'is damaged or is not a picture.',
-      'Save it again as JPEG, PNG, WebP, TIFF or HEIC.',
-      { cause },
+      `has ${width} × ${height} pixels. It needs at least ${minSidePx} on each side.`,
+      `Use the original picture, not a thumbnail. ${maxSidePx} pixels or more look best.`,
     );
   }
+  const isLarge = (width * height) / 1e6 > MAX_CONCURRENT_MEGAPIXELS;
+  return (isLarge ? runExclusively(convertPixels) : convertPixels()).catch(rejectUnreadableImage);
+}
+
+function rejectUnreadableImage(cause: unknown): never {
+  throw new InvalidFileError(
+    'is damaged or is not a picture.',
+    'Save it again as JPEG, PNG, WebP, TIFF or HEIC.',
+    { cause },
+  );
 }
 
 /** An uncompressed PNG for further processing. */

@@ -10,7 +10,7 @@ export const MAX_COLLISION_ERROR_M = 0.0006;
  */
 export async function createCollisionIndices(
   geometry: BufferGeometry,
-  vertexIndices: readonly number[],
+  vertexIndices: Iterable<number>,
 ): Promise<number[]> {
   await MeshoptSimplifier.ready;
   const positions = Float32Array.from(geometry.attributes.position.array);

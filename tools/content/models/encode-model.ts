@@ -2,7 +2,7 @@ import { Document, WebIO, type Accessor, type GLTF } from '@gltf-transform/core'
 import type { BufferGeometry } from 'three';
 
 import { createCollisionIndices } from './collision-mesh';
-import { getVertexIndices } from './read-model';
+import { getVertexIndices } from './source-mesh';
 
 /** Writes the subset of glTF that Viro loads: one mesh, float attributes, no maps or extensions. */
 export async function encodeModel(geometry: BufferGeometry): Promise<Buffer> {

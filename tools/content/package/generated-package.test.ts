@@ -33,10 +33,10 @@ function decodePixels(image: Buffer | string) {
 }
 
 describe('content/generated is current (else run `npm run content -- build`)', () => {
+  const cache = new BuildCache(createTestDirectory());
   let plan: PackagePlan;
 
   beforeAll(async () => {
-    const cache = new BuildCache(createTestDirectory());
     const { source, problems } = await readSource(sourceDirectory);
     assertNoProblems(problems);
     const { sculptures, registry } = await resolvePlaques(source, {
@@ -72,7 +72,7 @@ describe('content/generated is current (else run `npm run content -- build`)', (
     const stalePaths = [];
     for (const { path, step } of samplesByKind.values()) {
       const pixels = await decodePixels(readPackageFile(path));
-      const expectedPixels = await decodePixels(await step.run());
+      const expectedPixels = await decodePixels(await step.run(cache));
       const difference = pixels.reduce(
         (sum, value, index) => sum + Math.abs(value - expectedPixels[index]),
         0,

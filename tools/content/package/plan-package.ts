@@ -16,14 +16,17 @@ import {
   createCloseUpStep,
   createLogoStep,
   createMarkerStep,
-  createModelStep,
-  createObjectImageStep,
   createPhotoStep,
   createPlanStep,
-  createSilhouetteStep,
   createSwatchStep,
   createTextureStep,
 } from '../pipeline/build-steps';
+import {
+  createModelStep,
+  createObjectImageStep,
+  createObjectTextureStep,
+  createSilhouetteStep,
+} from '../pipeline/model-steps';
 import type {
   ContentSource,
   PlaqueSculpture,
@@ -132,11 +135,11 @@ function createObject(
   sculpture: SourceSculpture,
   registerAsset: AssetRegistrar,
 ): CollectibleObject<string> {
-  const { location, formerId, modelPath, texturePath, ...fields } = object;
+  const { location, formerId, modelPath, texturePath, orientation, ...fields } = object;
   return {
     ...fields,
     model: registerAsset('model', object.id, createModelStep(object)),
-    texture: registerAsset('texture', object.id, createTextureStep(object)),
+    texture: registerAsset('texture', object.id, createObjectTextureStep(object)),
     image: registerAsset('image', object.id, createObjectImageStep(object)),
     silhouette: registerAsset('silhouette', object.id, createSilhouetteStep(object)),
     closeUp:

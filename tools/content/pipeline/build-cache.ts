@@ -20,6 +20,7 @@ const STEP_CODE_PATHS = [
   'tools/content/markers',
   'tools/content/models',
   'tools/content/pipeline/build-steps.ts',
+  'tools/content/pipeline/model-steps.ts',
   'tools/content/rendering',
 ];
 
@@ -28,7 +29,8 @@ export interface BuildStep {
   name: string;
   inputPaths: string[];
   parameters?: unknown;
-  run: () => Promise<Buffer | string>;
+  /** `cache` holds the results of the steps that this one builds on. */
+  run: (cache: BuildCache) => Promise<Buffer | string>;
 }
 
 function hashJson(value: unknown): string {
@@ -81,7 +83,7 @@ export class BuildCache {
     if (entry && existsSync(entry.path)) {
       return entry.path;
     }
-    await cacache.put(this.directory, key, await step.run());
+    await cacache.put(this.directory, key, await step.run(this));
     return this.findOrStoreResult(key, step);
   }
 

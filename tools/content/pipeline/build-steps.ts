@@ -1,24 +1,20 @@
+import type { Sharp } from 'sharp';
+
 import type { PhotoRegion } from '@/domain/content';
 
 import { convertImage, decodeImage } from '../images/convert-image';
 import { encodeBundledMarker, generateMarkerMaster } from '../markers/marker-image';
-import { encodeModel } from '../models/encode-model';
-import { readModel } from '../models/read-model';
-import {
-  getMatcapPath,
-  renderObjectImage,
-  renderSilhouette,
-  renderSwatch,
-  type Material,
-} from '../rendering/render-images';
-import type { SourceObject, SourceSculpture, SourceSurface } from '../source/content-source';
+import { getMatcapPath, renderSwatch, type Material } from '../rendering/render-images';
+import type { SourceSculpture, SourceSurface } from '../source/content-source';
 import type { BuildStep } from './build-cache';
 
 const PHOTO_SIDE_PX = 960;
 const CLOSE_UP_SIDE_PX = 900;
 const PLAN_SIDE_PX = 1600;
 const LOGO_SIDE_PX = 600;
-const TEXTURE_SIDE_PX = 512;
+export const TEXTURE_SIDE_PX = 512;
+const MIN_PHOTO_SIDE_PX = 100;
+const MIN_GRAPHIC_SIDE_PX = 16;
 // 300 dpi across the widest marker that fits on A4.
 const MARKER_PRINT_SIDE_PX = 2200;
 
@@ -26,7 +22,10 @@ export function createPhotoStep({ photoPath }: Pick<SourceSculpture, 'photoPath'
   return {
     name: 'photo',
     inputPaths: [photoPath],
-    run: () => convertImage(photoPath, PHOTO_SIDE_PX, (image) => image.webp({ quality: 78 })),
+    run: () =>
+      convertImage(photoPath, PHOTO_SIDE_PX, (image) => image.webp({ quality: 78 }), {
+        minSidePx: MIN_PHOTO_SIDE_PX,
+      }),
   };
 }
 
@@ -61,6 +60,7 @@ function createGraphicStep(name: string, path: string, maxSidePx: number): Build
     run: () =>
       convertImage(path, maxSidePx, (image) => image.webp({ quality: 90, smartSubsample: true }), {
         keepsTransparency: true,
+        minSidePx: MIN_GRAPHIC_SIDE_PX,
       }),
   };
 }
@@ -93,40 +93,15 @@ export function createPrintedMarkerStep(markerPath: string): BuildStep {
   };
 }
 
+export function encodeTexture(image: Sharp): Sharp {
+  return image.jpeg({ quality: 80, mozjpeg: true });
+}
+
 export function createTextureStep({ texturePath }: SourceSurface): BuildStep {
   return {
     name: 'texture',
     inputPaths: [texturePath],
-    run: () =>
-      convertImage(texturePath, TEXTURE_SIDE_PX, (image) =>
-        image.jpeg({ quality: 80, mozjpeg: true }),
-      ),
-  };
-}
-
-export function createModelStep({ modelPath, sizeM }: SourceObject): BuildStep {
-  return {
-    name: 'model',
-    inputPaths: [modelPath],
-    parameters: sizeM,
-    run: async () => encodeModel(await readModel(modelPath, sizeM)),
-  };
-}
-
-export function createObjectImageStep(object: SourceObject): BuildStep {
-  return {
-    name: 'image',
-    inputPaths: [object.modelPath, object.texturePath, getMatcapPath(object.finish)],
-    run: async () =>
-      renderObjectImage(await readModel(object.modelPath, 1), await readMaterial(object)),
-  };
-}
-
-export function createSilhouetteStep({ modelPath }: SourceObject): BuildStep {
-  return {
-    name: 'silhouette',
-    inputPaths: [modelPath],
-    run: async () => renderSilhouette(await readModel(modelPath, 1)),
+    run: () => convertImage(texturePath, TEXTURE_SIDE_PX, encodeTexture),
   };
 }
 
@@ -138,6 +113,6 @@ export function createSwatchStep(surface: SourceSurface): BuildStep {
   };
 }
 
-async function readMaterial({ texturePath, finish }: SourceSurface): Promise<Material> {
+export async function readMaterial({ texturePath, finish }: SourceSurface): Promise<Material> {
   return { texture: await decodeImage(texturePath, TEXTURE_SIDE_PX), finish };
 }

@@ -1,6 +1,6 @@
 import type { BufferGeometry } from 'three';
 
-import { getVertexIndices } from '../models/read-model';
+import { getVertexIndices } from '../models/source-mesh';
 
 /** The surface nearest to the viewer at each pixel of a square image, in row-major order. */
 export interface GeometryBuffer {
@@ -55,7 +55,7 @@ function drawTriangle({ sidePx, depths, normals, uvs }: GeometryBuffer, [a, b, c
 /** Projects `geometry`, whose x and y lie between -0.5 and 0.5, orthographically along -Z. */
 export function rasterizeGeometry(geometry: BufferGeometry, sidePx: number): GeometryBuffer {
   const { position, normal, uv } = geometry.attributes;
-  const vertices = getVertexIndices(geometry).map((index) => ({
+  const vertices = Array.from(getVertexIndices(geometry), (index) => ({
     x: (0.5 + position.getX(index)) * sidePx,
     y: (0.5 - position.getY(index)) * sidePx,
     depth: position.getZ(index) * sidePx,

@@ -1,11 +1,12 @@
 import { join } from 'node:path';
 
 import sharp, { type Sharp } from 'sharp';
-import { Box3, Color, SphereGeometry, Vector3, type BufferGeometry } from 'three';
+import { Color, SphereGeometry, Vector3, type BufferGeometry } from 'three';
 
 import type { Finish } from '@/domain/content';
 import { getObjectImageRotation, OBJECT_IMAGE_FILL_RATIO } from '@/domain/object-image';
 
+import { measureGeometry } from '../models/orient-model';
 import { createOcclusionEstimator } from './ambient-occlusion';
 import { measureCrease } from './creases';
 import { createImageSampler } from './image-sampler';
@@ -26,13 +27,17 @@ export function getMatcapPath(finish: Finish): string {
   return join(__dirname, `../../../assets/matcaps/matcap_${finish}.png`);
 }
 
-export function renderObjectImage(geometry: BufferGeometry, material: Material): Promise<Buffer> {
-  return renderShadedImage(rasterizeObject(geometry), material);
+export function renderObjectImage(
+  geometry: BufferGeometry,
+  material: Material,
+  sidePx = OBJECT_IMAGE_SIDE_PX,
+): Promise<Buffer> {
+  return renderShadedImage(rasterizeObject(geometry, sidePx), material);
 }
 
 /** Creases are lighter, because a plate, a shell and a sphere have nearly the same outline. */
 export function renderSilhouette(geometry: BufferGeometry): Promise<Buffer> {
-  const buffer = rasterizeObject(geometry);
+  const buffer = rasterizeObject(geometry, OBJECT_IMAGE_SIDE_PX);
   const pixels = new Uint8ClampedArray(buffer.depths.length * 4);
   buffer.depths.forEach((depth, pixel) => {
     if (depth > -Infinity) {
@@ -56,19 +61,12 @@ export function renderSwatch(material: Material): Promise<Buffer> {
   );
 }
 
-function measureGeometry({ attributes }: BufferGeometry): Vector3 {
-  return new Box3().setFromArray(attributes.position.array).getSize(new Vector3());
-}
-
-function rasterizeObject(geometry: BufferGeometry): GeometryBuffer {
+function rasterizeObject(geometry: BufferGeometry, sidePx: number): GeometryBuffer {
   const rotation = getObjectImageRotation(measureGeometry(geometry));
   const posedGeometry = geometry.clone().applyQuaternion(rotation).center();
   const size = measureGeometry(posedGeometry);
   const scale = OBJECT_IMAGE_FILL_RATIO / Math.max(size.x, size.y);
-  return rasterizeGeometry(
-    posedGeometry.scale(scale, scale, scale),
-    OBJECT_IMAGE_SIDE_PX * SUPERSAMPLING_FACTOR,
-  );
+  return rasterizeGeometry(posedGeometry.scale(scale, scale, scale), sidePx * SUPERSAMPLING_FACTOR);
 }
 
 function downsamplePixels(pixels: Uint8ClampedArray, sidePx: number): Sharp {

@@ -1,69 +1,29 @@
-import type { Point } from '../markers/homography';
-import { MIN_MARKER_SCORE } from '../markers/marker-analysis';
-import type { AnalyzedMarker, ConfusablePair } from '../markers/marker-confusion';
-import { formatLocation, type Problem } from '../problem';
-import { html, type Html } from './html';
-import { renderStyleElement } from './report-styles';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
-export interface ReportMarker extends AnalyzedMarker {
-  title: string;
-  /** The bundled JPEG. */
-  image: Buffer;
-}
+import { MIN_MARKER_SCORE } from '../markers/marker-analysis';
+import type { ConfusablePair } from '../markers/marker-confusion';
+import type { Problem } from '../problem';
+import { html, type Html } from './html';
+import type { Proof } from './load-proof';
+import { createMarkerSections, type ReportMarker } from './render-markers';
+import { createProblemSection } from './render-problems';
+import { createProofSections } from './render-proof';
+import { renderBadge, type ReportSection } from './report-elements';
+import { renderStyleElement } from './report-styles';
 
 export interface Report {
   problems: Problem[];
   markers: ReportMarker[];
   confusablePairs: ConfusablePair[];
+  /** Null when the check ended before it had read the source. */
+  proof: Proof | null;
 }
 
-// A sculpture id may hold any character; an element id in a URL fragment may not.
-function getImageElementId({ sculptureId }: ReportMarker): string {
-  return `marker-${Buffer.from(sculptureId).toString('hex')}`;
-}
-
-function getViewBox({ analysis: { analysisSize } }: ReportMarker): string {
-  return `0 0 ${analysisSize.widthPx} ${analysisSize.heightPx}`;
-}
-
-/** Embeds the image, once for each marker. Feature maps refer to it by id. */
-function renderMarkerImage(marker: ReportMarker): Html {
-  return html`<svg class="picture" viewBox="${getViewBox(marker)}" role="img" aria-label="Marker">
-    <image
-      id="${getImageElementId(marker)}"
-      width="100%"
-      height="100%"
-      href="data:image/jpeg;base64,${marker.image.toString('base64')}"
-    />
-  </svg>`;
-}
-
-function renderFeatureMap(marker: ReportMarker, points: Point[]): Html {
-  return html`<svg
-    class="picture feature-map"
-    viewBox="${getViewBox(marker)}"
-    role="img"
-    aria-label="Feature map with ${points.length} dots"
-  >
-    <use href="#${getImageElementId(marker)}" />
-    <path d="${points.map(([x, y]) => `M${x} ${y}h0`).join('')}" />
-  </svg>`;
-}
-
-function renderMarkerName({ title, sculptureId }: ReportMarker): Html {
-  return html`<div>
-    <h3>${title}</h3>
-    <p class="caption">${sculptureId}</p>
-  </div>`;
-}
-
-function renderBadge(hasPassed: boolean, text: string): Html {
-  return html`<p class="badge ${hasPassed ? 'passed' : 'failed'}">${text}</p>`;
-}
-
-function renderSummary({ problems, markers, confusablePairs }: Report): Html {
+function renderSummary({ problems, markers, confusablePairs, proof }: Report): Html {
   const hasPassed = problems.length === 0;
   const counts = {
+    Sculptures: proof?.source.sculptures.length ?? 0,
     'Markers checked': markers.length,
     'Too weak': markers.filter(({ analysis }) => analysis.score < MIN_MARKER_SCORE).length,
     'Pairs that can be confused': confusablePairs.length,
@@ -84,56 +44,8 @@ function renderSummary({ problems, markers, confusablePairs }: Report): Html {
   </div>`;
 }
 
-function renderProblem(problem: Problem): Html {
-  return html`<li>
-    <p class="overline">${formatLocation(problem)}</p>
-    <p><strong>${problem.message}</strong></p>
-    <p>${problem.remedy}</p>
-  </li>`;
-}
-
-function renderPairCard(pair: ConfusablePair, markers: ReportMarker[]): Html {
-  const pointsBySculptureId = new Map([
-    [pair.firstSculptureId, pair.sharedFeatures.map((match) => match.firstPoint)],
-    [pair.secondSculptureId, pair.sharedFeatures.map((match) => match.secondPoint)],
-  ]);
-  const sides = markers.flatMap((marker) => {
-    const points = pointsBySculptureId.get(marker.sculptureId);
-    return points
-      ? [html`<div>${renderFeatureMap(marker, points)}${renderMarkerName(marker)}</div>`]
-      : [];
-  });
-  return html`<li class="card">
-    <div class="side-by-side">${sides}</div>
-    ${renderBadge(false, `The same in ${pair.sharedCellCount} places`)}
-  </li>`;
-}
-
-function renderMarkerCard(marker: ReportMarker): Html {
-  const { score, stablePoints } = marker.analysis;
-  const hasPassed = score >= MIN_MARKER_SCORE;
-  return html`<li class="card">
-    <div class="side-by-side">
-      ${renderMarkerImage(marker)}${renderFeatureMap(marker, stablePoints)}
-    </div>
-    <div class="marker-label">
-      ${renderMarkerName(marker)}
-      ${renderBadge(hasPassed, `${score} · ${hasPassed ? 'Good' : 'Too weak'}`)}
-    </div>
-  </li>`;
-}
-
-/** Renders nothing for an empty list. */
-function renderSection(
-  title: string,
-  introduction: string,
-  listClass: string,
-  items: Html[],
-): Html {
-  if (items.length === 0) {
-    return html``;
-  }
-  return html`<section>
+function renderSection({ id, title, introduction, listClass, items }: ReportSection): Html {
+  return html`<section id="${id}">
     <h2>${title}</h2>
     <p>${introduction}</p>
     <ul class="${listClass}">
@@ -142,32 +54,19 @@ function renderSection(
   </section>`;
 }
 
-/** Returns one HTML page that embeds its fonts and images and runs no script. */
+function renderScriptElement(): Html {
+  const script = readFileSync(join(__dirname, 'picker-script.js'), 'utf8');
+  return { markup: `<script type="module">${script}</script>` };
+}
+
+/** Returns one HTML page that embeds its fonts, images and script. */
 export function renderReport(report: Report): string {
-  const { problems, markers, confusablePairs } = report;
-  const markersByScore = [...markers].sort((a, b) => a.analysis.score - b.analysis.score);
+  const { problems, markers, confusablePairs, proof } = report;
   const sections = [
-    renderSection(
-      'Problems',
-      'Fix these in your files, then run the check again.',
-      'card problems',
-      problems.map(renderProblem),
-    ),
-    renderSection(
-      'Markers that can be confused',
-      'A phone could mistake one for the other and show the wrong sculpture. The dots mark the ' +
-        'details that both pictures share.',
-      'grid pairs',
-      confusablePairs.map((pair) => renderPairCard(pair, markers)),
-    ),
-    renderSection(
-      'All markers, weakest first',
-      'Each dot is a detail that a simulated camera found again at an angle and in dim light. ' +
-        `Many dots, spread widely, give a high score. A marker needs ${MIN_MARKER_SCORE} of 100.`,
-      'grid markers',
-      markersByScore.map(renderMarkerCard),
-    ),
-  ];
+    createProblemSection(problems),
+    ...(proof ? createProofSections(proof) : []),
+    ...createMarkerSections(markers, confusablePairs),
+  ].filter(({ items }) => items.length > 0);
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -181,7 +80,10 @@ export function renderReport(report: Report): string {
           <p class="wordmark">Findling</p>
           <p class="overline">Content check</p>
         </header>
-        <main>${renderSummary(report)}${sections}</main>
+        ${renderSummary(report)}
+        <nav>${sections.map(({ id, title }) => html`<a href="#${id}">${title}</a>`)}</nav>
+        <main>${sections.map(renderSection)}</main>
+        ${renderScriptElement()}
       </body>
     </html>`.markup;
 }

@@ -1,6 +1,7 @@
 import type { Finish, Museum, ObjectKind, PhotoRegion, RoomPlan } from '@/domain/content';
 import type { Language, Localized } from '@/domain/language';
 
+import type { ModelOrientation } from '../models/orient-model';
 import type { ProblemLocation } from '../problem';
 
 // The editor's sheets after parsing. Every `…Path` is absolute. While a source has problems, a
@@ -36,6 +37,8 @@ export interface SourceObject extends IdentifiedRow, Localized<'name' | 'hint' |
   defaultOrder: number;
   kind: ObjectKind;
   modelPath: string;
+  orientation: ModelOrientation;
+  /** Empty for the model's own colours. */
   texturePath: string;
   finish: Finish;
   sizeM: number;

@@ -1,6 +1,7 @@
 import { FINISHES, OBJECT_COUNT, OBJECT_KINDS, type PhotoRegion } from '@/domain/content';
 import { LANGUAGES } from '@/domain/language';
 
+import { MODEL_SIDES } from '../models/orient-model';
 import type {
   IdentifiedRow,
   SourceObject,
@@ -99,6 +100,10 @@ export function parseObject(row: RowReader, sculptureIds: string[] | undefined):
     ...row.readLocalized('name'),
     kind: row.readChoice('kind', OBJECT_KINDS) ?? 'everyday',
     modelPath: row.readFilePath('model', 'models'),
+    orientation: {
+      upSide: row.readChoice('up', MODEL_SIDES) ?? 'top',
+      turnDegrees: row.readInteger('turn', { min: 0, max: 360 }) || 0,
+    },
     ...parseMaterial(row),
     sizeM: row.readLength('size_cm', OBJECT_SIZE_RANGE_CM),
     sculptureId: parseSculptureId(row, sculptureIds, MOVE_OBJECT_REMEDY),

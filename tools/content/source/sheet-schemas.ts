@@ -16,12 +16,14 @@ export const DATE_COLUMNS = expandLanguages('date');
 export const PHOTO_REGION_COLUMNS = ['photo_x', 'photo_y', 'photo_radius'];
 export const PLAN_COLUMNS = ['plan', 'plan_x', 'plan_y', 'plan_width', 'plan_height'];
 
+const ORIENTATION_COLUMNS = ['up', 'turn'];
 const LABEL_COLUMNS = [...expandLanguages('material'), 'dimensions', 'shapes'];
 
 /** A version 1 source may have a column of its own with a similar name, such as "material". */
 export const COLUMNS_ADDED_AFTER_VERSION_1 = [
   ...LABEL_COLUMNS,
   ...PHOTO_REGION_COLUMNS,
+  ...ORIENTATION_COLUMNS,
   'on_display',
   'former_id',
 ];
@@ -82,6 +84,7 @@ export const SHEET_SCHEMAS = {
       ...expandLanguages('name'),
       'kind',
       'model',
+      ...ORIENTATION_COLUMNS,
       'texture',
       'finish',
       'size_cm',
@@ -90,7 +93,7 @@ export const SHEET_SCHEMAS = {
       ...PHOTO_REGION_COLUMNS,
       'former_id',
     ],
-    optionalColumns: [...PHOTO_REGION_COLUMNS, 'former_id'],
+    optionalColumns: [...ORIENTATION_COLUMNS, 'texture', ...PHOTO_REGION_COLUMNS, 'former_id'],
   },
   quizzes: {
     columns: [

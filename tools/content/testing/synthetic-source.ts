@@ -98,7 +98,7 @@ export async function writeSource(
   for (const { photo } of sheets.sculptures) {
     await createFile(`photos/${photo}`, () => createPicture(photo, photoSidePx));
   }
-  for (const { texture } of [...sheets.objects, ...sheets.surfaces]) {
+  for (const { texture } of [...sheets.objects, ...sheets.surfaces].filter((row) => row.texture)) {
     await createFile(`textures/${texture}`, () => createPicture(texture, 512));
   }
   for (const { model } of sheets.objects) {

@@ -133,8 +133,8 @@ function renderMuseumCard({ source: { museum }, logo, artistPhoto }: Proof): Htm
       )}`;
   return html`<li class="card proof">
     <div>
-      ${logo ? renderImage(logo, 'Logo', 'logo') : ''}
-      ${artistPhoto ? renderImage(artistPhoto, 'The artist') : ''}
+      ${logo ? renderImage(logo, 'Logo', 'logo') : renderText('No logo', 'caption')}
+      ${artistPhoto ? renderImage(artistPhoto, 'The artist') : renderText('No photo of the artist', 'caption')}
     </div>
     ${renderTranslations(renderTexts)}
   </li>`;

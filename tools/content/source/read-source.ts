@@ -1,6 +1,4 @@
 import { statSync } from 'node:fs';
-import { resolve } from 'node:path';
-
 import { ContentError, formatList, LimitError, type Problem } from '../problem';
 import { findCorruptCells } from '../sheets/corrupt-cells';
 import { normalizeColumnName } from '../sheets/header';
@@ -44,7 +42,7 @@ export async function readSource(sourceDirectory: string): Promise<SourceResult>
       { file: sourceDirectory, message: 'There is no such folder.', remedy },
     ]);
   }
-  const mediaIndex = indexMediaFiles(resolve(sourceDirectory));
+  const mediaIndex = indexMediaFiles(sourceDirectory);
   const problems: Problem[] = [];
 
   /** Resolves to undefined for an unreadable sheet. */

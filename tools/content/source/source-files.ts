@@ -1,5 +1,5 @@
 import { existsSync, readdirSync, statSync } from 'node:fs';
-import { join, parse } from 'node:path';
+import { join, parse, resolve } from 'node:path';
 
 import { ContentError, formatList } from '../problem';
 import { UNSUPPORTED_FORMAT_NAMES } from '../sheets/read-grid';
@@ -46,7 +46,7 @@ export function indexMediaFiles(sourceDirectory: string): MediaIndex {
   const entryNames = readdirSync(sourceDirectory);
   const entries = MEDIA_DIRECTORIES.map((directory) => {
     const [entryName] = findMatchingNames(entryNames, directory);
-    return [directory, entryName ? listFiles(join(sourceDirectory, entryName)) : new Map()];
+    return [directory, entryName ? listFiles(resolve(sourceDirectory, entryName)) : new Map()];
   });
   return Object.fromEntries(entries);
 }

@@ -18,6 +18,8 @@ import { MAX_ROW_COUNT, readTable, type Table, type TableRecord } from '../sheet
 // The grid's own limits bound the row count.
 const CATALOGUE_LIMITS = { maxMegabytes: 100, maxRowCount: Infinity };
 const SUGGESTION_COUNT = 5;
+// How SQL databases export a field without a value.
+const NULL_TEXTS = ['NULL', '\\N'];
 
 export interface CatalogueFilter {
   column: string;
@@ -74,10 +76,11 @@ export async function readCatalogue(path: string, options: CatalogueOptions): Pr
   const records =
     visibleRecords.length > 0 ? filterRecords({ ...table, records: visibleRecords }, filters) : [];
   const works = records.map(({ rowNumber, cells }) => {
-    const getCell = (column?: string): string => (column ? cells[column] : '');
+    const getCell = (column?: string): string =>
+      column && !NULL_TEXTS.includes(cells[column]) ? cells[column] : '';
     return {
       rowNumber,
-      id: cells[idColumn],
+      id: getCell(idColumn),
       title: cells[titleColumn],
       date: getCell(dateColumn),
       room: getCell(roomColumn),

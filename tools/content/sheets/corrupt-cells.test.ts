@@ -45,6 +45,12 @@ test('accepts Czech letters saved as UTF-8', async () => {
 test.each([
   ['a control character', 'Studie \u0093Morgen', 'Studie [U+0093]Morgen'],
   ['unknown markup', '<title>Owl</title>', 'holds markup'],
+  ['a tag that never closes', 'Owl <img src=owl.jpg>', 'holds markup'],
+  ['an HTML comment', '<!--StartFragment-->Owl', 'holds markup'],
+  ['an entity that was encoded twice', '"K&amp;ouml;nig"', 'holds markup'],
+  ['rich text', '{\\rtf1\\ansi Owl}', 'holds markup'],
+  ['a long number that was rounded', '2,019E+11', 'the rounded number'],
+  ['a column that was too narrow', '###', 'spreadsheet error'],
   ['UTF-8 that was once misread', 'ÄŒapek', 'A letter is garbled'],
 ])('reports %s', async (_, title, expectedMessage) => {
   expect(await checkTitle(title)).toMatchObject([

@@ -1,10 +1,12 @@
 import type { Problem } from '../problem';
 import type { Table } from './read-table';
 
-const SPREADSHEET_ERROR_PATTERN = /^#(NAME\?|N\/A|NV|(REF|BEZUG|VALUE|WERT|NUM|ZAHL|DIV\/0)!)$/;
+const SPREADSHEET_ERROR_PATTERN =
+  /^(#(NAME\?|N\/A|NV|(REF|BEZUG|VALUE|WERT|NUM|ZAHL|DIV\/0|NULL|SPILL|ÜBERLAUF|CALC|KALK)!|##+)|(Err|Fehler):5\d\d)$/;
 const CONTROL_CHARACTER_PATTERN = /(?!\s)\p{Cc}/gu;
-// A closing tag that cleanCell does not know, such as </title>.
-const MARKUP_PATTERN = /<\/[\w:]+>/;
+// What cleanCell leaves: </title>, <img src=…>, <hr/>, a comment, an entity encoded twice, and RTF.
+const MARKUP_PATTERN =
+  /<\/[\w:]+>|<[\w:]+(\s+[\w:-]+\s*=[^<>]*|\s*\/)>|<!--|&(#\w+|\w+uml|szlig|amp|nbsp|quot);|^\{\\rtf/;
 // The replacement character, and UTF-8 that was once read as Windows-1252: "KÃ¶nig", "ÄŒapek".
 const GARBLED_LETTER_PATTERN = /\uFFFD|[ÃÂ][\u00A0-\u00BF–]|[ÃÄÅ][¡-©±-ºŒœŸŠšŽžƒˆ†‡‰™„‚¼-¿]|â€/u;
 // What the umlauts, ß and quotation marks of a Mac or DOS file become when it is read as
@@ -14,6 +16,8 @@ const MISREAD_LETTER_PATTERN =
 
 // Excel stores a date as a count of days, which shows when the cell loses its date format.
 const DATE_SERIAL_PATTERN = /^\d{5}$/;
+// Excel shortens 201900120003 to 2.019E+11, and reads 12E3 as 1.20E+04.
+const EXPONENT_PATTERN = /^\d([.,]\d+)?E\+(0[3-9]|[1-9]\d)$/;
 const RETYPE_REMEDY = 'Format the column as text and type it again.';
 
 type Corruption = Pick<Problem, 'message' | 'remedy'>;
@@ -42,6 +46,10 @@ function describeCorruptText(text: string, isUnicode: boolean): Corruption | und
     const remedy = `Type the text again. If it starts with =, + or -, type an apostrophe (') first.`;
     return { message: `The cell holds the spreadsheet error ${text}.`, remedy };
   }
+  if (EXPONENT_PATTERN.test(text)) {
+    const message = `The spreadsheet program has turned this into the rounded number ${text}.`;
+    return { message, remedy: RETYPE_REMEDY };
+  }
   if (!isUnicode && MISREAD_LETTER_PATTERN.test(text)) {
     const message = `The file is not saved as UTF-8, and "${text}" looks as if it used the letters of an older Mac or of DOS.`;
     const remedy =
@@ -55,7 +63,7 @@ function describeCorruptText(text: string, isUnicode: boolean): Corruption | und
   }
   if (MARKUP_PATTERN.test(text)) {
     const message = `The cell holds markup, which visitors would see as it is: "${text}".`;
-    return { message, remedy: 'Delete the tags in angle brackets.' };
+    return { message, remedy: 'Delete it, and keep only the words.' };
   }
   if (GARBLED_LETTER_PATTERN.test(text)) {
     const remedy =

@@ -42,7 +42,8 @@ export async function parseWorkbook(
     throw new ContentError([{ file, message, remedy }]);
   }
 
-  const [{ worksheet, rows }] = candidates;
+  const [{ worksheet, rows, rowIndex: headerIndex }] = candidates;
+  fillMergedCells(rows, worksheet.merges ?? [], headerIndex);
   const xml = strFromU8(parts[getWorksheetPath(parts, worksheet.name)]);
   return {
     format: { type: 'workbook', worksheetName: worksheet.name },
@@ -92,6 +93,20 @@ function getRows(file: string, worksheet: Worksheet, workbook: Workbook): string
   return rows;
 }
 
+/** A cell that is merged over several records, such as their room, is stored only in the first. */
+function fillMergedCells(rows: string[][], ranges: string[], headerIndex: number): void {
+  for (const range of ranges) {
+    const [start, end = start] = range.split(':').map(parseCellAddress);
+    const text = rows[start.rowIndex]?.[start.columnIndex];
+    if (text && start.rowIndex > headerIndex) {
+      rows
+        .slice(start.rowIndex, end.rowIndex + 1)
+        .filter((cells) => cells.some(Boolean))
+        .forEach((cells) => (cells[start.columnIndex] = text));
+    }
+  }
+}
+
 function getNumberFormat(cell: Cell, { styles }: Workbook): string {
   const numberFormat = styles?.[cell.s ?? 0]?.numberFormat ?? 'General';
   return AUTOMATIC_DATE_FORMATS.includes(numberFormat) ? ISO_DATE_FORMAT : numberFormat;
@@ -99,6 +114,9 @@ function getNumberFormat(cell: Cell, { styles }: Workbook): string {
 
 function formatCell(cell: Cell, workbook: Workbook): string {
   const numberFormat = getNumberFormat(cell, workbook);
+  if (typeof cell.v === 'string' && numberFormat.includes('@')) {
+    return formatNumber(numberFormat, cell.v, { throws: false });
+  }
   // "General" would round a long inventory number to eleven digits.
   if (typeof cell.v !== 'number' || /^(general|@)$/i.test(numberFormat)) {
     return String(cell.v ?? '');

@@ -1,6 +1,6 @@
-import { truncateSync } from 'node:fs';
+import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 
 import { getFixturePath, writeTestFile, writeTestWorkbook } from '../testing/test-files';
@@ -32,6 +32,8 @@ test.each<[string, Buffer | string]>([
   ['Windows-1252', iconv.encode(CLEAN_CSV, 'windows-1252')],
   ['UTF-16', iconv.encode(CLEAN_CSV, 'utf-16')],
   ['HTML', CLEAN_CSV.replace('Der König', '<p><i class=x>Der</i> K&ouml;nig')],
+  ['HTML with any attribute', CLEAN_CSV.replace('König', '<span xml:lang=de>König</span>')],
+  ['an id written as a formula', CLEAN_CSV.replace('69.140', '="69.140"')],
   ['decomposed umlauts', CLEAN_CSV.normalize('NFD')],
   ['mixed line endings', CLEAN_CSV.replace('\n', '\r\n')],
   ['header case and spaces', CLEAN_CSV.replace('id,title,date', ' ID ,Title, DATE')],
@@ -70,6 +72,32 @@ test.each([
   const { records } = await readTable(path, { columns: ['id'] });
 
   expect(records[0].cells.id).toBe(expectedText);
+});
+
+test('reads a text with the prefix that its format adds', async () => {
+  const path = await writeTestWorkbook('works.xlsx', [['id'], [{ value: '7a', format: '@' }]]);
+  const parts = unzipSync(readFileSync(path));
+  parts['xl/styles.xml'] = strToU8(
+    strFromU8(parts['xl/styles.xml'])
+      .replace('<fonts', '<numFmts><numFmt numFmtId="164" formatCode="\\P\\l @"/></numFmts><fonts')
+      .replace('numFmtId="49"', 'numFmtId="164"'),
+  );
+  writeFileSync(path, zipSync(parts));
+
+  expect((await readTable(path, { columns: ['id'] })).records[0].cells.id).toBe('Pl 7a');
+});
+
+test('gives a merged cell to each row that it spans', async () => {
+  const path = await writeTestWorkbook('works.xlsx', [
+    ['id', 'room'],
+    ['A', { value: 'Hall', rowSpan: 2 }],
+    ['B', null],
+    ['C', null],
+  ]);
+
+  const { records } = await readTable(path, { columns: ['id', 'room'] });
+
+  expect(records.map(({ cells }) => cells.room)).toEqual(['Hall', 'Hall', '']);
 });
 
 test('reads a length exactly, although its format rounds it', async () => {

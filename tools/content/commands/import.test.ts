@@ -143,6 +143,19 @@ test('does not save over a sheet whose letters it reads as garbled', async () =>
   expect(hashDirectory(sourceDirectory)).toEqual(expectedHashes);
 });
 
+test.each(['~$sculptures.csv', '.~lock.sculptures.csv#'])(
+  'refuses a sheet with the lock file %s',
+  async (lockFile) => {
+    writeSheet('id,title_en\nA,Owl\n');
+    writeTestFile(lockFile, '', sourceDirectory);
+
+    expect(await importRows('B,Cat,\n')).toEqual({
+      exitCode: 1,
+      output: expect.stringContaining('The sheet is open'),
+    });
+  },
+);
+
 test('fills in the room, the file name of the photo and its credit', async () => {
   const options = ['--room-column', 'room', '--photo-column', 'image', '--credit-column', 'credit'];
   writeSheet('id\n');
@@ -157,6 +170,12 @@ test('fills in the room, the file name of the photo and its credit', async () =>
     ['A', 'Owl', 'Hall', 'owl.jpg', 'Jo'],
     ['B', 'Cat', '', 'a cat.jpg', ''],
   ]);
+});
+
+test.each(['NULL', '\\N'])("reads a database's %s as an empty cell", async (text) => {
+  await importRows(`A,Owl,${text}\n`);
+
+  expect(await readSculptures()).toMatchObject([{ dateEn: '' }]);
 });
 
 test('saves nothing with --dry-run', async () => {
@@ -231,6 +250,26 @@ describe('importing again', () => {
 
   test('adds another work with a similar id', async () => {
     expect((await importRows('941.21,Cat,\n')).output).toContain('1 new');
+  });
+
+  test('lists a work that the export no longer has', async () => {
+    const { output } = await importRows('B,Cat,\n');
+
+    expect(output).toContain('Imported earlier, but not this time: "94.121".');
+  });
+
+  test('does not list an absent work that is off display', async () => {
+    writeSheet('id,title_en,on_display\n94.121,Owll,no\n');
+
+    expect((await importRows('B,Cat,\n')).output).not.toContain('94.121');
+  });
+
+  test('lists a work that the export has and that is off display', async () => {
+    writeSheet('id,title_en,on_display\n94.121,Owll,no\n');
+
+    const { output } = await importRows('94.121,Owll,\n');
+
+    expect(output).toContain('In the export, but not on display: "94.121".');
   });
 
   test('finds a row by its former_id', async () => {

@@ -1,11 +1,18 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import type { Language } from '@/domain/language';
 
 import { createHistoryFile, readImportHistory } from '../import/import-history';
-import { findAlteredIds, mergeWorks, type MergeResult } from '../import/merge-works';
+import {
+  compareDisplayedWorks,
+  findAlteredIds,
+  mergeWorks,
+  type DisplayDifferences,
+  type MergeResult,
+} from '../import/merge-works';
 import { readCatalogue, type Catalogue, type CatalogueOptions } from '../import/read-catalogue';
-import { assertNoProblems, formatCount, formatList, LimitError } from '../problem';
+import { assertNoProblems, ContentError, formatCount, formatList, LimitError } from '../problem';
 import { findCorruptCells } from '../sheets/corrupt-cells';
 import { getExcelDelimiter } from '../sheets/csv';
 import { MAX_ROW_COUNT, readTable, type Table } from '../sheets/read-table';
@@ -41,11 +48,26 @@ export async function runImport(
 
   const path = join(sourceDirectory, sheet.file);
   if (!options.dryRun) {
+    assertSheetClosed(sourceDirectory, sheet.file);
     const sheetFiles =
       result.edits.length > 0 ? [{ path, data: applyEdits(path, sheet, result.edits) }] : [];
     writeFilesAtomically([...sheetFiles, createHistoryFile(sourceDirectory, result.history)]);
   }
-  return formatSummary(path, catalogue, result, options);
+  const differences = compareDisplayedWorks(sheet, catalogue.works, history);
+  return formatSummary(path, catalogue, result, differences, options);
+}
+
+/** A program that has the sheet open would save over the import, which then passes for an edit. */
+function assertSheetClosed(sourceDirectory: string, file: string): void {
+  // The lock files of Excel and LibreOffice.
+  const lockFile = [`~$${file}`, `.~lock.${file}#`].find((name) =>
+    existsSync(join(sourceDirectory, name)),
+  );
+  if (lockFile) {
+    const message = 'The sheet is open in a spreadsheet program.';
+    const remedy = `Save and close it. If it is closed, delete the hidden file "${lockFile}" beside it.`;
+    throw new ContentError([{ file, message, remedy }]);
+  }
 }
 
 function createSculptureSheet(): Table {
@@ -72,6 +94,7 @@ function formatSummary(
   path: string,
   { file, works, hiddenRowCount, filteredRowCount }: Catalogue,
   { addedIds, changedCells, keptCells }: MergeResult,
+  { absentIds, offDisplayIds }: DisplayDifferences,
   { dryRun }: ImportOptions,
 ): string {
   const changedCount = new Set(changedCells.map(({ id }) => id)).size;
@@ -94,6 +117,10 @@ function formatSummary(
         `Kept your ${column} of "${id}": "${sheetText}". The export has "${exportText}".`,
     ),
     keptCells.length > 0 && "To take the export's text, empty the cell and import again.",
+    absentIds.length > 0 &&
+      `Imported earlier, but not this time: ${formatList(absentIds, 'conjunction')}. For a work that has left, enter "no" in on_display.`,
+    offDisplayIds.length > 0 &&
+      `In the export, but not on display: ${formatList(offDisplayIds, 'conjunction')}. For a work that has returned, empty on_display.`,
     dryRun && 'Nothing was saved.',
   ];
   return lines.filter(Boolean).join('\n');

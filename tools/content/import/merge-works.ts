@@ -6,6 +6,7 @@ import type { CellEdit } from '../sheets/grid';
 import { findColumnIndex, type Table, type TableRecord } from '../sheets/read-table';
 import { getEndRowIndex } from '../sheets/update-table';
 import { isSameInventoryNumber } from '../source/row-ids';
+import { NO_PATTERN } from '../source/row-reader';
 import type { ImportHistory } from './import-history';
 import type { CatalogueWork } from './read-catalogue';
 
@@ -24,6 +25,13 @@ export interface MergeResult {
   changedCells: CellDifference[];
   /** Edited cells for which the export has a text that no earlier import has listed. */
   keptCells: CellDifference[];
+}
+
+export interface DisplayDifferences {
+  /** On display and imported before, but not in this export. */
+  absentIds: string[];
+  /** In this export, but not on display. */
+  offDisplayIds: string[];
 }
 
 function getCell({ cells }: TableRecord, column: string): string {
@@ -108,6 +116,29 @@ export function mergeWorks(
     history.set(work.id, { ...history.get(work.id), ...exportTexts });
   }
   return result;
+}
+
+/** Import never edits on_display, so the editor has to hear of the works that came and went. */
+export function compareDisplayedWorks(
+  sheet: Table,
+  works: CatalogueWork[],
+  history: ImportHistory,
+): DisplayDifferences {
+  const recordsById = indexRecordsById(sheet);
+  const exportedRecords = new Set(works.map(({ id }) => recordsById.get(id)));
+  const importedRecords = new Set([...history.keys()].map((id) => recordsById.get(id)));
+  const isOnDisplay = (record: TableRecord): boolean =>
+    !NO_PATTERN.test(getCell(record, 'on_display'));
+  const getId = (record: TableRecord): string => getCell(record, 'id');
+  return {
+    absentIds: sheet.records
+      .filter((record) => importedRecords.has(record) && !exportedRecords.has(record))
+      .filter(isOnDisplay)
+      .map(getId),
+    offDisplayIds: sheet.records
+      .filter((record) => exportedRecords.has(record) && !isOnDisplay(record))
+      .map(getId),
+  };
 }
 
 /** Finds each work that would be added although the sheet has it under an altered id. */

@@ -10,7 +10,7 @@ import { findMatchingNames, type MediaDirectory, type MediaIndex } from './sourc
 
 const LANGUAGE_NAMES: Record<Language, string> = { de: 'German', en: 'English' };
 const YES_PATTERN = /^(yes|y|ja|j|true|wahr|1|x)$/i;
-const NO_PATTERN = /^(no|n|nein|false|falsch|0)$/i;
+export const NO_PATTERN = /^(no|n|nein|false|falsch|0)$/i;
 
 interface SheetContext {
   file: string;

@@ -100,7 +100,8 @@ export function findSampleTexts(
   { rows }: ParsedSheet<MuseumEntry>,
   sculptures: SourceSculpture[] | undefined,
 ): Problem[] {
-  if (!sculptures || isSampleCollection(sculptures)) {
+  const museumName = rows.find(({ key }) => key === 'name')?.text?.en ?? '';
+  if (!sculptures || isSampleCollection(museumName, sculptures)) {
     return [];
   }
   return rows.flatMap(({ location, key, text }) =>

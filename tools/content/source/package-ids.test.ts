@@ -70,6 +70,58 @@ test.each<[string, (row: SheetRow) => unknown]>([
   expect((await collection.buildContent()).surfaces).toMatchObject([{ id: 'bronze' }]);
 });
 
+describe.each(['sculptures', 'objects'] as const)('two %s that trade ids', (sheetName) => {
+  function tradeIds() {
+    const [first, second] = sheets[sheetName].slice(1);
+    [first.id, second.id] = [second.id, first.id];
+    return [first, second];
+  }
+
+  function tradeIdsWithFormerIds() {
+    const [first, second] = tradeIds();
+    [first.former_id, second.former_id] = [second.id, first.id];
+  }
+
+  async function buildTexts() {
+    const { sculptures, objects } = await collection.buildContent();
+    return [
+      ...sculptures.map(({ id, plaqueCode, titleEn }) => [id, plaqueCode, titleEn]),
+      ...objects.map(({ id, nameEn }) => [id, nameEn]),
+    ];
+  }
+
+  test('are refused, naming former_id', async () => {
+    const [, second] = tradeIds();
+
+    expect(await getCheckOutput()).toContain(`Enter "${second.id}" in the column former_id`);
+  });
+
+  test('keep their ids in the package with former_id, build after build', async () => {
+    const expectedTexts = await buildTexts();
+
+    tradeIdsWithFormerIds();
+
+    expect([await buildTexts(), await buildTexts()]).toEqual([expectedTexts, expectedTexts]);
+  });
+
+  test('can trade them back', async () => {
+    const expectedTexts = await buildTexts();
+    tradeIdsWithFormerIds();
+    await collection.buildContent();
+
+    tradeIdsWithFormerIds();
+
+    expect(await buildTexts()).toEqual(expectedTexts);
+  });
+});
+
+test("accepts a work that takes another's title", async () => {
+  const { title_de, title_en } = sheets.sculptures[0];
+  Object.assign(sheets.sculptures[1], { title_de, title_en });
+
+  expect(await getCheckOutput()).toContain('No problems');
+});
+
 test('accepts former_id after a build without it', async () => {
   Object.assign(sheets.surfaces[0], { id: 'brass', former_id: 'none' });
   await collection.buildContent();

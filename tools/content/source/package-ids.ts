@@ -1,3 +1,5 @@
+import type { Localized } from '@/domain/language';
+
 import type { BuildCache } from '../pipeline/build-cache';
 import type { Registry } from '../plaques/plaque-registry';
 import { formatList, type Problem } from '../problem';
@@ -31,7 +33,10 @@ export function resolvePackageIds(
       isSameInventoryNumber(newRecord.id, id) ||
       newRecord.fingerprints.some((fingerprint) => fingerprints.includes(fingerprint)),
   });
-  const suspectEveryRow = { getFingerprints: () => [], isPossibleRename: () => true };
+  const suspectEveryRow = {
+    getFingerprints: ({ nameDe, nameEn }: Localized<'name'>): string[] => [nameDe, nameEn],
+    isPossibleRename: () => true,
+  };
   const objects = resolveIds(source.objects, savedIds.objects, {
     ...suspectEveryRow,
     consequence: 'visitors would lose this find, and see grey balls for it in their figures',

@@ -1,6 +1,8 @@
 import { renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { COMPOSITIONS } from '@/tools/art/sculptures/rooms/all-rooms';
+
 import { buildSheets, writeSheets, type SheetRow, type Sheets } from '../testing/synthetic-source';
 import { createTestDirectory, writeTestFile } from '../testing/test-files';
 import { readSource } from './read-source';
@@ -100,6 +102,24 @@ test("refuses a text of the sample in a museum's source", async () => {
     { column: 'text_en', message: expect.stringContaining("still the sample's") },
   ]);
 });
+
+test.each([
+  ['Findling Sample Collection', []],
+  ['City Museum', ['text_en']],
+])(
+  "with the sample's ids and the name %s, refuses its imprint in %j",
+  async (name, expectedColumns) => {
+    const sheets = buildSheets();
+    const [row] = sheets.sculptures;
+    sheets.sculptures.push(...Object.keys(COMPOSITIONS).map((id) => ({ ...row, id })));
+    sheets.museum[0].text_en = name;
+    sheets.museum[2].text_en = 'This edition shows a sample collection.';
+
+    const { problems } = await readSheets(sheets);
+
+    expect(problems.map(({ column }) => column)).toEqual(expectedColumns);
+  },
+);
 
 describe('app settings', () => {
   function readWithSetting(key: string, text: string) {

@@ -54,14 +54,40 @@ export function resolveIds<Row extends IdentifiedRow>(
   const orphanRecords = savedRecords.filter(({ id }) => !rowIds.has(id));
   const findOrphan = (id: string): IdRecord | undefined =>
     orphanRecords.find((record) => record.id === id || record.packageId === id);
-  const findSavedRecord = (row: Row): IdRecord | undefined =>
-    findOrphan(row.formerId) ?? savedRecords.find(({ id }) => id === row.id) ?? findOrphan(row.id);
+  const findRecord = (id: string): IdRecord | undefined =>
+    savedRecords.find((record) => record.id === id);
+  const fingerprintsById = new Map(rows.map((row) => [row.id, rules.getFingerprints(row)]));
+  const countMatches = (id: string, record: IdRecord): number =>
+    record.fingerprints.filter((text) => fingerprintsById.get(id)?.includes(text)).length;
+
+  function findSavedRecord({ id, formerId }: Row): IdRecord | undefined {
+    const [ownRecord, formerRecord] = [findRecord(id), findRecord(formerId)];
+    // Rows may trade ids. former_id then stays in the sheet, and must not trade them back.
+    const isTraded =
+      ownRecord && formerRecord && countMatches(id, formerRecord) > countMatches(id, ownRecord);
+    return isTraded
+      ? formerRecord
+      : (findOrphan(formerId) ?? ownRecord ?? formerRecord ?? findOrphan(id));
+  }
+
+  /** The saved rows that `row` may be, although neither its id nor its former_id says so. */
+  function findSuspectedRecords(row: Row, record: IdRecord): IdRecord[] {
+    const savedRecord = findSavedRecord(row);
+    if (!savedRecord) {
+      return missingRecords.filter((missing) => rules.isPossibleRename(record, missing));
+    }
+    const hasLeftItsId = (other: IdRecord): boolean =>
+      !other.isRemoved && countMatches(other.id, other) === 0;
+    return countMatches(row.id, savedRecord) === 0
+      ? savedRecords.filter((other) => countMatches(row.id, other) > 0 && hasLeftItsId(other))
+      : [];
+  }
 
   const records = rows.map((row) => ({
     id: row.id,
     packageId: findSavedRecord(row)?.packageId ?? (hasFormerId(row) ? row.formerId : row.id),
     isRemoved: false,
-    fingerprints: rules.getFingerprints(row),
+    fingerprints: fingerprintsById.get(row.id) ?? [],
   }));
   const packageIds = records.map(({ packageId }) => packageId);
   const unclaimedRecords = orphanRecords.filter(({ packageId }) => !packageIds.includes(packageId));
@@ -74,10 +100,10 @@ export function resolveIds<Row extends IdentifiedRow>(
     if (otherRow) {
       return describeSharedId(row, otherRow, packageIds[index]);
     }
-    const isUndeclared = !findSavedRecord(row) && row.formerId !== NO_FORMER_ID;
-    const candidateIds = (isUndeclared ? missingRecords : [])
-      .filter((record) => rules.isPossibleRename(records[index], record))
-      .map(({ id }) => id);
+    const candidateIds =
+      row.formerId === NO_FORMER_ID
+        ? []
+        : findSuspectedRecords(row, records[index]).map(({ id }) => id);
     return candidateIds.length > 0 ? describeRename(row, candidateIds, rules.consequence) : [];
   });
   return {
@@ -110,6 +136,6 @@ function describeRename(row: IdentifiedRow, candidateIds: string[], consequence:
     ...row.location,
     column: 'id',
     message: `The id ${candidates} seems to have become "${row.id}", so ${consequence}.`,
-    remedy: `Enter ${candidates} in the column former_id, or as the id again in a column formatted as text. If this row is really new, enter "${NO_FORMER_ID}" in former_id.`,
+    remedy: `Enter ${candidates} in the column former_id, or as the id again in a column formatted as text. If that is not what happened, enter "${NO_FORMER_ID}" in former_id.`,
   };
 }

@@ -7,7 +7,14 @@ const SAMPLE_IDS = new Set(Object.keys(COMPOSITIONS));
 export const SAMPLE_TEXT_PATTERN =
   /Beispielsammlung|sample collection|Sammlung ist erfunden|collection is invented|Fritzi Fund/i;
 
-/** An edited sample is still the sample as long as its own sculptures can make up a hunt. */
-export function isSampleCollection(sculptures: readonly { id: string }[]): boolean {
-  return sculptures.filter(({ id }) => SAMPLE_IDS.has(id)).length >= OBJECT_COUNT;
+/**
+ * An edited sample is still the sample as long as it has its name and its own sculptures can make up
+ * a hunt. The ids alone do not tell: an editor may type other works over the sample's rows.
+ */
+export function isSampleCollection(
+  museumName: string,
+  sculptures: readonly { id: string }[],
+): boolean {
+  const sampleSculptureCount = sculptures.filter(({ id }) => SAMPLE_IDS.has(id)).length;
+  return SAMPLE_TEXT_PATTERN.test(museumName) && sampleSculptureCount >= OBJECT_COUNT;
 }

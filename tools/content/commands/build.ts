@@ -26,8 +26,10 @@ export async function runBuild(outputDirectory: string, context: CommandContext)
       data: await context.cache.getResult(step),
     }),
   );
-  savePlaques(context.sourceDirectory, plaques, markBuilt(plaques));
+  // The codes are saved before they leave the tool, but count as built only once the package is.
+  savePlaques(context.sourceDirectory, plaques, plaques.registry.plaques);
   installPackage(outputDirectory, content, assets);
+  savePlaques(context.sourceDirectory, plaques, markBuilt(plaques));
 
   const byteCount = assets.reduce(
     (sum, { data }) => sum + data.length,

@@ -69,7 +69,7 @@ export async function runPrint(options: PrintOptions, context: CommandContext): 
   return [
     selectedPlaques.length > 0
       ? `Wrote ${formatCount(selectedPlaques.length, 'plaque')} to ${outputPath}. Print it at 100% ("Actual size").`
-      : 'No plaque needs printing, so no PDF was written.',
+      : 'No plaque needs printing, so no PDF was written. For a new front-desk sheet, leave out --changed and print only the last page.',
     ...(isFullPrint ? [] : describeChanges(selectedPlaques)),
     ...(includesTakeDown ? describeObsoletePlaques(plaques) : []),
     ...selectedPlaques

@@ -53,6 +53,12 @@ describe('before a plaque is printed', () => {
     expect((await collection.runPrint()).output).not.toContain('The last build');
   });
 
+  test('a package that cannot be saved does not count as built', async () => {
+    await collection.run('build', '--output', join(writeTestFile('file', ''), 'package'));
+
+    expect((await collection.runPrint()).output).toContain('The last build does not match');
+  });
+
   test('one photo on two markers is refused', async () => {
     collection.sheets.sculptures[0].marker = '';
 

@@ -23,7 +23,7 @@ import {
 import { resolveMarker, type ResolvedMarker } from './resolve-marker';
 
 const VERSION_1_NOTICE =
-  'The earlier version did not record what your plaques show, so they count as printed with the texts, markers and widths of today. If you have changed one since, use "print" with --id.';
+  'The earlier version did not record what your plaques show, so they count as printed with the texts, markers and widths of today. If you have changed one since, use "print" with --id. If you have changed any id since, enter the old one in former_id.';
 
 export interface ResolvedPlaque {
   sculpture: PlaqueSculpture;

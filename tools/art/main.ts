@@ -24,18 +24,18 @@ const STEPS: Record<string, () => Promise<void>> = {
   animations: generateAnimations,
 };
 
-/** The steps that write to content/source. */
-const SOURCE_STEP_NAMES = ['objects', 'surfaces', 'photos', 'labels', 'plan'];
+/** The steps that write to content/source, and `animations`, which reads one of the sample's photos. */
+const SAMPLE_STEP_NAMES = ['objects', 'surfaces', 'photos', 'labels', 'plan', 'animations'];
 
 async function runSteps(selectedNames: string[]): Promise<void> {
   const names = Object.keys(STEPS).filter(
     (name) => selectedNames.length === 0 || selectedNames.includes(name),
   );
-  const sourceStepNames = names.filter((name) => SOURCE_STEP_NAMES.includes(name));
-  const museumFiles = sourceStepNames.length > 0 ? findMuseumFiles(SOURCE_DIRECTORY) : [];
+  const sampleStepNames = names.filter((name) => SAMPLE_STEP_NAMES.includes(name));
+  const museumFiles = sampleStepNames.length > 0 ? findMuseumFiles(SOURCE_DIRECTORY) : [];
   if (museumFiles.length > 0) {
     program.error(
-      `content/source holds a museum's own content (${museumFiles.join(', ')}), so nothing was written. These steps run only on the sample: ${sourceStepNames.join(', ')}.`,
+      `content/source holds a museum's own content (${museumFiles.join(', ')}), so nothing was written. These steps run only on the sample: ${sampleStepNames.join(', ')}.`,
     );
   }
   for (const name of names) {

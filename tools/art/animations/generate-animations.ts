@@ -1,7 +1,5 @@
-import { encodeAnimation } from '../lottie/encode-animation';
-import type { Scene } from '../lottie/encode-animation';
-import { runWithCutoutRenderer } from '../pictures/cutout-renderer';
-import type { CutoutRenderer } from '../pictures/cutout-renderer';
+import { encodeAnimation, type Scene } from '../lottie/encode-animation';
+import { runWithCutoutRenderer, type CutoutRenderer } from '../pictures/cutout-renderer';
 import { writeProjectFile } from '../write-project-file';
 import { createAddScene } from './build-tutorial/add-scene';
 import { createFinishScene } from './build-tutorial/finish-scene';

@@ -14,8 +14,8 @@ import {
   createStar,
   createStroke,
   groupShapes,
+  type Shape,
 } from '../lottie/shapes';
-import type { Shape } from '../lottie/shapes';
 
 const SHADOW_COLOR = '#4A3B22';
 /** The height of a plinth's top face divided by its width, as seen by the sprite camera. */

@@ -5,8 +5,11 @@ import type { SceneNode, Sprite } from '../lottie/encode-animation';
 import type { Point } from '../lottie/properties';
 import type { PlacedPart } from '../photo/figure-view';
 import { getVertices } from '../photo/vertices';
-import { createSilhouette, CUTOUT_ELEVATION_DEGREES } from '../pictures/cutout-renderer';
-import type { CutoutRenderer } from '../pictures/cutout-renderer';
+import {
+  createSilhouette,
+  CUTOUT_ELEVATION_DEGREES,
+  type CutoutRenderer,
+} from '../pictures/cutout-renderer';
 import { createSingleObject } from '../pictures/figures';
 import { assembleFigure } from '../sculptures/assemble-figure';
 import type { Composition, ShapeId } from '../sculptures/composition';

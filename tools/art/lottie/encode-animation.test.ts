@@ -1,5 +1,4 @@
-import { encodeAnimation } from './encode-animation';
-import type { SceneNode, Sprite } from './encode-animation';
+import { encodeAnimation, type SceneNode, type Sprite } from './encode-animation';
 
 const sprite: Sprite = { webp: Buffer.from('image'), widthPx: 40, heightPx: 20, pixelsPerUnit: 2 };
 

@@ -1,5 +1,10 @@
-import { encodeConstant, encodeProperty } from './properties';
-import type { Animated, LottieProperty, Point } from './properties';
+import {
+  encodeConstant,
+  encodeProperty,
+  type Animated,
+  type LottieProperty,
+  type Point,
+} from './properties';
 import type { Shape } from './shapes';
 
 const FRAME_RATE = 30;

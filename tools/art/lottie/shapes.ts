@@ -1,5 +1,4 @@
-import { encodeConstant, encodeProperty } from './properties';
-import type { Animated, Point } from './properties';
+import { encodeConstant, encodeProperty, type Animated, type Point } from './properties';
 
 // The short keys are those of the Lottie format: https://lottie.github.io/lottie-spec/
 

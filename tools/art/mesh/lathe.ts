@@ -1,7 +1,6 @@
 import { QuadraticBezierCurve, Vector2, Vector3 } from 'three';
 
-import { sampleRange, TILE_SIZE_CM } from './patch';
-import type { Patch } from './patch';
+import { sampleRange, TILE_SIZE_CM, type Patch } from './patch';
 
 type ProfileCorner = [radius: number, height: number, filletSize?: number];
 

@@ -1,5 +1,4 @@
-import { Box3, BufferGeometry, Float32BufferAttribute, Vector3 } from 'three';
-import type { Vector2 } from 'three';
+import { Box3, BufferGeometry, Float32BufferAttribute, Vector3, type Vector2 } from 'three';
 
 /** Both members are in centimetres; `texturePoint` lies in the plane of the tiled texture. */
 export interface PatchVertex {

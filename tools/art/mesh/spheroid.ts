@@ -1,7 +1,6 @@
 import { Vector2, Vector3 } from 'three';
 
-import { sampleRange } from './patch';
-import type { Patch } from './patch';
+import { sampleRange, type Patch } from './patch';
 
 const ROW_COUNT = 28;
 const SEGMENT_COUNT = 54;

@@ -1,7 +1,6 @@
 import { Vector2, Vector3 } from 'three';
 
-import { sampleRange } from './patch';
-import type { PatchVertex } from './patch';
+import { sampleRange, type PatchVertex } from './patch';
 
 /** An elliptical cross-section of a tube that runs roughly parallel to the XY plane. */
 interface TubeSection {

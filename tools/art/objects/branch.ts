@@ -1,8 +1,6 @@
-import { CatmullRomCurve3, MathUtils, Vector2, Vector3 } from 'three';
-import type { Vector3Tuple } from 'three';
+import { CatmullRomCurve3, MathUtils, Vector2, Vector3, type Vector3Tuple } from 'three';
 
-import { sampleRange } from '../mesh/patch';
-import type { Patch, PatchVertex } from '../mesh/patch';
+import { sampleRange, type Patch, type PatchVertex } from '../mesh/patch';
 import { createTubeRow } from '../mesh/tube';
 import { sampleNoise } from '../texture/noise';
 import { blendLayers, getPulse, getRamp } from '../texture/paint';

@@ -5,8 +5,7 @@ import { sampleRange } from '../mesh/patch';
 import { createSpheroid } from '../mesh/spheroid';
 import { createTubeRow } from '../mesh/tube';
 import { sampleNoise } from '../texture/noise';
-import { blendLayers, getRamp } from '../texture/paint';
-import type { TexturePainter } from '../texture/paint';
+import { blendLayers, getRamp, type TexturePainter } from '../texture/paint';
 import { createLacquerPainter } from '../texture/surfaces';
 import type { SampleObject } from './sample-object';
 

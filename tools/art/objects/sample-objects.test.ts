@@ -1,7 +1,6 @@
 import { WebIO } from '@gltf-transform/core';
 import { validateBytes } from 'gltf-validator';
-import { Box3, Triangle, Vector3 } from 'three';
-import type { BufferGeometry } from 'three';
+import { Box3, Triangle, Vector3, type BufferGeometry } from 'three';
 
 import { encodeModel } from '@/tools/content/models/encode-model';
 

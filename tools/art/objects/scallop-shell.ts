@@ -1,7 +1,6 @@
 import { Vector2, Vector3 } from 'three';
 
-import { sampleRange } from '../mesh/patch';
-import type { Patch, PatchVertex } from '../mesh/patch';
+import { sampleRange, type Patch, type PatchVertex } from '../mesh/patch';
 import { createTubeRow } from '../mesh/tube';
 import { sampleNoise } from '../texture/noise';
 import { blendLayers, getRamp } from '../texture/paint';

@@ -1,7 +1,6 @@
 import { Vector2, Vector3 } from 'three';
 
-import { sampleRange, TILE_SIZE_CM } from '../mesh/patch';
-import type { PatchVertex } from '../mesh/patch';
+import { sampleRange, TILE_SIZE_CM, type PatchVertex } from '../mesh/patch';
 import { createTubeRow } from '../mesh/tube';
 import { sampleNoise } from '../texture/noise';
 import { blendLayers, getPulse, getRamp } from '../texture/paint';

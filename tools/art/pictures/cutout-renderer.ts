@@ -2,8 +2,7 @@ import sharp from 'sharp';
 
 import { runWithFigureRenderer } from '../photo/figure-renderer';
 import type { FigureView, PlacedPart } from '../photo/figure-view';
-import { createGeometryLookup } from '../photo/mesh-geometry';
-import type { GeometryLookup } from '../photo/mesh-geometry';
+import { createGeometryLookup, type GeometryLookup } from '../photo/mesh-geometry';
 import { readMeshes } from '../photo/source-assets';
 
 export const CUTOUT_ELEVATION_DEGREES = 11;

@@ -4,8 +4,7 @@ import { colorTokens } from '@/constants/colors';
 
 import type { ShapeId } from '../sculptures/composition';
 import { writeProjectFile } from '../write-project-file';
-import { runWithCutoutRenderer } from './cutout-renderer';
-import type { CutoutRenderer } from './cutout-renderer';
+import { runWithCutoutRenderer, type CutoutRenderer } from './cutout-renderer';
 import {
   createSingleObject,
   HIDING_KING,

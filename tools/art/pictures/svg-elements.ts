@@ -6,8 +6,7 @@ import { colorTokens, gradients } from '@/constants/colors';
 import type { FigureView } from '../photo/figure-view';
 import { assembleFigure } from '../sculptures/assemble-figure';
 import type { Composition } from '../sculptures/composition';
-import { createSilhouette } from './cutout-renderer';
-import type { CutoutRenderer } from './cutout-renderer';
+import { createSilhouette, type CutoutRenderer } from './cutout-renderer';
 
 const SUPERSAMPLING_FACTOR = 1.6;
 

@@ -1,8 +1,6 @@
 import { Matrix4, Vector3 } from 'three';
 
-import { createGeometryLookup, type GeometryLookup } from '@/tools/art/photo/mesh-geometry';
-import { readMeshes } from '@/tools/art/photo/source-assets';
-
+import { createObjectGeometry, SAMPLE_OBJECTS } from '../objects/sample-objects';
 import { assembleFigure } from './assemble-figure';
 import type { PartDefinition } from './composition';
 import { COMPOSITIONS } from './rooms/all-rooms';
@@ -10,11 +8,10 @@ import { areInContact, createSolid, isOnPlinth, type Solid } from './solid';
 
 const BASE_SPHERE: PartDefinition = { shape: 'sphere', at: [0, 10], size: 20 };
 
-let getGeometry: GeometryLookup;
-
-beforeAll(async () => {
-  getGeometry = createGeometryLookup(await readMeshes());
-});
+const geometries = Object.fromEntries(
+  Object.entries(SAMPLE_OBJECTS).map(([id, object]) => [id, createObjectGeometry(object)]),
+);
+const getGeometry = (objectId: string) => geometries[objectId];
 
 function assembleSolids(parts: PartDefinition[]): Solid[] {
   return assembleFigure({ parts }, getGeometry).map(({ objectId, matrix }) =>

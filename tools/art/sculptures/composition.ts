@@ -1,18 +1,7 @@
+import type { SAMPLE_OBJECTS } from '@/tools/art/objects/sample-objects';
 import type { MaterialId } from '@/tools/art/photo/materials';
 
-export type ShapeId =
-  | 'flowerpot'
-  | 'spoon'
-  | 'pebble'
-  | 'snail_shell'
-  | 'scallop_shell'
-  | 'bottle'
-  | 'cone'
-  | 'crescent'
-  | 'ring'
-  | 'branch'
-  | 'sphere'
-  | 'plate';
+export type ShapeId = keyof typeof SAMPLE_OBJECTS;
 
 /** Centimetres: x to the right, y up from the plinth, z (default 0) towards the viewer. */
 export type Point = [x: number, y: number, z?: number];

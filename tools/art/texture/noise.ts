@@ -1,5 +1,4 @@
-import { MathUtils } from 'three';
-import type { Vector2Like } from 'three';
+import { MathUtils, type Vector2Like } from 'three';
 
 import { TILE_SIZE_CM } from '../mesh/patch';
 

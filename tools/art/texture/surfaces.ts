@@ -2,8 +2,7 @@ import type { Color, Vector2 } from 'three';
 
 import { TILE_SIZE_CM } from '../mesh/patch';
 import { sampleCells, sampleNoise } from './noise';
-import { blendLayers, getRamp } from './paint';
-import type { TexturePainter } from './paint';
+import { blendLayers, getRamp, type TexturePainter } from './paint';
 
 function paintBronze(point: Vector2): Color {
   const tarnish = sampleNoise(point, { seed: 1, frequency: 4, octaveCount: 6 });

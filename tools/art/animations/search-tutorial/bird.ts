@@ -2,8 +2,7 @@ import type { PlacedPart } from '../../photo/figure-view';
 import type { CutoutRenderer } from '../../pictures/cutout-renderer';
 import { BIRD } from '../../pictures/figures';
 import { assembleFigure } from '../../sculptures/assemble-figure';
-import { renderFigureNode } from '../sprites';
-import type { FigureNode } from '../sprites';
+import { renderFigureNode, type FigureNode } from '../sprites';
 
 function isTail({ objectId }: PlacedPart): boolean {
   return objectId === 'scallop_shell';

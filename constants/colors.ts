@@ -67,3 +67,12 @@ export const postcardColors = {
 
 /** The folds of the curtain that opens on a signed work. */
 export const curtainColors = { light: '#B3322B', shade: '#6E1615' } as const;
+
+/** The wall behind the picture of each idea in the Workshop. */
+export const ideaColors = {
+  person: '#3F4A85',
+  bird: '#EFDDB2',
+  fourLegs: '#AFCFD6',
+  face: '#3C6054',
+  free: '#E9C4B6',
+} as const;

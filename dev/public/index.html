@@ -41,6 +41,10 @@
           touch-action: pan-y !important;
         }
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. A phone applies it. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
       /* A mouse would otherwise drag the image itself, which cancels the gesture. */
       img {
         pointer-events: none;

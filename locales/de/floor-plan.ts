@@ -1,14 +1,14 @@
 import type { floorPlan as english } from '../en/floor-plan';
 
 export const floorPlan: typeof english = {
-  title: 'Lageplan',
+  title: 'Raumplan',
   floor: 'Etage',
   count: '{{foundCount}}/{{objectCount}} gefunden',
   shortCount: '{{foundCount}}/{{objectCount}}',
   noObjects: 'Nur zum Schauen',
   nextHint: 'Nächster Hinweis',
-  startHere: 'Start hier',
-  startHereLabel: 'Start hier: {{roomName}}',
+  startHere: 'Hier starten',
+  startHereLabel: 'Hier starten: {{roomName}}',
   captions: {
     tapRoom: 'Tippe auf einen Raum, um dort zuerst zu suchen.',
     chooseRoom: 'Wähle den Raum, in dem du zuerst suchen willst.',
@@ -17,7 +17,7 @@ export const floorPlan: typeof english = {
     allFound: 'Du hast alle Räume durchsucht.',
   },
   empty: {
-    title: 'Kein Lageplan',
+    title: 'Kein Raumplan',
     message: 'Das Bild in jedem Hinweis zeigt dir, welche Skulptur du suchst.',
   },
 };

@@ -52,6 +52,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radii.pill,
+    // A wide plinth or a zoomed figure can lie behind the text.
+    backgroundColor: colorTokens.card,
     pointerEvents: 'none',
   },
   overCamera: { backgroundColor: colorTokens.cameraPanel },

@@ -5,7 +5,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
-import { ideaColors } from '@/constants/idea-colors';
+import { ideaColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { GUIDE_IDS, type GuideId } from '@/domain/figure/guides/guides';
 import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';

@@ -4,7 +4,7 @@ import { LimitError, type Problem } from '../problem';
 import type { ContentSource, PlaqueSculpture, SourceSculpture } from '../source/content-source';
 import { readSource } from '../source/read-source';
 import { MAX_MARKER_COUNT, needsMarker } from '../source/sheet-rules';
-import { checkFiles, findOversizedImages } from './check-files';
+import { checkFiles, findOversizedImages, findOversizedModels } from './check-files';
 import { checkMarkers, type MarkerCheckResult } from './check-markers';
 import { checkPlaqueTexts } from './check-plaque-texts';
 import { checkSharedPhotos } from './check-shared-photos';
@@ -23,7 +23,7 @@ export async function checkContent(
   renewedIds: string[] = [],
 ): Promise<CheckResult> {
   const { source, problems: sheetProblems } = await readSource(context.sourceDirectory);
-  const sizeProblems = await findOversizedImages(source);
+  const sizeProblems = [...(await findOversizedImages(source)), ...findOversizedModels(source)];
   if (sizeProblems.length > 0) {
     throw new LimitError(sortProblems([...sheetProblems, ...sizeProblems]));
   }

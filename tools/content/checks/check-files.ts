@@ -1,7 +1,10 @@
-import { basename } from 'node:path';
+import { statSync } from 'node:fs';
+import { basename, dirname, join } from 'node:path';
 
 import type { CommandContext } from '../command-context';
 import { countMegapixels, MAX_MEGAPIXELS } from '../images/convert-image';
+import { listLinkableFiles } from '../models/linked-files';
+import { MAX_MODEL_FILE_MB, REDUCE_REMEDY } from '../models/model-limits';
 import type { BuildStep } from '../pipeline/build-cache';
 import {
   createLogoStep,
@@ -72,6 +75,29 @@ export async function findOversizedImages(source: ContentSource): Promise<Proble
     }),
   );
   return problems.flat();
+}
+
+/** Reads sizes only. An oversized file that several models could link is reported once. */
+export function findOversizedModels({ objects }: ContentSource): Problem[] {
+  const rows = objects.filter(({ modelPath }) => modelPath);
+  const rowsByPath = new Map(
+    rows.flatMap((row) => {
+      const directory = dirname(row.modelPath);
+      const linkablePaths = listLinkableFiles(row.modelPath).map((name) => join(directory, name));
+      return [row.modelPath, ...linkablePaths].map((path) => [path, row] as const);
+    }),
+  );
+  return [...rowsByPath].flatMap(([path, { location, modelPath }]) => {
+    const sizeMb = Math.ceil(statSync(path).size / 1e6);
+    if (sizeMb <= MAX_MODEL_FILE_MB) {
+      return [];
+    }
+    return {
+      ...(path === modelPath ? { ...location, column: 'model' } : { file: 'models' }),
+      message: `"${basename(path)}" has ${sizeMb} MB. The limit is ${MAX_MODEL_FILE_MB}.`,
+      remedy: `${REDUCE_REMEDY} A binary format, such as .glb, is also smaller.`,
+    };
+  });
 }
 
 /** Converts every file, which is the only proof that it can be. A build reuses the results. */

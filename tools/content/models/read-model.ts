@@ -1,13 +1,7 @@
-import { stat } from 'node:fs/promises';
 import { extname } from 'node:path';
 
 import { InvalidFileError } from '../problem';
-import {
-  assertTriangleCount,
-  EXPORT_REMEDY,
-  MAX_MODEL_FILE_MB,
-  REDUCE_REMEDY,
-} from './model-limits';
+import { assertTriangleCount, EXPORT_REMEDY } from './model-limits';
 import { readGltf } from './read-gltf';
 import { readObj } from './read-obj';
 import { readPly } from './read-ply';
@@ -47,14 +41,6 @@ export async function readModel(path: string): Promise<SourceMesh[]> {
       extension === '.zip' ? 'Unpack it, and enter the name of the model in it.' : EXPORT_REMEDY,
     );
   }
-  const sizeMb = Math.ceil((await stat(path)).size / 1e6);
-  if (sizeMb > MAX_MODEL_FILE_MB) {
-    throw new InvalidFileError(
-      `has ${sizeMb} MB. The limit is ${MAX_MODEL_FILE_MB}.`,
-      `${REDUCE_REMEDY} A binary format, such as .glb, is also smaller.`,
-    );
-  }
-
   const meshes = await readMeshes(path);
   assertTriangleCount(meshes.reduce((sum, mesh) => sum + countValidTriangles(mesh), 0));
   return meshes;

@@ -32,7 +32,9 @@ export async function readObj(path: string): Promise<SourceMesh[]> {
     return name ? loader : loadDefault;
   }
 
-  const meshes = new OBJLoader().parse(text).children.filter((child) => child instanceof Mesh);
+  // OBJLoader would turn a whole object into lines or points if it had a single one.
+  const faceText = text.replace(/^[lp][ \t].*/gm, '');
+  const meshes = new OBJLoader().parse(faceText).children.filter((child) => child instanceof Mesh);
   return meshes.flatMap(({ geometry, material }: Mesh) => {
     flipUvs(geometry);
     const materials: Material[] = [material].flat();

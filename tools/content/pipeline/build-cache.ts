@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { closeSync, existsSync, openSync, readdirSync, readSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -33,12 +33,25 @@ export interface BuildStep {
   run: (cache: BuildCache) => Promise<Buffer | string>;
 }
 
+const hashChunk = Buffer.alloc(2 ** 20);
+
 function hashJson(value: unknown): string {
   return createHash('sha256').update(JSON.stringify(value)).digest('hex');
 }
 
+/** Reads in chunks, because a TIFF can have gigabytes. */
 function computeFileHash(path: string): string {
-  return createHash('sha256').update(readFileSync(path)).digest('hex');
+  const hash = createHash('sha256');
+  const descriptor = openSync(path, 'r');
+  try {
+    let byteCount;
+    while ((byteCount = readSync(descriptor, hashChunk)) > 0) {
+      hash.update(hashChunk.subarray(0, byteCount));
+    }
+    return hash.digest('hex');
+  } finally {
+    closeSync(descriptor);
+  }
 }
 
 function hashStepCode(): string {

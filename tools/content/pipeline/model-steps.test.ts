@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 
 import sharp from 'sharp';
@@ -25,6 +25,16 @@ test('builds a model upright and at its size', async () => {
 
   const [{ geometry }] = await readModel(join(collection.outputDirectory, object.model));
   expect([...measureGeometry(geometry)].map((side) => Math.round(100 * side))).toEqual([1, 20, 0]);
+});
+
+test.each(['a.obj', 'a.bin'])('refuses an oversized %s before it reads any file', async (name) => {
+  const collection = createCollection({});
+  truncateSync(writeTestFile(`models/${name}`, '', collection.sourceDirectory), 3e9);
+
+  const { output } = await collection.run('check');
+
+  expect(output).toContain(`"${name}" has 3000 MB. The limit is 300.`);
+  expect(output).not.toContain('Reading');
 });
 
 test("an empty texture cell follows the model's material list", async () => {

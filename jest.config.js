@@ -1,3 +1,5 @@
+const { museum } = require('./content/generated/content.json');
+
 const NODE_ESM_PACKAGES = [
   'three',
   'property-graph',
@@ -52,6 +54,10 @@ function createNativeProject(platform, testMatch) {
   };
 }
 
+// A museum's own content need not meet the editorial standard of the sample.
+const isSampleBundled = museum.nameEn === 'Findling Sample Collection';
+const SAMPLE_TEST_PATH = '<rootDir>/tests/content/sample-collection.test.ts';
+
 // The file name selects the environment:
 //   *.test.ts            plain Node
 //   *.test.tsx           React Native as iOS
@@ -65,6 +71,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', ...(isSampleBundled ? [] : [SAMPLE_TEST_PATH])],
       transform: {
         '/node_modules/.*\\.m?js$': '<rootDir>/tests/support/esbuild-transformer.js',
         '\\.[jt]sx?$': [

@@ -3,7 +3,11 @@ import { readFileSync } from 'node:fs';
 import { checkContent } from '../checks/check-content';
 import type { MarkerCheckResult } from '../checks/check-markers';
 import type { CommandContext } from '../command-context';
-import { describePlaqueTasks } from '../plaques/plaque-changes';
+import {
+  describePlaqueTasks,
+  describeUnbuiltPlaques,
+  needsPrinting,
+} from '../plaques/plaque-changes';
 import { assertNoProblems, ContentError, formatCount } from '../problem';
 import { loadProof, type Proof } from '../report/load-proof';
 import { renderReport } from '../report/render-report';
@@ -25,9 +29,11 @@ export async function runCheck(
     writeReport(reportPath, result, await loadProof(result.source, context));
   }
   assertNoProblems(result.problems);
+  const printedPlaques = result.plaques.displayedPlaques.filter((plaque) => !needsPrinting(plaque));
   return [
     `No problems in ${formatCount(result.source.sculptures.length, 'sculpture')} with ${formatCount(result.markers.length, 'marker')}.`,
     ...describePlaqueTasks(result.plaques),
+    ...describeUnbuiltPlaques(printedPlaques),
   ].join('\n');
 }
 

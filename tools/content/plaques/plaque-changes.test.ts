@@ -159,6 +159,15 @@ describe('after the plaques are printed', () => {
     expect(plaque.plaqueCode).toBe(plaqueCode);
   });
 
+  test('check warns until a reprinted marker is built', async () => {
+    await collection.buildContent();
+    row.marker_width_cm = '18';
+
+    await collection.runPrint('--changed');
+
+    expect(await getCheckOutput()).toContain('The last build does not match "S13"');
+  });
+
   test('--changed prints the new and the changed plaques', async () => {
     collection.sheets.sculptures.push({ ...collection.sheets.sculptures[0], id: 'S14' });
     row.title_en = 'Owl';

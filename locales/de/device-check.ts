@@ -90,7 +90,7 @@ export const deviceCheck: typeof english = {
     startFailure: {
       cause: 'Die Kamera hat kein Bild geliefert.',
       remedy:
-        'Schließ andere Kamera-Apps. Installiere oder aktualisiere unter Android „Google Play-Dienste für AR“.',
+        'Mach die Linse frei und schließ andere Kamera-Apps. Installiere oder aktualisiere unter Android „Google Play-Dienste für AR“.',
     },
     notTracking: {
       cause: 'Die Kamera findet sich nicht zurecht.',
@@ -98,7 +98,8 @@ export const deviceCheck: typeof english = {
     },
     markersSlow: {
       cause: 'Nach einer Minute waren nicht alle Schilder bereit.',
-      remedy: 'Nimm ein neueres Gerät oder lass weniger Skulpturen einen Marker tragen.',
+      remedy:
+        'Teste noch mal und richte die Kamera in einen hellen Raum. Bleibt es langsam, nimm ein neueres Gerät oder weniger Marker.',
     },
     timeout: {
       cause: 'Das Gerät hat nicht rechtzeitig geantwortet.',

@@ -83,7 +83,7 @@ export const deviceCheck = {
     startFailure: {
       cause: 'The camera sent no picture.',
       remedy:
-        'Close other apps that use the camera. On Android, install or update “Google Play Services for AR”.',
+        'Uncover the lens and close other camera apps. On Android, install or update “Google Play Services for AR”.',
     },
     notTracking: {
       cause: 'The camera could not find its bearings.',
@@ -91,7 +91,8 @@ export const deviceCheck = {
     },
     markersSlow: {
       cause: 'The plaques were not all ready after a minute.',
-      remedy: 'Use a newer device, or have fewer sculptures carry a marker.',
+      remedy:
+        'Run the check again, pointing into a lit room. If it stays slow, use a newer device or fewer markers.',
     },
     timeout: {
       cause: 'The device did not answer in time.',

@@ -37,10 +37,10 @@ export async function checkMarkers(context: CheckContext): Promise<CheckResult> 
   const durationMs = isComplete ? (registrationDurationMs ?? 0) : MAX_REGISTRATION_MS;
   // Only a tracked frame acknowledges a marker. The first one is never timed.
   const isNotTracking = markerCount > 1 && markerDurationMs === null;
-  const slowCause = isComplete ? null : 'markersSlow';
+  const trackingCause = isNotTracking ? 'notTracking' : null;
   return createResult(
     { type: 'markers', readyMarkerCount, markerCount, markerDurationMs, durationMs },
-    isNotTracking ? 'notTracking' : slowCause,
+    isComplete ? trackingCause : 'markersSlow',
   );
 }
 

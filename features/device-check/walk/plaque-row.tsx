@@ -23,6 +23,7 @@ interface PlaqueRowProps {
   plaque: Plaque;
 }
 
+/** Omits the plaque's code: any visitor can open this screen, and a code finds an object. */
 export function PlaqueRow({ plaque }: PlaqueRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatSeconds } = useFormats();
@@ -34,17 +35,12 @@ export function PlaqueRow({ plaque }: PlaqueRowProps): ReactElement {
   ]);
 
   return (
-    <View
-      accessible
-      role="summary"
-      aria-label={joinLabels([title, sculpture.plaqueCode, result])}
-      style={styles.row}
-    >
+    <View accessible role="summary" aria-label={joinLabels([title, result])} style={styles.row}>
       <Image aria-hidden source={sculpture.photo} style={styles.photo} />
       <View style={styles.texts}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="caption" color={STATUS_ICONS[status].color}>
-          {joinLabels([sculpture.plaqueCode, result])}
+          {result}
         </AppText>
       </View>
       <Icon {...STATUS_ICONS[status]} />

@@ -35,7 +35,8 @@ export function PlaqueWalkScreen(): ReactElement {
   const { arSession, arViews } = useDependencies();
   const { plaqueWalk } = useStores();
   const camera = useArCamera();
-  const { readyMarkerCount, markerCount, trackingWarning, isCoachingVisible } = useArState();
+  const { readyMarkerCount, markerCount, isMarkerStable, trackingWarning, isCoachingVisible } =
+    useArState();
   const { plaques, recognizedCount } = usePlaqueWalk();
   const [sculptureIds] = useState(() => plaques.map(({ sculpture }) => sculpture.id));
   // A sheet, not a route: leaving the screen would end the session and its registered markers.
@@ -57,6 +58,10 @@ export function PlaqueWalkScreen(): ReactElement {
   function renderStatus(): ReactElement {
     if (isPreparing) {
       return <CameraStatusPill icon="hourglass" message={t('deviceCheck.walk.preparing')} />;
+    }
+    if (isMarkerStable) {
+      const message = t('deviceCheck.walk.statuses.recognized');
+      return <CameraStatusPill icon="checkmark-circle" message={message} />;
     }
     if (trackingWarning === 'poorLight') {
       return <TrackingWarningPill />;

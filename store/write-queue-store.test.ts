@@ -82,3 +82,26 @@ test('logs the cause of a failed write', async () => {
 
   expect(logError).toHaveBeenCalledWith('storage.write', error);
 });
+
+test('starts a probe only after the running write has ended', async () => {
+  const { enqueueWrite, runProbe } = createWriteQueueStore(jest.fn()).getState();
+  const probe = jest.fn();
+  enqueueWrite('object:running', runSlowWrite);
+  void runProbe(probe);
+
+  await jest.advanceTimersByTimeAsync(99);
+  expect(probe).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(probe).toHaveBeenCalledTimes(1);
+});
+
+test('runs writes after a failed probe', async () => {
+  const { enqueueWrite, runProbe } = createWriteQueueStore(jest.fn()).getState();
+  const write = jest.fn();
+  await expect(runProbe(() => Promise.reject(new Error('SQLITE_FULL')))).rejects.toThrow('FULL');
+
+  enqueueWrite('object:later', write);
+  await jest.runAllTimersAsync();
+
+  expect(write).toHaveBeenCalledTimes(1);
+});

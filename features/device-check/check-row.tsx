@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { colorTokens } from '@/constants/colors';
+import { MAX_FONT_SCALE, textStyles } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
 import { joinLabels } from '@/locales/join-labels';
@@ -31,6 +32,7 @@ export function CheckRow({ checkId, result, isRunning }: CheckRowProps): ReactEl
   const { t } = useTranslation();
   const { cameraPermission } = useDependencies();
   const getMeasurementText = useMeasurementText();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const name = t(`deviceCheck.checks.${checkId}`);
   const status = result?.status ?? (isRunning ? 'running' : 'waiting');
   const statusText = t(`deviceCheck.statuses.${status}`);
@@ -52,11 +54,14 @@ export function CheckRow({ checkId, result, isRunning }: CheckRowProps): ReactEl
     <View style={[styles.row, cause && styles.failedRow]}>
       <View
         accessible
-        role="summary"
+        role="listitem"
         aria-label={joinLabels([name, statusText, detail, value, causeText, remedyText])}
         style={styles.summary}
       >
-        <View aria-hidden style={styles.icon}>
+        <View
+          aria-hidden
+          style={[styles.icon, { height: textStyles.label.lineHeight * fontScale }]}
+        >
           {status === 'running' ? (
             <ActivityIndicator color={colorTokens.text} />
           ) : (
@@ -105,7 +110,7 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm + 2 },
   failedRow: { backgroundColor: colorTokens.errorBackground },
   summary: { flexDirection: 'row', gap: spacing.sm },
-  icon: { width: ICON_SIZE, height: ICON_SIZE, justifyContent: 'center' },
+  icon: { width: ICON_SIZE, justifyContent: 'center' },
   texts: { flex: 1, gap: spacing.xs },
   heading: {
     flexDirection: 'row',

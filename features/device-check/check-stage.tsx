@@ -31,14 +31,6 @@ export function CheckStage({ runningCheckId, reportFrameRate }: CheckStageProps)
 
   return (
     <Card style={styles.card}>
-      <View style={styles.picture}>
-        {runningCheckId === 'frameRate' ? (
-          <ProbeFigure onMeasure={reportFrameRate} />
-        ) : (
-          <Icon name="pulse" size={56} color="overline" />
-        )}
-        {isArCheck && <arViews.HuntView sculptureIds={sculptureIds} isCovered />}
-      </View>
       <View style={styles.caption}>
         <AppText variant="captionStrong">{instruction}</AppText>
         {runningCheckId === 'markers' && (
@@ -46,6 +38,14 @@ export function CheckStage({ runningCheckId, reportFrameRate }: CheckStageProps)
             {t('hunt.preparing', { readyMarkerCount, markerCount })}
           </AppText>
         )}
+      </View>
+      <View style={styles.picture}>
+        {runningCheckId === 'frameRate' ? (
+          <ProbeFigure onMeasure={reportFrameRate} />
+        ) : (
+          <Icon name="pulse" size={56} color="overline" />
+        )}
+        {isArCheck && <arViews.HuntView sculptureIds={sculptureIds} isCovered />}
       </View>
     </Card>
   );

@@ -35,7 +35,7 @@ export const deviceCheck: typeof english = {
     roundTrip: 'Schreiben, lesen',
     models: '{{modelCount}} geladen',
     parts: '{{partCount}} Teile',
-    frameRate: '{{framesPerSecond}}\u00A0Bilder/s',
+    frameRate: '{{framesPerSecond}}\u00A0fps',
     coverage: '{{percent}}\u00A0% gefüllt',
     voices: '{{voiceCount}} von {{languageCount}} Sprachen',
     cameraAccess: 'Erlaubt',

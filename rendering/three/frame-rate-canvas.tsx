@@ -10,10 +10,10 @@ import { getExhibitAngles, getExhibitBounds } from './scene/exhibit-framing';
 import { createFigureScene, type FigureScene } from './scene/figure-scene';
 import { SceneCanvas } from './scene-canvas';
 
-/** These compile the shaders and upload the textures, and are not measured. */
-const WARM_UP_FRAME_COUNT = 3;
+/** The first sample compiles the shaders and uploads the textures, and is not measured. */
+const FRAMES_PER_SAMPLE = 5;
 const MEASUREMENT_MS = 2000;
-const TURN_RAD_PER_MS = 0.001;
+const TURN_RAD_PER_FRAME = 0.02;
 
 interface FrameRateCanvasProps {
   modelLibrary: ModelLibrary;
@@ -54,32 +54,32 @@ function FrameRateMeter({
   getMonotonicTime,
   onMeasure,
 }: FrameRateMeterProps): null {
-  const meterRef = useRef({ frameCount: -WARM_UP_FRAME_COUNT, startedAt: 0, isDone: false });
+  const meterRef = useRef({ frameCount: -FRAMES_PER_SAMPLE, startedAt: 0, isDone: false });
 
   useFrame(({ gl, size, invalidate }) => {
     const meter = meterRef.current;
-    if (meter.isDone) {
-      return;
-    }
-    function getTimeAfterDrawing(): number {
-      // GL calls are queued. getError blocks until they have run.
+    if (!meter.isDone && meter.frameCount >= 0 && meter.frameCount % FRAMES_PER_SAMPLE === 0) {
+      // GL calls are queued. getError blocks until they have run, so only drawn frames count.
       gl.getContext().getError();
-      return getMonotonicTime();
+      if (meter.frameCount === 0) {
+        meter.startedAt = getMonotonicTime();
+      }
+      const elapsedMs = getMonotonicTime() - meter.startedAt;
+      if (elapsedMs >= MEASUREMENT_MS) {
+        meter.isDone = true;
+        onMeasure((1000 * meter.frameCount) / elapsedMs);
+      }
     }
-    if (meter.frameCount <= 0) {
-      meter.startedAt = getTimeAfterDrawing();
+    if (!meter.isDone) {
+      const aspectRatio = size.width / size.height;
+      const angles = getExhibitAngles(meter.frameCount * TURN_RAD_PER_FRAME);
+      figureScene.setCameraPose(
+        getCameraPose(frameBounds(bounds, aspectRatio, angles)),
+        aspectRatio,
+      );
+      meter.frameCount += 1;
+      invalidate();
     }
-    const elapsedMs = getMonotonicTime() - meter.startedAt;
-    if (elapsedMs >= MEASUREMENT_MS) {
-      meter.isDone = true;
-      onMeasure((1000 * meter.frameCount) / (getTimeAfterDrawing() - meter.startedAt));
-      return;
-    }
-    const aspectRatio = size.width / size.height;
-    const orbit = frameBounds(bounds, aspectRatio, getExhibitAngles(elapsedMs * TURN_RAD_PER_MS));
-    figureScene.setCameraPose(getCameraPose(orbit), aspectRatio);
-    meter.frameCount += 1;
-    invalidate();
   });
 
   return null;

@@ -35,7 +35,7 @@ export function PlaqueRow({ plaque }: PlaqueRowProps): ReactElement {
   ]);
 
   return (
-    <View accessible role="summary" aria-label={joinLabels([title, result])} style={styles.row}>
+    <View accessible role="listitem" aria-label={joinLabels([title, result])} style={styles.row}>
       <Image aria-hidden source={sculpture.photo} style={styles.photo} />
       <View style={styles.texts}>
         <AppText variant="label">{title}</AppText>

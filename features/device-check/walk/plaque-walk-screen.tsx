@@ -80,6 +80,11 @@ export function PlaqueWalkScreen(): ReactElement {
           isCovered={isPreparing || isListOpen}
         />
       )}
+      {!camera.problem && (
+        <View style={[StyleSheet.absoluteFill, styles.viewfinder]}>
+          <Viewfinder />
+        </View>
+      )}
       <View
         style={[
           styles.controls,
@@ -110,7 +115,6 @@ export function PlaqueWalkScreen(): ReactElement {
         ) : (
           <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
             <View style={styles.cameraPane}>
-              <Viewfinder />
               {renderStatus()}
               {isPreparing && (
                 <View style={styles.progressTrack}>
@@ -135,14 +139,15 @@ export function PlaqueWalkScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.text },
+  viewfinder: { justifyContent: 'center' },
   controls: { flex: 1, gap: spacing.sm },
   header: { flexDirection: 'row', justifyContent: 'space-between' },
   notice: { flexGrow: 1, justifyContent: 'center' },
   panes: { flex: 1, gap: spacing.md },
   landscapePanes: { flexDirection: 'row' },
-  cameraPane: { flex: 1, justifyContent: 'center', gap: spacing.sm },
+  cameraPane: { flex: 1, justifyContent: 'flex-end', gap: spacing.sm },
   portraitPanel: { maxHeight: '45%' },
-  landscapePanel: { width: '40%', maxHeight: '100%', alignSelf: 'flex-end' },
+  landscapePanel: { width: '34%', maxHeight: '100%', alignSelf: 'flex-end' },
   progressTrack: {
     flexDirection: 'row',
     alignSelf: 'center',

@@ -36,7 +36,7 @@ async function startWalk(scenarioName = 'nothing_found') {
 }
 
 function getResult({ titleEn }: typeof first) {
-  const row = screen.getByRole('summary', { name: new RegExp(`^${titleEn} · `) });
+  const row = screen.getByRole('listitem', { name: new RegExp(`^${titleEn} · `) });
   return row.props['aria-label'].split(' · ').slice(1).join(' ').replace('\u00A0', ' ');
 }
 
@@ -101,7 +101,7 @@ test('filters the list without stopping the camera', async () => {
   await pressButton('Show the results: 1/3');
   fireEvent.press(screen.getByRole('switch', { name: 'Only missing and slow' }));
 
-  expect(screen.queryByRole('summary', { name: /Recognised/ })).toBeNull();
+  expect(screen.queryByRole('listitem', { name: /Recognised/ })).toBeNull();
   expect(dependencies.arSession.getState().status).toBe('running');
 });
 

@@ -1,12 +1,9 @@
-import { Image } from 'expo-image';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import allFoundImage from '@/assets/images/all_found.webp';
 import { SpokenText } from '@/components/spoken-text';
-import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
@@ -14,6 +11,7 @@ import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 
+import { AllFoundPicture } from './all-found-picture';
 import { HomeLayout } from './home-layout';
 
 /** Home once no object is locked. */
@@ -35,15 +33,8 @@ export function AllFound(): ReactElement {
     }, [hasSeenFinale]),
   );
 
-  const picture = (
-    <View style={styles.picture}>
-      <Backdrop variant="stage" />
-      <Image source={allFoundImage} contentFit="contain" style={styles.image} />
-    </View>
-  );
-
   return (
-    <HomeLayout picture={picture}>
+    <HomeLayout picture={<AllFoundPicture />}>
       <SpokenText role="heading" variant={hasLargeText ? 'headline' : 'title'}>
         {title}
       </SpokenText>
@@ -61,7 +52,5 @@ export function AllFound(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { flex: 1, padding: spacing.md },
-  image: { flex: 1 },
   button: { marginTop: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { getById } from '@/domain/content';
 import { removeOptionalContent } from '@/tests/support/content-variants';
@@ -85,6 +86,16 @@ test('points to the Workshop when every object is found', async () => {
   await renderApp('all_found');
 
   expect(screen.getByText('All found – head to the Workshop')).toBeOnTheScreen();
+});
+
+test("shows the collection's own objects when every one is found", async () => {
+  await renderApp('all_found');
+  const picture = screen.getByTestId('all-found-picture', { includeHiddenElements: true });
+
+  act(() => picture.props.onLayout({ nativeEvent: { layout: { width: 360, height: 400 } } }));
+
+  const sources = picture.findAllByType(Image).map(({ props }) => props.source);
+  expect(sources).toEqual(testContent.objects.map(({ image }) => image));
 });
 
 test.each([

@@ -93,48 +93,6 @@ async function drawEmptyWorkshop(renderer: CutoutRenderer): Promise<Sharp> {
   ]);
 }
 
-/** Clockwise from the top, so that neighbours differ in colour and outline. */
-const WREATH_SHAPES: ShapeId[] = [
-  'crescent',
-  'sphere',
-  'scallop_shell',
-  'bottle',
-  'ring',
-  'pebble',
-  'flowerpot',
-  'spoon',
-  'snail_shell',
-  'cone',
-  'plate',
-  'branch',
-];
-
-async function drawAllFound(renderer: CutoutRenderer): Promise<Sharp> {
-  const center = NOTICE_SIZE_PX / 2;
-  const wreath: string[] = [];
-  for (const [index, shape] of WREATH_SHAPES.entries()) {
-    const angle = (2 * Math.PI * index) / WREATH_SHAPES.length;
-    const x = center + 255 * Math.sin(angle);
-    const y = center - 255 * Math.cos(angle);
-    wreath.push(
-      await drawFigure(renderer, createSingleObject(shape), {
-        x,
-        y,
-        size: shape === 'sphere' ? 88 : 106,
-      }),
-    );
-  }
-  return rasterizeSvg(NOTICE_SIZE_PX, NOTICE_SIZE_PX, [
-    drawGlow(center, center, 260),
-    ...wreath,
-    `<circle cx="${center}" cy="${center}" r="100" fill="url(#gold)"/>`,
-    `<path d="M276 323l31 31 58-64" fill="none" stroke="${colorTokens.text}" stroke-width="20"
-      stroke-linecap="round" stroke-linejoin="round"/>`,
-    drawSparkle(432, 215, 26),
-    drawSparkle(205, 415, 18),
-  ]);
-}
-
 async function drawNotFound(renderer: CutoutRenderer): Promise<Sharp> {
   return rasterizeSvg(NOTICE_SIZE_PX, NOTICE_SIZE_PX, [
     await drawFigure(renderer, HIDING_KING, { x: 310, y: 335, size: 580, plinth: 'low' }),
@@ -147,7 +105,6 @@ const PICTURES = {
   welcome: drawWelcome,
   empty_studio: drawEmptyStudio,
   empty_workshop: drawEmptyWorkshop,
-  all_found: drawAllFound,
   not_found: drawNotFound,
 };
 

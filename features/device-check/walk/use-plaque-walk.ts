@@ -9,7 +9,7 @@ import { useLocalizeField } from '@/locales/use-language';
 /** A plaque that takes longer than this makes a child give up. */
 const SLOW_RECOGNITION_MS = 3000;
 
-export type PlaqueStatus = 'recognized' | 'slow' | 'missing';
+type PlaqueStatus = 'recognized' | 'slow' | 'missing';
 
 export interface Plaque {
   sculpture: Sculpture;

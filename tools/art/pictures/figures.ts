@@ -35,15 +35,6 @@ export const KING_HEAD: Composition = {
   parts: [...createFace(14), { shape: 'crescent', at: [0, 33.5, 2], size: [25, 17, 6] }],
 };
 
-/** The crown is the last part, so that an animation can move it separately. */
-export const BOTTLE_KING: Composition = {
-  parts: [
-    { shape: 'bottle', from: [0, 0, -3], to: [0, 30, -3], width: 15 },
-    ...createFace(38),
-    { shape: 'crescent', at: [0, 63.5, 1], size: 32 },
-  ],
-};
-
 /** Two eyes peer out of a flowerpot beside a fallen crown. */
 export const HIDING_KING: Composition = {
   parts: [

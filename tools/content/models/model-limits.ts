@@ -4,7 +4,7 @@ import { InvalidFileError } from '../problem';
 export const MAX_BUILT_TRIANGLE_COUNT = 5000;
 
 // These two bound the memory that reading a file needs.
-export const MAX_SOURCE_TRIANGLE_COUNT = 2_100_000;
+const MAX_SOURCE_TRIANGLE_COUNT = 2_100_000;
 export const MAX_MODEL_FILE_MB = 300;
 
 export const EXPORT_REMEDY =

@@ -15,3 +15,14 @@ export async function runCommand(...args: string[]): Promise<CommandResult> {
   stream.end();
   return { exitCode, output: await output };
 }
+
+/** Imports an English catalogue with the columns "nr", "name" and "made". */
+export function importCatalogue(
+  path: string,
+  sourceDirectory: string,
+  ...options: string[]
+): Promise<CommandResult> {
+  const columnOptions = ['--id-column', 'nr', '--title-column', 'name', '--date-column', 'made'];
+  const sourceOptions = ['--language', 'en', '--source', sourceDirectory];
+  return runCommand('import', path, ...columnOptions, ...sourceOptions, ...options);
+}

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { AppStores } from '@/store/create-app-stores';
 import type { CreationsState } from '@/store/creations-store';
-import type { NoticesState } from '@/store/notices-store';
+import type { IdlePromptState } from '@/store/idle-prompt-store';
 import type { PreferencesState } from '@/store/preferences-store';
 import type { ProgressState } from '@/store/progress-store';
 import type { ThumbnailsState } from '@/store/thumbnails-store';
@@ -35,8 +35,8 @@ export function useThumbnailsStore<Value>(selector: (state: ThumbnailsState) => 
   return useStore(useStores().thumbnails, selector);
 }
 
-export function useNoticesStore<Value>(selector: (state: NoticesState) => Value): Value {
-  return useStore(useStores().notices, selector);
+export function useIdlePromptStore<Value>(selector: (state: IdlePromptState) => Value): Value {
+  return useStore(useStores().idlePrompt, selector);
 }
 
 export function useWriteQueueStore<Value>(selector: (state: WriteQueueState) => Value): Value {

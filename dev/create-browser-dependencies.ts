@@ -13,7 +13,7 @@ import { createBrowserThumbnailStorage } from './rendering/browser-thumbnail-sto
 import type { Scenario } from './scenarios/scenarios';
 import { createBrowserSpeech } from './speech/browser-speech';
 import { createBrowserKeyValueStorage } from './storage/browser-key-value-storage';
-import { createFakeCameraPermission } from './storage/fake-camera-permission';
+import { createFakeCameraPermission } from './ar/fake-camera-permission';
 
 export async function createBrowserDependencies(
   scenario: Scenario,

@@ -1,4 +1,4 @@
-import type { Part } from '@/domain/creation';
+import { createPart, type Part } from '@/domain/creation';
 
 interface SampleFigure {
   title: string;
@@ -9,17 +9,15 @@ type SamplePart = Pick<Part, 'objectId' | 'position'> &
   Partial<Pick<Part, 'rotation' | 'scale' | 'surfaceId'>> & { parentIndex?: number };
 
 function createParts(sampleParts: SamplePart[]): Part[] {
-  return sampleParts.map(({ parentIndex, ...fields }, order) => ({
-    id: `part-${order}`,
-    creationId: 'sample',
-    surfaceId: null,
-    parentPartId: parentIndex === undefined ? null : `part-${parentIndex}`,
-    twinPartId: null,
-    rotation: [0, 0, 0, 1],
-    scale: 1,
-    order,
-    ...fields,
-  }));
+  return sampleParts.map(({ parentIndex, ...fields }, order) =>
+    createPart({
+      id: `part-${order}`,
+      creationId: 'sample',
+      parentPartId: parentIndex === undefined ? null : `part-${parentIndex}`,
+      order,
+      ...fields,
+    }),
+  );
 }
 
 /** The transforms are the results of the Workshop's gestures on the sample objects. */

@@ -37,7 +37,8 @@ export function assertValidParts({ id, status }: Creation, parts: readonly Part[
     throw new RangeError('parts contains a duplicate id');
   }
   for (const part of parts) {
-    const [invalidField] = part.creationId === id ? getInvalidFields(part) : ['creationId' as const];
+    const [invalidField] =
+      part.creationId === id ? getInvalidFields(part) : ['creationId' as const];
     if (invalidField) {
       throw new RangeError(`${invalidField} ${part[invalidField]} of part ${part.id} is invalid`);
     }
@@ -60,7 +61,9 @@ export function repairLinks(parts: readonly Part[]): Part[] {
   const parentIds = new Map<string, string>();
 
   function isInSubtree(partId: string | undefined, rootId: string): boolean {
-    return partId !== undefined && (partId === rootId || isInSubtree(parentIds.get(partId), rootId));
+    return (
+      partId !== undefined && (partId === rootId || isInSubtree(parentIds.get(partId), rootId))
+    );
   }
 
   for (const { id, parentPartId } of parts) {
@@ -73,8 +76,8 @@ export function repairLinks(parts: readonly Part[]): Part[] {
     const twin = findById(parts, part.twinPartId);
     const twinPartId = twin !== part && twin?.twinPartId === part.id ? twin.id : null;
     const parentPartId = parentIds.get(part.id) ?? null;
-    const isIntact = parentPartId === part.parentPartId && twinPartId === part.twinPartId;
-    return isIntact ? part : { ...part, parentPartId, twinPartId };
+    const isUnchanged = parentPartId === part.parentPartId && twinPartId === part.twinPartId;
+    return isUnchanged ? part : { ...part, parentPartId, twinPartId };
   });
 }
 

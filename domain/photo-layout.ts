@@ -1,6 +1,7 @@
 import { MathUtils } from 'three';
 
 import type { PhotoRegion } from './content';
+import type { Size } from './size';
 
 /** The share of a photo's width or height that may be cropped so that it fills its container. */
 const MAX_CROP_RATIO = 0.1;
@@ -10,11 +11,6 @@ const TOP_CROP_RATIO = 0.2;
 const MARGIN_RATIO = 0.03;
 /** A region is larger than its object, so a leader line ends this far from the centre. */
 const LINE_END_TO_RADIUS_RATIO = 0.5;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 interface Rectangle extends Size {
   left: number;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useArState } from '@/hooks/use-ar-state';
-import { useArSupport } from '@/hooks/use-ar-support';
-import { useCameraAccess } from '@/hooks/use-camera-access';
+import { useArSupport, type ArSupport } from '@/hooks/use-ar-support';
+import { useCameraAccess, type CameraAccess } from '@/hooks/use-camera-access';
 import { useIsScreenInForeground } from '@/hooks/use-is-screen-visible';
 
 export type CameraProblem = 'unsupported' | 'undetermined' | 'denied' | 'startFailure';
@@ -11,6 +11,8 @@ export interface ArCamera {
   /** The React key of the AR view, or null while that view must not be mounted. */
   viewKey: number | null;
   isRunning: boolean;
+  arSupport: ArSupport;
+  accessStatus: CameraAccess['status'];
   problem: CameraProblem | null;
   requestAccess: () => void;
   openSettings: () => void;
@@ -39,6 +41,8 @@ export function useArCamera(): ArCamera {
   return {
     viewKey: canMountView ? restartCount : null,
     isRunning: canMountView && arStatus === 'running',
+    arSupport,
+    accessStatus,
     problem: getProblem(),
     requestAccess,
     openSettings,

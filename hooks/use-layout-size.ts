@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { Size } from '@/domain/photo-layout';
+import type { Size } from '@/domain/size';
 
 /** Returns the size of a view, null before its first layout, and the view's `onLayout` handler. */
 export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {

@@ -1,30 +1,18 @@
-import { useEffect, useState } from 'react';
-
-import type { ModelLibrary } from '@/services/model-library';
+import { useCallback } from 'react';
 
 import { useDependencies } from '@/context/dependencies-context';
+import type { ModelLibrary } from '@/services/model-library';
 
-export type ModelLibraryState =
-  | { status: 'loading' }
-  | { status: 'failed'; retry: () => void }
-  | { status: 'ready'; modelLibrary: ModelLibrary };
+import { useLoadState, type LoadState } from './use-load-state';
+
+export type ModelLibraryState = LoadState<{ modelLibrary: ModelLibrary }>;
 
 export function useModelLibrary(): ModelLibraryState {
-  const { loadModelLibrary, logError } = useDependencies();
-  const [state, setState] = useState<ModelLibraryState>({ status: 'loading' });
-  const isLoading = state.status === 'loading';
+  const { loadModelLibrary } = useDependencies();
+  const load = useCallback(
+    async () => ({ modelLibrary: await loadModelLibrary() }),
+    [loadModelLibrary],
+  );
 
-  useEffect(() => {
-    if (isLoading) {
-      loadModelLibrary().then(
-        (modelLibrary) => setState({ status: 'ready', modelLibrary }),
-        (error: unknown) => {
-          logError('models.load', error);
-          setState({ status: 'failed', retry: () => setState({ status: 'loading' }) });
-        },
-      );
-    }
-  }, [isLoading, loadModelLibrary, logError]);
-
-  return state;
+  return useLoadState('models.load', load);
 }

@@ -61,11 +61,11 @@ describe('eraseVisitor', () => {
 
   test('closes the idle prompt', async () => {
     const { stores } = await startSeededApp();
-    stores.notices.getState().setIdlePromptOpen(true);
+    stores.idlePrompt.getState().setIsOpen(true);
 
     await stores.eraseVisitor();
 
-    expect(stores.notices.getState().isIdlePromptOpen).toBe(false);
+    expect(stores.idlePrompt.getState().isOpen).toBe(false);
   });
 
   test('deletes every thumbnail', async () => {

@@ -6,7 +6,7 @@ import type { AppDependencies } from '@/services/app-dependencies';
 import type { AppStorage } from '@/services/open-storage';
 
 import { createCreationsStore, type CreationsState } from './creations-store';
-import { createNoticesStore, type NoticesState } from './notices-store';
+import { createIdlePromptStore, type IdlePromptState } from './idle-prompt-store';
 import { createPlaqueWalkStore, type PlaqueWalkState } from './plaque-walk-store';
 import { createPreferencesStore, type PreferencesState } from './preferences-store';
 import { createProgressStore, type ProgressState } from './progress-store';
@@ -18,7 +18,7 @@ export interface AppStores {
   progress: StoreApi<ProgressState>;
   creations: StoreApi<CreationsState>;
   thumbnails: StoreApi<ThumbnailsState>;
-  notices: StoreApi<NoticesState>;
+  idlePrompt: StoreApi<IdlePromptState>;
   plaqueWalk: StoreApi<PlaqueWalkState>;
   writeQueue: StoreApi<WriteQueueState>;
   /** Writes to and reads from the database, and leaves it as it was. Rejects with the cause. */
@@ -51,14 +51,14 @@ export function createAppStores(
   const progress = createProgressStore(storeDependencies);
   const creations = createCreationsStore(storeDependencies, preferences);
   const thumbnails = createThumbnailsStore(dependencies, creations);
-  const notices = createNoticesStore();
+  const idlePrompt = createIdlePromptStore();
   const plaqueWalk = createPlaqueWalkStore();
   const probeDatabase = (): Promise<void> => runProbe(storage.probeDatabase);
 
   function clearProgress(): void {
     const objectStates = createObjectStates(objectIds);
     progress.setState({ objectStates, quizResults: {}, seenSculptures: {} });
-    notices.setState(notices.getInitialState());
+    idlePrompt.setState(idlePrompt.getInitialState());
   }
 
   function completeReset(): void {
@@ -96,7 +96,7 @@ export function createAppStores(
         creations.getState().clearCreations();
         const defaults = getDefaultPreferences(['progress', 'visitor'], objectIds);
         preferences.getState().updatePreferences(defaults);
-        writeQueue.setState({ isDatabaseDamaged: false });
+        writeQueue.setState({ isDatabaseCorrupt: false });
       },
     });
   }
@@ -105,7 +105,15 @@ export function createAppStores(
     completeReset();
   }
 
-  const stores = { preferences, progress, creations, thumbnails, notices, plaqueWalk, writeQueue };
+  const stores = {
+    preferences,
+    progress,
+    creations,
+    thumbnails,
+    idlePrompt,
+    plaqueWalk,
+    writeQueue,
+  };
   return { ...stores, probeDatabase, resetProgress, eraseVisitor };
 }
 

@@ -25,8 +25,8 @@ interface Deletion {
 
 export interface WriteQueueState {
   status: 'idle' | 'writing' | 'failed';
-  /** True from the first write that meets a damaged database until the visitor is erased. */
-  isDatabaseDamaged: boolean;
+  /** True from the first write that meets a corrupt database until the visitor is erased. */
+  isDatabaseCorrupt: boolean;
   /**
    * `write` must store the complete state of whatever `key` identifies, because it replaces a
    * pending write with the same `key`. It must be idempotent, because it is retried.
@@ -55,8 +55,8 @@ export function createWriteQueueStore(logError: LogError): StoreApi<WriteQueueSt
         () => true,
         (error: unknown) => {
           logError(operation, error);
-          if (getStorageFailureCause(error) === 'damaged') {
-            set({ isDatabaseDamaged: true });
+          if (getStorageFailureCause(error) === 'corrupt') {
+            set({ isDatabaseCorrupt: true });
           }
           return false;
         },
@@ -90,7 +90,7 @@ export function createWriteQueueStore(logError: LogError): StoreApi<WriteQueueSt
 
     return {
       status: 'idle',
-      isDatabaseDamaged: false,
+      isDatabaseCorrupt: false,
       retryWrites,
 
       enqueueWrite(key, write) {

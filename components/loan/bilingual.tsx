@@ -16,7 +16,7 @@ const OTHER_LANGUAGES: Record<Language, Language> = { de: 'en', en: 'de' };
 
 type Translate = (t: TFunction) => string;
 
-function useBothTexts(translate: Translate): [text: string, otherText: string, Language] {
+function useBilingualTexts(translate: Translate): [text: string, otherText: string, Language] {
   const { t, i18n } = useTranslation();
   const otherLanguage = OTHER_LANGUAGES[useLanguage()];
   return [translate(t), translate(i18n.getFixedT(otherLanguage)), otherLanguage];
@@ -33,7 +33,7 @@ export function BilingualText({
   otherVariant,
   ...textProps
 }: BilingualTextProps): ReactElement {
-  const [text, otherText, otherLanguage] = useBothTexts(translate);
+  const [text, otherText, otherLanguage] = useBilingualTexts(translate);
 
   return (
     <View style={styles.texts}>
@@ -57,7 +57,7 @@ interface BilingualButtonProps extends Omit<ComponentProps<typeof Button>, 'labe
 }
 
 export function BilingualButton({ translate, ...buttonProps }: BilingualButtonProps): ReactElement {
-  const [text, otherText] = useBothTexts(translate);
+  const [text, otherText] = useBilingualTexts(translate);
   const hasLargeText = useHasLargeText();
   const isStacked = useIsNarrowScreen() || hasLargeText;
 

@@ -17,15 +17,15 @@ interface HandoverSheetProps {
 export function HandoverSheet({ onClose }: HandoverSheetProps): ReactElement {
   const eraseVisitor = useEraseVisitor();
   const isLandscape = useIsLandscape();
-  const { previews, openPostcard } = usePostcardOffer();
+  const { previews, postcardLayer } = usePostcardOffer();
 
   function confirmHandover(): void {
     onClose();
     void eraseVisitor();
   }
 
-  if (openPostcard) {
-    return openPostcard;
+  if (postcardLayer) {
+    return postcardLayer;
   }
   return (
     <ModalSheet onClose={onClose}>

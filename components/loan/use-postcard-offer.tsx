@@ -20,7 +20,7 @@ interface PostcardOffer {
   /** A preview of each creation, for a sheet that is about to delete them. Null without any. */
   previews: ReactElement | null;
   /** The postcard that a preview opened. The caller renders it instead of its sheet. */
-  openPostcard: ReactElement | null;
+  postcardLayer: ReactElement | null;
 }
 
 export function usePostcardOffer(): PostcardOffer {
@@ -33,7 +33,7 @@ export function usePostcardOffer(): PostcardOffer {
       creations.length > 0 ? (
         <PostcardPreviews creations={creations} onOpen={setOpenCreation} />
       ) : null,
-    openPostcard: openCreation && (
+    postcardLayer: openCreation && (
       <ModalLayer onClose={closePostcard}>
         <Postcard creation={openCreation} onClose={closePostcard} />
       </ModalLayer>

@@ -16,8 +16,8 @@ import {
   type LeaderLine,
   type PhotoCircle,
   type PhotoRectangle,
-  type Size,
 } from '@/domain/photo-layout';
+import type { Size } from '@/domain/size';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useLocalizeField } from '@/locales/use-language';
 
@@ -55,12 +55,12 @@ export function ObjectSpotlight({
   const left = insets.left + spacing.lg;
   const cornerTop = insets.top + spacing.md;
   // The pin stands in the top left corner, which is background, unless the object is there.
-  const isCornerTaken =
+  const isCornerOccupied =
     circle !== null &&
     pinSize !== null &&
     circle.x - circle.radius < left + pinSize.width &&
     circle.y - circle.radius < cornerTop + pinSize.height;
-  const top = isCornerTaken
+  const top = isCornerOccupied
     ? container.height - insets.bottom - spacing.md - pinSize.height
     : cornerTop;
   const maxWidth = container.width - left - insets.right - sizes.touchTarget - spacing.xl;

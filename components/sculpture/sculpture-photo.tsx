@@ -6,12 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { colorTokens, shadows } from '@/constants/colors';
 import { radii } from '@/constants/layout';
 import type { AssetId, PhotoRegion, Sculpture } from '@/domain/content';
-import {
-  getPhotoRectangle,
-  type PhotoInsets,
-  type PhotoRectangle,
-  type Size,
-} from '@/domain/photo-layout';
+import { getPhotoRectangle, type PhotoInsets, type PhotoRectangle } from '@/domain/photo-layout';
+import type { Size } from '@/domain/size';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useLocalizeField } from '@/locales/use-language';
 

@@ -4,6 +4,7 @@ import type { CameraPose } from '@/domain/camera-pose';
 import type { Sculpture } from '@/domain/content';
 import type { Viewport } from '@/domain/figure/projection';
 import { getCameraPose } from '@/domain/orbit-camera';
+import type { Size } from '@/domain/size';
 import { getMarkerNormal, type MarkerAnchor } from '@/domain/tracking/marker-geometry';
 import { DEFAULT_FOV_DEGREES, getVerticalFov } from '@/domain/tracking/field-of-view';
 
@@ -40,7 +41,7 @@ export interface VisitorState {
   isFloorVisible: boolean;
   /** Where the visitor stands on a circle around the Workshop's floor point, in radians. */
   azimuth: number;
-  viewSize: { width: number; height: number };
+  viewSize: Size;
 }
 
 export const INITIAL_VISITOR_STATE: VisitorState = {

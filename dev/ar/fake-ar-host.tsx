@@ -35,7 +35,7 @@ export function FakeArHost({ device, testID, children, ...props }: FakeArHostPro
 
   useEffect(() => {
     const session = startSimulatedSession(profile, trackingStore.dispatch, performance.now());
-    const stopAddingMarkers = trackingStore.subscribe(({ schedule }, previousState) =>
+    const unsubscribeFromSchedule = trackingStore.subscribe(({ schedule }, previousState) =>
       schedule.addedIds
         .slice(previousState.schedule.addedIds.length)
         .forEach((sculptureId) => session.addMarker(sculptureId, performance.now())),
@@ -48,12 +48,12 @@ export function FakeArHost({ device, testID, children, ...props }: FakeArHostPro
       }
     };
     const intervalId = setInterval(processFrame, FRAME_INTERVAL_MS);
-    const stopFollowingVisitor = visitorStore.subscribe(processFrame);
+    const unsubscribeFromVisitor = visitorStore.subscribe(processFrame);
 
     return () => {
       clearInterval(intervalId);
-      stopFollowingVisitor();
-      stopAddingMarkers();
+      unsubscribeFromVisitor();
+      unsubscribeFromSchedule();
       trackingStore.dispatch({ type: 'sessionStopped' });
       visitorStore.setState(visitorStore.getInitialState());
     };

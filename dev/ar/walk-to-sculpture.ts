@@ -6,7 +6,7 @@ import { SCAN_DISTANCE_IN_WIDTHS, type VisitorState } from './camera-scene';
 
 const START_DISTANCE_M = 2;
 /** The visitor first looks at the whole sculpture. */
-const LOOK_MS = 2000;
+const APPROACH_DELAY_MS = 2000;
 const APPROACH_MS = 1200;
 const STEP_INTERVAL_MS = 40;
 
@@ -38,7 +38,7 @@ export function walkToSculpture(
       return;
     }
     const elapsedMs = performance.now() - arrivesAt;
-    const progress = Math.max(0, (elapsedMs - LOOK_MS) / APPROACH_MS);
+    const progress = Math.max(0, (elapsedMs - APPROACH_DELAY_MS) / APPROACH_MS);
     step = {
       aimedSculptureId: elapsedMs < 0 ? null : sculpture.id,
       distanceM:

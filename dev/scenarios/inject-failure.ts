@@ -45,7 +45,7 @@ export function injectFailure(
       ({ kind, target }) => kind === 'write' && !target.startsWith('PRAGMA') && shouldWriteFail(),
     );
   }
-  if (failure === 'damage') {
+  if (failure === 'corruptDatabase') {
     faults.failWhen(
       ({ target }) => target.startsWith('DELETE'),
       'database disk image is malformed',

@@ -22,9 +22,15 @@ export interface Scenario {
   cameraStatus: CameraPermissionStatus;
   isArSupported: boolean;
   canArStart: boolean;
-  /** Retry succeeds after each failure except `newerDatabase` and `damage`. */
+  /** Retry succeeds after each failure except `newerDatabase` and `corruptDatabase`. */
   failure:
-    'write' | 'damage' | 'openDatabase' | 'newerDatabase' | 'readParts' | 'loadModels' | null;
+    | 'write'
+    | 'corruptDatabase'
+    | 'openDatabase'
+    | 'newerDatabase'
+    | 'readParts'
+    | 'loadModels'
+    | null;
 }
 
 const DEFAULT_SCENARIO: Scenario = {
@@ -64,7 +70,7 @@ const NAMED_SCENARIOS: Record<string, Partial<Scenario>> = {
   ar_start_failure: { ...IN_PROGRESS, canArStart: false },
   write_failure: { ...IN_PROGRESS, failure: 'write' },
   database_unreadable: { ...IN_PROGRESS, failure: 'openDatabase' },
-  database_damaged: { ...IN_PROGRESS, failure: 'damage' },
+  database_corrupt: { ...IN_PROGRESS, failure: 'corruptDatabase' },
   database_too_new: { ...IN_PROGRESS, failure: 'newerDatabase' },
   model_load_failure: { ...ALL_COLLECTED, finishedCreationCount: 1, failure: 'loadModels' },
 };

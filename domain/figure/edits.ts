@@ -43,7 +43,7 @@ export function applyEdit(context: EditContext, edit: Edit): EditResult {
     case 'mirror':
       return applyMirror(context, edit.partId);
     case 'delete':
-      return accept(
+      return createAppliedResult(
         getEditedPartIds(context, edit.partId).reduce(
           (parts, id) => deletePart({ ...context, parts }, id),
           context.parts,
@@ -55,22 +55,22 @@ export function applyEdit(context: EditContext, edit: Edit): EditResult {
     case 'step':
       return applyStep(context, edit.partId, edit.axis, edit.stepCount);
     case 'join':
-      return accept(
+      return createAppliedResult(
         joinPartAtSide(context, edit.partId, edit.parentPartId, edit.side),
         edit.partId,
       );
     case 'surface': {
       const partIds = edit.partId === null ? null : getEditedPartIds(context, edit.partId);
-      return accept(applySurface(context.parts, partIds, edit.surfaceId), edit.partId);
+      return createAppliedResult(applySurface(context.parts, partIds, edit.surfaceId), edit.partId);
     }
   }
 }
 
-function accept(parts: readonly Part[], selectedPartId: string | null): EditResult {
+function createAppliedResult(parts: readonly Part[], selectedPartId: string | null): EditResult {
   return { isApplied: true, parts, selectedPartId };
 }
 
-function reject(error: FigureEditError): EditResult {
+function createErrorResult(error: FigureEditError): EditResult {
   return { isApplied: false, error };
 }
 
@@ -81,20 +81,23 @@ function applyAdd(
 ): EditResult {
   const error = getAddError(context, [objectId]);
   if (error) {
-    return reject(error);
+    return createErrorResult(error);
   }
   const part = createNewPart(context, objectId);
-  return accept(addPart(context, part, supportPartId), part.id);
+  return createAppliedResult(addPart(context, part, supportPartId), part.id);
 }
 
 function applyDuplicate(context: EditContext, partId: string): EditResult {
   const original = getById(context.parts, partId);
   const error = getAddError(context, [original.objectId]);
   if (error) {
-    return reject(error);
+    return createErrorResult(error);
   }
   const { id, order } = createNewPart(context, original.objectId);
-  return accept(addDuplicate(context, { ...original, id, order, twinPartId: null }, partId), id);
+  return createAppliedResult(
+    addDuplicate(context, { ...original, id, order, twinPartId: null }, partId),
+    id,
+  );
 }
 
 function applyMirror(context: EditContext, partId: string): EditResult {
@@ -103,20 +106,23 @@ function applyMirror(context: EditContext, partId: string): EditResult {
     getSubtree(context.parts, partId).map(({ objectId }) => objectId),
   );
   if (error) {
-    return reject(error);
+    return createErrorResult(error);
   }
   const mirrored = mirrorSubtree(context, partId);
   return mirrored
-    ? accept(settlePlacement(context, mirrored.parts, mirrored.copyId), mirrored.copyId)
-    : reject('mirrorOccupied');
+    ? createAppliedResult(
+        settlePlacement(context, mirrored.parts, mirrored.copyId),
+        mirrored.copyId,
+      )
+    : createErrorResult('mirrorOccupied');
 }
 
 function applyScaleStep(context: EditContext, partId: string, stepCount: number): EditResult {
   const currentScale = getById(context.parts, partId).scale;
   const scale = getSteppedScale(currentScale, stepCount);
   return scale === currentScale
-    ? reject(stepCount > 0 ? 'maxScale' : 'minScale')
-    : accept(beginResize(context, partId).finish(scale), partId);
+    ? createErrorResult(stepCount > 0 ? 'maxScale' : 'minScale')
+    : createAppliedResult(beginResize(context, partId).finish(scale), partId);
 }
 
 function applyStep(
@@ -127,11 +133,11 @@ function applyStep(
 ): EditResult {
   const degrees = stepCount * ROTATION_STEP_DEGREES;
   if (axis === 'spin') {
-    return accept(beginSpin(context, partId).finish(degrees), partId);
+    return createAppliedResult(beginSpin(context, partId).finish(degrees), partId);
   }
   if (axis === 'roll' || axis === 'pitch' || axis === 'yaw') {
-    return accept(beginTurn(context, partId).finish({ [axis]: degrees }), partId);
+    return createAppliedResult(beginTurn(context, partId).finish({ [axis]: degrees }), partId);
   }
   const parts = movePartByStep(context, partId, axis, stepCount);
-  return parts ? accept(parts, partId) : reject('moveBlocked');
+  return parts ? createAppliedResult(parts, partId) : createErrorResult('moveBlocked');
 }

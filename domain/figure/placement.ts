@@ -35,8 +35,8 @@ import { addTwin } from './symmetry';
 const ADD_ANGLES = [0, 60, -60, 100, -100];
 /** Degrees around the parent, from the original. */
 const DUPLICATE_ANGLES = [35, -35, 70, -70, 110, -110, 180];
-/** Two parts crowd each other when their centres are within this share of their summed widths. */
-const CROWDING_RATIO = 0.7;
+/** A position is occupied when two centres are within this share of their summed widths. */
+const MIN_SPACING_RATIO = 0.7;
 /** A visibility test costs as much as several picks. */
 const MAX_VISIBILITY_TEST_COUNT = 2;
 
@@ -172,7 +172,10 @@ function addAtFreeJoint(
   for (const getCandidate of candidates) {
     const joint = getCandidate();
     const placed = placeAtJoint(aimPart(joint), joint);
-    if (!POSITION_BOUNDS.containsPoint(placed.sphere.center) || isCrowded(placed, colliders)) {
+    if (
+      !POSITION_BOUNDS.containsPoint(placed.sphere.center) ||
+      isPositionOccupied(placed, colliders)
+    ) {
       continue;
     }
     if (isPartVisible([placed, ...colliders], placed.part.id, eyePoint)) {
@@ -186,7 +189,7 @@ function addAtFreeJoint(
   return insertPart(placeAtJoint(aimPart(joint), joint), joint);
 }
 
-function isCrowded(collider: Collider, others: readonly Collider[]): boolean {
+function isPositionOccupied(collider: Collider, others: readonly Collider[]): boolean {
   // A thin limb needs more room than its own width to be told from its neighbour.
   const getHalfWidth = ({ shape: { halfSize }, part }: Collider): number =>
     Math.max(halfSize.x, halfSize.y / 4) * part.scale;
@@ -194,7 +197,7 @@ function isCrowded(collider: Collider, others: readonly Collider[]): boolean {
     (other) =>
       other.part.id !== collider.part.parentPartId &&
       other.sphere.center.distanceTo(collider.sphere.center) <
-        CROWDING_RATIO * (getHalfWidth(collider) + getHalfWidth(other)),
+        MIN_SPACING_RATIO * (getHalfWidth(collider) + getHalfWidth(other)),
   );
 }
 

@@ -32,9 +32,9 @@ export function findActiveTwin(
   partId: string,
 ): Part | null {
   const twin = isSymmetryEnabled ? findById(parts, getById(parts, partId).twinPartId) : undefined;
-  const carries = (ancestorId: string, descendantId: string): boolean =>
+  const isAncestor = (ancestorId: string, descendantId: string): boolean =>
     getAncestry(parts, descendantId).some(({ id }) => id === ancestorId);
-  return twin && !carries(twin.id, partId) && !carries(partId, twin.id) ? twin : null;
+  return twin && !isAncestor(twin.id, partId) && !isAncestor(partId, twin.id) ? twin : null;
 }
 
 /** Returns `partId`, followed by the id of its twin when an edit applies to both. */

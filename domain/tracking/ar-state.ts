@@ -50,7 +50,7 @@ export function getArState(state: TrackingState): ArState {
     floorStatus: getFloorStatus(state),
     markerSculptureId: tracks.current?.sculptureId ?? null,
     isMarkerStable: tracks.current?.isStable ?? false,
-    isCoachingVisible: isWithin(
+    isCoachingVisible: isWithinInterval(
       state.now,
       state.rest?.since,
       COACHING_DELAY_MS,
@@ -83,7 +83,7 @@ export function getNextDeadline(state: TrackingState): number {
   return Math.min(...deadlines.filter((deadline) => deadline > state.now));
 }
 
-function isWithin(
+function isWithinInterval(
   now: number,
   since: number | null | undefined,
   delayMs: number,
@@ -106,11 +106,13 @@ function getTrackingWarning(state: TrackingState): TrackingWarning | null {
   if (isCovered) {
     return null;
   }
-  if (isWithin(now, poorLightSince, WARNING_DEBOUNCE_MS, WARNING_DURATION_MS)) {
+  if (isWithinInterval(now, poorLightSince, WARNING_DEBOUNCE_MS, WARNING_DURATION_MS)) {
     return 'poorLight';
   }
   const durationMs = floor.figureAnchor ? Infinity : WARNING_DURATION_MS;
-  return loss && isWithin(now, loss.since, WARNING_DEBOUNCE_MS, durationMs) ? loss.warning : null;
+  return loss && isWithinInterval(now, loss.since, WARNING_DEBOUNCE_MS, durationMs)
+    ? loss.warning
+    : null;
 }
 
 function getFloorStatus({ floor, now }: TrackingState): ArState['floorStatus'] {

@@ -157,12 +157,12 @@ describe('tracking warning', () => {
   });
 
   test('appears while a marker keeps failing to settle', () => {
-    const glimpses = [0, 600, 1200].flatMap((seenAt): TimedEvent[] => [
+    const briefDetections = [0, 600, 1200].flatMap((seenAt): TimedEvent[] => [
       [seenAt, MARKER_SEEN],
       [seenAt + 200, MARKER_LOST],
     ]);
 
-    expect(getWarningAt(1400, ...glimpses)).toBe('markerLost');
+    expect(getWarningAt(1400, ...briefDetections)).toBe('markerLost');
   });
 
   test('is absent when the camera loses tracking between works', () => {

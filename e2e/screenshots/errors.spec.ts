@@ -7,17 +7,17 @@ defineScreenshots('errors', async ({ page, t, captureScreen }) => {
 
   await openApp(page, 'write_failure', { url: '/hint-order' });
   await page
-    .getByRole('button', { name: t('hintOrder.makeNext') })
+    .getByRole('button', { name: t('hintOrder.moveToFront') })
     .first()
     .tap();
   await captureScreen('error-write');
 
-  await openApp(page, 'database_damaged', { url: '/settings' });
+  await openApp(page, 'database_corrupt', { url: '/settings' });
   await tapButton(page, t('settings.reset.action'));
   await tapButton(page, t('settings.reset.progressConfirm'));
   await captureScreen('settings-reset-visitor');
   await tapButton(page, t('settings.reset.visitor.keep'));
-  await captureScreen('error-database-damaged');
+  await captureScreen('error-database-corrupt');
 
   await openApp(page, 'database_unreadable');
   await captureScreen('error-database-unreadable');

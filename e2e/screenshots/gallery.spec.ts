@@ -15,7 +15,7 @@ defineScreenshots('gallery hidden objects', async ({ page, language, t, captureS
   await tapButton(page, t('gallery.lockedLabel', { number: 5, clue }));
   await captureScreen('gallery-hint');
   await tapButton(page, t('home.showWholeSculpture'));
-  await tapButton(page, t('hintOrder.makeNext'));
+  await tapButton(page, t('hintOrder.moveToFront'));
   await captureScreen('gallery-hint-next');
 });
 

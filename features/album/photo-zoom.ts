@@ -1,4 +1,4 @@
-import type { Size } from '@/domain/photo-layout';
+import type { Size } from '@/domain/size';
 
 export const MAX_ZOOM_SCALE = 4;
 

@@ -13,6 +13,7 @@ import { colorTokens, shadows } from '@/constants/colors';
 import { radii } from '@/constants/layout';
 import { durationsMs, STAGGER_MS } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
+import type { Size } from '@/domain/size';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
 /** Shares of the ring's size. */
@@ -41,7 +42,7 @@ export function ObjectRing(): ReactElement {
 function SizedRing({ size }: { size: number }): ReactElement {
   const { t } = useTranslation();
   const { objects } = useContent();
-  const getSquareStyle = (ratio: number): { width: number; height: number } => ({
+  const getSquareStyle = (ratio: number): Size => ({
     width: size * ratio,
     height: size * ratio,
   });

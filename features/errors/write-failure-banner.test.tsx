@@ -33,21 +33,21 @@ test('completes the write on Retry', async () => {
   expect((await restartApp()).preferences.getState().hintOrder[0]).toBe(lastObject.id);
 });
 
-describe('for a damaged database', () => {
-  async function failDeletionWithDamage() {
-    await renderApp('database_damaged', { url: '/creation/creation-1', draftCount: 1 });
+describe('for a corrupt database', () => {
+  async function failDeletionWithCorruption() {
+    await renderApp('database_corrupt', { url: '/creation/creation-1', draftCount: 1 });
     await pressButton('Delete');
     await pressButton('Delete');
   }
 
   test('says that the data is damaged', async () => {
-    await failDeletionWithDamage();
+    await failDeletionWithCorruption();
 
     expect(screen.getByRole('alert', { name: /data is damaged/ })).toBeOnTheScreen();
   });
 
   test('leads to Welcome once erasing is confirmed', async () => {
-    await failDeletionWithDamage();
+    await failDeletionWithCorruption();
     await pressButton('Erase');
 
     await pressButton('Erase everything');

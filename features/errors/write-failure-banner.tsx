@@ -18,7 +18,7 @@ import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { EraseConfirmationScreen } from './erase-confirmation-screen';
 
 /**
- * Stays above every screen until a failed write has succeeded, or a damaged database is erased. Its
+ * Stays above every screen until a failed write has succeeded, or a corrupt database is erased. Its
  * height becomes the top inset of `children`, so it covers no control.
  */
 export function WriteFailureBanner({ children }: PropsWithChildren): ReactElement {
@@ -28,12 +28,12 @@ export function WriteFailureBanner({ children }: PropsWithChildren): ReactElemen
   const hasLargeText = useHasLargeText();
   const isLandscape = useIsLandscape();
   const eraseVisitor = useEraseVisitor();
-  const isDamaged = useWriteQueueStore((state) => state.isDatabaseDamaged);
-  const isVisible = useWriteQueueStore((state) => state.status === 'failed') || isDamaged;
+  const isCorrupt = useWriteQueueStore((state) => state.isDatabaseCorrupt);
+  const isVisible = useWriteQueueStore((state) => state.status === 'failed') || isCorrupt;
   const retryWrites = useWriteQueueStore((state) => state.retryWrites);
   const [bannerHeight, setBannerHeight] = useState(insets.top);
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
-  const message = t(isDamaged ? 'errors.databaseDamaged' : 'errors.writeFailed');
+  const message = t(isCorrupt ? 'errors.databaseCorrupt' : 'errors.writeFailed');
   const isStacked = hasLargeText && !isLandscape;
   useAnnouncement(isVisible ? message : null);
 
@@ -68,8 +68,8 @@ export function WriteFailureBanner({ children }: PropsWithChildren): ReactElemen
             <Button
               variant="destructive"
               size="small"
-              label={t(isDamaged ? 'errors.erase' : 'common.retry')}
-              onPress={isDamaged ? () => setIsConfirmingErase(true) : retryWrites}
+              label={t(isCorrupt ? 'errors.erase' : 'common.retry')}
+              onPress={isCorrupt ? () => setIsConfirmingErase(true) : retryWrites}
             />
           </View>
         )}

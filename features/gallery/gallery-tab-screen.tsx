@@ -41,7 +41,7 @@ export function GalleryTabScreen(): ReactElement {
   const { sidePadding } = useScreenLayout();
   const album = useAlbumList();
   const layout = useGridLayout();
-  const libraryState = useModelLibrary();
+  const modelState = useModelLibrary();
   const { collectedCount } = useProgressSummary();
   const hasSeenInvitation = usePreferencesStore((state) => state.hasSeenBuildInvitation);
   const listRef = useRef<FlatList<AlbumRow>>(null);
@@ -74,15 +74,13 @@ export function GalleryTabScreen(): ReactElement {
         onSectionChange={(section) => router.setParams({ section })}
       />
       {isAlbum ? <AlbumIntroduction /> : <CollectionBanner onCollectAll={collectAllObjects} />}
-      {!isAlbum && libraryState.status === 'failed' && (
-        <ModelFailureRow onRetry={libraryState.retry} />
-      )}
+      {!isAlbum && modelState.status === 'failed' && <ModelFailureRow onRetry={modelState.retry} />}
     </View>
   );
   const objectGrid = (
     <ObjectGrid
       layout={layout}
-      modelLibrary={libraryState.status === 'ready' ? libraryState.modelLibrary : null}
+      modelLibrary={modelState.status === 'ready' ? modelState.modelLibrary : null}
       collectingObjects={collectingObjects}
       isPaused={sheet !== null}
       onSlotPress={handleSlotPress}
@@ -106,11 +104,7 @@ export function GalleryTabScreen(): ReactElement {
       />
       {sheet?.name === 'locked' && <LockedObjectSheet object={sheet.object} onClose={closeSheet} />}
       {sheet?.name === 'collected' && (
-        <CollectedObjectSheets
-          object={sheet.object}
-          libraryState={libraryState}
-          onClose={closeSheet}
-        />
+        <CollectedObjectSheets object={sheet.object} modelState={modelState} onClose={closeSheet} />
       )}
       {sheet?.name === 'invitation' && <BuildInvitationSheet onClose={closeSheet} />}
     </>

@@ -93,8 +93,8 @@ export function HintRow({
           <Button
             variant="secondary"
             size="small"
-            label={t('hintOrder.makeNext')}
-            aria-label={t('hintOrder.makeNextLabel', { title })}
+            label={t('hintOrder.moveToFront')}
+            aria-label={t('hintOrder.moveToFrontLabel', { title })}
             onPress={() => onMove(0)}
           />
         )}

@@ -41,7 +41,7 @@ export function HomeLayout({ picture, children }: HomeLayoutProps): ReactElement
           {picture}
         </View>
         <View style={[styles.textColumn, isTablet && styles.tabletGap]}>
-          <Card style={[styles.growing, styles.centered, textStyle]}>{children}</Card>
+          <Card style={[styles.expanding, styles.centered, textStyle]}>{children}</Card>
           <ProgressCard />
         </View>
       </View>
@@ -60,7 +60,7 @@ export function HomeLayout({ picture, children }: HomeLayoutProps): ReactElement
   return (
     <>
       <ProgressCard />
-      <Card style={styles.growing}>
+      <Card style={styles.expanding}>
         <View style={[styles.pictureFrame, styles.cardPicture]}>{picture}</View>
         <View style={textStyle}>{children}</View>
       </Card>
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   columns: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
   textColumn: { flex: 1, gap: spacing.sm },
   tabletGap: { gap: spacing.xl },
-  growing: { flexGrow: 1 },
+  expanding: { flexGrow: 1 },
   centered: { justifyContent: 'center' },
   pictureFrame: { borderRadius: radii.large, overflow: 'hidden' },
   widePicture: { flex: 1.25 },

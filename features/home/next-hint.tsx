@@ -87,7 +87,7 @@ export function NextHint({ object }: NextHintProps): ReactElement {
           {toggle}
         </View>
       ) : (
-        <View style={[isTablet && styles.tabletActions, !object.closeUp && styles.loneAction]}>
+        <View style={[isTablet && styles.tabletActions, !object.closeUp && styles.singleAction]}>
           {toggle}
           {scanButton}
         </View>
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
   },
   tabletActions: { gap: spacing.md, marginTop: spacing.lg },
-  loneAction: { marginTop: spacing.md },
+  singleAction: { marginTop: spacing.md },
 });

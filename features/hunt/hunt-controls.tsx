@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CameraProblemNotice } from '@/components/camera-problem-notice';
 import { TrackingWarningPill } from '@/components/camera-status-pill';
+import { Button } from '@/components/ui/button';
 import { ToastOutlet } from '@/components/ui/toast';
 import { sizes, spacing } from '@/constants/layout';
 import type { ArCamera } from '@/hooks/use-ar-camera';
@@ -16,7 +19,6 @@ import type { HuntState } from './hunt-state';
 import { TypedObject } from './overlay/typed-object';
 import { Viewfinder } from '@/components/viewfinder';
 import { AllFoundPanel } from './panels/all-found-panel';
-import { CameraProblemNotice } from './panels/camera-problem-notice';
 import { CoachingPanel } from './panels/coaching-panel';
 import { HintPanel, type HintSize } from './panels/hint-panel';
 import { HuntHeader } from './panels/hunt-header';
@@ -33,6 +35,7 @@ interface HuntControlsProps {
 /** Everything above the camera image. The panels stand below it in portrait, beside it in landscape. */
 export function HuntControls({ hunt, camera }: HuntControlsProps): ReactElement {
   const { state } = hunt;
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { sidePadding, isTablet } = useScreenLayout();
   const isLandscape = useIsLandscape();
@@ -52,11 +55,13 @@ export function HuntControls({ hunt, camera }: HuntControlsProps): ReactElement 
         <View style={styles.cameraPane}>
           {hasNotice && (
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.notice}>
-              <CameraProblemNotice
-                problem={state.problem}
-                camera={camera}
-                onOpenKeypad={openKeypad}
-              />
+              <CameraProblemNotice problem={state.problem} camera={camera} purpose="hunt">
+                <Button
+                  variant={state.problem === 'unsupported' ? 'primary' : 'secondary'}
+                  label={t('hunt.plaqueCode.openFromNotice')}
+                  onPress={openKeypad}
+                />
+              </CameraProblemNotice>
             </ScrollView>
           )}
           {state.type === 'tappable' && state.source === 'code' && (

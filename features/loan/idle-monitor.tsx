@@ -4,7 +4,7 @@ import { AppState, StyleSheet, View } from 'react-native';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { useDependencies } from '@/context/dependencies-context';
 import { ScreenCoveredContext } from '@/context/screen-covered-context';
-import { useNoticesStore, usePreferencesStore, useStores } from '@/context/stores-context';
+import { useIdlePromptStore, usePreferencesStore, useStores } from '@/context/stores-context';
 import { isIdle } from '@/domain/loan';
 import type { AppStores } from '@/store/create-app-stores';
 
@@ -26,14 +26,14 @@ export function IdleMonitor({ children }: PropsWithChildren): ReactElement {
   const { getTimestamp } = useDependencies();
   const stores = useStores();
   const isLoanModeEnabled = usePreferencesStore((state) => state.isLoanModeEnabled);
-  const isPromptOpen = useNoticesStore((state) => state.isIdlePromptOpen);
+  const isPromptOpen = useIdlePromptStore((state) => state.isOpen);
 
   const recordUse = useCallback(() => {
     const preferences = stores.preferences.getState();
     const elapsedMs = Math.abs(getTimestamp() - (preferences.lastUsedAt ?? 0));
     if (
       preferences.isLoanModeEnabled &&
-      !stores.notices.getState().isIdlePromptOpen &&
+      !stores.idlePrompt.getState().isOpen &&
       elapsedMs >= IDLE_CHECK_INTERVAL_MS
     ) {
       preferences.updatePreferences({ lastUsedAt: getTimestamp() });
@@ -47,7 +47,7 @@ export function IdleMonitor({ children }: PropsWithChildren): ReactElement {
     function checkIdleTime(): void {
       const { lastUsedAt } = stores.preferences.getState();
       if (isIdle(lastUsedAt, getTimestamp()) && hasVisitorData(stores)) {
-        stores.notices.getState().setIdlePromptOpen(true);
+        stores.idlePrompt.getState().setIsOpen(true);
       }
     }
     checkIdleTime();
@@ -65,7 +65,7 @@ export function IdleMonitor({ children }: PropsWithChildren): ReactElement {
   }, [isLoanModeEnabled, stores, getTimestamp, recordUse]);
 
   function resumeVisit(): void {
-    stores.notices.getState().setIdlePromptOpen(false);
+    stores.idlePrompt.getState().setIsOpen(false);
     recordUse();
   }
 

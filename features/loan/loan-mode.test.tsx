@@ -14,7 +14,7 @@ function queryPrompt() {
 }
 
 /** Moves the clock without running every animation frame on the way. */
-async function leaveUnused(durationMs: number) {
+async function advanceIdleTime(durationMs: number) {
   jest.setSystemTime(Date.now() + durationMs - CHECK_INTERVAL_MS);
   await advanceTime(CHECK_INTERVAL_MS);
 }
@@ -82,19 +82,19 @@ describe('"Still you?"', () => {
   test('appears after IDLE_TIMEOUT_MS and not before', async () => {
     await renderApp('loan_device');
 
-    await leaveUnused(IDLE_TIMEOUT_MS - 2 * MINUTE_MS);
+    await advanceIdleTime(IDLE_TIMEOUT_MS - 2 * MINUTE_MS);
     expect(queryPrompt()).toBeNull();
-    await leaveUnused(3 * MINUTE_MS);
+    await advanceIdleTime(3 * MINUTE_MS);
 
     expect(queryPrompt()).toBeOnTheScreen();
   });
 
   test('is postponed by a touch', async () => {
     await renderApp('loan_device');
-    await leaveUnused(IDLE_TIMEOUT_MS / 2);
+    await advanceIdleTime(IDLE_TIMEOUT_MS / 2);
 
     fireEvent(screen.getByTestId('idle-monitor'), 'touchStart');
-    await leaveUnused(IDLE_TIMEOUT_MS / 2 + MINUTE_MS);
+    await advanceIdleTime(IDLE_TIMEOUT_MS / 2 + MINUTE_MS);
 
     expect(queryPrompt()).toBeNull();
   });
@@ -124,7 +124,7 @@ describe('"Still you?"', () => {
   ])('does not appear %s', async (_description, scenarioName, overrides) => {
     await renderApp(scenarioName, overrides);
 
-    await leaveUnused(IDLE_TIMEOUT_MS + MINUTE_MS);
+    await advanceIdleTime(IDLE_TIMEOUT_MS + MINUTE_MS);
 
     expect(queryPrompt()).toBeNull();
   });
@@ -138,7 +138,7 @@ describe('"Still you?"', () => {
   test('renders a missing thumbnail only once the app is active', async () => {
     const { dependencies } = await renderApp('loan_device');
     await setAppState('background');
-    await leaveUnused(IDLE_TIMEOUT_MS + MINUTE_MS);
+    await advanceIdleTime(IDLE_TIMEOUT_MS + MINUTE_MS);
     expect(await dependencies.thumbnailStorage.listFileNames()).toEqual([]);
 
     await setAppState('active');
@@ -162,7 +162,7 @@ describe('"Still you?"', () => {
     await renderApp('loan_device_idle');
 
     await pressButton(/^Yes, carry on/);
-    await leaveUnused(MINUTE_MS);
+    await advanceIdleTime(MINUTE_MS);
 
     expect(queryPrompt()).toBeNull();
   });

@@ -20,7 +20,7 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
   const eraseVisitor = useEraseVisitor();
   const hasCreations = useCreationsStore((state) => state.creations.length > 0);
   const isLoanModeEnabled = usePreferencesStore((state) => state.isLoanModeEnabled);
-  const { previews, openPostcard } = usePostcardOffer();
+  const { previews, postcardLayer } = usePostcardOffer();
   const question = hasCreations ? 'creations' : 'visitor';
   const [isProgressConfirmed, setIsProgressConfirmed] = useState(false);
   const cancelButton = <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />;
@@ -42,8 +42,8 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
     );
   }
 
-  if (openPostcard) {
-    return openPostcard;
+  if (postcardLayer) {
+    return postcardLayer;
   }
   return (
     // The key starts the second question at its top, for the eye and for a screen reader.

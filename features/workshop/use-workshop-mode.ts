@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { usePreferencesStore } from '@/context/stores-context';
-import { useArSupport } from '@/hooks/use-ar-support';
-import { useCameraAccess, type CameraAccess } from '@/hooks/use-camera-access';
+import type { ArCamera, CameraProblem } from '@/hooks/use-ar-camera';
 
 import type { Renderer } from './editor/editor-state';
 
@@ -10,9 +9,8 @@ export interface WorkshopModeState {
   /** Null until AR support and camera access are known. */
   mode: Renderer | null;
   isArSupported: boolean;
-  /** True when AR is requested but the stage is shown for lack of camera access. */
-  needsCameraAccess: boolean;
-  cameraAccess: CameraAccess;
+  /** Why AR is not shown although it is requested. */
+  cameraProblem: CameraProblem | null;
   /** Also applies to later visits. */
   requestMode: (mode: Renderer) => void;
 }
@@ -21,17 +19,18 @@ export interface WorkshopModeState {
  * Starts in the mode that the visitor chose last. Without a choice it starts in AR, unless there is
  * nothing to show or the system has yet to ask for the camera.
  */
-export function useWorkshopMode(hasContent: boolean): WorkshopModeState {
+export function useWorkshopMode(
+  { arSupport, accessStatus, problem }: ArCamera,
+  hasContent: boolean,
+): WorkshopModeState {
   const savedMode = usePreferencesStore((state) => state.workshopMode);
   const updatePreferences = usePreferencesStore((state) => state.updatePreferences);
-  const arSupport = useArSupport();
-  const cameraAccess = useCameraAccess();
   const [requestedMode, setRequestedMode] = useState(hasContent ? savedMode : 'stage');
 
   const isArSupported = arSupport === 'supported';
-  const isGranted = cameraAccess.status === 'granted';
-  const isChecking = arSupport === 'checking' || cameraAccess.status === 'checking';
-  const defaultMode = cameraAccess.status === 'undetermined' ? 'stage' : 'ar';
+  const isGranted = accessStatus === 'granted';
+  const isChecking = arSupport === 'checking' || accessStatus === 'checking';
+  const defaultMode = accessStatus === 'undetermined' ? 'stage' : 'ar';
   const isArRequested = !isChecking && isArSupported && (requestedMode ?? defaultMode) === 'ar';
   const mode = isArRequested && isGranted ? 'ar' : 'stage';
 
@@ -43,8 +42,7 @@ export function useWorkshopMode(hasContent: boolean): WorkshopModeState {
   return {
     mode: isChecking ? null : mode,
     isArSupported,
-    needsCameraAccess: isArRequested && !isGranted,
-    cameraAccess,
+    cameraProblem: isArRequested ? problem : null,
     requestMode,
   };
 }

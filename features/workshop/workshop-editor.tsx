@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ArStartFailureNotice } from '@/components/ar-start-failure-notice';
-import { CameraAccessNotice } from '@/components/camera-access-notice';
+import { CameraProblemNotice } from '@/components/camera-problem-notice';
 import { FloorPrompt } from '@/components/floor-prompt';
 import { Button } from '@/components/ui/button';
 import { colorTokens, gradients } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
+import { useArCamera } from '@/hooks/use-ar-camera';
 import { useArState } from '@/hooks/use-ar-state';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
@@ -37,45 +37,29 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
   const arState = useArState();
   const hasParts = useEditorState((state) => state.history.present.length > 0);
   const hasContent = useProgressSummary().collectedCount > 0 || hasParts;
-  const modeState = useWorkshopMode(hasContent);
+  const camera = useArCamera();
+  const modeState = useWorkshopMode(camera, hasContent);
   const [isPartsListOpen, setIsPartsListOpen] = useState(false);
   const isSurfacePickerOpen = useEditorState((state) => state.interaction.kind === 'surface');
   const isSheetOpen = isPartsListOpen || isSurfacePickerOpen;
-  const [arAttemptCount, setArAttemptCount] = useState(0);
+
   useEditFeedback();
 
-  const { mode, needsCameraAccess, cameraAccess, requestMode } = modeState;
+  const { mode, cameraProblem, requestMode } = modeState;
   const isAr = mode === 'ar';
 
   /** Returns what replaces the controls while the figure cannot be shown in the requested mode. */
   function renderNotice(): ReactElement | null {
-    const stageButton = (
-      <Button
-        variant="secondary"
-        label={t('workshop.useStage')}
-        onPress={() => requestMode('stage')}
-      />
-    );
-    if (needsCameraAccess) {
+    if (cameraProblem) {
       return (
         <NoticeArea>
-          <CameraAccessNotice
-            purpose="workshop"
-            isDenied={cameraAccess.status === 'denied'}
-            onRequestAccess={cameraAccess.requestAccess}
-            onOpenSettings={cameraAccess.openSettings}
-          >
-            {stageButton}
-          </CameraAccessNotice>
-        </NoticeArea>
-      );
-    }
-    if (isAr && arState.status === 'failed') {
-      return (
-        <NoticeArea>
-          <ArStartFailureNotice onRetry={() => setArAttemptCount(arAttemptCount + 1)}>
-            {stageButton}
-          </ArStartFailureNotice>
+          <CameraProblemNotice problem={cameraProblem} camera={camera} purpose="workshop">
+            <Button
+              variant="secondary"
+              label={t('workshop.useStage')}
+              onPress={() => requestMode('stage')}
+            />
+          </CameraProblemNotice>
         </NoticeArea>
       );
     }
@@ -92,8 +76,8 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
       {isVisible && isAr && <StatusBar style="light" />}
       <WorkshopCanvas
         modelLibrary={modelLibrary}
-        renderer={isAr || (hasContent && !needsCameraAccess) ? mode : null}
-        arAttemptCount={arAttemptCount}
+        renderer={isAr || (hasContent && !cameraProblem) ? mode : null}
+        arViewKey={camera.viewKey}
         hasPanel={hasControls}
       />
       <View style={styles.column}>

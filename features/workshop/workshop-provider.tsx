@@ -7,7 +7,7 @@ import { useStores } from '@/context/stores-context';
 import type { Part } from '@/domain/creation';
 import type { GetGeometry } from '@/domain/figure/figure';
 
-import { createDisplayStore, followEditor } from './canvas/display-store';
+import { createDisplayStore, syncDisplayStore } from './canvas/display-store';
 import { openEditor } from './editor/open-editor';
 import { WorkshopContext } from './workshop-context';
 
@@ -31,7 +31,7 @@ export function WorkshopProvider({ children, ...options }: WorkshopProviderProps
   const { editor, displayStore } = workshop;
 
   useEffect(
-    () => followEditor(displayStore, editor, isMotionReduced),
+    () => syncDisplayStore(displayStore, editor, isMotionReduced),
     [displayStore, editor, isMotionReduced],
   );
 

@@ -2,7 +2,7 @@ import type { errors as english } from '../en/errors';
 
 export const errors: typeof english = {
   writeFailed: 'Noch nicht gespeichert. Ist dein Speicher voll?',
-  databaseDamaged: 'Deine Daten sind beschädigt. Speichern geht nicht.',
+  databaseCorrupt: 'Deine Daten sind beschädigt. Speichern geht nicht.',
   erase: 'Löschen',
   eraseFailed: 'Das hat nicht geklappt. Es wurde nichts gelöscht.',
   goHome: 'Zurück zum Start',
@@ -18,7 +18,7 @@ export const errors: typeof english = {
   storage: {
     title: 'Deine Funde und Figuren lassen sich nicht öffnen',
     full: 'Der Speicher dieses Geräts ist voll. Gib etwas Platz frei und versuch es noch einmal. Es wurde nichts gelöscht.',
-    damaged:
+    corrupt:
       'Die gespeicherten Daten sind beschädigt. Hilft ein neuer Versuch nicht, lösche sie und fang neu an.',
     unknown: 'Es wurde nichts gelöscht. Versuch es bitte noch einmal.',
     tooNew:

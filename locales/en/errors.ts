@@ -1,6 +1,6 @@
 export const errors = {
   writeFailed: 'Not saved yet. Is your device’s storage full?',
-  databaseDamaged: 'Your saved data is damaged. Changes cannot be saved.',
+  databaseCorrupt: 'Your saved data is damaged. Changes cannot be saved.',
   erase: 'Erase',
   eraseFailed: 'That did not work. Nothing has been deleted.',
   goHome: 'Back to Home',
@@ -15,7 +15,7 @@ export const errors = {
   storage: {
     title: 'Your saved work could not be opened',
     full: 'This device’s storage is full. Free some space, then try again. Nothing has been deleted.',
-    damaged: 'The saved data is damaged. If trying again does not help, erase it and start again.',
+    corrupt: 'The saved data is damaged. If trying again does not help, erase it and start again.',
     unknown: 'Nothing has been deleted. Please try again.',
     tooNew:
       'It was saved by a newer version of Findling. Update the app to get it back. Nothing has been deleted.',

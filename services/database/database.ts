@@ -7,7 +7,7 @@ import { migrateDatabase, MIGRATIONS, readSchemaVersion } from './migrations';
 export interface Database extends SqlConnection {
   /** Rejects with the connection closed and no data lost. */
   open(): Promise<void>;
-  /** Needs no free space and reads nothing, so it succeeds for a full disk or a damaged file. */
+  /** Needs no free space and reads nothing, so it succeeds for a full disk or a corrupt file. */
   deleteFile(): Promise<void>;
 }
 

@@ -53,8 +53,8 @@ const SCREENS: [name: string, scenario: string, url: string, buttonNames?: (stri
     ['handover sheet', 'loan_device', '/', ['Next visitor']],
     ['Still you?', 'loan_device_idle', '/'],
     [
-      'damage banner',
-      'database_damaged',
+      'corruption banner',
+      'database_corrupt',
       '/settings',
       ['Reset progress', 'Reset', 'Only my progress'],
     ],

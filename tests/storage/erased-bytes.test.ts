@@ -95,7 +95,7 @@ test('deleteCreation leaves its title in no file', async () => {
 });
 
 describe('with the last 4 kB of the database zeroed', () => {
-  async function startDamagedApp() {
+  async function startAppWithCorruptDatabase() {
     const { device, stores } = await startSignedApp();
     for (const creationId of ['second', 'third', 'fourth']) {
       await signCreation(stores, creationId);
@@ -104,19 +104,19 @@ describe('with the last 4 kB of the database zeroed', () => {
     return { device, stores: await startApp(device) };
   }
 
-  test('a deletion that meets the damage reports it and keeps its creation', async () => {
-    const { stores } = await startDamagedApp();
+  test('a deletion that meets the corruption reports it and keeps its creation', async () => {
+    const { stores } = await startAppWithCorruptDatabase();
 
     const results = await Promise.all(
       getCreationIds(stores).map(stores.creations.getState().deleteCreation),
     );
 
-    expect(stores.writeQueue.getState().isDatabaseDamaged).toBe(true);
+    expect(stores.writeQueue.getState().isDatabaseCorrupt).toBe(true);
     expect(getCreationIds(stores)).toHaveLength(results.filter((isDeleted) => !isDeleted).length);
   });
 
   test('eraseVisitor leaves no name or title in any file', async () => {
-    const { stores } = await startDamagedApp();
+    const { stores } = await startAppWithCorruptDatabase();
 
     await eraseVisitor(stores);
 

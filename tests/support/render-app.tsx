@@ -9,7 +9,7 @@ import { injectFailure } from '@/dev/scenarios/inject-failure';
 import { getScenario, type Scenario } from '@/dev/scenarios/scenarios';
 import { seedStorage } from '@/dev/scenarios/seed-storage';
 import { createFakeSpeech } from '@/dev/speech/fake-speech';
-import { createFakeCameraPermission } from '@/dev/storage/fake-camera-permission';
+import { createFakeCameraPermission } from '@/dev/ar/fake-camera-permission';
 import { createMemoryKeyValueStorage } from '@/dev/storage/memory-key-value-storage';
 import { createMemoryThumbnailStorage } from '@/dev/storage/memory-thumbnail-storage';
 import type { AppDependencies } from '@/services/app-dependencies';

@@ -17,7 +17,7 @@ export const CHECK_TIMEOUT_MS = 20_000;
 
 interface Check {
   run: (context: CheckContext) => Promise<CheckResult>;
-  /** What an error means, unless it names a full or damaged storage. */
+  /** What an error means, unless it names a full or corrupt storage. */
   errorCause?: FailureCause;
   /** True when `run` has a time limit of its own, or waits for a person. */
   isExemptFromTimeout?: boolean;
@@ -40,7 +40,7 @@ export async function runCheck(checkId: CheckId, context: CheckContext): Promise
   const { run, errorCause = 'unexpectedError', isExemptFromTimeout } = CHECKS[checkId];
   const resultPromise = run(context).catch((error: unknown): CheckResult => {
     context.logError(`deviceCheck.${checkId}`, error);
-    const causes = { full: 'storageFull', damaged: 'storageDamaged', unknown: errorCause } as const;
+    const causes = { full: 'storageFull', corrupt: 'storageDamaged', unknown: errorCause } as const;
     return { status: 'failed', cause: causes[getStorageFailureCause(error)] };
   });
   return isExemptFromTimeout

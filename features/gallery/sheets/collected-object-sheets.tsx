@@ -12,7 +12,7 @@ import { ObjectDetailSheet } from './object-detail-sheet';
 
 interface CollectedObjectSheetsProps {
   object: CollectibleObject;
-  libraryState: ModelLibraryState;
+  modelState: ModelLibraryState;
   onClose: () => void;
 }
 

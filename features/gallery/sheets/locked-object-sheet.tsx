@@ -78,7 +78,7 @@ export function LockedObjectSheet({ object, onClose }: LockedObjectSheetProps): 
         <Button
           variant="gold"
           icon="arrow-up"
-          label={t('hintOrder.makeNext')}
+          label={t('hintOrder.moveToFront')}
           onPress={moveHintToFront}
         />
       )}

@@ -30,7 +30,7 @@ const KIND_ICONS: Record<ObjectKind, IconName> = {
 interface ObjectDetailSheetProps {
   object: CollectibleObject;
   sculpture: Sculpture;
-  libraryState: ModelLibraryState;
+  modelState: ModelLibraryState;
   onOpenFacts: () => void;
   onOpenQuiz: () => void;
   onClose: () => void;
@@ -39,7 +39,7 @@ interface ObjectDetailSheetProps {
 export function ObjectDetailSheet({
   object,
   sculpture,
-  libraryState,
+  modelState,
   onOpenFacts,
   onOpenQuiz,
   onClose,
@@ -52,10 +52,10 @@ export function ObjectDetailSheet({
   useReadAloud([name, kind]);
 
   const picture =
-    libraryState.status === 'ready' ? (
+    modelState.status === 'ready' ? (
       <>
         <ObjectViewer
-          modelLibrary={libraryState.modelLibrary}
+          modelLibrary={modelState.modelLibrary}
           object={object}
           label={t('gallery.viewerLabel', { name })}
           isVisible={isScreenVisible}
@@ -70,7 +70,7 @@ export function ObjectDetailSheet({
 
   return (
     <ObjectSheet picture={picture} onClose={onClose}>
-      {libraryState.status === 'failed' && <ModelFailureRow onRetry={libraryState.retry} />}
+      {modelState.status === 'failed' && <ModelFailureRow onRetry={modelState.retry} />}
       <View style={styles.titleRow}>
         <SpokenText
           role="heading"

@@ -32,20 +32,20 @@ export function FoundReward({ object, origin }: FoundRewardProps): ReactElement 
   const frame = useSafeAreaFrame();
   const offsetX = origin ? origin.x - frame.width / 2 : 0;
   const offsetY = origin ? origin.y - frame.height / 2 : 0;
-  const remaining = useSharedValue(1);
+  const remainingRatio = useSharedValue(1);
 
   useEffect(() => {
-    remaining.set(
+    remainingRatio.set(
       withTiming(0, { duration: durationsMs.slow, easing: Easing.out(Easing.back(1.8)) }),
     );
-  }, [remaining]);
+  }, [remainingRatio]);
 
   const jumpStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: offsetX * remaining.get() },
-      { translateY: offsetY * remaining.get() },
-      { scale: 1 - (1 - START_SCALE) * remaining.get() },
-      { rotate: `${START_TILT_DEGREES * remaining.get()}deg` },
+      { translateX: offsetX * remainingRatio.get() },
+      { translateY: offsetY * remainingRatio.get() },
+      { scale: 1 - (1 - START_SCALE) * remainingRatio.get() },
+      { rotate: `${START_TILT_DEGREES * remainingRatio.get()}deg` },
     ],
   }));
 

@@ -11,7 +11,7 @@ import type { Creation } from '@/domain/creation';
 import { openRenameForm, returnToStudio } from '@/features/studio/studio-navigation';
 import { useOpenWorkshop } from '@/hooks/use-open-workshop';
 
-import { ShowTiles } from './show-tiles';
+import { PresentationTiles } from './presentation-tiles';
 import { useCreationActions } from './use-creation-actions';
 
 interface CreationActionBarProps {
@@ -27,7 +27,7 @@ export function CreationActionBar({ creation }: CreationActionBarProps): ReactEl
 
   return (
     <>
-      <ShowTiles creationId={creation.id} />
+      <PresentationTiles creationId={creation.id} />
       <Button
         variant="secondary"
         icon="hammer-outline"

@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CameraProblemNotice } from '@/components/camera-problem-notice';
 import { CameraStatusPill, TrackingWarningPill } from '@/components/camera-status-pill';
 import { FloorPrompt } from '@/components/floor-prompt';
 import { ModelLoadNotice } from '@/components/model-load-notice';
@@ -21,7 +23,6 @@ import { useModelLibrary } from '@/hooks/use-model-library';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { getLifeSizeScale } from './life-size';
-import { RoomProblemNotice } from './room-problem-notice';
 
 interface RoomViewProps {
   creation: Creation;
@@ -52,7 +53,13 @@ export function RoomView({ creation, parts }: RoomViewProps): ReactElement {
     if (camera.problem) {
       return (
         <ScrollView contentContainerStyle={[styles.notice, sidePadding, bottomPadding]}>
-          <RoomProblemNotice camera={camera} creationId={creation.id} />
+          <CameraProblemNotice problem={camera.problem} camera={camera} purpose="workshop">
+            <Button
+              variant="secondary"
+              label={t('studio.postcard.title')}
+              onPress={() => router.replace(`/postcard/${creation.id}`)}
+            />
+          </CameraProblemNotice>
         </ScrollView>
       );
     }

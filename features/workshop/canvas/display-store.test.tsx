@@ -1,6 +1,6 @@
 import { createTestEditor, getCommittedParts } from '@/tests/support/create-test-editor';
 
-import { createDisplayStore, followEditor, SETTLE_DURATION_MS } from './display-store';
+import { createDisplayStore, syncDisplayStore, SETTLE_DURATION_MS } from './display-store';
 
 jest.useFakeTimers();
 
@@ -8,7 +8,7 @@ jest.useFakeTimers();
 function dropCube(isMotionReduced: boolean) {
   const editor = createTestEditor();
   const displayStore = createDisplayStore(editor);
-  followEditor(displayStore, editor, isMotionReduced);
+  syncDisplayStore(displayStore, editor, isMotionReduced);
   const getDrawnHeight = () => displayStore.getState().parts[2].position[1];
   editor.selectPart('top');
   const session = editor.beginMove({ x: 0, y: 0 })!;

@@ -33,7 +33,7 @@ export function createDisplayStore(editor: Editor): DisplayStore {
  * Copies each state of `editor` to `displayStore`. A gesture shows at once; after any other change
  * the parts and the camera move to their new positions. Returns a function that stops following.
  */
-export function followEditor(
+export function syncDisplayStore(
   displayStore: DisplayStore,
   editor: Editor,
   isMotionReduced: boolean,

@@ -27,7 +27,7 @@ function useFirstPartArea(): (ProjectedSphere & { elevation: number }) | null {
 }
 
 /** A beam of light behind the empty plinth. */
-export function Spotlight(): ReactElement | null {
+export function StageSpotlight(): ReactElement | null {
   const area = useFirstPartArea();
   if (!area) {
     return null;

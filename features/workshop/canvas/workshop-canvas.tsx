@@ -6,11 +6,11 @@ import { Backdrop } from '@/components/ui/backdrop';
 import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
 import { getCurrentParts, type Renderer } from '@/features/workshop/editor/editor-state';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
-import { useIsScreenInForeground, useIsScreenVisible } from '@/hooks/use-is-screen-visible';
+import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import type { ModelLibrary } from '@/services/model-library';
 
 import { ArView } from './ar-view';
-import { FirstPartMarker, Spotlight } from './empty-stage';
+import { FirstPartMarker, StageSpotlight } from './empty-stage';
 import { FigureOverlay, SymmetryLine } from './figure-overlay';
 import { GestureLayer } from './gesture-layer';
 import { StageView } from './stage-view';
@@ -19,8 +19,8 @@ import { useFigureMarks } from './use-figure-marks';
 interface WorkshopCanvasProps {
   modelLibrary: ModelLibrary;
   renderer: Renderer | null;
-  /** A change restarts the AR view. */
-  arAttemptCount: number;
+  /** See `ArCamera.viewKey`. */
+  arViewKey: number | null;
   hasPanel: boolean;
 }
 
@@ -28,12 +28,11 @@ interface WorkshopCanvasProps {
 export function WorkshopCanvas({
   modelLibrary,
   renderer,
-  arAttemptCount,
+  arViewKey,
   hasPanel,
 }: WorkshopCanvasProps): ReactElement {
   const editor = useEditor();
   const isVisible = useIsScreenVisible();
-  const isInForeground = useIsScreenInForeground();
   const marks = useFigureMarks();
   const isEmpty = useEditorState((state) => getCurrentParts(state).length === 0 && !state.guide);
   const isStage = renderer === 'stage';
@@ -61,10 +60,10 @@ export function WorkshopCanvas({
       style={[StyleSheet.absoluteFill, { right }]}
     >
       {renderer !== 'ar' && <Backdrop variant="stage" />}
-      {isStage && isEmpty && <Spotlight />}
+      {isStage && isEmpty && <StageSpotlight />}
       {isStage && <SymmetryLine marks={marks} />}
       <View style={[StyleSheet.absoluteFill, styles.renderer]}>
-        {isInForeground && renderer === 'ar' && <ArView key={arAttemptCount} />}
+        {arViewKey !== null && renderer === 'ar' && <ArView key={arViewKey} />}
         {isVisible && isStage && <StageView modelLibrary={modelLibrary} />}
       </View>
       {isStage && isEmpty && <FirstPartMarker />}

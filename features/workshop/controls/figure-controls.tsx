@@ -48,16 +48,16 @@ export function FigureControls({
   );
   const hasHandles = canEditPart && hasParts && !isSheetOpen;
   const hasSymmetrySwitch = hasParts && !hasGuide && !isSheetOpen;
-  const headroom = hasSymmetrySwitch ? sizes.touchTarget + spacing.md : spacing.sm;
+  const topMargin = hasSymmetrySwitch ? sizes.touchTarget + spacing.md : spacing.sm;
   const [area, setArea] = useState<LayoutRectangle | null>(null);
 
   useLayoutEffect(() => {
     if (area) {
       const { x, y, width, height } = area;
-      const figureArea = { left: x, top: y + headroom, right: x + width, bottom: y + height };
+      const figureArea = { left: x, top: y + topMargin, right: x + width, bottom: y + height };
       editor.updateLayout({ figureArea });
     }
-  }, [editor, area, headroom]);
+  }, [editor, area, topMargin]);
 
   if (!hasContent) {
     return <Image source={emptyWorkshopImage} contentFit="contain" style={styles.illustration} />;

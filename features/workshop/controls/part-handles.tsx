@@ -94,14 +94,14 @@ function beginHandleDrag(editor: Editor, kind: HandleKind): GestureSession<Scree
     case 'move':
       return editor.beginMove(ORIGIN);
     case 'turn':
-      return driveByAngle(editor.beginTurn(), (roll) => ({ roll }));
+      return createAngleSession(editor.beginTurn(), (roll) => ({ roll }));
     case 'spin':
-      return driveByAngle(editor.beginSpin(), (degrees) => degrees);
+      return createAngleSession(editor.beginSpin(), (degrees) => degrees);
   }
 }
 
 /** Rightwards and upwards is clockwise, as on the left rim of a dial. Ticks at each snapped angle. */
-function driveByAngle<Input>(
+function createAngleSession<Input>(
   session: GestureSession<Input> | null,
   getInput: (degrees: number) => Input,
 ): GestureSession<ScreenPoint> | null {

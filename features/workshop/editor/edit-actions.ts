@@ -35,7 +35,7 @@ export function createEditActions(core: EditorCore): EditActions {
   const { store, runAction, commit } = core;
 
   function applyHistory(history: History): EditError | null {
-    if (isLastPartLost(core, history)) {
+    if (removesLastPart(core, history)) {
       return 'lastPart';
     }
     commit({ history });
@@ -102,7 +102,7 @@ function commitResult(
   }
   const previousHistory = core.store.getState().history;
   const history = recordEdit(previousHistory, result.parts);
-  if (isLastPartLost(core, history)) {
+  if (removesLastPart(core, history)) {
     return 'lastPart';
   }
   if (result.parts.length > previousHistory.present.length) {
@@ -113,6 +113,6 @@ function commitResult(
   return null;
 }
 
-function isLastPartLost({ options }: EditorCore, history: History): boolean {
+function removesLastPart({ options }: EditorCore, history: History): boolean {
   return history.present.length === 0 && options.isCreationFinished();
 }

@@ -10,6 +10,7 @@ import type { Viewport } from '@/domain/figure/projection';
 import { frameFigure, type StageFraming } from '@/domain/figure/stage-camera';
 import { FRONT_ANGLES } from '@/domain/orbit-camera';
 
+import type { Size } from '@/domain/size';
 import {
   getViewport,
   IDLE,
@@ -27,7 +28,7 @@ export interface EditorOptions {
   initialParts: readonly Part[];
   frontAzimuthRad: number;
   /** In points. */
-  screenSize: { width: number; height: number };
+  screenSize: Size;
   getGeometry: GetGeometry;
   generateId: () => string;
   getCollectedObjectIds: () => readonly string[];

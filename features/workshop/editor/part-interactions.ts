@@ -75,7 +75,7 @@ export function createPartInteractions(core: EditorCore): PartInteractions {
   }
 
   /** Pauses while the figure is hidden. In AR the camera keeps moving during a drag. */
-  function followPoint(session: GestureSession<DragInput>): GestureSession<ScreenPoint> {
+  function createPointSession(session: GestureSession<DragInput>): GestureSession<ScreenPoint> {
     function update(point: ScreenPoint): void {
       const viewport = getViewport(store.getState());
       if (viewport) {
@@ -91,7 +91,7 @@ export function createPartInteractions(core: EditorCore): PartInteractions {
     point: ScreenPoint,
   ): GestureSession<ScreenPoint> {
     const gesture = beginMoveDrag(context, part.id, { viewport: context.viewport, point });
-    return followPoint(startPartSession('move', context, gesture));
+    return createPointSession(startPartSession('move', context, gesture));
   }
 
   function beginOnSelectedPart<Input>(
@@ -122,7 +122,7 @@ export function createPartInteractions(core: EditorCore): PartInteractions {
         }
       }
 
-      const session = followPoint(startPartSession('add', context, gesture, commitDrop));
+      const session = createPointSession(startPartSession('add', context, gesture, commitDrop));
       session.update(point);
       return session;
     });

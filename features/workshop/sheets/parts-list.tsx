@@ -10,7 +10,7 @@ import { findById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 import type { Side } from '@/domain/figure/edits';
 import { getJoinCandidates } from '@/domain/figure/part-tree';
-import { ObjectTile } from '@/features/workshop/tray/object-tile';
+import { ObjectButton } from '@/features/workshop/tray/object-button';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import { usePartName } from '@/features/workshop/use-part-name';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
@@ -71,7 +71,7 @@ export function PartsList({ onClose }: PartsListProps): ReactElement {
       <View role="radiogroup" aria-label={t('workshop.parts')}>
         <SheetRow ref={rowRef} onLayout={scrollToSelectedPart}>
           {parts.map((part) => (
-            <ObjectTile
+            <ObjectButton
               key={part.id}
               role="radio"
               objectId={part.objectId}
@@ -127,7 +127,7 @@ function JoinTargets({ partId }: JoinTargetsProps): ReactElement {
       </SheetRow>
       <SheetRow>
         {targets.map((target) => (
-          <ObjectTile
+          <ObjectButton
             key={target.id}
             objectId={target.objectId}
             label={t('workshop.stackOn', { name: getPartName(target, parts) })}

@@ -12,7 +12,7 @@ import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import { useEditor } from '@/features/workshop/workshop-context';
 import { useLocalizeField } from '@/locales/use-language';
 
-import { ObjectTile } from './object-tile';
+import { ObjectButton } from './object-button';
 
 /** Negative: a drag activates towards the figure, which lies above or left of the tray. */
 const ACTIVATION_OFFSET = -10;
@@ -42,7 +42,7 @@ export function TrayTile({ object, isSuggested }: TrayTileProps): ReactElement {
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} testID="tray-tile">
-        <ObjectTile
+        <ObjectButton
           objectId={object.id}
           size={tileSize}
           isSuggested={isSuggested}

@@ -5,6 +5,7 @@ import type { Part } from '@/domain/creation';
 import { getModelVertices } from '@/domain/figure/model-index';
 import { getPartMatrix } from '@/domain/figure/part-matrix';
 import { getCameraPose, type OrbitAngles } from '@/domain/orbit-camera';
+import type { Size } from '@/domain/size';
 import type { ModelLibrary } from '@/services/model-library';
 
 import { estimatePartBounds } from './part-bounds';
@@ -48,7 +49,7 @@ const POSTCARD_FOV_DEGREES = 10;
 export function getStandingCameraPose(
   bounds: Box3,
   angles: OrbitAngles,
-  size: { width: number; height: number },
+  size: Size,
   bottomMargin: number,
 ): CameraPose {
   const radius = Math.hypot(bounds.max.x, bounds.max.z);

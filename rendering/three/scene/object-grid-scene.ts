@@ -1,6 +1,7 @@
 import { Box3, Group, Mesh, OrthographicCamera, Scene, Vector3 } from 'three';
 
 import { getObjectImageRotation, OBJECT_IMAGE_FILL_RATIO } from '@/domain/object-image';
+import type { Size } from '@/domain/size';
 import type { ModelLibrary } from '@/services/model-library';
 
 import { getModelSize } from './part-bounds';
@@ -29,10 +30,7 @@ export interface ObjectGridScene {
   scene: Scene;
   /** fiber sets the frustum to the size of the canvas. */
   camera: OrthographicCamera;
-  setPreviews: (
-    previews: readonly ObjectPreview[],
-    canvasSize: { width: number; height: number },
-  ) => void;
+  setPreviews: (previews: readonly ObjectPreview[], canvasSize: Size) => void;
   advanceTime: (deltaS: number) => void;
 }
 

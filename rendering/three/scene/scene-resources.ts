@@ -1,7 +1,7 @@
 import { RepeatWrapping, SRGBColorSpace, Texture, type BufferGeometry } from 'three';
 
 import { sceneColors } from '@/constants/colors';
-import type { Finish } from '@/domain/content';
+import { memoizeByIdentity } from '@/domain/figure/memoize-by-identity';
 import type { TextureImage } from '@/services/asset-reader';
 import type { ModelLibrary, SurfaceAppearance } from '@/services/model-library';
 
@@ -18,20 +18,26 @@ export interface SceneResources {
  * shared geometry would keep every past renderer alive. The GL context frees the GPU's copies.
  */
 export function createSceneResources(modelLibrary: ModelLibrary): SceneResources {
-  const getMatcap = memoize((finish: Finish) => createTexture(modelLibrary.matcapImages[finish]));
-  const getMaterial = memoize((appearance: SurfaceAppearance | undefined) =>
-    appearance
-      ? new SurfaceMaterial({
-          matcap: getMatcap(appearance.finish),
-          map: createSurfaceTexture(appearance.image),
-        })
-      : new SurfaceMaterial({ matcap: getMatcap('matte'), color: sceneColors.neutralSurface }),
+  const getGeometryCopy = memoizeByIdentity((geometry: BufferGeometry) => geometry.clone());
+  const getMatcap = memoizeByIdentity(createTexture);
+  const getSurfaceMaterial = memoizeByIdentity(
+    ({ finish, image }: SurfaceAppearance) =>
+      new SurfaceMaterial({
+        matcap: getMatcap(modelLibrary.matcapImages[finish]),
+        map: createSurfaceTexture(image),
+      }),
   );
+  const neutralMaterial = new SurfaceMaterial({
+    matcap: getMatcap(modelLibrary.matcapImages.matte),
+    color: sceneColors.neutralSurface,
+  });
 
   return {
-    getGeometry: memoize((objectId: string) => modelLibrary.getGeometry(objectId).clone()),
-    getMaterial: (objectId, surfaceId) =>
-      getMaterial(modelLibrary.findAppearance(objectId, surfaceId)),
+    getGeometry: (objectId) => getGeometryCopy(modelLibrary.getGeometry(objectId)),
+    getMaterial(objectId, surfaceId) {
+      const appearance = modelLibrary.findAppearance(objectId, surfaceId);
+      return appearance ? getSurfaceMaterial(appearance) : neutralMaterial;
+    },
   };
 }
 
@@ -49,13 +55,4 @@ function createSurfaceTexture(image: TextureImage): Texture {
   // glTF puts v = 0 at the top of the image.
   texture.flipY = false;
   return texture;
-}
-
-function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return (key) => {
-    const value = values.get(key) ?? createValue(key);
-    values.set(key, value);
-    return value;
-  };
 }

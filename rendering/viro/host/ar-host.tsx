@@ -4,6 +4,7 @@ import { createContext, use, useEffect, useState, type ReactElement } from 'reac
 import { StyleSheet, View } from 'react-native';
 
 import type { ContentPackage } from '@/domain/content';
+import type { Size } from '@/domain/size';
 import { registerMaterials } from '@/rendering/viro/materials';
 import type { LogError } from '@/services/error-log';
 import type { TrackingStore } from '@/services/ar/tracking-store';
@@ -45,7 +46,7 @@ interface ArHostProps extends Pick<
 export function ArHost({ runtime, ...sceneProps }: ArHostProps): ReactElement {
   const { content, trackingStore, logError, acquireNavigatorLock } = runtime;
   const [hasLock, setHasLock] = useState(false);
-  const [viewSize, setViewSize] = useState<TrackedSceneProps['viewSize'] | null>(null);
+  const [viewSize, setViewSize] = useState<Size | null>(null);
 
   // Walking between works involves no touch, and a locked screen would end the session.
   useKeepAwake();

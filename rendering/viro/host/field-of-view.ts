@@ -2,7 +2,8 @@ import { PixelRatio } from 'react-native';
 import { MathUtils, Vector3, type Vector3Tuple } from 'three';
 
 import type { CameraPose } from '@/domain/camera-pose';
-import { DEFAULT_FOV_DEGREES, type ViewSize } from '@/domain/tracking/field-of-view';
+import type { Size } from '@/domain/size';
+import { DEFAULT_FOV_DEGREES } from '@/domain/tracking/field-of-view';
 
 const PLAUSIBLE_FOV_DEGREES = { min: 35, max: 85 };
 
@@ -16,7 +17,7 @@ export type Unproject = (screenPoint: Vector3Tuple) => Promise<{ position: Vecto
 export async function measureFov(
   unproject: Unproject,
   cameraPose: CameraPose,
-  { width, height }: ViewSize,
+  { width, height }: Size,
 ): Promise<number> {
   const cameraPosition = new Vector3(...cameraPose.position);
 

@@ -19,11 +19,8 @@ import {
 import { AppState, Platform } from 'react-native';
 import { useStore } from 'zustand';
 
-import {
-  DEFAULT_FOV_DEGREES,
-  getVerticalFov,
-  type ViewSize,
-} from '@/domain/tracking/field-of-view';
+import type { Size } from '@/domain/size';
+import { DEFAULT_FOV_DEGREES, getVerticalFov } from '@/domain/tracking/field-of-view';
 import type { LogError } from '@/services/error-log';
 import type { TrackingStore } from '@/services/ar/tracking-store';
 
@@ -40,7 +37,7 @@ const { TRACKING_REASON_NONE, TRACKING_REASON_EXCESSIVE_MOTION } = ViroARTrackin
 export interface TrackedSceneProps {
   trackingStore: TrackingStore;
   logError: LogError;
-  viewSize: ViewSize;
+  viewSize: Size;
   unproject: Unproject;
   anchorDetectionTypes: string[];
   onCameraARHitTest?: (hitTest: ViroCameraARHitTest) => void;

@@ -11,12 +11,12 @@ import { openPostcard, openRoomView } from '@/features/studio/studio-navigation'
 import { useArSupport } from '@/hooks/use-ar-support';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
-interface ShowTilesProps {
+interface PresentationTilesProps {
   creationId: string;
 }
 
 /** The two ways to show a work to somebody. */
-export function ShowTiles({ creationId }: ShowTilesProps): ReactElement {
+export function PresentationTiles({ creationId }: PresentationTilesProps): ReactElement {
   const { t } = useTranslation();
   const arSupport = useArSupport();
   const hasLargeText = useHasLargeText();
@@ -24,14 +24,14 @@ export function ShowTiles({ creationId }: ShowTilesProps): ReactElement {
   return (
     <View style={[styles.tiles, !hasLargeText && styles.tileRow]}>
       {arSupport !== 'unsupported' && (
-        <ShowTile
+        <PresentationTile
           gradient="gold"
           icon="cube-outline"
           label={t('studio.room.title')}
           onPress={() => openRoomView(creationId)}
         />
       )}
-      <ShowTile
+      <PresentationTile
         gradient="primary"
         icon="image-outline"
         label={t('studio.postcard.title')}
@@ -41,14 +41,14 @@ export function ShowTiles({ creationId }: ShowTilesProps): ReactElement {
   );
 }
 
-interface ShowTileProps {
+interface PresentationTileProps {
   gradient: 'gold' | 'primary';
   icon: IconName;
   label: string;
   onPress: () => void;
 }
 
-function ShowTile({ gradient, icon, label, onPress }: ShowTileProps): ReactElement {
+function PresentationTile({ gradient, icon, label, onPress }: PresentationTileProps): ReactElement {
   const color = gradient === 'gold' ? 'text' : 'textOnDark';
   const hasLargeText = useHasLargeText();
 

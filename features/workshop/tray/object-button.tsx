@@ -11,19 +11,19 @@ import { findById } from '@/domain/content';
 
 const IMAGE_TO_TILE_RATIO = 5 / 6;
 
-interface ObjectTileProps extends Omit<TouchableProps, 'children' | 'feedback' | 'style'> {
+interface ObjectButtonProps extends Omit<TouchableProps, 'children' | 'feedback' | 'style'> {
   objectId: string;
   size?: number;
   /** Glows, as the object that a guide suggests. */
   isSuggested?: boolean;
 }
 
-export function ObjectTile({
+export function ObjectButton({
   objectId,
   size = sizes.tile,
   isSuggested = false,
   ...touchableProps
-}: ObjectTileProps): ReactElement {
+}: ObjectButtonProps): ReactElement {
   const object = findById(useContent().objects, objectId);
   const isChecked = touchableProps['aria-checked'];
   const isMarked = isChecked || isSuggested;

@@ -1,0 +1,90 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/use-announcement';
+import type { ArCamera, CameraProblem } from '@/hooks/use-ar-camera';
+
+import { SpokenNoticeCard } from './spoken-notice-card';
+import { Button } from './ui/button';
+
+const UNSUPPORTED_NOTICES = {
+  hunt: {
+    icon: 'keypad',
+    titleKey: 'hunt.unsupported.title',
+    messageKey: 'hunt.unsupported.message',
+  },
+  workshop: {
+    icon: 'image',
+    titleKey: 'studio.room.unsupportedTitle',
+    messageKey: 'studio.room.unsupportedMessage',
+  },
+} as const;
+
+interface CameraProblemNoticeProps {
+  problem: CameraProblem;
+  camera: ArCamera;
+  /** `hunt` scans plaques, and `workshop` shows a figure. */
+  purpose: 'hunt' | 'workshop';
+  /** A button that continues without the camera. */
+  children: ReactNode;
+}
+
+/** Explains `problem`, and offers its remedy above `children`. */
+export function CameraProblemNotice({
+  problem,
+  camera,
+  purpose,
+  children,
+}: CameraProblemNoticeProps): ReactElement {
+  const { t } = useTranslation();
+
+  useAnnouncement(problem === 'startFailure' ? t('hunt.startFailure.title') : null);
+
+  switch (problem) {
+    case 'unsupported': {
+      const { icon, titleKey, messageKey } = UNSUPPORTED_NOTICES[purpose];
+      return (
+        <SpokenNoticeCard icon={icon} title={t(titleKey)} message={t(messageKey)}>
+          {children}
+        </SpokenNoticeCard>
+      );
+    }
+    case 'undetermined':
+      return (
+        <SpokenNoticeCard
+          icon="camera"
+          title={t(`hunt.cameraAccess.${purpose}.title`)}
+          message={t(`hunt.cameraAccess.${purpose}.message`)}
+        >
+          <Button label={t('hunt.cameraAccess.request')} onPress={camera.requestAccess} />
+          {children}
+        </SpokenNoticeCard>
+      );
+    case 'denied':
+      return (
+        <SpokenNoticeCard
+          icon="camera"
+          title={t(`hunt.cameraAccess.${purpose}.title`)}
+          message={t('hunt.cameraAccess.denied')}
+        >
+          <Button label={t('common.openSettings')} onPress={camera.openSettings} />
+          {children}
+        </SpokenNoticeCard>
+      );
+    case 'startFailure': {
+      // Android reports AR as supported even when ARCore is not installed.
+      const messageKey = Platform.OS === 'android' ? 'messageAndroid' : 'message';
+      return (
+        <SpokenNoticeCard
+          icon="videocam-off"
+          title={t('hunt.startFailure.title')}
+          message={t(`hunt.startFailure.${messageKey}`)}
+        >
+          <Button label={t('common.retry')} onPress={camera.restartView} />
+          {children}
+        </SpokenNoticeCard>
+      );
+    }
+  }
+}

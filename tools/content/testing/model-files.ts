@@ -41,3 +41,12 @@ export async function writeGltf(
   }
   return path;
 }
+
+/** A text PLY whose vertices are "x y z red green blue". */
+export function formatPly(vertices: string[], faces: string[], faceCount = faces.length): string {
+  return `ply\nformat ascii 1.0\nelement vertex ${vertices.length}
+property double x\nproperty double y\nproperty double z
+property uchar red\nproperty uchar green\nproperty uchar blue
+element face ${faceCount}\nproperty list uchar int vertex_indices\nend_header
+${[...vertices, ...faces].join('\n')}\n`;
+}

@@ -11,6 +11,7 @@ import { snapAngle } from '@/domain/figure/rotation';
 import type { Editor } from '@/features/workshop/editor/create-editor';
 import type { GestureSession } from '@/features/workshop/editor/editor-core';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
+import { useSessionHolder, type SessionHolder } from '@/features/workshop/use-session-holder';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
 
 import { RoundControl } from './round-control';
@@ -56,7 +57,8 @@ function Handle({ kind, onTap }: HandleProps): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
   const isActive = useEditorState((state) => state.interaction.kind === kind);
-  const gesture = useMemo(() => createHandleGesture(editor, kind), [editor, kind]);
+  const holder = useSessionHolder<ScreenPoint>();
+  const gesture = useMemo(() => createHandleGesture(editor, kind, holder), [editor, kind, holder]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -73,19 +75,20 @@ function Handle({ kind, onTap }: HandleProps): ReactElement {
   );
 }
 
-function createHandleGesture(editor: Editor, kind: HandleKind): PanGesture {
-  // An object, because the worklets Babel plugin gives each callback a copy of a captured variable.
-  const state: { session: GestureSession<ScreenPoint> | null } = { session: null };
-
+function createHandleGesture(
+  editor: Editor,
+  kind: HandleKind,
+  holder: SessionHolder<ScreenPoint>,
+): PanGesture {
   return Gesture.Pan()
     .withTestId(`workshop-${kind}-handle`)
     .runOnJS(true)
     .minDistance(ACTIVATION_DISTANCE)
     .onStart(() => {
-      state.session = beginHandleDrag(editor, kind);
+      holder.session = beginHandleDrag(editor, kind);
     })
-    .onUpdate((event) => state.session?.update({ x: event.translationX, y: event.translationY }))
-    .onEnd(() => state.session?.finish());
+    .onUpdate((event) => holder.session?.update({ x: event.translationX, y: event.translationY }))
+    .onEnd(() => holder.session?.finish());
 }
 
 /** The input of the session is the finger's translation. */

@@ -7,8 +7,8 @@ import type { CollectibleObject } from '@/domain/content';
 import type { ScreenPoint } from '@/domain/figure/projection';
 import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
 import type { Editor } from '@/features/workshop/editor/create-editor';
-import type { GestureSession } from '@/features/workshop/editor/editor-core';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
+import { useSessionHolder, type SessionHolder } from '@/features/workshop/use-session-holder';
 import { useEditor } from '@/features/workshop/workshop-context';
 import { useLocalizeField } from '@/locales/use-language';
 
@@ -31,13 +31,14 @@ export function TrayTile({ object, isSuggested }: TrayTileProps): ReactElement {
   const editor = useEditor();
   const showEditError = useEditErrorToast();
   const { isSidePanel, tileSize } = usePanelLayout();
+  const holder = useSessionHolder<ScreenPoint>();
 
   const gesture = useMemo(() => {
-    const pan = createAddGesture(editor, object.id);
+    const pan = createAddGesture(editor, object.id, holder);
     return isSidePanel
       ? pan.activeOffsetX(ACTIVATION_OFFSET).failOffsetY(SCROLL_OFFSETS)
       : pan.activeOffsetY(ACTIVATION_OFFSET).failOffsetX(SCROLL_OFFSETS);
-  }, [editor, object.id, isSidePanel]);
+  }, [editor, object.id, holder, isSidePanel]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -55,10 +56,11 @@ export function TrayTile({ object, isSuggested }: TrayTileProps): ReactElement {
   );
 }
 
-function createAddGesture(editor: Editor, objectId: string): PanGesture {
-  // An object, because the worklets Babel plugin gives each callback a copy of a captured variable.
-  const state: { session: GestureSession<ScreenPoint> | null } = { session: null };
-
+function createAddGesture(
+  editor: Editor,
+  objectId: string,
+  holder: SessionHolder<ScreenPoint>,
+): PanGesture {
   function getScreenPoint(event: { absoluteX: number; absoluteY: number }): ScreenPoint {
     const { windowOffset } = editor.getState().layout;
     return { x: event.absoluteX - windowOffset.x, y: event.absoluteY - windowOffset.y };
@@ -68,8 +70,8 @@ function createAddGesture(editor: Editor, objectId: string): PanGesture {
     .withTestId(`workshop-add-${objectId}`)
     .runOnJS(true)
     .onStart((event) => {
-      state.session = editor.beginAdd(objectId, getScreenPoint(event));
+      holder.session = editor.beginAdd(objectId, getScreenPoint(event));
     })
-    .onUpdate((event) => state.session?.update(getScreenPoint(event)))
-    .onEnd(() => state.session?.finish());
+    .onUpdate((event) => holder.session?.update(getScreenPoint(event)))
+    .onEnd(() => holder.session?.finish());
 }

@@ -51,6 +51,16 @@ test('Save does not duplicate the work', async () => {
   expect(stores.creations.getState().creations).toHaveLength(creationCount);
 });
 
+test('Save to Studio does not duplicate the work', async () => {
+  const { stores } = await renderApp('with_creations', { url: '/sign/creation-4' });
+  const creationCount = stores.creations.getState().creations.length;
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Moon Walker');
+
+  await doubleTapButtons('Save to Studio', 'Duplicate');
+
+  expect(stores.creations.getState().creations).toHaveLength(creationCount);
+});
+
 test('Continue on the Fact sheet does not answer the Quiz', async () => {
   const { stores, scanSculpture } = await openHunt('in_progress');
   await scanSculpture(sculpture.id);

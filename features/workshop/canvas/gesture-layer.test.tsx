@@ -174,6 +174,17 @@ describe('pinch', () => {
     expect(screen.getByText('1.5×')).toBeOnTheScreen();
   });
 
+  test.each([0, NaN])(
+    'keeps the size at the scale %p of two fingers on one point',
+    async (scale) => {
+      await openWorkshop(1);
+
+      pinchCanvas(scale);
+
+      expect(getDrawnFigure().parts).toMatchObject([{ scale: 1 }]);
+    },
+  );
+
   test('zooms when no part is selected', async () => {
     await openWorkshop(1);
     tapCanvas(EMPTY_POINT);

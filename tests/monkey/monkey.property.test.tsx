@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { Dimensions } from 'react-native';
+import * as Reanimated from 'react-native-reanimated';
+
+import { JOURNEYS } from './journeys';
+import { runMonkey } from './run-monkey';
+
+const FIRST_SEED = Number(process.env.MONKEY_SEED ?? 1);
+// A run costs far more than those of the other property tests.
+const SEED_COUNT = Math.ceil(Number(process.env.PROPERTY_RUN_MULTIPLIER ?? 1) / 5);
+const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
+
+const createSharedValue = Reanimated.useSharedValue;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.UTC(2027, 0, 9) });
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  // Reanimated's mock returns a new value on each render, which would end every drag in Hint Order.
+  jest
+    .spyOn(require('react-native-reanimated'), 'useSharedValue')
+    .mockImplementation((value) => useState(() => createSharedValue(value))[0]);
+});
+
+// Mocks record every call, which a long run cannot hold in memory.
+afterEach(() => jest.clearAllMocks());
+
+describe.each(JOURNEYS)('on the way to $name', (journey) => {
+  test.each(SEEDS)('every check holds with seed %i', async (seed) => {
+    const isGoalReached = await runMonkey(journey, seed);
+
+    // Only the default seed must arrive, which shows that CI covers the goal's screens.
+    expect(isGoalReached || seed !== 1).toBe(true);
+  });
+});

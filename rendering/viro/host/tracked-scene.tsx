@@ -25,6 +25,7 @@ import type { LogError } from '@/services/error-log';
 import type { TrackingStore } from '@/services/ar/tracking-store';
 
 import { measureFov, type Unproject } from './field-of-view';
+import { LogErrorContext } from './glb-model';
 
 /** ARKit reports 1000 lumens for a well-lit room. */
 const POOR_LIGHT_LUMENS = 250;
@@ -124,11 +125,13 @@ export function TrackedScene({
   };
 
   return (
-    <ViroARScene
-      onTrackingUpdated={handleTrackingUpdate}
-      onAmbientLightUpdate={handleAmbientLightUpdate}
-      onCameraTransformUpdate={handleCameraMove}
-      {...sceneProps}
-    />
+    <LogErrorContext value={logError}>
+      <ViroARScene
+        onTrackingUpdated={handleTrackingUpdate}
+        onAmbientLightUpdate={handleAmbientLightUpdate}
+        onCameraTransformUpdate={handleCameraMove}
+        {...sceneProps}
+      />
+    </LogErrorContext>
   );
 }

@@ -1,4 +1,4 @@
-import { Viro3DObject, ViroAnimations, ViroNode, ViroSphere } from '@reactvision/react-viro';
+import { ViroAnimations, ViroNode, ViroSphere } from '@reactvision/react-viro';
 import { useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -13,6 +13,7 @@ import {
 } from '@/domain/tracking/marker-geometry';
 import type { TrackingState } from '@/domain/tracking/tracking-state';
 import { convertToViroRotation } from '@/rendering/viro/euler-angles';
+import { GlbModel } from '@/rendering/viro/host/glb-model';
 import { getObjectMaterialName, OBJECT_BACKDROP_MATERIAL_NAME } from '@/rendering/viro/materials';
 import type { TrackingStore } from '@/services/ar/tracking-store';
 
@@ -65,8 +66,7 @@ function UprightObject({ object, anchor }: UprightObjectProps): ReactElement {
         opacity={BACKDROP_OPACITY}
         materials={[OBJECT_BACKDROP_MATERIAL_NAME]}
       />
-      <Viro3DObject
-        type="GLB"
+      <GlbModel
         source={object.model}
         scale={[scale, scale, scale]}
         shaderOverrides={[getObjectMaterialName(object)]}

@@ -1,4 +1,4 @@
-import { Viro3DObject, ViroNode, ViroSphere } from '@reactvision/react-viro';
+import { ViroNode, ViroSphere } from '@reactvision/react-viro';
 import { memo, type ReactElement } from 'react';
 import type { Vector3Tuple } from 'three';
 
@@ -6,6 +6,7 @@ import { NEUTRAL_SHAPE_RADIUS_M } from '@/constants/layout';
 import { findById, type CollectibleObject, type ContentPackage } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 import { convertToViroRotation } from '@/rendering/viro/euler-angles';
+import { GlbModel } from '@/rendering/viro/host/glb-model';
 import {
   getObjectMaterialName,
   getSurfaceMaterialName,
@@ -47,8 +48,7 @@ function PartModel({ content, modelUris, part }: PartModelProps): ReactElement {
 
   // `materials` does not change the texture of a GLB's meshes; `shaderOverrides` does.
   return object ? (
-    <Viro3DObject
-      type="GLB"
+    <GlbModel
       source={{ uri: modelUris.get(object.id) }}
       shaderOverrides={materialNames}
       {...transform}

@@ -11,6 +11,7 @@ import { buildPart } from '@/tests/support/build-part';
 import { loadTestModelLibrary } from '@/tests/support/load-test-model-library';
 import { testContent } from '@/tests/support/test-content';
 import {
+  emitNativeEvent,
   emitTrackingState,
   getNativeViews,
   TRACKING_STATES,
@@ -214,4 +215,13 @@ describe('parts', () => {
 
     expect(getNativeViews('VRTSphere')).toHaveLength(1);
   });
+});
+
+test('logs a model that fails to load', async () => {
+  const { confirmFloor, logError } = await renderWorkshopView(buildRandomParts(1));
+  confirmFloor();
+
+  emitNativeEvent(getNativeViews('VRT3DObject')[0], 'onErrorViro', { error: 'invalid GLB' });
+
+  expect(logError).toHaveBeenCalledWith('ar.loadModel', 'invalid GLB');
 });

@@ -32,7 +32,8 @@ export async function renderWorkshopView(
   initialParts: Part[] = [],
   props: Partial<WorkshopViewProps> = {},
 ) {
-  const { arSession, arViews } = createTestViroAr();
+  const logError = jest.fn();
+  const { arSession, arViews } = createTestViroAr(logError);
   const reportPose = jest.fn();
   const createView = (parts: Part[]) => (
     <arViews.WorkshopView parts={parts} onCameraPoseChange={reportPose} {...props} />
@@ -43,6 +44,7 @@ export async function renderWorkshopView(
 
   return {
     arSession,
+    logError,
     getReportedPose: () => reportPose.mock.lastCall?.[0],
     setParts: (parts: Part[]) => screen.rerender(createView(parts)),
     confirmFloor: (position: Vector3Tuple = [0, -1, -1]) => {

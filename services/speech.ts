@@ -1,6 +1,6 @@
 import type { Language } from '@/domain/language';
 
-export interface Voice {
+interface Voice {
   identifier: string;
   language: Language;
 }

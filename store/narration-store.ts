@@ -5,7 +5,7 @@ import { splitSentences } from '@/domain/sentences';
 import type { Speech } from '@/services/speech';
 
 /** The texts that one view wants spoken, in order. */
-export interface Passage {
+interface Passage {
   texts: readonly string[];
   language: Language;
   /** True waits until the other passages have been read, instead of interrupting them. */

@@ -8,10 +8,10 @@ import {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function resetSeededApp(deleteCreations: boolean) {
+async function resetSeededApp(action: 'resetProgress' | 'eraseVisitor') {
   const { device, stores } = await startSeededApp();
   const oldState = await readState(stores);
-  await (deleteCreations ? stores.eraseVisitor() : stores.resetProgress());
+  await stores[action]();
   await jest.runAllTimersAsync();
   return {
     device,
@@ -23,7 +23,7 @@ async function resetSeededApp(deleteCreations: boolean) {
 
 describe('resetProgress', () => {
   test('clears only progress from the database', async () => {
-    const { oldState, newState, firstLaunchState } = await resetSeededApp(false);
+    const { oldState, newState, firstLaunchState } = await resetSeededApp('resetProgress');
 
     const { objectStates, quizResults, seenSculptures } = firstLaunchState.database;
     expect(newState.database).toEqual({
@@ -35,7 +35,7 @@ describe('resetProgress', () => {
   });
 
   test('restores only the hint order among the preferences', async () => {
-    const { oldState, newState, firstLaunchState } = await resetSeededApp(false);
+    const { oldState, newState, firstLaunchState } = await resetSeededApp('resetProgress');
 
     const { hintOrder } = firstLaunchState.preferences;
     expect(newState.preferences).toEqual({ ...oldState.preferences, hintOrder });
@@ -44,7 +44,7 @@ describe('resetProgress', () => {
 
 describe('eraseVisitor', () => {
   test('restores the state of a first launch', async () => {
-    const { newState, firstLaunchState } = await resetSeededApp(true);
+    const { newState, firstLaunchState } = await resetSeededApp('eraseVisitor');
 
     expect(newState).toEqual(firstLaunchState);
   });
@@ -69,7 +69,7 @@ describe('eraseVisitor', () => {
   });
 
   test('deletes every thumbnail', async () => {
-    const { device } = await resetSeededApp(true);
+    const { device } = await resetSeededApp('eraseVisitor');
 
     expect(await device.thumbnailStorage.listFileNames()).toEqual([]);
   });

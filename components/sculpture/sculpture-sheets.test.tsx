@@ -40,7 +40,7 @@ async function openQuiz() {
   return app;
 }
 
-async function readAloud({ stores }: Awaited<ReturnType<typeof renderApp>>) {
+async function enableReadAloud({ stores }: Awaited<ReturnType<typeof renderApp>>) {
   act(() => stores.preferences.getState().updatePreferences({ isReadAloudEnabled: true }));
   await advanceTime(READING_TIME_MS);
 }
@@ -75,7 +75,7 @@ describe('the Fact sheet after a find', () => {
   test('reads the find, the title and the facts aloud', async () => {
     const app = await openFactSheet();
 
-    await readAloud(app);
+    await enableReadAloud(app);
 
     const facts = sculpture.factIds.map((id) => getById(testContent.facts, id).textEn);
     expect(app.speech.spokenTexts.join(' ')).toBe(
@@ -88,7 +88,7 @@ describe('the Quiz', () => {
   test('reads the question and every answer aloud', async () => {
     const app = await openQuiz();
 
-    await readAloud(app);
+    await enableReadAloud(app);
 
     expect(app.speech.spokenTexts.join(' ')).toBe(
       [quiz.questionEn, ...quiz.answers.map(({ en }) => en)].join(' '),
@@ -99,7 +99,7 @@ describe('the Quiz', () => {
     const app = await openQuiz();
     await pressButton(incorrectAnswer.en);
 
-    await readAloud(app);
+    await enableReadAloud(app);
 
     expect(app.speech.spokenTexts.join(' ')).toBe(
       `${incorrectAnswer.en} Not quite – try again ${quiz.explanationEn}`,

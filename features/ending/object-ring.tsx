@@ -1,23 +1,21 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { ZoomIn } from 'react-native-reanimated';
 import { Circle, Defs, Path, RadialGradient, Stop, Svg } from 'react-native-svg';
 
 import celebration from '@/assets/lottie/celebration.json';
 import { LottieAnimation } from '@/components/lottie-animation';
+import { ObjectCircle } from '@/components/object-circle';
 import { AppText } from '@/components/ui/app-text';
 import { GradientFill } from '@/components/ui/gradient-fill';
 import { colorTokens, shadows } from '@/constants/colors';
 import { radii } from '@/constants/layout';
-import { durationsMs, STAGGER_MS } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
 import type { Size } from '@/domain/size';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
 /** Shares of the ring's size. */
-const RATIOS = { object: 0.19, radius: 0.39, medal: 0.44, count: 0.2, caption: 0.036, rays: 2.4 };
+const RATIOS = { medal: 0.44, count: 0.2, caption: 0.036, rays: 2.4 };
 const RAY_COUNT = 24;
 /** Every second sector of a circle with radius 1. */
 const RAYS_PATH = Array.from({ length: RAY_COUNT }, (_, index) => {
@@ -50,7 +48,6 @@ function SizedRing({ size }: { size: number }): ReactElement {
     fontSize: size * ratio,
     lineHeight: size * ratio * 1.15,
   });
-  const centerOffset = (size * (1 - RATIOS.object)) / 2;
 
   return (
     <View style={[styles.container, getSquareStyle(1)]}>
@@ -75,22 +72,7 @@ function SizedRing({ size }: { size: number }): ReactElement {
           {t('ending.ofAllFound')}
         </AppText>
       </View>
-      {objects.map((object, index) => {
-        const angleRad = (2 * Math.PI * index) / objects.length;
-        const position = {
-          left: centerOffset + size * RATIOS.radius * Math.sin(angleRad),
-          top: centerOffset - size * RATIOS.radius * Math.cos(angleRad),
-        };
-        return (
-          <Animated.View
-            key={object.id}
-            entering={ZoomIn.delay(durationsMs.normal + index * STAGGER_MS)}
-            style={[styles.layer, position]}
-          >
-            <Image source={object.image} style={getSquareStyle(RATIOS.object)} />
-          </Animated.View>
-        );
-      })}
+      <ObjectCircle size={size} />
     </View>
   );
 }

@@ -191,14 +191,23 @@ describe('the celebration', () => {
     expect(screen.queryByText(CELEBRATION_TITLE)).toBeNull();
   });
 
-  test('waits until a visitor who changed tabs returns', async () => {
+  async function leaveDuringAnimation() {
     await collectLastObject();
-
     await navigateTo('/');
     await advanceTime(durationsMs.reward);
+  }
+
+  test('does not cover another tab', async () => {
+    await leaveDuringAnimation();
+
     expect(screen.queryByText(CELEBRATION_TITLE)).toBeNull();
+  });
+
+  test('opens when a visitor who changed tabs returns', async () => {
+    await leaveDuringAnimation();
 
     await navigateTo('/gallery');
+
     expect(screen.getByText(CELEBRATION_TITLE)).toBeOnTheScreen();
   });
 });

@@ -60,20 +60,34 @@ describe('a find', () => {
     expect(screen.getByTestId('fake-hunt-view', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
-  test('ends with the next hint and no card for the marker still in view', async () => {
+  test('ends with the next hint', async () => {
+    await openQuiz();
+
+    await pressButton('Skip');
+
+    expect(screen.getByText(objects[1].hintEn)).toBeVisible();
+  });
+
+  test('opens no card for the marker that is still in view', async () => {
     await openQuiz();
 
     await pressButton('Skip');
     await advanceTime(2 * MARKER_RETENTION_MS);
 
-    expect(screen.getByText(objects[1].hintEn)).toBeVisible();
     expect(screen.queryByText(/Already found/)).toBeNull();
   });
 
-  test('ends with a toast that opens the Gallery', async () => {
+  test('ends with a toast', async () => {
+    await openQuiz();
+
+    await pressButton('Skip');
+
+    expect(screen.getByText(TOAST)).toBeOnTheScreen();
+  });
+
+  test('leads to the Gallery from its toast', async () => {
     await openQuiz();
     await pressButton('Skip');
-    expect(screen.getByText(TOAST)).toBeOnTheScreen();
 
     await pressButton('Gallery');
 

@@ -19,9 +19,14 @@ const firstSculpture = getById(sculptures, firstObject.sculptureId);
 const emptySculpture = sculptures.find(({ hiddenObjectId }) => hiddenObjectId === null)!;
 
 describe('camera access', () => {
-  test('explains before it asks, then starts searching', async () => {
+  test('is explained before the system asks', async () => {
     await openHunt('camera_undetermined');
+
     expect(screen.getByText('The hunt needs your camera')).toBeVisible();
+  });
+
+  test('starts searching once it is granted', async () => {
+    await openHunt('camera_undetermined');
 
     await pressButton('Turn on the camera');
     await advanceTime(CAMERA_START_MS);
@@ -155,12 +160,19 @@ describe('a locked object', () => {
 });
 
 describe('a sculpture with nothing to find', () => {
-  test('joins the album and says so', async () => {
+  test('is marked as seen', async () => {
     const { scanSculpture, stores } = await openHunt('nothing_found');
 
     await scanSculpture(emptySculpture.id);
 
     expect(stores.progress.getState().seenSculptures[emptySculpture.id]).toBeDefined();
+  });
+
+  test('is said to be in the album', async () => {
+    const { scanSculpture } = await openHunt('nothing_found');
+
+    await scanSculpture(emptySculpture.id);
+
     expect(screen.getByText('This work is now in your album.')).toBeVisible();
   });
 

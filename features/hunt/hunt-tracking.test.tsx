@@ -38,12 +38,19 @@ test('coaches a visitor who stands 1 m from a plaque', async () => {
   expect(screen.getByText(COACHING_TITLE)).toBeVisible();
 });
 
-test('shows the progress of marker registration, and no coaching, to a walking visitor', async () => {
+test('shows the progress of marker registration', async () => {
   await openHunt('nothing_found');
 
   await advanceTime(CAMERA_START_MS + 2 * COACHING_DELAY_MS);
 
   expect(screen.getByText(/^Getting plaques ready/)).toBeVisible();
+});
+
+test('does not coach a walking visitor', async () => {
+  await openHunt('nothing_found');
+
+  await advanceTime(CAMERA_START_MS + 2 * COACHING_DELAY_MS);
+
   expect(screen.queryByText(COACHING_TITLE)).toBeNull();
 });
 

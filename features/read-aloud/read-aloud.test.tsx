@@ -70,9 +70,14 @@ test('is silent while a screen reader runs', async () => {
   expect(speech.getCurrentText()).toBeNull();
 });
 
-test('says that the language has no voice, and switches itself off', async () => {
+test('says that the language has no voice', async () => {
   await startReadingHome({ dependencies: { speech: createFakeSpeech(['de']) } });
 
   expect(screen.getByText(readAloud.missingVoice)).toBeOnTheScreen();
+});
+
+test('switches itself off without a voice', async () => {
+  await startReadingHome({ dependencies: { speech: createFakeSpeech(['de']) } });
+
   expect(screen.getByRole('switch', { name: readAloud.toggle })).not.toBeChecked();
 });

@@ -116,12 +116,20 @@ describe('saving', () => {
     expect(screen.getByText('Saved · 2/40 parts')).toBeOnTheScreen();
   });
 
-  test('keeps the figure when the autosave fails', async () => {
+  test('shows Not saved when the autosave fails', async () => {
     await openWorkshop(2, { failure: 'write' });
 
     await advanceTime(AUTOSAVE_DEBOUNCE_MS);
 
     expect(screen.getByText('Not saved · 2/40 parts')).toBeOnTheScreen();
+  });
+
+  test('keeps the figure when the autosave fails', async () => {
+    await openWorkshop(2, { failure: 'write' });
+
+    await advanceTime(AUTOSAVE_DEBOUNCE_MS);
+
+    expect(getDrawnFigure().parts).toHaveLength(2);
   });
 
   test('lists no draft that was emptied', async () => {
@@ -148,10 +156,14 @@ describe('saving', () => {
     ['leaving', () => pressButton('Back')],
     ['Finish', () => pressButton('Finish')],
   ])('flushes the autosave on %s', async (_, triggerFlush) => {
-    const { stores } = await openWorkshop(1);
+    const { stores, dependencies } = await openWorkshop(1);
+    expect(stores.creations.getState().creations).toEqual([]);
 
     await triggerFlush();
+    await advanceTime(0);
 
-    expect(stores.creations.getState().creations).toHaveLength(1);
+    // Not `restartApp`, whose unmounting would flush the autosave itself.
+    const connection = await dependencies.databaseFile.openConnection();
+    expect(await connection.getAllAsync('SELECT id FROM Part', [])).toHaveLength(1);
   });
 });

@@ -48,7 +48,7 @@ export const deviceCheck: typeof english = {
       cause: 'Der Speicher des Geräts ist voll.',
       remedy: 'Lösch Fotos, Videos oder andere Apps.',
     },
-    storageDamaged: {
+    storageCorrupt: {
       cause: 'Die gespeicherten Daten sind beschädigt.',
       remedy: 'Setz in den Einstellungen den Fortschritt zurück und lösch auch alles andere.',
     },

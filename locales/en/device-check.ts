@@ -45,7 +45,7 @@ export const deviceCheck = {
       cause: 'The device’s storage is full.',
       remedy: 'Delete photos, videos or other apps.',
     },
-    storageDamaged: {
+    storageCorrupt: {
       cause: 'The saved data is damaged.',
       remedy: 'In Settings, reset the progress and delete everything else too.',
     },

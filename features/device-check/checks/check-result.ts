@@ -44,7 +44,7 @@ export type FailureCause =
   | CameraProblem
   | `voiceMissing_${Language | 'all'}`
   | 'storageFull'
-  | 'storageDamaged'
+  | 'storageCorrupt'
   | 'notSaved'
   | 'modelsUnreadable'
   | 'frameRateLow'

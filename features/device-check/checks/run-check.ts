@@ -40,7 +40,7 @@ export async function runCheck(checkId: CheckId, context: CheckContext): Promise
   const { run, errorCause = 'unexpectedError', isExemptFromTimeout } = CHECKS[checkId];
   const resultPromise = run(context).catch((error: unknown): CheckResult => {
     context.logError(`deviceCheck.${checkId}`, error);
-    const causes = { full: 'storageFull', corrupt: 'storageDamaged', unknown: errorCause } as const;
+    const causes = { full: 'storageFull', corrupt: 'storageCorrupt', unknown: errorCause } as const;
     return { status: 'failed', cause: causes[getStorageFailureCause(error)] };
   });
   return isExemptFromTimeout

@@ -7,12 +7,19 @@ import { getDrawnFigure, OBJECT_NAMES, openWorkshop } from '@/tests/support/work
 
 const ADD_LABEL = `Add ${OBJECT_NAMES[0]}`;
 
-test('shows the first slot as a ghost, and marks one tile', async () => {
+test('shows the first slot as a ghost', async () => {
   await openWorkshop(0);
 
   await pressButton('Bird');
 
   expect(getDrawnFigure().ghostParts).toHaveLength(1);
+});
+
+test('marks one tile as suggested', async () => {
+  await openWorkshop(0);
+
+  await pressButton('Bird');
+
   expect(screen.getAllByHintText(workshop.guide.suggested)).toHaveLength(1);
 });
 

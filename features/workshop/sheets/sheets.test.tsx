@@ -66,11 +66,20 @@ describe('surface picker', () => {
     expect(getSurfaceIds()).toEqual([null, surface.id]);
   });
 
-  test('applies a surface to the whole figure in one undo step', async () => {
+  async function applyToWholeFigure() {
     await previewSurface();
     fireEvent.press(screen.getByRole('switch', { name: workshop.wholeFigure }));
     await pressButton('Done');
+  }
+
+  test('applies a surface to the whole figure', async () => {
+    await applyToWholeFigure();
+
     expect(getSurfaceIds()).toEqual([surface.id, surface.id]);
+  });
+
+  test('reverts the whole figure in one undo step', async () => {
+    await applyToWholeFigure();
 
     await pressButton('Undo');
 

@@ -91,7 +91,7 @@ export function createFigureBuilder(page: Page) {
   };
 }
 
-/** Returns the box around the pixels of `color` in the figure's area. */
+/** Returns the box around the largest area of `color` in the figure's area. */
 export async function findColorBox(page: Page, color: keyof typeof COLOR_TESTS) {
   const image = await captureSettledScreen(page);
   const area = (await page.getByTestId('figure-area').boundingBox())!;
@@ -110,14 +110,17 @@ export async function findColorBox(page: Page, color: keyof typeof COLOR_TESTS) 
     }
   }
 
-  const isRun = (count: number) => count >= MIN_RUN_LENGTH;
-  const [x, y] = [columnCounts.findIndex(isRun), rowCounts.findIndex(isRun)];
-  return {
-    x,
-    y,
-    width: columnCounts.findLastIndex(isRun) - x,
-    height: rowCounts.findLastIndex(isRun) - y,
-  };
+  const [x, width] = findMainRun(columnCounts);
+  const [y, height] = findMainRun(rowCounts);
+  return { x, y, width, height };
+}
+
+/** Returns the start and length of the run around the highest count, which excludes dark outlines. */
+function findMainRun(counts: number[]) {
+  const peakIndex = counts.indexOf(Math.max(...counts));
+  const isGap = (count: number) => count < MIN_RUN_LENGTH;
+  const startIndex = counts.slice(0, peakIndex).findLastIndex(isGap) + 1;
+  return [startIndex, counts.slice(startIndex).findIndex(isGap) - 1];
 }
 
 /** Reads every part's name and join from the parts list. */

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/layout';
@@ -63,7 +63,12 @@ export function Notice({
           </AppText>
         )}
         {children !== undefined && (
-          <View style={[styles.actions, isLandscape && styles.landscapeActions]}>{children}</View>
+          <View style={[styles.actions, isLandscape && styles.landscapeActions]}>
+            {Children.map(
+              children,
+              (action) => action && <View style={styles.action}>{action}</View>,
+            )}
+          </View>
         )}
       </View>
     </View>
@@ -100,4 +105,6 @@ const styles = StyleSheet.create({
   landscapeBody: { flex: 1, justifyContent: 'center' },
   actions: { gap: spacing.sm, marginTop: spacing.md },
   landscapeActions: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Buttons that wrap are equally wide.
+  action: { flexGrow: 1, maxWidth: '100%', gap: spacing.sm },
 });

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
@@ -21,7 +23,7 @@ export function NextVisitorButton(): ReactElement | null {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isLabelVisible = width >= MIN_WIDTH_FOR_LABEL * (hasLargeText ? 2 : 1);
   const buttonProps = {
-    variant: 'primary',
+    variant: 'outlined',
     icon: 'people',
     label: t('loan.nextVisitor'),
     onPress: () => setIsSheetOpen(true),
@@ -32,8 +34,16 @@ export function NextVisitorButton(): ReactElement | null {
   }
   return (
     <>
-      {isLabelVisible ? <Button size="small" {...buttonProps} /> : <IconButton {...buttonProps} />}
+      {isLabelVisible ? (
+        <Button size="small" style={styles.button} {...buttonProps} />
+      ) : (
+        <IconButton {...buttonProps} />
+      )}
       {isSheetOpen && <HandoverSheet onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginRight: spacing.xs },
+});

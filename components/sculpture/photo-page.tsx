@@ -21,6 +21,8 @@ const PANEL_OVERLAP = radii.large;
 
 /** In portrait. At `large`, an upright photo fills the width of a tall phone. */
 const MIN_PICTURE_HEIGHTS = { large: '56%', medium: '45%', small: '30%' } as const;
+/** The picture's width over the panel's. At `narrow`, an upright photo fills a phone's height. */
+const LANDSCAPE_PICTURE_RATIOS = { wide: 1.25, narrow: 0.68 } as const;
 
 interface PhotoPageProps {
   /** Fills its pane. */
@@ -67,7 +69,7 @@ export function PhotoPage({
   const photoHeight = useIsShortScreen() || pictureAspectRatio > 1 ? 'medium' : 'large';
   const minHeight = MIN_PICTURE_HEIGHTS[isTextPreferred || hasLargeText ? 'small' : photoHeight];
   const pictureSize = isLandscape
-    ? { flex: isTablet && !hasLargeText ? 1.25 : 0.75 }
+    ? { flex: LANDSCAPE_PICTURE_RATIOS[isTablet && !hasLargeText ? 'wide' : 'narrow'] }
     : { flex: 1, minHeight };
 
   return (

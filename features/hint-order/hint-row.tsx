@@ -51,7 +51,6 @@ export function HintRow({
   const isLocked = status === 'locked';
   const title = localizeField(object, isLocked ? 'clue' : 'name');
   const statusText = t(`hintOrder.statuses.${status}`);
-  const details = [roomName, isLocked && statusText].filter(Boolean).join(' · ');
 
   return (
     <View
@@ -82,11 +81,18 @@ export function HintRow({
           <AppText variant="label" color={isLocked ? 'text' : 'textSecondary'}>
             {title}
           </AppText>
-          {details !== '' && (
-            <AppText variant="caption" color="textSecondary">
-              {details}
-            </AppText>
-          )}
+          <View style={styles.details}>
+            {roomName !== '' && (
+              <AppText variant="caption" color="textSecondary">
+                {roomName}
+              </AppText>
+            )}
+            {isLocked && (
+              <AppText variant="captionStrong" color="overline">
+                {statusText}
+              </AppText>
+            )}
+          </View>
         </View>
         {isNext && <Badge variant="gold" label={t('hintOrder.next')} />}
         {isLocked && !isNext && (
@@ -140,4 +146,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   texts: { flexShrink: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.md,
-    marginTop: spacing.xs,
+    marginTop: spacing.sm,
   },
   tabletActions: { gap: spacing.md, marginTop: spacing.lg },
   singleAction: { marginTop: spacing.md },

@@ -74,9 +74,7 @@ export function HuntControls({ hunt, camera }: HuntControlsProps): ReactElement 
           {isAiming && (
             <View style={styles.aimingAids}>
               <Viewfinder />
-              <View style={styles.progress}>
-                <RegistrationProgress />
-              </View>
+              <View style={styles.progress}>{!isLandscape && <RegistrationProgress />}</View>
             </View>
           )}
           <ToastOutlet style={styles.toast} />
@@ -87,6 +85,7 @@ export function HuntControls({ hunt, camera }: HuntControlsProps): ReactElement 
           style={[styles.panelPane, isLandscape && getLandscapePanelStyle(state, hasLargeText)]}
           contentContainerStyle={styles.panels}
         >
+          {isAiming && isLandscape && <RegistrationProgress />}
           <ScanPrompt state={state} onTapObject={() => hunt.tapObject(null)} />
           {state.type === 'coaching' && <CoachingPanel onOpenKeypad={openKeypad} />}
           {state.type === 'card' && (

@@ -2,7 +2,7 @@ import type { album as english } from '../en/album';
 
 export const album: typeof english = {
   open: 'Zu deinem Album',
-  empty: 'Jede Skulptur, die du scannst, kommt in dein Album.',
+  empty: 'Was du scannst, kommt in dein Album.',
   seenCount: '{{seenCount}}/{{totalCount}} gesehen',
   openFloorPlan: 'Raumplan',
   allWorks: 'Alle Werke',

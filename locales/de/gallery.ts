@@ -8,7 +8,7 @@ export const gallery: typeof english = {
   uncollected_other: '{{count}} Funde warten auf dich.',
   stillHidden_one: 'Nur noch ein Objekt ist versteckt.',
   stillHidden_other: '{{count}} Objekte sind noch versteckt.',
-  complete: 'Deine Sammlung ist vollständig.',
+  complete: 'Du hast alles gesammelt.',
   collect: 'Sammeln',
   collectAll: 'Alle sammeln',
   collectedAll: 'Alle Funde gesammelt. In der Werkstatt kannst du damit bauen.',

@@ -45,7 +45,7 @@ export const hunt: typeof english = {
   readMore: 'Weiterlesen',
   dismissCard: 'Alles klar',
   readyToCollect: 'Sammle das Objekt in der Galerie ein',
-  collectFirst: 'Einsammeln',
+  collectFirst: 'Erst sammeln',
   opensHint: 'Öffnet den ganzen Hinweis',
   keepSearching: 'Weitersuchen',
   plaqueCode: {
@@ -58,6 +58,6 @@ export const hunt: typeof english = {
     deleteDigit: 'Letzte Ziffer löschen',
     clear: 'Neu',
     mistyped: 'Die Nummer stimmt nicht ganz. Tippe auf „Neu“.',
-    unknown: 'Keine Skulptur hat diese Nummer. Tippe auf „Neu“.',
+    unknown: 'Diese Nummer gibt es nicht. Tippe auf „Neu“.',
   },
 };

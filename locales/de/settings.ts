@@ -35,7 +35,8 @@ export const settings: typeof english = {
     },
     visitor: {
       title: 'Auch alles andere zurücksetzen?',
-      message: 'Dann sind auch Sprache und Künstlername weg, bereit für den nächsten Besuch.',
+      message:
+        'Auch Sprache und Künstlername werden gelöscht. Danach ist das Gerät bereit für den nächsten Besuch.',
       delete: 'Alles zurücksetzen',
       keep: 'Nur den Fortschritt',
     },

@@ -51,7 +51,7 @@ export const studio: typeof english = {
     title: {
       suggestions: ['Käpt’n {{objectName}}', 'Mein bester Freund', 'Traumwesen', 'Die Tänzerin'],
       label: 'Titel',
-      placeholder: 'Wie heißt sie?',
+      placeholder: 'Wie heißt dein Werk?',
       empty: 'Gib deinem Werk einen Titel.',
       tooLong: 'Kürze den Titel auf {{maxLength}} Zeichen.',
     },
@@ -66,8 +66,8 @@ export const studio: typeof english = {
     justSigned: 'Neu ausgestellt',
     foundObjects: 'Fundstücke',
     mixedMedia: 'Mischtechnik',
-    partCount_one: '{{count}} Teil',
-    partCount_other: '{{count}} Teile',
+    partCount_one: '{{count}}\u00A0Teil',
+    partCount_other: '{{count}}\u00A0Teile',
   },
   postcard: { title: 'Postkarte', close: 'Postkarte schließen' },
   room: {

@@ -27,7 +27,7 @@ export const tutorial: typeof english = {
     },
     transform: {
       title: 'Vergrößern und drehen',
-      text: 'Tippe ein Teil an. Mit + und − änderst du die Größe. Zieh an den runden Griffen, um es zu drehen.',
+      text: 'Tippe ein Teil an. Mit +\u00A0und\u00A0− änderst du die Größe. Zieh an den runden Griffen, um es zu drehen.',
     },
     mirror: {
       title: 'Aus eins mach zwei',

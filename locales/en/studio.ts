@@ -63,8 +63,8 @@ export const studio = {
     justSigned: 'Now on show',
     foundObjects: 'Found objects',
     mixedMedia: 'Mixed media',
-    partCount_one: '{{count}} part',
-    partCount_other: '{{count}} parts',
+    partCount_one: '{{count}}\u00A0part',
+    partCount_other: '{{count}}\u00A0parts',
   },
   postcard: { title: 'Postcard', close: 'Close the postcard' },
   room: {

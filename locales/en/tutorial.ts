@@ -25,7 +25,7 @@ export const tutorial = {
     },
     transform: {
       title: 'Resize and turn',
-      text: 'Tap a part. Change its size with + and −. Drag the round handles to turn it.',
+      text: 'Tap a part. Change its size with +\u00A0and\u00A0−. Drag the round handles to turn it.',
     },
     mirror: {
       title: 'One arm, two arms',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -6,6 +6,7 @@ import { SculpturePhoto } from '@/components/sculpture/sculpture-photo';
 import { radii, spacing } from '@/constants/layout';
 import type { CollectibleObject, Sculpture } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
+import { getContainedSize, type Size } from '@/domain/photo-layout';
 
 import { ObjectOverlay } from './object-overlay';
 
@@ -20,6 +21,7 @@ interface TypedObjectProps {
 /** Stands in for the camera after a typed code: the photo, with the object floating before it. */
 export function TypedObject({ sculpture, object, onPress }: TypedObjectProps): ReactElement {
   const circle = useSharedValue<ProjectedSphere | null>(null);
+  const [photoSize, setPhotoSize] = useState<Size | null>(null);
 
   return (
     <View
@@ -27,15 +29,19 @@ export function TypedObject({ sculpture, object, onPress }: TypedObjectProps): R
         const radius = Math.min(layout.width, layout.height) * RADIUS_RATIO;
         const margin = radius + spacing.xl;
         circle.set({ x: layout.width - margin, y: layout.height - margin, radius });
+        setPhotoSize(getContainedSize(layout, sculpture.photoAspectRatio));
       }}
-      style={styles.frame}
+      style={styles.area}
     >
-      <SculpturePhoto sculpture={sculpture} />
+      <View style={[styles.frame, photoSize]}>
+        <SculpturePhoto sculpture={sculpture} />
+      </View>
       <ObjectOverlay isTappable circle={circle} image={object.image} onPress={onPress} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, borderRadius: radii.large, overflow: 'hidden' },
+  area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  frame: { position: 'absolute', borderRadius: radii.large, overflow: 'hidden' },
 });

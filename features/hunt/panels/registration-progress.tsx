@@ -27,6 +27,7 @@ export function RegistrationProgress(): ReactElement | null {
 
 const styles = StyleSheet.create({
   pill: {
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -64,8 +64,10 @@ export function CreationExhibit({
   return (
     <View style={[styles.screen, isLandscape && styles.landscapeScreen]}>
       {isFocused && <StatusBar style="light" />}
-      <Backdrop variant="presentation" />
       <View style={styles.stage}>
+        <View style={styles.backdrop}>
+          <Backdrop variant="presentation" />
+        </View>
         <View style={[styles.topBar, { top: insets.top + spacing.sm }, stagePadding]}>
           <IconButton
             variant="overlay"
@@ -76,7 +78,9 @@ export function CreationExhibit({
           {isJustSigned && <Badge variant="gold" icon="sparkles" label={justSignedMessage} />}
           {creation.status === 'draft' && <Badge variant="raised" label={t('studio.draft')} />}
         </View>
-        <View style={[styles.figure, { marginTop: insets.top + figureOffset }]}>
+        <View
+          style={[styles.figure, { marginTop: insets.top + figureOffset, marginLeft: insets.left }]}
+        >
           <CreationFigure
             modelState={modelState}
             parts={parts}
@@ -110,6 +114,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   landscapeScreen: { flexDirection: 'row' },
   stage: { flex: 1 },
+  // Continues behind the panel's rounded corners.
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0, bottom: -radii.large },
   topBar: {
     position: 'absolute',
     left: 0,

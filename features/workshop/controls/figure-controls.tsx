@@ -9,7 +9,7 @@ import { TrackingWarningPill } from '@/components/camera-status-pill';
 import { ToastOutlet } from '@/components/ui/toast';
 import { sizes, spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
-import { isFigureVisible } from '@/features/workshop/editor/editor-state';
+import { canUseSymmetry, isFigureVisible } from '@/features/workshop/editor/editor-state';
 import { isFrontShown } from '@/features/workshop/editor/view-actions';
 import { EmptyFigurePrompt } from '@/features/workshop/guides/empty-figure-prompt';
 import { GuideCard } from '@/features/workshop/guides/guide-card';
@@ -38,7 +38,7 @@ export function FigureControls({
 }: FigureControlsProps): ReactElement {
   const editor = useEditor();
   const insets = useSafeAreaInsets();
-  const { isSidePanel } = usePanelLayout();
+  const { isSidePanel, isSymmetrySwitchInPanel } = usePanelLayout();
   const { trackingWarning } = useArState();
   const isAr = useEditorState((state) => state.renderer === 'ar');
   const hasParts = useEditorState((state) => state.history.present.length > 0);
@@ -47,7 +47,8 @@ export function FigureControls({
     (state) => state.selectedPartId !== null && isFigureVisible(state),
   );
   const hasHandles = canEditPart && hasParts && !isSheetOpen;
-  const hasSymmetrySwitch = hasParts && !hasGuide && !isSheetOpen;
+  const hasSymmetrySwitch =
+    useEditorState(canUseSymmetry) && !isSheetOpen && !isSymmetrySwitchInPanel;
   const topMargin = hasSymmetrySwitch ? sizes.touchTarget + spacing.md : spacing.sm;
   const [area, setArea] = useState<LayoutRectangle | null>(null);
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -13,7 +13,11 @@ import { useEditor, useEditorState } from '@/features/workshop/workshop-context'
 
 import { MAX_FLOATING_FONT_SCALE } from './round-control';
 
-export function SymmetrySwitch(): ReactElement {
+interface SymmetrySwitchProps {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SymmetrySwitch({ style }: SymmetrySwitchProps): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
   const isEnabled = useEditorState((state) => state.isSymmetryEnabled);
@@ -26,7 +30,7 @@ export function SymmetrySwitch(): ReactElement {
       accessibilityHint={t('workshop.symmetry.hint')}
       aria-checked={isEnabled}
       onPress={() => showEditError(editor.setSymmetry(!isEnabled))}
-      style={styles.pill}
+      style={[styles.pill, style]}
     >
       <Icon name="link" size={18} />
       <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>

@@ -16,6 +16,8 @@ interface PanelLayout {
   /** The width beside the panel, less the left inset. */
   remainingWidth: number;
   tileSize: number;
+  /** On a phone in landscape, the figure has no height to spare for the switch. */
+  isSymmetrySwitchInPanel: boolean;
 }
 
 export function usePanelLayout(): PanelLayout {
@@ -33,5 +35,6 @@ export function usePanelLayout(): PanelLayout {
     sidePanelWidth,
     remainingWidth: width - sidePanelWidth - insets.left,
     tileSize: isSidePanel && isTablet ? TABLET_GRID_TILE_SIZE : sizes.tile,
+    isSymmetrySwitchInPanel: isSidePanel && !isTablet,
   };
 }

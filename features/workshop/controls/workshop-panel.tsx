@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colorTokens, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { canUseSymmetry } from '@/features/workshop/editor/editor-state';
 import { IdeaPicker } from '@/features/workshop/guides/idea-picker';
 import { PartsList } from '@/features/workshop/sheets/parts-list';
 import { SurfacePicker } from '@/features/workshop/sheets/surface-picker';
@@ -12,6 +13,7 @@ import { useEditorState } from '@/features/workshop/workshop-context';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 
 import { PartActionBar } from './part-action-bar';
+import { SymmetrySwitch } from './symmetry-switch';
 import { usePanelLayout } from './use-panel-layout';
 
 interface WorkshopPanelProps {
@@ -25,13 +27,14 @@ export function WorkshopPanel({
   onPartsListToggle,
 }: WorkshopPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isSidePanel, sidePanelWidth } = usePanelLayout();
+  const { isSidePanel, sidePanelWidth, isSymmetrySwitchInPanel } = usePanelLayout();
   const hasObjects = useProgressSummary().collectedCount > 0;
   const isEmpty = useEditorState(({ history, guide }) => history.present.length === 0 && !guide);
   const isSurfacePickerOpen = useEditorState((state) => state.interaction.kind === 'surface');
   const [isFreeBuildChosen, setIsFreeBuildChosen] = useState(false);
   const isSheetOpen = isSurfacePickerOpen || isPartsListOpen;
   const hasHeader = !isSheetOpen && (hasObjects || !isEmpty);
+  const hasSymmetrySwitch = useEditorState(canUseSymmetry) && isSymmetrySwitchInPanel;
 
   const contentPadding = {
     paddingTop: spacing.sm + (isSidePanel ? insets.top : 0),
@@ -51,6 +54,7 @@ export function WorkshopPanel({
         {isPartsListOpen && <PartsList onClose={() => onPartsListToggle(false)} />}
         {hasHeader && (
           <View>
+            {hasSymmetrySwitch && <SymmetrySwitch style={styles.symmetrySwitch} />}
             {isEmpty && !isFreeBuildChosen ? (
               <IdeaPicker onChooseFreeBuild={() => setIsFreeBuildChosen(true)} />
             ) : (
@@ -74,5 +78,10 @@ const styles = StyleSheet.create({
   bottom: { maxHeight: '58%', borderTopRightRadius: radii.large },
   side: { borderBottomLeftRadius: radii.large },
   content: { flexGrow: 1, justifyContent: 'center' },
+  symmetrySwitch: {
+    alignSelf: 'center',
+    marginBottom: spacing.xs,
+    backgroundColor: colorTokens.tile,
+  },
   divider: { marginHorizontal: spacing.lg, borderTopWidth: 1, borderColor: colorTokens.border },
 });

@@ -95,3 +95,8 @@ export function getViewport(state: EditorState): Viewport | null {
   }
   return state.renderer && state.arCameraPose && { cameraPose: state.arCameraPose, width, height };
 }
+
+/** A guide mirrors its own parts. */
+export function canUseSymmetry({ history, guide }: EditorState): boolean {
+  return history.present.length > 0 && guide === null;
+}

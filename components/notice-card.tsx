@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/layout';
 import type { AssetId } from '@/domain/content';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 
 import { AppText } from './ui/app-text';
@@ -24,7 +25,8 @@ export interface NoticeProps {
 
 /**
  * An explanation with its actions, below its picture in portrait and beside it in landscape. Put it
- * in a `ModalSheet` to ask for confirmation.
+ * in a `ModalSheet` to ask for confirmation. With large text it drops `icon` and `image`, so that
+ * the first action stays in view.
  */
 export function Notice({
   icon,
@@ -35,11 +37,12 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const isLandscape = useIsLandscape();
+  const hasLargeText = useHasLargeText();
   const align = isLandscape ? 'left' : 'center';
 
   return (
     <View style={[styles.notice, isLandscape && styles.landscapeNotice]}>
-      {image !== undefined && (
+      {image !== undefined && !hasLargeText && (
         <Image
           source={image}
           contentFit="contain"
@@ -47,18 +50,22 @@ export function Notice({
         />
       )}
       {picture}
-      {icon && (
+      {icon && !hasLargeText && (
         <View style={[styles.iconDisc, !isLandscape && styles.portraitIconDisc]}>
           <GradientFill name="gold" />
           <Icon name={icon} size={30} />
         </View>
       )}
       <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-        <AppText role="heading" variant="title" align={align}>
+        <AppText role="heading" variant={hasLargeText ? 'headline' : 'title'} align={align}>
           {title}
         </AppText>
         {message !== undefined && (
-          <AppText variant="callout" color="textSecondary" align={align}>
+          <AppText
+            variant={hasLargeText ? 'caption' : 'callout'}
+            color="textSecondary"
+            align={align}
+          >
             {message}
           </AppText>
         )}

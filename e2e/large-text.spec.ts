@@ -41,6 +41,14 @@ test('the Gallery opens with its Collect label above the navigation bar', async 
   await expectAboveNavigationBar(page, page.getByText('Sammeln', { exact: true }));
 });
 
+test('Hunt shows the button that asks for the camera without scrolling', async ({ page }) => {
+  await openApp(page, 'camera_undetermined', { url: '/hunt' });
+
+  await expect(page.getByRole('button', { name: 'Kamera einschalten' })).toBeInViewport({
+    ratio: 0.9,
+  });
+});
+
 test('the Quiz opens at its question after a scrolled Fact sheet', async ({ page }) => {
   const lastFact = getById(content.facts, getHuntTarget(4).sculpture.factIds.at(-1)!);
   await openApp(page, 'in_progress', { url: '/hunt' });

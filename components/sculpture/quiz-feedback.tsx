@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { SpokenText } from '@/components/spoken-text';
 import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
 import { colorTokens, shadows } from '@/constants/colors';
-import { radii, sizes, spacing } from '@/constants/layout';
+import { radii, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
@@ -17,13 +19,25 @@ interface QuizFeedbackProps {
   explanation: string;
 }
 
-/** Lies over the bottom of the picture, so that it neither moves nor covers an answer. */
-export function QuizFeedback({ isCorrect, verdict, explanation }: QuizFeedbackProps): ReactElement {
+/**
+ * Lies over the bottom of the picture, so that it neither moves nor covers an answer. It can be
+ * dismissed, because the next attempt may need the part of the photo that it covers.
+ */
+export function QuizFeedback({
+  isCorrect,
+  verdict,
+  explanation,
+}: QuizFeedbackProps): ReactElement | null {
+  const { t } = useTranslation();
+  const [isDismissed, setIsDismissed] = useState(false);
   const insets = usePictureInsets();
   const hasLargeText = useHasLargeText();
   const color = isCorrect ? 'success' : 'error';
   const backgroundColor = colorTokens[`${color}Background`];
 
+  if (isDismissed) {
+    return null;
+  }
   return (
     <View testID="quiz-feedback" style={[styles.area, insets]}>
       <Animated.View
@@ -33,6 +47,7 @@ export function QuizFeedback({ isCorrect, verdict, explanation }: QuizFeedbackPr
         <ScrollView
           alwaysBounceVertical={false}
           persistentScrollbar
+          style={styles.texts}
           contentContainerStyle={styles.content}
         >
           <View style={styles.verdictRow}>
@@ -47,6 +62,13 @@ export function QuizFeedback({ isCorrect, verdict, explanation }: QuizFeedbackPr
           </View>
           <SpokenText variant={hasLargeText ? 'caption' : 'callout'}>{explanation}</SpokenText>
         </ScrollView>
+        <IconButton
+          variant="raised"
+          icon="chevron-down"
+          label={t('facts.showPhoto')}
+          onPress={() => setIsDismissed(true)}
+          style={styles.dismissButton}
+        />
       </Animated.View>
     </View>
   );
@@ -59,14 +81,17 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     pointerEvents: 'box-none',
   },
-  card: { flexShrink: 1, borderRadius: radii.medium, boxShadow: shadows.floating },
-  content: { gap: spacing.xs, paddingVertical: spacing.sm + 2, paddingHorizontal: spacing.md },
-  verdictRow: {
+  card: {
+    flexShrink: 1,
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    // A card that fills the picture has the speaker toggle in this corner.
-    paddingRight: sizes.iconButton,
+    overflow: 'hidden',
+    borderRadius: radii.medium,
+    boxShadow: shadows.floating,
   },
+  texts: { flex: 1 },
+  content: { gap: spacing.xs, paddingVertical: spacing.sm + 2, paddingLeft: spacing.md },
+  verdictRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   verdict: { flex: 1 },
+  // A card that fills the picture has the speaker toggle in the upper corner.
+  dismissButton: { alignSelf: 'flex-end', margin: spacing.xs },
 });

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { ModalLayer } from '@/components/ui/modal-layer';
 import { spacing } from '@/constants/layout';
 import type { Quiz, Sculpture } from '@/domain/content';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useLanguage, useLocalizeField } from '@/locales/use-language';
@@ -43,6 +44,8 @@ export function QuizSheet({
   const localizeField = useLocalizeField();
   const pictureInsets = usePictureInsets();
   const isShortScreen = useIsShortScreen();
+  const hasLargeText = useHasLargeText();
+  const regularVariant = isShortScreen ? 'headline' : 'title';
   const [pickedIndices, setPickedIndices] = useState<readonly number[]>([]);
   const lastPickedIndex = pickedIndices.at(-1);
   const isSolved = lastPickedIndex === quiz.correctIndex;
@@ -104,7 +107,7 @@ export function QuizSheet({
           <AppText variant="overline" color="overline" numberOfLines={1}>
             {t('facts.quiz', { title: localizeField(sculpture, 'title') })}
           </AppText>
-          <SpokenText role="heading" variant={isShortScreen ? 'headline' : 'title'}>
+          <SpokenText role="heading" variant={hasLargeText ? 'label' : regularVariant}>
             {question}
           </SpokenText>
         </View>

@@ -106,6 +106,15 @@ describe('the Quiz', () => {
     );
   });
 
+  test('uncovers the photo when the feedback is dismissed', async () => {
+    await openQuiz();
+    await pressButton(incorrectAnswer.en);
+
+    await pressButton('Show the whole photo');
+
+    expect(screen.queryByTestId('quiz-feedback')).toBeNull();
+  });
+
   test('replaces the feedback to a wrong answer after the right one', async () => {
     await openQuiz();
     await pressButton(incorrectAnswer.en);

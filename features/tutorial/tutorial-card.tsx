@@ -7,12 +7,19 @@ import { SpokenText } from '@/components/spoken-text';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Card } from '@/components/ui/card';
 import { radii, spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import type { TutorialCardContent } from './tutorial-cards';
+
+const TEXT_VARIANTS = {
+  small: { title: 'label', text: 'caption' },
+  medium: { title: 'title', text: 'callout' },
+  large: { title: 'display', text: 'lead' },
+} as const;
 
 interface TutorialCardProps extends TutorialCardContent {
   isCurrent: boolean;
@@ -23,6 +30,8 @@ export function TutorialCard({ textKey, animation, isCurrent }: TutorialCardProp
   const isScreenVisible = useIsScreenVisible();
   const isLandscape = useIsLandscape();
   const { isTablet } = useScreenLayout();
+  const phoneSize = useHasLargeText() ? 'small' : 'medium';
+  const variants = TEXT_VARIANTS[isTablet ? 'large' : phoneSize];
   const align = isLandscape ? 'left' : 'center';
   const title = t(`tutorial.cards.${textKey}.title`);
   const text = t(`tutorial.cards.${textKey}.text`);
@@ -46,10 +55,10 @@ export function TutorialCard({ textKey, animation, isCurrent }: TutorialCardProp
           style={isLandscape ? styles.landscapeTextPane : styles.portraitTextPane}
           contentContainerStyle={[styles.texts, (isLandscape || isTablet) && styles.wideTexts]}
         >
-          <SpokenText role="heading" variant={isTablet ? 'display' : 'title'} align={align}>
+          <SpokenText role="heading" variant={variants.title} align={align}>
             {title}
           </SpokenText>
-          <SpokenText variant={isTablet ? 'lead' : 'callout'} color="textSecondary" align={align}>
+          <SpokenText variant={variants.text} color="textSecondary" align={align}>
             {text}
           </SpokenText>
         </ScrollView>

@@ -7,6 +7,7 @@ export const facts: typeof english = {
   quiz: 'Quiz · {{title}}',
   correct: 'Richtig!',
   incorrect: 'Nicht ganz – noch ein Versuch',
+  showPhoto: 'Ganzes Foto zeigen',
   correctAnswer: 'Richtige Antwort',
   incorrectAnswer: 'Falsche Antwort',
 };

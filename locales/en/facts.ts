@@ -5,6 +5,7 @@ export const facts = {
   quiz: 'Quiz · {{title}}',
   correct: 'That’s right!',
   incorrect: 'Not quite – try again',
+  showPhoto: 'Show the whole photo',
   correctAnswer: 'Right answer',
   incorrectAnswer: 'Wrong answer',
 };

@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/button';
 import { sizes, spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
 import type { CollectibleObject } from '@/domain/content';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useHint } from '@/hooks/use-hint';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useReadAloud } from '@/hooks/use-read-aloud';
@@ -31,6 +32,7 @@ export function LockedObjectSheet({ object, onClose }: LockedObjectSheetProps): 
   const moveHint = usePreferencesStore((state) => state.moveHint);
   const isNext = useProgressSummary().nextObject === object;
   const [isWholeSculptureShown, setIsWholeSculptureShown] = useState(false);
+  const hasLargeText = useHasLargeText();
   useReadAloud([lookFor, riddle, roomName]);
 
   function moveHintToFront(): void {
@@ -62,10 +64,10 @@ export function LockedObjectSheet({ object, onClose }: LockedObjectSheetProps): 
         <AppText variant="overline" color="overline">
           {t(isNext ? 'gallery.isNext' : 'gallery.lockedTitle')}
         </AppText>
-        <SpokenText role="heading" variant="title">
+        <SpokenText role="heading" variant={hasLargeText ? 'label' : 'title'}>
           {lookFor}
         </SpokenText>
-        <SpokenText>{riddle}</SpokenText>
+        <SpokenText variant={hasLargeText ? 'caption' : 'body'}>{riddle}</SpokenText>
         <WholeSculptureToggle
           object={object}
           isWholeSculptureShown={isWholeSculptureShown}

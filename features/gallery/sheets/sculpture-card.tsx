@@ -9,6 +9,7 @@ import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import type { Sculpture } from '@/domain/content';
 import { useDateAndRoom } from '@/hooks/use-date-and-room';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useLocalizeField } from '@/locales/use-language';
 
 interface SculptureCardProps {
@@ -26,11 +27,12 @@ export function SculptureCard({
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
   const dateAndRoom = useDateAndRoom(sculpture);
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.card}>
       <View accessible style={styles.summary}>
-        <Image source={sculpture.photo} style={styles.photo} />
+        {!hasLargeText && <Image source={sculpture.photo} style={styles.photo} />}
         <View style={styles.texts}>
           <AppText variant="overline" color="overline">
             {t('gallery.foundAt')}

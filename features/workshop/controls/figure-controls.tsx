@@ -50,15 +50,22 @@ export function FigureControls({
   const hasSymmetrySwitch =
     useEditorState(canUseSymmetry) && !isSheetOpen && !isSymmetrySwitchInPanel;
   const topMargin = hasSymmetrySwitch ? sizes.touchTarget + spacing.md : spacing.sm;
+  // Keeps the plinth above the save indicator where the height limits the figure.
+  const bottomMargin = isSidePanel ? spacing.lg : 0;
   const [area, setArea] = useState<LayoutRectangle | null>(null);
 
   useLayoutEffect(() => {
     if (area) {
       const { x, y, width, height } = area;
-      const figureArea = { left: x, top: y + topMargin, right: x + width, bottom: y + height };
+      const figureArea = {
+        left: x,
+        top: y + topMargin,
+        right: x + width,
+        bottom: y + height - bottomMargin,
+      };
       editor.updateLayout({ figureArea });
     }
-  }, [editor, area, topMargin]);
+  }, [editor, area, topMargin, bottomMargin]);
 
   if (!hasContent) {
     return <Image source={emptyWorkshopImage} contentFit="contain" style={styles.illustration} />;

@@ -96,7 +96,7 @@ export function getViewport(state: EditorState): Viewport | null {
   return state.renderer && state.arCameraPose && { cameraPose: state.arCameraPose, width, height };
 }
 
-/** A guide mirrors its own parts. */
+/** The switch is offered for a figure that is built without a guide. */
 export function canUseSymmetry({ history, guide }: EditorState): boolean {
   return history.present.length > 0 && guide === null;
 }

@@ -44,14 +44,14 @@ export const studio: typeof english = {
     artistName: {
       suggestions: ['Kunst-Ass', 'Adlerauge', 'Bastelfuchs'],
       label: 'Künstlername',
-      placeholder: 'Echt oder ausgedacht',
+      placeholder: 'Denk dir einen aus',
       empty: 'Signiere mit einem Künstlernamen.',
       tooLong: 'Kürze den Namen auf {{maxLength}} Zeichen.',
     },
     title: {
       suggestions: ['Käpt’n {{objectName}}', 'Mein bester Freund', 'Traumwesen', 'Die Tänzerin'],
       label: 'Titel',
-      placeholder: 'Wie heißt dein Werk?',
+      placeholder: 'Wie heißt es?',
       empty: 'Gib deinem Werk einen Titel.',
       tooLong: 'Kürze den Titel auf {{maxLength}} Zeichen.',
     },

@@ -11,6 +11,7 @@ import type { Creation, Part } from '@/domain/creation';
 import { openSignForm } from '@/features/studio/studio-navigation';
 import { useCreationTitle } from '@/hooks/use-creation-title';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { Signature } from '@/components/creation/signature';
@@ -29,13 +30,14 @@ export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactE
   const date = useDateFormat('long').format(creation.createdAt);
   const materialText = useMaterialText(parts ?? []);
   const title = useCreationTitle(creation);
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={styles.caption}>
-      <View style={styles.titles}>
+      <View style={[styles.titles, hasLargeText && styles.wideTitles]}>
         <AppText
           role="heading"
-          variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+          variant={hasLargeText || title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
         >
           {title}
         </AppText>
@@ -91,4 +93,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '66%' },
+  wideTitles: { flexBasis: '100%' },
 });

@@ -9,6 +9,8 @@ import { radii, spacing } from '@/constants/layout';
 import { useWriteQueueStore } from '@/context/stores-context';
 import { MAX_PART_COUNT } from '@/domain/creation';
 import { useEditorState } from '@/features/workshop/workshop-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 import { MAX_FLOATING_FONT_SCALE } from './round-control';
 
@@ -29,6 +31,10 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
   const writeStatus = useWriteQueueStore((state) => state.status);
   const status = writeStatus === 'idle' && isAutosavePending ? 'writing' : writeStatus;
 
+  const hasLargeText = useHasLargeText();
+  // The part count would reach the handles' labels.
+  const isCompact = useIsNarrowScreen() || hasLargeText;
+  const statusLabel = t(`workshop.saveStatus.${status}`);
   const partCountLabel = t('workshop.partCount', { partCount, maxPartCount: MAX_PART_COUNT });
   const color = isOverCamera ? 'textOnDark' : 'textSecondary';
 
@@ -36,7 +42,7 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
     <View style={[styles.indicator, isOverCamera && styles.overCamera]}>
       <Icon name={STATUS_ICONS[status]} size={14} color={color} />
       <AppText variant="small" color={color} maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
-        {`${t(`workshop.saveStatus.${status}`)} · ${partCountLabel}`}
+        {isCompact ? statusLabel : `${statusLabel} · ${partCountLabel}`}
       </AppText>
     </View>
   );

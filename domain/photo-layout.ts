@@ -1,5 +1,3 @@
-import { MathUtils } from 'three';
-
 import type { PhotoRegion } from './content';
 import type { Size } from './size';
 
@@ -106,14 +104,15 @@ export function getRegionCircle(photo: PhotoRectangle, region: PhotoRegion): Pho
   };
 }
 
-/** A line from the pill-shaped `label` into `circle`, vertical wherever the two allow it. */
+/**
+ * A line from the pill-shaped `label` into `circle`, vertical wherever the two allow it. Otherwise
+ * it starts at the label's left end, so that it crosses the background and not the sculpture.
+ */
 export function getLeaderLine(label: Rectangle, circle: PhotoCircle): LeaderLine {
   const capRadius = label.height / 2;
-  const x1 = MathUtils.clamp(
-    circle.x,
-    label.left + capRadius,
-    label.left + label.width - capRadius,
-  );
+  const minX = label.left + capRadius;
+  const maxX = label.left + label.width - capRadius;
+  const x1 = circle.x >= minX && circle.x <= maxX ? circle.x : minX;
   const y1 = label.top + capRadius;
   const angleRad = Math.atan2(y1 - circle.y, x1 - circle.x);
   const endDistance = circle.radius * LINE_END_TO_RADIUS_RATIO;

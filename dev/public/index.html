@@ -45,6 +45,10 @@
       div:has(+ input[role='switch']) {
         background-color: #fff !important;
       }
+      /* The Lottie player keeps its canvas's pixel size, which a rotation would stretch. */
+      canvas {
+        object-fit: contain;
+      }
       /* A mouse would otherwise drag the image itself, which cancels the gesture. */
       img {
         pointer-events: none;

@@ -6,7 +6,8 @@ import { SculpturePhoto } from '@/components/sculpture/sculpture-photo';
 import { radii, spacing } from '@/constants/layout';
 import type { CollectibleObject, Sculpture } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
-import { getContainedSize, type Size } from '@/domain/photo-layout';
+import { getContainedSize } from '@/domain/photo-layout';
+import type { Size } from '@/domain/size';
 
 import { ObjectOverlay } from './object-overlay';
 

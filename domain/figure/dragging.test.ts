@@ -38,6 +38,14 @@ test('puts a limb that is dropped just inside the outline on the rim', () => {
   expect(getDirection(arm)).toEqual(matchNear([1, 0, 0]));
 });
 
+test('puts a part that is dropped above a vessel on its brim', () => {
+  const cup = buildCube('cup', [0, 0.05, 0], { objectId: 'cup' });
+
+  const [, head] = dropObject(buildContext([cup]), 'cube', [0.002, 0.12, 0]);
+
+  expect(head.position[1]).toBeGreaterThan(0.1);
+});
+
 test('turns a limb gradually while it slides around the edge of a cube', () => {
   const drag = beginAddDrag(buildContext([buildCube('cube', [0, 0.05, 0])]), 'rod');
 

@@ -2,7 +2,7 @@ import { Line3, MathUtils, Plane, Vector3, type Ray } from 'three';
 
 import { estimateExtent, getAxis, getEndPoint, toFigurePoint, type Collider } from './collider';
 import { DOWN, UP } from './figure';
-import { createJoint, findOuterPoint, getEndJoint, type Joint } from './joint';
+import { createJoint, findOuterPoint, findSupportPoint, getEndJoint, type Joint } from './joint';
 import { getLegJoint } from './legs';
 import { getPerpendicular } from './model-shape';
 import { pickPart } from './picking';
@@ -185,7 +185,11 @@ function findRimJoint(
   }
 
   const direction = distanceM > 0 ? offset.normalize() : getPerpendicular(toViewer, UP);
-  const joint = createJoint(parent, findOuterPoint(parent, origin, direction));
+  // A long part stands in a vessel and still shows.
+  const rimPoint = isLong
+    ? findOuterPoint(parent, origin, direction)
+    : findSupportPoint(parent, origin, direction, toViewer);
+  const joint = createJoint(parent, rimPoint);
   const rimDistanceM = joint.point.clone().sub(origin).dot(direction);
   const depthRatio = 1 - distanceM / Math.max(rimDistanceM, estimateExtent(parent, direction) / 2);
   const normal = joint.normal.clone().projectOnPlane(toViewer);

@@ -150,21 +150,34 @@ export function getSideJoint(
   if (isAtEnd) {
     return { ...getEndJoint(parent, direction), normal: direction };
   }
-  const { point, faceNormal } = findOuterPoint(parent, linePoint, direction);
+  const { point } = findSupportPoint(parent, linePoint, direction, FRONT);
+  return { parent, point, normal: direction };
+}
+
+/**
+ * `findOuterPoint`, unless that is the floor of a vessel. A part there would be hidden or cut
+ * through the wall, so this returns the point of the brim that is furthest from the viewer.
+ */
+export function findSupportPoint(
+  parent: Collider,
+  linePoint: Vector3,
+  direction: Vector3,
+  toViewer: Vector3,
+): SurfacePoint {
+  const outerPoint = findOuterPoint(parent, linePoint, direction);
+  const { point, faceNormal } = outerPoint;
   const extentM = estimateExtent(parent, direction);
   const heightM = point.clone().sub(parent.sphere.center).dot(direction);
-  // A part on the floor of a vessel would be hidden, so it goes on the back of the brim.
   const isInVessel =
     parent.shape.kind === 'round' && heightM < -extentM / 2 && faceNormal.dot(direction) > 0;
+  if (!isInVessel) {
+    return outerPoint;
+  }
   const brimPoint = point
     .clone()
     .addScaledVector(direction, extentM - heightM)
-    .addScaledVector(FRONT, -extentM / 2);
-  return {
-    parent,
-    point: isInVessel ? getClosestSurfacePoint(parent, brimPoint).point : point,
-    normal: direction,
-  };
+    .addScaledVector(toViewer, -extentM / 2);
+  return getClosestSurfacePoint(parent, brimPoint);
 }
 
 /** Returns the joint that continues the long `parent` at its end towards `direction`. */

@@ -6,7 +6,7 @@ export const facts: typeof english = {
   about: 'Über dieses Werk',
   quiz: 'Quiz · {{title}}',
   correct: 'Richtig!',
-  incorrect: 'Nicht ganz – noch ein Versuch',
+  incorrect: 'Nicht ganz – noch mal!',
   showPhoto: 'Ganzes Foto zeigen',
   correctAnswer: 'Richtige Antwort',
   incorrectAnswer: 'Falsche Antwort',

@@ -1,8 +1,10 @@
 import {
   BoxGeometry,
   CylinderGeometry,
+  LatheGeometry,
   SphereGeometry,
   TorusGeometry,
+  Vector2,
   Vector3,
   type BufferGeometry,
   type Vector3Tuple,
@@ -15,10 +17,20 @@ import { projectPoint, type Viewport } from '@/domain/figure/projection';
 import { buildPart } from './build-part';
 
 const CUBE = new BoxGeometry(0.1, 0.1, 0.1);
+/** Radius and height, from the outer floor over the brim to the inner floor. */
+const CUP_PROFILE = [
+  [0, -0.05],
+  [0.05, -0.05],
+  [0.05, 0.05],
+  [0.04, 0.05],
+  [0.04, -0.04],
+  [0, -0.04],
+];
 const SHAPES: Record<string, BufferGeometry> = {
   sphere: new SphereGeometry(0.05),
   ring: new TorusGeometry(0.04, 0.01),
   rod: new BoxGeometry(0.01, 0.2, 0.01),
+  cup: new LatheGeometry(CUP_PROFILE.map(([radius, y]) => new Vector2(radius, y))),
   tube: new CylinderGeometry(0.08, 0.08, 0.2, 24, 1, true),
 };
 

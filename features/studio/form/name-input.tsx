@@ -18,7 +18,7 @@ interface NameInputProps extends TextInputProps {
   value: string;
   error: NameError | null;
   ref: Ref<TextInput>;
-  /** Shown between the field and its error. */
+  /** Shown below the field and its error. */
   suggestions?: ReactNode;
 }
 
@@ -67,16 +67,18 @@ export function NameInput({
         style={[styles.input, isFocused && styles.focusedInput, error && styles.invalidInput]}
         {...inputProps}
       />
-      {suggestions}
-      <View style={styles.textRow}>
-        {errorMessage && (
-          <>
-            <Icon name="alert-circle" size={16} color="error" />
-            <AppText role="alert" variant="caption" color="error" style={styles.rowText}>
-              {errorMessage}
-            </AppText>
-          </>
-        )}
+      <View style={[styles.field, errorMessage !== null && styles.errorFirst]}>
+        {suggestions}
+        <View style={styles.textRow}>
+          {errorMessage && (
+            <>
+              <Icon name="alert-circle" size={16} color="error" />
+              <AppText role="alert" variant="caption" color="error" style={styles.rowText}>
+                {errorMessage}
+              </AppText>
+            </>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -84,6 +86,8 @@ export function NameInput({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
+  // An error stands directly below its field, and the empty error row below the suggestions.
+  errorFirst: { flexDirection: 'column-reverse' },
   // The empty error row keeps its height, so that an error does not move the form.
   textRow: {
     flexDirection: 'row',

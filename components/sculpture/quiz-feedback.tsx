@@ -64,7 +64,7 @@ export function QuizFeedback({
         </ScrollView>
         <IconButton
           variant="raised"
-          icon="chevron-down"
+          icon="image-outline"
           label={t('facts.showPhoto')}
           onPress={() => setIsDismissed(true)}
           style={styles.dismissButton}

@@ -8,6 +8,7 @@ import { Notice } from '@/components/notice-card';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { radii, spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useOpenWorkshop } from '@/hooks/use-open-workshop';
 
@@ -17,16 +18,19 @@ export function EmptyStudio(): ReactElement {
   const { t } = useTranslation();
   const openWorkshop = useOpenWorkshop();
   const isLandscape = useIsLandscape();
+  const hasLargeText = useHasLargeText();
   const { fontScale } = useWindowDimensions();
 
   return (
     <View style={[styles.panel, isLandscape && styles.landscapePanel]}>
       <Backdrop variant="stage" />
-      <Image
-        source={emptyStudioImage}
-        contentFit="contain"
-        style={[styles.image, isLandscape && styles.landscapeImage]}
-      />
+      {!hasLargeText && (
+        <Image
+          source={emptyStudioImage}
+          contentFit="contain"
+          style={[styles.image, isLandscape && styles.landscapeImage]}
+        />
+      )}
       <View
         style={[
           styles.notice,

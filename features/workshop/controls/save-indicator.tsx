@@ -9,8 +9,6 @@ import { radii, spacing } from '@/constants/layout';
 import { useWriteQueueStore } from '@/context/stores-context';
 import { MAX_PART_COUNT } from '@/domain/creation';
 import { useEditorState } from '@/features/workshop/workshop-context';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
-import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 import { MAX_FLOATING_FONT_SCALE } from './round-control';
 
@@ -31,18 +29,19 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
   const writeStatus = useWriteQueueStore((state) => state.status);
   const status = writeStatus === 'idle' && isAutosavePending ? 'writing' : writeStatus;
 
-  const hasLargeText = useHasLargeText();
-  // The part count would reach the handles' labels.
-  const isCompact = useIsNarrowScreen() || hasLargeText;
-  const statusLabel = t(`workshop.saveStatus.${status}`);
   const partCountLabel = t('workshop.partCount', { partCount, maxPartCount: MAX_PART_COUNT });
   const color = isOverCamera ? 'textOnDark' : 'textSecondary';
 
   return (
     <View style={[styles.indicator, isOverCamera && styles.overCamera]}>
       <Icon name={STATUS_ICONS[status]} size={14} color={color} />
-      <AppText variant="small" color={color} maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}>
-        {isCompact ? statusLabel : `${statusLabel} · ${partCountLabel}`}
+      <AppText
+        variant="small"
+        color={color}
+        maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}
+        style={styles.label}
+      >
+        {`${t(`workshop.saveStatus.${status}`)} · ${partCountLabel}`}
       </AppText>
     </View>
   );
@@ -53,14 +52,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    // The text wraps before it reaches the labels of the handles.
+    maxWidth: '54%',
     marginTop: 'auto',
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
-    borderRadius: radii.pill,
+    borderRadius: radii.small,
     // A wide plinth or a zoomed figure can lie behind the text.
     backgroundColor: colorTokens.card,
     pointerEvents: 'none',
   },
+  label: { flexShrink: 1 },
   overCamera: { backgroundColor: colorTokens.cameraPanel },
 });

@@ -111,7 +111,7 @@ export function createCreationsStore(
         } else if (parts.length > 0 && !deletedIds.has(creationId)) {
           assertBelowCreationLimit();
           const draft = emptiedDrafts.get(creationId) ?? createDraft(creationId, getTimestamp());
- saveCreationWithParts(draft, parts);
+          saveCreationWithParts(draft, parts);
         }
       },
 

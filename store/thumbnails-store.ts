@@ -30,7 +30,9 @@ export function createThumbnailsStore(
         if (isReferenced(fileName)) {
           thumbnailUris[fileName] = thumbnailStorage.getUri(fileName);
         } else {
-          await thumbnailStorage.deleteThumbnail(fileName).catch((error: unknown) => logError('thumbnail.delete', error));
+          await thumbnailStorage
+            .deleteThumbnail(fileName)
+            .catch((error: unknown) => logError('thumbnail.delete', error));
         }
       }
       set({ thumbnailUris });
@@ -55,7 +57,9 @@ export function createThumbnailsStore(
       for (const creation of creationsStore.getState().creations) {
         const { thumbnailPath } = creation;
         if (thumbnailPath && !get().thumbnailUris[thumbnailPath] && !signal?.aborted) {
-          await renderThumbnail(creation, thumbnailPath, signal).catch((error: unknown) => logError('thumbnail.render', error));
+          await renderThumbnail(creation, thumbnailPath, signal).catch((error: unknown) =>
+            logError('thumbnail.render', error),
+          );
         }
       }
     }
@@ -64,7 +68,9 @@ export function createThumbnailsStore(
       thumbnailUris: {},
       refreshThumbnails(signal) {
         // Serialised, so that no file is rendered twice and one GL context is open at a time.
-        lastRefresh = lastRefresh.then(() => runRefresh(signal)).catch((error: unknown) => logError('thumbnail.list', error));
+        lastRefresh = lastRefresh
+          .then(() => runRefresh(signal))
+          .catch((error: unknown) => logError('thumbnail.list', error));
         return lastRefresh;
       },
     };

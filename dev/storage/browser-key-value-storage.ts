@@ -5,6 +5,9 @@ export function createBrowserKeyValueStorage(instanceId: string): KeyValueStorag
   return {
     getString: (key) => localStorage.getItem(prefix + key),
     setString: (key, value) => localStorage.setItem(prefix + key, value),
-    erase: () => Object.keys(localStorage).filter((key) => key.startsWith(prefix)).forEach((key) => localStorage.removeItem(key)),
+    erase: () =>
+      Object.keys(localStorage)
+        .filter((key) => key.startsWith(prefix))
+        .forEach((key) => localStorage.removeItem(key)),
   };
 }

@@ -16,7 +16,7 @@ type FaultPredicate = (operation: StorageOperation) => boolean;
 
 export interface StorageFaults {
   /** Fails, without executing it, every later operation for which `shouldFail` returns true.
- * `message` is added to the error's, to stand in for one of SQLite's. */
+   * `message` is added to the error's, to stand in for one of SQLite's. */
   failWhen(shouldFail: FaultPredicate, message?: string): void;
   clearFaults(): void;
 }
@@ -98,7 +98,7 @@ export function injectStorageFaults<Dependencies extends StorageDependencies>(
 
   const faults: StorageFaults = {
     failWhen(shouldFail, message = 'disk I/O error') {
- faultMessage = message;
+      faultMessage = message;
       faultPredicate = shouldFail;
     },
     clearFaults() {

@@ -40,7 +40,10 @@ const UPSERT_CREATION = `
 const PART_COLUMN_LIST = PART_COLUMNS.map((column) => `"${column}"`).join(', ');
 const PART_PLACEHOLDERS = `(${PART_COLUMNS.map(() => '?').join(', ')})`;
 
-export function createCreationRepository(connection: SqlConnection, logError: LogError): CreationRepository {
+export function createCreationRepository(
+  connection: SqlConnection,
+  logError: LogError,
+): CreationRepository {
   // Every statement is a round trip to a native thread, so one INSERT carries all rows.
   async function replaceParts(creationId: string, parts: readonly Part[]): Promise<void> {
     await connection.runAsync('DELETE FROM Part WHERE creationId = ?', [creationId]);
@@ -55,7 +58,8 @@ export function createCreationRepository(connection: SqlConnection, logError: Lo
   }
 
   return {
-    loadCreations: async () => (await connection.getAllAsync<Creation>('SELECT * FROM Creation', [])).map(repairCreation),
+    loadCreations: async () =>
+      (await connection.getAllAsync<Creation>('SELECT * FROM Creation', [])).map(repairCreation),
 
     async loadParts(creationId) {
       const rows = await connection.getAllAsync<PartRow>(

@@ -51,7 +51,8 @@ export function createProgressRepository(connection: SqlConnection): ProgressRep
       return rows.map((row) => ({
         ...row,
         foundAt: pickTimestamp(row.foundAt, row.collectedAt),
-        collectedAt: row.status === 'collected' ? pickTimestamp(row.collectedAt, row.foundAt) : null,
+        collectedAt:
+          row.status === 'collected' ? pickTimestamp(row.collectedAt, row.foundAt) : null,
       }));
     },
 

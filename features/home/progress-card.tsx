@@ -18,6 +18,8 @@ import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { ProgressRings } from './progress-rings';
 
+const TILE_SIZE = 48;
+
 export function ProgressCard(): ReactElement {
   const { t } = useTranslation();
   const { foundCount, collectedCount, uncollectedCount } = useProgressSummary();
@@ -72,11 +74,22 @@ export function ProgressCard(): ReactElement {
 function ObjectRow(): ReactElement {
   const { objects } = useContent();
   const objectStates = useProgressStore((state) => state.objectStates);
+  // The row wraps by halves, so that no tile stands alone.
+  const halves = [objects.slice(0, objects.length / 2), objects.slice(objects.length / 2)];
 
   return (
     <View style={styles.objects}>
-      {objects.map((object) => (
-        <ObjectTile key={object.id} object={object} status={objectStates[object.id].status} />
+      {halves.map((half) => (
+        <View key={half[0].id} style={styles.objects}>
+          {half.map((object) => (
+            <ObjectTile
+              key={object.id}
+              object={object}
+              status={objectStates[object.id].status}
+              size={TILE_SIZE}
+            />
+          ))}
+        </View>
       ))}
     </View>
   );

@@ -9,6 +9,8 @@ import { radii, spacing } from '@/constants/layout';
 import { useWriteQueueStore } from '@/context/stores-context';
 import { MAX_PART_COUNT } from '@/domain/creation';
 import { useEditorState } from '@/features/workshop/workshop-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 import { MAX_FLOATING_FONT_SCALE } from './round-control';
 
@@ -29,12 +31,14 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
   const writeStatus = useWriteQueueStore((state) => state.status);
   const status = writeStatus === 'idle' && isAutosavePending ? 'writing' : writeStatus;
 
+  const hasLargeText = useHasLargeText();
+  const hasIcon = !useIsNarrowScreen() && !hasLargeText;
   const partCountLabel = t('workshop.partCount', { partCount, maxPartCount: MAX_PART_COUNT });
   const color = isOverCamera ? 'textOnDark' : 'textSecondary';
 
   return (
     <View style={[styles.indicator, isOverCamera && styles.overCamera]}>
-      <Icon name={STATUS_ICONS[status]} size={14} color={color} />
+      {hasIcon && <Icon name={STATUS_ICONS[status]} size={14} color={color} />}
       <AppText
         variant="small"
         color={color}
@@ -53,7 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     // The text wraps before it reaches the labels of the handles.
-    maxWidth: '54%',
+    maxWidth: '55%',
     marginTop: 'auto',
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.sm,

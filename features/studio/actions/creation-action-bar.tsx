@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/layout';
 import type { Creation } from '@/domain/creation';
-import { openRenameForm, returnToStudio } from '@/features/studio/studio-navigation';
+import { openRenameForm, openSignForm, returnToStudio } from '@/features/studio/studio-navigation';
 import { useOpenWorkshop } from '@/hooks/use-open-workshop';
 
 import { PresentationTiles } from './presentation-tiles';
@@ -27,7 +27,16 @@ export function CreationActionBar({ creation }: CreationActionBarProps): ReactEl
 
   return (
     <>
-      <PresentationTiles creationId={creation.id} />
+      {creation.status === 'draft' ? (
+        <Button
+          variant="gold"
+          icon="create-outline"
+          label={t('studio.form.signTitle')}
+          onPress={() => openSignForm(creation.id)}
+        />
+      ) : (
+        <PresentationTiles creationId={creation.id} />
+      )}
       <Button
         variant="secondary"
         icon="hammer-outline"

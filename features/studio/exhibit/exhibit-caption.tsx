@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { findById } from '@/domain/content';
 import type { Creation, Part } from '@/domain/creation';
-import { openSignForm } from '@/features/studio/studio-navigation';
 import { useCreationTitle } from '@/hooks/use-creation-title';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
@@ -26,7 +24,6 @@ interface ExhibitCaptionProps {
 
 /** The museum label of a creation: title, date, material and signature. */
 export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactElement {
-  const { t } = useTranslation();
   const date = useDateFormat('long').format(creation.createdAt);
   const materialText = useMaterialText(parts ?? []);
   const title = useCreationTitle(creation);
@@ -47,15 +44,6 @@ export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactE
       </View>
       {creation.artistName !== null && (
         <Signature artistName={creation.artistName} fullSizeLength={20} />
-      )}
-      {creation.status === 'draft' && (
-        <Button
-          variant="gold"
-          size="small"
-          icon="create-outline"
-          label={t('studio.form.signTitle')}
-          onPress={() => openSignForm(creation.id)}
-        />
       )}
     </View>
   );

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader } from '@/components/screen-header';
+import { ToastOutlet } from '@/components/ui/toast';
 import { spacing } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
@@ -29,6 +30,10 @@ export function SettingsPage({ title, children }: SettingsPageProps): ReactEleme
       >
         {children}
       </ScrollView>
+      {/* Shortens the scroll view instead of covering a row. */}
+      <ToastOutlet
+        style={[styles.toast, sidePadding, { paddingBottom: insets.bottom + spacing.sm }]}
+      />
     </>
   );
 }
@@ -55,6 +60,7 @@ export function SettingsColumns({ first, second }: SettingsColumnsProps): ReactE
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingTop: spacing.sm },
+  toast: { paddingTop: spacing.sm },
   stack: { gap: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.xxl },
   column: { flex: 1 },

@@ -60,3 +60,25 @@ test('the Quiz opens at its question after a scrolled Fact sheet', async ({ page
 
   await expect(page.getByText(/^Quiz · /)).toBeInViewport({ ratio: 0.9 });
 });
+
+test('a toast in the Workshop covers no control', async ({ page }) => {
+  const { t } = createI18n('de');
+  await openApp(page, 'ar_unsupported', { url: '/workshop' });
+  await page.getByTestId('tray-tile').first().tap();
+
+  await tapButton(page, t('workshop.mirror'));
+
+  const toast = (await page.getByRole('alert').boundingBox())!;
+  const controlBoxes = await page
+    .getByRole('button')
+    .or(page.getByRole('switch'))
+    .evaluateAll((controls) => controls.map((control) => control.getBoundingClientRect().toJSON()));
+  const coveredBoxes = controlBoxes.filter(
+    ({ left, right, top, bottom }) =>
+      left < toast.x + toast.width &&
+      right > toast.x &&
+      top < toast.y + toast.height &&
+      bottom > toast.y,
+  );
+  expect(coveredBoxes).toEqual([]);
+});

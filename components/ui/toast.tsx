@@ -108,7 +108,12 @@ function ToastCard({ message, icon = 'information-circle', action }: ToastConten
     >
       <View style={styles.messageRow}>
         {!hasLargeText && <Icon name={icon} color="goldLight" />}
-        <AppText role="alert" variant="callout" color="textOnDark" style={styles.message}>
+        <AppText
+          role="alert"
+          variant={hasLargeText ? 'caption' : 'callout'}
+          color="textOnDark"
+          style={styles.message}
+        >
           {message}
         </AppText>
       </View>

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LanguagePicker } from '@/components/language-picker';
+import { SettingsColumns, SettingsPage } from '@/components/settings-page';
 import { AppText } from '@/components/ui/app-text';
 import { spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
@@ -11,7 +12,6 @@ import { useLanguage } from '@/locales/use-language';
 
 import { PrivacyNote } from './privacy-note';
 import { ResetSheet } from './reset-sheet';
-import { SettingsColumns, SettingsPage } from '@/components/settings-page';
 import { SettingsRow } from './settings-row';
 import { SettingsSection } from './settings-section';
 import { StaffSection } from './staff-section';

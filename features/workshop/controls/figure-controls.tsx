@@ -23,6 +23,9 @@ import { SizeControl } from './size-control';
 import { SymmetrySwitch } from './symmetry-switch';
 import { usePanelLayout } from './use-panel-layout';
 
+/** A toast stays below Symmetry and the view buttons, and to the right of the handles. */
+const TOAST_OFFSET = { top: 84, left: 80 };
+
 interface FigureControlsProps {
   /** False when there is neither a part to edit nor an object to add. */
   hasContent: boolean;
@@ -168,7 +171,7 @@ const styles = StyleSheet.create({
     maxWidth: 96,
     pointerEvents: 'box-none',
   },
-  toast: { position: 'absolute', top: spacing.sm, left: spacing.md, right: spacing.md },
+  toast: { position: 'absolute', ...TOAST_OFFSET, right: spacing.sm },
   left: { left: spacing.xs },
   right: { right: spacing.xs },
 });

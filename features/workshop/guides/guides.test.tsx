@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { GUIDES } from '@/domain/figure/guides/guides';
 import { workshop } from '@/locales/en';
@@ -36,7 +36,7 @@ test('can be completed with a single collected object', async () => {
 
 test('speaks each step while read aloud is on', async () => {
   const { speech, stores } = await openWorkshop(0);
-  stores.preferences.getState().updatePreferences({ isReadAloudEnabled: true });
+  act(() => stores.preferences.getState().updatePreferences({ isReadAloudEnabled: true }));
   await pressButton('Bird');
 
   await pressButton(ADD_LABEL);

@@ -26,7 +26,7 @@ export function NarrationProvider({ children }: PropsWithChildren): ReactElement
       speech,
       onMissingVoice: () => disableReadAloud(i18n.t('readAloud.missingVoice')),
       onError: (error) => {
-        logError('speak', error);
+        logError('speech.speak', error);
         disableReadAloud(i18n.t('readAloud.failure'));
       },
     });

@@ -51,7 +51,7 @@ export function useFigureMarks(): SharedValue<FigureMarks> {
     function updateMarks(state: DisplayState, previousState?: DisplayState): void {
       // Finding a joint searches two meshes, which a moving camera need not repeat.
       if (JOINT_INPUTS.some((key) => state[key] !== previousState?.[key])) {
-        jointPoint = findJointPoint(state, editor.getGeometry);
+        jointPoint = getJointMarkPoint(state, editor.getGeometry);
       }
       marks.set(getFigureMarks(state, jointPoint, editor.getGeometry));
     }
@@ -95,7 +95,7 @@ function getFigureMarks(
   return marks;
 }
 
-function findJointPoint(state: DisplayState, getGeometry: GetGeometry): Vector3 | null {
+function getJointMarkPoint(state: DisplayState, getGeometry: GetGeometry): Vector3 | null {
   const preview = getPreview(state);
   if (preview && isGestureActive(state)) {
     return preview.jointPoint;

@@ -7,7 +7,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ModalLayer } from '@/components/ui/modal-layer';
 import { spacing } from '@/constants/layout';
-import type { CollectibleObject, Fact, Sculpture } from '@/domain/content';
+import { useContent } from '@/context/dependencies-context';
+import type { CollectibleObject, Sculpture } from '@/domain/content';
+import { getSculptureFacts } from '@/domain/sculpture-facts';
 import { useDateAndRoom } from '@/hooks/use-date-and-room';
 import { useHiddenObject } from '@/hooks/use-hidden-object';
 import { useReadAloud } from '@/hooks/use-read-aloud';
@@ -22,25 +24,20 @@ import { SculpturePhoto } from './sculpture-photo';
 
 interface FactSheetProps {
   sculpture: Sculpture;
-  facts: readonly Fact[];
   /** The object that the visitor has just found at `sculpture`. */
   foundObject?: CollectibleObject;
   /** Also called on Android's back button and VoiceOver's escape gesture. */
   onContinue: () => void;
 }
 
-export function FactSheet({
-  sculpture,
-  facts,
-  foundObject,
-  onContinue,
-}: FactSheetProps): ReactElement {
+export function FactSheet({ sculpture, foundObject, onContinue }: FactSheetProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
   const { isTablet } = useScreenLayout();
   const pictureInsets = usePictureInsets();
   const hiddenObject = useHiddenObject(sculpture);
   const dateAndRoom = useDateAndRoom(sculpture);
+  const facts = getSculptureFacts(useContent(), sculpture);
   const title = localizeField(sculpture, 'title');
   const paragraphs = facts.map((fact) => localizeField(fact, 'text'));
   const foundText = foundObject && t('facts.found', { name: localizeField(foundObject, 'name') });

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { ModalLayer } from '@/components/ui/modal-layer';
 import { spacing } from '@/constants/layout';
+import { useProgressStore } from '@/context/stores-context';
 import type { Quiz, Sculpture } from '@/domain/content';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
@@ -24,24 +25,17 @@ const ANSWER_LETTERS = 'ABCD';
 interface QuizSheetProps {
   sculpture: Sculpture;
   quiz: Quiz;
-  onAnswer: (isCorrect: boolean) => void;
-  /** Leaves before the right answer, possibly after a wrong one. */
-  onSkip: () => void;
-  /** Leaves after the right answer. */
-  onContinue: () => void;
+  /** Called on Skip and on Continue, after the result is recorded. */
+  onClose: () => void;
 }
 
 /** Nothing in the panel changes size after an answer, so the answers keep their positions. */
-export function QuizSheet({
-  sculpture,
-  quiz,
-  onAnswer,
-  onSkip,
-  onContinue,
-}: QuizSheetProps): ReactElement {
+export function QuizSheet({ sculpture, quiz, onClose }: QuizSheetProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const localizeField = useLocalizeField();
+  const recordQuizAnswer = useProgressStore((state) => state.recordQuizAnswer);
+  const skipQuiz = useProgressStore((state) => state.skipQuiz);
   const pictureInsets = usePictureInsets();
   const isShortScreen = useIsShortScreen();
   const hasLargeText = useHasLargeText();
@@ -53,7 +47,6 @@ export function QuizSheet({
   const answers = quiz.answers.map((answer) => answer[language]);
   const explanation = localizeField(quiz, 'explanation');
   const verdict = t(isSolved ? 'facts.correct' : 'facts.incorrect');
-  const leaveQuiz = isSolved ? onContinue : onSkip;
   useReadAloud(
     lastPickedIndex === undefined
       ? [question, ...answers]
@@ -66,13 +59,20 @@ export function QuizSheet({
   function pickAnswer(index: number): void {
     const isCorrect = index === quiz.correctIndex;
     setPickedIndices([...pickedIndices, index]);
-    onAnswer(isCorrect);
+    recordQuizAnswer(quiz.id, isCorrect);
     announceMessage(`${t(`facts.${getVerdict(index)}`)} ${explanation}`);
     if (isCorrect) {
       playSuccessHaptic();
     } else {
       playErrorHaptic();
     }
+  }
+
+  function leaveQuiz(): void {
+    if (pickedIndices.length === 0) {
+      skipQuiz(quiz.id);
+    }
+    onClose();
   }
 
   const picture = (

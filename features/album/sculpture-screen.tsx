@@ -19,7 +19,6 @@ import { useProgressStore } from '@/context/stores-context';
 import { findById, getById, type Sculpture } from '@/domain/content';
 import { getSculptureFacts } from '@/domain/sculpture-facts';
 import { useHiddenObject } from '@/hooks/use-hidden-object';
-import { useQuizHandlers } from '@/hooks/use-quiz-handlers';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useLocalizeField } from '@/locales/use-language';
 
@@ -60,7 +59,6 @@ function SculpturePage({ sculpture, isFavorite }: SculpturePageProps): ReactElem
   const content = useContent();
   const localizeField = useLocalizeField();
   const insets = usePictureInsets();
-  const createQuizHandlers = useQuizHandlers();
   const hiddenObject = useHiddenObject(sculpture);
   const [openLayer, setOpenLayer] = useState<'photo' | 'quiz' | null>(null);
   const quiz = findById(content.quizzes, sculpture.quizId);
@@ -129,7 +127,7 @@ function SculpturePage({ sculpture, isFavorite }: SculpturePageProps): ReactElem
       </PhotoPage>
       {openLayer === 'photo' && <PhotoViewer sculpture={sculpture} onClose={closeLayer} />}
       {openLayer === 'quiz' && quiz && (
-        <QuizSheet sculpture={sculpture} quiz={quiz} {...createQuizHandlers(quiz.id, closeLayer)} />
+        <QuizSheet sculpture={sculpture} quiz={quiz} onClose={closeLayer} />
       )}
     </>
   );

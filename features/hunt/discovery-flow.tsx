@@ -8,11 +8,8 @@ import { Backdrop } from '@/components/ui/backdrop';
 import { ModalLayer } from '@/components/ui/modal-layer';
 import { showToast } from '@/components/ui/toast';
 import { durationsMs } from '@/constants/motion';
-import { useContent } from '@/context/dependencies-context';
 import { usePreferencesStore } from '@/context/stores-context';
-import { getSculptureFacts } from '@/domain/sculpture-facts';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
-import { useQuizHandlers } from '@/hooks/use-quiz-handlers';
 
 import type { Discovery } from './hunt-state';
 import { FoundReward } from './overlay/found-reward';
@@ -26,8 +23,6 @@ interface DiscoveryFlowProps {
 export function DiscoveryFlow({ discovery, onFinish }: DiscoveryFlowProps): ReactElement {
   const { sculpture, quiz, find } = discovery;
   const { t } = useTranslation();
-  const content = useContent();
-  const createQuizHandlers = useQuizHandlers();
   const { nextObject } = useProgressSummary();
   const hasSeenFinale = usePreferencesStore((state) => state.hasSeenFinale);
   const [step, setStep] = useState<'reward' | 'facts' | 'quiz'>(find ? 'reward' : 'facts');
@@ -68,14 +63,13 @@ export function DiscoveryFlow({ discovery, onFinish }: DiscoveryFlowProps): Reac
       <>
         {/* Hides the camera while one sheet fades out and the next fades in. */}
         <Backdrop variant="presentation" />
-        <QuizSheet sculpture={sculpture} quiz={quiz} {...createQuizHandlers(quiz.id, finishFlow)} />
+        <QuizSheet sculpture={sculpture} quiz={quiz} onClose={finishFlow} />
       </>
     );
   }
   return (
     <FactSheet
       sculpture={sculpture}
-      facts={getSculptureFacts(content, sculpture)}
       foundObject={find?.object}
       onContinue={quiz ? () => setStep('quiz') : finishFlow}
     />

@@ -4,9 +4,7 @@ import { FactSheet } from '@/components/sculpture/fact-sheet';
 import { QuizSheet } from '@/components/sculpture/quiz-sheet';
 import { useContent } from '@/context/dependencies-context';
 import { findById, getById, type CollectibleObject } from '@/domain/content';
-import { getSculptureFacts } from '@/domain/sculpture-facts';
 import type { ModelLibraryState } from '@/hooks/use-model-library';
-import { useQuizHandlers } from '@/hooks/use-quiz-handlers';
 
 import { ObjectDetailSheet } from './object-detail-sheet';
 
@@ -19,7 +17,6 @@ interface CollectedObjectSheetsProps {
 /** The detail sheet of `object`, and the Fact sheet and Quiz that open from it and return to it. */
 export function CollectedObjectSheets(props: CollectedObjectSheetsProps): ReactElement {
   const content = useContent();
-  const createQuizHandlers = useQuizHandlers();
   const [sheetName, setSheetName] = useState<'detail' | 'facts' | 'quiz'>('detail');
   const sculpture = getById(content.sculptures, props.object.sculptureId);
   const quiz = findById(content.quizzes, sculpture.quizId);
@@ -27,18 +24,10 @@ export function CollectedObjectSheets(props: CollectedObjectSheetsProps): ReactE
   const showDetail = (): void => setSheetName('detail');
 
   if (sheetName === 'facts') {
-    return (
-      <FactSheet
-        sculpture={sculpture}
-        facts={getSculptureFacts(content, sculpture)}
-        onContinue={showDetail}
-      />
-    );
+    return <FactSheet sculpture={sculpture} onContinue={showDetail} />;
   }
   if (sheetName === 'quiz' && quiz) {
-    return (
-      <QuizSheet sculpture={sculpture} quiz={quiz} {...createQuizHandlers(quiz.id, showDetail)} />
-    );
+    return <QuizSheet sculpture={sculpture} quiz={quiz} onClose={showDetail} />;
   }
   return (
     <ObjectDetailSheet

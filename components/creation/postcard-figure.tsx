@@ -11,6 +11,8 @@ import {
 } from '@/rendering/three/scene/exhibit-framing';
 import type { ModelLibrary } from '@/services/model-library';
 
+import { getPositionStyle } from './postcard-layout';
+
 /** Room below the origin for the feet and the shadow, as a fraction of the area's width. */
 const BOTTOM_MARGIN_RATIO = 0.1;
 
@@ -33,15 +35,7 @@ export function PostcardFigure({
   const angles = getExhibitAngles(frontAzimuthRad);
 
   return (
-    <View
-      style={{
-        position: 'absolute',
-        left: area.x,
-        top: area.y,
-        width: area.width,
-        height: area.height + bottomMargin,
-      }}
-    >
+    <View style={getPositionStyle({ ...area, height: area.height + bottomMargin })}>
       <FigureCanvas
         modelLibrary={modelLibrary}
         parts={parts}

@@ -1,3 +1,4 @@
+import type { ViewStyle } from 'react-native';
 import type { EdgeInsets, Rect } from 'react-native-safe-area-context';
 
 import { EXHIBIT_ELEVATION_RAD } from '@/rendering/three/scene/exhibit-framing';
@@ -55,4 +56,8 @@ export function getPostcardLayout({ width, height }: Rect, insets: EdgeInsets): 
       ? createCenteredRect(textCenterX, columnWidth * 0.86, headingBottom, safeBottom)
       : createCenteredRect(textCenterX, plinthWidth * 0.9, plinthTop + topFaceDepth, safeBottom),
   };
+}
+
+export function getPositionStyle({ x, y, width, height }: Rect): ViewStyle {
+  return { position: 'absolute', left: x, top: y, width, height };
 }

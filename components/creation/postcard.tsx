@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets, type Rect } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModelLoadNotice } from '@/components/model-load-notice';
 import { AppText } from '@/components/ui/app-text';
@@ -22,16 +22,12 @@ import { useLocalizeField } from '@/locales/use-language';
 import { PostcardBackdrop } from './postcard-backdrop';
 import { PostcardFigure } from './postcard-figure';
 import { PostcardLabel } from './postcard-label';
-import { getPostcardLayout } from './postcard-layout';
+import { getPositionStyle, getPostcardLayout } from './postcard-layout';
 
 interface PostcardProps {
   creation: Creation;
   /** Called on a tap anywhere. */
   onClose: () => void;
-}
-
-function getPositionStyle({ x, y, width, height }: Rect): ViewStyle {
-  return { position: 'absolute', left: x, top: y, width, height };
 }
 
 /** Fills the window with a picture to photograph, so it has no controls and ignores the text size. */

@@ -13,9 +13,9 @@ import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import type { ModelLibraryState } from '@/hooks/use-model-library';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useLocalizeField } from '@/locales/use-language';
-import { ObjectViewer } from '@/rendering/three/object-viewer';
 
 import { ObjectSheet } from './object-sheet';
+import { ObjectViewer } from './object-viewer';
 import { SculptureCard } from './sculpture-card';
 
 /** Keeps a long German name in one piece, and still larger than any other text on the sheet. */

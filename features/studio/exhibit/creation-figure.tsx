@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FigureViewer } from '@/components/figure-viewer/figure-viewer';
 import { ModelLoadNotice } from '@/components/model-load-notice';
 import type { Part } from '@/domain/creation';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 import type { ModelLibraryState } from '@/hooks/use-model-library';
-import { FigureViewer } from '@/rendering/three/figure-viewer';
 
 interface CreationFigureProps {
   modelState: ModelLibraryState;

@@ -1,14 +1,15 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Part } from '@/domain/creation';
 import { frameBounds, getCameraPose } from '@/domain/orbit-camera';
+import { useLayoutSize } from '@/hooks/use-layout-size';
+import { FigureCanvas } from '@/rendering/three/figure-canvas';
+import { getExhibitBounds } from '@/rendering/three/scene/exhibit-framing';
 import type { ModelLibrary } from '@/services/model-library';
 
-import { FigureCanvas } from './figure-canvas';
-import { getExhibitBounds } from './scene/exhibit-framing';
 import { useTurntable } from './use-turntable';
 
 interface FigureViewerProps {
@@ -37,7 +38,7 @@ export function FigureViewer({
   frontAzimuthRad = 0,
   onAzimuthChange,
 }: FigureViewerProps): ReactElement {
-  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
+  const [size, handleLayout] = useLayoutSize();
   const { angles, gesture } = useTurntable({
     initialAzimuthRad: frontAzimuthRad,
     turnsOnce,
@@ -45,15 +46,11 @@ export function FigureViewer({
   });
   const bounds = useMemo(() => getExhibitBounds(parts, modelLibrary), [parts, modelLibrary]);
   const cameraPose = useMemo(
-    () => (aspectRatio ? getCameraPose(frameBounds(bounds, aspectRatio, angles)) : null),
-    [bounds, aspectRatio, angles],
+    () => size && getCameraPose(frameBounds(bounds, size.width / size.height, angles)),
+    [bounds, size, angles],
   );
 
   useEffect(() => onAzimuthChange?.(angles.azimuth), [angles.azimuth, onAzimuthChange]);
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setAspectRatio(layout.height > 0 ? layout.width / layout.height : null);
-  }
 
   return (
     <GestureDetector gesture={gesture}>

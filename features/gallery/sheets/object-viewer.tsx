@@ -1,11 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { FigureViewer } from '@/components/figure-viewer/figure-viewer';
 import type { CollectibleObject } from '@/domain/content';
 import { createPart, type Part } from '@/domain/creation';
 import { getFigureBounds } from '@/domain/figure/figure-bounds';
 import type { ModelLibrary } from '@/services/model-library';
-
-import { FigureViewer } from './figure-viewer';
 
 interface ObjectViewerProps {
   modelLibrary: ModelLibrary;

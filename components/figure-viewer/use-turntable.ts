@@ -4,9 +4,8 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { durationsMs } from '@/constants/motion';
 import { rotateOrbit, type OrbitAngles } from '@/domain/orbit-camera';
-
-import { getExhibitAngles } from './scene/exhibit-framing';
-import { startTween } from './start-tween';
+import { getExhibitAngles } from '@/rendering/three/scene/exhibit-framing';
+import { startTween } from '@/rendering/three/start-tween';
 
 /** A drag that starts vertically is left to the enclosing scroll view or sheet. */
 const ACTIVATION_OFFSET_X = 8;

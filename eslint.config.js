@@ -144,4 +144,17 @@ module.exports = defineConfig([
     files: TEST_FILES,
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['**/*.test.{ts,tsx}', 'tests/**'],
+    ignores: ['tests/content/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@/services/bundled-content',
+          message: 'A museum replaces bundledContent. Use testContent from tests/support.',
+        },
+      ],
+    },
+  },
 ]);

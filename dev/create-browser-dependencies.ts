@@ -8,12 +8,12 @@ import { getDeviceLanguage } from '@/services/device/language';
 import { createErrorLog } from '@/services/error-log';
 
 import type { FakeAr } from './ar/create-fake-ar';
+import { createFakeCameraPermission } from './ar/fake-camera-permission';
 import { browserAssetReader } from './rendering/browser-asset-reader';
 import { createBrowserThumbnailStorage } from './rendering/browser-thumbnail-storage';
 import type { Scenario } from './scenarios/scenarios';
 import { createBrowserSpeech } from './speech/browser-speech';
 import { createBrowserKeyValueStorage } from './storage/browser-key-value-storage';
-import { createFakeCameraPermission } from './ar/fake-camera-permission';
 
 export async function createBrowserDependencies(
   scenario: Scenario,

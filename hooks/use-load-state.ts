@@ -18,15 +18,23 @@ export function useLoadState<Result extends object>(
   const hasFailed = state.status === 'failed';
 
   useEffect(() => {
-    if (load && !hasFailed) {
-      load().then(
-        (result) => setState({ status: 'ready', ...result }),
-        (error: unknown) => {
-          logError(operation, error);
-          setState({ status: 'failed', retry: () => setState({ status: 'loading' }) });
-        },
-      );
+    if (!load || hasFailed) {
+      return;
     }
+    // The result of a replaced `load` may arrive after that of its successor.
+    let isCurrent = true;
+    load().then(
+      (result) => isCurrent && setState({ status: 'ready', ...result }),
+      (error: unknown) => {
+        logError(operation, error);
+        if (isCurrent) {
+          setState({ status: 'failed', retry: () => setState({ status: 'loading' }) });
+        }
+      },
+    );
+    return () => {
+      isCurrent = false;
+    };
   }, [operation, load, hasFailed, logError]);
 
   return state;

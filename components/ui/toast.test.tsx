@@ -18,13 +18,26 @@ test.each(['/', '/settings'])('shows a toast once on %s', async (url) => {
   expect(screen.getAllByText(MESSAGE)).toHaveLength(1);
 });
 
-test('hides a toast after 4 s', async () => {
+test('hides a short toast after 4 s', async () => {
   await renderApp('in_progress');
   act(() => showToast({ message: MESSAGE }));
 
   await advanceTime(4000);
 
   expect(screen.queryByText(MESSAGE)).toBeNull();
+});
+
+test('reads a long toast aloud to its end', async () => {
+  const { speech, stores } = await renderApp('in_progress', { url: '/settings' });
+  act(() => stores.preferences.getState().updatePreferences({ isReadAloudEnabled: true }));
+  const message = 'This first sentence alone takes longer to speak than a short toast stays. End.';
+
+  act(() => showToast({ message }));
+  await advanceTime(0);
+  await advanceTime(4000);
+  await advanceTime(4000);
+
+  expect(speech.spokenTexts.join(' ')).toBe(message);
 });
 
 test('keeps a toast without an action on the next screen', async () => {

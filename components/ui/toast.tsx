@@ -17,8 +17,10 @@ import { AppText } from './app-text';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 
-const VISIBILITY_MS = 4000;
-const VISIBILITY_WITH_ACTION_MS = 7000;
+const MIN_VISIBILITY_MS = 4000;
+const MIN_VISIBILITY_WITH_ACTION_MS = 7000;
+/** Slower than read aloud, which stops when the toast is hidden. */
+const READING_MS_PER_CHARACTER = 100;
 
 interface ToastContent {
   /** It is read aloud, so it holds nothing that a visitor typed. */
@@ -59,7 +61,10 @@ export function ToastHost(): ReactElement {
 
   useEffect(() => {
     if (content) {
-      const visibilityMs = content.action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS;
+      const visibilityMs = Math.max(
+        content.action ? MIN_VISIBILITY_WITH_ACTION_MS : MIN_VISIBILITY_MS,
+        content.message.length * READING_MS_PER_CHARACTER,
+      );
       const timeoutId = setTimeout(hideToast, visibilityMs);
       return () => clearTimeout(timeoutId);
     }

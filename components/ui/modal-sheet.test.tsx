@@ -3,6 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { pressHardwareBack } from '@/tests/support/device-events';
+
 import { AppText } from './app-text';
 import { ModalSheet } from './modal-sheet';
 import { SheetHost } from './sheet-host';
@@ -62,7 +63,7 @@ test('opens a sheet that has stayed off screen', () => {
   expect(snapToIndex).toHaveBeenCalledWith(0);
 });
 
-test('leaves a sheet alone that is on screen', () => {
+test('does not reopen a sheet that is on screen', () => {
   const snapToIndex = jest.spyOn(BottomSheet.prototype, 'snapToIndex');
   render(createSheet('Title'));
 

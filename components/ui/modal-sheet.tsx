@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colorTokens, shadows } from '@/constants/colors';
@@ -39,6 +39,7 @@ export function ModalSheet({ onClose, children }: ModalSheetProps): ReactElement
   const backdropPressHandlers = useGuardedPress(onClose);
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(CLOSED_INDEX);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() - CLOSED_INDEX }));
 
   // On Android, a sheet that mounts while JavaScript is busy can stay off screen:
   // gorhom/react-native-bottom-sheet#2721.
@@ -55,10 +56,11 @@ export function ModalSheet({ onClose, children }: ModalSheetProps): ReactElement
 
   return (
     <ModalLayer onClose={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       <Pressable
         accessible={false}
         focusable={false}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
+        style={StyleSheet.absoluteFill}
         {...backdropPressHandlers}
       />
       <BottomSheet

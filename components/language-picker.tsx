@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import type { Language } from '@/domain/language';
+import { useLanguage } from '@/locales/use-language';
 
 import { Button } from './ui/button';
 
@@ -14,17 +15,13 @@ const OPTIONS = [
 ] as const;
 
 interface LanguagePickerProps {
-  selectedLanguage: Language;
   selectedVariant: 'primary' | 'outlined';
   onSelect: (language: Language) => void;
 }
 
-export function LanguagePicker({
-  selectedLanguage,
-  selectedVariant,
-  onSelect,
-}: LanguagePickerProps): ReactElement {
-  const { t } = useTranslation(undefined, { lng: selectedLanguage });
+export function LanguagePicker({ selectedVariant, onSelect }: LanguagePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const selectedLanguage = useLanguage();
 
   return (
     <View role="radiogroup" aria-label={t('common.language')} style={styles.row}>

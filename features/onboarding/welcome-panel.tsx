@@ -10,24 +10,17 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import type { Language } from '@/domain/language';
+import { usePreferencesStore } from '@/context/stores-context';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
+import { useLanguage } from '@/locales/use-language';
 
-interface WelcomePanelProps {
-  selectedLanguage: Language;
-  onSelectLanguage: (language: Language) => void;
-  onStart: () => void;
-}
-
-export function WelcomePanel({
-  selectedLanguage,
-  onSelectLanguage,
-  onStart,
-}: WelcomePanelProps): ReactElement {
-  const { t } = useTranslation();
+export function WelcomePanel(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const language = useLanguage();
+  const setLanguage = usePreferencesStore((state) => state.setLanguage);
   const insets = useSafeAreaInsets();
   const { sidePadding, isTablet } = useScreenLayout();
   const isLandscape = useIsLandscape();
@@ -41,13 +34,9 @@ export function WelcomePanel({
     paddingTop: insets.top,
   };
 
-  // With large text the picker comes first and the note scrolls, so that both controls are in view.
+  // Storing a language ends onboarding, so the choice changes only the texts until it is confirmed.
   const languagePicker = (
-    <LanguagePicker
-      selectedLanguage={selectedLanguage}
-      selectedVariant="outlined"
-      onSelect={onSelectLanguage}
-    />
+    <LanguagePicker selectedVariant="outlined" onSelect={(choice) => i18n.changeLanguage(choice)} />
   );
   const privacyNote = (
     <View style={styles.privacyNote}>
@@ -72,6 +61,7 @@ export function WelcomePanel({
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
+        {/* With large text the picker comes first and the note scrolls, to keep both controls in view. */}
         {hasLargeText && languagePicker}
         <View>
           <AppText role="heading" variant="wordmarkLarge" align="center" maxFontSizeMultiplier={1}>
@@ -89,7 +79,7 @@ export function WelcomePanel({
         {!hasLargeText && languagePicker}
         {hasLargeText && privacyNote}
       </ScrollView>
-      <Button label={t('onboarding.start')} onPress={onStart} />
+      <Button label={t('onboarding.start')} onPress={() => setLanguage(language)} />
       {!hasLargeText && privacyNote}
     </View>
   );

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakeSpeech } from '@/dev/speech/fake-speech';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 import { testContent } from '@/tests/support/test-content';
 
@@ -63,4 +64,14 @@ test('speaks the introduction in the selected language before confirmation', asy
   await advanceTime(20_000);
 
   expect(speech.spokenTexts[0]).toMatch(/^Heute/);
+});
+
+test('reports a missing voice in the selected language before confirmation', async () => {
+  await renderApp('first_launch', { dependencies: { speech: createFakeSpeech(['en']) } });
+  fireEvent.press(screen.getByRole('radio', { name: 'Deutsch' }));
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Vorlesen' }));
+  await advanceTime(500);
+
+  expect(screen.getByText(/fehlt eine deutsche Stimme/)).toBeOnTheScreen();
 });

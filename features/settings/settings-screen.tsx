@@ -8,7 +8,6 @@ import { SettingsColumns, SettingsPage } from '@/components/settings-page';
 import { AppText } from '@/components/ui/app-text';
 import { spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
-import { useLanguage } from '@/locales/use-language';
 
 import { PrivacyNote } from './privacy-note';
 import { ResetSheet } from './reset-sheet';
@@ -18,18 +17,13 @@ import { StaffSection } from './staff-section';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const setLanguage = usePreferencesStore((state) => state.setLanguage);
   const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
 
   const visitSections = (
     <>
       <SettingsSection title={t('common.language')} padding={spacing.sm}>
-        <LanguagePicker
-          selectedLanguage={language}
-          selectedVariant="primary"
-          onSelect={setLanguage}
-        />
+        <LanguagePicker selectedVariant="primary" onSelect={setLanguage} />
       </SettingsSection>
       <SettingsSection title={t('settings.tutorials')}>
         <SettingsRow

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { pressButton, renderApp } from '@/tests/support/render-app';
+import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 import { testContent } from '@/tests/support/test-content';
 
 const lastObject = testContent.objects[11];
@@ -44,6 +45,16 @@ describe('for a corrupt database', () => {
     await failDeletionWithCorruption();
 
     expect(screen.getByRole('alert', { name: /data is damaged/ })).toBeOnTheScreen();
+  });
+
+  test('moves the screen reader to the question before erasing', async () => {
+    await failDeletionWithCorruption();
+
+    await pressButton('Erase');
+    await advanceTime(1000);
+
+    const [focusedNode] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall!;
+    expect(Reflect.get(focusedNode, 'props').children).toBe('Erase all finds and figures?');
   });
 
   test('leads to Welcome once erasing is confirmed', async () => {

@@ -6,6 +6,8 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { ModalLayer } from '@/components/ui/modal-layer';
+import { SheetHost } from '@/components/ui/sheet-host';
 import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useWriteQueueStore } from '@/context/stores-context';
@@ -37,57 +39,53 @@ export function WriteFailureBanner({ children }: PropsWithChildren): ReactElemen
   const isStacked = hasLargeText && !isLandscape;
   useAnnouncement(isVisible ? message : null);
 
+  const cancelErase = (): void => setIsConfirmingErase(false);
+
   function confirmErase(): void {
     setIsConfirmingErase(false);
     void eraseVisitor();
   }
 
   return (
-    <>
-      {/* Not collapsable: a change of aria-hidden would otherwise re-parent the navigator. */}
-      <View aria-hidden={isConfirmingErase} collapsable={false} style={styles.content}>
-        <SafeAreaInsetsContext value={isVisible ? { ...insets, top: bannerHeight } : insets}>
-          {children}
-        </SafeAreaInsetsContext>
-        {isVisible && (
-          <View
-            onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
-            style={[
-              styles.banner,
-              sidePadding,
-              { paddingTop: insets.top + spacing.xs },
-              !isStacked && styles.row,
-            ]}
-          >
-            <View style={[styles.row, !isStacked && styles.content]}>
-              <Icon name="alert-circle" color="error" />
-              <AppText role="alert" variant="captionStrong" color="error" style={styles.content}>
-                {message}
-              </AppText>
-            </View>
-            <Button
-              variant="destructive"
-              size="small"
-              label={t(isCorrupt ? 'errors.erase' : 'common.retry')}
-              onPress={isCorrupt ? () => setIsConfirmingErase(true) : retryWrites}
-            />
+    <SheetHost>
+      <SafeAreaInsetsContext value={isVisible ? { ...insets, top: bannerHeight } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {isVisible && (
+        <View
+          onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.banner,
+            sidePadding,
+            { paddingTop: insets.top + spacing.xs },
+            !isStacked && styles.row,
+          ]}
+        >
+          <View style={[styles.row, !isStacked && styles.expanding]}>
+            <Icon name="alert-circle" color="error" />
+            <AppText role="alert" variant="captionStrong" color="error" style={styles.expanding}>
+              {message}
+            </AppText>
           </View>
-        )}
-      </View>
-      {isConfirmingErase && (
-        <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
-          <EraseConfirmationScreen
-            onErase={confirmErase}
-            onCancel={() => setIsConfirmingErase(false)}
+          <Button
+            variant="destructive"
+            size="small"
+            label={t(isCorrupt ? 'errors.erase' : 'common.retry')}
+            onPress={isCorrupt ? () => setIsConfirmingErase(true) : retryWrites}
           />
         </View>
       )}
-    </>
+      {isConfirmingErase && (
+        <ModalLayer onClose={cancelErase}>
+          <EraseConfirmationScreen onErase={confirmErase} onCancel={cancelErase} />
+        </ModalLayer>
+      )}
+    </SheetHost>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1 },
+  expanding: { flex: 1 },
   banner: {
     position: 'absolute',
     top: 0,

@@ -4,8 +4,9 @@ import { Platform } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ArCamera, CameraProblem } from '@/hooks/use-ar-camera';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 
-import { SpokenNoticeCard } from './spoken-notice-card';
+import { NoticeCard, type NoticeProps } from './notice-card';
 import { Button } from './ui/button';
 
 const UNSUPPORTED_NOTICES = {
@@ -87,4 +88,9 @@ export function CameraProblemNotice({
       );
     }
   }
+}
+
+function SpokenNoticeCard(noticeProps: NoticeProps & { message: string }): ReactElement {
+  useReadAloud([noticeProps.title, noticeProps.message]);
+  return <NoticeCard {...noticeProps} />;
 }

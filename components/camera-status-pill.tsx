@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useReadAloud } from '@/hooks/use-read-aloud';
 
 import type { IconName } from './ui/icon';
 import { Pill } from './ui/pill';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { useReadAloud } from '@/hooks/use-read-aloud';
 
 interface CameraStatusPillProps {
   icon: IconName;

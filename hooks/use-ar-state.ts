@@ -1,8 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import type { ArState } from '@/domain/tracking/ar-state';
-
 import { useDependencies } from '@/context/dependencies-context';
+import type { ArState } from '@/domain/tracking/ar-state';
 
 export function useArState(): ArState {
   const { arSession } = useDependencies();

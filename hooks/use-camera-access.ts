@@ -1,9 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import type { CameraPermissionStatus } from '@/services/camera-permission';
-
 import { useDependencies } from '@/context/dependencies-context';
+import type { CameraPermissionStatus } from '@/services/camera-permission';
 
 export interface CameraAccess {
   status: CameraPermissionStatus | 'checking';

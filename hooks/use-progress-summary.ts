@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 
-import { getProgressSummary, type ProgressSummary } from '@/domain/progress';
-
 import { useContent } from '@/context/dependencies-context';
 import { usePreferencesStore, useProgressStore } from '@/context/stores-context';
+import { getProgressSummary, type ProgressSummary } from '@/domain/progress';
 
 export function useProgressSummary(): ProgressSummary {
   const { objects } = useContent();

@@ -9,8 +9,8 @@ import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useCreationsStore } from '@/context/stores-context';
 import type { Creation } from '@/domain/creation';
-
 import { useThumbnailRefresh } from '@/hooks/use-thumbnail-refresh';
+
 import { ARCH_ASPECT_RATIO, ArchPicture } from './arch-picture';
 import { BilingualText } from './bilingual';
 

@@ -50,7 +50,7 @@ test.each([
   expect(onPress).toHaveBeenCalledTimes(expectedPressCount);
 });
 
-test('takes a screen reader’s press straight after a tap', () => {
+test('accepts a screen reader’s press directly after a tap', () => {
   const { onPress, control } = renderControl();
 
   tapElement(control);
@@ -59,7 +59,7 @@ test('takes a screen reader’s press straight after a tap', () => {
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
-test('takes every tap on a repeatable control', () => {
+test('accepts every tap on a repeatable control', () => {
   const { onPress, control } = renderControl({ isRepeatable: true });
 
   tapElement(control);
@@ -77,13 +77,13 @@ test('ignores a tap on a control that a gesture’s tap has revealed', () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test('leaves a repeatable control uncovered', () => {
+test('mounts no blocker over a repeatable control', () => {
   tapElement(renderControl({ isRepeatable: true }).control);
 
   expect(queryBlocker()).toBeNull();
 });
 
-test('covers the tap on a repeatable control once that control is gone', () => {
+test('mounts the blocker when a tapped repeatable control unmounts', () => {
   tapElement(renderControl({ isRepeatable: true }).control);
 
   screen.rerender(<DoubleTapBlocker />);

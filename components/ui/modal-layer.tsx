@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { durationsMs } from '@/constants/motion';
-
 import { useBackButton } from '@/hooks/use-back-button';
+
 import { HeadingFocusProvider } from './heading-focus';
 import { useOpenSheetRegistration } from './sheet-host';
 import { hideActionToast } from './toast';

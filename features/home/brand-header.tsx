@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NextVisitorButton } from '@/components/loan/next-visitor-button';
 import { ReadAloudToggle } from '@/components/read-aloud-toggle';
 import { AppText } from '@/components/ui/app-text';
 import { IconButton } from '@/components/ui/icon-button';
+
+import { NextVisitorButton } from './next-visitor-button';
 
 export function BrandHeader(): ReactElement {
   const { t } = useTranslation();

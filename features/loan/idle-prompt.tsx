@@ -14,7 +14,6 @@ import { TwoPane } from '@/components/ui/two-pane';
 import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useCreationsStore } from '@/context/stores-context';
-import { OBJECT_COUNT } from '@/domain/content';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
@@ -81,7 +80,7 @@ export function IdlePrompt({ onResume }: IdlePromptProps): ReactElement {
               <Badge
                 variant="gold"
                 icon="sparkles"
-                label={t('loan.idle.foundCount', { foundCount, objectCount: OBJECT_COUNT })}
+                label={t('common.foundCount', { foundCount })}
               />
               {creationCount > 0 && (
                 <Badge

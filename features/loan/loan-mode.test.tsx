@@ -109,7 +109,7 @@ describe('"Still you?"', () => {
     expect(queryPrompt()).toBeOnTheScreen();
   });
 
-  test('appears at the start after a kill', async () => {
+  test('appears after a restart', async () => {
     const { restartApp } = await renderApp('loan_device');
     jest.setSystemTime(Date.now() + IDLE_TIMEOUT_MS);
 
@@ -175,7 +175,7 @@ describe('"Still you?"', () => {
     expect(stores.creations.getState().creations).not.toHaveLength(0);
   });
 
-  test('gives way to Welcome when a new visitor confirms', async () => {
+  test('leads to Welcome when a new visitor confirms', async () => {
     await renderApp('loan_device_idle', { url: '/studio' });
     await pressButton(/^I’m a new visitor/);
 

@@ -1,12 +1,24 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { showToast } from '@/components/ui/toast';
 import { useDependencies } from '@/context/dependencies-context';
 import { NarrationContext } from '@/context/narration-context';
 import { usePreferencesStore } from '@/context/stores-context';
-import { useIsScreenReaderEnabled } from '@/hooks/use-is-screen-reader-enabled';
 import { createNarrationStore } from '@/store/narration-store';
+
+function useIsScreenReaderEnabled(): boolean {
+  const [isEnabled, setIsEnabled] = useState(false);
+
+  useEffect(() => {
+    void AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('screenReaderChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+
+  return isEnabled;
+}
 
 export function NarrationProvider({ children }: PropsWithChildren): ReactElement {
   const { i18n } = useTranslation();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SettingsColumns, SettingsPage } from '@/components/settings-page';
 import { AppText } from '@/components/ui/app-text';
 import { spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { useLocalizeField } from '@/locales/use-language';
 
-import { SettingsColumns, SettingsPage } from '@/components/settings-page';
 import { SettingsSection } from './settings-section';
 
 export function AboutScreen(): ReactElement {

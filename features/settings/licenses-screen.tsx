@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import licenses from '@/assets/licenses.json';
+import { SettingsColumns, SettingsPage } from '@/components/settings-page';
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { ModalSheet } from '@/components/ui/modal-sheet';
@@ -11,7 +12,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
-import { SettingsColumns, SettingsPage } from '@/components/settings-page';
 import { SettingsSection } from './settings-section';
 
 type LicensedPackage = (typeof licenses.packages)[number];

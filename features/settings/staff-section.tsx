@@ -32,7 +32,7 @@ export function StaffSection(): ReactElement {
       <SettingsRow
         icon="pulse-outline"
         label={t('deviceCheck.title')}
-        onPress={() => router.push('/settings/device-check')}
+        onPress={() => router.navigate('/settings/device-check')}
       />
     </SettingsSection>
   );

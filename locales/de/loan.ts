@@ -13,7 +13,6 @@ export const loan: typeof english = {
   },
   idle: {
     title: 'Bist du es noch?',
-    foundCount: '{{foundCount}}/{{objectCount}} gefunden',
     figureCount_one: '{{count}} Figur',
     figureCount_other: '{{count}} Figuren',
     resume: 'Ja, weitermachen',

@@ -11,7 +11,6 @@ export const loan = {
   },
   idle: {
     title: 'Still you?',
-    foundCount: '{{foundCount}}/{{objectCount}} found',
     figureCount_one: '{{count}} figure',
     figureCount_other: '{{count}} figures',
     resume: 'Yes, carry on',

@@ -6,9 +6,9 @@ import { checkArSupport } from './check-ar-support';
 
 const { isARSupportedOnDevice } = viroNativeModules.VRTARSceneNavigatorModule;
 
-async function runCheck() {
+async function runCheck(logError = jest.fn()) {
   jest.useFakeTimers();
-  const result = checkArSupport(jest.fn());
+  const result = checkArSupport(logError);
   await jest.runAllTimersAsync();
   return result;
 }
@@ -43,5 +43,14 @@ if (Platform.OS === 'ios') {
     isARSupportedOnDevice.mockImplementation((reply) => reply('TRANSIENT'));
 
     expect(await runCheck()).toBe(false);
+  });
+
+  test('logs a TRANSIENT that persists', async () => {
+    isARSupportedOnDevice.mockImplementation((reply) => reply('TRANSIENT'));
+    const logError = jest.fn();
+
+    await runCheck(logError);
+
+    expect(logError.mock.calls).toEqual([['ar.checkSupport', new Error('TRANSIENT')]]);
   });
 }

@@ -7,16 +7,16 @@ const MAX_RETRY_COUNT = 12;
 
 /** Android rejects with "UNSUPPORTED", "UNKNOWN" or, while ARCore is still checking, "TRANSIENT". */
 export async function checkArSupport(logError: LogError): Promise<boolean> {
-  for (let retryCount = 0; retryCount <= MAX_RETRY_COUNT; retryCount++) {
+  for (let retryCount = 0; ; retryCount++) {
     try {
       return (await isARSupportedOnDevice()).isARSupported;
     } catch (error) {
-      if (!(error instanceof Error && error.message === 'TRANSIENT')) {
+      const isTransient = error instanceof Error && error.message === 'TRANSIENT';
+      if (!isTransient || retryCount === MAX_RETRY_COUNT) {
         logError('ar.checkSupport', error);
         return false;
       }
     }
     await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
   }
-  return false;
 }

@@ -3,7 +3,6 @@ import { MathUtils, Vector3, type Vector3Tuple } from 'three';
 
 import type { CameraPose } from '@/domain/camera-pose';
 import type { Size } from '@/domain/size';
-import { DEFAULT_FOV_DEGREES } from '@/domain/tracking/field-of-view';
 
 const PLAUSIBLE_FOV_DEGREES = { min: 35, max: 85 };
 
@@ -13,12 +12,12 @@ const UNPROJECTION_DEPTH = 1;
 /** Takes physical pixels and a depth from 0 to 1, and resolves with a point in world space. */
 export type Unproject = (screenPoint: Vector3Tuple) => Promise<{ position: Vector3Tuple }>;
 
-/** Viro reports no field of view, so this measures the angle along the view's longer side. */
+/** Measures the angle along the view's longer side, which Viro does not report. Null on failure. */
 export async function measureFov(
   unproject: Unproject,
   cameraPose: CameraPose,
   { width, height }: Size,
-): Promise<number> {
+): Promise<number | null> {
   const cameraPosition = new Vector3(...cameraPose.position);
 
   const [firstRay, secondRay] = await Promise.all(
@@ -33,5 +32,5 @@ export async function measureFov(
   // A failed unprojection resolves with the zero vector.
   const degrees = MathUtils.radToDeg(firstRay.angleTo(secondRay));
   const { min, max } = PLAUSIBLE_FOV_DEGREES;
-  return degrees >= min && degrees <= max ? degrees : DEFAULT_FOV_DEGREES;
+  return degrees >= min && degrees <= max ? degrees : null;
 }

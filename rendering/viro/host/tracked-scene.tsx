@@ -21,8 +21,8 @@ import { useStore } from 'zustand';
 
 import type { Size } from '@/domain/size';
 import { DEFAULT_FOV_DEGREES, getVerticalFov } from '@/domain/tracking/field-of-view';
-import type { LogError } from '@/services/error-log';
 import type { TrackingStore } from '@/services/ar/tracking-store';
+import type { LogError } from '@/services/error-log';
 
 import { measureFov, type Unproject } from './field-of-view';
 import { LogErrorContext } from './glb-model';
@@ -76,7 +76,7 @@ export function TrackedScene({
     };
   }, [dispatch, getState]);
 
-  // `unproject` can reject or never settle. Nothing waits for it, and the previous value stays.
+  // `unproject` can fail, reject or never settle. Nothing waits for it, and `fovDegrees` then stays.
   useEffect(() => {
     const { viewport } = getState();
     if (!hasCameraPose || !viewport) {
@@ -84,7 +84,7 @@ export function TrackedScene({
     }
     let isCurrent = true;
     measureFov(unproject, viewport.cameraPose, getViewSize()).then(
-      (degrees) => isCurrent && setFovDegrees(degrees),
+      (degrees) => isCurrent && degrees !== null && setFovDegrees(degrees),
       (error: unknown) => logError('ar.measureFov', error),
     );
     return () => {

@@ -4,11 +4,13 @@ import { PixelRatio } from 'react-native';
 import { MathUtils, type Vector3Tuple } from 'three';
 
 import { DEFAULT_FOV_DEGREES } from '@/domain/tracking/field-of-view';
+import { advanceTime } from '@/tests/support/render-app';
 import {
   emitCameraPose,
   emitSceneEvent,
   emitTrackingState,
   layOutArHost,
+  startCamera,
   TRACKING_STATES,
   VIEW_SIZE,
 } from '@/tests/support/viro/native-events';
@@ -19,6 +21,14 @@ const { unproject } = viroNativeModules.VRTARSceneNavigatorModule;
 function emitNodeAnchor(anchorId: string, position: Vector3Tuple) {
   const anchor = { type: 'anchor', anchorId, position, rotation: [0, 0, 0] };
   emitSceneEvent('onAnchorUpdatedViro', { anchor });
+}
+
+function unprojectWithFov(fovDegrees: number) {
+  const halfHeightPx = (VIEW_SIZE.height * PixelRatio.get()) / 2;
+  const slope = Math.tan(MathUtils.degToRad(fovDegrees / 2));
+  unproject.mockImplementation(async (_viewTag, [, yPx]) => ({
+    position: [0, 50 * slope * (1 - yPx / halfHeightPx), -50],
+  }));
 }
 
 describe('camera pose', () => {
@@ -65,14 +75,23 @@ describe('camera pose', () => {
   });
 
   test('has the field of view that unproject implies', async () => {
-    const halfHeightPx = (VIEW_SIZE.height * PixelRatio.get()) / 2;
-    const slope = Math.tan(MathUtils.degToRad(68 / 2));
-    unproject.mockImplementation(async (_viewTag, [, yPx]) => ({
-      position: [0, 50 * slope * (1 - yPx / halfHeightPx), -50],
-    }));
+    unprojectWithFov(68);
     const { confirmFloor, getReportedPose } = await renderWorkshopView();
     confirmFloor();
 
+    emitCameraPose();
+
+    expect(getReportedPose().verticalFovDegrees).toBeCloseTo(68);
+  });
+
+  test('keeps its measured field of view when a later unproject fails', async () => {
+    unprojectWithFov(68);
+    const { confirmFloor, getReportedPose } = await renderWorkshopView();
+    confirmFloor();
+    unproject.mockResolvedValue({ position: [0, 0, 0] });
+
+    startCamera();
+    await advanceTime(0);
     emitCameraPose();
 
     expect(getReportedPose().verticalFovDegrees).toBeCloseTo(68);

@@ -10,8 +10,11 @@ export function getMarkerOrder<Asset>(
   lockedSculptureIds: readonly string[],
   seenSculptures: SeenSculptures,
 ): string[] {
-  const [latestSeen] = Object.values(seenSculptures).sort((a, b) => b.seenAt - a.seenAt);
+  const [latestSeen] = Object.values(seenSculptures).sort(
+    (first, second) => second.seenAt - first.seenAt,
+  );
   const hintedSculpture = findById(sculptures, lockedSculptureIds[0] ?? null);
+  // A visit begins in the room of the first sculpture.
   const latestSculpture = latestSeen ? findById(sculptures, latestSeen.sculptureId) : sculptures[0];
 
   const isLocked = ({ id }: Sculpture<Asset>): boolean => lockedSculptureIds.includes(id);

@@ -6,12 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import type { ContentPackage } from '@/domain/content';
 import type { Size } from '@/domain/size';
 import { registerMaterials } from '@/rendering/viro/materials';
-import type { LogError } from '@/services/error-log';
 import type { TrackingStore } from '@/services/ar/tracking-store';
+import type { LogError } from '@/services/error-log';
 
 import type { Unproject } from './field-of-view';
 import type { AcquireLock } from './navigator-lock';
 import { TrackedScene, type TrackedSceneProps } from './tracked-scene';
+
+/** On iOS, the recognised marker and one neighbour. */
+const TRACKED_IMAGE_COUNT = 2;
 
 /** What all Viro views of the app share. */
 export interface ViroRuntime {
@@ -77,7 +80,7 @@ export function ArHost({ runtime, ...sceneProps }: ArHostProps): ReactElement {
             initialScene={INITIAL_SCENE}
             provider="none"
             autofocus
-            numberOfTrackedImages={2}
+            numberOfTrackedImages={TRACKED_IMAGE_COUNT}
             bloomEnabled={false}
           />
         </ScenePropsContext>

@@ -15,6 +15,11 @@ export const viroNativeModules = {
 
 Object.assign(NativeModules, viroNativeModules);
 
+// Viro's material module logs the result of that lookup.
+const logSpy = jest.spyOn(console, 'log').mockImplementation();
+jest.requireActual('@reactvision/react-viro');
+logSpy.mockRestore();
+
 beforeEach(() => {
   const { VRTARUtils, VRTARSceneNavigatorModule } = viroNativeModules;
   Object.values(viroNativeModules)

@@ -5,13 +5,13 @@ import { PHONE_PROFILES } from '@/dev/ar/simulated-phone';
 import { createFakeSpeech } from '@/dev/speech/fake-speech';
 import { createMemoryThumbnailStorage } from '@/dev/storage/memory-thumbnail-storage';
 import { START_TIMEOUT_MS } from '@/domain/tracking/ar-state';
-import { setAppState } from '@/tests/support/device-events';
 import {
   createContentWithMarkers,
   readStoredData,
   spyOnDatabase,
   waitUntil,
 } from '@/tests/support/device-check';
+import { setAppState } from '@/tests/support/device-events';
 import { glRecord, layOutCanvas, resetGlRecord } from '@/tests/support/mock-expo-gl';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 
@@ -21,7 +21,7 @@ import { CHECK_TIMEOUT_MS } from './checks/run-check';
 jest.mock('expo-gl', () => require('@/tests/support/mock-expo-gl'));
 
 const content = createContentWithMarkers(3);
-const hiddenOption = { includeHiddenElements: true };
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 let frameIntervalMs = 20;
 
@@ -45,10 +45,10 @@ async function openSettings(...[scenarioName, options]: Parameters<typeof render
   return app;
 }
 
-/** Lays out the canvas when it appears, as a phone would. */
+/** Advances time until `isFinished`, and lays out the canvas whenever it is mounted. */
 function runUntil(isFinished: () => unknown) {
   return waitUntil(() => {
-    if (screen.queryByTestId('scene-canvas', hiddenOption)) {
+    if (screen.queryByTestId('scene-canvas', INCLUDE_HIDDEN)) {
       layOutCanvas();
     }
     return isFinished();
@@ -74,6 +74,13 @@ test('passes every check on a working device, with its measured values', async (
   expect(await getResult('3D')).toBe('3D · Passed · 40 parts · 50 fps');
   expect(await getResult('AR start')).toMatch(/Passed · First picture · \d/);
   expect(screen.getByText('9 of 9 passed')).toBeOnTheScreen();
+});
+
+test('names the device and the version', async () => {
+  await openSettings('in_progress');
+
+  await pressButton('Device check');
+
   expect(screen.getByText(/^Test phone · iOS 18.2 · Version/)).toBeOnTheScreen();
 });
 
@@ -220,7 +227,7 @@ test('releases the camera in the background, and completes the check afterwards'
   await runCheck('AR start');
 
   await setAppState('background');
-  expect(screen.queryByTestId('fake-hunt-view', hiddenOption)).toBeNull();
+  expect(screen.queryByTestId('fake-hunt-view', INCLUDE_HIDDEN)).toBeNull();
   await advanceTime(2 * MAX_REGISTRATION_MS);
   await setAppState('active');
 

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { colorTokens } from '@/constants/colors';
-import { sizes, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { joinLabels } from '@/locales/join-labels';
@@ -34,28 +34,28 @@ export function DeviceCheckScreen(): ReactElement {
 
   const checkSections = (
     <>
-      <View>
-        <View style={styles.verdict}>
-          <AppText role="heading" variant="title" style={styles.verdictText}>
+      <View style={styles.summary}>
+        <View style={styles.summaryTexts}>
+          <AppText role="heading" variant="title">
             {isComplete ? verdict : t('deviceCheck.running')}
           </AppText>
-          {isComplete && (
-            <Button
-              variant="secondary"
-              size="medium"
-              icon="refresh"
-              label={t('deviceCheck.runAgain')}
-              onPress={restartChecks}
-            />
-          )}
+          <AppText variant="caption" color="textSecondary">
+            {joinLabels([
+              deviceDescription,
+              t('settings.version', { version: Constants.expoConfig?.version }),
+              formatTimestamp(startedAt),
+            ])}
+          </AppText>
         </View>
-        <AppText variant="caption" color="textSecondary">
-          {joinLabels([
-            deviceDescription,
-            t('settings.version', { version: Constants.expoConfig?.version }),
-            formatTimestamp(startedAt),
-          ])}
-        </AppText>
+        {isComplete && (
+          <Button
+            variant="secondary"
+            size="medium"
+            icon="refresh"
+            label={t('deviceCheck.runAgain')}
+            onPress={restartChecks}
+          />
+        )}
       </View>
       {!isComplete && (
         <CheckStage runningCheckId={runningCheckId} reportFrameRate={reportFrameRate} />
@@ -90,16 +90,9 @@ export function DeviceCheckScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  verdict: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    alignContent: 'center',
-    columnGap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
-  verdictText: { flexShrink: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // The basis fits the verdict on one line. Below it, the button wraps.
+  summaryTexts: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: spacing.xs },
   checks: { overflow: 'hidden' },
   dividedRow: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colorTokens.border },
 });

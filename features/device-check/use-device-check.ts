@@ -4,8 +4,8 @@ import { useDependencies } from '@/context/dependencies-context';
 import { useStores } from '@/context/stores-context';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
 
-import { CHECK_IDS, type CheckId, type CheckResults } from './checks/check-result';
-import { addResult, runCheck } from './checks/run-check';
+import { addResult, CHECK_IDS, type CheckId, type CheckResults } from './checks/check-result';
+import { runCheck } from './checks/run-check';
 
 export interface DeviceCheck {
   results: CheckResults;

@@ -31,7 +31,6 @@ export async function checkMarkers(context: CheckContext): Promise<CheckResult> 
     await waitForArState(
       context,
       (state) => state.status === 'running' && state.readyMarkerCount === state.markerCount,
-      MAX_REGISTRATION_MS,
     );
   const isComplete = readyMarkerCount === markerCount;
   const durationMs = isComplete ? (registrationDurationMs ?? 0) : MAX_REGISTRATION_MS;
@@ -44,19 +43,18 @@ export async function checkMarkers(context: CheckContext): Promise<CheckResult> 
   );
 }
 
-/** Resolves to the first state that satisfies `predicate`, or to the state after `timeoutMs`. */
+/** Resolves to the first state that satisfies `predicate`, or to that after `MAX_REGISTRATION_MS`. */
 function waitForArState(
   { arSession, signal }: CheckContext,
   predicate: (state: ArState) => boolean,
-  timeoutMs = MAX_REGISTRATION_MS,
 ): Promise<ArState> {
   return new Promise((resolve) => {
-    const timeoutId = setTimeout(finishWaiting, timeoutMs);
-    const unsubscribe = arSession.onStateChange(testState);
+    const timeoutId = setTimeout(finishWaiting, MAX_REGISTRATION_MS);
+    const unsubscribe = arSession.onStateChange(finishIfSatisfied);
     signal.addEventListener('abort', finishWaiting);
-    testState();
+    finishIfSatisfied();
 
-    function testState(): void {
+    function finishIfSatisfied(): void {
       if (predicate(arSession.getState())) {
         finishWaiting();
       }

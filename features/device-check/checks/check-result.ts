@@ -16,12 +16,11 @@ export const CHECK_IDS = [
 
 export type CheckId = (typeof CHECK_IDS)[number];
 
-/** The check that has to pass first. */
-export const PREREQUISITES: Partial<Record<CheckId, CheckId>> = {
-  frameRate: 'models',
-  thumbnail: 'models',
-  arStart: 'camera',
-  markers: 'arStart',
+/** The checks that are skipped when a check fails. */
+const DEPENDENT_CHECK_IDS: Partial<Record<CheckId, CheckId[]>> = {
+  models: ['frameRate', 'thumbnail'],
+  camera: ['arStart', 'markers'],
+  arStart: ['markers'],
 };
 
 export type Measurement =
@@ -64,4 +63,18 @@ export type CheckResults = Partial<Record<CheckId, CheckResult>>;
 /** A null `cause` passes. */
 export function createResult(measurement: Measurement, cause: FailureCause | null): CheckResult {
   return cause ? { status: 'failed', cause, measurement } : { status: 'passed', measurement };
+}
+
+export function addResult(
+  results: CheckResults,
+  checkId: CheckId,
+  result: CheckResult,
+): CheckResults {
+  const nextResults = { ...results, [checkId]: result };
+  if (result.status === 'failed') {
+    for (const dependentId of DEPENDENT_CHECK_IDS[checkId] ?? []) {
+      nextResults[dependentId] = { status: 'skipped', prerequisiteId: checkId };
+    }
+  }
+  return nextResults;
 }

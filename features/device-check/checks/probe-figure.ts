@@ -6,7 +6,7 @@ const RING_RADIUS_M = 0.2;
 const RING_HEIGHT_M = 0.13;
 const PART_SIZE_M = 0.16;
 
-/** A tower of `MAX_PART_COUNT` parts that uses the objects and surfaces in turn. Never stored. */
+/** `MAX_PART_COUNT` parts in stacked rings, using the objects and surfaces in turn. Never stored. */
 export function createProbeFigure({ objects, surfaces }: ContentPackage): Part[] {
   return Array.from({ length: MAX_PART_COUNT }, (_, index) => {
     const object = objects[index % objects.length];

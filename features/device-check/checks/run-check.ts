@@ -2,13 +2,7 @@ import { getStorageFailureCause } from '@/domain/storage-failure';
 
 import { checkArStart, checkCamera, checkMarkers } from './ar-checks';
 import type { CheckContext } from './check-context';
-import {
-  PREREQUISITES,
-  type CheckId,
-  type CheckResult,
-  type CheckResults,
-  type FailureCause,
-} from './check-result';
+import type { CheckId, CheckResult, FailureCause } from './check-result';
 import { checkFrameRate, checkModels, checkThumbnail } from './rendering-checks';
 import { checkPreferences, checkStorage } from './storage-checks';
 import { checkVoices } from './voice-check';
@@ -56,20 +50,4 @@ function failAfterTimeout(signal: AbortSignal): Promise<CheckResult> {
     );
     signal.addEventListener('abort', () => clearTimeout(timeoutId));
   });
-}
-
-/** Adds `result`. Unless it passed, the checks that depend on it are skipped. */
-export function addResult(
-  results: CheckResults,
-  checkId: CheckId,
-  result: CheckResult,
-): CheckResults {
-  const prerequisiteId = result.status === 'skipped' ? result.prerequisiteId : checkId;
-  const blockedIds = (Object.keys(PREREQUISITES) as CheckId[]).filter(
-    (id) => result.status !== 'passed' && PREREQUISITES[id] === checkId,
-  );
-  return blockedIds.reduce(
-    (nextResults, id) => addResult(nextResults, id, { status: 'skipped', prerequisiteId }),
-    { ...results, [checkId]: result },
-  );
 }

@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraProblemNotice } from '@/components/camera-problem-notice';
 import { TrackingWarningPill } from '@/components/camera-status-pill';
+import { RegistrationProgress } from '@/components/registration-progress';
 import { Button } from '@/components/ui/button';
 import { ToastOutlet } from '@/components/ui/toast';
+import { Viewfinder } from '@/components/viewfinder';
 import { sizes, spacing } from '@/constants/layout';
 import type { ArCamera } from '@/hooks/use-ar-camera';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
@@ -17,12 +19,10 @@ import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import type { HuntState } from './hunt-state';
 import { TypedObject } from './overlay/typed-object';
-import { Viewfinder } from '@/components/viewfinder';
 import { AllFoundPanel } from './panels/all-found-panel';
 import { CoachingPanel } from './panels/coaching-panel';
 import { HintPanel, type HintSize } from './panels/hint-panel';
 import { HuntHeader } from './panels/hunt-header';
-import { RegistrationProgress } from './panels/registration-progress';
 import { ScanPrompt } from './panels/scan-prompt';
 import { ScanResultCard } from './panels/scan-result-card';
 import type { Hunt } from './use-hunt';
@@ -114,19 +114,19 @@ export function HuntControls({ hunt, camera }: HuntControlsProps): ReactElement 
   );
 }
 
-/** The hint gives way to whatever else the visitor has to see. */
-function getHintSize(state: HuntState, hasLargeText: boolean, isShort: boolean): HintSize {
+/** The hint shrinks in the states that show another panel or an object. */
+function getHintSize(state: HuntState, hasLargeText: boolean, isCompact: boolean): HintSize {
   switch (state.type) {
     case 'starting':
     case 'searching':
       return hasLargeText ? 'bar' : 'riddle';
     case 'cameraProblem':
-      return hasLargeText || isShort ? 'bar' : 'riddle';
+      return hasLargeText || isCompact ? 'bar' : 'riddle';
     case 'stabilizing':
     case 'tappable':
       return hasLargeText ? 'hidden' : 'bar';
     case 'card':
-      return hasLargeText || isShort ? 'hidden' : 'bar';
+      return hasLargeText || isCompact ? 'hidden' : 'bar';
     default:
       return 'hidden';
   }

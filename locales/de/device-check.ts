@@ -116,7 +116,7 @@ export const deviceCheck: typeof english = {
     showAll: 'Alle {{entryCount}} zeigen',
   },
   walk: {
-    title: 'Schilder ablaufen',
+    title: 'Schilder prüfen',
     introduction: 'Scanne jedes Schild in dem Licht, das auch die Gäste haben.',
     start: 'Rundgang starten',
     continue: 'Weiter scannen',
@@ -126,15 +126,12 @@ export const deviceCheck: typeof english = {
     listTitle: 'Schilder',
     withoutRoom: 'Ohne Raum',
     progress: '{{recognizedCount}} von {{plaqueCount}} erkannt',
-    preparing: 'Schilder laden …',
-    latest: 'Zuletzt gescannt',
     next: 'Als Nächstes',
-    announcement: '{{title}} erkannt',
     complete: 'Alle Schilder wurden erkannt.',
     remedy:
-      'Die Zeit zählt, sobald die Kamera stillhält. Ist ein Schild langsam oder fehlt es weiter, achte auf Spiegelungen, schwaches Licht und die Größe des Drucks.',
-    filter: 'Nur fehlende und langsame',
-    statuses: { recognized: 'Erkannt', slow: 'Langsam', missing: 'Fehlt' },
+      'Die Zeit zählt, sobald die Kamera stillhält. Wird ein Schild langsam oder gar nicht erkannt, achte auf Spiegelungen, schwaches Licht und die Größe des Drucks.',
+    filter: 'Nur offene und langsame',
+    statuses: { recognized: 'Erkannt', slow: 'Langsam', pending: 'Noch offen' },
     clear: {
       action: 'Neuer Rundgang',
       title: 'Neuen Rundgang starten?',

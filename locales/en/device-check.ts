@@ -119,15 +119,12 @@ export const deviceCheck = {
     listTitle: 'Plaques',
     withoutRoom: 'No room',
     progress: '{{recognizedCount}} of {{plaqueCount}} recognised',
-    preparing: 'Getting plaques ready …',
-    latest: 'Last scanned',
     next: 'Next',
-    announcement: '{{title}} recognised',
     complete: 'Every plaque was recognised.',
     remedy:
-      'Times count from when the camera is held still. If a plaque is slow or stays missing, look for glare, dim light or a print of the wrong size.',
-    filter: 'Only missing and slow',
-    statuses: { recognized: 'Recognised', slow: 'Slow', missing: 'Missing' },
+      'Times count from when the camera is held still. If a plaque is slow or is not recognised, look for glare, dim light or a print of the wrong size.',
+    filter: 'Only unscanned and slow',
+    statuses: { recognized: 'Recognised', slow: 'Slow', pending: 'Not scanned' },
     clear: {
       action: 'Start a new walk',
       title: 'Start a new walk?',

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CameraProblemNotice } from '@/components/camera-problem-notice';
 import { CameraStatusPill, TrackingWarningPill } from '@/components/camera-status-pill';
 import { playSuccessHaptic } from '@/components/feedback';
 import { navigateBack } from '@/components/navigate-back';
+import { RegistrationProgress } from '@/components/registration-progress';
+import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
@@ -20,11 +23,12 @@ import { useArCamera } from '@/hooks/use-ar-camera';
 import { useArState } from '@/hooks/use-ar-state';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
+import { joinLabels } from '@/locales/join-labels';
 
+import { NextPlaqueCard } from './next-plaque-card';
 import { PlaqueList } from './plaque-list';
+import { PLAQUE_ICONS } from './plaque-row';
 import { usePlaqueWalk } from './use-plaque-walk';
-import { WalkPanel } from './walk-panel';
-import { WalkProblemNotice } from './walk-problem-notice';
 
 /** Records each plaque that the camera recognises. It marks nothing as seen or found. */
 export function PlaqueWalkScreen(): ReactElement {
@@ -35,61 +39,41 @@ export function PlaqueWalkScreen(): ReactElement {
   const { arSession, arViews } = useDependencies();
   const { plaqueWalk } = useStores();
   const camera = useArCamera();
-  const { readyMarkerCount, markerCount, isMarkerStable, trackingWarning, isCoachingVisible } =
-    useArState();
+  const { readyMarkerCount, markerCount } = useArState();
   const { plaques, recognizedCount } = usePlaqueWalk();
   const [sculptureIds] = useState(() => plaques.map(({ sculpture }) => sculpture.id));
   // A sheet, not a route: leaving the screen would end the session and its registered markers.
   const [isListOpen, setIsListOpen] = useState(false);
   const closeList = (): void => setIsListOpen(false);
-  const isPreparing = !camera.isRunning || readyMarkerCount < markerCount;
+  // The staff wait for every marker, so registration runs without a pause, as below a sheet.
+  const isCovered = isListOpen || !camera.isRunning || readyMarkerCount < markerCount;
   const counts = { recognizedCount, plaqueCount: plaques.length };
 
   useEffect(
     () =>
       arSession.onMarkerTracked((sculptureId, _stableMs, recognitionMs) => {
-        // Registration freezes the camera, which says nothing about the plaque.
-        plaqueWalk.getState().recordPlaque(sculptureId, isPreparing ? null : recognitionMs);
+        // The session does not time a covered camera.
+        plaqueWalk.getState().recordPlaque(sculptureId, isCovered ? null : recognitionMs);
         playSuccessHaptic();
       }),
-    [arSession, plaqueWalk, isPreparing],
+    [arSession, plaqueWalk, isCovered],
   );
-
-  function renderStatus(): ReactElement {
-    if (isPreparing) {
-      return <CameraStatusPill icon="hourglass" message={t('deviceCheck.walk.preparing')} />;
-    }
-    if (isMarkerStable) {
-      const message = t('deviceCheck.walk.statuses.recognized');
-      return <CameraStatusPill icon="checkmark-circle" message={message} />;
-    }
-    if (trackingWarning === 'poorLight') {
-      return <TrackingWarningPill />;
-    }
-    const message = t(isCoachingVisible ? 'hunt.coaching.title' : 'hunt.searching');
-    return <CameraStatusPill icon="scan" message={message} />;
-  }
 
   return (
     <View style={styles.screen}>
       <StatusBar style="light" />
       {camera.viewKey !== null && (
-        <arViews.HuntView
-          key={camera.viewKey}
-          sculptureIds={sculptureIds}
-          isCovered={isPreparing || isListOpen}
-        />
+        <arViews.HuntView key={camera.viewKey} sculptureIds={sculptureIds} isCovered={isCovered} />
       )}
-      {!camera.problem && (
-        <View style={[StyleSheet.absoluteFill, styles.viewfinder]}>
-          <Viewfinder />
-        </View>
-      )}
+      {!camera.isRunning && <Backdrop variant="presentation" />}
       <View
         style={[
           styles.controls,
           sidePadding,
-          { paddingTop: insets.top + spacing.sm, paddingBottom: insets.bottom + spacing.lg },
+          {
+            paddingTop: insets.top + spacing.sm,
+            paddingBottom: Math.max(insets.bottom, spacing.lg),
+          },
         ]}
       >
         <View style={styles.header}>
@@ -110,20 +94,23 @@ export function PlaqueWalkScreen(): ReactElement {
         </View>
         {camera.problem ? (
           <ScrollView contentContainerStyle={styles.notice}>
-            <WalkProblemNotice problem={camera.problem} camera={camera} />
+            <CameraProblemNotice problem={camera.problem} camera={camera} purpose="hunt">
+              <Button variant="secondary" label={t('common.back')} onPress={navigateBack} />
+            </CameraProblemNotice>
           </ScrollView>
         ) : (
           <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
             <View style={styles.cameraPane}>
-              {renderStatus()}
-              {isPreparing && (
-                <View style={styles.progressTrack}>
-                  <View style={[styles.progressBar, { flex: readyMarkerCount }]} />
-                  <View style={{ flex: Math.max(markerCount - readyMarkerCount, 1) }} />
-                </View>
-              )}
+              <Viewfinder />
             </View>
-            <WalkPanel style={isLandscape ? styles.landscapePanel : styles.portraitPanel} />
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={[styles.panelPane, isLandscape && styles.landscapePanelPane]}
+              contentContainerStyle={styles.panels}
+            >
+              <WalkStatus />
+              <NextPlaqueCard />
+            </ScrollView>
           </View>
         )}
       </View>
@@ -137,25 +124,38 @@ export function PlaqueWalkScreen(): ReactElement {
   );
 }
 
+function WalkStatus(): ReactElement {
+  const { t } = useTranslation();
+  const arState = useArState();
+  const { plaques } = usePlaqueWalk();
+  const plaque = plaques.find(({ sculpture }) => sculpture.id === arState.markerSculptureId);
+
+  if (arState.status !== 'running') {
+    return <CameraStatusPill icon="camera" message={t('hunt.starting')} />;
+  }
+  if (arState.readyMarkerCount < arState.markerCount) {
+    return <RegistrationProgress />;
+  }
+  if (plaque && arState.isMarkerStable) {
+    const message = joinLabels([plaque.title, plaque.resultText]);
+    return <CameraStatusPill icon={PLAQUE_ICONS[plaque.status].name} message={message} />;
+  }
+  if (arState.trackingWarning === 'poorLight') {
+    return <TrackingWarningPill />;
+  }
+  const message = t(arState.isCoachingVisible ? 'hunt.coaching.title' : 'hunt.searching');
+  return <CameraStatusPill icon="scan" message={message} />;
+}
+
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.text },
-  viewfinder: { justifyContent: 'center' },
   controls: { flex: 1, gap: spacing.sm },
   header: { flexDirection: 'row', justifyContent: 'space-between' },
   notice: { flexGrow: 1, justifyContent: 'center' },
   panes: { flex: 1, gap: spacing.md },
   landscapePanes: { flexDirection: 'row' },
-  cameraPane: { flex: 1, justifyContent: 'flex-end', gap: spacing.sm },
-  portraitPanel: { maxHeight: '45%' },
-  landscapePanel: { width: '34%', maxHeight: '100%', alignSelf: 'flex-end' },
-  progressTrack: {
-    flexDirection: 'row',
-    alignSelf: 'center',
-    width: '60%',
-    height: 6,
-    borderRadius: 3,
-    overflow: 'hidden',
-    backgroundColor: colorTokens.cameraPanel,
-  },
-  progressBar: { backgroundColor: colorTokens.gold },
+  cameraPane: { flex: 1, justifyContent: 'center' },
+  panelPane: { flexGrow: 0 },
+  landscapePanelPane: { width: '40%', maxHeight: '100%', alignSelf: 'flex-end' },
+  panels: { gap: spacing.md },
 });

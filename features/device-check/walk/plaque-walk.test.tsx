@@ -40,27 +40,53 @@ function getResult({ titleEn }: typeof first) {
   return row.props['aria-label'].split(' · ').slice(1).join(' ').replace('\u00A0', ' ');
 }
 
-test('shows how quickly a plaque was recognised, and the next missing one', async () => {
+test('shows how quickly the plaque in view was recognised', async () => {
   const { waitForMarkers, scanPlaque } = await startWalk();
   await waitForMarkers();
 
   await scanPlaque(first.id);
 
-  expect(getResult(first)).toMatch(/^Recognised [01]\.\d s$/);
-  expect(getResult(second)).toBe('Missing');
+  expect(
+    screen.getByText(new RegExp(`^${first.titleEn} · Recognised · [01]\\.\\d s$`)),
+  ).toBeVisible();
 });
 
-test('marks a plaque as slow when the camera rested on it for seconds', async () => {
-  const { waitForMarkers, scanPlaque, arControls } = await startWalk();
-  await waitForMarkers();
-  act(() => arControls.aimAtSculpture(first.id));
-  act(() => arControls.setLowLight(true));
-  await advanceTime(5000);
+test('names the next plaque after a scan', async () => {
+  const { scanPlaque } = await startWalk();
 
-  act(() => arControls.setLowLight(false));
   await scanPlaque(first.id);
 
-  expect(getResult(first)).toMatch(/^Slow [56]\.\d s$/);
+  expect(getResult(second)).toBe('Not scanned');
+});
+
+describe('a plaque on which the camera rested for seconds', () => {
+  async function scanSlowly() {
+    const walk = await startWalk();
+    await walk.waitForMarkers();
+    act(() => walk.arControls.aimAtSculpture(first.id));
+    act(() => walk.arControls.setLowLight(true));
+    await advanceTime(5000);
+    act(() => walk.arControls.setLowLight(false));
+    await walk.scanPlaque(first.id);
+    await pressButton('Show the results: 1/3');
+    return walk;
+  }
+
+  test('is marked as slow', async () => {
+    await scanSlowly();
+
+    expect(getResult(first)).toMatch(/^Slow [56]\.\d s$/);
+  });
+
+  test('stays slow when it is recognised again below the list', async () => {
+    const { arControls, scanPlaque } = await scanSlowly();
+    act(() => arControls.aimAtSculpture(null));
+    await advanceTime(2 * MARKER_RETENTION_MS);
+
+    await scanPlaque(first.id);
+
+    expect(getResult(first)).toMatch(/^Slow/);
+  });
 });
 
 test('stores nothing, even for a plaque that hides an object', async () => {
@@ -88,21 +114,29 @@ test('keeps the walk after leaving the device check', async () => {
   await pressButton('Show the results');
 
   expect([first, second, third].map(getResult)).toEqual([
-    'Missing',
+    'Not scanned',
     expect.stringMatching(/^Recognised/),
-    'Missing',
+    'Not scanned',
   ]);
 });
 
-test('filters the list without stopping the camera', async () => {
+test('opens the list without stopping the camera', async () => {
   const { scanPlaque, dependencies } = await startWalk();
   await scanPlaque(second.id);
 
   await pressButton('Show the results: 1/3');
-  fireEvent.press(screen.getByRole('switch', { name: 'Only missing and slow' }));
+
+  expect(dependencies.arSession.getState().status).toBe('running');
+});
+
+test('filters recognised plaques out of the list', async () => {
+  const { scanPlaque } = await startWalk();
+  await scanPlaque(second.id);
+  await pressButton('Show the results: 1/3');
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Only unscanned and slow' }));
 
   expect(screen.queryByRole('listitem', { name: /Recognised/ })).toBeNull();
-  expect(dependencies.arSession.getState().status).toBe('running');
 });
 
 test('clears the results after a confirmation', async () => {
@@ -117,7 +151,7 @@ test('clears the results after a confirmation', async () => {
   expect(screen.getByText('0 of 3 recognised')).toBeOnTheScreen();
 });
 
-test('explains a denied camera', async () => {
+test('offers the system settings for a denied camera', async () => {
   const { cameraPermission } = await startWalk('camera_denied');
 
   await pressButton('Open settings');

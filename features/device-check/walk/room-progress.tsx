@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { colorTokens } from '@/constants/colors';
 import { joinLabels } from '@/locales/join-labels';
 
-import { isMissing, type WalkRoom } from './use-plaque-walk';
+import { isPending, type WalkRoom } from './use-plaque-walk';
 
 interface RoomProgressProps {
   room: WalkRoom;
@@ -17,7 +17,7 @@ interface RoomProgressProps {
 export function RoomProgress({ room, style }: RoomProgressProps): ReactElement {
   const { t } = useTranslation();
   const progress = t('deviceCheck.walk.progress', {
-    recognizedCount: room.plaques.filter((plaque) => !isMissing(plaque)).length,
+    recognizedCount: room.plaques.filter((plaque) => !isPending(plaque)).length,
     plaqueCount: room.plaques.length,
   });
 
@@ -37,8 +37,8 @@ export function RoomProgress({ room, style }: RoomProgressProps): ReactElement {
 
 const styles = StyleSheet.create({
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, marginTop: 2 },
-  cell: { width: 14, height: 10, borderRadius: 4, borderWidth: 1 },
-  recognized: { borderColor: colorTokens.success, backgroundColor: colorTokens.success },
-  slow: { borderColor: colorTokens.overline, backgroundColor: colorTokens.gold },
-  missing: { borderColor: colorTokens.inputBorder },
+  cell: { width: 14, height: 10, borderRadius: 4 },
+  recognized: { backgroundColor: colorTokens.success },
+  slow: { backgroundColor: colorTokens.gold },
+  pending: { backgroundColor: colorTokens.border },
 });

@@ -4,18 +4,18 @@ import { useStore } from 'zustand';
 import { useContent } from '@/context/dependencies-context';
 import { useStores } from '@/context/stores-context';
 import { getDisplayedSculptures, type Sculpture } from '@/domain/content';
+import { useFormats } from '@/features/device-check/use-formats';
+import { joinLabels } from '@/locales/join-labels';
 import { useLocalizeField } from '@/locales/use-language';
 
-/** A plaque that takes longer than this makes a child give up. */
 const SLOW_RECOGNITION_MS = 3000;
-
-type PlaqueStatus = 'recognized' | 'slow' | 'missing';
 
 export interface Plaque {
   sculpture: Sculpture;
-  status: PlaqueStatus;
-  /** Null when missing, or recognised while the markers were still being registered. */
-  recognitionMs: number | null;
+  title: string;
+  status: 'recognized' | 'slow' | 'pending';
+  /** The status, and the recognition time if one was measured. */
+  resultText: string;
 }
 
 export interface WalkRoom {
@@ -31,26 +31,35 @@ interface PlaqueWalk {
   /** In the order of `rooms`. */
   plaques: Plaque[];
   recognizedCount: number;
-  /** The room last scanned in while it has missing plaques, otherwise the first that has. */
+  /** The room last scanned in while it has pending plaques, otherwise the first that has. */
   nextRoom: WalkRoom | undefined;
 }
 
-export const isMissing = ({ status }: Plaque): boolean => status === 'missing';
+export const isPending = ({ status }: Plaque): boolean => status === 'pending';
+
+function getStatus(recognitionMs: number | null | undefined): Plaque['status'] {
+  if (recognitionMs === undefined) {
+    return 'pending';
+  }
+  return recognitionMs !== null && recognitionMs > SLOW_RECOGNITION_MS ? 'slow' : 'recognized';
+}
 
 /** Covers the sculptures on display that have a marker. */
 export function usePlaqueWalk(): PlaqueWalk {
   const { t } = useTranslation();
   const content = useContent();
   const localizeField = useLocalizeField();
+  const { formatSeconds } = useFormats();
   const { recognitionMsById, latestSculptureId } = useStore(useStores().plaqueWalk);
 
   function getPlaque(sculpture: Sculpture): Plaque {
     const recognitionMs = recognitionMsById[sculpture.id];
-    if (recognitionMs === undefined) {
-      return { sculpture, status: 'missing', recognitionMs: null };
-    }
-    const isSlow = recognitionMs !== null && recognitionMs > SLOW_RECOGNITION_MS;
-    return { sculpture, status: isSlow ? 'slow' : 'recognized', recognitionMs };
+    const status = getStatus(recognitionMs);
+    const resultText = joinLabels([
+      t(`deviceCheck.walk.statuses.${status}`),
+      recognitionMs ? formatSeconds(recognitionMs) : '',
+    ]);
+    return { sculpture, title: localizeField(sculpture, 'title'), status, resultText };
   }
 
   const sculptures = getDisplayedSculptures(content).filter(({ markerImage }) => markerImage);
@@ -63,7 +72,7 @@ export function usePlaqueWalk(): PlaqueWalk {
     }))
     .filter((room) => room.plaques.length > 0);
   const plaques = rooms.flatMap((room) => room.plaques);
-  const incompleteRooms = rooms.filter((room) => room.plaques.some(isMissing));
+  const incompleteRooms = rooms.filter((room) => room.plaques.some(isPending));
   const latestRoom = incompleteRooms.find((room) =>
     room.plaques.some(({ sculpture }) => sculpture.id === latestSculptureId),
   );
@@ -71,7 +80,7 @@ export function usePlaqueWalk(): PlaqueWalk {
   return {
     rooms,
     plaques,
-    recognizedCount: plaques.filter((plaque) => !isMissing(plaque)).length,
+    recognizedCount: plaques.filter((plaque) => !isPending(plaque)).length,
     nextRoom: latestRoom ?? incompleteRooms.at(0),
   };
 }

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { spacing } from '@/constants/layout';
+
+import { PlaqueRow } from './plaque-row';
+import { RoomProgress } from './room-progress';
+import { isPending, usePlaqueWalk } from './use-plaque-walk';
+
+export function NextPlaqueCard(): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'deviceCheck.walk' });
+  const { nextRoom } = usePlaqueWalk();
+  const nextPlaque = nextRoom?.plaques.find(isPending);
+
+  return (
+    <Card style={styles.card}>
+      {nextRoom && nextPlaque ? (
+        <>
+          <AppText variant="overline" color="overline">
+            {t('next')}
+          </AppText>
+          <PlaqueRow plaque={nextPlaque} />
+          <RoomProgress room={nextRoom} />
+        </>
+      ) : (
+        <AppText variant="label" color="success">
+          {t('complete')}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.lg },
+});

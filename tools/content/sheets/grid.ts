@@ -22,12 +22,17 @@ export interface Grid {
   format: GridFormat;
   rows: string[][];
   hiddenRowIndexes: Set<number>;
+  /** Formulas that a program wrote without calculating them. Their text in `rows` is empty. */
+  uncalculatedCells: CellIndex[];
   getNumberCell: (rowIndex: number, columnIndex: number) => NumberCell | undefined;
 }
 
-export interface CellEdit {
+export interface CellIndex {
   rowIndex: number;
   columnIndex: number;
+}
+
+export interface CellEdit extends CellIndex {
   text: string;
 }
 

@@ -60,6 +60,7 @@ export function parseCsv(file: string, bytes: Buffer, columns: readonly string[]
     format: { type: 'csv', delimiter, isUnicode: /^utf/i.test(encoding) },
     rows,
     hiddenRowIndexes: new Set(),
+    uncalculatedCells: [],
     getNumberCell: () => undefined,
   };
 }

@@ -51,6 +51,9 @@ export async function parseWorkbook(
     hiddenRowIndexes: new Set(
       Array.from(xml.matchAll(HIDDEN_ROW_PATTERN), ([, rowNumber]) => Number(rowNumber) - 1),
     ),
+    uncalculatedCells: Object.entries(worksheet.cells)
+      .filter(([, { f: formula, v: value }]) => formula !== undefined && value === undefined)
+      .map(([address]) => parseCellAddress(address)),
     getNumberCell: (rowIndex, columnIndex) => {
       const cell: Cell | undefined = worksheet.cells[getCellAddress(rowIndex, columnIndex)];
       return typeof cell?.v === 'number'

@@ -1,9 +1,15 @@
-import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { truncateSync } from 'node:fs';
 
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 
-import { getFixturePath, writeTestFile, writeTestWorkbook } from '../testing/test-files';
+import {
+  editWorkbookPart,
+  getFixturePath,
+  WORKSHEET_PATH,
+  writeTestFile,
+  writeTestWorkbook,
+} from '../testing/test-files';
 import { readTable } from './read-table';
 
 const SCHEMA = { columns: ['id', 'title', 'date'] };
@@ -76,13 +82,11 @@ test.each([
 
 test('reads a text with the prefix that its format adds', async () => {
   const path = await writeTestWorkbook('works.xlsx', [['id'], [{ value: '7a', format: '@' }]]);
-  const parts = unzipSync(readFileSync(path));
-  parts['xl/styles.xml'] = strToU8(
-    strFromU8(parts['xl/styles.xml'])
+  editWorkbookPart(path, 'xl/styles.xml', (xml) =>
+    xml
       .replace('<fonts', '<numFmts><numFmt numFmtId="164" formatCode="\\P\\l @"/></numFmts><fonts')
       .replace('numFmtId="49"', 'numFmtId="164"'),
   );
-  writeFileSync(path, zipSync(parts));
 
   expect((await readTable(path, { columns: ['id'] })).records[0].cells.id).toBe('Pl 7a');
 });
@@ -108,6 +112,29 @@ test('reads a length exactly, although its format rounds it', async () => {
   });
 
   expect(records[0].cells.marker_width_cm).toBe('12.5');
+});
+
+describe('a formula', () => {
+  async function readFormula(cellXml: string) {
+    const path = await writeTestWorkbook('works.xlsx', [
+      ['id', 'title'],
+      ['A', 'Owl'],
+    ]);
+    editWorkbookPart(path, WORKSHEET_PATH, (xml) => xml.replace(/<c r="B2".*?<\/c>/, cellXml));
+    return readTable(path, { columns: ['id', 'title'] });
+  }
+
+  test.each(['Cat', ''])('reads as its saved result "%s"', async (result) => {
+    const { records } = await readFormula(`<c r="B2" t="str"><f>C2</f><v>${result}</v></c>`);
+
+    expect(records[0].cells.title).toBe(result);
+  });
+
+  test.each(['', '<v></v>'])('is refused at its cell when its result is "%s"', async (valueXml) => {
+    await expect(readFormula(`<c r="B2"><f>C2</f>${valueXml}</c>`)).rejects.toThrow(
+      'row 2, column title\n  The cell holds a formula whose result is not saved',
+    );
+  });
 });
 
 test('keeps the hidden rows of a sheet', async () => {

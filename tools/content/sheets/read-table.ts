@@ -26,7 +26,7 @@ export interface TableRecord {
   dateCellColumns: string[];
 }
 
-export interface Table extends Omit<Grid, 'getNumberCell'> {
+export interface Table extends Pick<Grid, 'format' | 'rows' | 'hiddenRowIndexes'> {
   file: string;
   headerIndex: number;
   /** Includes hidden rows: an editor who filters a sheet to find a row has deleted none. */
@@ -61,6 +61,7 @@ export async function readTable(
   const columnIndexes = new Map(
     schema.columns.map((column) => [column, findColumnIndex(header, column)]),
   );
+  assertNoProblems(checkFormulas(file, grid, headerIndex, columnIndexes));
   const records = rowIndexes.map((rowIndex) => createRecord(grid, rowIndex, columnIndexes));
   const table = { ...grid, file, headerIndex, records };
   assertNoProblems(checkRowLengths(table));
@@ -125,6 +126,25 @@ function checkHeader(file: string, header: string[], row: number, schema: TableS
     });
   }
   return problems;
+}
+
+function checkFormulas(
+  file: string,
+  { uncalculatedCells }: Grid,
+  headerIndex: number,
+  columnIndexes: Map<string, number>,
+): Problem[] {
+  return [...columnIndexes].flatMap(([column, index]) =>
+    uncalculatedCells
+      .filter(({ rowIndex, columnIndex }) => rowIndex > headerIndex && columnIndex === index)
+      .map(({ rowIndex }) => ({
+        file,
+        row: rowIndex + 1,
+        column,
+        message: 'The cell holds a formula whose result is not saved in the file.',
+        remedy: 'Open the file in your spreadsheet program, allow editing, and save it.',
+      })),
+  );
 }
 
 function checkRowLengths({ file, rows, headerIndex, records, format }: Table): Problem[] {

@@ -4,6 +4,7 @@ import { DOMParser, type Document, type Element } from '@xmldom/xmldom';
 import { strFromU8, unzipSync, type Unzipped } from 'fflate';
 
 import { LimitError } from '../problem';
+import type { CellIndex } from './grid';
 
 // An .xlsx file is a zip archive of XML parts. Parsing takes about 70 times their size in memory.
 const MAX_XML_MEGABYTES = 15;
@@ -51,7 +52,7 @@ export function getWorksheetPath(parts: Unzipped, worksheetName: string): string
 }
 
 /** "C7" is row index 6 and column index 2. */
-export function parseCellAddress(address: string): { rowIndex: number; columnIndex: number } {
+export function parseCellAddress(address: string): CellIndex {
   const letters = address.replace(/\d/g, '');
   const columnNumber = [...letters].reduce(
     (sum, letter) => sum * COLUMN_LETTER_COUNT + letter.charCodeAt(0) - 'A'.charCodeAt(0) + 1,

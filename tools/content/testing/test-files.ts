@@ -1,6 +1,6 @@
 /// <reference types="jest" />
 import { createHash } from 'node:crypto';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -36,12 +36,21 @@ export async function writeTestWorkbook(
   rowAttributes: Record<number, string> = {},
 ): Promise<string> {
   const blob = await writeExcelFile(rows).toBlob();
-  const parts = unzipSync(new Uint8Array(await blob.arrayBuffer()));
-  const xml = strFromU8(parts[WORKSHEET_PATH]).replace(
-    /<row r="(\d+)"/g,
-    (tag, rowNumber: number) => `${tag} ${rowAttributes[rowNumber] ?? ''}`,
+  const path = writeTestFile(name, Buffer.from(await blob.arrayBuffer()));
+  editWorkbookPart(path, WORKSHEET_PATH, (xml) =>
+    xml.replace(/<row r="(\d+)"/g, (tag, rowNumber) => `${tag} ${rowAttributes[rowNumber] ?? ''}`),
   );
-  return writeTestFile(name, Buffer.from(zipSync({ ...parts, [WORKSHEET_PATH]: strToU8(xml) })));
+  return path;
+}
+
+export function editWorkbookPart(
+  path: string,
+  partPath: string,
+  editXml: (xml: string) => string,
+): void {
+  const parts = unzipSync(readFileSync(path));
+  const part = strToU8(editXml(strFromU8(parts[partPath])));
+  writeFileSync(path, zipSync({ ...parts, [partPath]: part }));
 }
 
 export function getFixturePath(name: string): string {

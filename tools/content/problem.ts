@@ -18,7 +18,7 @@ export class ContentError extends Error {
     readonly problems: Problem[],
     options?: ErrorOptions,
   ) {
-    super(problems.map(formatProblem).join('\n\n'), options);
+    super(formatProblems(problems), options);
     this.name = 'ContentError';
   }
 }
@@ -52,10 +52,45 @@ export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-export function formatLocation({ file, row, column }: ProblemLocation): string {
-  return [file, row && `row ${row}`, column && `column ${column}`].filter(Boolean).join(', ');
+export function formatLocation(
+  { file, row, column }: ProblemLocation,
+  rows: number[] = [],
+): string {
+  const rowText = rows.length > 1 ? `rows ${formatRowRanges(rows)}` : row && `row ${row}`;
+  return [file, rowText, column && `column ${column}`].filter(Boolean).join(', ');
 }
 
-function formatProblem(problem: Problem): string {
-  return `${formatLocation(problem)}\n  ${problem.message}\n  To fix: ${problem.remedy}`;
+export function groupProblems(
+  problems: Problem[],
+  getKey: (problem: Problem) => string,
+): Problem[][] {
+  const groups = new Map<string, Problem[]>();
+  for (const problem of problems) {
+    const group = groups.get(getKey(problem)) ?? [];
+    group.push(problem);
+    groups.set(getKey(problem), group);
+  }
+  return [...groups.values()];
+}
+
+/** Returns "2–4, 7" for the ascending `rows` 2, 3, 4 and 7. */
+function formatRowRanges(rows: number[]): string {
+  const starts = rows.filter((row, index) => rows[index - 1] !== row - 1);
+  const ends = rows.filter((row, index) => rows[index + 1] !== row + 1);
+  return starts
+    .map((start, index) => (start === ends[index] ? start : `${start}–${ends[index]}`))
+    .join(', ');
+}
+
+/** Problems that differ only in their row share one paragraph. */
+function formatProblems(problems: Problem[]): string {
+  return groupProblems(problems, ({ file, column, message, remedy }) =>
+    [file, column, message, remedy].join('\n'),
+  )
+    .map((group) => {
+      const [{ message, remedy, ...location }] = group;
+      const rows = group.flatMap(({ row }) => row ?? []);
+      return `${formatLocation(location, rows)}\n  ${message}\n  To fix: ${remedy}`;
+    })
+    .join('\n\n');
 }

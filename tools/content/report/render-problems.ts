@@ -1,4 +1,5 @@
-import { formatLocation, type Problem } from '../problem';
+import { formatLocation, groupProblems, type Problem } from '../problem';
+import { getFieldName } from '../source/sheet-schemas';
 import { html, type Html } from './html';
 import type { ReportSection } from './report-elements';
 
@@ -7,19 +8,7 @@ const MAX_EXPANDED_PROBLEM_COUNT = 5;
 
 /** Problems of one kind differ only in their row, language, and quoted or numeric values. */
 function getProblemKind({ file, column = '', message }: Problem): string {
-  const field = column.replace(/(_\d)?_(de|en)$/, '');
-  return [file, field, message.replace(/"[^"]*"|\d[\d,.]*/g, '')].join('\n');
-}
-
-/** The largest group comes first. */
-function groupProblems(problems: Problem[]): Problem[][] {
-  const groups = new Map<string, Problem[]>();
-  for (const problem of problems) {
-    const group = groups.get(getProblemKind(problem)) ?? [];
-    group.push(problem);
-    groups.set(getProblemKind(problem), group);
-  }
-  return [...groups.values()].sort((first, second) => second.length - first.length);
+  return [file, getFieldName(column), message.replace(/"[^"]*"|\d[\d,.]*/g, '')].join('\n');
 }
 
 function renderGroup(group: Problem[]): Html {
@@ -63,6 +52,8 @@ export function createProblemSection(problems: Problem[]): ReportSection {
     title: 'Problems',
     introduction: 'Grouped by kind. Fix them in your files, then run the check again.',
     listClass: 'card problems',
-    items: groupProblems(problems).map(renderGroup),
+    items: groupProblems(problems, getProblemKind)
+      .sort((first, second) => second.length - first.length)
+      .map(renderGroup),
   };
 }

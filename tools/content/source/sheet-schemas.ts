@@ -28,7 +28,7 @@ export const COLUMNS_ADDED_AFTER_VERSION_1 = [
   'former_id',
 ];
 
-// By column name without its number and language. `text` is the museum sheet's.
+// By `getFieldName`. `text` is the museum sheet's.
 const MAX_TEXT_LENGTHS: Partial<Record<string, number>> = {
   id: 100,
   title: 300,
@@ -48,8 +48,13 @@ const MAX_TEXT_LENGTHS: Partial<Record<string, number>> = {
   text: 30_000,
 };
 
+/** A column's name without its number and language: "fact" for "fact_2_de". */
+export function getFieldName(column: string): string {
+  return column.replace(/(_\d)?_(de|en)$/, '');
+}
+
 export function getMaxTextLength(column: string): number {
-  return MAX_TEXT_LENGTHS[column.replace(/(_\d)?_(de|en)$/, '')] ?? Infinity;
+  return MAX_TEXT_LENGTHS[getFieldName(column)] ?? Infinity;
 }
 
 export const SHEET_SCHEMAS = {

@@ -142,6 +142,14 @@ describe('after the plaques are printed', () => {
     expect(await collection.buildPlaque('S13')).toEqual(expectedPlaque);
   });
 
+  test('a new photo is no longer listed once it is built', async () => {
+    row.photo = 'other.jpg';
+
+    await collection.buildContent();
+
+    expect(await getCheckOutput()).not.toContain('earlier photo');
+  });
+
   test("a new photo's credit does not go under the old photo", async () => {
     Object.assign(row, { photo: 'other.jpg', photo_credit: 'Jo' });
 

@@ -89,7 +89,7 @@ export async function resolvePlaques(
     notices: [
       ...notices,
       ...(hasVersion1Plaque ? [VERSION_1_NOTICE] : []),
-      ...describeOutdatedPhotos(displayedPlaques, cache),
+      ...describeReplacedPhotos(displayedPlaques, savedRegistry, cache),
     ],
   };
 }
@@ -139,9 +139,20 @@ function updateRecord(
   return { ...record, markerFile, photoHash, built, printed: { ...state, ...built } };
 }
 
-function describeOutdatedPhotos(plaques: ResolvedPlaque[], cache: BuildCache): string[] {
+/** A plaque may keep its photo for good, so a replacement is listed only until it is saved. */
+function describeReplacedPhotos(
+  plaques: ResolvedPlaque[],
+  savedRegistry: Registry,
+  cache: BuildCache,
+): string[] {
+  const isPhotoSaved = ({ sculpture, record }: ResolvedPlaque): boolean =>
+    savedRegistry.ids.sculptures.some(
+      ({ packageId, fingerprints }) =>
+        packageId === record.sculptureId &&
+        fingerprints.includes(cache.hashFile(sculpture.photoPath)),
+    );
   const ids = plaques
-    .filter((plaque) => hasOutdatedPhoto(plaque, cache))
+    .filter((plaque) => hasOutdatedPhoto(plaque, cache) && !isPhotoSaved(plaque))
     .map(({ sculpture }) => sculpture.id);
   return ids.length > 0
     ? [

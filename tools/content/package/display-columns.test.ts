@@ -181,6 +181,14 @@ test('accepts an empty row for an optional key', async () => {
   expect((await readSheets()).problems).toEqual([]);
 });
 
+test("points to the empty artist_name row when the artist's page has a text", async () => {
+  sheets.museum.push({ key: 'artist_name' }, { key: 'artist_about', text_de: 'a', text_en: 'b' });
+
+  expect((await readSheets()).problems).toMatchObject([
+    { row: 6, message: 'The row "artist_name" is empty.' },
+  ]);
+});
+
 test.each<[keyof Sheets, SheetRow, string, string]>([
   ['sculptures', { shapes: 'fork' }, 'shapes', 'No object has the id "fork".'],
   ['sculptures', { room_de: 'Sal 1' }, 'room_de', 'rooms.csv has no room "Sal 1".'],

@@ -77,21 +77,34 @@ function parseSetting(row: RowReader, key: MuseumKey | undefined, column: string
   return text;
 }
 
+function findEntry(entries: MuseumEntry[], key: MuseumKey): MuseumEntry | undefined {
+  return entries.find((entry) => entry.key === key);
+}
+
 export function checkMuseumEntries({ file, rows }: ParsedSheet<MuseumEntry>): Problem[] {
-  const hasValue = (key: MuseumKey): boolean =>
-    rows.some((row) => row.key === key && (row.text ?? row.picture));
-  const missingKeys: MuseumKey[] = REQUIRED_MUSEUM_KEYS.filter((key) => !hasValue(key));
-  if ((hasValue('artist_about') || hasValue('artist_photo')) && !hasValue('artist_name')) {
-    missingKeys.push('artist_name');
-  }
+  const hasArtistPage =
+    findEntry(rows, 'artist_about')?.text ?? findEntry(rows, 'artist_photo')?.picture;
+  const requiredKeys: MuseumKey[] = hasArtistPage
+    ? [...REQUIRED_MUSEUM_KEYS, 'artist_name']
+    : [...REQUIRED_MUSEUM_KEYS];
   return [
     ...findDuplicates(rows, 'key', 'key', 'Keep one row for each key.'),
-    ...missingKeys.map((key) => ({
-      file,
-      column: 'key',
-      message: `There is no row with the key "${key}".`,
-      remedy: 'Add it, with its German and English text.',
-    })),
+    ...requiredKeys.flatMap((key): Problem | [] => {
+      const entry = findEntry(rows, key);
+      if (!entry) {
+        const message = `There is no row with the key "${key}".`;
+        return {
+          file,
+          column: 'key',
+          message,
+          remedy: 'Add it, with its German and English text.',
+        };
+      }
+      const message = `The row "${key}" is empty.`;
+      return entry.text
+        ? []
+        : { ...entry.location, message, remedy: 'Add its German and English text.' };
+    }),
   ];
 }
 
@@ -121,10 +134,8 @@ export function findSampleTexts(
 }
 
 export function createMuseum(entries: MuseumEntry[]): SourceMuseum {
-  const findEntry = (key: MuseumKey): MuseumEntry | undefined =>
-    entries.find((entry) => entry.key === key);
   const getTexts = <Field extends string>(field: Field, key: MuseumKey): Localized<Field> => {
-    const { de = '', en = '' } = findEntry(key)?.text ?? {};
+    const { de = '', en = '' } = findEntry(entries, key)?.text ?? {};
     return { [`${field}De`]: de, [`${field}En`]: en } as Localized<Field>;
   };
   return {
@@ -134,9 +145,9 @@ export function createMuseum(entries: MuseumEntry[]): SourceMuseum {
     ...getTexts('accessibility', 'accessibility'),
     ...getTexts('artistName', 'artist_name'),
     ...getTexts('artistAbout', 'artist_about'),
-    artistPhoto: findEntry('artist_photo')?.picture ?? null,
-    logo: findEntry('logo')?.picture ?? null,
-    appName: findEntry('app_name')?.setting ?? '',
-    applicationId: findEntry('application_id')?.setting ?? '',
+    artistPhoto: findEntry(entries, 'artist_photo')?.picture ?? null,
+    logo: findEntry(entries, 'logo')?.picture ?? null,
+    appName: findEntry(entries, 'app_name')?.setting ?? '',
+    applicationId: findEntry(entries, 'application_id')?.setting ?? '',
   };
 }

@@ -156,9 +156,9 @@ test('fills in the room, the file name of the photo and its credit', async () =>
 });
 
 test.each(['NULL', '\\N'])("reads a database's %s as an empty cell", async (text) => {
-  await importRows(`A,Owl,${text}\n`);
+  await importRows(`A,${text},${text}\nB,Owl,\n`);
 
-  expect(await readSculptures()).toMatchObject([{ dateEn: '' }]);
+  expect((await readSculptures())[0]).toMatchObject({ titleEn: '', dateEn: '' });
 });
 
 test('saves nothing with --dry-run', async () => {

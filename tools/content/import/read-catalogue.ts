@@ -81,7 +81,7 @@ export async function readCatalogue(path: string, options: CatalogueOptions): Pr
     return {
       rowNumber,
       id: getCell(idColumn),
-      title: cells[titleColumn],
+      title: getCell(titleColumn),
       date: getCell(dateColumn),
       room: getCell(roomColumn),
       photo: getFileName(getCell(photoColumn)),

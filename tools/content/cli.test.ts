@@ -168,12 +168,14 @@ describe('check', () => {
     expect(output).not.toContain('Reading pictures');
   });
 
-  test('reports a character that the typeface lacks', async () => {
-    sheets.sculptures[1].title_en = '鳥';
+  test('reports only the character that the typeface lacks', async () => {
+    sheets.sculptures[1].title_en = 'Größe – Łódź\n鳥';
 
-    expect((await collection.run('check')).output).toContain(
-      'row 3, column title_en\n  The typeface',
-    );
+    const { output } = await collection.run('check');
+
+    expect(output.match(/^.*\n {2}The typeface.*/gm)).toEqual([
+      'sculptures.csv, row 3, column title_en\n  The typeface of the plaques has no "鳥".',
+    ]);
   });
 
   test('writes the report when there are problems', async () => {

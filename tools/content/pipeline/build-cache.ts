@@ -22,6 +22,7 @@ const STEP_CODE_PATHS = [
   'tools/content/pipeline/build-steps.ts',
   'tools/content/pipeline/model-steps.ts',
   'tools/content/rendering',
+  'tools/seeded-random.ts',
 ];
 
 /** A pure function of `parameters` and of the contents of `inputPaths`. */

@@ -1,7 +1,6 @@
 import {
   drawDivider,
   drawText,
-  drawWordmark,
   getBilingualTexts,
   type Paragraph,
   type PdfDocument,
@@ -44,7 +43,11 @@ function drawRow(document: PdfDocument, cells: Paragraph[][], y: number, height:
 
 function drawHeading(document: PdfDocument, museum: PrintJob['museum']): void {
   const brandBox = { ...CONTENT_COLUMN, y: 12 * POINTS_PER_MM, height: 18 * POINTS_PER_MM };
-  drawWordmark(document, brandBox, 28);
+  drawText(
+    document,
+    [{ text: 'Findling', font: 'wordmark', fontSize: 28, color: 'text' }],
+    brandBox,
+  );
   drawText(
     document,
     createBilingualCell(getBilingualTexts(museum, 'name')).map((paragraph) => ({

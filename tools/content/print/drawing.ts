@@ -80,10 +80,6 @@ export function drawText(document: PdfDocument, paragraphs: Paragraph[], box: Bo
   });
 }
 
-export function drawWordmark(document: PdfDocument, box: Box, fontSize: number): void {
-  drawText(document, [{ text: 'Findling', font: 'wordmark', fontSize, color: 'text' }], box);
-}
-
 export function drawDivider(document: PdfDocument, x: number, y: number, width: number): void {
   document.rect(x, y, width, 0.5).fill(colorTokens.silhouette);
 }

@@ -1,14 +1,13 @@
 import { join } from 'node:path';
 
 import sharp, { type Sharp } from 'sharp';
-import { Color, SphereGeometry, Vector3, type BufferGeometry } from 'three';
+import { Color, MathUtils, SphereGeometry, Vector3, type BufferGeometry } from 'three';
 
 import type { Finish } from '@/domain/content';
 import { getObjectImageRotation, OBJECT_IMAGE_FILL_RATIO } from '@/domain/object-image';
 
 import { measureGeometry } from '../models/orient-model';
 import { createOcclusionEstimator } from './ambient-occlusion';
-import { measureCrease } from './creases';
 import { createImageSampler } from './image-sampler';
 import { rasterizeGeometry, type GeometryBuffer } from './rasterize';
 
@@ -17,6 +16,10 @@ const SWATCH_SIDE_PX = 192;
 const SWATCH_FILL_RATIO = 0.99;
 const SUPERSAMPLING_FACTOR = 2;
 const CREASE_TRANSPARENCY = 0.55;
+const CREASE_SAMPLE_DISTANCE_RATIO = 0.008;
+const CREASE_CONCAVITY_RANGE = { min: 0.1, max: 0.16 };
+// Just under 0.5, so that a normal at the outline samples inside the matcap's disc.
+const MATCAP_RADIUS = 0.495;
 
 export interface Material {
   texture: Buffer;
@@ -45,6 +48,20 @@ export function renderSilhouette(geometry: BufferGeometry): Promise<Buffer> {
     }
   });
   return downsamplePixels(pixels, buffer.sidePx).webp({ lossless: true }).toBuffer();
+}
+
+/** Returns 1 where the normals around `pixel` point at each other, and 0 on a smooth surface. */
+function measureCrease({ sidePx, depths, normals }: GeometryBuffer, pixel: number): number {
+  const distancePx = Math.round(sidePx * CREASE_SAMPLE_DISTANCE_RATIO);
+  const neighbors = [-1, 1, -sidePx, sidePx].map((stride) => pixel + stride * distancePx);
+  if (!neighbors.every((neighbor) => Number.isFinite(depths[neighbor]))) {
+    return 0;
+  }
+  const [left, right, above, below] = neighbors;
+  const concavity =
+    normals[left * 3] - normals[right * 3] + normals[below * 3 + 1] - normals[above * 3 + 1];
+  const { min, max } = CREASE_CONCAVITY_RANGE;
+  return MathUtils.clamp(MathUtils.inverseLerp(min, max, concavity), 0, 1);
 }
 
 export function renderSwatch(material: Material): Promise<Buffer> {
@@ -98,7 +115,7 @@ async function renderShadedImage(buffer: GeometryBuffer, material: Material): Pr
     }
     normal.fromArray(normals, pixel * 3).normalize();
     sampleTexture(uvs[pixel * 2], uvs[pixel * 2 + 1], color);
-    sampleMatcap(0.5 + normal.x * 0.495, 0.5 - normal.y * 0.495, matcap);
+    sampleMatcap(0.5 + normal.x * MATCAP_RADIUS, 0.5 - normal.y * MATCAP_RADIUS, matcap);
     color
       .setRGB(
         shadeChannel(color.r, matcap.r),

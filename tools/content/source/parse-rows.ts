@@ -33,7 +33,7 @@ function parseIds(row: RowReader, remedyIfEmpty: string): IdentifiedRow {
 }
 
 export function parseSculpture(row: RowReader): SourceSculpture {
-  const isOnDisplay = row.readBoolean('on_display', true);
+  const isOnDisplay = row.readBoolean('on_display');
   return {
     ...parseIds(row, 'Enter the inventory number.'),
     isOnDisplay,

@@ -28,6 +28,16 @@ function parseDecimal(text: string): number {
   return /^\d+([.,]\d+)?(E[+-]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
+function parseInteger(text: string): number {
+  const value = parseDecimal(text);
+  return Number.isInteger(value) ? value : NaN;
+}
+
+/** Rounds to four decimals, so that content.json shows no floating-point error. */
+function divideByHundred(value: number): number {
+  return Math.round(value * 100) / 10_000;
+}
+
 /** Reads typed values from one row. An invalid cell adds one problem and yields '' or NaN. */
 export class RowReader {
   readonly location: ProblemLocation;
@@ -65,13 +75,13 @@ export class RowReader {
     }
   }
 
-  /** Reads yes or no, as people and spreadsheet programs write them in either language. */
-  readBoolean(column: string, valueIfEmpty: boolean): boolean {
+  /** Reads yes or no, as people and spreadsheet programs write them. An empty cell is yes. */
+  readBoolean(column: string): boolean {
     const text = this.getCell(column);
     if (text && !YES_PATTERN.test(text) && !NO_PATTERN.test(text)) {
       this.reportProblem(column, `"${text}" is not one of the choices.`, 'Enter "yes" or "no".');
     }
-    return YES_PATTERN.test(text) || (valueIfEmpty && !NO_PATTERN.test(text));
+    return !NO_PATTERN.test(text);
   }
 
   /** An optional field may be empty in both languages, but not in one. */
@@ -111,43 +121,40 @@ export class RowReader {
     return choice;
   }
 
-  readInteger(column: string, { min, max }: NumberRange): number {
-    const remedy = `Enter a whole number from ${min} to ${max}.`;
-    const text = this.readText(column, remedy);
-    const value = parseDecimal(text);
-    if (Number.isInteger(value) && value >= min && value <= max) {
-      return value;
-    }
-    if (text) {
-      this.reportProblem(column, `"${text}" is not possible here.`, remedy);
-    }
-    return NaN;
+  readInteger(column: string, range: NumberRange): number {
+    const remedy = `Enter a whole number from ${range.min} to ${range.max}.`;
+    return this.readNumber(column, range, parseInteger, remedy);
   }
 
   /** Reads a length in centimetres and returns it in metres. */
-  readLength(column: string, { min, max }: NumberRange): number {
-    const remedy = `Enter centimetres, from ${min} to ${max}, such as 15 or 12.5.`;
-    const text = this.readText(column, remedy);
-    const lengthCm = parseDecimal(text.replace(/\s*cm$/i, ''));
-    if (lengthCm >= min && lengthCm <= max) {
-      return Math.round(lengthCm * 100) / 10_000;
-    }
-    if (text) {
-      this.reportProblem(column, `"${text}" is not a plausible size in centimetres.`, remedy);
-    }
-    return NaN;
+  readLength(column: string, range: NumberRange): number {
+    const remedy = `Enter centimetres, from ${range.min} to ${range.max}, such as 15 or 12.5.`;
+    const parseLength = (text: string): number => parseDecimal(text.replace(/\s*cm$/i, ''));
+    const predicate = 'is not a plausible size in centimetres.';
+    return divideByHundred(this.readNumber(column, range, parseLength, remedy, predicate));
   }
 
   /** Reads a percentage and returns it as a fraction. */
-  readFraction(column: string, { min, max }: NumberRange): number {
-    const remedy = `Enter a percentage from ${min} to ${max}, such as 40 or 12.5.`;
+  readFraction(column: string, range: NumberRange): number {
+    const remedy = `Enter a percentage from ${range.min} to ${range.max}, such as 40 or 12.5.`;
+    const parsePercent = (text: string): number => parseDecimal(text.replace(/\s*%$/, ''));
+    return divideByHundred(this.readNumber(column, range, parsePercent, remedy));
+  }
+
+  private readNumber(
+    column: string,
+    { min, max }: NumberRange,
+    parseText: (text: string) => number,
+    remedy: string,
+    predicate = 'is not possible here.',
+  ): number {
     const text = this.readText(column, remedy);
-    const percent = parseDecimal(text.replace(/\s*%$/, ''));
-    if (percent >= min && percent <= max) {
-      return Math.round(percent * 100) / 10_000;
+    const value = parseText(text);
+    if (value >= min && value <= max) {
+      return value;
     }
     if (text) {
-      this.reportProblem(column, `"${text}" is not possible here.`, remedy);
+      this.reportProblem(column, `"${text}" ${predicate}`, remedy);
     }
     return NaN;
   }

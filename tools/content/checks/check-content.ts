@@ -16,11 +16,11 @@ export interface CheckResult extends MarkerCheckResult {
 
 /**
  * Runs every check on whatever is readable, and changes nothing in the source directory. The
- * sculptures in `renewedIds` get a new marker even if theirs is printed.
+ * sculptures in `regeneratedIds` get a new marker even if theirs is printed.
  */
 export async function checkContent(
   context: CommandContext,
-  renewedIds: string[] = [],
+  regeneratedIds: string[] = [],
 ): Promise<CheckResult> {
   const { source, problems: sheetProblems } = await readSource(context.sourceDirectory);
   const sizeProblems = [...(await findOversizedImages(source)), ...findOversizedModels(source)];
@@ -38,7 +38,7 @@ export async function checkContent(
     suppliedMarkerPath: omitInvalidPath(sculpture.suppliedMarkerPath),
     markerOrigin: excessSculptures.includes(sculpture) ? 'none' : sculpture.markerOrigin,
   }));
-  const plaques = await resolvePlaques({ ...source, sculptures }, context, renewedIds);
+  const plaques = await resolvePlaques({ ...source, sculptures }, context, regeneratedIds);
   const checkedSource = { ...source, sculptures: plaques.sculptures };
   const markerResult = await checkMarkers(plaques.sculptures, context);
 

@@ -9,11 +9,11 @@ import { findConfusablePairs, type ConfusablePair } from '../markers/marker-conf
 import { MIN_MARKER_SIDE_PX } from '../markers/marker-image';
 import type { BuildCache } from '../pipeline/build-cache';
 import { createMarkerStep } from '../pipeline/build-steps';
+import { RESTORE_REMEDY } from '../plaques/plaque-registry';
 import { getMaxMarkerWidthCm } from '../print/plaque-size';
 import { InvalidFileError, type Problem } from '../problem';
 import { mapWithProgress } from '../progress';
 import type { PlaqueSculpture } from '../source/content-source';
-import { RESTORE_REMEDY } from '../plaques/plaque-registry';
 
 export interface CheckedMarker {
   sculpture: PlaqueSculpture;
@@ -127,8 +127,8 @@ function describeConfusion(pair: ConfusablePair, sculptures: PlaqueSculpture[]):
   return [{ ...second.location, column: 'marker', message, remedy }];
 }
 
-function getMarkerRemedy({ markerOrigin }: PlaqueSculpture, betterPicture: string): string {
+function getMarkerRemedy({ markerOrigin }: PlaqueSculpture, requirement: string): string {
   return markerOrigin === 'supplied'
-    ? `Use ${betterPicture}, or empty the cell to get a generated marker.`
+    ? `Use ${requirement}, or empty the cell to get a generated marker.`
     : 'Use another photo, or enter "none" for a plaque with only a code.';
 }

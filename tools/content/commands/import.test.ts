@@ -98,7 +98,7 @@ test('a repeated import changes nothing', async () => {
 test.each([
   ['a row without an id', ',Owl,\n', 'export.csv, row 2, column nr\n  The row has no id.'],
   ['one id for two works', 'B,Owl,\nB,Bird,\n', '"B" is already used in row 2'],
-  ['a garbled title', 'B,KÃ¶nig und KÃ¶nigin,\n', 'A letter is garbled'],
+  ['a title with mojibake', 'B,KÃ¶nig und KÃ¶nigin,\n', 'A letter is garbled'],
   ['a total below the list', 'B,Owl,\nTotal,,\n', 'looks like a total or a note'],
   ['a date that became a number', 'B,Owl,22344\n', '"22344" looks like a date'],
   ['no works', '', 'The sheet lists no works.'],
@@ -116,7 +116,7 @@ test.each([
   expect(readSheetLines()).toEqual(['id,title_en', 'A,Owl']);
 });
 
-test('does not save over a sheet whose letters it reads as garbled', async () => {
+test('does not save over a sheet that holds mojibake', async () => {
   writeSheet('id,title_de\nA,KÃ¶nig und KÃ¶nigin\n');
   const expectedHashes = hashDirectory(sourceDirectory);
 

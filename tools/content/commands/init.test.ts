@@ -13,17 +13,17 @@ import { runInit } from './init';
 
 const BUILT_IN_TEXT_FORMAT_ID = '49';
 
-let starterDirectory: string;
+let templateDirectory: string;
 let sourceDirectory: string;
 
 beforeEach(async () => {
-  starterDirectory = createTestDirectory();
+  templateDirectory = createTestDirectory();
   sourceDirectory = join(createTestDirectory(), 'source');
-  await writeSource(starterDirectory, buildSheets());
+  await writeSource(templateDirectory, buildSheets());
 });
 
-test("copies the starter's objects without their hiding places", async () => {
-  await runInit(sourceDirectory, starterDirectory);
+test("copies the template's objects without their sculpture and hint", async () => {
+  await runInit(sourceDirectory, templateDirectory);
 
   expect((await readSource(sourceDirectory)).source.objects[0]).toMatchObject({
     id: 'object_1',
@@ -34,7 +34,7 @@ test("copies the starter's objects without their hiding places", async () => {
 });
 
 test('leaves only empty cells for the editor to fill in', async () => {
-  await runInit(sourceDirectory, starterDirectory);
+  await runInit(sourceDirectory, templateDirectory);
 
   const { problems } = await readSource(sourceDirectory);
 
@@ -42,7 +42,7 @@ test('leaves only empty cells for the editor to fill in', async () => {
 });
 
 test('formats every column as text', async () => {
-  await runInit(sourceDirectory, starterDirectory);
+  await runInit(sourceDirectory, templateDirectory);
 
   const parts = unzipSync(readFileSync(join(sourceDirectory, 'sculptures.xlsx')));
   const styles = parseXmlPart(parts, 'xl/styles.xml');
@@ -57,11 +57,11 @@ test("refuses a museum's source and leaves it as it was", async () => {
   await writeSource(sourceDirectory, buildSheets());
   const expectedHashes = hashDirectory(sourceDirectory);
 
-  await expect(runInit(sourceDirectory, starterDirectory)).rejects.toThrow('files of your own');
+  await expect(runInit(sourceDirectory, templateDirectory)).rejects.toThrow('files of your own');
   expect(hashDirectory(sourceDirectory)).toEqual(expectedHashes);
 });
 
-test('moves the sample aside whole', async () => {
+test('moves the sample to its backup directory unchanged', async () => {
   const sampleRows = Object.keys(ROOMS[0].compositions).map((id) => ({ id, photo: 'a.jpg' }));
   await writeSource(sourceDirectory, { ...buildSheets(), sculptures: sampleRows });
   const expectedHashes = hashDirectory(sourceDirectory);

@@ -13,27 +13,27 @@ import { findSheetPath, MEDIA_DIRECTORIES } from '../source/source-files';
 import { writeFilesAtomically } from '../write-files';
 
 const BUNDLED_SOURCE_DIRECTORY = resolve(__dirname, '../../../content/source');
-const STARTER_MEDIA_DIRECTORIES = ['models', 'textures'];
+const TEMPLATE_MEDIA_DIRECTORIES = ['models', 'textures'];
 // The cells of an object or surface that belong to the collection in which it was used.
 const COLLECTION_COLUMN_PATTERN = /^(former_id|sculpture_id|hint_|clue_|photo_)/;
 
-/** Where `init` moves a sample that stands in the way, so that it deletes nothing. */
+/** Where `init` moves a sample that occupies `sourceDirectory`, so that it deletes nothing. */
 function getBackupDirectory(sourceDirectory: string): string {
   return `${resolve(sourceDirectory)}-sample`;
 }
 
-function getBundledStarterDirectory(): string {
+function getBundledTemplateDirectory(): string {
   const backupDirectory = getBackupDirectory(BUNDLED_SOURCE_DIRECTORY);
   return existsSync(backupDirectory) ? backupDirectory : BUNDLED_SOURCE_DIRECTORY;
 }
 
 /**
- * Starts a source with empty workbooks and the objects and surfaces of `starterDirectory`. Returns
+ * Starts a source with empty workbooks and the objects and surfaces of `templateDirectory`. Returns
  * the summary for the editor.
  */
 export async function runInit(
   sourceDirectory: string,
-  starterDirectory = getBundledStarterDirectory(),
+  templateDirectory = getBundledTemplateDirectory(),
 ): Promise<string> {
   const backupDirectory = getBackupDirectory(sourceDirectory);
   const isOccupied =
@@ -46,7 +46,7 @@ export async function runInit(
 
   const workbooks = await Promise.all(
     Object.entries(SHEET_SCHEMAS).map(async ([sheetName, { columns }]) => {
-      const rows = await getStarterRows(sheetName as SheetName, starterDirectory);
+      const rows = await getTemplateRows(sheetName as SheetName, templateDirectory);
       const data = await createWorkbook(sheetName, [columns, ...rows]);
       return { path: join(sourceDirectory, `${sheetName}.xlsx`), data };
     }),
@@ -57,9 +57,9 @@ export async function runInit(
   for (const name of MEDIA_DIRECTORIES) {
     mkdirSync(join(sourceDirectory, name), { recursive: true });
   }
-  const isStarterMoved = resolve(starterDirectory) === resolve(sourceDirectory);
-  for (const name of STARTER_MEDIA_DIRECTORIES) {
-    const directory = join(isStarterMoved ? backupDirectory : starterDirectory, name);
+  const isTemplateMoved = resolve(templateDirectory) === resolve(sourceDirectory);
+  for (const name of TEMPLATE_MEDIA_DIRECTORIES) {
+    const directory = join(isTemplateMoved ? backupDirectory : templateDirectory, name);
     cpSync(directory, join(sourceDirectory, name), { recursive: true });
   }
   writeFilesAtomically(workbooks);
@@ -71,12 +71,15 @@ export async function runInit(
   ].join('\n');
 }
 
-async function getStarterRows(sheetName: SheetName, starterDirectory: string): Promise<string[][]> {
+async function getTemplateRows(
+  sheetName: SheetName,
+  templateDirectory: string,
+): Promise<string[][]> {
   if (sheetName === 'museum') {
     return MUSEUM_KEYS.map((key) => [key]);
   }
   const isCopied = sheetName === 'objects' || sheetName === 'surfaces';
-  const path = isCopied && findSheetPath(starterDirectory, sheetName);
+  const path = isCopied && findSheetPath(templateDirectory, sheetName);
   if (!path) {
     return [];
   }

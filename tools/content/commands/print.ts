@@ -57,7 +57,7 @@ export async function runPrint(options: PrintOptions, context: CommandContext): 
       context.onProgress,
       (plaque) => createPlaque(plaque, oversizedIds.includes(plaque.sculpture.id), context),
     ),
-    hidingPlaces: includesTakeDown
+    objectLocations: includesTakeDown
       ? objects.map((object) => ({ object, sculpture: getById(sculptures, object.sculptureId) }))
       : [],
   });

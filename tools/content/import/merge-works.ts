@@ -118,7 +118,7 @@ export function mergeWorks(
   return result;
 }
 
-/** Import never edits on_display, so the editor has to hear of the works that came and went. */
+/** Import never edits on_display, so it lists the rows where that disagrees with the export. */
 export function compareDisplayedWorks(
   sheet: Table,
   works: CatalogueWork[],

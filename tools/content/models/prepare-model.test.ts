@@ -197,7 +197,7 @@ describe('UVs', () => {
   test.each<[string, (uvs: NonNullable<ReturnType<Primitive['getAttribute']>>) => unknown]>([
     ['missing', (uvs) => uvs.dispose()],
     ['all in one point', (uvs) => uvs.getArray()!.fill(0.25)],
-  ])('that are %s give way to evenly spread ones', async (_, editUvs) => {
+  ])('that are %s are replaced with evenly spread ones', async (_, editUvs) => {
     const path = await writeModel((_, primitive) => editUvs(primitive.getAttribute('TEXCOORD_0')!));
 
     const { geometry } = await prepareSmallModel(path, redOverBlue);

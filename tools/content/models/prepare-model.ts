@@ -59,7 +59,7 @@ function mergeAttributes(meshes: SourceMesh[], names: string[]): BufferGeometry 
     names.forEach((name) => part.setAttribute(name, geometry.attributes[name]));
     return part;
   });
-  // Merging copies the indices into a plain array, which a scan in one piece is spared.
+  // Merging copies the indices into a plain array, which is slow and needless for one mesh.
   return parts.length === 1 ? parts[0] : mergeGeometries(parts);
 }
 

@@ -16,8 +16,8 @@ import { createDecoderModule } from 'draco3dgltf';
 import { MeshoptDecoder } from 'meshoptimizer';
 import { Color } from 'three';
 
-import { createPrimitiveGeometry } from './gltf-primitive';
 import { decodeKtx2 } from './decode-ktx2';
+import { createPrimitiveGeometry } from './gltf-primitive';
 import { createMissingLinkError, resolveLink } from './linked-files';
 import { assertTriangleCount } from './model-limits';
 import { getDefaultMaterialLoader, type MaterialLoader, type SourceMesh } from './source-mesh';

@@ -77,13 +77,13 @@ async function decodeMaterials(meshes: SourceMesh[]): Promise<DecodedMaterial[]>
     const { color, image } = await loadMaterial();
     materials.set(loadMaterial, {
       color,
-      sampleImage: image && (await decodeImage(image, sidePx)),
+      sampleImage: image && (await createOpaqueSampler(image, sidePx)),
     });
   }
   return meshes.map(({ loadMaterial }) => materials.get(loadMaterial)!);
 }
 
-async function decodeImage(image: Buffer, maxSidePx: number): Promise<ImageSampler> {
+async function createOpaqueSampler(image: Buffer, maxSidePx: number): Promise<ImageSampler> {
   const opaqueImage = await sharp(image, { failOn: 'error' })
     .removeAlpha()
     .resize(maxSidePx, maxSidePx, { fit: 'inside', withoutEnlargement: true })

@@ -79,9 +79,9 @@ test('removes the temporary file of a killed build', () => {
 });
 
 test.each(['letter.docx', 'photos/holiday.jpg', CONTENT_FILE, ASSET_MODULE_FILE])(
-  "refuses a directory that holds someone else's %s",
+  'refuses a directory that holds an unrelated %s',
   (path) => {
-    writeTestFile(path, 'precious', directory);
+    writeTestFile(path, 'unrelated', directory);
     const expectedHashes = hashDirectory(directory);
 
     expect(() => installVersion('new')).toThrow('not part of a content package');

@@ -8,6 +8,7 @@ import { getMatcapPath, renderSwatch, type Material } from '../rendering/render-
 import type { SourceSculpture, SourceSurface } from '../source/content-source';
 import type { BuildStep } from './build-cache';
 
+const PHOTO_QUALITY = 78;
 const PHOTO_SIDE_PX = 960;
 const CLOSE_UP_SIDE_PX = 900;
 const PLAN_SIDE_PX = 1600;
@@ -23,7 +24,7 @@ export function createPhotoStep({ photoPath }: Pick<SourceSculpture, 'photoPath'
     name: 'photo',
     inputPaths: [photoPath],
     run: () =>
-      convertImage(photoPath, PHOTO_SIDE_PX, (image) => image.webp({ quality: 78 }), {
+      convertImage(photoPath, PHOTO_SIDE_PX, (image) => image.webp({ quality: PHOTO_QUALITY }), {
         minSidePx: MIN_PHOTO_SIDE_PX,
       }),
   };
@@ -38,7 +39,7 @@ export function createCloseUpStep(
     inputPaths: [photoPath],
     parameters: cropRegion,
     run: () =>
-      convertImage(photoPath, CLOSE_UP_SIDE_PX, (image) => image.webp({ quality: 78 }), {
+      convertImage(photoPath, CLOSE_UP_SIDE_PX, (image) => image.webp({ quality: PHOTO_QUALITY }), {
         cropRegion,
       }),
   };

@@ -33,7 +33,7 @@ test('reports when no code is left', () => {
   );
 });
 
-test('refuses a damaged registry instead of assigning new codes', () => {
+test('refuses a corrupt registry instead of assigning new codes', () => {
   const directory = createTestDirectory();
   writeTestFile(REGISTRY_FILE, '{"formatVersion": 1, "plaq', directory);
 

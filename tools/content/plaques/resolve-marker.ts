@@ -17,11 +17,11 @@ export interface ResolvedMarker extends Pick<PlaqueRecord, 'markerFile' | 'photo
   problem?: Problem;
 }
 
-/** A generated marker follows its photo until it is printed, and then only if `isRenewed`. */
+/** A generated marker follows its photo until it is printed, and then only if `isRegenerated`. */
 export async function resolveMarker(
   sculpture: SourceSculpture,
   record: PlaqueRecord,
-  isRenewed: boolean,
+  isRegenerated: boolean,
   { sourceDirectory, cache }: CommandContext,
 ): Promise<ResolvedMarker> {
   const { markerFile, printed } = record;
@@ -34,7 +34,7 @@ export async function resolveMarker(
   }
 
   const photoHash = sculpture.photoPath ? cache.hashFile(sculpture.photoPath) : null;
-  if (markerFile && !isRenewed) {
+  if (markerFile && !isRegenerated) {
     const path = join(sourceDirectory, PLAQUE_DIRECTORY, markerFile);
     if (!existsSync(path)) {
       const message = `The marker on this sculpture's plaque, "${PLAQUE_DIRECTORY}/${markerFile}", is missing.`;

@@ -48,7 +48,7 @@ export interface ResolvedPlaques {
 export async function resolvePlaques(
   source: ContentSource,
   context: CommandContext,
-  renewedIds: string[] = [],
+  regeneratedIds: string[] = [],
 ): Promise<ResolvedPlaques> {
   const { sourceDirectory, cache, onProgress } = context;
   const savedRegistry = readRegistry(sourceDirectory);
@@ -63,7 +63,7 @@ export async function resolvePlaques(
     onProgress,
     async (row, rowIndex): Promise<ResolvedPlaque> => {
       const record = records[recordIds.indexOf(packageIds[rowIndex])];
-      const marker = await resolveMarker(row, record, renewedIds.includes(row.id), context);
+      const marker = await resolveMarker(row, record, regeneratedIds.includes(row.id), context);
       const sculpture = { ...row, plaqueCode: record.code, markerPath: marker.path };
       const state = getPlaqueState({ sculpture, marker, record }, source.museum, cache);
       return { sculpture, marker, state, record: updateRecord(record, marker, state) };
@@ -139,7 +139,7 @@ function updateRecord(
   return { ...record, markerFile, photoHash, built, printed: { ...state, ...built } };
 }
 
-/** A plaque may keep its photo for good, so a replacement is listed only until it is saved. */
+/** A plaque may keep its photo indefinitely, so a replacement is listed only until it is saved. */
 function describeReplacedPhotos(
   plaques: ResolvedPlaque[],
   savedRegistry: Registry,

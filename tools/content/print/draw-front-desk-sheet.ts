@@ -80,7 +80,7 @@ export function drawFrontDeskSheet(document: PdfDocument, job: PrintJob): void {
   ]);
   drawRow(document, headerCells, TABLE_TOP, HEADER_ROW_HEIGHT);
 
-  job.hidingPlaces.forEach(({ object, sculpture }, index) => {
+  job.objectLocations.forEach(({ object, sculpture }, index) => {
     const cells: Paragraph[][] = [
       [{ text: String(index + 1), font: 'regular', fontSize: 11, color: 'textSecondary' }],
       createBilingualCell(getBilingualTexts(object, 'name')),

@@ -9,7 +9,7 @@ export interface Plaque extends Localized<'title' | 'date' | 'room'> {
   marker: { image: Buffer; widthCm: number } | null;
 }
 
-interface HidingPlace {
+interface ObjectLocation {
   object: Localized<'name'>;
   sculpture: Localized<'title' | 'room'> & { plaqueCode: string };
 }
@@ -25,5 +25,5 @@ export interface PrintJob {
   museum: PrintedMuseum;
   plaques: Plaque[];
   /** The rows of the front-desk sheet, which is left out when there are none. */
-  hidingPlaces: HidingPlace[];
+  objectLocations: ObjectLocation[];
 }

@@ -10,7 +10,7 @@ const POINTS_PER_CM = 72 / 2.54;
 function buildJob(...plaqueOverrides: Partial<Plaque>[]): PrintJob {
   return {
     museum: { nameDe: 'Museum', nameEn: 'Museum', logo: null, appName: '' },
-    hidingPlaces: [],
+    objectLocations: [],
     plaques: plaqueOverrides.map((overrides) => ({
       sculptureId: 'owl',
       plaqueCode: '0417',
@@ -132,7 +132,7 @@ test('lists an object with its sculpture, room and code on the front-desk sheet'
 
   const texts = await getDrawnTexts({
     ...job,
-    hidingPlaces: [{ object, sculpture: job.plaques[0] }],
+    objectLocations: [{ object, sculpture: job.plaques[0] }],
   });
 
   expect(texts.slice(-7)).toEqual(['Löffel', 'Spoon', 'Eule', 'Owl', 'Raum 2', 'Room 2', '0417']);

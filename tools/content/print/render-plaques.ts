@@ -96,7 +96,7 @@ export async function renderPlaques(job: PrintJob): Promise<Buffer> {
     drawPlaque(document, plaque, museum, marker, y);
     y += height + PLAQUE_GAP;
   }
-  if (job.hidingPlaces.length > 0) {
+  if (job.objectLocations.length > 0) {
     drawFrontDeskSheet(document, job);
   }
 

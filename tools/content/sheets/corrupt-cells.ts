@@ -8,10 +8,10 @@ const CONTROL_CHARACTER_PATTERN = /(?!\s)\p{Cc}/gu;
 const MARKUP_PATTERN =
   /<\/[\w:]+>|<[\w:]+(\s+[\w:-]+\s*=[^<>]*|\s*\/)>|<!--|&(#\w+|\w+uml|szlig|amp|nbsp|quot);|^\{\\rtf/;
 // The replacement character, and UTF-8 that was once read as Windows-1252: "KÃ¶nig", "ÄŒapek".
-const GARBLED_LETTER_PATTERN = /\uFFFD|[ÃÂ][\u00A0-\u00BF–]|[ÃÄÅ][¡-©±-ºŒœŸŠšŽžƒˆ†‡‰™„‚¼-¿]|â€/u;
+const MOJIBAKE_PATTERN = /\uFFFD|[ÃÂ][\u00A0-\u00BF–]|[ÃÄÅ][¡-©±-ºŒœŸŠšŽžƒˆ†‡‰™„‚¼-¿]|â€/u;
 // What the umlauts, ß and quotation marks of a Mac or DOS file become when it is read as
 // Windows-1252: letters that German and English lack, or a symbol inside a word.
-const MISREAD_LETTER_PATTERN =
+const LEGACY_ENCODING_PATTERN =
   /[ŠšŽžŸƒˆ˜†‡‰ÐÒÔÕ]|\p{L}[„‚§]|\p{L}”\p{L}|(?<![\p{L}\d])[€™…]\p{Ll}|[aeiou]á(?![cnlr])/u;
 
 // Excel stores a date as a count of days, which shows when the cell loses its date format.
@@ -50,7 +50,7 @@ function describeCorruptText(text: string, isUnicode: boolean): Corruption | und
     const message = `The spreadsheet program has turned this into the rounded number ${text}.`;
     return { message, remedy: RETYPE_REMEDY };
   }
-  if (!isUnicode && MISREAD_LETTER_PATTERN.test(text)) {
+  if (!isUnicode && LEGACY_ENCODING_PATTERN.test(text)) {
     const message = `The file is not saved as UTF-8, and "${text}" looks as if it used the letters of an older Mac or of DOS.`;
     const remedy =
       'Open it in the program that wrote it, and save it as "CSV UTF-8" (.csv) or as .xlsx.';
@@ -65,7 +65,7 @@ function describeCorruptText(text: string, isUnicode: boolean): Corruption | und
     const message = `The cell holds markup, which visitors would see as it is: "${text}".`;
     return { message, remedy: 'Delete it, and keep only the words.' };
   }
-  if (GARBLED_LETTER_PATTERN.test(text)) {
+  if (MOJIBAKE_PATTERN.test(text)) {
     const remedy =
       'Open the sheet, correct the letter if it looks wrong there too, and save it as "CSV UTF-8" or .xlsx.';
     return { message: `A letter is garbled in "${text}".`, remedy };

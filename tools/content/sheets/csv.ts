@@ -9,7 +9,7 @@ const FORMULA_PATTERN = /^['\s]*[=+\-@]/;
 const CONVERTIBLE_PATTERN = /\d|^(true|false|wahr|falsch)$/i;
 const STABLE_PATTERN = /_|^[1-9]\d{0,8}$/;
 
-/** An apostrophe disarms a formula. A trailing tab, which reading trims, keeps a number as text. */
+/** An apostrophe keeps a formula as text. A trailing tab, which reading trims, keeps a number as text. */
 function escapeCell(text: string): string {
   if (FORMULA_PATTERN.test(text)) {
     return `'${text}`;

@@ -102,10 +102,10 @@ function checkHeader(file: string, header: string[], row: number, schema: TableS
     return [{ file, message: 'The sheet is empty.', remedy }];
   }
 
-  const countOccurrences = (column: string): number =>
+  const countColumns = (column: string): number =>
     names.filter((name) => normalizeColumnName(name) === normalizeColumnName(column)).length;
   const problems: Problem[] = schema.columns
-    .filter((column) => countOccurrences(column) > 1)
+    .filter((column) => countColumns(column) > 1)
     .map((column) => ({
       file,
       row,
@@ -115,7 +115,7 @@ function checkHeader(file: string, header: string[], row: number, schema: TableS
     }));
 
   const missingColumns = schema.columns.filter(
-    (column) => countOccurrences(column) === 0 && !schema.optionalColumns?.includes(column),
+    (column) => countColumns(column) === 0 && !schema.optionalColumns?.includes(column),
   );
   if (missingColumns.length > 0) {
     problems.push({

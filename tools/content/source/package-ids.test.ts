@@ -70,15 +70,15 @@ test.each<[string, (row: SheetRow) => unknown]>([
   expect((await collection.buildContent()).surfaces).toMatchObject([{ id: 'bronze' }]);
 });
 
-describe.each(['sculptures', 'objects'] as const)('two %s that trade ids', (sheetName) => {
-  function tradeIds() {
+describe.each(['sculptures', 'objects'] as const)('two %s that swap ids', (sheetName) => {
+  function swapIds() {
     const [first, second] = sheets[sheetName].slice(1);
     [first.id, second.id] = [second.id, first.id];
     return [first, second];
   }
 
-  function tradeIdsWithFormerIds() {
-    const [first, second] = tradeIds();
+  function swapIdsWithFormerIds() {
+    const [first, second] = swapIds();
     [first.former_id, second.former_id] = [second.id, first.id];
   }
 
@@ -91,7 +91,7 @@ describe.each(['sculptures', 'objects'] as const)('two %s that trade ids', (shee
   }
 
   test('are refused, naming former_id', async () => {
-    const [, second] = tradeIds();
+    const [, second] = swapIds();
 
     expect(await getCheckOutput()).toContain(`Enter "${second.id}" in the column former_id`);
   });
@@ -99,17 +99,17 @@ describe.each(['sculptures', 'objects'] as const)('two %s that trade ids', (shee
   test('keep their ids in the package with former_id, build after build', async () => {
     const expectedTexts = await buildTexts();
 
-    tradeIdsWithFormerIds();
+    swapIdsWithFormerIds();
 
     expect([await buildTexts(), await buildTexts()]).toEqual([expectedTexts, expectedTexts]);
   });
 
-  test('can trade them back', async () => {
+  test('can swap them back', async () => {
     const expectedTexts = await buildTexts();
-    tradeIdsWithFormerIds();
+    swapIdsWithFormerIds();
     await collection.buildContent();
 
-    tradeIdsWithFormerIds();
+    swapIdsWithFormerIds();
 
     expect(await buildTexts()).toEqual(expectedTexts);
   });

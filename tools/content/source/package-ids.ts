@@ -25,7 +25,7 @@ export function resolvePackageIds(
     [titleDe, titleEn, dateDe].join(' | '),
     ...(isOwnPhoto(photoPath) ? [cache.hashFile(photoPath)] : []),
   ];
-  // Works come and go all year, so only a new row that resembles a missing one is suspect.
+  // Works are often added and removed, so only a new row that resembles a removed one is a rename.
   const sculptures = resolveIds(source.sculptures, savedIds.sculptures, {
     consequence: 'its printed plaque would stop working and visitors would lose it',
     getFingerprints,
@@ -33,16 +33,16 @@ export function resolvePackageIds(
       isSameInventoryNumber(newRecord.id, id) ||
       newRecord.fingerprints.some((fingerprint) => fingerprints.includes(fingerprint)),
   });
-  const suspectEveryRow = {
+  const namedRowRules = {
     getFingerprints: ({ nameDe, nameEn }: Localized<'name'>): string[] => [nameDe, nameEn],
     isPossibleRename: () => true,
   };
   const objects = resolveIds(source.objects, savedIds.objects, {
-    ...suspectEveryRow,
+    ...namedRowRules,
     consequence: 'visitors would lose this find, and see grey balls for it in their figures',
   });
   const surfaces = resolveIds(source.surfaces, savedIds.surfaces, {
-    ...suspectEveryRow,
+    ...namedRowRules,
     consequence: "visitors' figures would lose this surface",
   });
 

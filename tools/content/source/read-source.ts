@@ -1,4 +1,5 @@
 import { statSync } from 'node:fs';
+
 import { ContentError, formatList, LimitError, type Problem } from '../problem';
 import { findCorruptCells } from '../sheets/corrupt-cells';
 import { normalizeColumnName } from '../sheets/header';

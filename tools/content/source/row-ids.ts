@@ -20,7 +20,7 @@ interface IdRules<Row> {
   /** What the editor loses when an id changes. Completes a sentence after "so". */
   consequence: string;
   getFingerprints: (row: Row) => string[];
-  isPossibleRename: (newRecord: IdRecord, missingRecord: IdRecord) => boolean;
+  isPossibleRename: (newRecord: IdRecord, removedRecord: IdRecord) => boolean;
 }
 
 export interface ResolvedIds {
@@ -51,9 +51,9 @@ export function resolveIds<Row extends IdentifiedRow>(
   // An empty or duplicate id is already a problem of the sheet.
   const rows = [...new Map(sheetRows.map((row) => [row.id, row])).values()].filter(({ id }) => id);
   const rowIds = new Set(rows.map(({ id }) => id));
-  const orphanRecords = savedRecords.filter(({ id }) => !rowIds.has(id));
-  const findOrphan = (id: string): IdRecord | undefined =>
-    orphanRecords.find((record) => record.id === id || record.packageId === id);
+  const unmatchedRecords = savedRecords.filter(({ id }) => !rowIds.has(id));
+  const findUnmatchedRecord = (id: string): IdRecord | undefined =>
+    unmatchedRecords.find((record) => record.id === id || record.packageId === id);
   const findRecord = (id: string): IdRecord | undefined =>
     savedRecords.find((record) => record.id === id);
   const fingerprintsById = new Map(rows.map((row) => [row.id, rules.getFingerprints(row)]));
@@ -62,24 +62,24 @@ export function resolveIds<Row extends IdentifiedRow>(
 
   function findSavedRecord({ id, formerId }: Row): IdRecord | undefined {
     const [ownRecord, formerRecord] = [findRecord(id), findRecord(formerId)];
-    // Rows may trade ids. former_id then stays in the sheet, and must not trade them back.
-    const isTraded =
+    // Rows may swap ids. former_id then stays in the sheet, and must not swap them back.
+    const isSwapped =
       ownRecord && formerRecord && countMatches(id, formerRecord) > countMatches(id, ownRecord);
-    return isTraded
+    return isSwapped
       ? formerRecord
-      : (findOrphan(formerId) ?? ownRecord ?? formerRecord ?? findOrphan(id));
+      : (findUnmatchedRecord(formerId) ?? ownRecord ?? formerRecord ?? findUnmatchedRecord(id));
   }
 
   /** The saved rows that `row` may be, although neither its id nor its former_id says so. */
-  function findSuspectedRecords(row: Row, record: IdRecord): IdRecord[] {
+  function findRenameCandidates(row: Row, record: IdRecord): IdRecord[] {
     const savedRecord = findSavedRecord(row);
     if (!savedRecord) {
-      return missingRecords.filter((missing) => rules.isPossibleRename(record, missing));
+      return newlyRemovedRecords.filter((removed) => rules.isPossibleRename(record, removed));
     }
-    const hasLeftItsId = (other: IdRecord): boolean =>
+    const isIdReassigned = (other: IdRecord): boolean =>
       !other.isRemoved && countMatches(other.id, other) === 0;
     return countMatches(row.id, savedRecord) === 0
-      ? savedRecords.filter((other) => countMatches(row.id, other) > 0 && hasLeftItsId(other))
+      ? savedRecords.filter((other) => countMatches(row.id, other) > 0 && isIdReassigned(other))
       : [];
   }
 
@@ -90,8 +90,8 @@ export function resolveIds<Row extends IdentifiedRow>(
     fingerprints: fingerprintsById.get(row.id) ?? [],
   }));
   const packageIds = records.map(({ packageId }) => packageId);
-  const unclaimedRecords = orphanRecords.filter(({ packageId }) => !packageIds.includes(packageId));
-  const missingRecords = unclaimedRecords.filter(({ isRemoved }) => !isRemoved);
+  const unusedRecords = unmatchedRecords.filter(({ packageId }) => !packageIds.includes(packageId));
+  const newlyRemovedRecords = unusedRecords.filter(({ isRemoved }) => !isRemoved);
 
   const problems = rows.flatMap((row, index) => {
     const otherRow = rows.find(
@@ -103,12 +103,12 @@ export function resolveIds<Row extends IdentifiedRow>(
     const candidateIds =
       row.formerId === NO_FORMER_ID
         ? []
-        : findSuspectedRecords(row, records[index]).map(({ id }) => id);
+        : findRenameCandidates(row, records[index]).map(({ id }) => id);
     return candidateIds.length > 0 ? describeRename(row, candidateIds, rules.consequence) : [];
   });
   return {
-    records: [...records, ...unclaimedRecords.map((record) => ({ ...record, isRemoved: true }))],
-    removedIds: missingRecords.map(({ id }) => id),
+    records: [...records, ...unusedRecords.map((record) => ({ ...record, isRemoved: true }))],
+    removedIds: newlyRemovedRecords.map(({ id }) => id),
     problems,
   };
 }

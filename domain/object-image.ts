@@ -3,7 +3,7 @@ import { Euler, MathUtils, Quaternion, type Vector3 } from 'three';
 // The pose of `CollectibleObject.image`: an orthographic view along -Z of the rotated model,
 // centred on its rotated bounding box.
 
-/** The share of the image's side that the longer of the object's width and height covers. */
+/** The fraction of the image's side that the longer of the object's width and height covers. */
 export const OBJECT_IMAGE_FILL_RATIO = 0.9;
 
 const PITCH = MathUtils.degToRad(16);

@@ -1,11 +1,11 @@
 import type { PhotoRegion } from './content';
 import type { Size } from './size';
 
-/** The share of a photo's width or height that may be cropped so that it fills its container. */
+/** The fraction of a photo's width or height that may be cropped so that it fills its container. */
 const MAX_CROP_RATIO = 0.1;
-/** The share of a vertical crop that is taken from the top. The rest is taken from the plinth. */
+/** The fraction of a vertical crop that is taken from the top. The rest is taken from the plinth. */
 const TOP_CROP_RATIO = 0.2;
-/** The space around a photo that does not fill its container, as a share of the shorter side. */
+/** The space around a photo that does not fill its container, as a fraction of the shorter side. */
 const MARGIN_RATIO = 0.03;
 /** A region is larger than its object, so a leader line ends this far from the centre. */
 const LINE_END_TO_RADIUS_RATIO = 0.5;

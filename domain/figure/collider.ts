@@ -5,7 +5,6 @@ import type { Part } from '@/domain/creation';
 
 import type { Figure, GetGeometry } from './figure';
 import { memoizeByIdentity } from './memoize-by-identity';
-
 import { getModelShape, type ModelShape } from './model-shape';
 import { findClosestPoint, findExtremeVertex, findRayHit } from './triangle-tree';
 
@@ -15,7 +14,6 @@ const INSIDE_COSINE = -0.95;
 /** A part prepared for geometric queries. Arguments and results are in figure space. */
 export interface Collider {
   part: Part;
-
   shape: ModelShape;
   /** Encloses the part, centred on `part.position`. */
   sphere: Sphere;
@@ -108,7 +106,6 @@ export function getClosestSurfacePoint(
   errorFactor = 1,
 ): SurfacePoint {
   const modelPoint = toModelPoint(collider, point);
-
   const closest = findClosestPoint(collider.shape.index.tree, modelPoint, errorFactor);
   const normal = closest.triangle.getNormal(new Vector3());
   const isInside = modelPoint.sub(closest.point).dot(normal) < INSIDE_COSINE * closest.distance;

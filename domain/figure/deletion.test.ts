@@ -1,4 +1,4 @@
-import { findLooseParts } from '@/tests/figure/true-geometry';
+import { findDetachedParts } from '@/tests/figure/true-geometry';
 import { buildCube, buildFigure, buildTower } from '@/tests/support/build-figure';
 import { ARM, BODY, buildContext, dropObject, HAND, matchNear } from '@/tests/support/edit-figure';
 
@@ -21,7 +21,7 @@ test('drops a stack onto the plinth when its base is deleted', () => {
 test('joins a hand to the body when its arm is deleted', () => {
   const parts = deletePart(buildFigure([BODY, ARM, HAND]), 'arm');
 
-  expect([parts[1].parentPartId, findLooseParts(buildFigure(parts))]).toEqual(['body', []]);
+  expect([parts[1].parentPartId, findDetachedParts(buildFigure(parts))]).toEqual(['body', []]);
 });
 
 test('lowers the body when its only leg is deleted', () => {

@@ -1,7 +1,7 @@
 import { Vector3 } from 'three';
 
 import { getById } from '@/domain/content';
-import { findLooseParts, getLowestY } from '@/tests/figure/true-geometry';
+import { findDetachedParts, getLowestY } from '@/tests/figure/true-geometry';
 import {
   buildCube,
   buildFigure,
@@ -146,5 +146,5 @@ test('does not join a part to its own descendant', () => {
 test('joins a ring to a face although its centre is a hole', () => {
   const parts = dropObject(context, 'ring', [0.03, 0.12, 0.09]);
 
-  expect([parts[1].parentPartId, findLooseParts(buildFigure(parts))]).toEqual(['body', []]);
+  expect([parts[1].parentPartId, findDetachedParts(buildFigure(parts))]).toEqual(['body', []]);
 });

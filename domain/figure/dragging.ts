@@ -16,7 +16,7 @@ import type { GesturePreview, PartGesture } from './gestures';
 import { movePair, settleDrop } from './joining';
 import { findJoint, type Joint } from './joint';
 import { getLegJoint, isLeg } from './legs';
-import { getJoinCandidates, getSubtree } from './part-tree';
+import { getJoinCandidates, getRise, getSubtree } from './part-tree';
 import { isPartVisible } from './picking';
 import { addPart } from './placement';
 import {
@@ -185,10 +185,6 @@ function liftPreview(
   partId: string,
 ): GesturePreview {
   const liftedParts = liftTree({ ...context, parts }, partId);
-  const index = parts.findIndex(({ id }) => id === partId);
-  const riseM = liftedParts[index].position[1] - parts[index].position[1];
-  return {
-    parts: liftedParts,
-    jointPoint: jointPoint && jointPoint.clone().addScaledVector(UP, riseM),
-  };
+  const riseM = getRise(parts, liftedParts, partId);
+  return { parts: liftedParts, jointPoint: jointPoint?.clone().addScaledVector(UP, riseM) ?? null };
 }

@@ -14,18 +14,36 @@ const CENTER_SNAP_DISTANCE = 12;
 const LEG_CENTER_SNAP_DISTANCE = 7;
 const END_SNAP_DISTANCE = 16;
 
-/** The outer share of a parent's outline in which a drop goes on the rim and not on the face. */
+/** The outer fraction of a parent's outline in which a drop goes on the rim and not on the face. */
 const RIM_RATIOS = { limb: 0.55, onBody: 0.42, onTop: 0.12, onOtherPart: 0.04 };
+/** A rim normal that agrees less than this with the direction from the core is replaced by it. */
+const MIN_OUTWARD_COSINE = 0.3;
+/** A wide part snaps to the centre line from the lesser of these fractions of the two half widths. */
+const CENTER_SNAP_RATIOS = { part: 0.6, parent: 0.4 };
+/** A long parent's core is its axis, shortened at each end by this fraction of its half length. */
+const CORE_INSET_RATIO = 0.25;
+/** A drop snaps to the end of a long parent from at most this fraction of its half length. */
+const MAX_END_SNAP_RATIO = 1 / 3;
+/** A part with a radius below this fraction of the dragged part's is a detail and has no rim. */
+const DETAIL_RADIUS_RATIO = 0.35;
+
 /** Between these values of a rim normal's Y, a limb swings down to become a leg. */
 const LEG_NORMAL_Y = { start: -0.35, end: -0.62 };
-/** A leg stays within this share of its body's half width. */
+/** A leg stays within this fraction of its body's half width. */
 const MAX_LEG_OFFSET_RATIO = 0.7;
-/** A new part on a face spans at most this share of it. A long one is a nose, and is narrower. */
+/** A leg or an eye stays this many of its half widths from the centre line, to clear its twin. */
+const MIN_PAIR_OFFSET_RATIO = 1.1;
+
+/** A new part on a face spans at most this fraction of it. */
 const DETAIL_WIDTH_RATIO = 0.3;
-/** An eye stays within this share of the half size of a round face, so that it looks forward. */
+/** A long part on a face is a nose, and counts as at least this fraction of its length wide. */
+const MIN_NOSE_WIDTH_RATIO = 0.6;
+/** An eye is narrower than this fraction of its face. */
+const MAX_EYE_WIDTH_RATIO = 0.4;
+/** An eye lies above this fraction of the face's half height. A part below it is a mouth. */
+const MIN_EYE_HEIGHT_RATIO = -0.2;
+/** An eye stays within this fraction of the half size of a round face, so that it looks forward. */
 const MAX_EYE_OFFSET_RATIO = 0.62;
-/** A part with a radius below this share of the dragged part's is a detail and has no rim. */
-const DETAIL_RADIUS_RATIO = 0.35;
 
 /** The finger, and the plane in which it builds. */
 export interface Aim {
@@ -100,16 +118,16 @@ function getRimRatio(collider: Collider, { parent, normal }: Joint): number {
   return normal.equals(UP) ? RIM_RATIOS.onTop : RIM_RATIOS.onOtherPart;
 }
 
-/** Returns the part whose outline is nearest to the finger, if the dragged part can reach it. */
+/** Returns the part whose outline is nearest to the finger, or null when none is in range. */
 function findNearbyPart(
   collider: Collider,
   candidates: readonly Collider[],
   aim: Aim,
 ): Collider | null {
   const { ray } = aim;
-  const reachM = collider.sphere.radius + SNAP_MARGIN * aim.metersPerPoint * ray.origin.length();
+  const maxGapM = collider.sphere.radius + SNAP_MARGIN * aim.metersPerPoint * ray.origin.length();
   // A limb held by its far end, such as a leg at the plinth, is a whole length from its parent.
-  const legReachM = collider.shape.kind === 'long' ? reachM + collider.sphere.radius : reachM;
+  const maxLegGapM = collider.shape.kind === 'long' ? maxGapM + collider.sphere.radius : maxGapM;
 
   let nearestPart: Collider | null = null;
   let nearestGapM = Infinity;
@@ -117,14 +135,14 @@ function findNearbyPart(
   for (const candidate of candidates) {
     const { center, radius } = candidate.sphere;
     const minGapM = ray.distanceToPoint(center) - radius;
-    if (minGapM > Math.min(nearestGapM, legReachM) || isDetail(candidate, collider)) {
+    if (minGapM > Math.min(nearestGapM, maxLegGapM) || isDetail(candidate, collider)) {
       continue;
     }
     const origin = getCorePoint(candidate, ray.closestPointToPoint(center, offset));
     const distanceM = ray.closestPointToPoint(origin, offset).sub(origin).length();
     offset.normalize();
     const gapM = distanceM - estimateExtent(candidate, offset) + origin.sub(center).dot(offset);
-    if (gapM < Math.min(nearestGapM, offset.y < LEG_NORMAL_Y.end ? legReachM : reachM)) {
+    if (gapM < Math.min(nearestGapM, offset.y < LEG_NORMAL_Y.end ? maxLegGapM : maxGapM)) {
       nearestPart = candidate;
       nearestGapM = gapM;
     }
@@ -139,7 +157,7 @@ function getCorePoint(parent: Collider, point: Vector3): Vector3 {
     return center.clone();
   }
   const [start, end] = [parent.shape.base, parent.shape.tip].map((endPoint) =>
-    toFigurePoint(parent, endPoint).lerp(center, 0.25),
+    toFigurePoint(parent, endPoint).lerp(center, CORE_INSET_RATIO),
   );
   return new Line3(start, end).closestPointToPoint(point, true, new Vector3());
 }
@@ -151,10 +169,10 @@ function findEndJoint(parent: Collider, point: Vector3, snapDistanceM: number): 
   }
   const offset = point.clone().sub(parent.sphere.center);
   const axis = getAxis(parent);
-  const endOffsetM = getEndPoint(parent, offset).sub(parent.sphere.center).dot(axis);
+  const halfLengthM = Math.abs(getEndPoint(parent, offset).sub(parent.sphere.center).dot(axis));
   const isNearEnd =
     Math.abs(offset.dot(axis)) >
-    Math.abs(endOffsetM) - Math.min(snapDistanceM, Math.abs(endOffsetM) / 3);
+    halfLengthM - Math.min(snapDistanceM, MAX_END_SNAP_RATIO * halfLengthM);
   return isNearEnd ? getEndJoint(parent, offset) : null;
 }
 
@@ -175,9 +193,15 @@ function findRimJoint(
   const distanceM = offset.length();
   const sideOffsetM = offset.dot(right);
   const halfWidthM = collider.shape.halfSize.x * collider.part.scale;
+  const parentHalfWidthM = estimateExtent(parent, right);
   const snapDistanceM = Math.max(
     CENTER_SNAP_DISTANCE * pointSizeM,
-    isLong ? 0 : Math.min(0.6 * halfWidthM, 0.4 * estimateExtent(parent, right)),
+    isLong
+      ? 0
+      : Math.min(
+          CENTER_SNAP_RATIOS.part * halfWidthM,
+          CENTER_SNAP_RATIOS.parent * parentHalfWidthM,
+        ),
   );
   const isCentered = Math.abs(sideOffsetM) < Math.min(snapDistanceM, distanceM * Math.SQRT1_2);
   if (isCentered) {
@@ -193,7 +217,7 @@ function findRimJoint(
   const rimDistanceM = joint.point.clone().sub(origin).dot(direction);
   const depthRatio = 1 - distanceM / Math.max(rimDistanceM, estimateExtent(parent, direction) / 2);
   const normal = joint.normal.clone().projectOnPlane(toViewer);
-  const isOutward = !isCentered && normal.dot(direction) > 0.3;
+  const isOutward = !isCentered && normal.dot(direction) > MIN_OUTWARD_COSINE;
   joint.normal = isOutward ? normal.normalize() : direction;
 
   const legWeight = isLong
@@ -204,8 +228,8 @@ function findRimJoint(
       Math.abs(sideOffsetM) < LEG_CENTER_SNAP_DISTANCE * pointSizeM
         ? 0
         : Math.min(
-            Math.max(Math.abs(sideOffsetM), 1.1 * halfWidthM),
-            MAX_LEG_OFFSET_RATIO * estimateExtent(parent, right),
+            Math.max(Math.abs(sideOffsetM), MIN_PAIR_OFFSET_RATIO * halfWidthM),
+            MAX_LEG_OFFSET_RATIO * parentHalfWidthM,
           );
     const legPoint = origin.addScaledVector(right, Math.sign(sideOffsetM) * legOffsetM);
     return { joint: getLegJoint(parent, legPoint), depthRatio };
@@ -219,13 +243,14 @@ function getDetailScale(collider: Collider, parent: Collider, { right, toViewer 
     estimateExtent(parent, right) * estimateExtent(parent, toViewer.clone().cross(right)),
   );
   const { kind, halfSize } = collider.shape;
-  const halfWidthM = kind === 'long' ? Math.max(halfSize.x, 0.6 * halfSize.y) : halfSize.x;
+  const halfWidthM =
+    kind === 'long' ? Math.max(halfSize.x, MIN_NOSE_WIDTH_RATIO * halfSize.y) : halfSize.x;
   return getSteppedScale((DETAIL_WIDTH_RATIO * faceHalfSizeM) / halfWidthM, 0);
 }
 
 /**
  * Returns how far a drop at `point` on a face shifts. A nose or a mouth snaps to the centre line.
- * With Symmetry on, an eye keeps clear of that line, so that it has room for its twin.
+ * With Symmetry on, an eye keeps clear of that line, so that its twin does not overlap it.
  */
 function getFaceSnapOffset(
   collider: Collider,
@@ -240,7 +265,9 @@ function getFaceSnapOffset(
   const [x, y] = [offset.dot(right), offset.dot(up)];
   const [faceHalfWidthM, faceHalfHeightM] = [right, up].map((axis) => estimateExtent(parent, axis));
   const isEye =
-    collider.shape.kind !== 'long' && y > -faceHalfHeightM / 5 && halfWidthM < 0.4 * faceHalfWidthM;
+    collider.shape.kind !== 'long' &&
+    y > MIN_EYE_HEIGHT_RATIO * faceHalfHeightM &&
+    halfWidthM < MAX_EYE_WIDTH_RATIO * faceHalfWidthM;
   if (!isEye) {
     return right.clone().multiplyScalar(Math.abs(x) < CENTER_SNAP_DISTANCE * pointSizeM ? -x : 0);
   }
@@ -248,7 +275,7 @@ function getFaceSnapOffset(
   const offsetRatio = Math.hypot(x / faceHalfWidthM, y / faceHalfHeightM);
   const factor =
     parent.shape.kind === 'round' ? Math.min(1, MAX_EYE_OFFSET_RATIO / offsetRatio) : 1;
-  const minDistanceM = isSymmetryEnabled ? 1.1 * halfWidthM : 0;
+  const minDistanceM = isSymmetryEnabled ? MIN_PAIR_OFFSET_RATIO * halfWidthM : 0;
   const eyeX = (x < 0 ? -1 : 1) * Math.max(factor * Math.abs(x), minDistanceM);
   return right
     .clone()

@@ -38,11 +38,15 @@ export function getAddError(
   return objectIds.every(isObjectCollected) ? null : 'objectLocked';
 }
 
+export function getNextOrder(parts: readonly Part[]): number {
+  return Math.max(-1, ...parts.map((part) => part.order)) + 1;
+}
+
 export function createNewPart(context: EditContext, objectId: string): Part {
   return createPart({
     id: context.generateId(),
     creationId: context.creationId,
     objectId,
-    order: Math.max(-1, ...context.parts.map((part) => part.order)) + 1,
+    order: getNextOrder(context.parts),
   });
 }

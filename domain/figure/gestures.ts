@@ -6,7 +6,7 @@ import { getCollider } from './collider';
 import type { EditContext } from './edit-context';
 import type { Figure } from './figure';
 import { findJoint } from './joint';
-import { moveSubtree } from './part-tree';
+import { getRise, moveSubtree } from './part-tree';
 import {
   getAxisRotation,
   getSpinAxis,
@@ -116,8 +116,7 @@ function settlePreview(
 ): GesturePreview {
   const settledParts =
     parts === context.parts ? parts : settleTrees({ ...context, parts }, partIds);
-  const index = parts.findIndex(({ id }) => id === partIds[0]);
-  const riseM = settledParts[index].position[1] - parts[index].position[1];
+  const riseM = getRise(parts, settledParts, partIds[0]);
   return {
     parts: settledParts,
     jointPoint: jointPoint?.clone().setY(jointPoint.y + riseM) ?? null,

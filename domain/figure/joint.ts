@@ -26,8 +26,16 @@ const MIN_END_COSINE = 0.8;
 const LIMB_SINK_RATIO = 0.2;
 /** How far any other part sinks, relative to its own half thickness. */
 const SURFACE_SINK_RATIO = 0.5;
-/** No part sinks further than this share of its parent's half thickness. */
+/** No part sinks further than this fraction of its parent's half thickness. */
 const PARENT_SINK_RATIO = 0.3;
+/** Nor further than this fraction of its parent's thinnest dimension, or it would show through. */
+const MAX_PENETRATION_RATIO = 0.75;
+/** A long part that is thicker than this fraction of its width has a round cross-section. */
+const MIN_ROUND_SECTION_RATIO = 0.5;
+/** A triangle whose normal agrees more than this with a thin part's `front` is on a flat side. */
+const MIN_FLAT_SIDE_COSINE = 0.5;
+/** A ray that starts this many bounding radii from a part's centre starts outside it. */
+const RAY_START_RADIUS_FACTOR = 1.1;
 
 /** Bounds the search from deep inside a round parent, where the whole surface is equally far. */
 const SEARCH_ERROR_FACTOR = 1.1;
@@ -99,10 +107,12 @@ export function getRestingHeight(collider: Collider, { parent, normal }: Joint):
   return halfThicknessM - sinkDepthM;
 }
 
-/** Sunk deeper than a thin parent is thick, a part would show through it. */
 function getMaxSinkDepth(parent: Collider, normal: Vector3): number {
   const thicknessM = 2 * parent.shape.halfSize.z * parent.part.scale;
-  return Math.min(PARENT_SINK_RATIO * estimateExtent(parent, normal), 0.75 * thicknessM);
+  return Math.min(
+    PARENT_SINK_RATIO * estimateExtent(parent, normal),
+    MAX_PENETRATION_RATIO * thicknessM,
+  );
 }
 
 /** The normal is that of the parent's overall form, so ribs and bumps do not make a limb jump. */
@@ -114,9 +124,9 @@ export function createJoint(parent: Collider, { point, faceNormal }: SurfacePoin
     .addScaledVector(side, modelPoint.dot(side) / halfSize.x ** 2)
     .addScaledVector(up, modelPoint.dot(up) / halfSize.y ** 2);
 
-  if (kind === 'round' || (kind === 'long' && halfSize.z > halfSize.x / 2)) {
+  if (kind === 'round' || (kind === 'long' && halfSize.z > MIN_ROUND_SECTION_RATIO * halfSize.x)) {
     normal.addScaledVector(front, modelPoint.dot(front) / halfSize.z ** 2);
-  } else if (Math.abs(frontCosine) > 0.5) {
+  } else if (Math.abs(frontCosine) > MIN_FLAT_SIDE_COSINE) {
     normal.copy(front).multiplyScalar(frontCosine);
   }
   const smoothNormal = toFigureDirection(parent, normal.normalize());
@@ -132,7 +142,10 @@ export function findOuterPoint(parent: Collider, point: Vector3, direction: Vect
   const centerOffsetM = parent.sphere.center.clone().sub(point).dot(direction);
   const getLinePoint = (heightM: number): Vector3 =>
     point.clone().addScaledVector(direction, centerOffsetM + heightM);
-  const ray = new Ray(getLinePoint(1.1 * parent.sphere.radius), direction.clone().negate());
+  const ray = new Ray(
+    getLinePoint(RAY_START_RADIUS_FACTOR * parent.sphere.radius),
+    direction.clone().negate(),
+  );
   return (
     castRay(parent, ray) ??
     getClosestSurfacePoint(parent, getLinePoint(estimateExtent(parent, direction) / 2))

@@ -18,11 +18,11 @@ import { getChildren, moveSubtree } from './part-tree';
 import type { ViewAxes } from './projection';
 import { MAX_LEG_NORMAL_Y, seatPart } from './seating';
 
-/** Legs nearer to each other than this share of their body's half width have the same position. */
+/** Legs nearer to each other than this fraction of their body's half width have the same position. */
 const SAME_POSITION_RATIO = 0.45;
-/** Two legs that share a position move this share of the body's half depth back and forth. */
+/** Two legs that share a position move this fraction of the body's half depth back and forth. */
 const SPREAD_RATIO = 0.55;
-/** A leg sinks into its body by up to this share of its half length, to stand level with the rest. */
+/** A leg sinks into its body by up to this fraction of its half length, to stand level with the rest. */
 const MAX_LEVELING_RATIO = 0.6;
 
 /** A leg is a long part that points straight down from the underside of `parent`. */

@@ -3,18 +3,20 @@ import { Vector3, type Plane } from 'three';
 import type { Part } from '@/domain/creation';
 
 import { createCollider, createColliders, getCollider, type Collider } from './collider';
+import { getNextOrder, type EditContext } from './edit-context';
 import { closeGaps } from './joining';
-import { createNewPart, type EditContext } from './edit-context';
 import { findJoint } from './joint';
 import { getSubtree, moveSubtree, replaceParts } from './part-tree';
 import { isPartVisible } from './picking';
 import { getBuildAxes } from './projection';
 import { getJoinedReflection, getMirrorPlane, isOffCenter, reflectCollider } from './symmetry';
 
-/** A part whose radius is above this share of its parent's is a limb, not a detail of a face. */
+/** A part whose radius is above this fraction of its parent's is a limb, not a detail of a face. */
 const MIN_LIMB_RADIUS_RATIO = 0.6;
-/** Parts of one object coincide when their centres are within this share of the radius. */
+/** Parts of one object coincide when their centres are within this fraction of the radius. */
 const COINCIDENCE_RATIO = 0.2;
+/** A viewpoint this far from a part is outside every figure. */
+const OUTSIDE_DISTANCE_M = 10;
 
 /**
  * Adds a copy of the subtree of `partId` on the other side of its body, or returns null when that
@@ -54,9 +56,10 @@ function isPositionFree(context: EditContext, reflection: Collider, plane: Plane
   );
   // The body may hide the copy from the visitor, but nothing may hide it from its own side too.
   const eyePoint = new Vector3(...context.cameraPose.position);
+  const sideSign = Math.sign(plane.distanceToPoint(reflection.sphere.center));
   const outsidePoint = reflection.sphere.center
     .clone()
-    .addScaledVector(plane.normal, Math.sign(plane.distanceToPoint(reflection.sphere.center)) * 10);
+    .addScaledVector(plane.normal, sideSign * OUTSIDE_DISTANCE_M);
   return (
     !isOccupied &&
     [eyePoint, outsidePoint].some((point) =>
@@ -68,7 +71,7 @@ function isPositionFree(context: EditContext, reflection: Collider, plane: Plane
 /** Each copy becomes the twin of its original, unless that is one of a pair already. */
 function addCopies(context: EditContext, reflection: Collider, plane: Plane): readonly Part[] {
   const originals = getSubtree(context.parts, reflection.part.id);
-  const { order } = createNewPart(context, reflection.part.objectId);
+  const order = getNextOrder(context.parts);
   const copyIds = new Map<string | null, string>(
     originals.map(({ id }) => [id, context.generateId()]),
   );

@@ -15,10 +15,13 @@ const POWER_ITERATION_COUNT = 48;
 const MIRROR_SAMPLE_COUNT = 12;
 /** A principal axis this close to a model axis is that axis: the cosine of 6°. */
 const AXIS_SNAP_COSINE = 0.995;
-// Shares of the length.
+const MIN_PARALLEL_COSINE = 0.99;
+// Fractions of the length.
 const END_FACE_RATIO = 0.03;
 const END_SECTION_RATIO = 0.3;
-/** A model whose mean mirror error is below this share of its half length is symmetric. */
+/** A tip that is narrower than this fraction of the base is the thinner end. */
+const MAX_THIN_TIP_RATIO = 0.9;
+/** A model whose mean mirror error is below this fraction of its half length is symmetric. */
 const MAX_SYMMETRY_ERROR_RATIO = 0.02;
 
 /** What the rules know about a model. All of it follows from the geometry, in model space. */
@@ -63,7 +66,7 @@ export const getModelShape = memoizeByIdentity((geometry: BufferGeometry): Model
     radius: Math.max(...index.vertices.map((vertex) => vertex.length())),
     base: base.center,
     tip: tip.center,
-    isTipThinner: tip.width < 0.9 * base.width,
+    isTipThinner: tip.width < MAX_THIN_TIP_RATIO * base.width,
     mirrorNormal: isMirroredByFront ? front : side,
   };
 });
@@ -97,10 +100,11 @@ function getCovariance(index: ModelIndex): Matrix3 {
 function getPrincipalFrame(index: ModelIndex): Pick<ModelShape, 'kind' | 'up' | 'front'> {
   const covariance = getCovariance(index);
   const getVariance = (axis: Vector3): number => axis.clone().applyMatrix3(covariance).dot(axis);
+  // Each start vector is slightly off its axis, so that it is orthogonal to no eigenvector.
   const major = findEigenvector(new Vector3(0.02, 1, 0.01), (axis) =>
     axis.applyMatrix3(covariance),
   );
-  // Subtracting the matrix from its largest eigenvalue makes the smallest one dominant.
+  // Subtracting the matrix from just over its largest eigenvalue makes the smallest one dominant.
   const minor = findEigenvector(new Vector3(0.01, 0.02, 1), (axis) =>
     axis
       .clone()
@@ -138,7 +142,7 @@ function findEigenvector(start: Vector3, transform: (axis: Vector3) => Vector3):
 
 /** Returns the unit vector perpendicular to `axis` that is nearest to `preferred`. */
 export function getPerpendicular(axis: Vector3, preferred: Vector3): Vector3 {
-  const isParallel = Math.abs(axis.dot(preferred)) > 0.99;
+  const isParallel = Math.abs(axis.dot(preferred)) > MIN_PARALLEL_COSINE;
   const substitute = Math.abs(axis.y) < 0.5 ? UP : FRONT;
   return (isParallel ? substitute : preferred).clone().projectOnPlane(axis).normalize();
 }

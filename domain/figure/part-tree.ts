@@ -52,6 +52,11 @@ export function replaceParts(parts: readonly Part[], replacements: readonly Part
   return parts.map((part) => replacementsById.get(part.id) ?? part);
 }
 
+/** Returns how much higher the part `partId` is in `after` than in `before`. */
+export function getRise(before: readonly Part[], after: readonly Part[], partId: string): number {
+  return getById(after, partId).position[1] - getById(before, partId).position[1];
+}
+
 export function offsetPart(part: Part, offset: Vector3): Part {
   const { position } = part;
   return {

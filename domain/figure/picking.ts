@@ -4,6 +4,7 @@ import { castRay, toFigurePoint, type Collider, type SurfacePoint } from './coll
 import { getSurfaceSamples } from './model-index';
 import { getScreenRay, type ScreenPoint, type Viewport } from './projection';
 
+/** In points. */
 const TOUCH_RADII = [7, 14, 22];
 const TOUCH_RAY_COUNT = 8;
 const VISIBILITY_PROBE_COUNT = 6;

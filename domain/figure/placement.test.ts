@@ -1,7 +1,7 @@
 import { Vector3 } from 'three';
 
 import { MAX_PART_COUNT, type Part } from '@/domain/creation';
-import { getVisibleShare } from '@/tests/figure/true-geometry';
+import { getVisibleFraction } from '@/tests/figure/true-geometry';
 import { buildCube, buildFigure, FRONT_VIEWPORT } from '@/tests/support/build-figure';
 import {
   ARM,
@@ -23,8 +23,8 @@ function duplicatePart(parts: readonly Part[], partId: string) {
   return getEditedParts(buildContext(parts), { type: 'duplicate', partId });
 }
 
-function getLastVisibleShare(parts: readonly Part[]) {
-  return getVisibleShare(
+function getLastVisibleFraction(parts: readonly Part[]) {
+  return getVisibleFraction(
     buildFigure(parts),
     parts.at(-1)!.id,
     new Vector3(...FRONT_VIEWPORT.cameraPose.position),
@@ -44,13 +44,13 @@ test('adds on top of the highest part when none is selected', () => {
 test('adds beside a part that already holds the top of the selected one', () => {
   const parts = addObject(addObject([BODY], 'cube', 'body'), 'sphere', 'body');
 
-  expect(getLastVisibleShare(parts)).toBeGreaterThan(0.6);
+  expect(getLastVisibleFraction(parts)).toBeGreaterThan(0.6);
 });
 
 test('does not drop a small part into a hollow one', () => {
   const tube = buildCube('tube', [0, 0.1, 0], { objectId: 'tube' });
 
-  expect(getLastVisibleShare(addObject([tube], 'sphere', 'tube'))).toBeGreaterThan(0.5);
+  expect(getLastVisibleFraction(addObject([tube], 'sphere', 'tube'))).toBeGreaterThan(0.5);
 });
 
 test('puts each duplicate of one part at a position of its own', () => {

@@ -35,8 +35,14 @@ import { addTwin } from './symmetry';
 const ADD_ANGLES = [0, 60, -60, 100, -100];
 /** Degrees around the parent, from the original. */
 const DUPLICATE_ANGLES = [35, -35, 70, -70, 110, -110, 180];
-/** A position is occupied when two centres are within this share of their summed widths. */
+/** A position is occupied when two centres are within this fraction of their summed widths. */
 const MIN_SPACING_RATIO = 0.7;
+/** A thin limb counts as this fraction of its length wide, so that it stands apart from the next. */
+const MIN_WIDTH_RATIO = 0.25;
+/** The positions of legs, in fractions of the body's half size: its two sides, then four corners. */
+const LEG_OFFSET_RATIOS = { depth: [0, -0.7, 0.7], side: [0.6, -0.6] };
+/** A leg within this fraction of the body's half depth from its centre is in the middle row. */
+const MIDDLE_ROW_RATIO = 0.25;
 /** A visibility test costs as much as several picks. */
 const MAX_VISIBILITY_TEST_COUNT = 2;
 
@@ -121,7 +127,7 @@ function addSecondRowLeg(
     sphere.center.distanceTo(copy.sphere.center);
   const isInMiddleRow = ({ sphere }: Collider): boolean =>
     Math.abs(sphere.center.clone().sub(body.sphere.center).dot(forward)) <
-    estimateExtent(body, forward) / 4;
+    MIDDLE_ROW_RATIO * estimateExtent(body, forward);
   const legs = getLegs(context, body).sort((a, b) => getDistance(a) - getDistance(b));
   const middleLeg = legs.length > 1 && legs.find(isInMiddleRow);
   if (!middleLeg) {
@@ -140,11 +146,10 @@ function addSecondRowLeg(
     : null;
 }
 
-/** The two sides of the underside of `body`, then its four corners. */
 function getLegCandidates({ cameraPose }: EditContext, body: Collider): GetJoint[] {
   const { right, forward } = getBuildAxes(cameraPose);
-  return [0, -0.7, 0.7].flatMap((depthRatio) =>
-    [0.6, -0.6].map((sideRatio) => () => {
+  return LEG_OFFSET_RATIOS.depth.flatMap((depthRatio) =>
+    LEG_OFFSET_RATIOS.side.map((sideRatio) => () => {
       const point = body.sphere.center
         .clone()
         .addScaledVector(right, sideRatio * estimateExtent(body, right))
@@ -190,9 +195,8 @@ function addAtFreeJoint(
 }
 
 function isPositionOccupied(collider: Collider, others: readonly Collider[]): boolean {
-  // A thin limb needs more room than its own width to be told from its neighbour.
   const getHalfWidth = ({ shape: { halfSize }, part }: Collider): number =>
-    Math.max(halfSize.x, halfSize.y / 4) * part.scale;
+    Math.max(halfSize.x, MIN_WIDTH_RATIO * halfSize.y) * part.scale;
   return others.some(
     (other) =>
       other.part.id !== collider.part.parentPartId &&

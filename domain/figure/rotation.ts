@@ -23,6 +23,12 @@ const MIN_OUTWARD_COSINE = -0.5;
 
 /** Between these cosines to the normal, a flat part changes from rotating in place to pivoting. */
 const HINGE_COSINES = { min: -0.3, max: 0.5 };
+/** A flat part whose `front` agrees more than this with the normal lies flat and has no hinge. */
+const MAX_EDGE_ON_COSINE = 0.5;
+/** A base within this fraction of the part's radius from its parent is a hinge. */
+const MAX_HINGE_GAP_RATIO = 1 / 8;
+/** A spin axis whose Y is below this is reversed, so that a leg spins as an upright part does. */
+const MIN_SPIN_AXIS_Y = -0.5;
 
 /** Degrees, as seen from the camera. */
 export interface ViewAngles {
@@ -60,13 +66,12 @@ export function getSpinAxis(collider: Collider, joint: Joint | null): Vector3 {
     return UP;
   }
   const axis = collider.shape.kind === 'long' ? getAxis(collider) : joint.normal.clone();
-  // A leg then spins the same way as an upright part.
-  return axis.y < -0.5 ? axis.negate() : axis;
+  return axis.y < MIN_SPIN_AXIS_Y ? axis.negate() : axis;
 }
 
 /**
  * A long part pivots at `joint`, and so does a flat one that stands on its base. Any other rotates
- * in the joint like a ball in a socket, so that a half turn puts it upside down on its parent and
+ * in place, so that a half turn puts it upside down on its parent and
  * not inside it. Without a joint, a part turns about its centre.
  */
 export function rotateAtJoint(
@@ -111,9 +116,12 @@ export function rotateAtJoint(
 /** Returns where the base of a flat part meets its parent edge-on, as a shell does at its hinge. */
 function findHinge(collider: Collider, { parent, normal }: Joint): Vector3 | null {
   const { kind, front, base } = collider.shape;
-  if (kind !== 'flat' || Math.abs(toFigureDirection(collider, front).dot(normal)) > 0.5) {
+  if (
+    kind !== 'flat' ||
+    Math.abs(toFigureDirection(collider, front).dot(normal)) > MAX_EDGE_ON_COSINE
+  ) {
     return null;
   }
   const { point, distance } = getClosestSurfacePoint(parent, toFigurePoint(collider, base));
-  return distance < collider.sphere.radius / 8 ? point : null;
+  return distance < MAX_HINGE_GAP_RATIO * collider.sphere.radius ? point : null;
 }

@@ -1,5 +1,5 @@
 import { getById } from '@/domain/content';
-import { findLooseParts } from '@/tests/figure/true-geometry';
+import { findDetachedParts } from '@/tests/figure/true-geometry';
 import { buildCube, buildFigure, buildTower, matchCloseTo } from '@/tests/support/build-figure';
 import { BODY, buildContext } from '@/tests/support/edit-figure';
 
@@ -59,5 +59,7 @@ test('keeps a sunken eye on the face when it shrinks', () => {
 test('closes the gap of a join that was saved floating', () => {
   const top = buildCube('top', [0, 0.4, 0], { parentPartId: 'body' });
 
-  expect(findLooseParts(buildFigure(scalePart(buildFigure([BODY, top]), 'top', 1.2)))).toEqual([]);
+  expect(findDetachedParts(buildFigure(scalePart(buildFigure([BODY, top]), 'top', 1.2)))).toEqual(
+    [],
+  );
 });

@@ -12,6 +12,8 @@ export const MAX_LEG_NORMAL_Y = -0.97;
 const MIN_FACE_COSINE = 0.45;
 /** A long part whose axis agrees less than this with the normal lies along the surface. */
 const MIN_END_COSINE = 0.3;
+/** A quaternion whose W is below this rotates by more than 120°. */
+const MIN_STABLE_ARC_W = 0.5;
 
 /** Joins `collider` at `joint` without turning it: a long part by its end, any other on the surface. */
 export function seatPart(collider: Collider, joint: Joint): Collider {
@@ -58,7 +60,7 @@ export function aimMovedPart(collider: Collider, normal: Vector3, toViewer: Vect
     const up = getLimbAxis(collider, normal);
     const rotation = new Quaternion().setFromUnitVectors(getAxis(collider), up);
     // The shortest arc to the opposite direction is undefined.
-    const turnedFront = rotation.w < 0.5 ? front : front.applyQuaternion(rotation);
+    const turnedFront = rotation.w < MIN_STABLE_ARC_W ? front : front.applyQuaternion(rotation);
     return orientPart(collider, up, getPerpendicular(up, turnedFront));
   }
   const isLyingOnFace = [front, normal].every(

@@ -7,8 +7,10 @@ import type { Figure } from './figure';
 import { getFigureBounds } from './figure-bounds';
 import { getScreenRay, type ScreenRect } from './projection';
 
-/** Its diagonal spans the plinth. A first part can grow in it without the camera backing away. */
+/** Its diagonal spans the plinth. A first part can grow in it at the same camera distance. */
 const MIN_FRAMED_BOUNDS = new Box3(new Vector3(-0.15, 0, -0.07), new Vector3(0.15, 0.3, 0.07));
+/** A sheet with very large text can cover the whole area, which keeps this fraction of the height. */
+const MIN_AREA_HEIGHT_RATIO = 1 / 8;
 
 /** An orbit camera whose target appears above the viewport's centre, clear of the panels. */
 export interface StageCamera extends OrbitCamera {
@@ -25,8 +27,7 @@ export function frameFigure(
   viewportHeight: number,
 ): StageFraming {
   const bounds = getFigureBounds(parts, getGeometry).union(MIN_FRAMED_BOUNDS);
-  // A sheet with very large text can cover all of `area`.
-  const areaHeight = Math.max(area.bottom - area.top, viewportHeight / 8);
+  const areaHeight = Math.max(area.bottom - area.top, MIN_AREA_HEIGHT_RATIO * viewportHeight);
   const { target, distance } = frameBounds(bounds, (area.right - area.left) / areaHeight);
   return {
     target,

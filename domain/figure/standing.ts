@@ -18,12 +18,12 @@ import {
 } from './part-tree';
 import { pickPart } from './picking';
 
-/** A part without a parent is moved, and a new one is added, only inside this box. */
+/** A part without a parent moves only inside this box, and a new one prefers a position in it. */
 export const POSITION_BOUNDS = new Box3(new Vector3(-0.6, -0.6, -0.6), new Vector3(0.6, 1.6, 0.6));
 
 /** Smaller offsets are rounding errors, and applying them would create empty undo steps. */
 const MIN_OFFSET_M = 1e-6;
-/** An underside is level when its middle is within this share of the radius of its lowest point. */
+/** An underside is level when its middle is within this fraction of the radius of its lowest point. */
 const LEVEL_UNDERSIDE_RATIO = 0.25;
 
 /** A falling part is also probed at its lower flanks, so that it does not pass between two others. */

@@ -20,7 +20,7 @@ import { aimMovedPart, seatPart } from './seating';
 import { POSITION_BOUNDS } from './standing';
 
 const MOVE_STEP_M = 0.01;
-/** A step that gains less than this share of its length leads off the surface. */
+/** A step that gains less than this fraction of its length leads off the surface. */
 const MIN_PROGRESS_RATIO = 0.1;
 
 export type StepAxis = keyof ViewAxes | keyof ViewAngles;

@@ -23,8 +23,12 @@ import { getBuildAxes, snapToAxis } from './projection';
 
 /** A long part whose axis has a larger Y than this is upright, like a neck. */
 const MIN_UPRIGHT_AXIS_Y = 0.9;
-/** A part is off centre when its centre is this share of its half width from the mirror plane. */
+/** A part is off centre when its centre is this fraction of its half width from the mirror plane. */
 const MIN_OFF_CENTER_RATIO = 0.6;
+/** A part can carry a mirrored joint that is within this fraction of its radius from its sphere. */
+const MAX_MIRRORED_JOINT_GAP_RATIO = 0.25;
+/** Twins that are horizontally nearer than this define no direction. */
+const MIN_TWIN_DISTANCE_M = 0.001;
 
 /** Returns the twin that an edit to `partId` also applies to, or null. */
 export function findActiveTwin(
@@ -75,7 +79,9 @@ export function getMirrorNormal(
   const part = getById(parts, partId);
   const twin = findById(parts, part.twinPartId) ?? part;
   const offset = new Vector3(...part.position).sub(new Vector3(...twin.position)).setY(0);
-  return offset.length() < 0.001 ? getBuildAxes(cameraPose).right : snapToAxis(offset.normalize());
+  return offset.length() < MIN_TWIN_DISTANCE_M
+    ? getBuildAxes(cameraPose).right
+    : snapToAxis(offset.normalize());
 }
 
 /** Returns the rotation that looks like `rotation` in a mirror with `normal`. */
@@ -137,7 +143,7 @@ function findMirroredParent(
   const isOnPlane = (collider: Collider): boolean => !isOffCenter(collider, plane);
   const isOnMirroredSide = ({ sphere }: Collider): boolean =>
     plane.distanceToPoint(sphere.center) * plane.distanceToPoint(point) > 0 &&
-    sphere.distanceToPoint(point) < sphere.radius / 4;
+    sphere.distanceToPoint(point) < MAX_MIRRORED_JOINT_GAP_RATIO * sphere.radius;
   return (
     colliders.find((collider) => isOnPlane(collider) || isOnMirroredSide(collider)) ??
     colliders[colliders.length - 1]

@@ -14,7 +14,7 @@ const points = Array.from(
   () => new Vector3(random(-1, 1), random(-1, 1), random(-1, 1)),
 );
 
-function getTrueDistance(point: Vector3) {
+function getExactDistance(point: Vector3) {
   return Math.min(
     ...triangles.map((triangle) =>
       triangle.closestPointToPoint(point, new Vector3()).distanceTo(point),
@@ -24,13 +24,13 @@ function getTrueDistance(point: Vector3) {
 
 test('finds the same distance as a search of every triangle', () => {
   expect(points.map((point) => findClosestPoint(tree, point).distance)).toEqual(
-    points.map(getTrueDistance),
+    points.map(getExactDistance),
   );
 });
 
-test('stays within errorFactor of the true distance', () => {
+test('stays within errorFactor of the exact distance', () => {
   const factors = points.map(
-    (point) => findClosestPoint(tree, point, 1.5).distance / getTrueDistance(point),
+    (point) => findClosestPoint(tree, point, 1.5).distance / getExactDistance(point),
   );
 
   expect(Math.max(...factors)).toBeLessThanOrEqual(1.5);

@@ -9,7 +9,7 @@ import { pickItem } from '@/tools/bench/figure/seeded-figure';
 import { createSeededRandom } from '@/tools/seeded-random';
 
 import { recordRandomEdits, type EditRecord } from './random-edits';
-import { findLooseParts, findUngroundedRoots, getVisibleShare } from './true-geometry';
+import { findDetachedParts, findUngroundedRoots, getVisibleFraction } from './true-geometry';
 
 const SEED_COUNT = 4 + Number(process.env.PROPERTY_RUN_MULTIPLIER ?? 1);
 const EDIT_COUNT = 200;
@@ -52,7 +52,7 @@ describe.each(Array.from({ length: SEED_COUNT }, (_, index) => `${index}`))('see
 
   test('every join has a gap under 5 mm', () => {
     expect(
-      findViolations(({ after }) => findLooseParts({ parts: after, getGeometry }).length > 0),
+      findViolations(({ after }) => findDetachedParts({ parts: after, getGeometry }).length > 0),
     ).toEqual([]);
   });
 
@@ -61,7 +61,7 @@ describe.each(Array.from({ length: SEED_COUNT }, (_, index) => `${index}`))('see
     const isHidden = ({ name, before, after, selectedPartId, eyePoint }: EditRecord) =>
       after.length > before.length &&
       name !== 'mirror' &&
-      getVisibleShare({ parts: after, getGeometry }, selectedPartId!, eyePoint) === 0;
+      getVisibleFraction({ parts: after, getGeometry }, selectedPartId!, eyePoint) === 0;
 
     expect(findViolations(isHidden)).toEqual([]);
   });
@@ -96,7 +96,7 @@ describe.each(Array.from({ length: SEED_COUNT }, (_, index) => `${index}`))('see
     }));
 
     expect(
-      figures.flatMap((figure) => [...findLooseParts(figure), ...findUngroundedRoots(figure)]),
+      figures.flatMap((figure) => [...findDetachedParts(figure), ...findUngroundedRoots(figure)]),
     ).toEqual([]);
   });
 });

@@ -26,7 +26,7 @@ export interface EditRecord {
   eyePoint: Vector3;
 }
 
-function perform<Input>(session: GestureSession<Input> | null, input: Input) {
+function runGesture<Input>(session: GestureSession<Input> | null, input: Input) {
   session?.update(input);
   session?.finish();
 }
@@ -48,10 +48,10 @@ function createEdits(editor: Editor, random: RandomSource): Record<string, () =>
     duplicate: () => editSelectedPart({ type: 'duplicate' }),
     mirror: () => editSelectedPart({ type: 'mirror' }),
     delete: () => editSelectedPart({ type: 'delete' }),
-    move: () => perform(editor.beginMove(pickPoint()), pickPoint()),
-    turn: () => perform(editor.beginTurn(), { roll: random(-180, 180), pitch: random(-90, 90) }),
-    spin: () => perform(editor.beginSpin(), random(-180, 180)),
-    pinch: () => perform(editor.beginScale(), 2 ** random(-2, 2)),
+    move: () => runGesture(editor.beginMove(pickPoint()), pickPoint()),
+    turn: () => runGesture(editor.beginTurn(), { roll: random(-180, 180), pitch: random(-90, 90) }),
+    spin: () => runGesture(editor.beginSpin(), random(-180, 180)),
+    pinch: () => runGesture(editor.beginScale(), 2 ** random(-2, 2)),
     scaleStep: () => editSelectedPart({ type: 'scaleStep', stepCount: pickStepCount() }),
     step() {
       const axis = pickItem(

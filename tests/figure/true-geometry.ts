@@ -47,7 +47,7 @@ function areTouching({ getGeometry }: Figure, part: Part, other: Part) {
   return isTouching;
 }
 
-export function findLooseParts(figure: Figure) {
+export function findDetachedParts(figure: Figure) {
   return figure.parts.filter(
     (part) =>
       part.parentPartId !== null &&
@@ -72,8 +72,12 @@ export function findUngroundedRoots(figure: Figure) {
   });
 }
 
-/** Returns the share of the sight lines from `eyePoint` to the part `partId` that reach it. */
-export function getVisibleShare({ parts, getGeometry }: Figure, partId: string, eyePoint: Vector3) {
+/** Returns the fraction of the sight lines from `eyePoint` to the part `partId` that reach it. */
+export function getVisibleFraction(
+  { parts, getGeometry }: Figure,
+  partId: string,
+  eyePoint: Vector3,
+) {
   const meshes = parts.map((part) => ({
     part,
     inverse: getPartMatrix(part).invert(),

@@ -1,8 +1,8 @@
-import { findLooseParts, findUngroundedRoots } from '@/tests/figure/true-geometry';
-import { buildFigure, getTestGeometry } from '@/tests/support/build-figure';
-import { buildContext, getEditedParts, matchNear } from '@/tests/support/edit-figure';
 import type { Part } from '@/domain/creation';
 import { getChildren } from '@/domain/figure/part-tree';
+import { findDetachedParts, findUngroundedRoots } from '@/tests/figure/true-geometry';
+import { buildFigure, getTestGeometry } from '@/tests/support/build-figure';
+import { buildContext, getEditedParts, matchNear } from '@/tests/support/edit-figure';
 
 import { buildGuideFigure, fillGuideSlot, getGuideStep, type GuideProgress } from './guide-steps';
 import { GUIDE_IDS, GUIDES, type GuideId } from './guides';
@@ -94,7 +94,7 @@ describe.each(GUIDE_IDS)('%s', (guideId) => {
 
     expect([
       getChildren(figure.parts, null).length,
-      findLooseParts(figure),
+      findDetachedParts(figure),
       findUngroundedRoots(figure),
     ]).toEqual([1, [], []]);
   });

@@ -169,15 +169,18 @@ function insertIntoSlot(
   ];
 
   for (const childSlot of slots.filter(({ parent }) => parent === slot.name)) {
-    const looseParts = getSlotParts(figure, progress, childSlot.name).filter(
+    const unjoinedParts = getSlotParts(figure, progress, childSlot.name).filter(
       (part) => part.parentPartId === null,
     );
-    if (looseParts.length > 0) {
-      parts = poseInSlot({ ...figure, parts }, slots, childSlot, looseParts, newParts[0].id).reduce(
-        moveSubtree,
-        parts,
-      );
-      parts = levelLegs({ ...figure, parts }, looseParts[0].id);
+    if (unjoinedParts.length > 0) {
+      parts = poseInSlot(
+        { ...figure, parts },
+        slots,
+        childSlot,
+        unjoinedParts,
+        newParts[0].id,
+      ).reduce(moveSubtree, parts);
+      parts = levelLegs({ ...figure, parts }, unjoinedParts[0].id);
     }
   }
   parts = levelLegs({ ...figure, parts }, newParts[0].id);

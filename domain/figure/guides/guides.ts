@@ -34,7 +34,7 @@ export interface Slot {
   parent?: SlotName;
   /** The side of the parent that holds the joint. The default is its top. */
   side?: Vector3Tuple;
-  /** The joint's offset from the middle of that side, in shares of the parent's half size. */
+  /** The joint's offset from the middle of that side, in fractions of the parent's half size. */
   offset?: Vector3Tuple;
   /** Where the part points. The default is `side`. */
   direction?: Vector3Tuple;

@@ -29,6 +29,8 @@ const SAME_OBJECT_ERROR = 0.8;
 const MAX_OVERSIZE_FACTOR = 1.15;
 /** A slot or a model is elongated when one side exceeds the other by this factor. */
 const MIN_ELONGATION = 1.4;
+/** A slot whose `side` has a larger Y than this is on top of its parent. */
+const MIN_TOP_SIDE_Y = 0.5;
 
 /** Returns the one of `objectIds` whose proportions are nearest to those of `slot`. */
 export function findBestObject(
@@ -81,8 +83,8 @@ export function getSlotScale(slot: Slot, shape: ModelShape): number {
 }
 
 /**
- * Returns the given part, or pair of parts, posed in `slot` of the guide
- * `slots`. Without a `parentPartId` they stand where the parent's ideal object would carry them.
+ * Returns the part, or pair of parts, posed in `slot` of the guide `slots`. Without a
+ * `parentPartId` they stand where the parent's ideal object would carry them.
  */
 export function poseInSlot(
   figure: Figure,
@@ -130,10 +132,12 @@ function orientInSlot(collider: Collider, slots: readonly Slot[], slot: Slot): C
   if (isTurnedInSlot(slot, collider.shape)) {
     return orientPart(aimed, getAxis(aimed).cross(FRONT), FRONT);
   }
-  // A vessel at the root goes upside down, so that the next part stands on it and does not fall into it.
+  // A vessel at the root goes upside down, so that the next part does not fall into it.
   const carriesPart =
     !slot.parent &&
-    slots.some(({ parent, side = UP.toArray() }) => parent === slot.name && side[1] > 0.5);
+    slots.some(
+      ({ parent, side = UP.toArray() }) => parent === slot.name && side[1] > MIN_TOP_SIDE_Y,
+    );
   const { center, radius } = aimed.sphere;
   const topHit =
     carriesPart && castRay(aimed, new Ray(center.clone().addScaledVector(UP, radius), DOWN));
@@ -158,7 +162,7 @@ function getSlotJoint(
     direction.clone().negate(),
   );
   const isOverHole =
-    direction.equals(FRONT) && offset.every((share) => share === 0) && !castRay(parent, ray);
+    direction.equals(FRONT) && offset.every((ratio) => ratio === 0) && !castRay(parent, ray);
   const supportId = (isOverHole && parent.part.parentPartId) || parentPartId;
   return getSideJoint(getCollider(figure, supportId), direction, linePoint);
 }

@@ -57,8 +57,8 @@ export async function expectResponsiveScreen(session: Session) {
     }
   }
   const isEditorBusy = session.editors.some((editor) => isGestureActive(editor.getState()));
-  if (isEditorBusy && session.fingers.length === 0) {
-    throw new Error('stuck: the editor refuses every action for a gesture that has ended');
+  if (isEditorBusy && session.activeGestures.length === 0) {
+    throw new Error('stuck: the editor rejects every action for a gesture that has ended');
   }
 }
 
@@ -95,7 +95,7 @@ export async function expectEqualStateAfterRestart(session: Session) {
 
   logAction(session, 'kill and restart');
   screen.unmount();
-  // Read before a screen mounts, which may change the state: Home opens a finale that is due.
+  // Read before a screen mounts, which may change the state: Home opens a pending finale.
   const { dependencies } = session;
   const storedState = await readState(
     createAppStores(dependencies, await openStorage(dependencies)),

@@ -6,10 +6,10 @@ import type { Session, Tap } from './session';
 
 type Translate = Parameters<typeof getTranslations>[0];
 
-export type Inventory = ReturnType<typeof takeInventory>;
+export type Snapshot = ReturnType<typeof createSnapshot>;
 
-/** What only a confirmed deletion may take away. */
-export function takeInventory({ progress, creations }: AppStores) {
+/** What only a confirmed deletion may remove. */
+export function createSnapshot({ progress, creations }: AppStores) {
   const { objectStates, quizResults, seenSculptures } = progress.getState();
   const states = Object.values(objectStates);
   const progressItems = [
@@ -26,10 +26,10 @@ export function takeInventory({ progress, creations }: AppStores) {
 }
 
 /** A bilingual label contains the text of each language. */
-function isAnswer({ label, readHeadings }: Tap, question: Translate, answer: Translate) {
+function isAnswer({ label, seenHeadings }: Tap, question: Translate, answer: Translate) {
   const containsText = (text: string, translate: Translate) =>
     getTranslations(translate).some((translation) => text.includes(translation));
-  return containsText(label, answer) && readHeadings.some((text) => containsText(text, question));
+  return containsText(label, answer) && seenHeadings.some((text) => containsText(text, question));
 }
 
 function isResetAnswer(tap: Tap, answer: 'delete' | 'keep') {
@@ -71,12 +71,12 @@ function isEmptiedDraft({ editors }: Session, { id, status }: Creation) {
   return status === 'draft' && editor?.getState().history.present.length === 0;
 }
 
-export function expectOnlyConfirmedDeletions(session: Session, before: Inventory) {
+export function expectOnlyConfirmedDeletions(session: Session, before: Snapshot) {
   const { taps, stores } = session;
   if (taps.some(confirmsErase)) {
     return;
   }
-  const after = takeInventory(stores);
+  const after = createSnapshot(stores);
   const lostProgressItems = taps.some((tap) => isResetAnswer(tap, 'keep'))
     ? []
     : before.progressItems.filter((item) => !after.progressItems.includes(item));

@@ -7,7 +7,7 @@ import { IDLE_TIMEOUT_MS } from '@/domain/loan';
 import { pressHardwareBack, setAppState } from '@/tests/support/device-events';
 import { advanceTime } from '@/tests/support/render-app';
 
-import { cancelFingers } from './fingers';
+import { cancelGestures } from './gestures';
 import { pickInteger, pickItem } from './random';
 import { logAction, type Session } from './session';
 
@@ -30,7 +30,7 @@ export async function pressBack(session: Session) {
   await pressHardwareBack();
 }
 
-export async function letTimePass(session: Session) {
+export async function advanceRandomTime(session: Session) {
   const durationMs = pickItem(WAIT_DURATIONS_MS);
   logAction(session, `wait ${durationMs} ms`);
   await advanceTime(durationMs);
@@ -40,18 +40,18 @@ export async function letTimePass(session: Session) {
 export async function interruptApp(session: Session) {
   logAction(session, 'inactive, then active');
   await setAppState('inactive');
-  cancelFingers(session);
+  cancelGestures(session);
   await setAppState('active');
 }
 
 export async function enterBackground(session: Session) {
   logAction(session, 'background');
   await setAppState('inactive');
-  cancelFingers(session);
+  cancelGestures(session);
   await setAppState('background');
 }
 
-export async function leaveAndReturn(session: Session) {
+export async function backgroundAndResumeApp(session: Session) {
   await enterBackground(session);
   const absenceMs = pickItem([1000, IDLE_TIMEOUT_MS]);
   const cameraStatus = pickItem(['granted', 'granted', 'granted', 'denied'] as const);
@@ -97,24 +97,24 @@ export async function aimCamera(session: Session) {
   await advanceTime(Math.max(...WAIT_DURATIONS_MS));
 }
 
-export function disturbTracking(session: Session) {
+export function degradeTracking(session: Session) {
   const { loseTracking, setLowLight, aimAtSculpture } = session.arControls;
-  const [description, disturb] = pickItem([
+  const [description, runControl] = pickItem([
     ['lose tracking', loseTracking],
     ['dim the light', () => setLowLight(true)],
-    ['walk on', () => aimAtSculpture(null)],
+    ['aim at nothing', () => aimAtSculpture(null)],
   ] as const);
   logAction(session, description);
-  act(() => disturb());
+  act(() => runControl());
 }
 
 export function startStorageFault(session: Session) {
   const failingKind = pickItem(FAULT_KINDS);
   const message = pickItem(FAULT_MESSAGES);
-  let passingCount = pickInteger(0, 5);
-  logAction(session, `fail every ${failingKind} after ${passingCount} more: ${message}`);
+  let successCount = pickInteger(0, 5);
+  logAction(session, `fail every ${failingKind} after ${successCount} more: ${message}`);
   session.hasStorageFault = true;
-  session.faults.failWhen(({ kind }) => kind === failingKind && passingCount-- <= 0, message);
+  session.faults.failWhen(({ kind }) => kind === failingKind && successCount-- <= 0, message);
 }
 
 export function endStorageFault(session: Session) {

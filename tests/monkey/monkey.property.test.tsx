@@ -28,7 +28,7 @@ describe.each(JOURNEYS)('on the way to $name', (journey) => {
   test.each(SEEDS)('every check holds with seed %i', async (seed) => {
     const isGoalReached = await runMonkey(journey, seed);
 
-    // Only the default seed must arrive, which shows that CI covers the goal's screens.
+    // Only the default seed must reach the goal, which shows that CI covers the goal's screens.
     expect(isGoalReached || seed !== 1).toBe(true);
   });
 });

@@ -11,9 +11,9 @@ import {
   expectResponsiveScreen,
   watchErrors,
 } from './checks';
-import { expectOnlyConfirmedDeletions, takeInventory } from './deletion-check';
+import { createSnapshot, expectOnlyConfirmedDeletions } from './deletion-check';
 import * as device from './device-actions';
-import { getFreeGestures, liftFinger, moveFinger, putFingerDown } from './fingers';
+import { endGesture, getIdleGestures, startGesture, updateGesture } from './gestures';
 import { pickWeightedItem, seedRandom } from './random';
 import { getPathname, readScreen } from './read-screen';
 import { startSession, type Session, type StartState } from './session';
@@ -22,7 +22,7 @@ import { fillTextFields, tapOnce, tapTwice } from './taps';
 const MIN_ROUND_COUNT = 2;
 const MAX_ROUND_COUNT = 8;
 const ROUND_ACTION_COUNT = 25;
-const MAX_FINGER_COUNT = 3;
+const MAX_GESTURE_COUNT = 3;
 const REPORTED_ACTION_COUNT = 25;
 const CAMERA_PATHNAME = /^\/(hunt|workshop|room)/;
 
@@ -41,24 +41,24 @@ type WeightedAction = [weight: number, run: (session: Session) => unknown];
 /** An action that cannot apply to the current screen has the weight 0. */
 function getActions(session: Session, goalLabels: string[]): WeightedAction[] {
   const content = readScreen();
-  const fingerCount = session.fingers.length;
-  const canAddFinger =
-    fingerCount < MAX_FINGER_COUNT && getFreeGestures(session, content).length > 0;
+  const gestureCount = session.activeGestures.length;
+  const canStartGesture =
+    gestureCount < MAX_GESTURE_COUNT && getIdleGestures(session, content).length > 0;
   const hasCamera = CAMERA_PATHNAME.test(getPathname());
   const hasLanguage = session.stores.preferences.getState().language !== null;
   return [
     [10, () => tapOnce(session, goalLabels)],
     [40, () => tapTwice(session, goalLabels)],
     [content.textFields.length > 0 ? 40 : 0, fillTextFields],
-    [canAddFinger ? 30 : 0, putFingerDown],
-    [5 * fingerCount, moveFinger],
-    [20 * fingerCount, liftFinger],
+    [canStartGesture ? 30 : 0, startGesture],
+    [5 * gestureCount, updateGesture],
+    [20 * gestureCount, endGesture],
     [hasCamera ? 10 : 0, device.aimCamera],
-    [hasCamera ? 3 : 0, device.disturbTracking],
+    [hasCamera ? 3 : 0, device.degradeTracking],
     [3, device.pressBack],
-    [3, device.letTimePass],
+    [3, device.advanceRandomTime],
     [2, device.interruptApp],
-    [2, device.leaveAndReturn],
+    [2, device.backgroundAndResumeApp],
     [2, device.rotateDevice],
     [hasLanguage ? 1 : 0, device.switchLanguage],
     [2, device.startStorageFault],
@@ -76,29 +76,29 @@ export async function runMonkey(journey: Journey, seed: number) {
   const session = await startSession(journey.start);
   let isGoalReached = false;
 
-  async function runChecked(action: (session: Session) => unknown) {
-    const inventory = takeInventory(session.stores);
+  async function runWithChecks(action: (session: Session) => unknown) {
+    const snapshot = createSnapshot(session.stores);
     session.taps = [];
     await action(session);
     await advanceTime(0);
     expectNoErrors(session, errors);
-    expectOnlyConfirmedDeletions(session, inventory);
+    expectOnlyConfirmedDeletions(session, snapshot);
     await expectResponsiveScreen(session);
   }
 
   async function runRound(roundIndex: number) {
-    await runChecked(() => act(() => router.navigate(journey.url)));
+    await runWithChecks(() => act(() => router.navigate(journey.url)));
     for (let actionIndex = 0; actionIndex < ROUND_ACTION_COUNT; actionIndex++) {
       const actions = getActions(session, isGoalReached ? [] : journey.goalLabels);
       const [, action] = pickWeightedItem(actions, ([weight]) => weight);
-      await runChecked(action);
+      await runWithChecks(action);
       isGoalReached ||= journey.isGoalReached(session);
     }
     // The other rounds are killed on the screen where they ended.
     if (roundIndex % 2 === 1) {
-      await runChecked(expectBackToReachHome);
+      await runWithChecks(expectBackToReachHome);
     }
-    await runChecked(expectEqualStateAfterRestart);
+    await runWithChecks(expectEqualStateAfterRestart);
   }
 
   try {

@@ -5,7 +5,7 @@ import type { Editor } from '@/features/workshop/editor/create-editor';
 import * as editorModule from '@/features/workshop/editor/open-editor';
 import { renderApp } from '@/tests/support/render-app';
 
-import type { Finger } from './fingers';
+import type { ActiveGesture } from './gestures';
 import { getPathname } from './read-screen';
 
 export interface StartState extends Partial<Scenario> {
@@ -15,7 +15,7 @@ export interface StartState extends Partial<Scenario> {
 export interface Tap {
   label: string;
   /** The headings that had been on screen for long enough to be read. */
-  readHeadings: string[];
+  seenHeadings: string[];
 }
 
 export type Session = Awaited<ReturnType<typeof startSession>>;
@@ -40,7 +40,7 @@ export async function startSession({ scenarioName, ...overrides }: StartState) {
     tapCounts: new Map<string, number>(),
     hasStorageFault: false,
     /** The gestures in progress. They last across other actions. */
-    fingers: [] as Finger[],
+    activeGestures: [] as ActiveGesture[],
     /** Every editor that the Workshop has opened, oldest first. */
     editors,
     stopSession: () => openEditorSpy.mockRestore(),

@@ -16,7 +16,7 @@ const EXIT_LABELS = (['back', 'cancel', 'close'] as const).flatMap((name) =>
   getTranslations((t) => t(`common.${name}`)),
 );
 const VALID_NAMES = ['Mia', 'Jörg "Ö" O’Neil', '👩‍👩‍👧 李'];
-const UNUSUAL_NAMES = ['', '  ', 'x'.repeat(80), `a${'\u0301'.repeat(479)}`, '\u202Eab\ud800'];
+const EDGE_CASE_NAMES = ['', '  ', 'x'.repeat(80), `a${'\u0301'.repeat(479)}`, '\u202Eab\ud800'];
 
 /** Prefers `goalLabels` and controls that were seldom tapped, and avoids leaving. */
 function pickControl({ tapCounts }: Session, controls: Control[], goalLabels: string[]) {
@@ -29,8 +29,8 @@ function pickControl({ tapCounts }: Session, controls: Control[], goalLabels: st
 }
 
 /** Every tap is at the same point, because Jest has no layout. */
-function tapControl(session: Session, { label, element }: Control, readHeadings: string[]) {
-  session.taps.push({ label, readHeadings });
+function tapControl(session: Session, { label, element }: Control, seenHeadings: string[]) {
+  session.taps.push({ label, seenHeadings });
   session.tapCounts.set(label, (session.tapCounts.get(label) ?? 0) + 1);
   tapElement(element);
 }
@@ -43,8 +43,8 @@ export async function tapOnce(session: Session, goalLabels: string[]) {
   if (controls.length > 0) {
     const control = pickControl(session, controls, goalLabels);
     logAction(session, `tap "${control.label}"`);
-    const readHeadings = headings.filter((heading) => earlierHeadings.includes(heading));
-    tapControl(session, control, readHeadings);
+    const seenHeadings = headings.filter((heading) => earlierHeadings.includes(heading));
+    tapControl(session, control, seenHeadings);
   }
   return controls;
 }
@@ -70,7 +70,7 @@ export async function tapTwice(session: Session, goalLabels: string[]) {
 
 export function fillTextFields(session: Session) {
   for (const { label, element } of readScreen().textFields) {
-    const text = pickItem([...VALID_NAMES, pickItem(UNUSUAL_NAMES)]);
+    const text = pickItem([...VALID_NAMES, pickItem(EDGE_CASE_NAMES)]);
     logAction(session, `type ${JSON.stringify(text.slice(0, 20))} into "${label}"`);
     fireEvent.changeText(element, text);
   }

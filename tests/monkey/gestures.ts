@@ -9,7 +9,7 @@ import { logAction, type Session } from './session';
 /** Two fingers on the same point give 0 or NaN. */
 const PINCH_SCALES = [0, NaN, 0.01, 0.7, 1.4, 100];
 
-export interface Finger {
+export interface ActiveGesture {
   handlerTag: number;
   name: string;
   startPoint: { x: number; y: number };
@@ -26,14 +26,14 @@ function pickPoint() {
 }
 
 /** The union of the payloads of a tap, a pan and a pinch. */
-function createEvent(startPoint: Finger['startPoint'], { x, y } = startPoint, scale = 1) {
+function createEvent(startPoint: ActiveGesture['startPoint'], { x, y } = startPoint, scale = 1) {
   const translation = { translationX: x - startPoint.x, translationY: y - startPoint.y };
   const velocity = { velocityX: translation.translationX, velocityY: translation.translationY };
   const points = { x, y, absoluteX: x, absoluteY: y, focalX: x, focalY: y };
   return { ...points, ...translation, ...velocity, scale, numberOfPointers: 1 };
 }
 
-function emitEvent({ handlerTag, event }: Finger, state: State, oldState?: State) {
+function emitEvent({ handlerTag, event }: ActiveGesture, state: State, oldState?: State) {
   const eventName =
     oldState === undefined ? 'onGestureHandlerEvent' : 'onGestureHandlerStateChange';
   act(() => DeviceEventEmitter.emit(eventName, { handlerTag, ...event, state, oldState }));
@@ -43,54 +43,57 @@ function getGestureName({ config, handlerName }: GestureType) {
   return config.testId ?? handlerName;
 }
 
-export function getFreeGestures({ fingers }: Session, { gestures } = readScreen()) {
+export function getIdleGestures({ activeGestures }: Session, { gestures } = readScreen()) {
   return gestures.filter(
     ({ handlerTag, config }) =>
-      config.enabled !== false && !fingers.some((finger) => finger.handlerTag === handlerTag),
+      config.enabled !== false &&
+      !activeGestures.some((activeGesture) => activeGesture.handlerTag === handlerTag),
   );
 }
 
-export function putFingerDown(session: Session) {
+export function startGesture(session: Session) {
   // Otherwise the twelve tiles of the tray would outweigh the canvas and the handles.
-  const gesture = pickWeightedItem(getFreeGestures(session), (candidate) =>
+  const gesture = pickWeightedItem(getIdleGestures(session), (candidate) =>
     getGestureName(candidate).startsWith('workshop-add-') ? 1 : 4,
   );
   const startPoint = pickPoint();
-  const finger = {
+  const activeGesture = {
     handlerTag: gesture.handlerTag,
     name: getGestureName(gesture),
     startPoint,
     event: createEvent(startPoint),
   };
-  logAction(session, `start ${finger.name} at ${startPoint.x}, ${startPoint.y}`);
-  emitEvent(finger, State.BEGAN, State.UNDETERMINED);
-  emitEvent(finger, State.ACTIVE, State.BEGAN);
-  session.fingers.push(finger);
+  logAction(session, `start ${activeGesture.name} at ${startPoint.x}, ${startPoint.y}`);
+  emitEvent(activeGesture, State.BEGAN, State.UNDETERMINED);
+  emitEvent(activeGesture, State.ACTIVE, State.BEGAN);
+  session.activeGestures.push(activeGesture);
   if (gesture.handlerName === 'TapGestureHandler') {
-    liftFinger(session, finger, State.END);
+    endGesture(session, activeGesture, State.END);
   } else {
-    moveFinger(session, finger);
+    updateGesture(session, activeGesture);
   }
 }
 
-export function moveFinger(session: Session, finger = pickItem(session.fingers)) {
+export function updateGesture(session: Session, activeGesture = pickItem(session.activeGestures)) {
   const point = pickPoint();
   const scale = pickItem(PINCH_SCALES);
-  logAction(session, `move ${finger.name} to ${point.x}, ${point.y}, scale ${scale}`);
-  finger.event = createEvent(finger.startPoint, point, scale);
-  emitEvent(finger, State.ACTIVE);
+  logAction(session, `move ${activeGesture.name} to ${point.x}, ${point.y}, scale ${scale}`);
+  activeGesture.event = createEvent(activeGesture.startPoint, point, scale);
+  emitEvent(activeGesture, State.ACTIVE);
 }
 
-export function liftFinger(
+export function endGesture(
   session: Session,
-  finger = pickItem(session.fingers),
+  activeGesture = pickItem(session.activeGestures),
   state: State = pickItem([State.END, State.END, State.CANCELLED]),
 ) {
-  logAction(session, `${state === State.END ? 'end' : 'cancel'} ${finger.name}`);
-  session.fingers = session.fingers.filter((otherFinger) => otherFinger !== finger);
-  emitEvent(finger, state, State.ACTIVE);
+  logAction(session, `${state === State.END ? 'end' : 'cancel'} ${activeGesture.name}`);
+  session.activeGestures = session.activeGestures.filter((other) => other !== activeGesture);
+  emitEvent(activeGesture, state, State.ACTIVE);
 }
 
-export function cancelFingers(session: Session) {
-  session.fingers.forEach((finger) => liftFinger(session, finger, State.CANCELLED));
+export function cancelGestures(session: Session) {
+  session.activeGestures.forEach((activeGesture) =>
+    endGesture(session, activeGesture, State.CANCELLED),
+  );
 }

@@ -57,6 +57,14 @@ test('omits the input that a parser quotes', () => {
   expect(log.readEntries()[0].message).toBe('SyntaxError: "…" is not valid JSON');
 });
 
+test('keeps the cause between two quoted values', () => {
+  const log = createLog();
+
+  log.logError('test', new Error('model "a" failed', { cause: new TypeError('no mesh "b"') }));
+
+  expect(log.readEntries()[0].message).toBe('Error: model "…" failed ← TypeError: no mesh "…"');
+});
+
 test('keeps an entry in memory when it cannot be stored', () => {
   const storage = createMemoryKeyValueStorage();
   jest.spyOn(storage, 'setString').mockImplementation(() => {

@@ -33,11 +33,9 @@ export function createErrorLog(storage: KeyValueStorage, getTimestamp: () => num
   let entries: ErrorLogEntry[] = [];
   let getVisitorTexts = (): string[] => [];
 
-  // Quoted values go too: a parser quotes its input, which may be text that is not stored yet.
   function redactMessage(message: string): string {
     const visitorWords = new Set(getVisitorTexts().flatMap((text) => text.match(WORD) ?? []));
     return message
-      .replace(QUOTED_VALUE, `"${REDACTION_MARK}"`)
       .replace(WORD, (word) => (visitorWords.has(word) ? REDACTION_MARK : word))
       .slice(0, MAX_MESSAGE_LENGTH);
   }
@@ -76,9 +74,11 @@ export function createErrorLog(storage: KeyValueStorage, getTimestamp: () => num
   };
 }
 
+/** Omits quoted values: a parser quotes its input, which may be text that is not stored yet. */
 function describeError(error: unknown, depth = 0): string {
+  const message = String(error).replace(QUOTED_VALUE, `"${REDACTION_MARK}"`);
   const cause = depth < MAX_CAUSE_DEPTH && error instanceof Error ? error.cause : undefined;
-  return cause === undefined ? String(error) : `${error} ← ${describeError(cause, depth + 1)}`;
+  return cause === undefined ? message : `${message} ← ${describeError(cause, depth + 1)}`;
 }
 
 function isEntry(value: Partial<ErrorLogEntry> | null): boolean {

@@ -59,6 +59,18 @@ test('rejects a database from a later app version and leaves its bytes unchanged
   expect(device.databaseFile.exportBytes()).toEqual(expectedBytes);
 });
 
+test('rejects with the cause when closing the connection fails too', async () => {
+  const { device } = await startSeededApp();
+  const connection = await device.databaseFile.openConnection();
+  await connection.execAsync(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+  jest.spyOn(device.databaseFile, 'openConnection').mockResolvedValue({
+    ...connection,
+    closeAsync: () => Promise.reject(new Error('database is locked')),
+  });
+
+  await expect(openStorage(device)).rejects.toBeInstanceOf(DatabaseTooNewError);
+});
+
 describe('with a file that is not a database', () => {
   const CORRUPT_BYTES = new Uint8Array(4096).fill(7);
 

@@ -18,6 +18,7 @@ export function createDatabase(
 ): Database {
   let connectionPromise: Promise<SqlConnection> | null = null;
   let isDeleting = false;
+  const logCloseError = (error: unknown): void => logError('database.close', error);
 
   async function openConnection(): Promise<SqlConnection> {
     const connection = await databaseFile.openConnection();
@@ -33,14 +34,14 @@ export function createDatabase(
       await connection.execAsync('PRAGMA foreign_keys = ON');
       return connection;
     } catch (error) {
-      await connection.closeAsync();
+      await connection.closeAsync().catch(logCloseError);
       throw error;
     }
   }
 
   function getConnection(): Promise<SqlConnection> {
     if (isDeleting) {
-      throw new Error('a statement cannot run while the database file is deleted');
+      throw new Error('a statement cannot run while the database file is being deleted');
     }
     connectionPromise ??= openConnection().catch((error: unknown) => {
       connectionPromise = null;
@@ -52,13 +53,13 @@ export function createDatabase(
   async function closeAsync(): Promise<void> {
     const closingPromise = connectionPromise;
     connectionPromise = null;
-    await closingPromise
-      ?.then((connection) => connection.closeAsync())
-      .catch((error: unknown) => logError('database.close', error));
+    await closingPromise?.then((connection) => connection.closeAsync()).catch(logCloseError);
   }
 
   return {
-    open: async () => void (await getConnection()),
+    async open() {
+      await getConnection();
+    },
     execAsync: async (source) => (await getConnection()).execAsync(source),
     runAsync: async (source, parameters) => (await getConnection()).runAsync(source, parameters),
     getAllAsync: async (source, parameters) =>

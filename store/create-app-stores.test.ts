@@ -10,6 +10,7 @@ afterEach(() => jest.useRealTimers());
 
 async function resetSeededApp(action: 'resetProgress' | 'eraseVisitor') {
   const { device, stores } = await startSeededApp();
+  stores.preferences.getState().updatePreferences({ hasSeenFinale: true });
   const oldState = await readState(stores);
   await stores[action]();
   await jest.runAllTimersAsync();
@@ -34,11 +35,11 @@ describe('resetProgress', () => {
     });
   });
 
-  test('restores only the hint order among the preferences', async () => {
+  test('restores only the preferences of scope "progress"', async () => {
     const { oldState, newState, firstLaunchState } = await resetSeededApp('resetProgress');
 
-    const { hintOrder } = firstLaunchState.preferences;
-    expect(newState.preferences).toEqual({ ...oldState.preferences, hintOrder });
+    const { hintOrder, hasSeenFinale } = firstLaunchState.preferences;
+    expect(newState.preferences).toEqual({ ...oldState.preferences, hintOrder, hasSeenFinale });
   });
 });
 

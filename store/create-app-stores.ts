@@ -24,8 +24,8 @@ export interface AppStores {
   /** Writes to and reads from the database, and leaves it as it was. Rejects with the cause. */
   probeDatabase: () => Promise<void>;
   /**
-   * Locks every object, and clears the quiz results, the album and the hint order. The creations
-   * stay. Resolves to false, with nothing changed, when the reset could not be stored.
+   * Locks every object, and clears the quiz results, the album and the preferences of scope
+   * "progress". Resolves to false, with nothing changed, when the reset could not be stored.
    */
   resetProgress: () => Promise<boolean>;
   /**
@@ -52,8 +52,6 @@ export function createAppStores(
   const creations = createCreationsStore(storeDependencies, preferences);
   const thumbnails = createThumbnailsStore(dependencies, creations);
   const idlePrompt = createIdlePromptStore();
-  const plaqueWalk = createPlaqueWalkStore();
-  const probeDatabase = (): Promise<void> => runProbe(storage.probeDatabase);
 
   function clearProgress(): void {
     const objectStates = createObjectStates(objectIds);
@@ -105,20 +103,24 @@ export function createAppStores(
     completeReset();
   }
 
-  const stores = {
+  return {
     preferences,
     progress,
     creations,
     thumbnails,
     idlePrompt,
-    plaqueWalk,
+    plaqueWalk: createPlaqueWalkStore(),
     writeQueue,
+    probeDatabase: () => runProbe(storage.probeDatabase),
+    resetProgress,
+    eraseVisitor,
   };
-  return { ...stores, probeDatabase, resetProgress, eraseVisitor };
 }
 
 /** Every stored text that the visitor typed. */
 export function getVisitorTexts({ creations, preferences }: AppStores): string[] {
-  const names = creations.getState().creations.flatMap((item) => [item.title, item.artistName]);
+  const names = creations
+    .getState()
+    .creations.flatMap(({ title, artistName }) => [title, artistName]);
   return [...names, preferences.getState().lastArtistName].filter((text) => text !== null);
 }

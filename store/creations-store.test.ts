@@ -133,14 +133,31 @@ describe('finishCreation', () => {
 });
 
 describe('renameCreation', () => {
-  test('keeps the date and the position', async () => {
-    const { stores, renameCreation, getCreation } = await setUpStore();
+  test('keeps the date', async () => {
+    const { renameCreation, getCreation } = await setUpStore();
     const { createdAt } = getCreation('finished');
 
     renameCreation('finished', { title: 'Owl', artistName: 'Mia' });
 
     expect(getCreation('finished').createdAt).toBe(createdAt);
+  });
+
+  test('keeps the order of the creations', async () => {
+    const { stores, renameCreation } = await setUpStore();
+
+    renameCreation('finished', { title: 'Owl', artistName: 'Mia' });
+
     expect(getCreationIds(stores)).toEqual(['draft', 'finished']);
+  });
+
+  test('keeps the stored parts', async () => {
+    const { device, stores, renameCreation } = await setUpStore();
+
+    renameCreation('finished', { title: 'Owl', artistName: 'Mia' });
+    await waitForWrites(stores);
+
+    const { loadParts } = (await startApp(device)).creations.getState();
+    expect(await loadParts('finished')).toEqual(buildParts('finished', 3));
   });
 
   test('writes nothing for unchanged names', async () => {
@@ -184,23 +201,20 @@ test('setFrontAzimuth names a new thumbnail', async () => {
   expect(getCreation('finished').thumbnailPath).not.toBe(thumbnailPath);
 });
 
-test('renameCreation keeps the stored parts', async () => {
-  const { device, stores, renameCreation } = await setUpStore();
-
-  renameCreation('finished', { title: 'Owl', artistName: 'Mia' });
-  await waitForWrites(stores);
-
-  const { loadParts } = (await startApp(device)).creations.getState();
-  expect(await loadParts('finished')).toEqual(buildParts('finished', 3));
-});
-
 describe('duplicateCreation', () => {
-  test('gives the copy the same names and its own thumbnail', async () => {
+  test('gives the copy the same names and status', async () => {
     const { duplicateCreation, getCreation } = await setUpStore();
 
     const copy = getCreation(await duplicateCreation('finished'));
 
     expect(copy).toMatchObject({ status: 'finished', ...NAMES });
+  });
+
+  test('gives the copy its own thumbnail', async () => {
+    const { duplicateCreation, getCreation } = await setUpStore();
+
+    const copy = getCreation(await duplicateCreation('finished'));
+
     expect(copy.thumbnailPath).not.toBe(getCreation('finished').thumbnailPath);
   });
 

@@ -50,6 +50,8 @@ export function createCreationsStore(
   const deletedIds = new Set<string>();
   // An undo in the Workshop restores such a draft with its names and date.
   const emptiedDrafts = new Map<string, Creation>();
+  // Each revision of a figure names a new file, so a stale thumbnail is a missing one.
+  const createThumbnailPath = (): string => `${generateId()}.png`;
 
   return createStore<CreationsState>((set, get) => {
     function getOtherCreations(creationId: string): Creation[] {
@@ -75,8 +77,7 @@ export function createCreationsStore(
     function saveCreationWithParts(creation: Creation, parts: readonly Part[]): void {
       assertValidParts(creation, parts);
       editedParts.set(creation.id, repairLinks(parts));
-      // Each revision of the parts names a new file, so a stale thumbnail is a missing one.
-      saveCreation({ ...creation, builtAt: getTimestamp(), thumbnailPath: `${generateId()}.png` });
+      saveCreation({ ...creation, builtAt: getTimestamp(), thumbnailPath: createThumbnailPath() });
     }
 
     function removeEmptiedDraft(draft: Creation): void {
@@ -132,7 +133,7 @@ export function createCreationsStore(
           throw new RangeError(`frontAzimuthRad ${frontAzimuthRad} is not finite`);
         }
         if (frontAzimuthRad !== creation.frontAzimuthRad) {
-          saveCreation({ ...creation, frontAzimuthRad, thumbnailPath: `${generateId()}.png` });
+          saveCreation({ ...creation, frontAzimuthRad, thumbnailPath: createThumbnailPath() });
         }
       },
 

@@ -4,7 +4,7 @@ import type { Language } from '@/domain/language';
 import { splitSentences } from '@/domain/sentences';
 import type { Speech } from '@/services/speech';
 
-/** The texts that one view wants spoken, in order. */
+/** The texts of one view, in the order in which they are spoken. */
 interface Passage {
   texts: readonly string[];
   language: Language;

@@ -2,6 +2,7 @@ import { waitForWrites } from '@/dev/storage/wait-for-writes';
 import {
   buildParts,
   failNthOperation,
+  failOperations,
   NAMES,
   recordOperations,
   startSeededApp,
@@ -101,7 +102,16 @@ test('renders the other thumbnails when one fails', async () => {
   expect(Object.keys(stores.thumbnails.getState().thumbnailUris)).toHaveLength(1);
 });
 
-test('reports no error when any file operation fails, and the next refresh repeats it', async () => {
+test('fails no save when every file operation fails', async () => {
+  const { device, stores, editBothCreations, refreshThumbnails } = await setUpStore();
+  failOperations(device, 'thumbnail');
+
+  await Promise.all([editBothCreations(), refreshThumbnails()]);
+
+  expect(stores.writeQueue.getState().status).toBe('idle');
+});
+
+test('repeats any failed file operation at the next refresh', async () => {
   const reference = await setUpStore();
   await reference.editBothCreations();
   const operations = recordOperations(reference.device);
@@ -109,15 +119,14 @@ test('reports no error when any file operation fails, and the next refresh repea
   expect.hasAssertions();
 
   for (const operationIndex of operations.keys()) {
-    const { device, stores, editBothCreations, refreshThumbnails, expectOneFilePerCreation } =
+    const { device, editBothCreations, refreshThumbnails, expectOneFilePerCreation } =
       await setUpStore();
     await editBothCreations();
     failNthOperation(device, 'thumbnail', operationIndex);
+    await refreshThumbnails();
 
     await refreshThumbnails();
-    expect(stores.writeQueue.getState().status).toBe('idle');
 
-    await refreshThumbnails();
     await expectOneFilePerCreation();
   }
 });

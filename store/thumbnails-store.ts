@@ -21,7 +21,9 @@ export function createThumbnailsStore(
 
   return createStore<ThumbnailsState>((set, get) => {
     function isReferenced(fileName: string): boolean {
-      return creationsStore.getState().creations.some((item) => item.thumbnailPath === fileName);
+      return creationsStore
+        .getState()
+        .creations.some(({ thumbnailPath }) => thumbnailPath === fileName);
     }
 
     async function reconcileFiles(): Promise<void> {

@@ -15,8 +15,10 @@ export interface StorageOperation {
 type FaultPredicate = (operation: StorageOperation) => boolean;
 
 export interface StorageFaults {
-  /** Fails, without executing it, every later operation for which `shouldFail` returns true.
-   * `message` is added to the error's, to stand in for one of SQLite's. */
+  /**
+   * Fails, without executing it, every later operation for which `shouldFail` returns true. The
+   * error contains `message`, which stands in for one of SQLite's.
+   */
   failWhen(shouldFail: FaultPredicate, message?: string): void;
   clearFaults(): void;
 }

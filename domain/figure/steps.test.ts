@@ -36,10 +36,8 @@ test('slides a joined part over its parent', () => {
     stepCount: 3,
   });
 
-  expect([
-    arm.position[1] > 0.14,
-    new Vector3(...arm.position).distanceTo(new Vector3(...BODY.position)),
-  ]).toEqual([true, expect.closeTo(0.18, 2)]);
+  expect(arm.position[1]).toBeGreaterThan(0.14);
+  expect(new Vector3(...arm.position).distanceTo(new Vector3(...BODY.position))).toBeCloseTo(0.18);
 });
 
 test.each([

@@ -81,7 +81,7 @@ test('deletes the twin', () => {
   expect(getEditedParts(context, { type: 'delete', partId: 'arm' })).toEqual([BODY]);
 });
 
-test('leaves the twin alone while Symmetry is off', () => {
+test('does not change the twin while Symmetry is off', () => {
   expect(beginTurn(buildContext(twoArms), 'arm').finish({ roll: -45 })[2]).toBe(twoArms[2]);
 });
 

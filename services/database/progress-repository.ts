@@ -2,7 +2,7 @@ import type { ObjectState } from '@/domain/progress';
 import type { QuizResult } from '@/domain/quiz';
 import type { SeenSculpture } from '@/domain/seen-sculptures';
 import { pickTimestamp } from '@/domain/timestamp';
-import type { SqlConnection } from '@/services/sql-connection';
+import type { SqlConnection, SqlValue } from '@/services/sql-connection';
 
 import { runInTransaction } from './transaction';
 
@@ -27,24 +27,19 @@ interface QuizResultRow {
   answeredAt: number;
 }
 
-const UPSERT_OBJECT_STATE = `
-  INSERT INTO ObjectState (objectId, status, foundAt, collectedAt) VALUES (?, ?, ?, ?)
-  ON CONFLICT (objectId) DO UPDATE SET
-    status = excluded.status,
-    foundAt = excluded.foundAt,
-    collectedAt = excluded.collectedAt`;
-
-const UPSERT_QUIZ_RESULT = `
-  INSERT INTO QuizResult (quizId, firstAnswerCorrect, skipped, answeredAt) VALUES (?, ?, ?, ?)
-  ON CONFLICT (quizId) DO UPDATE SET
-    firstAnswerCorrect = excluded.firstAnswerCorrect,
-    skipped = excluded.skipped,
-    answeredAt = excluded.answeredAt`;
-
-const UPSERT_SEEN_SCULPTURE =
-  'INSERT OR REPLACE INTO SeenSculpture (sculptureId, seenAt, favoritedAt) VALUES (?, ?, ?)';
-
 export function createProgressRepository(connection: SqlConnection): ProgressRepository {
+  /** The keys of `row` are the column names. */
+  function replaceRow(table: string, row: Record<string, SqlValue>): Promise<void> {
+    const columns = Object.keys(row);
+    const placeholders = columns.map(() => '?');
+    return runInTransaction(connection, () =>
+      connection.runAsync(
+        `REPLACE INTO ${table} (${columns.join(', ')}) VALUES (${placeholders.join(', ')})`,
+        Object.values(row),
+      ),
+    );
+  }
+
   return {
     async loadObjectStates() {
       const rows = await connection.getAllAsync<ObjectState>('SELECT * FROM ObjectState', []);
@@ -56,10 +51,7 @@ export function createProgressRepository(connection: SqlConnection): ProgressRep
       }));
     },
 
-    saveObjectState: ({ objectId, status, foundAt, collectedAt }) =>
-      runInTransaction(connection, () =>
-        connection.runAsync(UPSERT_OBJECT_STATE, [objectId, status, foundAt, collectedAt]),
-      ),
+    saveObjectState: (state) => replaceRow('ObjectState', { ...state }),
 
     async loadQuizResults() {
       const rows = await connection.getAllAsync<QuizResultRow>('SELECT * FROM QuizResult', []);
@@ -71,15 +63,12 @@ export function createProgressRepository(connection: SqlConnection): ProgressRep
       }));
     },
 
-    saveQuizResult: ({ quizId, firstAnswerCorrect, skipped, answeredAt }) =>
-      runInTransaction(connection, () =>
-        connection.runAsync(UPSERT_QUIZ_RESULT, [
-          quizId,
-          firstAnswerCorrect === null ? null : Number(firstAnswerCorrect),
-          Number(skipped),
-          answeredAt,
-        ]),
-      ),
+    saveQuizResult: ({ firstAnswerCorrect, skipped, ...fields }) =>
+      replaceRow('QuizResult', {
+        ...fields,
+        firstAnswerCorrect: firstAnswerCorrect === null ? null : Number(firstAnswerCorrect),
+        skipped: Number(skipped),
+      }),
 
     async loadSeenSculptures() {
       const rows = await connection.getAllAsync<SeenSculpture>('SELECT * FROM SeenSculpture', []);
@@ -90,10 +79,7 @@ export function createProgressRepository(connection: SqlConnection): ProgressRep
       }));
     },
 
-    saveSeenSculpture: ({ sculptureId, seenAt, favoritedAt }) =>
-      runInTransaction(connection, () =>
-        connection.runAsync(UPSERT_SEEN_SCULPTURE, [sculptureId, seenAt, favoritedAt]),
-      ),
+    saveSeenSculpture: (seenSculpture) => replaceRow('SeenSculpture', { ...seenSculpture }),
 
     beginReset: () =>
       runInTransaction(connection, async () => {

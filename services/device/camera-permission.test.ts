@@ -24,7 +24,7 @@ test('is denied when the system would not prompt again', async () => {
   expect(await launchWithDenial(false).getStatus()).toBe('denied');
 });
 
-test('stays denied after a request was refused since launch', async () => {
+test('stays denied after a request was denied since launch', async () => {
   const cameraPermission = launchWithDenial(true);
 
   await cameraPermission.requestAccess();

@@ -34,6 +34,7 @@ export interface Action {
 
 const anyIndex = fc.nat({ max: MAX_CREATION_COUNT });
 const anyObjectId = fc.constantFrom(...OBJECT_IDS);
+const anySculptureId = fc.constantFrom('cone-sculpture', 'ring-sculpture', 'plain-sculpture');
 const anyQuizId = fc.constantFrom('answered', 'first', 'second');
 const anyAngle = fc.integer({ min: -180, max: 180 });
 const anyPoint = fc.record({ x: fc.nat(390), y: fc.nat(844) });
@@ -109,6 +110,9 @@ const anyProgressAction = fc.oneof(
   ),
   defineAction('skipQuiz', [anyQuizId], ({ stores }, id) =>
     stores.progress.getState().skipQuiz(id),
+  ),
+  ...(['markSculptureSeen', 'toggleFavorite'] as const).map((name) =>
+    defineAction(name, [anySculptureId], ({ stores }, id) => stores.progress.getState()[name](id)),
   ),
   defineAction(
     'moveHint',
@@ -238,8 +242,8 @@ const anyDeviceAction = fc.oneof(
   }),
 );
 
-const anyReset = defineAction('reset', [fc.boolean()], ({ stores }, deleteCreations) =>
-  deleteCreations ? stores.eraseVisitor() : stores.resetProgress(),
+const anyReset = defineAction('reset', [fc.boolean()], ({ stores }, erasesVisitor) =>
+  erasesVisitor ? stores.eraseVisitor() : stores.resetProgress(),
 );
 
 export const anyAction = fc.oneof(

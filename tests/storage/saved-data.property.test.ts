@@ -4,8 +4,8 @@ import { getById } from '@/domain/content';
 import { MAX_CREATION_COUNT, MAX_PART_COUNT, type Part } from '@/domain/creation';
 import { MAX_SCALE, MIN_SCALE } from '@/domain/figure/scaling';
 import type { ObjectStates } from '@/domain/progress';
-import type { AppStores } from '@/store/create-app-stores';
 import type { Editor } from '@/features/workshop/editor/create-editor';
+import type { AppStores } from '@/store/create-app-stores';
 
 import { anyAction, closeWorkshop, type Action, type Session } from './random-actions';
 import { OBJECT_IDS, readState, retryWrites, startApp, startSeededApp } from './storage-harness';
@@ -51,7 +51,7 @@ async function runActionWithChecks(session: Session, action: Action) {
   await action.run(session);
 
   if (action.name !== 'reset') {
-    expectNoStatusMovedBack(oldObjectStates, stores.progress.getState().objectStates);
+    expectNoStatusRegression(oldObjectStates, stores.progress.getState().objectStates);
   }
   expectHintOrderPermutation(stores);
   expect(stores.creations.getState().creations.length).toBeLessThanOrEqual(MAX_CREATION_COUNT);
@@ -77,7 +77,7 @@ async function expectEqualStateAfterRestart(session: Session) {
   expect(await readState(session.stores)).toEqual(expectedState);
 }
 
-function expectNoStatusMovedBack(oldStates: ObjectStates, newStates: ObjectStates) {
+function expectNoStatusRegression(oldStates: ObjectStates, newStates: ObjectStates) {
   const regressedIds = OBJECT_IDS.filter(
     (id) => STATUS_RANKS[newStates[id].status] < STATUS_RANKS[oldStates[id].status],
   );

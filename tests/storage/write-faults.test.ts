@@ -30,7 +30,7 @@ const WRITING_OPERATIONS: Record<string, (stores: AppStores) => unknown> = {
   duplicate: ({ creations }) => creations.getState().duplicateCreation('finished'),
   'emptying a draft': ({ creations }) => creations.getState().saveParts('draft', []),
   'front change': ({ creations }) => creations.getState().setFrontAzimuth('finished', 1),
-  'sculpture sighting': ({ progress }) => progress.getState().markSculptureSeen('plain-sculpture'),
+  'seen sculpture': ({ progress }) => progress.getState().markSculptureSeen('plain-sculpture'),
   favorite: ({ progress }) => progress.getState().toggleFavorite('cone-sculpture'),
   'language change': ({ preferences }) => preferences.getState().setLanguage('en'),
   'hint move': ({ preferences }) => preferences.getState().moveHint('ring', 0),

@@ -53,7 +53,7 @@ test('fills a paired slot with twins', () => {
   expect([first.twinPartId, second.twinPartId]).toEqual([second.id, first.id]);
 });
 
-test('joins the waiting legs to the body', () => {
+test('joins the legs on the plinth to a body that is added later', () => {
   const { parts } = fillSlots('fourLegs', ['rod', 'rod', 'sphere']);
 
   expect(getChildren(parts, parts[4].id)).toHaveLength(4);

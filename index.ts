@@ -7,6 +7,7 @@ import { readDeviceThumbnail } from '@/rendering/three/read-device-thumbnail';
 import { renderDeviceThumbnail } from '@/rendering/three/render-device-thumbnail';
 import { createViroAr } from '@/rendering/viro/create-viro-ar';
 import { bundledContent } from '@/services/bundled-content';
+import { deviceAssetReader } from '@/services/device/asset-reader';
 import { deviceCameraPermission } from '@/services/device/camera-permission';
 import { deviceDatabaseFile } from '@/services/device/database-file';
 import { getDeviceDescription } from '@/services/device/description';
@@ -15,7 +16,6 @@ import { getDeviceLanguage } from '@/services/device/language';
 import { deviceSpeech } from '@/services/device/speech';
 import { createDeviceThumbnailStorage } from '@/services/device/thumbnail-storage';
 import { logUncaughtErrors } from '@/services/device/uncaught-errors';
-import { deviceAssetReader } from '@/services/device-asset-reader';
 import { createErrorLog } from '@/services/error-log';
 
 import { registerApp } from './register-app';

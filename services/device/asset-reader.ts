@@ -2,8 +2,7 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 
 import type { AssetId } from '@/domain/content';
-
-import type { AssetReader } from './asset-reader';
+import type { AssetReader } from '@/services/asset-reader';
 
 /**
  * Returns the asset with a `file://` URI as its `localUri`. In an Android release build,

@@ -9,7 +9,7 @@ function loadModules() {
   const requireNativeModule = jest
     .spyOn(require('expo-modules-core'), 'requireNativeModule')
     .mockReturnValue(nativeModule);
-  const modules = { ...require('expo-asset'), ...require('./device-asset-reader') };
+  const modules = { ...require('expo-asset'), ...require('./asset-reader') };
   requireNativeModule.mockRestore();
   return modules;
 }

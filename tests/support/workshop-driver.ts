@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { Vector3, type Vector3Tuple } from 'three';
+import { Vector3 } from 'three';
 
 import { projectPoint, type ScreenPoint } from '@/domain/figure/projection';
 import { SETTLE_DURATION_MS } from '@/features/workshop/canvas/display-store';
@@ -34,8 +34,8 @@ export async function openWorkshop(
     dependencies: { loadModelLibrary: async () => modelLibrary },
     ...options,
   });
-  for (const editor of screen.queryAllByTestId('workshop-canvas')) {
-    fireEvent(editor, 'layout', { nativeEvent: { layout: SCREEN_SIZE } });
+  for (const canvas of screen.queryAllByTestId('workshop-canvas')) {
+    fireEvent(canvas, 'layout', { nativeEvent: { layout: SCREEN_SIZE } });
   }
   for (const area of screen.queryAllByTestId('figure-area')) {
     fireEvent(area, 'layout', { nativeEvent: { layout: FIGURE_AREA } });
@@ -52,18 +52,28 @@ export async function pressRadio(name: string) {
   await advanceTime(0);
 }
 
-/** Returns what the stage or the fake AR view is given to draw, once the figure has settled. */
-export function getDrawnFigure(): Pick<StageFrame, 'parts' | 'cameraPose'> & Partial<StageFrame> {
-  act(() => jest.advanceTimersByTime(SETTLE_DURATION_MS + FRAME_DURATION_MS));
+type DrawnFigure = Pick<StageFrame, 'parts' | 'cameraPose'> & Partial<StageFrame>;
+
+function getCurrentFrame(): DrawnFigure {
   const [stage] = screen.UNSAFE_root.findAll(({ props }) => props.frameSource);
   return stage
     ? stage.props.frameSource.getFrame()
     : screen.UNSAFE_root.find(({ props }) => props.cameraPose && props.plinth).props;
 }
 
-export function getScreenPoint(position: Vector3Tuple): ScreenPoint {
-  const { cameraPose } = getDrawnFigure();
-  return projectPoint({ cameraPose, ...SCREEN_SIZE }, new Vector3(...position))!;
+/**
+ * Returns what the stage or the fake AR view is given to draw, once the figure has settled. It
+ * advances the timers synchronously, so an autosave that it triggers ends outside `act`.
+ */
+export function getDrawnFigure(): DrawnFigure {
+  act(() => jest.advanceTimersByTime(SETTLE_DURATION_MS + FRAME_DURATION_MS));
+  return getCurrentFrame();
+}
+
+/** Returns where the centre of the part at `index` is drawn now. */
+export function getPartPoint(index: number): ScreenPoint {
+  const { parts, cameraPose } = getCurrentFrame();
+  return projectPoint({ cameraPose, ...SCREEN_SIZE }, new Vector3(...parts[index].position))!;
 }
 
 /** Unlike `fireGestureHandler`, this leaves the gesture active until `end` is called. */

@@ -8,7 +8,7 @@ import { testContent } from '@/tests/support/test-content';
 import {
   dragCanvas,
   getDrawnFigure,
-  getScreenPoint,
+  getPartPoint,
   OBJECT_NAMES,
   openWorkshop,
   pinchCanvas,
@@ -22,10 +22,6 @@ jest.mock('expo-haptics');
 
 const EMPTY_POINT = { x: 5, y: 60 };
 const TRAY_EVENT = { absoluteX: 100, absoluteY: 580 };
-
-function getPartPoint(index: number) {
-  return getScreenPoint(getDrawnFigure().parts[index].position);
-}
 
 function getFigureMarks(): FigureMarks {
   return screen.UNSAFE_root.findAll(({ props }) => props.marks)[0].props.marks.get();
@@ -61,17 +57,26 @@ describe('drag', () => {
     expect(parts[2].parentPartId).toBe(parts[0].id);
   });
 
-  test('signals a join with a dot, a haptic tick and an announcement', async () => {
-    await openWorkshop(3);
-    jest.mocked(selectionAsync).mockClear();
+  describe('onto another part', () => {
+    beforeEach(async () => {
+      await openWorkshop(3);
+      jest.mocked(selectionAsync).mockClear();
+      startGesture('pan', getPartPoint(2)).update(getPartPoint(0));
+    });
 
-    startGesture('pan', getPartPoint(2)).update(getPartPoint(0));
+    test('marks the joint', () => {
+      expect(getFigureMarks().jointPoint).toBeTruthy();
+    });
 
-    expect(getFigureMarks().jointPoint).toBeTruthy();
-    expect(selectionAsync).toHaveBeenCalledTimes(1);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      `Joined to ${OBJECT_NAMES[0]}`,
-    );
+    test('plays one haptic tick', () => {
+      expect(selectionAsync).toHaveBeenCalledTimes(1);
+    });
+
+    test('announces the join', () => {
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        `Joined to ${OBJECT_NAMES[0]}`,
+      );
+    });
   });
 
   test('is one undo step', async () => {
@@ -87,7 +92,7 @@ describe('drag', () => {
     expect(getDrawnFigure().parts).toBe(parts);
   });
 
-  test('keeps what the visitor sees when the system cancels it', async () => {
+  test('commits its preview when the system cancels it', async () => {
     await openWorkshop(2);
     const pan = startGesture('pan', getPartPoint(1));
     pan.update(EMPTY_POINT);

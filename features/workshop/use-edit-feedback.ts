@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { announceMessage, playTickHaptic } from '@/components/feedback';
+import { announceMessage, playSuccessHaptic, playTickHaptic } from '@/components/feedback';
 import { findById } from '@/domain/content';
 
 import { getCurrentParts } from './editor/editor-state';
@@ -26,7 +26,12 @@ export function useEditFeedback(): void {
           const [changedPart] = longer.filter(({ id }) => !findById(shorter, id));
           const name = getPartName(changedPart, longer);
           announceMessage(t(isAdded ? 'workshop.partAdded' : 'workshop.partRemoved', { name }));
-          playTickHaptic();
+          const isGuideCompleted = previousState.guide?.step && state.guide?.step === null;
+          if (isGuideCompleted) {
+            playSuccessHaptic();
+          } else {
+            playTickHaptic();
+          }
           return;
         }
 

@@ -9,7 +9,7 @@ export interface SessionHolder<Input> {
 
 /**
  * Holds the session of a control's drag, and finishes it when the control unmounts: its handler then
- * receives no end event, and the editor would refuse every later action.
+ * receives no end event, and the editor would reject every later action.
  */
 export function useSessionHolder<Input>(): SessionHolder<Input> {
   const [holder] = useState<SessionHolder<Input>>({ session: null });

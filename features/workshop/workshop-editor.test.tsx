@@ -10,6 +10,7 @@ import {
   openWorkshop,
   pinchCanvas,
   pressRadio,
+  startGesture,
 } from '@/tests/support/workshop-driver';
 
 const ADD_LABEL = `Add ${OBJECT_NAMES[0]}`;
@@ -52,18 +53,24 @@ describe('in AR', () => {
     expect(getDrawnFigure().parts).toHaveLength(1);
   });
 
-  test('keeps the figure, the selection and the history on a switch to 3D', async () => {
+  test('keeps the figure on a switch to 3D', async () => {
     await openArWithOnePart();
     const { parts } = getDrawnFigure();
 
     await pressRadio('3D');
 
     expect(getDrawnFigure().parts).toBe(parts);
-    expect(screen.getByRole('button', { name: 'Delete' })).toBeEnabled();
-    expect(screen.getByRole('button', { name: 'Undo' })).toBeEnabled();
   });
 
-  test('renders nothing when the camera moves', async () => {
+  test.each(['Delete', 'Undo'])('keeps %s enabled on a switch to 3D', async (name) => {
+    await openArWithOnePart();
+
+    await pressRadio('3D');
+
+    expect(screen.getByRole('button', { name })).toBeEnabled();
+  });
+
+  test('renders no component when the camera moves', async () => {
     const { dependencies } = await openArWithOnePart();
     const { onCameraPoseChange } = screen.UNSAFE_getByType(dependencies.arViews.WorkshopView).props;
     const previousProps = new Set(screen.UNSAFE_root.findAll(() => true).map(({ props }) => props));
@@ -113,6 +120,19 @@ describe('in AR', () => {
     await advanceTime(AR_SETTLE_MS);
 
     expect(screen.queryByRole('button', { name: 'Turn' })).not.toBeOnTheScreen();
+  });
+
+  test('finishes the drag of a handle that lost tracking hides', async () => {
+    const { arControls } = await openArWithOnePart();
+    startGesture('move-handle', { translationX: 0, translationY: 0 }).update({ translationX: 60 });
+    act(arControls.loseTracking);
+    await advanceTime(AR_SETTLE_MS);
+    act(arControls.detectFloor);
+    await advanceTime(AR_SETTLE_MS);
+
+    await pressButton('Undo');
+
+    expect(getDrawnFigure().parts[0].position[0]).toBeCloseTo(0);
   });
 
   test('starts on the stage after the visitor chose it, also after a restart', async () => {
@@ -193,12 +213,12 @@ describe('falling back to the stage', () => {
 
     expect(screen.getByRole('radio', { name: '3D' })).toBeChecked();
   });
+});
 
-  test('unmounts the canvas in the background', async () => {
-    await openWorkshop(1);
+test('unmounts the canvas in the background', async () => {
+  await openWorkshop(1);
 
-    await setAppState('background');
+  await setAppState('background');
 
-    expect(screen.queryByTestId('scene-canvas', { includeHiddenElements: true })).toBeNull();
-  });
+  expect(screen.queryByTestId('scene-canvas', { includeHiddenElements: true })).toBeNull();
 });

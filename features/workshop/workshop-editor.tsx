@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,7 @@ import { WorkshopCanvas } from './canvas/workshop-canvas';
 import { FigureControls } from './controls/figure-controls';
 import { WorkshopPanel } from './controls/workshop-panel';
 import { WorkshopToolbar } from './controls/workshop-toolbar';
+import { hasParts } from './editor/editor-state';
 import { useEditFeedback } from './use-edit-feedback';
 import { useWorkshopMode } from './use-workshop-mode';
 import { useEditorState } from './workshop-context';
@@ -35,13 +36,10 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
   const isVisible = useIsScreenVisible();
   const isLandscape = useIsLandscape();
   const arState = useArState();
-  const hasParts = useEditorState((state) => state.history.present.length > 0);
-  const hasContent = useProgressSummary().collectedCount > 0 || hasParts;
+  const { collectedCount } = useProgressSummary();
+  const hasContent = useEditorState(hasParts) || collectedCount > 0;
   const camera = useArCamera();
   const modeState = useWorkshopMode(camera, hasContent);
-  const [isPartsListOpen, setIsPartsListOpen] = useState(false);
-  const isSurfacePickerOpen = useEditorState((state) => state.interaction.kind === 'surface');
-  const isSheetOpen = isPartsListOpen || isSurfacePickerOpen;
 
   useEditFeedback();
 
@@ -81,23 +79,11 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
         hasPanel={hasControls}
       />
       <View style={styles.column}>
-        <WorkshopToolbar
-          modeState={modeState}
-          isBesidePanel={isLandscape && hasControls}
-          isSheetOpen={isSheetOpen && hasControls}
-        />
+        <WorkshopToolbar modeState={modeState} hasPanel={hasControls} />
         {notice}
-        {hasControls && (
-          <FigureControls
-            hasContent={hasContent}
-            isSheetOpen={isSheetOpen}
-            onOpenPartsList={() => setIsPartsListOpen(true)}
-          />
-        )}
+        {hasControls && <FigureControls hasContent={hasContent} />}
       </View>
-      {hasControls && (
-        <WorkshopPanel isPartsListOpen={isPartsListOpen} onPartsListToggle={setIsPartsListOpen} />
-      )}
+      {hasControls && <WorkshopPanel hasContent={hasContent} />}
     </View>
   );
 }

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { SAMPLE_FIGURES } from '@/dev/sample-figures';
-import { studio, workshop } from '@/locales/en';
 import { AUTOSAVE_DEBOUNCE_MS } from '@/features/workshop/editor/autosave';
+import { studio, workshop } from '@/locales/en';
 import { getDeviceListenerCount, setAppState } from '@/tests/support/device-events';
 import { advanceTime, pressButton } from '@/tests/support/render-app';
 import { getDrawnFigure, OBJECT_NAMES, openWorkshop } from '@/tests/support/workshop-driver';
@@ -51,30 +51,30 @@ describe('opening', () => {
 
     expect(screen).toHavePathname('/gallery');
   });
+});
 
-  test('leaves no timer or listener after 50 visits', async () => {
-    await openWorkshop(0, { url: '/' });
-    async function visitWorkshop() {
-      await act(async () => router.push('/workshop'));
-      fireEvent.press(await screen.findByLabelText(`Add ${OBJECT_NAMES[0]}`));
-      fireEvent.press(screen.getByLabelText('Undo'));
-      await act(async () => router.back());
-      await advanceTime(100);
-      return { timerCount: jest.getTimerCount(), listenerCount: getDeviceListenerCount() };
-    }
-    const expectedCounts = {
-      timerCount: jest.getTimerCount(),
-      listenerCount: getDeviceListenerCount(),
-    };
+test('leaves no timer or listener after 50 visits', async () => {
+  await openWorkshop(0, { url: '/' });
+  async function visitWorkshop() {
+    await act(async () => router.push('/workshop'));
+    fireEvent.press(await screen.findByLabelText(`Add ${OBJECT_NAMES[0]}`));
+    fireEvent.press(screen.getByLabelText('Undo'));
+    await act(async () => router.back());
+    await advanceTime(100);
+    return { timerCount: jest.getTimerCount(), listenerCount: getDeviceListenerCount() };
+  }
+  const expectedCounts = {
+    timerCount: jest.getTimerCount(),
+    listenerCount: getDeviceListenerCount(),
+  };
 
-    for (let visitCount = 0; visitCount < 50; visitCount++) {
-      expect(await visitWorkshop()).toEqual(expectedCounts);
-    }
-  });
+  for (let visitCount = 0; visitCount < 50; visitCount++) {
+    expect(await visitWorkshop()).toEqual(expectedCounts);
+  }
 });
 
 describe('limits', () => {
-  test('disables Duplicate and Mirror at 40 parts, with a message in the tray', async () => {
+  test('disables Duplicate and Mirror with a message at MAX_PART_COUNT', async () => {
     await openWorkshop(0, { draftCount: 1, hasFullCreations: true });
     await pressButton('Parts');
     fireEvent.press(screen.getAllByRole('radio')[0]);

@@ -61,10 +61,10 @@ export const workshop: typeof english = {
     moveBlocked: 'Weiter geht es in diese Richtung nicht.',
     figureHidden: 'Bewege dein Gerät langsam, bis deine Figur wieder erscheint.',
     noSelection: 'Wähle zuerst ein Teil aus.',
-    partLimit: 'Deine Figur hat 40 Teile. Entferne eins, um Platz zu schaffen.',
+    partLimit: 'Mehr als 40 Teile passen nicht. Lösche eins, um Platz zu schaffen.',
     objectLocked: 'Sammle dieses Objekt erst, um es zu kopieren.',
     mirrorOccupied: 'Für ein Spiegelbild ist kein Platz. Wähle ein Teil an der Seite.',
-    lastPart: 'Ein Teil bleibt. Lösche dein Werk im Atelier.',
+    lastPart: 'Das letzte Teil bleibt. Das ganze Werk kannst du im Atelier löschen.',
     minScale: 'Kleiner geht dieses Teil nicht.',
     maxScale: 'Größer geht dieses Teil nicht.',
   },
@@ -76,7 +76,11 @@ export const workshop: typeof english = {
     hint: 'Was du auf einer Seite baust, erscheint auch auf der anderen.',
   },
 
-  empty: { title: 'Was baust du heute?', message: 'Wähle eine Idee oder tippe auf ein Objekt.' },
+  empty: {
+    title: 'Was baust du heute?',
+    message: 'Wähle eine Idee oder tippe auf ein Objekt.',
+    freeMessage: 'Tippe auf ein Objekt oder zieh es hierher.',
+  },
   ideas: {
     title: 'Ideen',
     person: 'Mensch',

@@ -51,7 +51,7 @@ export const workshop = {
     moveBlocked: 'This part can’t go any further that way.',
     figureHidden: 'Move your device slowly until your figure appears again.',
     noSelection: 'Choose a part first.',
-    partLimit: 'Your figure has 40 parts. Remove one to add another.',
+    partLimit: 'There is only room for 40 parts. Remove one to add another.',
     objectLocked: 'This object is not in your collection, so you can’t copy it.',
     mirrorOccupied: 'There is no room for a mirror image. Choose a part on one side.',
     lastPart: 'A signed work keeps at least one part. You can delete the work in the Studio.',
@@ -63,7 +63,11 @@ export const workshop = {
   view: { front: 'Front', side: 'Side', whole: 'Show all' },
   symmetry: { label: 'Symmetry', hint: 'What you build on one side also appears on the other.' },
 
-  empty: { title: 'What will you make?', message: 'Pick an idea, or tap an object.' },
+  empty: {
+    title: 'What will you make?',
+    message: 'Pick an idea, or tap an object.',
+    freeMessage: 'Tap an object, or drag it here.',
+  },
   ideas: {
     title: 'Ideas',
     person: 'Person',

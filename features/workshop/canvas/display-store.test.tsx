@@ -18,7 +18,7 @@ function dropCube(isMotionReduced: boolean) {
   return { getDrawnHeight, releaseHeight, restHeight: getCommittedParts(editor)[2].position[1] };
 }
 
-test('draws a released part on its way down', () => {
+test('draws a released part between its release and rest heights', () => {
   const { getDrawnHeight, releaseHeight, restHeight } = dropCube(false);
 
   jest.advanceTimersByTime(SETTLE_DURATION_MS / 2);

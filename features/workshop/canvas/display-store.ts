@@ -20,7 +20,7 @@ interface AnimatedState {
   stageCamera: StageCamera;
 }
 
-/** The editor's state as it is drawn: `parts` and `stageCamera` may still be on their way. */
+/** The editor's state as it is drawn: `parts` and `stageCamera` are interpolated during a tween. */
 export type DisplayState = EditorState & AnimatedState;
 
 export type DisplayStore = StoreApi<DisplayState>;
@@ -31,7 +31,7 @@ export function createDisplayStore(editor: Editor): DisplayStore {
 
 /**
  * Copies each state of `editor` to `displayStore`. A gesture shows at once; after any other change
- * the parts and the camera move to their new positions. Returns a function that stops following.
+ * the parts and the camera move to their new positions. Returns a function that unsubscribes.
  */
 export function syncDisplayStore(
   displayStore: DisplayStore,

@@ -10,6 +10,8 @@ import { getViewport } from '@/features/workshop/editor/editor-state';
 import { useWorkshop } from '@/features/workshop/workshop-context';
 
 const FIRST_PART_AREA = { center: new Vector3(), radius: 0.07 };
+/** In radii of FIRST_PART_AREA. */
+const SPOTLIGHT_BASE_HALF_WIDTH = 2.3;
 /** A four-pointed star of radius 1. */
 const SPARKLE_PATH = 'M0 -1Q0.15 -0.15 1 0Q0.15 0.15 0 1Q-0.15 0.15 -1 0Q-0.15 -0.15 0 -1Z';
 /** In radii of FIRST_PART_AREA, from its centre. */
@@ -33,7 +35,8 @@ export function StageSpotlight(): ReactElement | null {
     return null;
   }
   const { x, y, radius } = area;
-  const corners = [x - radius, 0, x + radius, 0, x + 2.3 * radius, y, x - 2.3 * radius, y];
+  const baseHalfWidth = SPOTLIGHT_BASE_HALF_WIDTH * radius;
+  const corners = [x - radius, 0, x + radius, 0, x + baseHalfWidth, y, x - baseHalfWidth, y];
 
   return (
     <View aria-hidden style={styles.layer}>

@@ -40,7 +40,7 @@ export interface FigureMarks {
   symmetryPoint?: ScreenPoint | null;
 }
 
-/** Follows the camera and the parts through a shared value, without rendering. */
+/** Updates a shared value when the camera or the parts change, without a React render. */
 export function useFigureMarks(): SharedValue<FigureMarks> {
   const { editor, displayStore } = useWorkshop();
   const marks = useSharedValue<FigureMarks>({});

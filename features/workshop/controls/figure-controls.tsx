@@ -9,7 +9,12 @@ import { TrackingWarningPill } from '@/components/camera-status-pill';
 import { ToastOutlet } from '@/components/ui/toast';
 import { sizes, spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
-import { canUseSymmetry, isFigureVisible } from '@/features/workshop/editor/editor-state';
+import {
+  canUseSymmetry,
+  hasParts,
+  isFigureVisible,
+  isSheetOpen,
+} from '@/features/workshop/editor/editor-state';
 import { isFrontShown } from '@/features/workshop/editor/view-actions';
 import { EmptyFigurePrompt } from '@/features/workshop/guides/empty-figure-prompt';
 import { GuideCard } from '@/features/workshop/guides/guide-card';
@@ -29,29 +34,23 @@ const TOAST_OFFSET = { top: 84, left: 80 };
 interface FigureControlsProps {
   /** False when there is neither a part to edit nor an object to add. */
   hasContent: boolean;
-  isSheetOpen: boolean;
-  onOpenPartsList: () => void;
 }
 
 /** Everything that floats around the figure, between the toolbar and the panel. */
-export function FigureControls({
-  hasContent,
-  isSheetOpen,
-  onOpenPartsList,
-}: FigureControlsProps): ReactElement {
+export function FigureControls({ hasContent }: FigureControlsProps): ReactElement {
   const editor = useEditor();
   const insets = useSafeAreaInsets();
   const { isSidePanel, isSymmetrySwitchInPanel } = usePanelLayout();
   const { trackingWarning } = useArState();
   const isAr = useEditorState((state) => state.renderer === 'ar');
-  const hasParts = useEditorState((state) => state.history.present.length > 0);
-  const hasGuide = useEditorState((state) => state.guide !== null);
+  const isEmpty = !useEditorState(hasParts);
+  const hasSheet = useEditorState(isSheetOpen);
+  const guide = useEditorState((state) => state.guide);
   const canEditPart = useEditorState(
     (state) => state.selectedPartId !== null && isFigureVisible(state),
   );
-  const hasHandles = canEditPart && hasParts && !isSheetOpen;
-  const hasSymmetrySwitch =
-    useEditorState(canUseSymmetry) && !isSheetOpen && !isSymmetrySwitchInPanel;
+  const hasHandles = canEditPart && !isEmpty && !hasSheet;
+  const hasSymmetrySwitch = useEditorState(canUseSymmetry) && !hasSheet && !isSymmetrySwitchInPanel;
   const topMargin = hasSymmetrySwitch ? sizes.touchTarget + spacing.md : spacing.sm;
   // Keeps the plinth above the save indicator where the height limits the figure.
   const bottomMargin = isSidePanel ? spacing.lg : 0;
@@ -78,22 +77,22 @@ export function FigureControls({
 
   return (
     <>
-      {hasGuide && !isSheetOpen && <GuideCard />}
+      {guide && !hasSheet && <GuideCard guideId={guide.progress.guideId} step={guide.step} />}
       <View
         testID="figure-area"
         onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
         style={[styles.area, insetMargins]}
       >
         {hasSymmetrySwitch && <SymmetrySwitch />}
-        {!hasGuide && !hasParts && <EmptyFigurePrompt isOverCamera={isAr} />}
+        {!guide && isEmpty && <EmptyFigurePrompt isOverCamera={isAr} />}
         {isAr && trackingWarning !== null && <TrackingWarningPill />}
-        {hasParts && !isSheetOpen && <SaveIndicator isOverCamera={isAr} />}
+        {!isEmpty && !hasSheet && <SaveIndicator isOverCamera={isAr} />}
         <View style={[styles.sideColumn, styles.left]}>
           {!isAr && <ResetViewButton />}
-          {hasHandles && <PartHandles onMoveTap={onOpenPartsList} />}
+          {hasHandles && <PartHandles />}
         </View>
         <View style={[styles.sideColumn, styles.right]}>
-          {isAr ? <PlaceAgainButton /> : hasParts && <NextSideButton />}
+          {isAr ? <PlaceAgainButton /> : !isEmpty && <NextSideButton />}
           {hasHandles && <SizeControl />}
         </View>
         <ToastOutlet style={styles.toast} />

@@ -1,40 +1,40 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { MathUtils } from 'three';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
+import { MAX_FONT_SCALE } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
-import { MAX_PART_COUNT } from '@/domain/creation';
+import { hasParts, isAtPartLimit } from '@/features/workshop/editor/editor-state';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
-interface PartActionBarProps {
-  onOpenPartsList: () => void;
-}
+import { usePanelLayout } from './use-panel-layout';
 
-export function PartActionBar({ onOpenPartsList }: PartActionBarProps): ReactElement {
+/** The width that the five German labels need at a font scale of 1. */
+const UNSCALED_BAR_WIDTH = 290;
+
+export function PartActionBar(): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
-  const hasParts = useEditorState((state) => state.history.present.length > 0);
+  const isEmpty = !useEditorState(hasParts);
   const hasSelection = useEditorState((state) => state.selectedPartId !== null);
-  const isFull = useEditorState((state) => state.history.present.length >= MAX_PART_COUNT);
-  const hasLargeText = useHasLargeText();
+  const isFull = useEditorState(isAtPartLimit);
   const showEditError = useEditErrorToast();
 
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      contentContainerStyle={[styles.bar, hasLargeText && styles.spacedBar]}
-    >
+    <View style={styles.bar}>
       <ActionButton
-        icon="list-outline"
-        label={t('workshop.parts')}
-        isEnabled={hasParts}
-        onPress={onOpenPartsList}
+        icon={isEmpty ? 'bulb-outline' : 'list-outline'}
+        label={t(isEmpty ? 'workshop.ideas.title' : 'workshop.parts')}
+        isEnabled
+        onPress={() =>
+          isEmpty ? showEditError(editor.setGuide(null)) : editor.setPanelView('parts')
+        }
       />
       <ActionButton
         icon="copy-outline"
@@ -51,7 +51,7 @@ export function PartActionBar({ onOpenPartsList }: PartActionBarProps): ReactEle
       <ActionButton
         icon="color-palette-outline"
         label={t('workshop.surface')}
-        isEnabled={hasParts}
+        isEnabled={!isEmpty}
         onPress={() => showEditError(editor.beginSurface())}
       />
       <ActionButton
@@ -60,7 +60,7 @@ export function PartActionBar({ onOpenPartsList }: PartActionBarProps): ReactEle
         isEnabled={hasSelection}
         onPress={() => showEditError(editor.editSelectedPart({ type: 'delete' }))}
       />
-    </ScrollView>
+    </View>
   );
 }
 
@@ -73,11 +73,24 @@ interface ActionButtonProps {
 
 function ActionButton({ icon, label, isEnabled, onPress }: ActionButtonProps): ReactElement {
   const color = isEnabled ? 'text' : 'textDisabled';
+  const iconSize = useHasLargeText() ? 30 : 24;
+  const fittingFontScale = usePanelLayout().contentWidth / UNSCALED_BAR_WIDTH;
 
   return (
-    <Touchable label={label} disabled={!isEnabled} onPress={onPress} style={styles.button}>
-      <Icon name={icon} size={24} color={color} />
-      <AppText variant="small" color={color}>
+    <Touchable
+      label={label}
+      disabled={!isEnabled}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon name={icon} size={iconSize} color={color} />
+      <AppText
+        variant="small"
+        color={color}
+        maxFontSizeMultiplier={MathUtils.clamp(fittingFontScale, 1, MAX_FONT_SCALE)}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -85,13 +98,6 @@ function ActionButton({ icon, label, isEnabled, onPress }: ActionButtonProps): R
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 1, paddingHorizontal: spacing.xs },
-  spacedBar: { columnGap: spacing.md, paddingHorizontal: spacing.md },
-  button: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.sm,
-  },
+  bar: { flexDirection: 'row', paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
 });

@@ -18,7 +18,7 @@ import { RoundControl } from './round-control';
 
 const ACTIVATION_DISTANCE = 8;
 const DEGREES_PER_POINT = 0.9;
-/** Three steps of the parts list make an eighth of a turn. */
+/** In the 15° steps of the parts list. */
 const TAP_STEP_COUNT = 3;
 const ORIGIN = { x: 0, y: 0 };
 
@@ -26,12 +26,8 @@ type HandleKind = 'turn' | 'spin' | 'move';
 
 const HANDLE_ICONS: Record<HandleKind, IconName> = { turn: 'refresh', spin: 'sync', move: 'move' };
 
-interface PartHandlesProps {
-  onMoveTap: () => void;
-}
-
 /** Handles that keep their position on the screen, so that they never cover a part. */
-export function PartHandles({ onMoveTap }: PartHandlesProps): ReactElement {
+export function PartHandles(): ReactElement {
   const editor = useEditor();
   const showEditError = useEditErrorToast();
 
@@ -43,7 +39,7 @@ export function PartHandles({ onMoveTap }: PartHandlesProps): ReactElement {
     <View style={styles.handles}>
       <Handle kind="turn" onTap={() => stepPart('roll')} />
       <Handle kind="spin" onTap={() => stepPart('spin')} />
-      <Handle kind="move" onTap={onMoveTap} />
+      <Handle kind="move" onTap={() => editor.setPanelView('parts')} />
     </View>
   );
 }
@@ -103,7 +99,7 @@ function beginHandleDrag(editor: Editor, kind: HandleKind): GestureSession<Scree
   }
 }
 
-/** Rightwards and upwards is clockwise, as on the left rim of a dial. Ticks at each snapped angle. */
+/** A drag to the right or upwards rotates clockwise. Plays a haptic tick at each snapped angle. */
 function createAngleSession<Input>(
   session: GestureSession<Input> | null,
   getInput: (degrees: number) => Input,

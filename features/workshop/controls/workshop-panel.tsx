@@ -1,39 +1,32 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colorTokens, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import { canUseSymmetry } from '@/features/workshop/editor/editor-state';
+import { canUseSymmetry, isSheetOpen } from '@/features/workshop/editor/editor-state';
 import { IdeaPicker } from '@/features/workshop/guides/idea-picker';
 import { PartsList } from '@/features/workshop/sheets/parts-list';
 import { SurfacePicker } from '@/features/workshop/sheets/surface-picker';
 import { ObjectTray } from '@/features/workshop/tray/object-tray';
 import { useEditorState } from '@/features/workshop/workshop-context';
-import { useProgressSummary } from '@/hooks/use-progress-summary';
 
 import { PartActionBar } from './part-action-bar';
 import { SymmetrySwitch } from './symmetry-switch';
 import { usePanelLayout } from './use-panel-layout';
 
 interface WorkshopPanelProps {
-  isPartsListOpen: boolean;
-  onPartsListToggle: (isOpen: boolean) => void;
+  /** False when there is neither a part to edit nor an object to add. */
+  hasContent: boolean;
 }
 
-/** Holds the actions and the tray, or the sheet that replaces them. It never covers the figure. */
-export function WorkshopPanel({
-  isPartsListOpen,
-  onPartsListToggle,
-}: WorkshopPanelProps): ReactElement {
+/** Holds the ideas or the actions above the tray, or the sheet that replaces them. */
+export function WorkshopPanel({ hasContent }: WorkshopPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isSidePanel, sidePanelWidth, isSymmetrySwitchInPanel } = usePanelLayout();
-  const hasObjects = useProgressSummary().collectedCount > 0;
-  const isEmpty = useEditorState(({ history, guide }) => history.present.length === 0 && !guide);
+  const panelView = useEditorState((state) => state.panelView);
   const isSurfacePickerOpen = useEditorState((state) => state.interaction.kind === 'surface');
-  const [isFreeBuildChosen, setIsFreeBuildChosen] = useState(false);
-  const isSheetOpen = isSurfacePickerOpen || isPartsListOpen;
-  const hasHeader = !isSheetOpen && (hasObjects || !isEmpty);
+  const hasSheet = useEditorState(isSheetOpen);
   const hasSymmetrySwitch = useEditorState(canUseSymmetry) && isSymmetrySwitchInPanel;
 
   const contentPadding = {
@@ -51,19 +44,15 @@ export function WorkshopPanel({
         contentContainerStyle={[styles.content, contentPadding]}
       >
         {isSurfacePickerOpen && <SurfacePicker />}
-        {isPartsListOpen && <PartsList onClose={() => onPartsListToggle(false)} />}
-        {hasHeader && (
+        {panelView === 'parts' && <PartsList />}
+        {hasContent && !hasSheet && (
           <View>
             {hasSymmetrySwitch && <SymmetrySwitch style={styles.symmetrySwitch} />}
-            {isEmpty && !isFreeBuildChosen ? (
-              <IdeaPicker onChooseFreeBuild={() => setIsFreeBuildChosen(true)} />
-            ) : (
-              <PartActionBar onOpenPartsList={() => onPartsListToggle(true)} />
-            )}
+            {panelView === 'ideas' ? <IdeaPicker /> : <PartActionBar />}
             <View style={styles.divider} />
           </View>
         )}
-        <ObjectTray isHidden={isSheetOpen} />
+        <ObjectTray isHidden={hasSheet} />
       </ScrollView>
     </View>
   );

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { showToast } from '@/components/ui/toast';
 import { spacing } from '@/constants/layout';
-import { isFigureVisible } from '@/features/workshop/editor/editor-state';
+import { hasParts, isFigureVisible, isSheetOpen } from '@/features/workshop/editor/editor-state';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import type { WorkshopModeState } from '@/features/workshop/use-workshop-mode';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
@@ -19,39 +19,34 @@ import { usePanelLayout } from './use-panel-layout';
 
 /** Above this font scale, Finish fits into the row only as an icon. */
 const MAX_FINISH_LABEL_FONT_SCALE = 1.15;
-const MIN_REGULAR_WIDTH = 370;
 
 interface WorkshopToolbarProps {
   modeState: WorkshopModeState;
-  isBesidePanel: boolean;
-  /** A sheet has a Done button of its own, which Finish would be mistaken for. */
-  isSheetOpen: boolean;
+  hasPanel: boolean;
 }
 
-export function WorkshopToolbar({
-  modeState,
-  isBesidePanel,
-  isSheetOpen,
-}: WorkshopToolbarProps): ReactElement {
+export function WorkshopToolbar({ modeState, hasPanel }: WorkshopToolbarProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isNarrow = usePanelLayout().remainingWidth < MIN_REGULAR_WIDTH;
+  const { isSidePanel, isFigureAreaNarrow } = usePanelLayout();
   const editor = useEditor();
   const canEdit = useEditorState(isFigureVisible);
   const canUndo = useEditorState(
     ({ history, interaction }) => history.past.length > 0 || interaction.kind === 'surface',
   );
   const canRedo = useEditorState((state) => state.history.future.length > 0);
+  // A sheet has a Done button of its own, which Finish would be mistaken for.
+  const hasSheet = useEditorState(isSheetOpen) && hasPanel;
   const showEditError = useEditErrorToast();
 
   const insetMargins = {
     marginTop: insets.top,
     marginLeft: insets.left,
-    marginRight: isBesidePanel ? 0 : insets.right,
+    marginRight: isSidePanel && hasPanel ? 0 : insets.right,
   };
 
   return (
-    <View style={[styles.toolbar, isNarrow && styles.narrow, insetMargins]}>
+    <View style={[styles.toolbar, isFigureAreaNarrow && styles.narrow, insetMargins]}>
       <IconButton
         variant="raised"
         icon="chevron-back"
@@ -76,7 +71,7 @@ export function WorkshopToolbar({
           onPress={() => showEditError(editor.redo())}
         />
       </View>
-      {modeState.isArSupported && !isSheetOpen && (
+      {modeState.isArSupported && !hasSheet && (
         <SegmentedControl
           variant="raised"
           label={t('workshop.mode.label')}
@@ -88,24 +83,21 @@ export function WorkshopToolbar({
           onChange={modeState.requestMode}
         />
       )}
-      {!isSheetOpen && <FinishButton isNarrow={isNarrow} />}
+      {!hasSheet && <FinishButton />}
     </View>
   );
 }
 
-interface FinishButtonProps {
-  isNarrow: boolean;
-}
-
-function FinishButton({ isNarrow }: FinishButtonProps): ReactElement {
+function FinishButton(): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const editor = useEditor();
-  const hasParts = useEditorState((state) => state.history.present.length > 0);
-  const finishVariant = hasParts ? 'primary' : 'secondary';
+  const { isFigureAreaNarrow } = usePanelLayout();
+  const canFinish = useEditorState(hasParts);
+  const finishVariant = canFinish ? 'primary' : 'secondary';
 
   function finishFigure(): void {
-    if (!hasParts) {
+    if (!canFinish) {
       showToast({ message: t('workshop.finishNeedsPart') });
       return;
     }
@@ -123,7 +115,7 @@ function FinishButton({ isNarrow }: FinishButtonProps): ReactElement {
   ) : (
     <Button
       variant={finishVariant}
-      size={isNarrow ? 'small' : 'medium'}
+      size={isFigureAreaNarrow ? 'small' : 'medium'}
       label={t('workshop.finish')}
       onPress={finishFigure}
     />

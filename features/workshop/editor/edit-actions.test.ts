@@ -1,4 +1,7 @@
+import { Vector3 } from 'three';
+
 import { MAX_PART_COUNT } from '@/domain/creation';
+import { projectPoint } from '@/domain/figure/projection';
 import { MAX_SCALE } from '@/domain/figure/scaling';
 import { buildCube } from '@/tests/support/build-figure';
 import {
@@ -6,6 +9,8 @@ import {
   getCommittedParts,
   getPartScreenPoint,
 } from '@/tests/support/create-test-editor';
+
+import { getViewport } from './editor-state';
 
 jest.useFakeTimers();
 
@@ -34,7 +39,7 @@ describe('adding', () => {
 });
 
 describe('selection', () => {
-  test('takes the part under the fingertip', () => {
+  test('is the part under the fingertip', () => {
     const editor = createTestEditor();
 
     editor.selectPartAt(getPartScreenPoint(editor, 'middle'));
@@ -68,7 +73,7 @@ describe('history', () => {
     expect(getCommittedParts(editor)).toHaveLength(4);
   });
 
-  test('gains no step from enlarging a part at MAX_SCALE', () => {
+  test('records no step for enlarging a part at MAX_SCALE', () => {
     const editor = createTestEditor({ initialParts: [{ ...CUBE, scale: MAX_SCALE }] });
     editor.selectPart('cube');
 
@@ -118,6 +123,24 @@ describe('a guide', () => {
     expect(getStep()?.filledSlotCount).toBe(1);
   });
 
+  test('adds the suggested object on a tap on the ghost', () => {
+    const { editor, getStep } = startGuide();
+    const [{ objectId, position }] = getStep()!.ghostParts;
+
+    editor.selectPartAt(projectPoint(getViewport(editor.getState())!, new Vector3(...position))!);
+
+    expect(getCommittedParts(editor)).toMatchObject([{ objectId, position }]);
+  });
+
+  test('turns off Symmetry, whose switch it hides', () => {
+    const editor = createTestEditor({ initialParts: [] });
+    editor.setSymmetry(true);
+
+    editor.setGuide('bird');
+
+    expect(editor.getState().isSymmetryEnabled).toBe(false);
+  });
+
   test('returns to the previous slot on undo', () => {
     const { editor, getStep } = startGuide();
     editor.addPart('cube');
@@ -127,7 +150,7 @@ describe('a guide', () => {
     expect(getStep()?.filledSlotCount).toBe(0);
   });
 
-  test('leaves its parts when it is closed', () => {
+  test('keeps its parts when it is closed', () => {
     const { editor } = startGuide();
     editor.addPart('cube');
 

@@ -1,4 +1,5 @@
 import { findById } from '@/domain/content';
+import type { Part } from '@/domain/creation';
 import { createColliders } from '@/domain/figure/collider';
 import type { EditResult } from '@/domain/figure/edit-context';
 import { applyEdit, type Edit } from '@/domain/figure/edits';
@@ -19,7 +20,10 @@ type SelectedPartEdit = WithoutPartId<Edit>;
 /** What one press does. Each action returns why it was not applied, or null. */
 export interface EditActions {
   selectPart: (partId: string | null) => EditError | null;
-  /** Selects the part under a fingertip, or clears the selection. */
+  /**
+   * Selects the part under a fingertip, or clears the selection. On the guide's ghost it adds the
+   * suggested object. On a part it keeps the Surface sheet open.
+   */
   selectPartAt: (point: ScreenPoint) => EditError | null;
   /** Fills the guide's next slot, if there is one. */
   addPart: (objectId: string) => EditError | null;
@@ -27,7 +31,7 @@ export interface EditActions {
   undo: () => EditError | null;
   redo: () => EditError | null;
   setSymmetry: (isSymmetryEnabled: boolean) => EditError | null;
-  /** Null closes the guide and keeps its parts. */
+  /** Null closes the guide and keeps its parts. Without parts, the panel then shows the ideas. */
   setGuide: (guideId: GuideId | null) => EditError | null;
 }
 
@@ -42,14 +46,29 @@ export function createEditActions(core: EditorCore): EditActions {
     return null;
   }
 
+  function selectPartAt(point: ScreenPoint): EditError | null {
+    const wasSurfaceSheetOpen = store.getState().interaction.kind === 'surface';
+
+    return runAction((context) => {
+      const { guide } = store.getState();
+      const ghostParts = guide?.step?.ghostParts ?? [];
+      const colliders = createColliders([...context.parts, ...ghostParts], context.getGeometry);
+      const part = pickTouchedPart(colliders, context.viewport, point)?.part;
+      if (guide && part && ghostParts.includes(part)) {
+        return commitGuideSlot(core, context, guide.progress, part.objectId);
+      }
+      commit({ selectedPartId: part?.id ?? null });
+      if (part && wasSurfaceSheetOpen) {
+        showSurfacePreview(core, context.parts);
+      }
+      return null;
+    });
+  }
+
   return {
     selectPart: (selectedPartId) => runAction(() => commit({ selectedPartId })),
 
-    selectPartAt: (point) =>
-      runAction(({ parts, getGeometry, viewport }) => {
-        const collider = pickTouchedPart(createColliders(parts, getGeometry), viewport, point);
-        commit({ selectedPartId: collider?.part.id ?? null });
-      }),
+    selectPartAt,
 
     addPart: (objectId) =>
       runAction((context) => {
@@ -73,8 +92,25 @@ export function createEditActions(core: EditorCore): EditActions {
     setSymmetry: (isSymmetryEnabled) => runAction(() => store.setState({ isSymmetryEnabled })),
 
     setGuide: (guideId) =>
-      runAction(() => commit({ guideProgress: guideId && { guideId, slotPartIds: {} } })),
+      runAction(() => {
+        // A guide hides the Symmetry switch.
+        store.setState({ isSymmetryEnabled: false });
+        commit({ guideProgress: guideId && { guideId, slotPartIds: {} } });
+      }),
   };
+}
+
+/** Opens the Surface sheet, or updates it, with `parts` as its uncommitted result. */
+export function showSurfacePreview({ store, commit }: EditorCore, parts: readonly Part[]): void {
+  const { selectedPartId, history } = store.getState();
+  store.setState({
+    interaction: {
+      kind: 'surface',
+      previousSelectedPartId: selectedPartId,
+      preview: { parts, jointPoint: null },
+      commit: () => commit({ history: recordEdit(history, parts) }),
+    },
+  });
 }
 
 /** Leaves nothing selected, so that the next ghost is the only outlined part. */

@@ -9,10 +9,11 @@ import { createHistory, type History } from '@/domain/figure/history';
 import type { Viewport } from '@/domain/figure/projection';
 import { frameFigure, type StageFraming } from '@/domain/figure/stage-camera';
 import { FRONT_ANGLES } from '@/domain/orbit-camera';
-
 import type { Size } from '@/domain/size';
+
 import {
   getViewport,
+  hasParts,
   IDLE,
   isGestureActive,
   type EditError,
@@ -67,7 +68,7 @@ export interface EditorCore {
   ) => GestureSession<Input> | null;
   /** Returns null while the figure is hidden. */
   getActionContext: () => ActionContext | null;
-  /** Ends the interaction, applies `changes`, and updates the guide step and the framing. */
+  /** Ends the interaction, applies `changes`, and updates the guide step, panel and framing. */
   commit: (changes?: FigureChanges) => void;
   /** Returns a session that drives `interaction` for as long as it is the active one. */
   startSession: <Input>(
@@ -121,6 +122,9 @@ export function createEditorCore(options: EditorOptions): EditorCore {
       guide: getGuide(history, guideProgress),
       interaction: IDLE,
     };
+    if (hasParts(state) !== hasParts(previous) || changes.guideProgress !== undefined) {
+      state.panelView = hasParts(state) || state.guide ? 'actions' : 'ideas';
+    }
     if (!state.isZoomed && (history !== previous.history || state.guide !== previous.guide)) {
       state.stageCamera = { ...state.stageCamera, ...getOverviewFraming(state) };
     }
@@ -163,7 +167,7 @@ export function createEditorCore(options: EditorOptions): EditorCore {
     if (isGestureActive(getState())) {
       return 'gestureActive';
     }
-    // An open Surface sheet yields to any other action, and keeps the surface that it shows.
+    // Commits and closes an open Surface sheet.
     finishInteraction();
     const context = getActionContext();
     return context ? (action(context) ?? null) : 'figureHidden';
@@ -223,6 +227,7 @@ function createInitialState(options: EditorOptions): EditorState {
     isSymmetryEnabled: false,
     guide: null,
     isAutosavePending: false,
+    panelView: initialParts.length > 0 ? 'actions' : 'ideas',
     layout: {
       width,
       height,

@@ -1,6 +1,6 @@
 import type { CameraPose } from '@/domain/camera-pose';
 import { findById } from '@/domain/content';
-import type { Part } from '@/domain/creation';
+import { MAX_PART_COUNT, type Part } from '@/domain/creation';
 import type { FigureEditError } from '@/domain/figure/edit-context';
 import type { GesturePreview } from '@/domain/figure/gestures';
 import type { GuideProgress, GuideStep } from '@/domain/figure/guides/guide-steps';
@@ -35,6 +35,9 @@ export type Interaction = { kind: 'idle' } | { kind: 'orbit' | 'zoom' } | PartIn
 
 export type Renderer = 'stage' | 'ar';
 
+/** What the panel shows unless the Surface sheet is open. `parts` is the parts list. */
+export type PanelView = 'ideas' | 'actions' | 'parts';
+
 /** In points. `width` and `height` are the renderer's. */
 export interface EditorLayout {
   width: number;
@@ -54,6 +57,7 @@ export interface EditorState {
   guide: { progress: GuideProgress; step: GuideStep | null } | null;
   isAutosavePending: boolean;
 
+  panelView: PanelView;
   layout: EditorLayout;
   renderer: Renderer | null;
   /** In figure space. Null while AR does not show the figure. */
@@ -79,6 +83,18 @@ export function getSelectedPart(state: EditorState): Part | undefined {
   return findById(getCurrentParts(state), state.selectedPartId);
 }
 
+export function hasParts({ history }: EditorState): boolean {
+  return history.present.length > 0;
+}
+
+export function isAtPartLimit({ history }: EditorState): boolean {
+  return history.present.length >= MAX_PART_COUNT;
+}
+
+export function isSheetOpen({ interaction, panelView }: EditorState): boolean {
+  return interaction.kind === 'surface' || panelView === 'parts';
+}
+
 export function isGestureActive({ interaction }: EditorState): boolean {
   return interaction.kind !== 'idle' && interaction.kind !== 'surface';
 }
@@ -97,6 +113,6 @@ export function getViewport(state: EditorState): Viewport | null {
 }
 
 /** The switch is offered for a figure that is built without a guide. */
-export function canUseSymmetry({ history, guide }: EditorState): boolean {
-  return history.present.length > 0 && guide === null;
+export function canUseSymmetry(state: EditorState): boolean {
+  return hasParts(state) && state.guide === null;
 }

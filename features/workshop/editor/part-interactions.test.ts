@@ -95,13 +95,14 @@ describe('during a drag out of the tray, a second finger', () => {
     ['pressing Delete', (editor) => editor.editSelectedPart({ type: 'delete' })],
     ['pressing Undo', (editor) => editor.undo()],
     ['pressing Surface', (editor) => editor.beginSurface()],
+    ['pressing Parts', (editor) => editor.setPanelView('parts')],
     ['pressing Side', (editor) => editor.showNextSide()],
-  ])('changes nothing by %s', (_, useSecondFinger) => {
+  ])('changes nothing by %s', (_, runSecondAction) => {
     const editor = createTestEditor();
     editor.beginAdd('rod', FREE_POINT);
     const expectedState = editor.getState();
 
-    useSecondFinger(editor);
+    runSecondAction(editor);
 
     expect(editor.getState()).toBe(expectedState);
   });
@@ -184,13 +185,34 @@ describe('a surface chosen in the open sheet', () => {
     expect(saveParts.mock.lastCall[0][0].surfaceId).toBe('gold');
   });
 
-  test('is taken back by one undo', () => {
+  test('is reverted by one undo', () => {
     const editor = createTestEditor();
     const expectedParts = getCommittedParts(editor);
 
     previewGold(editor).undo();
 
     expect(getShownParts(editor)).toBe(expectedParts);
+  });
+
+  test('stays when a tap on another part gives that part the next surface', () => {
+    const editor = createTestEditor();
+    editor.selectPart('top');
+    editor.beginSurface();
+    editor.previewSurface('gold', false);
+
+    editor.selectPartAt(getPartScreenPoint(editor, 'base'));
+    editor.previewSurface('wood', false);
+
+    expect(getShownParts(editor).map(({ surfaceId }) => surfaceId)).toEqual(['wood', null, 'gold']);
+  });
+
+  test('is committed by a tap in empty space', () => {
+    const editor = previewGold(createTestEditor());
+
+    editor.selectPartAt(FREE_POINT);
+
+    expect(editor.getState().interaction.kind).toBe('idle');
+    expect(getCommittedParts(editor)[0].surfaceId).toBe('gold');
   });
 
   test('stays a preview when the screen rotates', () => {

@@ -17,11 +17,11 @@ import { pickTouchedPart } from '@/domain/figure/picking';
 import { getScreenDistance, projectPoint, type ScreenPoint } from '@/domain/figure/projection';
 import type { ViewAngles } from '@/domain/figure/rotation';
 
-import { commitGuideSlot } from './edit-actions';
+import { commitGuideSlot, showSurfacePreview } from './edit-actions';
 import type { ActionContext, EditorCore, GestureSession } from './editor-core';
 import { getViewport, type EditError, type PartInteractionKind } from './editor-state';
 
-/** A drag this near to the selected part's centre takes that part, even through a ring's hole. */
+/** A drag this near to the selected part's centre moves that part, even through a ring's hole. */
 const CENTER_GRAB_RADIUS = 26;
 
 /** Each `begin` method returns null when the editor is busy or its part is missing. */
@@ -37,7 +37,7 @@ export interface PartInteractions {
   beginSpin: () => GestureSession<number> | null;
   /** The input multiplies the scale at the start. */
   beginScale: () => GestureSession<number> | null;
-  /** Opens the Surface sheet, whose whole visit is one undo step. */
+  /** Opens the Surface sheet. Its previews for one selection are one undo step. */
   beginSurface: () => EditError | null;
   /** Applies to the whole figure when nothing is selected. Requires `beginSurface`. */
   previewSurface: (surfaceId: string | null, isForWholeFigure: boolean) => void;
@@ -128,18 +128,6 @@ export function createPartInteractions(core: EditorCore): PartInteractions {
     });
   }
 
-  function showSurfacePreview(parts: readonly Part[]): void {
-    const { selectedPartId } = store.getState();
-    store.setState({
-      interaction: {
-        kind: 'surface',
-        previousSelectedPartId: selectedPartId,
-        preview: { parts, jointPoint: null },
-        commit: () => commitParts(parts),
-      },
-    });
-  }
-
   return {
     beginAdd,
 
@@ -166,7 +154,7 @@ export function createPartInteractions(core: EditorCore): PartInteractions {
         startPartSession('scale', context, beginScale(context, id)),
       ),
 
-    beginSurface: () => runAction((context) => showSurfacePreview(context.parts)),
+    beginSurface: () => runAction((context) => showSurfacePreview(core, context.parts)),
 
     previewSurface(surfaceId, isForWholeFigure) {
       const { interaction, selectedPartId } = store.getState();
@@ -177,7 +165,7 @@ export function createPartInteractions(core: EditorCore): PartInteractions {
       const partId = isForWholeFigure ? null : selectedPartId;
       const result = applyEdit(context, { type: 'surface', partId, surfaceId });
       if (result.isApplied) {
-        showSurfacePreview(result.parts);
+        showSurfacePreview(core, result.parts);
       }
     },
   };

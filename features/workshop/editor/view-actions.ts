@@ -11,6 +11,7 @@ import {
   isGestureActive,
   type EditorLayout,
   type EditorState,
+  type PanelView,
   type Renderer,
 } from './editor-state';
 
@@ -23,6 +24,8 @@ export interface ViewActions {
   updateLayout: (changes: Partial<EditorLayout>) => void;
   /** A change finishes the active interaction. */
   setRenderer: (renderer: Renderer | null) => void;
+  /** Does nothing during a gesture, because the panel's height reframes the figure. */
+  setPanelView: (panelView: PanelView) => void;
   setArCameraPose: (arCameraPose: CameraPose | null) => void;
   /** Returns null in AR, where the visitor moves the camera by walking. */
   beginOrbit: (startPoint: ScreenPoint) => GestureSession<ScreenPoint> | null;
@@ -53,7 +56,7 @@ export function createViewActions(core: EditorCore): ViewActions {
     }
   }
 
-  /** Turns to the nearest multiple of `intervalRad` from the front, and on by `offsetRad`. */
+  /** Turns to the nearest multiple of `intervalRad` from the front, plus `offsetRad`. */
   function showSide(intervalRad: number, offsetRad: number): void {
     const { stageCamera, frontAzimuthRad } = store.getState();
     const intervalCount = Math.round((stageCamera.azimuth - frontAzimuthRad) / intervalRad);
@@ -79,6 +82,13 @@ export function createViewActions(core: EditorCore): ViewActions {
       if (renderer !== store.getState().renderer) {
         core.finishInteraction();
         store.setState({ renderer });
+      }
+    },
+
+    setPanelView(panelView) {
+      if (!isGestureActive(store.getState())) {
+        core.finishInteraction();
+        store.setState({ panelView });
       }
     },
 

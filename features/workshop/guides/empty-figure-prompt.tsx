@@ -6,6 +6,7 @@ import { SpokenText } from '@/components/spoken-text';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { MAX_FLOATING_FONT_SCALE } from '@/features/workshop/controls/round-control';
+import { useEditorState } from '@/features/workshop/workshop-context';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 
 interface EmptyFigurePromptProps {
@@ -15,7 +16,8 @@ interface EmptyFigurePromptProps {
 export function EmptyFigurePrompt({ isOverCamera }: EmptyFigurePromptProps): ReactElement {
   const { t } = useTranslation();
   const title = t('workshop.empty.title');
-  const message = t('workshop.empty.message');
+  const hasIdeas = useEditorState((state) => state.panelView === 'ideas');
+  const message = t(hasIdeas ? 'workshop.empty.message' : 'workshop.empty.freeMessage');
   useReadAloud([title, message]);
 
   return (

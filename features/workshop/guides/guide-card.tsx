@@ -1,9 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { playSuccessHaptic } from '@/components/feedback';
 import { ReadAloudToggle } from '@/components/read-aloud-toggle';
 import { SpokenText } from '@/components/spoken-text';
 import { AppText } from '@/components/ui/app-text';
@@ -12,29 +11,33 @@ import { IconButton } from '@/components/ui/icon-button';
 import { colorTokens, ideaColors } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import type { GuideStep } from '@/domain/figure/guides/guide-steps';
+import type { GuideId } from '@/domain/figure/guides/guides';
 import { MAX_FLOATING_FONT_SCALE } from '@/features/workshop/controls/round-control';
 import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
-import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
+import { useEditor } from '@/features/workshop/workshop-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 
 import { IdeaPicture } from './idea-picture';
 
-const MIN_WIDTH_WITH_PICTURE = 370;
 const PICTURE_SIZE = 48;
 
+interface GuideCardProps {
+  guideId: GuideId;
+  /** Null once every slot is filled. */
+  step: GuideStep | null;
+}
+
 /** Names the guide's next slot and shows how many are filled. */
-export function GuideCard(): ReactElement | null {
+export function GuideCard({ guideId, step }: GuideCardProps): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
   const showEditError = useEditErrorToast();
   const insets = useSafeAreaInsets();
   const hasLargeText = useHasLargeText();
-  const hasPicture = usePanelLayout().remainingWidth >= MIN_WIDTH_WITH_PICTURE && !hasLargeText;
-  const guideId = useEditorState((state) => state.guide?.progress.guideId);
-  const step = useEditorState((state) => state.guide?.step);
+  const hasPicture = !usePanelLayout().isFigureAreaNarrow && !hasLargeText;
 
   const isFirstStep = step?.filledSlotCount === 0;
   const title = step
@@ -47,15 +50,6 @@ export function GuideCard(): ReactElement | null {
   useAnnouncement(title);
   useReadAloud([title, hint]);
 
-  useEffect(() => {
-    if (step === null) {
-      playSuccessHaptic();
-    }
-  }, [step]);
-
-  if (!guideId) {
-    return null;
-  }
   return (
     <View style={[styles.row, { marginLeft: insets.left }]}>
       <Card style={styles.card}>

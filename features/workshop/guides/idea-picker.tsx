@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
@@ -21,12 +20,8 @@ const IDEA_GAP = 6;
 const MAX_ARCH_WIDTH = 112;
 const ARCH_HEIGHT_TO_WIDTH_RATIOS = { regular: 1.55, short: 1.2 };
 
-interface IdeaPickerProps {
-  onChooseFreeBuild: () => void;
-}
-
 /** The ways to begin an empty figure: each guide, or none. */
-export function IdeaPicker({ onChooseFreeBuild }: IdeaPickerProps): ReactElement {
+export function IdeaPicker(): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
   const hasLargeText = useHasLargeText();
@@ -49,7 +44,7 @@ export function IdeaPicker({ onChooseFreeBuild }: IdeaPickerProps): ReactElement
             onPress={() => showEditError(editor.setGuide(guideId))}
           />
         ))}
-        <IdeaTile guideId={null} onPress={onChooseFreeBuild} />
+        <IdeaTile guideId={null} onPress={() => editor.setPanelView('actions')} />
       </ScrollView>
     </View>
   );
@@ -62,10 +57,7 @@ interface IdeaTileProps {
 
 function IdeaTile({ guideId, onPress }: IdeaTileProps): ReactElement {
   const { t } = useTranslation();
-  const frame = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-  const { isSidePanel, sidePanelWidth } = usePanelLayout();
-  const rowWidth = (isSidePanel ? sidePanelWidth - insets.right : frame.width) - 2 * spacing.lg;
+  const rowWidth = usePanelLayout().contentWidth - 2 * spacing.lg;
   const width = Math.min(Math.floor((rowWidth + IDEA_GAP) / IDEA_COUNT) - IDEA_GAP, MAX_ARCH_WIDTH);
   const height = width * ARCH_HEIGHT_TO_WIDTH_RATIOS[useIsShortScreen() ? 'short' : 'regular'];
   const ideaId = guideId ?? 'free';

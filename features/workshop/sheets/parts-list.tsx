@@ -21,24 +21,21 @@ import { WorkshopSheet } from './workshop-sheet';
 
 const TOOLS = ['move', 'rotate', 'join'] as const;
 const SIDES: readonly Side[] = ['top', 'bottom', 'left', 'right', 'front', 'back'];
-
-interface PartsListProps {
-  onClose: () => void;
-}
+/** When the list opens, this many tiles are visible before the selected one. */
+const LEADING_TILE_COUNT = 2;
 
 /** Selects, moves, rotates and joins any part with taps alone, including a hidden part. */
-export function PartsList({ onClose }: PartsListProps): ReactElement {
+export function PartsList(): ReactElement {
   const { t } = useTranslation();
   const getPartName = usePartName();
   const editor = useEditor();
   const showEditError = useEditErrorToast();
   const parts = useEditorState((state) => state.history.present);
-  const selectedPart = findById(
-    parts,
-    useEditorState((state) => state.selectedPartId),
-  );
+  const selectedPartId = useEditorState((state) => state.selectedPartId);
+  const selectedPart = findById(parts, selectedPartId);
   const [tool, setTool] = useState<(typeof TOOLS)[number]>('move');
   const rowRef = useRef<ScrollView>(null);
+  const closeList = (): void => editor.setPanelView('actions');
 
   function describeJoin(part: Part): string {
     const parent = findById(parts, part.parentPartId);
@@ -48,13 +45,13 @@ export function PartsList({ onClose }: PartsListProps): ReactElement {
   }
 
   function scrollToSelectedPart(): void {
-    const firstVisibleIndex = selectedPart ? Math.max(parts.indexOf(selectedPart) - 2, 0) : 0;
-    const x = firstVisibleIndex * (sizes.tile + SHEET_ROW_GAP);
+    const selectedIndex = parts.findIndex(({ id }) => id === selectedPartId);
+    const x = Math.max(selectedIndex - LEADING_TILE_COUNT, 0) * (sizes.tile + SHEET_ROW_GAP);
     rowRef.current?.scrollTo({ x, animated: false });
   }
 
   return (
-    <WorkshopSheet onClose={onClose}>
+    <WorkshopSheet onClose={closeList}>
       <View style={styles.header}>
         <View style={styles.titles}>
           <AppText role="heading" variant="title">
@@ -66,7 +63,12 @@ export function PartsList({ onClose }: PartsListProps): ReactElement {
             </AppText>
           )}
         </View>
-        <IconButton variant="primary" icon="checkmark" label={t('common.done')} onPress={onClose} />
+        <IconButton
+          variant="primary"
+          icon="checkmark"
+          label={t('common.done')}
+          onPress={closeList}
+        />
       </View>
       <View role="radiogroup" aria-label={t('workshop.parts')}>
         <SheetRow ref={rowRef} onLayout={scrollToSelectedPart}>

@@ -48,7 +48,7 @@ describe('surface picker', () => {
     expect((await loadParts(creations[0].id))[1].surfaceId).toBe(surface.id);
   });
 
-  test('takes the preview back on Undo', async () => {
+  test('reverts the preview on Undo', async () => {
     await previewSurface();
 
     await pressButton('Undo');
@@ -111,6 +111,14 @@ describe('parts list', () => {
     await pressButton('Lean left');
 
     expect(getDrawnFigure().parts[2].rotation[2]).toBeCloseTo(Math.sin(Math.PI / 24));
+  });
+
+  test('closes when Undo removes the last part', async () => {
+    for (let pressCount = 0; pressCount < 3; pressCount++) {
+      await pressButton('Undo');
+    }
+
+    expect(screen.getByRole('heading', { name: 'Ideas' })).toBeOnTheScreen();
   });
 
   test('joins a part to another without a drag', async () => {

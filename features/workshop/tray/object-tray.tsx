@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -10,8 +9,8 @@ import { Icon } from '@/components/ui/icon';
 import { colorTokens } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import type { CollectibleObject } from '@/domain/content';
-import { MAX_PART_COUNT } from '@/domain/creation';
 import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
+import { isAtPartLimit } from '@/features/workshop/editor/editor-state';
 import { useEditorState } from '@/features/workshop/workshop-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
@@ -27,7 +26,7 @@ interface ObjectTrayProps {
 
 export function ObjectTray({ isHidden }: ObjectTrayProps): ReactElement | null {
   const { collectedObjects, uncollectedCount } = useProgressSummary();
-  const isFull = useEditorState((state) => state.history.present.length >= MAX_PART_COUNT);
+  const isFull = useEditorState(isAtPartLimit);
 
   if (collectedObjects.length > 0 && !isFull) {
     return <TileList objects={collectedObjects} isHidden={isHidden} />;
@@ -48,20 +47,19 @@ interface TileListProps extends ObjectTrayProps {
 
 /** A row that scrolls below the figure, and a grid beside it. */
 function TileList({ objects, isHidden }: TileListProps): ReactElement {
-  const { width } = useSafeAreaFrame();
-  const { isSidePanel, tileSize } = usePanelLayout();
-  const suggestedObjectId = useEditorState((state) => state.guide?.step?.suggestedObjectId);
-  const suggestedIndex = objects.findIndex(({ id }) => id === suggestedObjectId);
+  const { isSidePanel, contentWidth, tileSize } = usePanelLayout();
+  const step = useEditorState((state) => state.guide?.step);
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
     if (isSidePanel) {
       scrollViewRef.current?.scrollTo({ x: 0, animated: false });
-    } else if (suggestedIndex >= 0) {
+    } else if (step) {
+      const suggestedIndex = objects.findIndex(({ id }) => id === step.suggestedObjectId);
       const tileCenterX = spacing.lg + suggestedIndex * (tileSize + TILE_GAP) + tileSize / 2;
-      scrollViewRef.current?.scrollTo({ x: Math.max(tileCenterX - width / 2, 0) });
+      scrollViewRef.current?.scrollTo({ x: Math.max(tileCenterX - contentWidth / 2, 0) });
     }
-  }, [isSidePanel, suggestedIndex, tileSize, width]);
+  }, [isSidePanel, step, objects, tileSize, contentWidth]);
 
   return (
     <View aria-hidden={isHidden} collapsable={false} style={isHidden && styles.collapsed}>
@@ -73,7 +71,11 @@ function TileList({ objects, isHidden }: TileListProps): ReactElement {
         contentContainerStyle={[styles.tiles, isSidePanel && styles.grid]}
       >
         {objects.map((object) => (
-          <TrayTile key={object.id} object={object} isSuggested={object.id === suggestedObjectId} />
+          <TrayTile
+            key={object.id}
+            object={object}
+            isSuggested={object.id === step?.suggestedObjectId}
+          />
         ))}
       </ScrollView>
     </View>

@@ -4,6 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import collectBurst from '@/assets/lottie/collect_burst.json';
+import { LottieAnimation } from '@/components/lottie-animation';
 import { durationsMs } from '@/constants/motion';
 import { setAppState } from '@/tests/support/device-events';
 import { glRecord, layOutCanvas, resetGlRecord } from '@/tests/support/mock-expo-gl';
@@ -69,14 +71,14 @@ test.each([
   [4, 1, '3 finds are waiting for you.'],
   [5, 5, '7 objects are still hidden.'],
   [12, 12, 'Your collection is complete.'],
-])('summarises %d found and %d collected as "%s"', async (foundCount, collectedCount, subtitle) => {
+])('summarises %d found and %d collected as "%s"', async (foundCount, collectedCount, message) => {
   await renderGallery(foundCount, collectedCount);
 
-  expect(screen.getByText(subtitle)).toBeOnTheScreen();
+  expect(screen.getByText(message)).toBeOnTheScreen();
 });
 
 describe('Collect', () => {
-  test('is still done after a restart', async () => {
+  test('persists across a restart', async () => {
     const { restartApp } = await renderGallery();
 
     await pressButton(`Collect ${foundObject.nameEn}`);
@@ -93,6 +95,16 @@ describe('Collect', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expect.stringContaining(`${foundObject.nameEn} collected`),
     );
+  });
+
+  test('does not interrupt the animation of the previous object', async () => {
+    await renderGallery(2, 0);
+    await pressButton(`Collect ${objects[0].nameEn}`);
+
+    await pressButton(`Collect ${objects[1].nameEn}`);
+
+    const animations = screen.UNSAFE_getAllByType(LottieAnimation);
+    expect(animations.filter(({ props }) => props.source === collectBurst)).toHaveLength(2);
   });
 
   test('opens no sheet over its animation', async () => {
@@ -115,7 +127,7 @@ describe('Collect all', () => {
     expect(screen.getByText('6/12 collected')).toBeOnTheScreen();
   });
 
-  test('leaves each slot its own Collect', async () => {
+  test('does not replace the Collect button of each slot', async () => {
     await renderGallery(6, 3);
 
     expect(screen.getAllByText('Collect')).toHaveLength(3);
@@ -161,8 +173,9 @@ describe('the invitation to build', () => {
 
 describe('the celebration', () => {
   async function collectLastObject() {
-    await renderGallery(12, 11);
+    const app = await renderGallery(12, 11);
     await pressButton(`Collect ${lastObject.nameEn}`);
+    return app;
   }
 
   test('follows the twelfth object and leads to the Workshop', async () => {
@@ -192,9 +205,10 @@ describe('the celebration', () => {
   });
 
   async function leaveDuringAnimation() {
-    await collectLastObject();
+    const app = await collectLastObject();
     await navigateTo('/');
     await advanceTime(durationsMs.reward);
+    return app;
   }
 
   test('does not cover another tab', async () => {
@@ -209,6 +223,15 @@ describe('the celebration', () => {
     await navigateTo('/gallery');
 
     expect(screen.getByText(CELEBRATION_TITLE)).toBeOnTheScreen();
+  });
+
+  test('is cancelled by a reset while it is pending', async () => {
+    const { stores } = await leaveDuringAnimation();
+    await act(() => stores.resetProgress());
+
+    await navigateTo('/gallery');
+
+    expect(screen.queryByRole('button', { name: 'Open the Workshop' })).toBeNull();
   });
 });
 
@@ -249,7 +272,7 @@ describe('previews', () => {
     expect(getImage()).not.toHaveStyle({ opacity: 0 });
   });
 
-  test('keep turning', async () => {
+  test('are redrawn continuously', async () => {
     await renderGalleryWithCanvas();
 
     expect(await countUpcomingFrames()).toBeGreaterThan(0);
@@ -271,7 +294,7 @@ describe('previews', () => {
     expect(await countUpcomingFrames()).toBe(0);
   });
 
-  test('lose their canvas when the tab loses focus', async () => {
+  test('unmount the canvas when the tab loses focus', async () => {
     await renderGalleryWithCanvas();
 
     await navigateTo('/');
@@ -279,7 +302,7 @@ describe('previews', () => {
     expect(screen.queryByTestId('scene-canvas', HIDDEN)).toBeNull();
   });
 
-  test('get their canvas on Retry after the models failed to load', async () => {
+  test('mount the canvas on Retry after the models failed to load', async () => {
     await renderApp('model_load_failure', { url: '/gallery' });
 
     await pressButton('Retry');

@@ -47,7 +47,11 @@ export function GalleryTabScreen(): ReactElement {
   const listRef = useRef<FlatList<AlbumRow>>(null);
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
-  // A sheet covers the whole app, so it waits while the visitor is on another screen.
+  // A reset cancels an invitation that is still pending.
+  if (openSheet?.name === 'invitation' && collectedCount === 0) {
+    setOpenSheet(null);
+  }
+  // A sheet covers the whole app, so it stays pending while another screen has the focus.
   const sheet = useIsFocused() ? openSheet : null;
   const { collectingObjects, collectObject, collectAllObjects } = useCollectAction(() => {
     const isFirstInvitation = collectedCount >= MIN_INVITATION_OBJECT_COUNT && !hasSeenInvitation;

@@ -16,7 +16,7 @@ interface StatusBannerProps {
   children?: ReactNode;
 }
 
-/** Says what to do next. It is as high without a button as with one, so the grid does not move. */
+/** Says what to do next. Its height is the same without a button, so the grid does not move. */
 export function StatusBanner({
   icon,
   message,

@@ -15,8 +15,8 @@ interface CollectAction {
   collectAllObjects: () => void;
 }
 
-/** Calls `onSettled` when the last Collect animation has ended. */
-export function useCollectAction(onSettled: () => void): CollectAction {
+/** Calls `onAnimationEnd` when the last Collect animation has ended. */
+export function useCollectAction(onAnimationEnd: () => void): CollectAction {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
   const { objects } = useContent();
@@ -25,7 +25,7 @@ export function useCollectAction(onSettled: () => void): CollectAction {
   const [collectingObjects, setCollectingObjects] = useState<readonly CollectibleObject[]>([]);
   const endAnimation = useEffectEvent(() => {
     setCollectingObjects([]);
-    onSettled();
+    onAnimationEnd();
   });
 
   useEffect(() => {
@@ -37,7 +37,7 @@ export function useCollectAction(onSettled: () => void): CollectAction {
 
   function collectObjects(foundObjects: CollectibleObject[], announcement: string): void {
     foundObjects.forEach(({ id }) => markObjectCollected(id));
-    setCollectingObjects(foundObjects);
+    setCollectingObjects([...collectingObjects, ...foundObjects]);
     playSuccessHaptic();
     announceMessage(announcement);
   }

@@ -15,7 +15,7 @@ import { useProgressStore } from '@/context/stores-context';
 import { StatusBanner } from '@/features/gallery/status-banner';
 import { useLocalizeField } from '@/locales/use-language';
 
-/** What stands above the rooms: how to fill an empty album, and the way to the artist's page. */
+/** The album's list header: its empty state, and the link to the artist's page. */
 export function AlbumIntroduction(): ReactElement {
   const { t } = useTranslation();
   const { museum } = useContent();

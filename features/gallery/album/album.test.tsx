@@ -54,7 +54,7 @@ test("shows a new favourite after a return from the sculpture's page", async () 
   ).toBeOnTheScreen();
 });
 
-test('gives way to the objects when another screen opens the Gallery', async () => {
+test('is replaced by the Objects section when another screen opens the Gallery', async () => {
   await renderApp('in_progress', { url });
   await pressButton('Hunt');
 

@@ -21,9 +21,9 @@ export function BuildInvitationSheet({ onClose }: BuildInvitationSheetProps): Re
   const openWorkshop = useOpenWorkshop();
   const updatePreferences = usePreferencesStore((state) => state.updatePreferences);
   const { collectedObjects } = useProgressSummary();
-  const occasion = collectedObjects.length === OBJECT_COUNT ? 'celebration' : 'invitation';
-  const title = t(`gallery.${occasion}Title`);
-  const message = t(`gallery.${occasion}Message`);
+  const variant = collectedObjects.length === OBJECT_COUNT ? 'celebration' : 'invitation';
+  const title = t(`gallery.${variant}Title`);
+  const message = t(`gallery.${variant}Message`);
   useReadAloud([title, message]);
 
   useEffect(() => {
@@ -47,7 +47,7 @@ export function BuildInvitationSheet({ onClose }: BuildInvitationSheetProps): Re
         <Button
           variant="plain"
           size="medium"
-          label={t(`gallery.${occasion}Dismiss`)}
+          label={t(`gallery.${variant}Dismiss`)}
           onPress={onClose}
         />
       </ObjectsNotice>

@@ -12,7 +12,7 @@ import { useIsLandscape } from '@/hooks/use-is-landscape';
 const PICTURE_TO_SCREEN_HEIGHT_RATIO = 0.36;
 
 interface ObjectSheetProps {
-  /** Fills a lit panel. */
+  /** Fills a panel with the stage backdrop. */
   picture: ReactNode;
   onClose: () => void;
   children: ReactNode;

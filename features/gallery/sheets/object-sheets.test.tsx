@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getById } from '@/domain/content';
 import { gallery } from '@/locales/en/gallery';
 import { pressHardwareBack } from '@/tests/support/device-events';
-import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { pressButton, renderApp } from '@/tests/support/render-app';
 import { testContent } from '@/tests/support/test-content';
 
 const { objects, sculptures, facts, quizzes } = testContent;
@@ -93,8 +93,7 @@ describe('the sheet of a collected object', () => {
     const { stores } = await openSheet();
     await pressButton('Quiz');
 
-    fireEvent.press(screen.getByText(quiz.answers[quiz.correctIndex].en));
-    await advanceTime(0);
+    await pressButton(quiz.answers[quiz.correctIndex].en);
 
     expect(stores.progress.getState().quizResults[quiz.id]?.firstAnswerCorrect).toBe(true);
   });

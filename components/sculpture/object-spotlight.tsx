@@ -35,11 +35,11 @@ interface ObjectSpotlightProps {
   object: CollectibleObject;
   photo: PhotoRectangle;
   container: Size;
-  /** True lets the object fly to its position first. */
+  /** True first animates the object's image from the centre of the screen to its position. */
   isJustFound: boolean;
 }
 
-/** Lights `object` in its sculpture's photo and pins its name. Without a region, only the pin. */
+/** Labels `object` in its sculpture's photo, and highlights its `photoRegion` if it has one. */
 export function ObjectSpotlight({
   object,
   photo,
@@ -54,7 +54,7 @@ export function ObjectSpotlight({
   const circle = object.photoRegion && getRegionCircle(photo, object.photoRegion);
   const left = insets.left + spacing.lg;
   const cornerTop = insets.top + spacing.md;
-  // The pin stands in the top left corner, which is background, unless the object is there.
+  // The pin is in the top left corner, unless the object is there.
   const isCornerOccupied =
     circle !== null &&
     pinSize !== null &&

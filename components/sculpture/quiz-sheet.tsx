@@ -80,7 +80,7 @@ export function QuizSheet({ sculpture, quiz, onClose }: QuizSheetProps): ReactEl
       <SculpturePhoto sculpture={sculpture} insets={pictureInsets} />
       {lastPickedIndex !== undefined && (
         <QuizFeedback
-          key={lastPickedIndex}
+          key={pickedIndices.length}
           isCorrect={isSolved}
           verdict={verdict}
           explanation={explanation}

@@ -12,7 +12,7 @@ import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useLocalizeField } from '@/locales/use-language';
 
 const BLUR_RADIUS = 24;
-/** The wall's colour, in eased steps from opaque to transparent. */
+/** The background colour, in eased steps from opaque to transparent. */
 const SHADE_COLORS = [
   colorTokens.text,
   colorTokens.text,
@@ -49,7 +49,7 @@ export function SculpturePhoto({
         accessible
         role="img"
         aria-label={localizeField(sculpture, 'altText') || localizeField(sculpture, 'title')}
-        style={styles.wall}
+        style={styles.background}
       >
         {photo && !photo.isFullBleed && <BlurredPhoto source={sculpture.photo} />}
         {photo && <PositionedPhoto source={sculpture.photo} rectangle={photo} />}
@@ -83,7 +83,7 @@ export function StatusBarShade({ height }: { height: number }): ReactElement {
 /** A photo as a dim, unfocused background. Fills its parent. */
 export function BlurredPhoto({ source }: Pick<PositionedPhotoProps, 'source'>): ReactElement {
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.wall]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.background]}>
       <Image source={source} blurRadius={BLUR_RADIUS} style={styles.blurredImage} />
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
     </View>
@@ -91,7 +91,7 @@ export function BlurredPhoto({ source }: Pick<PositionedPhotoProps, 'source'>): 
 }
 
 const styles = StyleSheet.create({
-  wall: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.text },
+  background: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.text },
   photo: { position: 'absolute' },
   framedPhoto: { borderRadius: radii.small, boxShadow: shadows.floating },
   image: { flex: 1 },

@@ -48,13 +48,13 @@ async function enableReadAloud({ stores }: Awaited<ReturnType<typeof renderApp>>
 beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
 
 describe('the Fact sheet after a find', () => {
-  test('lights the object in the photo', async () => {
+  test('draws a spotlight on the object in the photo', async () => {
     await openFactSheet();
 
     expect(screen.getByTestId('spotlight', HIDDEN)).toBeOnTheScreen();
   });
 
-  test('only pins the name when the object has no region', async () => {
+  test('shows only the name label when the object has no region', async () => {
     await openFactSheet(removeOptionalContent(testContent));
 
     expect(screen.getByTestId('object-pin', HIDDEN)).toHaveTextContent(object.nameEn);
@@ -113,6 +113,16 @@ describe('the Quiz', () => {
     await pressButton('Show the whole photo');
 
     expect(screen.queryByTestId('quiz-feedback')).toBeNull();
+  });
+
+  test('shows dismissed feedback again when the same answer is picked', async () => {
+    await openQuiz();
+    await pressButton(incorrectAnswer.en);
+    await pressButton('Show the whole photo');
+
+    await pressButton(incorrectAnswer.en);
+
+    expect(screen.getByText('Not quite – try again')).toBeOnTheScreen();
   });
 
   test('replaces the feedback to a wrong answer after the right one', async () => {

@@ -21,7 +21,7 @@ interface CollectFirstScreenProps {
   workshopParameters: WorkshopParameters;
 }
 
-/** Stands before the Workshop while a found object is missing from its tray. */
+/** Opens instead of the Workshop while a found object is uncollected, and so not in the tray. */
 export function CollectFirstScreen({ workshopParameters }: CollectFirstScreenProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { colorTokens } from '@/constants/colors';
 import { durationsMs } from '@/constants/motion';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 import { testContent } from '@/tests/support/test-content';
@@ -21,13 +22,24 @@ describe('the finale', () => {
     expect(screen.getByLabelText('1 quiz right first time')).toBeOnTheScreen();
   });
 
+  test('marks the recap entry that is being read aloud', async () => {
+    const { stores } = await renderApp('all_found', { url: '/finale' });
+
+    act(() => stores.preferences.getState().updatePreferences({ isReadAloudEnabled: true }));
+
+    const entry = screen.getByLabelText('12 objects found');
+    await waitFor(() => expect(entry).toHaveStyle({ backgroundColor: colorTokens.highlight }), {
+      timeout: 10_000,
+    });
+  });
+
   test('shows no count of zero', async () => {
     await renderApp('all_found', { url: '/finale' });
 
     expect(screen.queryByText(/right first time/)).toBeNull();
   });
 
-  test('leads through Collect all into a stocked Workshop', async () => {
+  test('leads through Collect all into a Workshop with all objects', async () => {
     await renderApp('all_found', { url: '/finale', collectedCount: 0, isArSupported: false });
 
     await pressButton('Collect them in the Gallery');

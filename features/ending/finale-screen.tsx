@@ -20,7 +20,7 @@ import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useSeenCounts } from '@/hooks/use-seen-counts';
 
 import { ObjectRing } from './object-ring';
-import { Recap, type RecapEntry } from './recap';
+import { formatRecapEntry, Recap, type RecapEntry } from './recap';
 
 const BACKGROUND_COLORS = [
   colorTokens.goldBackground,
@@ -41,12 +41,7 @@ export function FinaleScreen(): ReactElement {
     uncollectedCount > 0
       ? t('ending.collectInGallery', { count: uncollectedCount })
       : t('gallery.openWorkshop');
-  useReadAloud([
-    title,
-    subtitle,
-    ...entries.map(({ count, label }) => `${count} ${label}`),
-    actionLabel,
-  ]);
+  useReadAloud([title, subtitle, ...entries.map(formatRecapEntry), actionLabel]);
 
   useEffect(() => {
     playSuccessHaptic();
@@ -93,7 +88,7 @@ export function FinaleScreen(): ReactElement {
   );
 }
 
-/** Omits a count of zero: a child who skipped the quizzes has still won. */
+/** Omits a count of zero, which would read as a failure to a child who skipped the quizzes. */
 function useRecapEntries(): RecapEntry[] {
   const { t } = useTranslation();
   const { foundCount } = useProgressSummary();

@@ -14,8 +14,9 @@ import { useContent } from '@/context/dependencies-context';
 import type { Size } from '@/domain/size';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
-/** Shares of the ring's size. */
-const RATIOS = { medal: 0.44, count: 0.2, caption: 0.036, rays: 2.4 };
+/** Relative to the ring's size. */
+const SIZE_RATIOS = { medal: 0.44, count: 0.2, caption: 0.036, confetti: 1.3, rays: 2.4 };
+const LINE_HEIGHT_RATIO = 1.15;
 const RAY_COUNT = 24;
 /** Every second sector of a circle with radius 1. */
 const RAYS_PATH = Array.from({ length: RAY_COUNT }, (_, index) => {
@@ -46,20 +47,23 @@ function SizedRing({ size }: { size: number }): ReactElement {
   });
   const getFontStyle = (ratio: number): { fontSize: number; lineHeight: number } => ({
     fontSize: size * ratio,
-    lineHeight: size * ratio * 1.15,
+    lineHeight: size * ratio * LINE_HEIGHT_RATIO,
   });
 
   return (
     <View style={[styles.container, getSquareStyle(1)]}>
       <Rays />
-      <LottieAnimation source={celebration} style={[styles.layer, getSquareStyle(1.3)]} />
-      <View style={[styles.container, styles.medal, getSquareStyle(RATIOS.medal)]}>
+      <LottieAnimation
+        source={celebration}
+        style={[styles.layer, getSquareStyle(SIZE_RATIOS.confetti)]}
+      />
+      <View style={[styles.container, styles.medal, getSquareStyle(SIZE_RATIOS.medal)]}>
         <GradientFill name="primary" />
         <AppText
           variant="display"
           color="goldLight"
           allowFontScaling={false}
-          style={getFontStyle(RATIOS.count)}
+          style={getFontStyle(SIZE_RATIOS.count)}
         >
           {objects.length}
         </AppText>
@@ -67,7 +71,7 @@ function SizedRing({ size }: { size: number }): ReactElement {
           variant="overline"
           color="textOnDark"
           allowFontScaling={false}
-          style={getFontStyle(RATIOS.caption)}
+          style={getFontStyle(SIZE_RATIOS.caption)}
         >
           {t('ending.ofAllFound')}
         </AppText>
@@ -98,7 +102,7 @@ function Rays(): ReactElement {
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   layer: { position: 'absolute' },
-  rays: { transform: [{ scale: RATIOS.rays }] },
+  rays: { transform: [{ scale: SIZE_RATIOS.rays }] },
   medal: {
     borderWidth: 5,
     borderColor: colorTokens.card,

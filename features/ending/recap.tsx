@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
+import { useNarrationStore } from '@/context/narration-context';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 export interface RecapEntry {
@@ -18,28 +19,37 @@ interface RecapProps {
   entries: readonly RecapEntry[];
 }
 
+/** The text of `entry` for screen readers and read aloud. */
+export function formatRecapEntry({ count, label }: RecapEntry): string {
+  return `${count} ${label}`;
+}
+
 /** The visit in numbers: side by side, or in large text one below another. */
 export function Recap({ entries }: RecapProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const spokenText = useNarrationStore((state) => state.currentSentence?.text);
 
   return (
     <Card style={[styles.card, !hasLargeText && styles.columns]}>
-      {entries.map(({ icon, count, label }, index) => (
+      {entries.map((entry, index) => (
         <View
-          key={icon}
+          key={entry.icon}
           accessible
-          aria-label={`${count} ${label}`}
-          style={hasLargeText ? styles.row : [styles.column, index > 0 && styles.dividedColumn]}
+          aria-label={formatRecapEntry(entry)}
+          style={[
+            hasLargeText ? styles.row : [styles.column, index > 0 && styles.dividedColumn],
+            formatRecapEntry(entry) === spokenText && styles.spokenEntry,
+          ]}
         >
-          <Icon name={icon} size={18} color="overline" />
-          <AppText variant={hasLargeText ? 'title' : 'display'}>{count}</AppText>
+          <Icon name={entry.icon} size={18} color="overline" />
+          <AppText variant={hasLargeText ? 'title' : 'display'}>{entry.count}</AppText>
           <AppText
             variant="caption"
             color="textSecondary"
             align={hasLargeText ? 'left' : 'center'}
             style={styles.label}
           >
-            {label}
+            {entry.label}
           </AppText>
         </View>
       ))}
@@ -58,5 +68,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  spokenEntry: { backgroundColor: colorTokens.highlight },
   label: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import { startTween } from '@/rendering/three/start-tween';
 /** A drag that starts vertically is left to the enclosing scroll view or sheet. */
 const ACTIVATION_OFFSET_X = 8;
 const FLING_DURATION_MS = 700;
+const TAP_STEP_RAD = -Math.PI / 3;
 
 interface Spin {
   azimuthDelta: number;
@@ -76,7 +77,7 @@ export function useTurntable({
 }
 
 function createStep(durationMs: number): Spin {
-  return { azimuthDelta: -Math.PI / 3, durationMs, easing: Easing.out(Easing.cubic) };
+  return { azimuthDelta: TAP_STEP_RAD, durationMs, easing: Easing.out(Easing.cubic) };
 }
 
 /** `velocityX` is in points per second. A cubic ease-out starts at three times its mean speed. */

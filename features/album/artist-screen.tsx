@@ -35,7 +35,7 @@ export function ArtistScreen(): ReactElement {
   }
   const picture = (
     <>
-      {/* Without a portrait, one of the artist's works stands in. */}
+      {/* Without a portrait, the first sculpture's photo is the fallback. */}
       <Image
         source={museum.artistPhoto ?? sculptures[0].photo}
         contentPosition={CROP_POSITION}

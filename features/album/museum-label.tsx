@@ -70,7 +70,7 @@ export function MuseumLabel({ sculpture, isFavorite }: MuseumLabelProps): ReactE
 
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  // The heart gives way before a long word breaks.
+  // The heart wraps to the next line before a long word breaks.
   wrappingRow: { flexWrap: 'wrap' },
   title: { flexGrow: 1, flexShrink: 1, alignSelf: 'center' },
   heart: {

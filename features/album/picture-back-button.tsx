@@ -7,7 +7,7 @@ import { usePictureInsets } from '@/components/sculpture/photo-page';
 import { IconButton } from '@/components/ui/icon-button';
 import { spacing } from '@/constants/layout';
 
-/** Lies in the top left corner of a `PhotoPage`'s picture. */
+/** Positioned in the top left corner of a `PhotoPage`'s picture. */
 export function PictureBackButton(): ReactElement {
   const { t } = useTranslation();
   const insets = usePictureInsets();

@@ -17,6 +17,10 @@ function renderDetail() {
   });
 }
 
+function renderDraftDetail() {
+  return renderApp('all_collected', { url: `/creation/${CREATION_ID}`, draftCount: 1 });
+}
+
 test.each([
   [[surface.id, surface.id], `${surface.nameEn}, 2 parts`],
   [[null], 'Found objects, 1 part'],
@@ -74,11 +78,52 @@ test('returns to the Studio after Delete', async () => {
 });
 
 test('offers to sign a draft', async () => {
-  await renderApp('all_collected', { url: `/creation/${CREATION_ID}`, draftCount: 1 });
+  await renderDraftDetail();
 
   await pressButton('Sign your work');
 
   expect(screen).toHavePathname(`/sign/${CREATION_ID}`);
+});
+
+test('renames a draft without an artist name', async () => {
+  await renderDraftDetail();
+  await pressButton('Rename');
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Moon Walker');
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Moon Walker' })).toBeOnTheScreen();
+});
+
+test('names a copy as one in the Delete confirmation', async () => {
+  await renderDraftDetail();
+  await pressButton('Duplicate');
+  await pressButton('Actions for Untitled (copy 1)');
+
+  await pressButton('Delete');
+
+  expect(screen.getByRole('heading', { name: 'Delete “Untitled (copy 1)”?' })).toBeOnTheScreen();
+});
+
+test('returns to the Studio from the Workshop after the draft was emptied there', async () => {
+  const { stores } = await renderDraftDetail();
+  await pressButton('Open in Workshop');
+  act(() => stores.creations.getState().saveParts(CREATION_ID, []));
+  await advanceTime(0);
+
+  await pressButton('Back');
+
+  expect(screen).toHavePathname('/studio');
+});
+
+test('does not claim a deletion that could not be stored', async () => {
+  const { faults } = await renderDraftDetail();
+  faults.failWhen(({ kind }) => kind === 'write');
+  await pressButton('Delete');
+
+  await pressButton('Delete');
+
+  expect(screen.getByText(/could not be deleted/)).toBeOnTheScreen();
 });
 
 test.each(['creation', 'sign', 'rename'])(

@@ -18,7 +18,7 @@ export function CreationDetailScreen({
   isJustSigned,
 }: CreationDetailScreenProps): ReactElement {
   const storedCreation = useCreation(creationId);
-  // Outlasts a deletion, so that the screen slides out with the figure still on it.
+  // Retained after a deletion, so that the figure stays on the screen during its exit transition.
   const [lastCreation, setLastCreation] = useState(storedCreation);
   if (storedCreation && storedCreation !== lastCreation) {
     setLastCreation(storedCreation);

@@ -10,8 +10,8 @@ import { MAX_CREATION_COUNT, type Creation } from '@/domain/creation';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useTabScreenInsets } from '@/hooks/use-tab-screen-insets';
-
 import { useThumbnailRefresh } from '@/hooks/use-thumbnail-refresh';
+
 import { CreationMenuSheet } from './actions/creation-menu-sheet';
 import { useCreationActions } from './actions/use-creation-actions';
 import { getCardGrid, GRID_GAP } from './list/card-grid';

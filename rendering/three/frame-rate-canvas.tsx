@@ -10,7 +10,8 @@ import { getExhibitAngles, getExhibitBounds } from './scene/exhibit-framing';
 import { createFigureScene, type FigureScene } from './scene/figure-scene';
 import { SceneCanvas } from './scene-canvas';
 
-/** The first sample compiles the shaders and uploads the textures, and is not measured. */
+/** These frames compile the shaders and upload the textures, and are not measured. */
+const WARM_UP_FRAME_COUNT = 5;
 const FRAMES_PER_SAMPLE = 5;
 const MEASUREMENT_MS = 2000;
 const TURN_RAD_PER_FRAME = 0.02;
@@ -54,11 +55,14 @@ function FrameRateMeter({
   getMonotonicTime,
   onMeasure,
 }: FrameRateMeterProps): null {
-  const meterRef = useRef({ frameCount: -FRAMES_PER_SAMPLE, startedAt: 0, isDone: false });
+  const meterRef = useRef({ frameCount: -WARM_UP_FRAME_COUNT, startedAt: 0, isDone: false });
 
   useFrame(({ gl, size, invalidate }) => {
     const meter = meterRef.current;
-    if (!meter.isDone && meter.frameCount >= 0 && meter.frameCount % FRAMES_PER_SAMPLE === 0) {
+    if (meter.isDone) {
+      return;
+    }
+    if (meter.frameCount >= 0 && meter.frameCount % FRAMES_PER_SAMPLE === 0) {
       // GL calls are queued. getError blocks until they have run, so only drawn frames count.
       gl.getContext().getError();
       if (meter.frameCount === 0) {
@@ -68,18 +72,14 @@ function FrameRateMeter({
       if (elapsedMs >= MEASUREMENT_MS) {
         meter.isDone = true;
         onMeasure((1000 * meter.frameCount) / elapsedMs);
+        return;
       }
     }
-    if (!meter.isDone) {
-      const aspectRatio = size.width / size.height;
-      const angles = getExhibitAngles(meter.frameCount * TURN_RAD_PER_FRAME);
-      figureScene.setCameraPose(
-        getCameraPose(frameBounds(bounds, aspectRatio, angles)),
-        aspectRatio,
-      );
-      meter.frameCount += 1;
-      invalidate();
-    }
+    const aspectRatio = size.width / size.height;
+    const angles = getExhibitAngles(meter.frameCount * TURN_RAD_PER_FRAME);
+    figureScene.setCameraPose(getCameraPose(frameBounds(bounds, aspectRatio, angles)), aspectRatio);
+    meter.frameCount += 1;
+    invalidate();
   });
 
   return null;

@@ -15,6 +15,7 @@ async function renderThumbnail() {
 }
 
 beforeEach(() => {
+  AppState.currentState = 'active';
   resetGlRecord();
   GLView.destroyContextAsync.mockReset();
   GLView.takeSnapshotAsync.mockReset().mockResolvedValue(SNAPSHOT);

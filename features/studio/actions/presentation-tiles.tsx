@@ -15,7 +15,7 @@ interface PresentationTilesProps {
   creationId: string;
 }
 
-/** The two ways to show a work to somebody. */
+/** Opens the room view or the postcard. */
 export function PresentationTiles({ creationId }: PresentationTilesProps): ReactElement {
   const { t } = useTranslation();
   const arSupport = useArSupport();

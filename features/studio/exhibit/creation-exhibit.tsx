@@ -41,7 +41,7 @@ interface CreationExhibitProps {
   children: ReactNode;
 }
 
-/** A whole screen: the figure in a dark room, above or beside a panel with its caption. */
+/** A whole screen: the figure on a dark backdrop, above or beside a panel with its caption. */
 export function CreationExhibit({
   creation,
   parts,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Signature } from '@/components/creation/signature';
 import { AppText } from '@/components/ui/app-text';
 import { spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
@@ -10,11 +11,12 @@ import type { Creation, Part } from '@/domain/creation';
 import { useCreationTitle } from '@/hooks/use-creation-title';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { joinLabels } from '@/locales/join-labels';
 import { useLocalizeField } from '@/locales/use-language';
 
-import { Signature } from '@/components/creation/signature';
-
+/** Longer names use smaller type. */
 const MAX_DISPLAY_TITLE_LENGTH = 20;
+const FULL_SIZE_SIGNATURE_LENGTH = 20;
 
 interface ExhibitCaptionProps {
   creation: Creation;
@@ -39,18 +41,18 @@ export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactE
           {title}
         </AppText>
         <AppText variant="callout" color="textSecondary">
-          {materialText ? `${date} · ${materialText}` : date}
+          {joinLabels([date, materialText])}
         </AppText>
       </View>
       {creation.artistName !== null && (
-        <Signature artistName={creation.artistName} fullSizeLength={20} />
+        <Signature artistName={creation.artistName} fullSizeLength={FULL_SIZE_SIGNATURE_LENGTH} />
       )}
     </View>
   );
 }
 
-/** Returns, for example, "Bronze, 12 parts", or null when `parts` is empty. */
-function useMaterialText(parts: readonly Part[]): string | null {
+/** Returns, for example, "Bronze, 12 parts", or "" when `parts` is empty. */
+function useMaterialText(parts: readonly Part[]): string {
   const { t } = useTranslation();
   const { surfaces } = useContent();
   const localizeField = useLocalizeField();
@@ -66,7 +68,7 @@ function useMaterialText(parts: readonly Part[]): string | null {
   }
 
   if (parts.length === 0) {
-    return null;
+    return '';
   }
   return `${getMaterialName()}, ${t('studio.detail.partCount', { count: parts.length })}`;
 }

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CreationThumbnail } from '@/components/creation/creation-thumbnail';
 import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -11,8 +12,6 @@ import { radii, spacing } from '@/constants/layout';
 import type { Creation } from '@/domain/creation';
 import { openCreationDetail } from '@/features/studio/studio-navigation';
 import { useCreationTitle } from '@/hooks/use-creation-title';
-
-import { CreationThumbnail } from '@/components/creation/creation-thumbnail';
 
 interface CreationCardProps {
   creation: Creation;

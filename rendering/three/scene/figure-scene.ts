@@ -1,4 +1,4 @@
-import { Box3, Group, Mesh, PerspectiveCamera, Scene, Vector3 } from 'three';
+import { Box3, Group, PerspectiveCamera, Scene, Vector3, type Mesh } from 'three';
 
 import type { CameraPose } from '@/domain/camera-pose';
 import type { Part } from '@/domain/creation';
@@ -10,7 +10,7 @@ import { createFrontMarker } from './front-marker';
 import { estimatePartBounds, getModelSize } from './part-bounds';
 import { createPartMarkLayer, type PartMarks } from './part-marks';
 import { createPlinth, getPlinthRadius, type PlinthVariant } from './plinth';
-import { createSceneResources } from './scene-resources';
+import { addPartMesh, createSceneResources } from './scene-resources';
 
 const MIN_NEAR_M = 0.02;
 
@@ -42,28 +42,20 @@ export function createFigureScene(
   scene.matrixWorldAutoUpdate = false;
   const camera = new PerspectiveCamera();
   let frontMarker: Mesh | undefined;
+  let ghostParts: readonly Part[] = [];
 
   // These four arrays share their indices.
   let drawnParts: readonly Part[] = [];
   const meshes: Mesh[] = [];
   const partBounds: Box3[] = [];
   const partRadii: number[] = [];
-  let ghostParts: readonly Part[] = [];
 
   function getPartRadius(part: Part): number {
     return (getModelSize(resources.getGeometry(part.objectId)).length() / 2) * part.scale;
   }
 
-  function addMesh(): Mesh {
-    const mesh = new Mesh();
-    mesh.matrixWorldAutoUpdate = false;
-    mesh.frustumCulled = false;
-    scene.add(mesh);
-    return mesh;
-  }
-
   function updatePart(part: Part, index: number): void {
-    const mesh = (meshes[index] ??= addMesh());
+    const mesh = (meshes[index] ??= addPartMesh(scene));
     mesh.name = part.id;
     mesh.geometry = resources.getGeometry(part.objectId);
     mesh.material = resources.getMaterial(part.objectId, part.surfaceId);

@@ -5,7 +5,7 @@ import type { Size } from '@/domain/size';
 import type { ModelLibrary } from '@/services/model-library';
 
 import { getModelSize } from './part-bounds';
-import { getArrivalPose, getTurnAngle } from './preview-motion';
+import { getCollectPose, getTurnAngle } from './preview-motion';
 import { createSceneResources } from './scene-resources';
 
 // three's matcap lookup uses the direction to the camera's position, also when it is orthographic.
@@ -35,9 +35,9 @@ export interface ObjectGridScene {
 }
 
 interface DrawnPreview {
-  /** Carries the preview's position and size. */
+  /** Holds the preview's position and size. */
   square: Group;
-  /** Carries the preview's motion. */
+  /** Holds the preview's motion. */
   pivot: Group;
   addedAtS: number;
   /** True when the object was collected while the scene was on screen. */
@@ -84,10 +84,10 @@ export function createObjectGridScene(modelLibrary: ModelLibrary): ObjectGridSce
       elapsedS += deltaS;
       drawnPreviews?.forEach(({ square, pivot, addedAtS, isNew }) => {
         const ageS = elapsedS - addedAtS;
-        const arrival = getArrivalPose(isNew ? ageS : 0);
-        const angle = getTurnAngle(ageS, square.position.x - square.position.y) + arrival.angle;
+        const collectPose = getCollectPose(isNew ? ageS : 0);
+        const angle = getTurnAngle(ageS, square.position.x - square.position.y) + collectPose.angle;
         pivot.quaternion.setFromAxisAngle(TURN_AXIS, angle);
-        pivot.scale.setScalar(arrival.scale);
+        pivot.scale.setScalar(collectPose.scale);
       });
     },
   };

@@ -1,20 +1,11 @@
-import {
-  BackSide,
-  Color,
-  Group,
-  Mesh,
-  ShaderMaterial,
-  Vector2,
-  type BufferGeometry,
-  type Material,
-} from 'three';
+import { BackSide, Color, Group, ShaderMaterial, Vector2, type Material, type Mesh } from 'three';
 
 import { colorTokens } from '@/constants/colors';
 import type { Part } from '@/domain/creation';
 import { memoizeByIdentity } from '@/domain/figure/memoize-by-identity';
 import { getPartMatrix } from '@/domain/figure/part-matrix';
 
-import type { SceneResources } from './scene-resources';
+import { addPartMesh, type SceneResources } from './scene-resources';
 
 const SELECTION_OUTLINE_WIDTH = 3;
 const THIN_OUTLINE_WIDTH = 2;
@@ -65,25 +56,17 @@ export function createPartMarkLayer(resources: SceneResources): PartMarkLayer {
     Object.assign(material.clone(), { transparent: true, opacity: GHOST_OPACITY }),
   );
   const group = new Group();
-  const meshes: Mesh<BufferGeometry, Material>[] = [];
+  const meshes: Mesh[] = [];
   let visibleCount = 0;
 
   function showMesh(part: Part, material: Material): void {
-    const mesh = (meshes[visibleCount] ??= addMesh());
+    const mesh = (meshes[visibleCount] ??= addPartMesh(group));
     mesh.geometry = resources.getGeometry(part.objectId);
     mesh.material = material;
     mesh.matrixWorld = getPartMatrix(part);
     mesh.visible = true;
     visibleCount += 1;
     mesh.renderOrder = visibleCount;
-  }
-
-  function addMesh(): Mesh<BufferGeometry, Material> {
-    const mesh = new Mesh<BufferGeometry, Material>();
-    mesh.matrixWorldAutoUpdate = false;
-    mesh.frustumCulled = false;
-    group.add(mesh);
-    return mesh;
   }
 
   function setMarks({ selectedPart, twinPart, ghostParts }: PartMarks): void {

@@ -6,7 +6,7 @@ function buildCubeBounds(x: number, y: number) {
   return new Box3().setFromCenterAndSize(new Vector3(x, y, 0), new Vector3(0.1, 0.1, 0.1));
 }
 
-test('grows to carry a part that stands beyond its edge', () => {
+test('grows to support a part that stands beyond its edge', () => {
   expect(getPlinthRadius([buildCubeBounds(0.5, 0.05)], 'low')).toBeGreaterThan(0.55);
 });
 

@@ -2,7 +2,7 @@ import { Color, LatheGeometry, Mesh, Path, ShaderMaterial, type Box3 } from 'thr
 
 import { sceneColors } from '@/constants/colors';
 
-/** `low` is a disc to build on, `tall` a column that leaves the frame, `none` a real floor. */
+/** `low` is a disc to build on, `tall` a column that leaves the frame, `none` only the shadow. */
 export type PlinthVariant = 'low' | 'tall' | 'none';
 
 const MIN_RADII_M: Record<PlinthVariant, number> = { low: 0.16, tall: 0.04, none: 0.04 };
@@ -15,11 +15,11 @@ const CONTACT_HEIGHT_M = 0.02;
 
 const VERTEX_SHADER = /* glsl */ `
   varying vec3 viewNormal;
-  varying float upwardness;
+  varying float normalY;
 
   void main() {
     viewNormal = normalMatrix * normal;
-    upwardness = normalize(normal).y;
+    normalY = normalize(normal).y;
     gl_Position = projectionMatrix * modelViewMatrix * vec4(position, 1.0);
   }
 `;
@@ -29,17 +29,17 @@ const FRAGMENT_SHADER = /* glsl */ `
   uniform vec3 litColor;
   uniform vec3 shadedColor;
   varying vec3 viewNormal;
-  varying float upwardness;
+  varying float normalY;
 
   void main() {
     float incidence = dot(normalize(viewNormal), normalize(vec3(-0.6, 0.0, 0.8)));
     float sideLight = 0.82 * pow(0.5 + 0.5 * incidence, 4.0);
-    gl_FragColor = vec4(mix(shadedColor, litColor, mix(sideLight, 1.0, upwardness)), 1.0);
+    gl_FragColor = vec4(mix(shadedColor, litColor, mix(sideLight, 1.0, normalY)), 1.0);
     #include <colorspace_fragment>
   }
 `;
 
-/** Returns a radius that carries every part in `partBounds` that stands on the plinth. */
+/** Returns a radius that supports every part in `partBounds` that stands on the plinth. */
 export function getPlinthRadius(partBounds: readonly Box3[], variant: PlinthVariant): number {
   const footprintRadii = partBounds
     .filter(({ min }) => min.y < CONTACT_HEIGHT_M)

@@ -1,4 +1,11 @@
-import { RepeatWrapping, SRGBColorSpace, Texture, type BufferGeometry } from 'three';
+import {
+  Mesh,
+  RepeatWrapping,
+  SRGBColorSpace,
+  Texture,
+  type BufferGeometry,
+  type Object3D,
+} from 'three';
 
 import { sceneColors } from '@/constants/colors';
 import { memoizeByIdentity } from '@/domain/figure/memoize-by-identity';
@@ -39,6 +46,15 @@ export function createSceneResources(modelLibrary: ModelLibrary): SceneResources
       return appearance ? getSurfaceMaterial(appearance) : neutralMaterial;
     },
   };
+}
+
+/** Adds a mesh to `parent` that is never culled, and whose `matrixWorld` the caller sets. */
+export function addPartMesh(parent: Object3D): Mesh {
+  const mesh = new Mesh();
+  mesh.matrixWorldAutoUpdate = false;
+  mesh.frustumCulled = false;
+  parent.add(mesh);
+  return mesh;
 }
 
 function createTexture(image: TextureImage): Texture {

@@ -3,7 +3,9 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CollectionPicture } from '@/components/collection-picture';
 import { SpokenText } from '@/components/spoken-text';
+import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
@@ -11,7 +13,6 @@ import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 
-import { AllFoundPicture } from './all-found-picture';
 import { HomeLayout } from './home-layout';
 
 /** Home once no object is locked. */
@@ -33,8 +34,15 @@ export function AllFound(): ReactElement {
     }, [hasSeenFinale]),
   );
 
+  const picture = (
+    <>
+      <Backdrop variant="stage" />
+      <CollectionPicture icon="checkmark" />
+    </>
+  );
+
   return (
-    <HomeLayout picture={<AllFoundPicture />}>
+    <HomeLayout picture={picture}>
       <SpokenText role="heading" variant={hasLargeText ? 'headline' : 'title'}>
         {title}
       </SpokenText>

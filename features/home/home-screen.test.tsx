@@ -90,7 +90,7 @@ test('points to the Workshop when every object is found', async () => {
 
 test("shows the collection's own objects when every one is found", async () => {
   await renderApp('all_found');
-  const picture = screen.getByTestId('all-found-picture', { includeHiddenElements: true });
+  const picture = screen.getByTestId('collection-picture', { includeHiddenElements: true });
 
   act(() => picture.props.onLayout({ nativeEvent: { layout: { width: 360, height: 400 } } }));
 

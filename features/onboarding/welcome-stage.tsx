@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import welcomeImage from '@/assets/images/welcome.webp';
+import { Illustration } from '@/components/illustration';
 import { ReadAloudToggle } from '@/components/read-aloud-toggle';
 import { AppText } from '@/components/ui/app-text';
 import { Backdrop } from '@/components/ui/backdrop';
@@ -16,7 +16,7 @@ import { useLocalizeField } from '@/locales/use-language';
 
 const LOGO_HEIGHT = 40;
 
-/** The museum's logo and name above the picture of a figure. */
+/** The museum's logo and name above a picture. */
 export function WelcomeStage(): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
@@ -51,11 +51,9 @@ export function WelcomeStage(): ReactElement {
         </AppText>
         <ReadAloudToggle variant="raised" />
       </View>
-      <Image
-        source={welcomeImage}
-        accessible
-        accessibilityLabel={t('onboarding.pictureDescription')}
-        contentFit="contain"
+      <Illustration
+        name="welcome"
+        description={t('onboarding.pictureDescription')}
         style={styles.picture}
       />
     </View>

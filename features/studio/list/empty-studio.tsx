@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import emptyStudioImage from '@/assets/images/empty_studio.webp';
+import { Illustration } from '@/components/illustration';
 import { Notice } from '@/components/notice-card';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
@@ -25,9 +24,8 @@ export function EmptyStudio(): ReactElement {
     <View style={[styles.panel, isLandscape && styles.landscapePanel]}>
       <Backdrop variant="stage" />
       {!hasLargeText && (
-        <Image
-          source={emptyStudioImage}
-          contentFit="contain"
+        <Illustration
+          name="emptyStudio"
           style={[styles.image, isLandscape && styles.landscapeImage]}
         />
       )}

@@ -13,6 +13,8 @@ import { getSignatureSizeFactor } from './signature';
 /** Longer names are drawn smaller, so that the label keeps its height. */
 const FULL_SIZE_TITLE_LENGTH = 16;
 const FULL_SIZE_SIGNATURE_LENGTH = 14;
+/** Multiply the font size of each text's variant. */
+const SIZE_FACTORS = { title: 0.95, longTitle: 0.62, signature: 1.1, wordmark: 0.62 };
 
 interface PostcardLabelProps {
   title: string;
@@ -51,16 +53,16 @@ export function PostcardLabel({
 
   return (
     <View style={styles.label}>
-      {renderText(title, 'display', isTitleLong ? 0.62 : 0.95)}
+      {renderText(title, 'display', isTitleLong ? SIZE_FACTORS.longTitle : SIZE_FACTORS.title)}
       {artistName !== null &&
         renderText(
           artistName,
           'signature',
-          1.1 * getSignatureSizeFactor(artistName, FULL_SIZE_SIGNATURE_LENGTH),
+          SIZE_FACTORS.signature * getSignatureSizeFactor(artistName, FULL_SIZE_SIGNATURE_LENGTH),
         )}
       {renderText(date, 'caption', 1)}
       <View style={styles.rule} />
-      {renderText(t('common.appName'), 'wordmark', 0.62)}
+      {renderText(t('common.appName'), 'wordmark', SIZE_FACTORS.wordmark)}
     </View>
   );
 }

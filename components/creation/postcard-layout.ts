@@ -5,9 +5,18 @@ import { EXHIBIT_ELEVATION_RAD } from '@/rendering/three/scene/exhibit-framing';
 
 const HEADING_HEIGHT = 64;
 const PORTRAIT_LABEL_HEIGHT = 190;
-const MAX_ARCH_ASPECT_RATIO = 0.82;
+const HEADING_GAP = 12;
 /** Sizes are given for a window whose shorter side has this many points. */
 const REFERENCE_SIDE = 390;
+const MAX_TEXT_SCALE = 1.6;
+
+const COLUMN_WIDTH_RATIOS = { arch: 0.8, text: 0.86 };
+const ARCH_WIDTH_RATIOS = { plinth: 0.86, label: 0.774, figure: 0.9, figureTopMargin: 0.14 };
+const WINDOW_HEIGHT_RATIOS = {
+  maxArchWidth: 0.82,
+  landscapeArchTop: 0.08,
+  landscapePlinthTop: 0.86,
+};
 
 /** Rectangles are in window points. */
 export interface PostcardLayout {
@@ -30,7 +39,7 @@ function createCenteredRect(centerX: number, width: number, top: number, bottom:
 
 export function getPostcardLayout({ width, height }: Rect, insets: EdgeInsets): PostcardLayout {
   const isLandscape = width > height;
-  const textScale = Math.min(Math.min(width, height) / REFERENCE_SIDE, 1.6);
+  const textScale = Math.min(Math.min(width, height) / REFERENCE_SIDE, MAX_TEXT_SCALE);
   const safeWidth = width - insets.left - insets.right;
   const safeBottom = height - insets.bottom;
   const columnWidth = isLandscape ? safeWidth / 2 : safeWidth;
@@ -38,23 +47,35 @@ export function getPostcardLayout({ width, height }: Rect, insets: EdgeInsets): 
   const textCenterX = isLandscape ? archCenterX + columnWidth : archCenterX;
 
   const headingBottom = insets.top + HEADING_HEIGHT * textScale;
-  const archTop = isLandscape ? insets.top + height * 0.08 : headingBottom + 12 * textScale;
-  const archWidth = Math.min(columnWidth * 0.8, height * MAX_ARCH_ASPECT_RATIO);
-  const plinthWidth = archWidth * 0.86;
+  const archTop = isLandscape
+    ? insets.top + height * WINDOW_HEIGHT_RATIOS.landscapeArchTop
+    : headingBottom + HEADING_GAP * textScale;
+  const archWidth = Math.min(
+    columnWidth * COLUMN_WIDTH_RATIOS.arch,
+    height * WINDOW_HEIGHT_RATIOS.maxArchWidth,
+  );
+  const plinthWidth = archWidth * ARCH_WIDTH_RATIOS.plinth;
   const topFaceDepth = (plinthWidth / 2) * Math.sin(EXHIBIT_ELEVATION_RAD);
   const plinthTop = isLandscape
-    ? height * 0.86
+    ? height * WINDOW_HEIGHT_RATIOS.landscapePlinthTop
     : safeBottom - PORTRAIT_LABEL_HEIGHT * textScale - topFaceDepth;
+  const figureTop = archTop + archWidth * ARCH_WIDTH_RATIOS.figureTopMargin;
+  const textWidth = columnWidth * COLUMN_WIDTH_RATIOS.text;
+  const labelWidth = isLandscape ? textWidth : archWidth * ARCH_WIDTH_RATIOS.label;
+  const labelTop = isLandscape ? headingBottom : plinthTop + topFaceDepth;
 
   return {
     textScale,
-    heading: createCenteredRect(textCenterX, columnWidth * 0.86, insets.top, headingBottom),
+    heading: createCenteredRect(textCenterX, textWidth, insets.top, headingBottom),
     arch: createCenteredRect(archCenterX, archWidth, archTop, height),
     plinth: createCenteredRect(archCenterX, plinthWidth, plinthTop, height),
-    figure: createCenteredRect(archCenterX, archWidth * 0.9, archTop + archWidth * 0.14, plinthTop),
-    label: isLandscape
-      ? createCenteredRect(textCenterX, columnWidth * 0.86, headingBottom, safeBottom)
-      : createCenteredRect(textCenterX, plinthWidth * 0.9, plinthTop + topFaceDepth, safeBottom),
+    figure: createCenteredRect(
+      archCenterX,
+      archWidth * ARCH_WIDTH_RATIOS.figure,
+      figureTop,
+      plinthTop,
+    ),
+    label: createCenteredRect(textCenterX, labelWidth, labelTop, safeBottom),
   };
 }
 

@@ -5,22 +5,31 @@ import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/icon';
 import { sizes } from '@/constants/layout';
-import { OBJECT_COUNT } from '@/domain/content';
+import type { CollectibleObject } from '@/domain/content';
+import { useHint } from '@/hooks/use-hint';
 
 interface DragHandleProps {
-  title: string;
+  object: CollectibleObject;
   index: number;
+  rowCount: number;
   gesture: PanGesture;
   onMove: (toIndex: number) => void;
 }
 
 /** Moves its row by a drag, or by one index per screen reader action. */
-export function DragHandle({ title, index, gesture, onMove }: DragHandleProps): ReactElement {
+export function DragHandle({
+  object,
+  index,
+  rowCount,
+  gesture,
+  onMove,
+}: DragHandleProps): ReactElement {
   const { t } = useTranslation();
+  const { clue } = useHint(object);
 
   function moveByOneIndex({ nativeEvent }: AccessibilityActionEvent): void {
     const toIndex = nativeEvent.actionName === 'increment' ? index + 1 : index - 1;
-    if (toIndex >= 0 && toIndex < OBJECT_COUNT) {
+    if (toIndex >= 0 && toIndex < rowCount) {
       onMove(toIndex);
     }
   }
@@ -30,8 +39,8 @@ export function DragHandle({ title, index, gesture, onMove }: DragHandleProps): 
       <View
         accessible
         accessibilityRole="adjustable"
-        aria-label={t('hintOrder.handleLabel', { title })}
-        aria-valuetext={t('hintOrder.position', { position: index + 1 })}
+        aria-label={t('hintOrder.handleLabel', { title: clue })}
+        aria-valuetext={t('hintOrder.position', { position: index + 1, rowCount })}
         accessibilityActions={[
           { name: 'increment', label: t('hintOrder.moveDown') },
           { name: 'decrement', label: t('hintOrder.moveUp') },

@@ -1,8 +1,7 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { PanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
@@ -10,14 +9,14 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { colorTokens, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { useContent } from '@/context/dependencies-context';
 import { useProgressStore } from '@/context/stores-context';
-import type { CollectibleObject } from '@/domain/content';
+import { findById, type CollectibleObject } from '@/domain/content';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useHint } from '@/hooks/use-hint';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
+import { joinLabels } from '@/locales/join-labels';
 import { useLocalizeField } from '@/locales/use-language';
-
-import { DragHandle, DragHandleIcon } from './drag-handle';
 
 // At the default font size, a narrower screen has no room for the button beside the texts.
 const MIN_SINGLE_LINE_WIDTH = 360;
@@ -25,24 +24,23 @@ const BORDER_WIDTH = 2;
 
 interface HintRowProps {
   object: CollectibleObject;
-  index: number;
-  height: number;
-  dragGesture?: PanGesture;
-  onMove: (toIndex: number) => void;
+  minHeight?: number;
+  /** The drag handle of a locked object. */
+  children?: ReactNode;
+  onMoveToFront?: () => void;
   onRequiredHeightChange?: (height: number) => void;
 }
 
 export function HintRow({
   object,
-  index,
-  height,
-  dragGesture,
-  onMove,
+  minHeight,
+  children,
+  onMoveToFront,
   onRequiredHeightChange,
 }: HintRowProps): ReactElement {
   const { t } = useTranslation();
   const localizeField = useLocalizeField();
-  const { roomName } = useHint(object);
+  const room = findById(useContent().rooms, useHint(object).sculpture.roomId);
   const isNext = useProgressSummary().nextObject?.id === object.id;
   const status = useProgressStore((state) => state.objectStates[object.id].status);
   const isStacked =
@@ -51,18 +49,22 @@ export function HintRow({
   const isLocked = status === 'locked';
   const title = localizeField(object, isLocked ? 'clue' : 'name');
   const statusText = t(`hintOrder.statuses.${status}`);
+  const details = joinLabels([
+    room ? localizeField(room, 'label') : '',
+    isLocked ? statusText : '',
+  ]);
 
   return (
     <View
       style={[
         styles.row,
-        { minHeight: height },
-        isLocked && styles.lockedRow,
+        { minHeight },
+        isLocked ? styles.lockedRow : styles.foundRow,
         isNext && styles.nextRow,
       ]}
     >
       {!hasLargeText && (
-        <View style={styles.imageTile}>
+        <View style={[styles.imageFrame, isLocked && styles.silhouetteTile]}>
           <Image
             source={isLocked ? object.silhouette : object.image}
             tintColor={isLocked ? colorTokens.text : undefined}
@@ -81,18 +83,11 @@ export function HintRow({
           <AppText variant="label" color={isLocked ? 'text' : 'textSecondary'}>
             {title}
           </AppText>
-          <View style={styles.details}>
-            {roomName !== '' && (
-              <AppText variant="caption" color="textSecondary">
-                {roomName}
-              </AppText>
-            )}
-            {isLocked && (
-              <AppText variant="captionStrong" color="overline">
-                {statusText}
-              </AppText>
-            )}
-          </View>
+          {details !== '' && (
+            <AppText variant="caption" color="textSecondary">
+              {details}
+            </AppText>
+          )}
         </View>
         {isNext && <Badge variant="gold" label={t('hintOrder.next')} />}
         {isLocked && !isNext && (
@@ -101,16 +96,12 @@ export function HintRow({
             size="small"
             label={t('hintOrder.moveToFront')}
             aria-label={t('hintOrder.moveToFrontLabel', { title })}
-            onPress={() => onMove(0)}
+            onPress={onMoveToFront}
           />
         )}
         {!isLocked && <Badge variant="raised" icon="checkmark" label={statusText} />}
       </View>
-      {dragGesture ? (
-        <DragHandle title={title} index={index} gesture={dragGesture} onMove={onMove} />
-      ) : (
-        <DragHandleIcon />
-      )}
+      {children}
     </View>
   );
 }
@@ -121,8 +112,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.md,
     borderWidth: BORDER_WIDTH,
-    borderColor: colorTokens.control,
     borderRadius: radii.medium,
+  },
+  foundRow: {
+    paddingRight: spacing.md,
+    borderColor: colorTokens.control,
     backgroundColor: colorTokens.control,
   },
   lockedRow: {
@@ -131,13 +125,8 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
   },
   nextRow: { borderColor: colorTokens.gold },
-  imageTile: {
-    marginLeft: -spacing.xs,
-    marginRight: spacing.md,
-    padding: spacing.xs,
-    borderRadius: radii.small,
-    backgroundColor: colorTokens.tile,
-  },
+  imageFrame: { marginLeft: -spacing.xs, marginRight: spacing.md, padding: spacing.xs },
+  silhouetteTile: { borderRadius: radii.small, backgroundColor: colorTokens.tile },
   image: { width: 46, height: 46 },
   body: { flex: 1, alignItems: 'flex-start', gap: spacing.xs, paddingVertical: spacing.sm },
   singleLineBody: {
@@ -146,5 +135,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   texts: { flexShrink: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -8,7 +8,7 @@ export const hintOrder: typeof english = {
   moveToFront: 'Vorziehen',
   moveToFrontLabel: 'Vorziehen: {{title}}',
   handleLabel: 'Position von {{title}}',
-  position: '{{position}} von 12',
+  position: '{{position}} von {{rowCount}}',
   moveUp: 'Nach oben',
   moveDown: 'Nach unten',
   moved: 'Auf Platz {{position}} verschoben',

@@ -6,7 +6,7 @@ export const hintOrder = {
   moveToFront: 'Make next',
   moveToFrontLabel: 'Make next: {{title}}',
   handleLabel: 'Position of {{title}}',
-  position: '{{position}} of 12',
+  position: '{{position}} of {{rowCount}}',
   moveUp: 'Move up',
   moveDown: 'Move down',
   moved: 'Moved to position {{position}}',

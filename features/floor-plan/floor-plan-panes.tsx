@@ -4,9 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
-import { ModalSheet } from '@/components/ui/modal-sheet';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { SheetTitleBar } from '@/components/ui/sheet-title-bar';
 import { spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
 import { getFloors, type Floor, type RoomProgress } from '@/domain/floor-plan';
@@ -16,6 +14,7 @@ import { useLocalizeField } from '@/locales/use-language';
 
 import { PlanPicture } from './plan-picture';
 import { RoomCard } from './room-card';
+import { RoomSheet } from './room-sheet';
 import { usePlanLayout } from './use-plan-layout';
 
 interface FloorPlanPanesProps {
@@ -43,9 +42,10 @@ export function FloorPlanPanes({ rooms, onStart }: FloorPlanPanesProps): ReactEl
   const selectedRoom = rooms.find(({ room }) => room.id === selectedRoomId);
   const isOnFloor = ({ room }: RoomProgress): boolean => !!floor?.rooms.includes(room);
   const hasFloorList = isLandscape || !planLayout?.isDetailed;
-  const listedRooms = rooms.filter(
-    (progress) => !floor || !progress.room.plan || (hasFloorList && isOnFloor(progress)),
-  );
+  const listedRooms = rooms
+    .filter((progress) => !floor || !progress.room.plan || (hasFloorList && isOnFloor(progress)))
+    // Rooms with a locked object come first.
+    .sort((first, second) => Math.sign(second.lockedCount) - Math.sign(first.lockedCount));
 
   // A floor has no name in the content, so its rooms identify it.
   function getFloorLabel({ rooms: floorRooms }: Floor): string {
@@ -97,20 +97,20 @@ export function FloorPlanPanes({ rooms, onStart }: FloorPlanPanesProps): ReactEl
         {floorPicker}
         {!isLandscape && picture}
         <AppText variant="callout" color="textSecondary" align={isLandscape ? 'left' : 'center'}>
-          {t(`floorPlan.captions.${getCaptionKey(rooms, selectedRoom, floor !== undefined)}`)}
+          {t(
+            `floorPlan.captions.${getCaptionKey(rooms, selectedRoom, floor !== undefined && !isLandscape)}`,
+          )}
         </AppText>
         {listedRooms.map((progress) => (
           <RoomCard key={progress.room.id} progress={progress} onStart={onStart} />
         ))}
       </ScrollView>
       {selectedRoom && !planLayout?.isDetailed && (
-        <ModalSheet onClose={() => setSelectedRoomId(null)}>
-          <SheetTitleBar
-            title={localizeField(selectedRoom.room, 'label')}
-            onClose={() => setSelectedRoomId(null)}
-          />
-          <RoomCard progress={selectedRoom} buttonVariant="primary" onStart={onStart} />
-        </ModalSheet>
+        <RoomSheet
+          progress={selectedRoom}
+          onStart={onStart}
+          onClose={() => setSelectedRoomId(null)}
+        />
       )}
     </View>
   );
@@ -119,7 +119,7 @@ export function FloorPlanPanes({ rooms, onStart }: FloorPlanPanesProps): ReactEl
 function getCaptionKey(
   rooms: RoomProgress[],
   selectedRoom: RoomProgress | undefined,
-  hasPlan: boolean,
+  isBelowPlan: boolean,
 ): 'allFound' | 'next' | 'nothingHidden' | 'tapRoom' | 'chooseRoom' {
   if (rooms.every(({ lockedCount }) => lockedCount === 0)) {
     return 'allFound';
@@ -130,7 +130,7 @@ function getCaptionKey(
   if (selectedRoom?.lockedCount === 0) {
     return 'nothingHidden';
   }
-  return hasPlan ? 'tapRoom' : 'chooseRoom';
+  return isBelowPlan ? 'tapRoom' : 'chooseRoom';
 }
 
 const styles = StyleSheet.create({

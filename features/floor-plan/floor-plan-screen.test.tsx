@@ -73,6 +73,21 @@ test('lists the rooms of a museum without a plan picture', async () => {
   expect(screen.getAllByLabelText(/^Hall \d,/)).toHaveLength(3);
 });
 
+test('lists a room whose objects are all found last', async () => {
+  await openFloorPlan([null, null, null], ROOM_OBJECT_COUNT);
+
+  expect(screen.getAllByLabelText(/^Hall \d,/).at(-1)).toHaveAccessibleName('Hall 1, 4/4 found');
+});
+
+test('returns from a small room’s sheet to the plan on "Start here"', async () => {
+  await openFloorPlan([PLAN, { ...PLAN, width: 0.1 }, PLAN]);
+  await pressButton(/^Hall 2,/);
+
+  await pressButton('Start here: Hall 2');
+
+  expect(screen.getByRole('button', { name: 'Hall 2, 0/4 found, Next hint' })).toBeOnTheScreen();
+});
+
 test('offers no start in a room whose objects are all found', async () => {
   await openFloorPlan([null, null, null], ROOM_OBJECT_COUNT);
 

@@ -7,7 +7,6 @@ import { GradientFill } from '@/components/ui/gradient-fill';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { colorTokens } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
 import { canStartInRoom, type RoomProgress } from '@/domain/floor-plan';
 import { useLocalizeField } from '@/locales/use-language';
 
@@ -19,8 +18,10 @@ import {
   useRoomDescription,
 } from './room-details';
 
-/** Keeps the walls of the picture visible. */
-const WALL_INSET = 4;
+/** Shares of a room's shorter side. `wallInset` keeps the walls of the picture visible. */
+const SIDE_RATIOS = { wallInset: 0.035, cornerRadius: 0.07, padding: 0.055, disc: 0.255 };
+/** The details of a larger room stop growing. */
+const MAX_SCALED_SIDE = 260;
 /** A room's rectangle does not grow with the text. The list repeats it at full size. */
 const MAX_COMPACT_FONT_SCALE = 1.3;
 
@@ -44,6 +45,10 @@ export function PlanRoom({
   const description = useRoomDescription(progress);
   const { nextObject } = progress;
   const hasStartButton = isDetailed && isSelected && canStartInRoom(progress);
+  const side = Math.min(frame.width, frame.height, MAX_SCALED_SIDE);
+  const wallInset = side * SIDE_RATIOS.wallInset;
+  const padding = side * SIDE_RATIOS.padding;
+  const discSize = side * SIDE_RATIOS.disc;
 
   return (
     <View style={[styles.frame, frame]}>
@@ -51,15 +56,23 @@ export function PlanRoom({
         label={description}
         aria-selected={isSelected}
         onPress={onSelect}
-        style={styles.target}
+        style={[styles.target, { padding: wallInset }]}
       >
-        <View style={[styles.surface, isSelected && styles.selectedSurface]}>
+        <View
+          style={[
+            styles.surface,
+            { borderRadius: side * SIDE_RATIOS.cornerRadius },
+            isSelected && styles.selectedSurface,
+          ]}
+        >
           {nextObject && <GradientFill name="gold" />}
           {isDetailed ? (
-            <View style={styles.details}>
+            <View style={[styles.details, { padding }]}>
               <RoomTitle progress={progress} maxLineCount={1} />
-              {nextObject && <NextHintMarker object={nextObject} />}
-              {!nextObject && !hasStartButton && <RoomObjects progress={progress} />}
+              {nextObject && <NextHintMarker object={nextObject} discSize={discSize} />}
+              {!nextObject && !hasStartButton && (
+                <RoomObjects progress={progress} discSize={discSize} />
+              )}
             </View>
           ) : (
             <CompactRoomLabel progress={progress} />
@@ -69,9 +82,9 @@ export function PlanRoom({
       {hasStartButton && (
         <StartButton
           room={progress.room}
-          variant="primary"
+          size="small"
           onStart={onStart}
-          style={styles.startButton}
+          style={[styles.startButton, { left: padding, right: padding, bottom: wallInset }]}
         />
       )}
     </View>
@@ -105,21 +118,16 @@ function CompactRoomLabel({ progress }: { progress: RoomProgress }): ReactElemen
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  target: { width: '100%', height: '100%', padding: WALL_INSET },
-  surface: {
-    flex: 1,
-    borderRadius: spacing.sm,
-    overflow: 'hidden',
-    backgroundColor: colorTokens.pictureWash,
-  },
+  target: { width: '100%', height: '100%' },
+  surface: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.pictureWash },
   selectedSurface: {
     outlineWidth: 2,
     outlineOffset: -2,
     outlineStyle: 'solid',
     outlineColor: colorTokens.text,
   },
-  details: { flex: 1, justifyContent: 'space-between', padding: spacing.sm },
+  details: { flex: 1, justifyContent: 'space-between' },
   compactLabel: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   compactCount: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  startButton: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.xs },
+  startButton: { position: 'absolute' },
 });

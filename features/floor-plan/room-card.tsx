@@ -16,15 +16,10 @@ import {
 
 interface RoomCardProps {
   progress: RoomProgress;
-  buttonVariant?: 'primary' | 'secondary';
   onStart: (roomId: string) => void;
 }
 
-export function RoomCard({
-  progress,
-  buttonVariant = 'secondary',
-  onStart,
-}: RoomCardProps): ReactElement {
+export function RoomCard({ progress, onStart }: RoomCardProps): ReactElement {
   const description = useRoomDescription(progress);
   const { room, nextObject, lockedCount } = progress;
 
@@ -37,7 +32,7 @@ export function RoomCard({
       {nextObject && <NextHintMarker object={nextObject} />}
       {lockedCount === 0 && <RoomObjects progress={progress} />}
       {canStartInRoom(progress) && (
-        <StartButton room={room} variant={buttonVariant} onStart={onStart} />
+        <StartButton room={room} variant="secondary" size="small" onStart={onStart} />
       )}
     </View>
   );

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { HintThumbnail } from '@/components/hint/hint-picture';
 import { AppText } from '@/components/ui/app-text';
@@ -14,14 +14,18 @@ import type { RoomProgress } from '@/domain/floor-plan';
 import { useRoomName } from '@/hooks/use-room-name';
 import { useLocalizeField } from '@/locales/use-language';
 
-const DISC_SIZE = 38;
-const THUMBNAIL_SIZE = 48;
+const DEFAULT_DISC_SIZE = 38;
+const THUMBNAIL_SIZE_FACTOR = 1.25;
 
 interface RoomProps {
   progress: RoomProgress;
 }
 
-function useRoomCountText({ foundObjects, lockedCount }: RoomProgress): string {
+interface DiscSizeProps {
+  discSize?: number;
+}
+
+export function useRoomCountText({ foundObjects, lockedCount }: RoomProgress): string {
   const { t } = useTranslation();
   const objectCount = foundObjects.length + lockedCount;
   return objectCount === 0
@@ -71,19 +75,24 @@ export function RoomTitle({
 }
 
 /** One disc for each object of the room. The discs overlap when the row is too narrow. */
-export function RoomObjects({ progress: { foundObjects, lockedCount } }: RoomProps): ReactElement {
+export function RoomObjects({
+  progress: { foundObjects, lockedCount },
+  discSize = DEFAULT_DISC_SIZE,
+}: RoomProps & DiscSizeProps): ReactElement {
   const images = [
     ...foundObjects.map(({ image }) => image),
     ...Array<null>(lockedCount).fill(null),
   ];
+  const slotStyle = { width: discSize + spacing.xs, flexShrink: 1 };
+  const discStyle = [styles.disc, { width: discSize, height: discSize }];
 
   return (
     <View aria-hidden style={styles.objects}>
       {images.map((image, index) => (
-        <View key={index} style={index < images.length - 1 && styles.shrinkingSlot}>
-          <View style={[styles.disc, image === null && styles.lockedDisc]}>
+        <View key={index} style={index < images.length - 1 && slotStyle}>
+          <View style={[discStyle, image === null && styles.lockedDisc]}>
             {image === null ? (
-              <Icon name="help" size={18} color="textSecondary" />
+              <Icon name="help" size={discSize / 2} color="textSecondary" />
             ) : (
               <Image source={image} contentFit="contain" style={styles.objectImage} />
             )}
@@ -94,12 +103,16 @@ export function RoomObjects({ progress: { foundObjects, lockedCount } }: RoomPro
   );
 }
 
-export function NextHintMarker({ object }: { object: CollectibleObject }): ReactElement {
+export function NextHintMarker({
+  object,
+  discSize = DEFAULT_DISC_SIZE,
+}: { object: CollectibleObject } & DiscSizeProps): ReactElement {
   const { t } = useTranslation();
+  const size = discSize * THUMBNAIL_SIZE_FACTOR;
 
   return (
     <View style={styles.nextHint}>
-      <HintThumbnail object={object} style={styles.thumbnail} />
+      <HintThumbnail object={object} style={[styles.thumbnail, { width: size, height: size }]} />
       <AppText variant="captionStrong" style={styles.text}>
         {t('floorPlan.nextHint')}
       </AppText>
@@ -107,25 +120,24 @@ export function NextHintMarker({ object }: { object: CollectibleObject }): React
   );
 }
 
-interface StartButtonProps {
+interface StartButtonProps extends Pick<
+  ComponentProps<typeof Button>,
+  'variant' | 'size' | 'style'
+> {
   room: Room;
-  variant: 'primary' | 'secondary';
   onStart: (roomId: string) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function StartButton({ room, variant, onStart, style }: StartButtonProps): ReactElement {
+export function StartButton({ room, onStart, ...buttonProps }: StartButtonProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <Button
-      variant={variant}
-      size="small"
       icon="footsteps"
       label={t('floorPlan.startHere')}
       aria-label={t('floorPlan.startHereLabel', { roomName: useRoomName(room.id) })}
       onPress={() => onStart(room.id)}
-      style={style}
+      {...buttonProps}
     />
   );
 }
@@ -134,10 +146,7 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   countRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 2 },
   objects: { flexDirection: 'row', maxWidth: '100%' },
-  shrinkingSlot: { width: DISC_SIZE + spacing.xs, flexShrink: 1 },
   disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
@@ -148,11 +157,5 @@ const styles = StyleSheet.create({
   lockedDisc: { borderStyle: 'dashed', borderColor: colorTokens.silhouette },
   objectImage: { width: '78%', height: '78%' },
   nextHint: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    borderWidth: 2,
-    borderColor: colorTokens.card,
-    borderRadius: radii.pill,
-  },
+  thumbnail: { borderWidth: 2, borderColor: colorTokens.card, borderRadius: radii.pill },
 });

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { durationsMs } from '@/constants/motion';
+
+const DOT_SIZE = 8;
 
 interface PageIndicatorProps {
   pageCount: number;
@@ -21,10 +25,18 @@ export function PageIndicator({ pageCount, currentIndex }: PageIndicatorProps): 
       style={styles.row}
     >
       {Array.from({ length: pageCount }, (_, index) => (
-        <View key={index} style={[styles.dot, index === currentIndex && styles.currentDot]} />
+        <Dot key={index} isCurrent={index === currentIndex} />
       ))}
     </View>
   );
+}
+
+function Dot({ isCurrent }: { isCurrent: boolean }): ReactElement {
+  const widthStyle = useAnimatedStyle(() => ({
+    width: withTiming(isCurrent ? 3 * DOT_SIZE : DOT_SIZE, { duration: durationsMs.normal }),
+  }));
+
+  return <Animated.View style={[styles.dot, isCurrent && styles.currentDot, widthStyle]} />;
 }
 
 const styles = StyleSheet.create({
@@ -34,6 +46,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  dot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colorTokens.silhouette },
-  currentDot: { width: 24, backgroundColor: colorTokens.text },
+  dot: { height: DOT_SIZE, borderRadius: radii.pill, backgroundColor: colorTokens.silhouette },
+  currentDot: { backgroundColor: colorTokens.text },
 });

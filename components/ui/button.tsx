@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import type { IconName } from './icon';
 import { Pill, type PillVariant } from './pill';
@@ -27,14 +28,17 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
+  // At 200%, most German labels of a large button would wrap.
+  const fittedSize = useHasLargeText() && size === 'large' ? 'medium' : size;
+
   return (
     <Touchable style={[styles.target, style]} {...touchableProps}>
       <Pill
         variant={variant}
         label={touchableProps.label}
         icon={icon}
-        style={[styles[size], touchableProps.disabled && styles.disabled]}
-        {...CONTENT_SIZES[size]}
+        style={[styles[fittedSize], touchableProps.disabled && styles.disabled]}
+        {...CONTENT_SIZES[fittedSize]}
       />
     </Touchable>
   );

@@ -3,11 +3,14 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colorTokens, shadows, type ColorToken } from '@/constants/colors';
 import type { TextVariant } from '@/constants/fonts';
-import { radii, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 
 import { AppText } from './app-text';
 import { GradientFill, type GradientName } from './gradient-fill';
 import { Icon, type IconName } from './icon';
+
+/** Fully round up to one line of 200% text. Round ends would crowd a wrapped label. */
+const CORNER_RADIUS = 30;
 
 export type PillVariant =
   | 'primary'
@@ -92,9 +95,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    borderRadius: radii.pill,
+    borderRadius: CORNER_RADIUS,
   },
   outlined: { borderWidth: 2, borderColor: colorTokens.text },
-  gradientClip: { borderRadius: radii.pill, overflow: 'hidden' },
+  gradientClip: { borderRadius: CORNER_RADIUS, overflow: 'hidden' },
   label: { flexShrink: 1 },
 });

@@ -22,7 +22,12 @@ export function SheetTitleBar({ title, onClose, onConfirm }: SheetTitleBarProps)
   return (
     <View style={styles.bar}>
       <IconButton icon="close" label={closeLabel} onPress={onClose} />
-      <AppText role="heading" variant="title" align="center" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        align={hasLargeText ? 'left' : 'center'}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {onConfirm && (

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader } from '@/components/screen-header';
 import { ToastOutlet } from '@/components/ui/toast';
+import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
@@ -60,7 +61,8 @@ export function SettingsColumns({ first, second }: SettingsColumnsProps): ReactE
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingTop: spacing.sm },
-  toast: { paddingTop: spacing.sm },
+  // The shadow fades the clipped edge of the scroll view.
+  toast: { paddingTop: spacing.xs, boxShadow: `0px 0px 16px 16px ${colorTokens.page}` },
   stack: { gap: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.xxl },
   column: { flex: 1 },

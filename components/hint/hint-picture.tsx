@@ -74,7 +74,7 @@ export function HintThumbnail({ object, style }: HintThumbnailProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  picture: { overflow: 'hidden', backgroundColor: colorTokens.text },
+  picture: { overflow: 'hidden' },
   controlsAtBottom: { justifyContent: 'flex-end' },
   image: { flex: 1 },
   silhouetteTile: {

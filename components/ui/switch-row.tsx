@@ -5,11 +5,13 @@ import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 
 import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
 import { Touchable } from './touchable';
 
 const TRACK_COLORS = { false: colorTokens.inputBorder, true: colorTokens.text };
 
 interface SwitchRowProps {
+  icon?: IconName;
   label: string;
   description?: string;
   isChecked: boolean;
@@ -19,6 +21,7 @@ interface SwitchRowProps {
 
 /** The platform's switch. The whole row is the touch target and the screen reader's element. */
 export function SwitchRow({
+  icon,
   label,
   description,
   isChecked,
@@ -34,6 +37,7 @@ export function SwitchRow({
       onPress={() => onChange(!isChecked)}
       style={[styles.row, style]}
     >
+      {icon && <Icon name={icon} />}
       <View style={styles.texts}>
         <AppText variant="label">{label}</AppText>
         {description !== undefined && (

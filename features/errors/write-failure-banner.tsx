@@ -68,7 +68,7 @@ export function WriteFailureBanner({ children }: PropsWithChildren): ReactElemen
             </AppText>
           </View>
           <Button
-            variant="destructive"
+            variant={isCorrupt ? 'destructive' : 'primary'}
             size="small"
             label={t(isCorrupt ? 'errors.erase' : 'common.retry')}
             onPress={isCorrupt ? () => setIsConfirmingErase(true) : retryWrites}
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     top: 0,
     left: 0,
     right: 0,
+    gap: spacing.xs,
     paddingBottom: spacing.xs,
     backgroundColor: colorTokens.errorBackground,
   },

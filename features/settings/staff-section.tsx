@@ -8,6 +8,7 @@ import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
 import { usePreferencesStore } from '@/context/stores-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { SettingsRow } from './settings-row';
 import { SettingsSection } from './settings-section';
@@ -15,12 +16,14 @@ import { SettingsSection } from './settings-section';
 export function StaffSection(): ReactElement {
   const { t } = useTranslation();
   const { getTimestamp } = useDependencies();
+  const hasLargeText = useHasLargeText();
   const isLoanModeEnabled = usePreferencesStore((state) => state.isLoanModeEnabled);
   const updatePreferences = usePreferencesStore((state) => state.updatePreferences);
 
   return (
     <SettingsSection title={t('settings.staff')}>
       <SwitchRow
+        icon={hasLargeText ? undefined : 'people-outline'}
         label={t('settings.loanMode')}
         description={t('settings.loanModeDescription')}
         isChecked={isLoanModeEnabled}

@@ -1,7 +1,7 @@
 import type { errors as english } from '../en/errors';
 
 export const errors: typeof english = {
-  writeFailed: 'Noch nicht gespeichert. Ist dein Speicher voll?',
+  writeFailed: 'Noch nicht gespeichert. Ist der Speicher voll?',
   databaseCorrupt: 'Deine Daten sind beschädigt. Speichern geht nicht.',
   erase: 'Löschen',
   eraseFailed: 'Das hat nicht geklappt. Es wurde nichts gelöscht.',

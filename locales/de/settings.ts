@@ -36,7 +36,7 @@ export const settings: typeof english = {
     visitor: {
       title: 'Auch alles andere zurücksetzen?',
       message:
-        'Auch Sprache und Künstlername werden gelöscht. Danach ist das Gerät bereit für den nächsten Besuch.',
+        'Sprache und Künstlername werden gelöscht. Danach ist das Gerät bereit für den nächsten Besuch.',
       delete: 'Alles zurücksetzen',
       keep: 'Nur den Fortschritt',
     },

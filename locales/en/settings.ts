@@ -32,7 +32,7 @@ export const settings = {
     },
     visitor: {
       title: 'Reset everything else too?',
-      message: 'Your language and artist name go too, ready for the next visitor.',
+      message: 'Your language and artist name are deleted, ready for the next visitor.',
       delete: 'Reset everything',
       keep: 'Only my progress',
     },

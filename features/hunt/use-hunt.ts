@@ -46,7 +46,8 @@ export function useHunt(cameraProblem: CameraProblem | null): Hunt {
 
   const inputs = { content, objectStates, arState, cameraProblem, modal, recognition };
   const state = getHuntState(inputs);
-  const hasTypedObject = state.type === 'tappable' && state.source === 'code';
+  const hasTypedObject =
+    recognition?.source === 'code' && isObjectLockedAt(inputs, recognition.sculptureId);
   // A visitor who turns away from a sculpture with nothing to find is walking to the next one.
   const [latestMarkerId, setLatestMarkerId] = useState(arState.markerSculptureId);
   if (arState.markerSculptureId !== null && arState.markerSculptureId !== latestMarkerId) {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getById } from '@/domain/content';
 import { appendCheckDigit } from '@/domain/plaque-code';
@@ -46,6 +46,17 @@ describe('plaque code', () => {
     expect(stores.progress.getState().objectStates[firstObject.id].status).toBe('found');
   });
 
+  test('keeps its object when a marker is recognised below the hint sheet', async () => {
+    const { scanSculpture } = await openHunt('nothing_found');
+    await typePlaqueCode(firstSculpture.plaqueCode);
+    fireEvent.press(screen.getByHintText('Opens the whole hint'));
+    await scanSculpture(emptySculpture.id);
+
+    await pressButton('Keep searching');
+
+    expect(screen.getByRole('button', { name: 'Tap the object' })).toBeVisible();
+  });
+
   test('reports a wrong check digit as mistyped', async () => {
     await openHunt('camera_denied');
 
@@ -65,7 +76,7 @@ describe('plaque code', () => {
     expect(screen.getByText(/No sculpture here has this number/)).toBeVisible();
   });
 
-  test('gives way to an object in view while its card is open', async () => {
+  test('has its card replaced by an object in view', async () => {
     const { scanSculpture } = await openHunt('nothing_found');
     await typePlaqueCode(emptySculpture.plaqueCode);
 

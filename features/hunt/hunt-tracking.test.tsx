@@ -38,6 +38,15 @@ test('coaches a visitor who stands 1 m from a plaque', async () => {
   expect(screen.getByText(COACHING_TITLE)).toBeVisible();
 });
 
+test('tells a visitor at an unregistered plaque that its number works', async () => {
+  const { arControls } = await openHunt('nothing_found');
+
+  act(() => arControls.aimAtSculpture(testContent.sculptures.at(-1)!.id));
+  await advanceTime(CAMERA_START_MS + COACHING_DELAY_MS);
+
+  expect(screen.getByText(/Some plaques aren’t ready yet/)).toBeVisible();
+});
+
 test('shows the progress of marker registration', async () => {
   await openHunt('nothing_found');
 

@@ -32,6 +32,7 @@ export const hunt: typeof english = {
   coaching: {
     title: 'Füll den Rahmen mit dem Muster',
     message: 'Geh näher heran und halte still.',
+    preparingMessage: 'Geh näher heran. Manche Schilder laden noch, die Nummer geht immer.',
     typeNumber: 'Nummer eingeben',
   },
   stabilizing: 'Halte still …',

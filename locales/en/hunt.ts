@@ -29,6 +29,7 @@ export const hunt = {
   coaching: {
     title: 'Fill the frame with the pattern',
     message: 'Step closer and hold still.',
+    preparingMessage: 'Step closer. Some plaques aren’t ready yet, but their numbers work.',
     typeNumber: 'Type its number',
   },
   stabilizing: 'Hold still …',

@@ -9,6 +9,7 @@ import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useArState } from '@/hooks/use-ar-state';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useReadAloud } from '@/hooks/use-read-aloud';
@@ -19,14 +20,16 @@ interface CoachingPanelProps {
   onOpenKeypad: () => void;
 }
 
-/** For a camera that rests without recognising anything, usually because it is too far away. */
+/** For a camera that rests without a marker: the plaque is too far away, or not yet registered. */
 export function CoachingPanel({ onOpenKeypad }: CoachingPanelProps): ReactElement {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   // The diagram would make the panel cover the plaque.
   const isCompact = useIsNarrowScreen() || hasLargeText;
   const title = t('hunt.coaching.title');
-  const message = t('hunt.coaching.message');
+  const { readyMarkerCount, markerCount } = useArState();
+  const isRegistering = readyMarkerCount < markerCount;
+  const message = t(isRegistering ? 'hunt.coaching.preparingMessage' : 'hunt.coaching.message');
   useAnnouncement(`${title}. ${message}`);
   useReadAloud([title, message], { isDeferred: true });
 

@@ -5,10 +5,10 @@ import type { Sculpture } from '@/domain/content';
 import type { Viewport } from '@/domain/figure/projection';
 import { getCameraPose } from '@/domain/orbit-camera';
 import type { Size } from '@/domain/size';
-import { getMarkerNormal, type MarkerAnchor } from '@/domain/tracking/marker-geometry';
 import { DEFAULT_FOV_DEGREES, getVerticalFov } from '@/domain/tracking/field-of-view';
+import { getMarkerNormal, type MarkerAnchor } from '@/domain/tracking/marker-geometry';
 
-/** Just near enough for a first detection. */
+/** The marker then covers slightly more than `MIN_FRAME_COVERAGE`. */
 export const SCAN_DISTANCE_IN_WIDTHS = 1.95;
 
 const PLAQUE_SPACING_M = 3;
@@ -18,6 +18,10 @@ const TREMOR_PERIOD_MS = 400;
 /** One frame of a 60 Hz camera. */
 const FRAME_DROP_MS = 1000 / 60;
 const TILT_DEGREES = { wall: 90, lectern: 40, plinthTop: 0 };
+// How the visitor looks at a figure of scale 1.
+const FIGURE_CENTER_HEIGHT_M = 0.14;
+const FIGURE_DISTANCE_M = 1.2;
+const FIGURE_ELEVATION_RADIANS = 0.42;
 
 type PlaqueMount = keyof typeof TILT_DEGREES;
 
@@ -99,13 +103,15 @@ export function getHuntScene(
   return createScene(visitor, getScanPose(plaque, visitor, now), [plaque, ...neighbors], now);
 }
 
-/** `figureScale` steps back, as a visitor would from a larger figure. */
+/** The visitor steps back from an enlarged figure, and further in landscape. */
 export function getWorkshopScene(visitor: VisitorState, figureScale: number): CameraScene {
+  const { width, height } = visitor.viewSize;
+  const distanceRatio = width > height ? figureScale : Math.sqrt(figureScale);
   const pose = getCameraPose({
-    target: [0, 0.14 * figureScale, 0],
-    distance: 1.2 * Math.sqrt(figureScale),
+    target: [0, FIGURE_CENTER_HEIGHT_M * figureScale, 0],
+    distance: FIGURE_DISTANCE_M * distanceRatio,
     azimuth: visitor.azimuth,
-    elevation: 0.42 / figureScale,
+    elevation: FIGURE_ELEVATION_RADIANS / figureScale,
   });
   return createScene(visitor, pose, [], 0);
 }

@@ -10,10 +10,10 @@ import { INITIAL_VISITOR_STATE, type VisitorState } from './camera-scene';
 import { FakeArControlPanel } from './fake-ar-control-panel';
 import { FakeHuntView } from './fake-hunt-view';
 import { FakeWorkshopView } from './fake-workshop-view';
-import { PHONE_PROFILES } from './simulated-phone';
+import { PHONE_PROFILES, type PhoneProfile } from './simulated-phone';
 
 export interface FakeArOptions {
-  platform?: keyof typeof PHONE_PROFILES;
+  profile?: PhoneProfile;
   isSupported?: boolean;
   /** False simulates a camera that never delivers a frame. */
   canStart?: boolean;
@@ -21,7 +21,7 @@ export interface FakeArOptions {
   isAutomatic?: boolean;
 }
 
-/** Each control changes what the visitor does. The phone reacts in its own time. */
+/** Each control changes what the visitor does. The phone reacts after its simulated delays. */
 interface FakeArControls {
   /** Fills the frame with the sculpture's plaque. Null walks on. */
   aimAtSculpture: (sculptureId: string | null) => void;
@@ -43,7 +43,7 @@ export interface FakeAr {
 export function createFakeAr(
   content: ContentPackage,
   {
-    platform = 'android',
+    profile = PHONE_PROFILES.android,
     isSupported = true,
     canStart = true,
     isAutomatic = true,
@@ -52,7 +52,6 @@ export function createFakeAr(
   const trackingStore = createTrackingStore(() => performance.now());
   const visitorStore = createStore(() => INITIAL_VISITOR_STATE);
   const updateVisitor = visitorStore.setState;
-  const profile = PHONE_PROFILES[platform];
   const device = { trackingStore, visitorStore, profile, canStart, isAutomatic };
 
   return {

@@ -69,12 +69,12 @@ export function FakeArHost({ device, testID, children, ...props }: FakeArHostPro
       style={[StyleSheet.absoluteFill, styles.host]}
     >
       {children}
-      {isLightLow && <View style={[StyleSheet.absoluteFill, styles.darkness]} />}
+      {isLightLow && <View style={[StyleSheet.absoluteFill, styles.lowLight]} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   host: { overflow: 'hidden', pointerEvents: 'none' },
-  darkness: { backgroundColor: colorTokens.cameraPanel },
+  lowLight: { backgroundColor: colorTokens.cameraPanel },
 });

@@ -9,11 +9,10 @@ import {
   createContentWithMarkers,
   readStoredData,
   spyOnDatabase,
-  waitUntil,
 } from '@/tests/support/device-check';
 import { setAppState } from '@/tests/support/device-events';
 import { glRecord, layOutCanvas, resetGlRecord } from '@/tests/support/mock-expo-gl';
-import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { advanceTime, pressButton, renderApp, waitUntil } from '@/tests/support/render-app';
 
 import { MAX_REGISTRATION_MS } from './checks/ar-checks';
 import { CHECK_TIMEOUT_MS } from './checks/run-check';
@@ -211,13 +210,12 @@ test('Markers fails when the camera loses tracking', async () => {
 
 test('Markers fails when registration takes more than a minute', async () => {
   const slowContent = createContentWithMarkers(40);
-  const restartMs = jest.replaceProperty(PHONE_PROFILES.android, 'restartMs', 2000);
-  const { arSession, arViews } = createFakeAr(slowContent, { isAutomatic: false });
+  const profile = { ...PHONE_PROFILES.android, restartMs: 2000 };
+  const { arSession, arViews } = createFakeAr(slowContent, { profile, isAutomatic: false });
   await openSettings('in_progress', { dependencies: { content: slowContent, arSession, arViews } });
   await runCheck('AR start');
 
   await advanceTime(MAX_REGISTRATION_MS);
-  restartMs.restore();
 
   expect(await getResult('Markers')).toMatch(/Failed · \d+ of 40 .*not all ready after a minute/);
 });

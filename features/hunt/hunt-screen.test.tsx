@@ -209,7 +209,7 @@ describe('a sculpture with nothing to find', () => {
     await scanSculpture(emptySculpture.id);
 
     await pressButton('Got it');
-    await scanSculpture(emptySculpture.id);
+    await advanceTime(2 * MARKER_RETENTION_MS);
 
     expect(screen.queryByText(NO_OBJECT)).toBeNull();
   });

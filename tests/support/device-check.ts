@@ -2,21 +2,8 @@ import type { AppDependencies } from '@/services/app-dependencies';
 import { PREFERENCES_KEY } from '@/services/preferences-repository';
 import type { SqlConnection } from '@/services/sql-connection';
 
-import { advanceTime } from './render-app';
 import { createSqliteDatabaseFile } from './sqlite-database-file';
 import { testContent } from './test-content';
-
-const STEP_MS = 500;
-const TIMEOUT_MS = 60_000;
-
-export async function waitUntil(predicate: () => unknown) {
-  for (let elapsedMs = 0; !predicate(); elapsedMs += STEP_MS) {
-    if (elapsedMs > TIMEOUT_MS) {
-      throw new Error(`predicate was still false after ${TIMEOUT_MS} ms`);
-    }
-    await advanceTime(STEP_MS);
-  }
-}
 
 /** Only the first `markerCount` sculptures keep their marker, which shortens registration. */
 export function createContentWithMarkers(markerCount: number) {

@@ -20,6 +20,9 @@ import { testContent } from '@/tests/support/test-content';
 import { diskAssetReader, loadTestModelLibrary } from './load-test-model-library';
 import { createSqliteDatabaseFile } from './sqlite-database-file';
 
+const WAIT_STEP_MS = 250;
+const WAIT_TIMEOUT_MS = 60_000;
+
 interface RenderAppOptions extends Partial<Scenario> {
   url?: string;
   dependencies?: Partial<AppDependencies>;
@@ -109,6 +112,16 @@ export async function mountApp(
 /** Advances the fake timers and settles the promises and renders that follow. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Advances the fake timers until `predicate` is truthy. */
+export async function waitUntil(predicate: () => unknown) {
+  for (let elapsedMs = 0; !predicate(); elapsedMs += WAIT_STEP_MS) {
+    if (elapsedMs > WAIT_TIMEOUT_MS) {
+      throw new Error(`predicate was still false after ${WAIT_TIMEOUT_MS} ms`);
+    }
+    await advanceTime(WAIT_STEP_MS);
+  }
 }
 
 export async function pressButton(name: string | RegExp) {

@@ -5,9 +5,9 @@ import {
   createContentWithMarkers,
   readStoredData,
   spyOnDatabase,
-  waitUntil,
 } from '@/tests/support/device-check';
-import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
+import { scanSculpture } from '@/tests/support/hunt';
+import { advanceTime, pressButton, renderApp, waitUntil } from '@/tests/support/render-app';
 
 const content = createContentWithMarkers(3);
 const [first, second, third] = content.sculptures;
@@ -20,16 +20,9 @@ async function startWalk(scenarioName = 'nothing_found') {
   await pressButton('Device check');
   await pressButton('Start the walk');
 
-  async function scanPlaque(sculptureId: string) {
-    act(() => app.arControls.aimAtSculpture(sculptureId));
-    await waitUntil(
-      () => getState().markerSculptureId === sculptureId && getState().isMarkerStable,
-    );
-  }
-
   return {
     ...app,
-    scanPlaque,
+    scanPlaque: (sculptureId: string) => scanSculpture(app, sculptureId),
     waitForMarkers: () => waitUntil(() => getState().registrationDurationMs !== null),
     readData: () => readStoredData(app.dependencies, getConnection()),
   };

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -48,6 +49,7 @@ export function Postcard({ creation, onClose }: PostcardProps): ReactElement {
 
   return (
     <View style={styles.postcard}>
+      <StatusBar style="light" />
       <Touchable
         label={t('studio.postcard.close')}
         accessibilityHint={description}

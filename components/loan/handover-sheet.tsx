@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { spacing } from '@/constants/layout';
 import { useEraseVisitor } from '@/hooks/use-erase-visitor';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 
 import { BilingualButton, BilingualText } from './bilingual';
@@ -17,6 +18,7 @@ interface HandoverSheetProps {
 export function HandoverSheet({ onClose }: HandoverSheetProps): ReactElement {
   const eraseVisitor = useEraseVisitor();
   const isLandscape = useIsLandscape();
+  const hasLargeText = useHasLargeText();
   const { previews, postcardLayer } = usePostcardOffer();
 
   function confirmHandover(): void {
@@ -33,12 +35,12 @@ export function HandoverSheet({ onClose }: HandoverSheetProps): ReactElement {
         <View style={[styles.group, isLandscape && styles.column]}>
           <BilingualText
             role="heading"
-            variant="title"
-            otherVariant="headline"
+            variant={hasLargeText ? 'headline' : 'title'}
+            otherVariant={hasLargeText ? 'captionStrong' : 'headline'}
             translate={(t) => t('loan.handover.title')}
           />
           <BilingualText
-            variant="callout"
+            variant={hasLargeText ? 'caption' : 'callout'}
             otherVariant="caption"
             translate={(t) => t('loan.handover.message')}
           />

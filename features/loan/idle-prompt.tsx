@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -28,7 +29,7 @@ interface IdlePromptProps {
 export function IdlePrompt({ onResume }: IdlePromptProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { sidePadding } = useScreenLayout();
+  const { sidePadding, isTablet } = useScreenLayout();
   const hasLargeText = useHasLargeText();
   const { foundCount } = useProgressSummary();
   const creationCount = useCreationsStore((state) => state.creations.length);
@@ -66,10 +67,11 @@ export function IdlePrompt({ onResume }: IdlePromptProps): ReactElement {
 
   return (
     <ModalLayer onClose={onResume}>
+      <StatusBar style="dark" />
       {/* Two modal siblings would hide each other from VoiceOver, so the sheet is nested. */}
       <SheetHost>
         <View style={[styles.screen, sidePadding, padding]}>
-          <TwoPane picture={picture} footer={actions}>
+          <TwoPane picture={picture} footer={!isTablet && actions}>
             <BilingualText
               role="heading"
               variant={hasLargeText ? 'title' : 'display'}
@@ -89,6 +91,7 @@ export function IdlePrompt({ onResume }: IdlePromptProps): ReactElement {
                 />
               )}
             </View>
+            {isTablet && actions}
           </TwoPane>
           <ToastOutlet style={[styles.toast, sidePadding, { top: padding.paddingTop }]} />
         </View>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
 
 import { SAMPLE_FIGURES } from '@/dev/sample-figures';
 import { IDLE_TIMEOUT_MS } from '@/domain/loan';
@@ -8,6 +9,12 @@ import { doubleTapButtons } from '@/tests/support/touch';
 
 const MINUTE_MS = 60_000;
 const CHECK_INTERVAL_MS = 15_000;
+
+const pushStatusBarEntry = jest.spyOn(StatusBar, 'pushStackEntry');
+
+function getStatusBarStyle() {
+  return pushStatusBarEntry.mock.lastCall?.[0].barStyle;
+}
 
 function queryPrompt() {
   return screen.queryByRole('heading', { name: 'Still you?' });
@@ -66,6 +73,14 @@ describe('the handover', () => {
     await pressButton('Show postcard 1');
 
     expect(screen.getByText(SAMPLE_FIGURES[0].title)).toBeOnTheScreen();
+  });
+
+  test('lightens the status bar over a postcard', async () => {
+    await openHandover();
+
+    await pressButton('Show postcard 1');
+
+    expect(getStatusBarStyle()).toBe('light-content');
   });
 
   test('asks again after the postcard is closed', async () => {
@@ -156,6 +171,14 @@ describe('"Still you?"', () => {
     await pressButton(/^Yes, carry on/);
 
     expect(queryCamera()).not.toBeNull();
+  });
+
+  test('darkens the status bar that the Hunt has lightened', async () => {
+    await renderApp('loan_device', { url: '/hunt', foundCount: 4, collectedCount: 4 });
+
+    await advanceIdleTime(IDLE_TIMEOUT_MS + MINUTE_MS);
+
+    expect(getStatusBarStyle()).toBe('dark-content');
   });
 
   test('stays closed after "Yes, carry on"', async () => {

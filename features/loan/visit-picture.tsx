@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ImageStyle } from 'react-native';
 
-import welcomeImage from '@/assets/images/welcome.webp';
+import { Illustration } from '@/components/illustration';
 import { ARCH_ASPECT_RATIO, ArchPicture } from '@/components/loan/arch-picture';
 import { useContent } from '@/context/dependencies-context';
 import { useCreationsStore, useProgressStore } from '@/context/stores-context';
@@ -19,7 +19,7 @@ const OBJECT_POSITIONS: ImageStyle[] = [
   { right: '-17%', top: '70%', transform: [{ rotate: '14deg' }] },
 ];
 
-/** The visitor's latest figure among their finds, by which they recognise their visit. */
+/** The visitor's latest figure, or else a find, among their finds: it identifies their visit. */
 export function VisitPicture(): ReactElement {
   const { objects } = useContent();
   const objectStates = useProgressStore((state) => state.objectStates);
@@ -29,6 +29,8 @@ export function VisitPicture(): ReactElement {
     ? Math.min(area.width * MAX_ARCH_WIDTH_RATIO, area.height * ARCH_ASPECT_RATIO)
     : 0;
   const foundObjects = objects.filter(({ id }) => objectStates[id].status !== 'locked');
+  const centerObject = latestCreation ? undefined : foundObjects.at(-1);
+  const sideObjects = foundObjects.filter((object) => object !== centerObject);
 
   useThumbnailRefresh();
 
@@ -36,25 +38,20 @@ export function VisitPicture(): ReactElement {
     <View aria-hidden onLayout={handleLayout} style={styles.area}>
       <View style={[styles.arch, { width }]}>
         <ArchPicture creation={latestCreation} />
-        {latestCreation ? (
-          foundObjects
-            .slice(0, OBJECT_POSITIONS.length)
-            .map(({ id, image }, index) => (
-              <Image
-                key={id}
-                source={image}
-                contentFit="contain"
-                style={[styles.object, OBJECT_POSITIONS[index]]}
-              />
-            ))
-        ) : (
-          <Image
-            source={welcomeImage}
-            contentFit="contain"
-            contentPosition="bottom"
-            style={StyleSheet.absoluteFill}
-          />
+        {centerObject && (
+          <Image source={centerObject.image} contentFit="contain" style={styles.centerObject} />
         )}
+        {!latestCreation && !centerObject && (
+          <Illustration name="welcome" style={StyleSheet.absoluteFill} />
+        )}
+        {sideObjects.slice(0, OBJECT_POSITIONS.length).map(({ id, image }, index) => (
+          <Image
+            key={id}
+            source={image}
+            contentFit="contain"
+            style={[styles.object, OBJECT_POSITIONS[index]]}
+          />
+        ))}
       </View>
     </View>
   );
@@ -64,5 +61,6 @@ const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   // Absolute, so that its size cannot change the measured area.
   arch: { position: 'absolute', aspectRatio: ARCH_ASPECT_RATIO },
+  centerObject: { position: 'absolute', left: '20%', top: '10%', width: '60%', height: '90%' },
   object: { position: 'absolute', width: '30%', aspectRatio: 1 },
 });

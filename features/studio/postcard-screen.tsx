@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { Postcard } from '@/components/creation/postcard';
@@ -17,10 +16,5 @@ export function PostcardScreen({ creationId }: PostcardScreenProps): ReactElemen
   if (!creation) {
     return <UnknownCreationScreen />;
   }
-  return (
-    <>
-      <StatusBar style="light" />
-      <Postcard creation={creation} onClose={navigateBack} />
-    </>
-  );
+  return <Postcard creation={creation} onClose={navigateBack} />;
 }

@@ -57,29 +57,31 @@ export function NavigationBarButton({
           <Icon name={activeIcon} size={24} color="textOnDark" />
         </View>
       </Animated.View>
-      <AppText
-        variant="small"
-        color={isActive ? 'text' : 'textSecondary'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
-      >
-        {label}
-      </AppText>
+      <View style={styles.labelFrame}>
+        <AppText
+          variant="small"
+          color={isActive ? 'text' : 'textSecondary'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
+          {label}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: sizes.navigationDisc,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     paddingTop: spacing.xs,
   },
+  // The buttons are equally wide, so a long label extends into the space beside a short one.
+  labelFrame: { alignSelf: 'stretch', alignItems: 'center', marginHorizontal: -spacing.xs },
   disc: { position: 'absolute', top: 0, borderRadius: radii.pill, boxShadow: shadows.disc },
   discFace: {
     width: sizes.navigationDisc,

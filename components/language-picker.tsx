@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import type { Language } from '@/domain/language';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useLanguage } from '@/locales/use-language';
 
 import { Button } from './ui/button';
@@ -22,6 +23,7 @@ interface LanguagePickerProps {
 export function LanguagePicker({ selectedVariant, onSelect }: LanguagePickerProps): ReactElement {
   const { t } = useTranslation();
   const selectedLanguage = useLanguage();
+  const size = useIsNarrowScreen() ? 'medium' : 'large';
 
   return (
     <View role="radiogroup" aria-label={t('common.language')} style={styles.row}>
@@ -34,6 +36,7 @@ export function LanguagePicker({ selectedVariant, onSelect }: LanguagePickerProp
             aria-checked={isSelected}
             accessibilityLanguage={language}
             label={label}
+            size={size}
             variant={isSelected ? selectedVariant : 'secondary'}
             icon={isSelected ? 'checkmark-circle' : undefined}
             onPress={() => onSelect(language)}
@@ -47,5 +50,5 @@ export function LanguagePicker({ selectedVariant, onSelect }: LanguagePickerProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  option: { flexGrow: 1, minWidth: '42%' },
+  option: { flexGrow: 1, minWidth: '48%' },
 });

@@ -13,6 +13,7 @@ import { radii, spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useLanguage } from '@/locales/use-language';
@@ -25,6 +26,8 @@ export function WelcomePanel(): ReactElement {
   const { sidePadding, isTablet } = useScreenLayout();
   const isLandscape = useIsLandscape();
   const hasLargeText = useHasLargeText();
+  const isCompact = useIsShortScreen() && !isLandscape;
+  const phoneVariant = isCompact ? 'callout' : 'body';
   const introduction = t('onboarding.introduction');
   useReadAloud([introduction]);
 
@@ -59,16 +62,21 @@ export function WelcomePanel(): ReactElement {
       <ScrollView
         alwaysBounceVertical={false}
         style={styles.scrollView}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
       >
         {/* With large text the picker comes first and the note scrolls, to keep both controls in view. */}
         {hasLargeText && languagePicker}
         <View>
-          <AppText role="heading" variant="wordmarkLarge" align="center" maxFontSizeMultiplier={1}>
+          <AppText
+            role="heading"
+            variant={isCompact ? 'wordmark' : 'wordmarkLarge'}
+            align="center"
+            maxFontSizeMultiplier={1}
+          >
             {t('common.appName')}
           </AppText>
           <SpokenText
-            variant={isTablet ? 'lead' : 'body'}
+            variant={isTablet ? 'lead' : phoneVariant}
             color="textSecondary"
             align="center"
             style={styles.introduction}
@@ -94,6 +102,7 @@ const styles = StyleSheet.create({
   },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, paddingTop: spacing.md },
+  tabletContent: { gap: spacing.xxl, paddingTop: spacing.xxl },
   introduction: { marginTop: -spacing.xs, marginBottom: spacing.xs },
   privacyNote: {
     flexDirection: 'row',

@@ -10,7 +10,9 @@ import { AppText } from '@/components/ui/app-text';
 import { Backdrop } from '@/components/ui/backdrop';
 import { radii, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useLocalizeField } from '@/locales/use-language';
 
@@ -24,6 +26,9 @@ export function WelcomeStage(): ReactElement {
   const insets = useSafeAreaInsets();
   const { sidePadding, isTablet } = useScreenLayout();
   const isLandscape = useIsLandscape();
+  const isShortScreen = useIsShortScreen();
+  // Large text would leave it the size of an icon.
+  const isPictureHidden = useHasLargeText() && isShortScreen && !isLandscape;
   const [logoAspectRatio, setLogoAspectRatio] = useState(1);
 
   return (
@@ -51,11 +56,13 @@ export function WelcomeStage(): ReactElement {
         </AppText>
         <ReadAloudToggle variant="raised" />
       </View>
-      <Illustration
-        name="welcome"
-        description={t('onboarding.pictureDescription')}
-        style={styles.picture}
-      />
+      {!isPictureHidden && (
+        <Illustration
+          name="welcome"
+          description={t('onboarding.pictureDescription')}
+          style={styles.picture}
+        />
+      )}
     </View>
   );
 }

@@ -42,12 +42,11 @@ export function TutorialCard({ textKey, animation, isCurrent }: TutorialCardProp
       <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
         <View style={styles.stage}>
           <Backdrop variant="stage" />
-
           <LottieAnimation
             source={animation}
             isLooping
             isPlaying={isCurrent && isScreenVisible}
-            style={StyleSheet.absoluteFill}
+            style={[StyleSheet.absoluteFill, styles.animation]}
           />
         </View>
         <ScrollView
@@ -72,6 +71,7 @@ const styles = StyleSheet.create({
   panes: { flex: 1, borderRadius: radii.large, overflow: 'hidden' },
   landscapePanes: { flexDirection: 'row' },
   stage: { flex: 1, minHeight: '25%' },
+  animation: { marginVertical: spacing.sm },
   portraitTextPane: { flexGrow: 0 },
   landscapeTextPane: { flex: 1 },
   texts: {

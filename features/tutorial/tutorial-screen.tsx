@@ -11,6 +11,7 @@ import { spacing } from '@/constants/layout';
 import type { TutorialTopic } from '@/domain/preferences';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { PageIndicator } from './page-indicator';
@@ -29,6 +30,7 @@ export function TutorialScreen({ topic, onFinish }: TutorialScreenProps): ReactE
   const { sidePadding } = useScreenLayout();
   const isLandscape = useIsLandscape();
   const hasLargeText = useHasLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
   const pagerRef = useRef<TutorialPagerHandle>(null);
   const [currentIndex, setCurrentIndex] = useState(0);
   const cards = TUTORIAL_CARDS[topic];
@@ -53,7 +55,12 @@ export function TutorialScreen({ topic, onFinish }: TutorialScreenProps): ReactE
           {t(`tutorial.titles.${topic}`)}
         </AppText>
         <ReadAloudToggle />
-        <Button variant="secondary" size="medium" label={t('common.skip')} onPress={onFinish} />
+        <Button
+          variant="secondary"
+          size={isNarrowScreen || hasLargeText ? 'small' : 'medium'}
+          label={t('common.skip')}
+          onPress={onFinish}
+        />
       </View>
       <TutorialPager
         ref={pagerRef}

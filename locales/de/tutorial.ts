@@ -38,7 +38,7 @@ export const tutorial: typeof english = {
       text: 'Wische neben deiner Figur, um die Ansicht zu drehen. Was fehlt hinten noch?',
     },
     sign: {
-      title: 'Mach es zu deinem Werk',
+      title: 'Dein eigenes Werk',
       text: 'Bronze, Holz oder Knallblau? Wähle eine Oberfläche, gib dem Werk einen Titel und signiere es.',
     },
   },

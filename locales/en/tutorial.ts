@@ -21,7 +21,7 @@ export const tutorial = {
     },
     add: {
       title: 'Pick your material',
-      text: 'Tap one of your finds, or drag it onto your figure. A gold dot shows where it holds on.',
+      text: 'Tap one of your finds, or drag it onto your figure. A gold dot shows where it will stick.',
     },
     transform: {
       title: 'Resize and turn',

@@ -52,6 +52,19 @@ test('ignores a second finger on another row', async ({ page }) => {
   await expect.poll(() => getLeadingRowIndices(page)).toEqual([1, 0, 2, 3]);
 });
 
+test('keeps a held row in position while a second finger drags another handle', async ({
+  page,
+}) => {
+  const [third, fifth, eighth] = await Promise.all(
+    [2, 4, 7].map((index) => getHandleCenter(page, index)),
+  );
+  const touch = await startTouch(page, [third, fifth]);
+
+  await touch.moveTo([third, eighth]);
+
+  expect([await getHandleCenter(page, 2), await getHandleCenter(page, 4)]).toEqual([third, fifth]);
+});
+
 test('follows a row to the top after "Make next"', async ({ page }) => {
   await tapButton(page, `Make next: ${objects[11].clueEn}`);
 

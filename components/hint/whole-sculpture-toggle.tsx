@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/layout';
 import type { CollectibleObject } from '@/domain/content';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 interface WholeSculptureToggleProps {
   object: CollectibleObject;
@@ -24,6 +25,7 @@ export function WholeSculptureToggle({
 }: WholeSculptureToggleProps): ReactElement | null {
   const { t } = useTranslation();
   const label = t(isWholeSculptureShown ? 'home.showCloseUp' : 'home.showWholeSculpture');
+  const textVariant = useHasLargeText() ? 'caption' : 'callout';
   const color = isOnDark ? 'textOnDark' : 'textSecondary';
 
   if (object.closeUp === null) {
@@ -32,7 +34,7 @@ export function WholeSculptureToggle({
   return (
     <Touchable label={label} onPress={onToggle} style={styles.toggle}>
       <Icon name={isWholeSculptureShown ? 'search' : 'eye-outline'} size={20} color={color} />
-      <AppText variant="callout" color={color} style={styles.label}>
+      <AppText variant={textVariant} color={color} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

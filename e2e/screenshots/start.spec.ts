@@ -22,6 +22,8 @@ defineScreenshots('onboarding', async ({ page, t, captureScreen }) => {
 defineScreenshots('home', async ({ page, t, captureScreen }) => {
   await openApp(page, 'in_progress');
   await captureScreen('home-in-progress');
+  await tapButton(page, t('home.showWholeSculpture'));
+  await captureScreen('home-whole-sculpture');
   await tapButton(page, t('home.changeOrder'));
   await captureScreen('hint-order');
 
@@ -30,6 +32,8 @@ defineScreenshots('home', async ({ page, t, captureScreen }) => {
   await touch.moveTo([{ x: handleCenter.x, y: handleCenter.y - 65 }]);
   await captureScreen('hint-order-dragging');
   await touch.release();
+  await page.getByText(t('hintOrder.statuses.found'), { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen('hint-order-found');
 
   await openApp(page, 'all_found');
   await captureScreen('home-all-found');

@@ -9,16 +9,17 @@ import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { spacing } from '@/constants/layout';
 import { usePreferencesStore } from '@/context/stores-context';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useReadAloud } from '@/hooks/use-read-aloud';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 
-import { HomeLayout } from './home-layout';
+import { HomeLayout, useHeadingVariant } from './home-layout';
 
 /** Home once no object is locked. */
 export function AllFound(): ReactElement {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
+  const headingVariant = useHeadingVariant();
+  const { isTablet } = useScreenLayout();
   const hasUncollected = useProgressSummary().uncollectedCount > 0;
   const hasSeenFinale = usePreferencesStore((state) => state.hasSeenFinale);
   const title = t('common.allFound');
@@ -43,10 +44,10 @@ export function AllFound(): ReactElement {
 
   return (
     <HomeLayout picture={picture}>
-      <SpokenText role="heading" variant={hasLargeText ? 'headline' : 'title'}>
+      <SpokenText role="heading" variant={headingVariant}>
         {title}
       </SpokenText>
-      <SpokenText variant="callout" color="textSecondary">
+      <SpokenText variant={isTablet ? 'lead' : 'callout'} color="textSecondary">
         {message}
       </SpokenText>
       <Button

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import type { TextVariant } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
@@ -9,6 +10,13 @@ import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { ProgressCard } from './progress-card';
+
+export function useHeadingVariant(): TextVariant {
+  const hasLargeText = useHasLargeText();
+  const phoneVariant = useIsShortScreen() ? 'headline' : 'title';
+  const regularVariant = useScreenLayout().isTablet ? 'display' : phoneVariant;
+  return hasLargeText ? 'label' : regularVariant;
+}
 
 interface HomeLayoutProps {
   /** Fills its frame. */

@@ -18,7 +18,7 @@ import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
-import { HomeLayout } from './home-layout';
+import { HomeLayout, useHeadingVariant } from './home-layout';
 
 interface NextHintProps {
   object: CollectibleObject;
@@ -33,15 +33,14 @@ export function NextHint({ object }: NextHintProps): ReactElement {
   const isShortScreen = useIsShortScreen();
   const isLandscape = useIsLandscape();
   const { isTablet } = useScreenLayout();
-  const phoneVariant = isShortScreen ? 'headline' : 'title';
-  const regularVariant = isTablet ? 'display' : phoneVariant;
+  const headingVariant = useHeadingVariant();
   useReadAloud([lookFor, riddle, roomName]);
 
   const picture = (
     <HintPicture
       object={object}
       isWholeSculptureShown={isWholeSculptureShown}
-      style={styles.picture}
+      style={[styles.picture, isWholeSculptureShown && styles.wholePicture]}
     >
       <View style={styles.pictureControls}>
         <RoomChip roomId={sculpture.roomId} />
@@ -77,7 +76,7 @@ export function NextHint({ object }: NextHintProps): ReactElement {
       <SpokenText variant="overline" color="overline">
         {lookFor}
       </SpokenText>
-      <SpokenText role="heading" variant={hasLargeText ? 'label' : regularVariant}>
+      <SpokenText role="heading" variant={headingVariant}>
         {riddle}
       </SpokenText>
       {/* Where height is scarce, the scan button comes first and stays on the first screen. */}
@@ -98,6 +97,8 @@ export function NextHint({ object }: NextHintProps): ReactElement {
 
 const styles = StyleSheet.create({
   picture: { flex: 1 },
+  // On a small phone, Home then scrolls instead of showing a tiny sculpture.
+  wholePicture: { minHeight: 210 },
   pictureControls: {
     flexDirection: 'row',
     alignItems: 'flex-start',

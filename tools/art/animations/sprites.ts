@@ -4,7 +4,7 @@ import { Box3, MathUtils, Matrix4, Vector3 } from 'three';
 import type { SceneNode, Sprite } from '../lottie/encode-animation';
 import type { Point } from '../lottie/properties';
 import type { PlacedPart } from '../photo/figure-view';
-import { getVertices } from '../photo/vertices';
+import { getPartVertices } from '../photo/mesh-geometry';
 import {
   createSilhouette,
   CUTOUT_ELEVATION_DEGREES,
@@ -62,12 +62,9 @@ export async function renderFigureNode(
     .makeScale(unitsPerCm, -unitsPerCm, 0)
     .multiply(new Matrix4().makeRotationX(MathUtils.degToRad(CUTOUT_ELEVATION_DEGREES)));
   const bounds = new Box3().setFromPoints(
-    parts.flatMap(({ objectId, matrix }) => {
-      const transform = new Matrix4().fromArray(matrix).premultiply(projection);
-      return getVertices(renderer.getGeometry(objectId)).map((vertex) =>
-        vertex.applyMatrix4(transform),
-      );
-    }),
+    parts
+      .flatMap((part) => getPartVertices(part, renderer.getGeometry))
+      .map((vertex) => vertex.applyMatrix4(projection)),
   );
   const { x, y } = bounds.getCenter(new Vector3()).round();
   const sprite = await renderSprite(renderer, parts, Math.max(...bounds.getSize(new Vector3())));

@@ -20,8 +20,7 @@ import { createFramingCamera } from './framing';
 import { createGalleryLights } from './gallery-lights';
 import { createGround } from './ground';
 import { MATERIALS } from './materials';
-import { createGeometryLookup, type GeometryLookup } from './mesh-geometry';
-import { getVertices } from './vertices';
+import { createGeometryLookup, getPartVertices, type GeometryLookup } from './mesh-geometry';
 
 const TALL_PLINTH_FILL_RATIO = new Vector2(0.86, 0.8);
 const CUTOUT_FILL_RATIO = new Vector2(0.96, 0.96);
@@ -76,9 +75,7 @@ function createPartMesh({ objectId, materialId, matrix }: PlacedPart): Mesh {
 
 function drawFigure(view: FigureView): string {
   const partMeshes = view.parts.map(createPartMesh);
-  const partVertices = partMeshes.map(({ geometry, matrix }) =>
-    getVertices(geometry).map((vertex) => vertex.applyMatrix4(matrix)),
-  );
+  const partVertices = view.parts.map((part) => getPartVertices(part, getGeometry));
   const ground = createGround(view.plinth, partVertices, plinthMaterial);
   ground.group.visible = view.plinth !== 'none';
   const framedPoints = partVertices

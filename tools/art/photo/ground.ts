@@ -4,7 +4,7 @@ import { MAX_PART_COUNT } from '@/domain/creation';
 import { createContactShadow } from '@/rendering/three/scene/contact-shadow';
 import { createPlinth, type PlinthVariant } from '@/rendering/three/scene/plinth';
 
-import { getVertices } from './vertices';
+import { getVertices } from './mesh-geometry';
 
 // Shares of the figure's longest side.
 const FOOTPRINT_HEIGHT_RATIO = 0.06;

@@ -1,6 +1,6 @@
-import { BufferGeometry, Float32BufferAttribute } from 'three';
+import { BufferGeometry, Float32BufferAttribute, Matrix4, Vector3 } from 'three';
 
-import type { MeshData } from './figure-view';
+import type { MeshData, PlacedPart } from './figure-view';
 
 export type GeometryLookup = (objectId: string) => BufferGeometry;
 
@@ -23,4 +23,17 @@ export function createGeometryLookup(meshes: Record<string, MeshData>): Geometry
     }
     return geometry;
   };
+}
+
+export function getVertices(geometry: BufferGeometry): Vector3[] {
+  const positions = geometry.getAttribute('position');
+  return Array.from({ length: positions.count }, (_, index) =>
+    new Vector3().fromBufferAttribute(positions, index),
+  );
+}
+
+/** Returns the vertices of `part` in figure space. */
+export function getPartVertices(part: PlacedPart, getGeometry: GeometryLookup): Vector3[] {
+  const matrix = new Matrix4().fromArray(part.matrix);
+  return getVertices(getGeometry(part.objectId)).map((vertex) => vertex.applyMatrix4(matrix));
 }

@@ -45,7 +45,7 @@ export const HIDING_KING: Composition = {
       { shape: 'sphere', on: [x + 1.5, 32.5], size: [4, 4, 2.6], material: 'iron' },
     ]),
     { shape: 'spoon', from: [-15, 20], to: [-25, 46, 2] },
-    { shape: 'crescent', at: [15, 8.5, 9], size: 18, roll: -55, pitch: -12 },
+    { shape: 'crescent', at: [15, 7.6, 9], size: 18, roll: -55, pitch: -12 },
   ],
 };
 
@@ -53,7 +53,7 @@ export const HIDING_KING: Composition = {
 export const LOOSE_PARTS: Composition = {
   parts: [
     { shape: 'cone', from: [-22, 0, 15], to: [-22, 18, 15] },
-    { shape: 'sphere', at: [32, 6, 2], size: 12 },
+    { shape: 'sphere', at: [32, 5.7, 2], size: 12 },
     { shape: 'bottle', from: [-31, 0, -4], to: [-31, 30, -4] },
     { shape: 'snail_shell', at: [22, 7, 16], size: 15 },
   ],

@@ -1,62 +1,81 @@
-import { Matrix4, Vector3 } from 'three';
+import { Box3, Matrix4, Vector3 } from 'three';
+import { MeshBVH } from 'three-mesh-bvh';
 
 import { createObjectGeometry, SAMPLE_OBJECTS } from '../objects/sample-objects';
+import type { PlacedPart } from '../photo/figure-view';
+import { getPartVertices } from '../photo/mesh-geometry';
 import { assembleFigure } from './assemble-figure';
 import type { PartDefinition } from './composition';
 import { COMPOSITIONS } from './rooms/all-rooms';
-import { areInContact, createSolid, isOnPlinth, type Solid } from './solid';
 
 const BASE_SPHERE: PartDefinition = { shape: 'sphere', at: [0, 10], size: 20 };
+const PLINTH_TOLERANCE_CM = 0.01;
 
 const geometries = Object.fromEntries(
   Object.entries(SAMPLE_OBJECTS).map(([id, object]) => [id, createObjectGeometry(object)]),
 );
+const bvhs = Object.fromEntries(
+  Object.entries(geometries).map(([id, geometry]) => [id, new MeshBVH(geometry.clone())]),
+);
 const getGeometry = (objectId: string) => geometries[objectId];
+const assembleParts = (parts: PartDefinition[]) => assembleFigure({ parts }, getGeometry);
+const getBounds = (part: PlacedPart) =>
+  new Box3().setFromPoints(getPartVertices(part, getGeometry));
 
-function assembleSolids(parts: PartDefinition[]): Solid[] {
-  return assembleFigure({ parts }, getGeometry).map(({ objectId, matrix }) =>
-    createSolid(getGeometry(objectId), new Matrix4().fromArray(matrix)),
-  );
-}
-
-function getRoundedCenter({ bounds }: Solid): number[] {
+function getRoundedCenter(part: PlacedPart) {
   // Adding 0 turns -0 into 0.
-  return bounds.getCenter(new Vector3()).round().addScalar(0).toArray();
+  return getBounds(part).getCenter(new Vector3()).round().addScalar(0).toArray();
 }
 
-/** The indices of the solids that no chain of contacts links to the first solid. */
-function findDetachedIndices(solids: Solid[]): number[] {
-  const connectedSolids = new Set([solids[0]]);
-  for (const solid of connectedSolids) {
-    solids
-      .filter((other) => !connectedSolids.has(other) && areInContact(solid, other))
-      .forEach((other) => connectedSolids.add(other));
+function areIntersecting(first: PlacedPart, second: PlacedPart) {
+  const secondToFirst = new Matrix4()
+    .fromArray(first.matrix)
+    .invert()
+    .multiply(new Matrix4().fromArray(second.matrix));
+  return bvhs[first.objectId].bvhcast(bvhs[second.objectId], secondToFirst, {
+    intersectsTriangles: (triangle, otherTriangle) => triangle.intersectsTriangle(otherTriangle),
+  });
+}
+
+/** Returns the parts that no chain of intersections links to the first part. */
+function findDetachedParts(parts: PlacedPart[]) {
+  const connectedParts = new Set([parts[0]]);
+  for (const part of connectedParts) {
+    parts
+      .filter((other) => !connectedParts.has(other) && areIntersecting(part, other))
+      .forEach((other) => connectedParts.add(other));
   }
-  return solids.flatMap((solid, index) => (connectedSolids.has(solid) ? [] : [index]));
+  return parts
+    .filter((part) => !connectedParts.has(part))
+    .map((part) => `${part.objectId} at ${getRoundedCenter(part)}`);
 }
-
-test('moves a floating part into contact', () => {
-  const [base, top] = assembleSolids([BASE_SPHERE, { shape: 'cone', at: [0, 50], size: 10 }]);
-
-  expect(areInContact(base, top)).toBe(true);
-});
 
 test('centres an attached part on the front surface', () => {
-  const [, eye] = assembleSolids([BASE_SPHERE, { shape: 'sphere', on: [0, 10], size: 2 }]);
+  const [, eye] = assembleParts([BASE_SPHERE, { shape: 'sphere', on: [0, 10], size: 2 }]);
 
   expect(getRoundedCenter(eye)).toEqual([0, 10, 10]);
+});
+
+test('attaches a part to a reflected copy', () => {
+  const [, , eye] = assembleParts([
+    { shape: 'sphere', at: [10, 10], size: [8, 8, 12], mirror: 'x' },
+    { shape: 'sphere', on: [-10, 10], size: 2 },
+  ]);
+
+  expect(getRoundedCenter(eye)).toEqual([-10, 10, 6]);
 });
 
 test('rejects an attachment point outside the figure', () => {
   const parts: PartDefinition[] = [BASE_SPHERE, { shape: 'sphere', on: [30, 10], size: 2 }];
 
-  expect(() => assembleSolids(parts)).toThrow('on: [30, 10]');
+  expect(() => assembleParts(parts)).toThrow('on: [30, 10]');
 });
 
 test('extends a spanning part between its two points', () => {
-  const [{ bounds }] = assembleSolids([{ shape: 'cone', from: [5, 0], to: [25, 0] }]);
+  const [cone] = assembleParts([{ shape: 'cone', from: [5, 0], to: [25, 0] }]);
 
-  expect([bounds.min.x, bounds.max.x]).toEqual([expect.closeTo(5), expect.closeTo(25)]);
+  const { min, max } = getBounds(cone);
+  expect([min.x, max.x]).toEqual([expect.closeTo(5), expect.closeTo(25)]);
 });
 
 test.each<[string, Partial<PartDefinition>, number[]]>([
@@ -67,17 +86,21 @@ test.each<[string, Partial<PartDefinition>, number[]]>([
 ])('positions the first copy that %s adds', (_name, options, expectedCenter) => {
   const part: PartDefinition = { shape: 'sphere', at: [10, 10], size: 4, ...options };
 
-  const [, , copy] = assembleSolids([BASE_SPHERE, part]);
+  const [, copy] = assembleParts([part]);
 
   expect(getRoundedCenter(copy)).toEqual(expectedCenter);
 });
 
-test.each(Object.entries(COMPOSITIONS))(
-  'assembles %s as one piece that stands on the plinth',
-  (_sculptureId, { parts }) => {
-    const solids = assembleSolids(parts);
+describe.each(Object.entries(COMPOSITIONS))('%s', (_sculptureId, composition) => {
+  const parts = assembleFigure(composition, getGeometry);
 
-    expect(findDetachedIndices(solids)).toEqual([]);
-    expect(solids.some(isOnPlinth)).toBe(true);
-  },
-);
+  test('is one piece', () => {
+    expect(findDetachedParts(parts)).toEqual([]);
+  });
+
+  test('stands on the plinth', () => {
+    const lowestY = Math.min(...parts.map((part) => getBounds(part).min.y));
+
+    expect(lowestY).toBeLessThanOrEqual(PLINTH_TOLERANCE_CM);
+  });
+});

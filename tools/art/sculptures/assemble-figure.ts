@@ -1,9 +1,7 @@
-import { Matrix4, type BufferGeometry } from 'three';
+import { Mesh, Raycaster, Vector3, type BufferGeometry, type Matrix4 } from 'three';
 
-import type { PlacedPart } from '@/tools/art/photo/figure-view';
-import type { GeometryLookup } from '@/tools/art/photo/mesh-geometry';
-import { getVertices } from '@/tools/art/photo/vertices';
-
+import type { PlacedPart } from '../photo/figure-view';
+import { getVertices, type GeometryLookup } from '../photo/mesh-geometry';
 import type { Composition, PartDefinition } from './composition';
 import {
   createVector,
@@ -11,35 +9,26 @@ import {
   getCopyTransforms,
   getSpanningMatrix,
 } from './part-transform';
-import {
-  areInContact,
-  createSolid,
-  getFrontSurfacePoint,
-  getGapVector,
-  isOnPlinth,
-  type Solid,
-} from './solid';
 
-const JOINT_OVERLAP_CM = 0.3;
+const VIEWER_Z_CM = 1000;
 
-function getPartMatrix(part: PartDefinition, geometry: BufferGeometry, solids: Solid[]): Matrix4 {
+/** The point on `meshes` that a viewer on the +Z side sees at (x, y). */
+function getFrontSurfacePoint(meshes: Mesh[], x: number, y: number): Vector3 {
+  const raycaster = new Raycaster(new Vector3(x, y, VIEWER_Z_CM), new Vector3(0, 0, -1));
+  const hit = raycaster.intersectObjects(meshes).at(0);
+  if (!hit) {
+    throw new Error(`on: [${x}, ${y}] lies outside all ${meshes.length} earlier parts`);
+  }
+  return hit.point;
+}
+
+function getPartMatrix(part: PartDefinition, geometry: BufferGeometry, meshes: Mesh[]): Matrix4 {
   const shapeVertices = getVertices(geometry);
   if ('from' in part) {
     return getSpanningMatrix(part, shapeVertices);
   }
-  const center = 'on' in part ? getFrontSurfacePoint(solids, ...part.on) : createVector(part.at);
+  const center = 'on' in part ? getFrontSurfacePoint(meshes, ...part.on) : createVector(part.at);
   return getCenteredMatrix(part, center, shapeVertices);
-}
-
-/** Moves a part that touches nothing into contact with whatever is nearest. */
-function joinPart(geometry: BufferGeometry, matrix: Matrix4, supports: Solid[]): Solid {
-  const solid = createSolid(geometry, matrix);
-  if (isOnPlinth(solid) || supports.some((support) => areInContact(solid, support))) {
-    return solid;
-  }
-  const gap = getGapVector(solid, supports);
-  const offset = gap.setLength(gap.length() + JOINT_OVERLAP_CM);
-  return createSolid(geometry, new Matrix4().makeTranslation(offset).multiply(matrix));
 }
 
 export function assembleFigure(
@@ -47,17 +36,18 @@ export function assembleFigure(
   getGeometry: GeometryLookup,
 ): PlacedPart[] {
   const placedParts: PlacedPart[] = [];
-  const solids: Solid[] = [];
+  const meshes: Mesh[] = [];
   for (const part of composition.parts) {
     const geometry = getGeometry(part.shape);
-    const partMatrix = getPartMatrix(part, geometry, solids);
+    const partMatrix = getPartMatrix(part, geometry, meshes);
     for (const copyTransform of getCopyTransforms(part)) {
-      const solid = joinPart(geometry, copyTransform.multiply(partMatrix), solids);
-      solids.push(solid);
+      const mesh = new Mesh(geometry);
+      mesh.matrixWorld.multiplyMatrices(copyTransform, partMatrix);
+      meshes.push(mesh);
       placedParts.push({
         objectId: part.shape,
         materialId: part.material ?? composition.material ?? part.shape,
-        matrix: solid.matrix.toArray(),
+        matrix: mesh.matrixWorld.toArray(),
       });
     }
   }

@@ -56,6 +56,6 @@ export interface Composition {
   material?: MaterialId;
   /** Where the photographer stands, in degrees to the viewer's right. */
   azimuth?: number;
-  /** From the plinth upwards: each part is joined to the plinth or to an earlier part. */
+  /** Order matters only to `on`, which looks at the earlier parts. */
   parts: PartDefinition[];
 }

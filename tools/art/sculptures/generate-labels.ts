@@ -1,11 +1,10 @@
-import { Box3, Matrix4, Vector3 } from 'three';
+import { Box3, Vector3 } from 'three';
 
 import type { Language } from '@/domain/language';
 import type { PlacedPart } from '@/tools/art/photo/figure-view';
 import type { MaterialId } from '@/tools/art/photo/materials';
-import { createGeometryLookup, type GeometryLookup } from '@/tools/art/photo/mesh-geometry';
+import { createGeometryLookup, getPartVertices } from '@/tools/art/photo/mesh-geometry';
 import { readMeshes } from '@/tools/art/photo/source-assets';
-import { getVertices } from '@/tools/art/photo/vertices';
 import { readSourceSheet, writeSourceSheet } from '@/tools/art/sample-source';
 
 import { assembleFigure } from './assemble-figure';
@@ -35,12 +34,6 @@ const MIN_AREA_RATIO = 0.05;
 
 interface BoundedPart extends PlacedPart {
   bounds: Box3;
-}
-
-function addBounds(part: PlacedPart, getGeometry: GeometryLookup): BoundedPart {
-  const matrix = new Matrix4().fromArray(part.matrix);
-  const points = getVertices(getGeometry(part.objectId)).map((point) => point.applyMatrix4(matrix));
-  return { ...part, bounds: new Box3().setFromPoints(points) };
 }
 
 function sumFrontAreas(parts: BoundedPart[]): number {
@@ -74,9 +67,10 @@ function formatDimensions(parts: BoundedPart[]): string {
 export async function generateLabels(): Promise<void> {
   const getGeometry = createGeometryLookup(await readMeshes());
   const rows = readSourceSheet('sculptures.csv').map((row) => {
-    const parts = assembleFigure(COMPOSITIONS[row.id], getGeometry).map((part) =>
-      addBounds(part, getGeometry),
-    );
+    const parts = assembleFigure(COMPOSITIONS[row.id], getGeometry).map((part) => ({
+      ...part,
+      bounds: new Box3().setFromPoints(getPartVertices(part, getGeometry)),
+    }));
     return {
       ...row,
       material_de: formatMaterials(parts, 'de'),

@@ -1,5 +1,14 @@
+import type { Point, Size } from '../composition';
 import { createBallEye, createRingEye } from './face-parts';
 import type { Room } from './room';
+
+const PLATE_SIZE: Size = [24, 24, 4];
+const PLATE = { shape: 'plate', size: PLATE_SIZE, pitch: -78, material: 'plate' } as const;
+// prettier-ignore
+const PLATE_CENTERS: Point[] = [
+  [22, 44], [21.8, 46.7, -0.9], [22.1, 49.3, -1.7], [20.8, 51.8, 0.1], [21.4, 55.3, -1.4],
+  [19.8, 58.2, -2], [21.3, 61, -0.8], [19.6, 64.1, -1.9], [20.9, 67.3, -2.1],
+];
 
 /** The royal court. */
 export const ROOM_1: Room = {
@@ -18,7 +27,13 @@ export const ROOM_1: Room = {
         { shape: 'sphere', from: [6, 68], to: [25, 60, 4], width: 4.5 },
         { shape: 'branch', from: [23, 55, 4], to: [30, 86, 4], material: 'gold' },
         { shape: 'flowerpot', from: [0, 87, 1], to: [-1, 98, 1], material: 'gold' },
-        { shape: 'sphere', from: [-1, 92, 1], to: [5, 108, 1], width: 5, fan: [2, 48, -1, 94] },
+        {
+          shape: 'sphere',
+          from: [-0.4, 92, 1],
+          to: [5.6, 108, 1],
+          width: 5,
+          fan: [2, 48, -0.7, 93.3],
+        },
         { shape: 'sphere', on: [3.4, 81], size: 2.2, mirror: 'x', material: 'iron' },
         { shape: 'cone', on: [0, 79], size: 4.5, material: 'plaster' },
         { shape: 'sphere', on: [0, 74.5], size: [3.6, 2, 2], material: 'red' },
@@ -112,12 +127,12 @@ export const ROOM_1: Room = {
         { shape: 'pebble', at: [7, 3, 3], size: [13, 6, 8], yaw: -40, mirror: 'x' },
         { shape: 'bottle', from: [4.5, 36], to: [4.5, 3], width: 8, mirror: 'x' },
         { shape: 'flowerpot', from: [0, 32], to: [0, 58], width: 24, material: 'red' },
-        { shape: 'sphere', at: [1, 64], size: 19, material: 'plaster' },
+        { shape: 'sphere', at: [3, 62.8, -0.4], size: 19, material: 'plaster' },
         { shape: 'pebble', at: [4, 78], size: [31, 22, 22], roll: 78, material: 'iron' },
         { shape: 'cone', from: [24, 0], to: [24, 100], width: 4 },
         { shape: 'crescent', at: [28, 82], size: 16, roll: 90 },
         { shape: 'sphere', from: [9, 56], to: [26, 45], width: 6, material: 'red' },
-        { shape: 'plate', at: [-14, 42, 9], size: 25, yaw: -20, material: 'plate' },
+        { shape: 'plate', at: [-12.3, 42.3, 6.4], size: 25, yaw: -20, material: 'plate' },
         { shape: 'sphere', on: [1, 50], size: 3, row: [3, 0, -6, -0.8], material: 'gold' },
         { shape: 'sphere', on: [1, 64], size: 5, material: 'terracotta' },
         { shape: 'crescent', at: [-3, 61, 10], size: [8, 4, 4], row: [2, 8, 0], material: 'iron' },
@@ -157,15 +172,8 @@ export const ROOM_1: Room = {
         { shape: 'sphere', at: [-6, 71], size: 13, fan: [3, 20, -9, 53] },
         { shape: 'spoon', from: [-20, 31, 4], to: [-36, 10, 8], material: 'wood' },
         { shape: 'bottle', from: [4, 28], to: [23, 42], width: 9 },
-        {
-          shape: 'plate',
-          at: [22, 44],
-          size: [24, 24, 4],
-          pitch: -78,
-          fan: [9, 1.6, -110, 44],
-          material: 'plate',
-        },
-        { shape: 'bottle', from: [18, 73], to: [12, 93], material: 'bottle' },
+        ...PLATE_CENTERS.map((at, index) => ({ ...PLATE, at, roll: 1.6 * index })),
+        { shape: 'bottle', from: [16.9, 66.5, -0.9], to: [10.9, 86.5, -0.9], material: 'bottle' },
         ...createBallEye([-10, 50], 4.6, { gaze: [0.4, 0.4] }),
         ...createBallEye([-4, 51], 4.6, { gaze: [0.4, 0.4] }),
         { shape: 'crescent', on: [-6.5, 45], size: [11, 4, 4], roll: 190, material: 'iron' },
@@ -236,7 +244,7 @@ export const ROOM_1: Room = {
       material: 'gold',
       parts: [
         { shape: 'ring', at: [14, 9, 10], size: 18, mirror: 'xz' },
-        { shape: 'sphere', at: [14, 9], size: [12, 12, 27], mirror: 'x', material: 'iron' },
+        { shape: 'sphere', at: [13.9, 8.4], size: [12, 12, 27], mirror: 'x', material: 'iron' },
         { shape: 'flowerpot', at: [0, 24], size: [52, 22, 26], material: 'blue' },
         {
           shape: 'scallop_shell',

@@ -96,7 +96,13 @@ export const ROOM_2: Room = {
       parts: [
         { shape: 'plate', at: [0, 1.4], size: 28, pitch: -90, material: 'blue' },
         { shape: 'cone', from: [0, 48], to: [0, -8], width: 4, material: 'steel' },
-        { shape: 'sphere', from: [1, 47, 2], to: [17, 31, 2], width: 2.8, material: 'steel' },
+        {
+          shape: 'sphere',
+          from: [0.9, 47.4, 1.9],
+          to: [16.9, 31.4, 1.9],
+          width: 2.8,
+          material: 'steel',
+        },
         { shape: 'spoon', from: [16.5, 32, 2], to: [-11, 25, 4], material: 'steel' },
         { shape: 'pebble', at: [2, 52], size: [32, 19, 17], roll: -12 },
         {
@@ -130,14 +136,8 @@ export const ROOM_2: Room = {
         { shape: 'sphere', at: [0, 25, 8], size: [24, 44, 20], material: 'plaster' },
         { shape: 'sphere', at: [0, 63], size: 21 },
         { shape: 'cone', from: [-1, 62, 8], to: [-9, 68, 21], width: 7, material: 'gold' },
-        {
-          shape: 'cone',
-          from: [8, 49, 11],
-          to: [-1, 49, 12],
-          width: 7,
-          mirror: 'x',
-          material: 'red',
-        },
+        { shape: 'cone', from: [7.3, 48.5, 10], to: [-1.7, 48.5, 11], width: 7, material: 'red' },
+        { shape: 'cone', from: [-8, 49, 11], to: [1, 49, 12], width: 7, material: 'red' },
         { shape: 'sphere', from: [-11, 46], to: [-24, 16], width: 8 },
         { shape: 'sphere', from: [10, 38], to: [31, 56], width: 8 },
         { shape: 'plate', at: [30, 56], size: 26, pitch: -85, material: 'steel' },
@@ -150,7 +150,7 @@ export const ROOM_2: Room = {
       azimuth: 4,
       parts: [
         { shape: 'flowerpot', from: [0, 0], to: [0, 24], width: 42, material: 'flowerpot' },
-        { shape: 'bottle', from: [0, 3, -4], to: [0, 56, -4], width: 15 },
+        { shape: 'bottle', from: [-0.4, 2.8, -5.8], to: [-0.4, 55.8, -5.8], width: 15 },
         { shape: 'bottle', from: [5, 10, 3], to: [19, 42, 3], width: 13, mirror: 'x' },
         { shape: 'sphere', at: [0, 59, -4], size: 17 },
         { shape: 'sphere', at: [20, 44, 3], size: 15, mirror: 'x' },
@@ -195,7 +195,7 @@ export const ROOM_2: Room = {
       parts: [
         { shape: 'cone', from: [0, 0], to: [0, 36], width: 22 },
         { shape: 'sphere', at: [0, 27], size: 10, material: 'gold' },
-        { shape: 'spoon', from: [24, 35], to: [-32, 35], width: 10 },
+        { shape: 'spoon', from: [23.9, 34.9, -0.4], to: [-32.1, 34.9, -0.4], width: 10 },
         { shape: 'cone', from: [22, 35], to: [35, 35] },
         { shape: 'branch', from: [0, 53], to: [0, 35], material: 'gold' },
         { shape: 'crescent', at: [0, 60], size: [32, 27, 12], material: 'gold' },

@@ -1,6 +1,8 @@
 import { createBallEye, createWhiskers } from './face-parts';
 import type { Room } from './room';
 
+const CURL = { shape: 'snail_shell', size: 12, mirror: 'x', material: 'terracotta' } as const;
+
 /** The circus. */
 export const ROOM_3: Room = {
   wall: { center: '#f3e6cf', edge: '#bfa784' },
@@ -13,7 +15,7 @@ export const ROOM_3: Room = {
         { shape: 'pebble', at: [15, 2.5, 2], size: [13, 6, 8], mirror: 'x', material: 'iron' },
         { shape: 'bottle', from: [0, 17], to: [0, 63], width: 21, material: 'bottle' },
         { shape: 'ring', at: [0, 22], size: [25, 25, 5], pitch: 90, material: 'red' },
-        { shape: 'sphere', at: [0, 70], size: 15 },
+        { shape: 'sphere', at: [0, 69.4, 0.4], size: 15 },
         { shape: 'pebble', at: [17, 49], size: 21, roll: 35, mirror: 'x' },
         { shape: 'sphere', from: [24, 50], to: [19, 86], width: 9, mirror: 'x' },
         { shape: 'sphere', at: [19, 85], size: 7.5, mirror: 'x' },
@@ -66,7 +68,13 @@ export const ROOM_3: Room = {
       parts: [
         { shape: 'ring', at: [0, 17], size: [34, 34, 6], material: 'iron' },
         { shape: 'snail_shell', at: [0, 17], size: [21, 21, 7], material: 'steel' },
-        { shape: 'branch', from: [6, 57, 2], to: [0, 22, 5], width: 22, material: 'red' },
+        {
+          shape: 'branch',
+          from: [5.9, 56.8, 1.6],
+          to: [-0.1, 21.8, 4.6],
+          width: 22,
+          material: 'red',
+        },
         { shape: 'pebble', at: [7, 56, 2], size: 24, roll: 65, material: 'blue' },
         { shape: 'spoon', from: [6, 61, 3], to: [-26, 77, 3], material: 'bronze' },
         { shape: 'spoon', from: [12, 60, 3], to: [41, 44, 3], material: 'bronze' },
@@ -86,7 +94,7 @@ export const ROOM_3: Room = {
         { shape: 'scallop_shell', from: [24, 39], to: [29, 52] },
         { shape: 'sphere', from: [-7, 18], to: [-10, 62], width: 20 },
         { shape: 'pebble', at: [-9, 59], size: 20, roll: 75 },
-        { shape: 'pebble', at: [-13, 23, 11], size: [21, 9, 4], roll: 48, mirror: 'z' },
+        { shape: 'pebble', at: [-12.9, 23, 10.9], size: [21, 9, 4], roll: 48, mirror: 'z' },
         { shape: 'ring', at: [-9.3, 50], size: [24, 24, 4], pitch: 90, material: 'gold' },
         { shape: 'sphere', at: [-6.5, 69.5], size: 4, material: 'iron' },
         { shape: 'sphere', at: [-6, 82], size: 22, material: 'blue' },
@@ -128,16 +136,10 @@ export const ROOM_3: Room = {
         },
         { shape: 'bottle', from: [0, 5], to: [0, 44], width: 24, material: 'blue' },
         { shape: 'spoon', from: [8, 33, 3], to: [20, 11, 6], mirror: 'x', material: 'gold' },
-        { shape: 'plate', at: [0, 56, 6.5], size: 36 },
+        { shape: 'plate', at: [-0.1, 55.8, 5.9], size: 36 },
         { shape: 'scallop_shell', from: [0, 35, 10], to: [13, 35, 10], mirror: 'x' },
-        {
-          shape: 'snail_shell',
-          at: [20, 57, 4],
-          size: 12,
-          fan: [2, 27, 0, 56],
-          mirror: 'x',
-          material: 'terracotta',
-        },
+        { ...CURL, at: [19.9, 57, 4.8] },
+        { ...CURL, at: [17.4, 66, 4], roll: 27 },
         { shape: 'flowerpot', from: [6, 83, 4], to: [3, 72, 4], width: 14, material: 'iron' },
         { shape: 'sphere', at: [0, 56, 7], size: 9, material: 'red' },
         { shape: 'sphere', on: [6, 61], size: [2.6, 4.5, 3], mirror: 'x', material: 'iron' },
@@ -148,8 +150,8 @@ export const ROOM_3: Room = {
     light_as_a_feather: {
       material: 'granite',
       parts: [
-        { shape: 'sphere', at: [0, 9], size: 18, material: 'red' },
-        { shape: 'flowerpot', from: [0, 36], to: [0, 17], width: 14 },
+        { shape: 'sphere', at: [0, 8.7], size: 18, material: 'red' },
+        { shape: 'flowerpot', from: [1, 34.5, -0.1], to: [1, 15.5, -0.1], width: 14 },
         { shape: 'pebble', at: [-7, 46], size: [46, 33, 30], roll: -10 },
         {
           shape: 'flowerpot',
@@ -177,7 +179,7 @@ export const ROOM_3: Room = {
       material: 'blue',
       azimuth: 4,
       parts: [
-        { shape: 'bottle', from: [-16, 22], to: [-18, 2], row: [2, 11, 0], material: 'iron' },
+        { shape: 'bottle', from: [-16, 19.9], to: [-18, -0.1], row: [2, 11, 0], material: 'iron' },
         { shape: 'pebble', at: [-19, 2, 3], size: [10, 5, 9], row: [2, 13, 0], material: 'iron' },
         { shape: 'sphere', at: [-11, 31], size: [27, 30, 22] },
         { shape: 'sphere', at: [-15, 53], size: 17, material: 'plaster' },
@@ -205,9 +207,9 @@ export const ROOM_3: Room = {
         { shape: 'cone', from: [-10, 37], to: [-32, -1], width: 9 },
         { shape: 'cone', from: [-9, 37], to: [-4, -1], width: 9 },
         { shape: 'cone', from: [0, 61], to: [-14, 26], width: 21 },
-        { shape: 'sphere', at: [4, 68], size: 14, material: 'plaster' },
-        { shape: 'plate', at: [6, 73.5], size: [23, 23, 5], pitch: 90, roll: -22 },
-        { shape: 'scallop_shell', from: [7, 36, 7], to: [12, 0, 9], material: 'red' },
+        { shape: 'sphere', at: [3.5, 66.8], size: 14, material: 'plaster' },
+        { shape: 'plate', at: [5.5, 72.2], size: [23, 23, 5], pitch: 90, roll: -22 },
+        { shape: 'scallop_shell', from: [7, 35.6, 7], to: [12, -0.4, 9], material: 'red' },
         { shape: 'bottle', from: [6, 32, 6], to: [27, 52, 6], material: 'red' },
         { shape: 'sphere', at: [30, 55, 6], size: 12, material: 'copper' },
         { shape: 'snail_shell', at: [37, 52, 6], size: 9 },
@@ -256,7 +258,7 @@ export const ROOM_3: Room = {
         { shape: 'flowerpot', from: [0, 0], to: [0, 30], width: 36, material: 'iron' },
         { shape: 'ring', at: [0, 25], size: [38, 38, 7], pitch: 90, material: 'red' },
         { shape: 'ring', at: [0, 30], size: [54, 54, 3], pitch: 90, material: 'iron' },
-        { shape: 'sphere', at: [0, 40], size: [30, 28, 27] },
+        { shape: 'sphere', at: [-1.7, 38.2, -0.7], size: [30, 28, 27] },
         { shape: 'spoon', from: [-1, 26], to: [-12, 80], width: 14, material: 'copper' },
         { shape: 'spoon', from: [-3, 30], to: [23, 75], width: 14, material: 'copper' },
         { shape: 'pebble', at: [11, 33, 19], size: 10, yaw: 90, mirror: 'x' },

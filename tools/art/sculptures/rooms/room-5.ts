@@ -1,6 +1,8 @@
 import { createBallEye, createRingEye, createWhiskers } from './face-parts';
 import type { Room } from './room';
 
+const PETAL = { shape: 'scallop_shell', width: 11, material: 'red' } as const;
+
 /** Animals of the land, and one plant. */
 export const ROOM_5: Room = {
   wall: { center: '#ecd3c3', edge: '#ad8470' },
@@ -27,7 +29,7 @@ export const ROOM_5: Room = {
       azimuth: 6,
       parts: [
         { shape: 'pebble', at: [8, 3, 9], size: 12, mirror: 'x', material: 'iron' },
-        { shape: 'sphere', at: [0, 25, -2], size: [40, 46, 28] },
+        { shape: 'sphere', at: [1.2, 24, -0.3], size: [40, 46, 28] },
         { shape: 'cone', from: [15, 16, -4], to: [30, 8, -5], width: 8, fan: [14, 19, 0, 26] },
         {
           shape: 'cone',
@@ -250,14 +252,8 @@ export const ROOM_5: Room = {
         { shape: 'bottle', from: [-19, 36], to: [-21, 65] },
         { shape: 'bottle', from: [21, 50], to: [0, 47], width: 9 },
         { shape: 'bottle', from: [18, 46], to: [20, 72] },
-        {
-          shape: 'scallop_shell',
-          from: [0, 80, 3],
-          to: [0, 92, 6],
-          width: 11,
-          fan: [5, 72, 0, 80],
-          material: 'red',
-        },
+        { ...PETAL, from: [0, 77.7, 3], to: [0, 89.7, 6] },
+        { ...PETAL, from: [0, 80, 3], to: [-11.4, 83.7, 6], fan: [4, 72, 0, 80] },
         { shape: 'sphere', on: [0, 80], size: 7, material: 'gold' },
         {
           shape: 'cone',
@@ -290,7 +286,7 @@ export const ROOM_5: Room = {
         },
         { shape: 'ring', at: [-19, 45, 12], size: 8, row: [2, 20, 0], material: 'gold' },
         { shape: 'sphere', on: [-12.4, 28], size: 8, row: [2, 6.8, 0], material: 'plaster' },
-        { shape: 'cone', at: [-9, 31, 22], size: [7, 5, 5], roll: 180, material: 'iron' },
+        { shape: 'cone', at: [-9, 31, 21.2], size: [7, 5, 5], roll: 180, material: 'iron' },
         { shape: 'sphere', on: [-14, 37], size: 3, row: [2, 10, 0], material: 'iron' },
       ],
     },

@@ -1,5 +1,5 @@
 import { encodeAnimation, type Scene } from '../lottie/encode-animation';
-import { runWithCutoutRenderer, type CutoutRenderer } from '../pictures/cutout-renderer';
+import { runWithFigureRenderer, type FigureRenderer } from '../photo/figure-renderer';
 import { writeProjectFile } from '../write-project-file';
 import { createAddScene } from './build-tutorial/add-scene';
 import { createFinishScene } from './build-tutorial/finish-scene';
@@ -12,7 +12,7 @@ import { createHiddenObjectScene } from './search-tutorial/hidden-object-scene';
 import { createHintScene } from './search-tutorial/hint-scene';
 import { createScanScene } from './search-tutorial/scan-scene';
 
-const SCENES: Record<string, (renderer: CutoutRenderer) => Scene | Promise<Scene>> = {
+const SCENES: Record<string, (renderer: FigureRenderer) => Scene | Promise<Scene>> = {
   found_glow: createFoundGlowScene,
   collect_burst: createCollectBurstScene,
   celebration: createCelebrationScene,
@@ -28,7 +28,7 @@ const SCENES: Record<string, (renderer: CutoutRenderer) => Scene | Promise<Scene
 };
 
 export function generateAnimations(): Promise<void> {
-  return runWithCutoutRenderer(async (renderer) => {
+  return runWithFigureRenderer(async (renderer) => {
     for (const [name, createScene] of Object.entries(SCENES)) {
       const json = encodeAnimation(name, await createScene(renderer));
       await writeProjectFile(`assets/lottie/${name}.json`, json);

@@ -2,7 +2,8 @@ import { Color, Vector3 } from 'three';
 
 import type { Finish } from '@/domain/content';
 
-import { getRamp, rasterizeImage } from '../texture/paint';
+import { rasterizeImage } from '../texture/encode-texture';
+import { getRamp } from '../texture/paint';
 
 const MATCAP_SIZE_PX = 256;
 /** A light of 1 shows the texture as it is, and MAX_LIGHT is a white highlight. */

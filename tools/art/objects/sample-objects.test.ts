@@ -5,7 +5,7 @@ import { Box3, Triangle, Vector3, type BufferGeometry } from 'three';
 import { encodeModel } from '@/tools/content/models/encode-model';
 
 import { TILE_SIZE_CM } from '../mesh/patch';
-import { createObjectGeometry, SAMPLE_OBJECTS } from './sample-objects';
+import { getObjectGeometry, SAMPLE_OBJECTS } from './sample-objects';
 
 function readTriangles(geometry: BufferGeometry, attributeName: 'position' | 'uv'): Triangle[] {
   const attribute = geometry.toNonIndexed().getAttribute(attributeName);
@@ -39,7 +39,7 @@ function sumValues(values: number[]): number {
 }
 
 describe.each(Object.entries(SAMPLE_OBJECTS))('%s', (id, object) => {
-  const geometry = createObjectGeometry(object);
+  const geometry = getObjectGeometry(object);
   const bounds = new Box3().setFromArray(geometry.getAttribute('position').array);
   const triangles = readTriangles(geometry, 'position');
   const uvTriangles = readTriangles(geometry, 'uv');
@@ -111,7 +111,7 @@ describe.each(Object.entries(SAMPLE_OBJECTS))('%s', (id, object) => {
 });
 
 test('encodes a GLB with one material and without textures or extensions, as Viro requires', async () => {
-  const glb = await encodeModel(createObjectGeometry(SAMPLE_OBJECTS.ring));
+  const glb = await encodeModel(getObjectGeometry(SAMPLE_OBJECTS.ring));
 
   const { materials, textures, extensionsUsed } = (await new WebIO().binaryToJSON(glb)).json;
 

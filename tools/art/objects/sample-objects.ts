@@ -1,5 +1,7 @@
 import type { BufferGeometry } from 'three';
 
+import { memoizeByIdentity } from '@/domain/figure/memoize-by-identity';
+
 import { mergePatches } from '../mesh/patch';
 import { bottle } from './bottle';
 import { branch } from './branch';
@@ -27,6 +29,9 @@ export const SAMPLE_OBJECTS = {
   plate,
 };
 
-export function createObjectGeometry(object: SampleObject): BufferGeometry {
-  return mergePatches(object.createPatches(), object.sizeCm);
-}
+export type ShapeId = keyof typeof SAMPLE_OBJECTS;
+
+/** The result is shared: clone it before changing it. */
+export const getObjectGeometry = memoizeByIdentity((object: SampleObject): BufferGeometry =>
+  mergePatches(object.createPatches(), object.sizeCm),
+);

@@ -1,7 +1,6 @@
 // Runs in Chromium: figure-renderer.ts bundles this file and calls `window.figureApi`.
 import {
   MathUtils,
-  Mesh,
   MeshStandardMaterial,
   NeutralToneMapping,
   PMREMGenerator,
@@ -15,12 +14,12 @@ import {
 } from 'three';
 import { RoomEnvironment } from 'three/addons/environments/RoomEnvironment.js';
 
-import type { FigureView, MeshData, PlacedPart } from './figure-view';
+import type { FigureView } from './figure-view';
 import { createFramingCamera } from './framing';
 import { createGalleryLights } from './gallery-lights';
 import { createGround } from './ground';
 import { MATERIALS } from './materials';
-import { createGeometryLookup, getPartVertices, type GeometryLookup } from './mesh-geometry';
+import { createPartMesh, getPartVertices } from './placed-part';
 
 const TALL_PLINTH_FILL_RATIO = new Vector2(0.86, 0.8);
 const CUTOUT_FILL_RATIO = new Vector2(0.96, 0.96);
@@ -38,24 +37,15 @@ const plinthMaterial = new MeshStandardMaterial({
   envMapIntensity: 0.26,
 });
 const materials = new Map<string, MeshStandardMaterial>();
-let getGeometry: GeometryLookup;
 
-async function loadAssets(
-  meshes: Record<string, MeshData>,
-  textureUrls: Record<string, string>,
-): Promise<void> {
-  getGeometry = createGeometryLookup(meshes);
+async function loadMaterials(textureUrls: Record<string, string>): Promise<void> {
   for (const [materialId, { texture, ...settings }] of Object.entries(MATERIALS)) {
-    const textureUrl = textureUrls[texture];
-    if (!textureUrl) {
-      throw new Error(`texture "${texture}" has no file in content/source/textures`);
-    }
-    const map = await new TextureLoader().loadAsync(textureUrl);
+    const map = await new TextureLoader().loadAsync(textureUrls[texture]);
     map.colorSpace = SRGBColorSpace;
     map.wrapS = map.wrapT = RepeatWrapping;
     // glTF texture coordinates start at the top left.
     map.flipY = false;
-    // Metals show little but their surroundings, so they need more of them.
+    // A metal has no diffuse term, so the environment map has to supply most of its light.
     const envMapIntensity = MathUtils.lerp(0.32, 0.72, settings.metalness);
     materials.set(
       materialId,
@@ -64,18 +54,9 @@ async function loadAssets(
   }
 }
 
-function createPartMesh({ objectId, materialId, matrix }: PlacedPart): Mesh {
-  const mesh = new Mesh(getGeometry(objectId), materials.get(materialId));
-  mesh.matrix.fromArray(matrix);
-  mesh.matrixAutoUpdate = false;
-  mesh.castShadow = true;
-  mesh.receiveShadow = true;
-  return mesh;
-}
-
 function drawFigure(view: FigureView): string {
-  const partMeshes = view.parts.map(createPartMesh);
-  const partVertices = view.parts.map((part) => getPartVertices(part, getGeometry));
+  const partMeshes = view.parts.map((part) => createPartMesh(part, materials.get(part.materialId)));
+  const partVertices = view.parts.map(getPartVertices);
   const ground = createGround(view.plinth, partVertices, plinthMaterial);
   ground.group.visible = view.plinth !== 'none';
   const framedPoints = partVertices
@@ -92,4 +73,4 @@ function drawFigure(view: FigureView): string {
   return dataUrl;
 }
 
-window.figureApi = { loadAssets, drawFigure };
+window.figureApi = { loadMaterials, drawFigure };

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
@@ -5,11 +6,23 @@ import { build } from 'esbuild';
 
 import { findChromiumPath } from '@/tools/find-chromium';
 
+import { SOURCE_DIRECTORY } from '../sample-source';
 import type { FigureView } from './figure-view';
-import { readMeshes, readTextureUrls } from './source-assets';
+import { MATERIALS } from './materials';
 
-/** Resolves to a PNG with a transparent background, framed around the figure. */
-export type RenderFigure = (view: FigureView) => Promise<Buffer>;
+export interface FigureRenderer {
+  /** Resolves to a PNG with a transparent background, framed around the figure. */
+  renderFigure(view: FigureView): Promise<Buffer>;
+}
+
+function readTextureUrls(): Record<string, string> {
+  return Object.fromEntries(
+    Object.values(MATERIALS).map(({ texture }) => {
+      const base64 = readFileSync(path.join(SOURCE_DIRECTORY, `textures/${texture}.jpg`), 'base64');
+      return [texture, `data:image/jpeg;base64,${base64}`];
+    }),
+  );
+}
 
 async function bundleBrowserEntry(): Promise<string> {
   const { outputFiles } = await build({
@@ -20,10 +33,10 @@ async function bundleBrowserEntry(): Promise<string> {
   return outputFiles.map(({ text }) => text).join('\n');
 }
 
-/** Keeps one headless Chromium open while `runTask` renders the models in content/source. */
-export async function runWithFigureRenderer<Result>(
-  runTask: (renderFigure: RenderFigure) => Promise<Result>,
-): Promise<Result> {
+/** Keeps one headless Chromium open while `runTask` runs. */
+export async function runWithFigureRenderer(
+  runTask: (renderer: FigureRenderer) => Promise<void>,
+): Promise<void> {
   // Software rendering keeps the images independent of the graphics card.
   const browser = await chromium.launch({
     executablePath: findChromiumPath(),
@@ -32,14 +45,12 @@ export async function runWithFigureRenderer<Result>(
   try {
     const page = await browser.newPage();
     await page.addScriptTag({ content: await bundleBrowserEntry() });
-    // Playwright serialises a long array far more slowly than a JSON string.
-    await page.evaluate(
-      ({ meshJson, textureUrls }) => window.figureApi.loadAssets(JSON.parse(meshJson), textureUrls),
-      { meshJson: JSON.stringify(await readMeshes()), textureUrls: await readTextureUrls() },
-    );
-    return await runTask(async (view) => {
-      const dataUrl = await page.evaluate((value) => window.figureApi.drawFigure(value), view);
-      return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
+    await page.evaluate((urls) => window.figureApi.loadMaterials(urls), readTextureUrls());
+    await runTask({
+      async renderFigure(view) {
+        const dataUrl = await page.evaluate((value) => window.figureApi.drawFigure(value), view);
+        return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
+      },
     });
   } finally {
     await browser.close();

@@ -3,7 +3,7 @@ import { Box2, Box3, PerspectiveCamera, Vector2, Vector3 } from 'three';
 import type { FigureView } from './figure-view';
 import { getDirection } from './gallery-lights';
 
-/** Camera distance in bounding-box diagonals: a long lens, as in catalogue photography. */
+/** Camera distance in bounding-box diagonals, which gives little perspective distortion. */
 const DISTANCE_RATIO = 2.6;
 
 /** Creates a camera in whose image `points` are centred and span at most `fillRatio`. */

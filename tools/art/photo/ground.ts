@@ -4,9 +4,9 @@ import { MAX_PART_COUNT } from '@/domain/creation';
 import { createContactShadow } from '@/rendering/three/scene/contact-shadow';
 import { createPlinth, type PlinthVariant } from '@/rendering/three/scene/plinth';
 
-import { getVertices } from './mesh-geometry';
+import { getVertices } from './placed-part';
 
-// Shares of the figure's longest side.
+// Fractions of the figure's longest side.
 const FOOTPRINT_HEIGHT_RATIO = 0.06;
 const MARGIN_RATIO = 0.07;
 const MIN_RADIUS_RATIO = 0.25;

@@ -7,7 +7,7 @@ export interface WallColors {
 }
 
 const SHADOW_OPACITY = 0.26;
-// Shares of the image width. The offset points away from the key light.
+// Fractions of the image width. The offset points away from the key light.
 const SHADOW_BLUR_RATIO = 0.022;
 const SHADOW_LEFT_RATIO = 0.055;
 const SHADOW_TOP_RATIO = 0.05;

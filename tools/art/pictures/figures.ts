@@ -1,4 +1,6 @@
-import type { Composition, PartDefinition, ShapeId } from '../sculptures/composition';
+import type { ShapeId } from '../objects/sample-objects';
+import type { MaterialId } from '../photo/materials';
+import type { Composition, PartDefinition } from '../sculptures/composition';
 import { ROOM_2 } from '../sculptures/rooms/room-2';
 
 export const SILHOUETTE_COLOR = '#D5CEC1';
@@ -49,8 +51,8 @@ export const HIDING_KING: Composition = {
   ],
 };
 
-/** Material that waits around the empty centre of a plinth. */
-export const LOOSE_PARTS: Composition = {
+/** Four separate objects around the empty centre of a plinth. */
+export const SEPARATE_OBJECTS: Composition = {
   parts: [
     { shape: 'cone', from: [-22, 0, 15], to: [-22, 18, 15] },
     { shape: 'sphere', at: [32, 5.7, 2], size: 12 },
@@ -66,16 +68,10 @@ export const MAGNIFIER: Composition = {
   ],
 };
 
-export function applyMaterial(
-  { parts }: Composition,
-  material: Composition['material'],
-): Composition {
+export function applyMaterial({ parts }: Composition, material: MaterialId): Composition {
   return { parts: parts.map((part) => ({ ...part, material })) };
 }
 
-export function createSingleObject(
-  shape: ShapeId,
-  material?: Composition['material'],
-): Composition {
+export function createSingleObject(shape: ShapeId, material?: MaterialId): Composition {
   return { material, parts: [{ shape, at: [0, 0], size: 20, roll: shape === 'spoon' ? -30 : 0 }] };
 }

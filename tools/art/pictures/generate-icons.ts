@@ -1,7 +1,7 @@
 import type { Sharp } from 'sharp';
 
+import { runWithFigureRenderer } from '../photo/figure-renderer';
 import { writeProjectFile } from '../write-project-file';
-import { runWithCutoutRenderer } from './cutout-renderer';
 import { KING_HEAD } from './figures';
 import { drawFigure, drawSparkle, rasterizeSvg } from './svg-elements';
 
@@ -38,7 +38,7 @@ function drawScaledIcon(head: string, scale: number): Sharp {
 }
 
 export function generateIcons(): Promise<void> {
-  return runWithCutoutRenderer(async (renderer) => {
+  return runWithFigureRenderer(async (renderer) => {
     const head = await drawFigure(renderer, KING_HEAD, { x: CENTER_PX, y: CENTER_PX, size: 820 });
     const background = '<rect width="100%" height="100%" fill="url(#graphite)"/>';
     const icons = {

@@ -2,14 +2,14 @@ import type { Sharp } from 'sharp';
 
 import { colorTokens } from '@/constants/colors';
 
-import type { ShapeId } from '../sculptures/composition';
+import type { ShapeId } from '../objects/sample-objects';
+import { runWithFigureRenderer, type FigureRenderer } from '../photo/figure-renderer';
 import { writeProjectFile } from '../write-project-file';
-import { runWithCutoutRenderer, type CutoutRenderer } from './cutout-renderer';
 import {
   createSingleObject,
   HIDING_KING,
   KING,
-  LOOSE_PARTS,
+  SEPARATE_OBJECTS,
   MAGNIFIER,
   SILHOUETTE_COLOR,
 } from './figures';
@@ -17,7 +17,7 @@ import { drawFigure, drawGlow, drawSparkle, rasterizeSvg } from './svg-elements'
 
 const NOTICE_SIZE_PX = 640;
 
-async function drawWelcome(renderer: CutoutRenderer): Promise<Sharp> {
+async function drawWelcome(renderer: FigureRenderer): Promise<Sharp> {
   return rasterizeSvg(1080, 1260, [
     await drawFigure(renderer, KING, { x: 565, y: 635, size: 1170, plinth: 'low' }),
     await drawFigure(renderer, createSingleObject('branch'), {
@@ -44,9 +44,9 @@ async function drawWelcome(renderer: CutoutRenderer): Promise<Sharp> {
   ]);
 }
 
-async function drawEmptyStudio(renderer: CutoutRenderer): Promise<Sharp> {
+async function drawEmptyStudio(renderer: FigureRenderer): Promise<Sharp> {
   return rasterizeSvg(NOTICE_SIZE_PX, NOTICE_SIZE_PX, [
-    await drawFigure(renderer, LOOSE_PARTS, { x: 320, y: 496, size: 500, plinth: 'low' }),
+    await drawFigure(renderer, SEPARATE_OBJECTS, { x: 320, y: 496, size: 500, plinth: 'low' }),
     await drawFigure(renderer, KING, {
       x: 334,
       y: 283,
@@ -59,7 +59,7 @@ async function drawEmptyStudio(renderer: CutoutRenderer): Promise<Sharp> {
   ]);
 }
 
-async function drawEmptyWorkshop(renderer: CutoutRenderer): Promise<Sharp> {
+async function drawEmptyWorkshop(renderer: FigureRenderer): Promise<Sharp> {
   const drawSilhouette = (
     shape: ShapeId,
     x: number,
@@ -93,7 +93,7 @@ async function drawEmptyWorkshop(renderer: CutoutRenderer): Promise<Sharp> {
   ]);
 }
 
-async function drawNotFound(renderer: CutoutRenderer): Promise<Sharp> {
+async function drawNotFound(renderer: FigureRenderer): Promise<Sharp> {
   return rasterizeSvg(NOTICE_SIZE_PX, NOTICE_SIZE_PX, [
     await drawFigure(renderer, HIDING_KING, { x: 310, y: 335, size: 580, plinth: 'low' }),
     `<path d="M440 78c6-52 92-44 84 8c-5 32-46 28-50 66m-5 40v1" fill="none"
@@ -109,7 +109,7 @@ const PICTURES = {
 };
 
 export function generatePictures(): Promise<void> {
-  return runWithCutoutRenderer(async (renderer) => {
+  return runWithFigureRenderer(async (renderer) => {
     for (const [name, drawPicture] of Object.entries(PICTURES)) {
       const picture = await drawPicture(renderer);
       const webp = await picture.webp({ quality: 88, effort: 6, smartSubsample: true }).toBuffer();

@@ -1,38 +1,29 @@
-import sharp from 'sharp';
-import type { Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import { colorTokens, gradients } from '@/constants/colors';
 
-import type { FigureView } from '../photo/figure-view';
+import type { FigureRenderer } from '../photo/figure-renderer';
 import { assembleFigure } from '../sculptures/assemble-figure';
 import type { Composition } from '../sculptures/composition';
-import { createSilhouette, type CutoutRenderer } from './cutout-renderer';
+import { renderCutout, type CutoutOptions } from './cutout';
 
 const SUPERSAMPLING_FACTOR = 1.6;
 
 /** A square of side `size` around (`x`, `y`), in pixels. */
-interface FigurePlacement {
+interface FigurePlacement extends CutoutOptions {
   x: number;
   y: number;
   size: number;
   rotationDegrees?: number;
-  plinth?: FigureView['plinth'];
-  silhouetteColor?: string;
 }
 
 export async function drawFigure(
-  renderer: CutoutRenderer,
+  renderer: FigureRenderer,
   composition: Composition,
-  placement: FigurePlacement,
+  { x, y, size, rotationDegrees = 0, ...options }: FigurePlacement,
 ): Promise<string> {
-  const { x, y, size, rotationDegrees = 0, plinth, silhouetteColor } = placement;
-  const parts = assembleFigure(composition, renderer.getGeometry);
-  const cutout = await renderer.renderCutout(
-    parts,
-    Math.round(size * SUPERSAMPLING_FACTOR),
-    plinth,
-  );
-  const png = silhouetteColor ? await createSilhouette(cutout, silhouetteColor) : cutout;
+  const sizePx = Math.round(size * SUPERSAMPLING_FACTOR);
+  const png = await renderCutout(renderer, assembleFigure(composition), sizePx, options);
   return `<image x="${x - size / 2}" y="${y - size / 2}" width="${size}" height="${size}"
     transform="rotate(${rotationDegrees} ${x} ${y})"
     href="data:image/png;base64,${png.toString('base64')}"/>`;

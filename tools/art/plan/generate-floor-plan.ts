@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { writeSourceFile } from '@/tools/art/sample-source';
+import { writeSourceFile } from '../sample-source';
 
 // The app draws each room's name and progress over this picture, so it contains no text. The
 // rectangles in content/source/rooms.csv are ROOMS in percent of WIDTH and HEIGHT.

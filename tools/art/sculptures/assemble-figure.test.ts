@@ -1,9 +1,8 @@
 import { Box3, Matrix4, Vector3 } from 'three';
 import { MeshBVH } from 'three-mesh-bvh';
 
-import { createObjectGeometry, SAMPLE_OBJECTS } from '../objects/sample-objects';
-import type { PlacedPart } from '../photo/figure-view';
-import { getPartVertices } from '../photo/mesh-geometry';
+import { getObjectGeometry, SAMPLE_OBJECTS } from '../objects/sample-objects';
+import { getPartVertices, type PlacedPart } from '../photo/placed-part';
 import { assembleFigure } from './assemble-figure';
 import type { PartDefinition } from './composition';
 import { COMPOSITIONS } from './rooms/all-rooms';
@@ -11,16 +10,14 @@ import { COMPOSITIONS } from './rooms/all-rooms';
 const BASE_SPHERE: PartDefinition = { shape: 'sphere', at: [0, 10], size: 20 };
 const PLINTH_TOLERANCE_CM = 0.01;
 
-const geometries = Object.fromEntries(
-  Object.entries(SAMPLE_OBJECTS).map(([id, object]) => [id, createObjectGeometry(object)]),
-);
 const bvhs = Object.fromEntries(
-  Object.entries(geometries).map(([id, geometry]) => [id, new MeshBVH(geometry.clone())]),
+  Object.entries(SAMPLE_OBJECTS).map(([id, object]) => [
+    id,
+    new MeshBVH(getObjectGeometry(object).clone()),
+  ]),
 );
-const getGeometry = (objectId: string) => geometries[objectId];
-const assembleParts = (parts: PartDefinition[]) => assembleFigure({ parts }, getGeometry);
-const getBounds = (part: PlacedPart) =>
-  new Box3().setFromPoints(getPartVertices(part, getGeometry));
+const assembleParts = (parts: PartDefinition[]) => assembleFigure({ parts });
+const getBounds = (part: PlacedPart) => new Box3().setFromPoints(getPartVertices(part));
 
 function getRoundedCenter(part: PlacedPart) {
   // Adding 0 turns -0 into 0.
@@ -92,7 +89,7 @@ test.each<[string, Partial<PartDefinition>, number[]]>([
 });
 
 describe.each(Object.entries(COMPOSITIONS))('%s', (_sculptureId, composition) => {
-  const parts = assembleFigure(composition, getGeometry);
+  const parts = assembleFigure(composition);
 
   test('is one piece', () => {
     expect(findDetachedParts(parts)).toEqual([]);

@@ -1,7 +1,5 @@
-import type { SAMPLE_OBJECTS } from '@/tools/art/objects/sample-objects';
-import type { MaterialId } from '@/tools/art/photo/materials';
-
-export type ShapeId = keyof typeof SAMPLE_OBJECTS;
+import type { ShapeId } from '../objects/sample-objects';
+import type { MaterialId } from '../photo/materials';
 
 /** Centimetres: x to the right, y up from the plinth, z (default 0) towards the viewer. */
 export type Point = [x: number, y: number, z?: number];
@@ -54,7 +52,7 @@ export type PartDefinition = CenteredPart | AttachedPart | SpanningPart;
 export interface Composition {
   /** Without it, each part keeps the original material of its shape. */
   material?: MaterialId;
-  /** Where the photographer stands, in degrees to the viewer's right. */
+  /** The camera's azimuth in the photo, in degrees to the viewer's right. */
   azimuth?: number;
   /** Order matters only to `on`, which looks at the earlier parts. */
   parts: PartDefinition[];

@@ -1,12 +1,10 @@
 import { Box3, Vector3 } from 'three';
 
 import type { Language } from '@/domain/language';
-import type { PlacedPart } from '@/tools/art/photo/figure-view';
-import type { MaterialId } from '@/tools/art/photo/materials';
-import { createGeometryLookup, getPartVertices } from '@/tools/art/photo/mesh-geometry';
-import { readMeshes } from '@/tools/art/photo/source-assets';
-import { readSourceSheet, writeSourceSheet } from '@/tools/art/sample-source';
 
+import type { MaterialId } from '../photo/materials';
+import { getPartVertices, type PlacedPart } from '../photo/placed-part';
+import { readSourceSheet, writeSourceSheet } from '../sample-source';
 import { assembleFigure } from './assemble-figure';
 import { COMPOSITIONS } from './rooms/all-rooms';
 
@@ -45,9 +43,7 @@ function sumFrontAreas(parts: BoundedPart[]): number {
 function formatMaterials(parts: BoundedPart[], language: Language): string {
   const words = LABEL_TERMS.map((term) => ({
     word: term[language],
-    area: sumFrontAreas(
-      parts.filter((part) => term.materialIds.some((id) => id === part.materialId)),
-    ),
+    area: sumFrontAreas(parts.filter((part) => term.materialIds.includes(part.materialId))),
   }))
     .filter(({ area }) => area >= MIN_AREA_RATIO * sumFrontAreas(parts))
     .sort((first, second) => second.area - first.area)
@@ -65,11 +61,10 @@ function formatDimensions(parts: BoundedPart[]): string {
 
 /** Rewrites the columns of sculptures.csv that follow from the compositions. */
 export async function generateLabels(): Promise<void> {
-  const getGeometry = createGeometryLookup(await readMeshes());
   const rows = readSourceSheet('sculptures.csv').map((row) => {
-    const parts = assembleFigure(COMPOSITIONS[row.id], getGeometry).map((part) => ({
+    const parts = assembleFigure(COMPOSITIONS[row.id]).map((part) => ({
       ...part,
-      bounds: new Box3().setFromPoints(getPartVertices(part, getGeometry)),
+      bounds: new Box3().setFromPoints(getPartVertices(part)),
     }));
     return {
       ...row,

@@ -1,9 +1,6 @@
-import { runWithFigureRenderer } from '@/tools/art/photo/figure-renderer';
-import { createGeometryLookup } from '@/tools/art/photo/mesh-geometry';
-import { readMeshes } from '@/tools/art/photo/source-assets';
-import { addWall } from '@/tools/art/photo/wall';
-import { readSourceSheet, writeSourceFile } from '@/tools/art/sample-source';
-
+import { runWithFigureRenderer } from '../photo/figure-renderer';
+import { addWall } from '../photo/wall';
+import { readSourceSheet, writeSourceFile } from '../sample-source';
 import { assembleFigure } from './assemble-figure';
 import { ROOMS } from './rooms/all-rooms';
 import { ARTIST_STUDIO } from './rooms/artist-studio';
@@ -15,15 +12,14 @@ const ELEVATION_DEGREES = 9;
 const DEFAULT_AZIMUTH_DEGREES = 12;
 
 export async function generatePhotos(): Promise<void> {
-  const getGeometry = createGeometryLookup(await readMeshes());
   const largePhotoIds = readSourceSheet('objects.csv').map((row) => row.sculpture_id);
 
-  await runWithFigureRenderer(async (renderFigure) => {
+  await runWithFigureRenderer(async (renderer) => {
     for (const { wall, compositions } of [...ROOMS, ARTIST_STUDIO]) {
       for (const [id, composition] of Object.entries(compositions)) {
-        const figurePng = await renderFigure({
+        const figurePng = await renderer.renderFigure({
           ...(largePhotoIds.includes(id) ? LARGE_PHOTO_SIZE : PHOTO_SIZE),
-          parts: assembleFigure(composition, getGeometry),
+          parts: assembleFigure(composition),
           plinth: 'tall',
           azimuthDegrees: composition.azimuth ?? DEFAULT_AZIMUTH_DEGREES,
           elevationDegrees: ELEVATION_DEGREES,

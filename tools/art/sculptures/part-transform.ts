@@ -4,7 +4,7 @@ import type { PartDefinition, Point, Size, SpanningPart } from './composition';
 
 const Y_AXIS = new Vector3(0, 1, 0);
 const Z_AXIS = new Vector3(0, 0, 1);
-/** Vertices within this share of a shape's height from its lowest point form its base. */
+/** Vertices within this fraction of a shape's height from its lowest point form its base. */
 const BASE_HEIGHT_RATIO = 0.04;
 
 export function createVector([x, y, z = 0]: Point): Vector3 {
@@ -59,7 +59,7 @@ function repeatTransform(count: number, getTransform: (index: number) => Matrix4
   return Array.from({ length: count }, (_, index) => getTransform(index));
 }
 
-/** One figure-space transform for each copy that `part` asks for; the first is the identity. */
+/** One figure-space transform for each copy of `part`; the first is the identity. */
 export function getCopyTransforms(part: PartDefinition): Matrix4[] {
   const { fan = [1, 0, 0, 0], circle = 1, row = [1, 0, 0], mirror = '' } = part;
   const [fanCount, fanStepDegrees, pivotX, pivotY] = fan;

@@ -1,5 +1,5 @@
 import { writeSourceFile } from '../sample-source';
-import { encodeTexture } from './paint';
+import { encodeTexture } from './encode-texture';
 import { SURFACE_PAINTERS } from './surfaces';
 
 export async function generateSurfaces(): Promise<void> {

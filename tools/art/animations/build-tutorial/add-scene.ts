@@ -3,7 +3,7 @@ import { colorTokens } from '@/constants/colors';
 import type { Scene, SceneNode } from '../../lottie/encode-animation';
 import type { Point } from '../../lottie/properties';
 import { createFill, createRectangle, groupShapes } from '../../lottie/shapes';
-import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import type { FigureRenderer } from '../../photo/figure-renderer';
 import { createHand, createTapRipple } from '../hand';
 import {
   createPlinth,
@@ -19,7 +19,7 @@ import { createTray, getTilePosition, PLINTH_POSITION } from './workshop-element
 
 const TRAY_SHAPES = ['spoon', 'crescent', 'pebble', 'bottle'] as const;
 
-async function renderTiles(renderer: CutoutRenderer): Promise<SceneNode[]> {
+async function renderTiles(renderer: FigureRenderer): Promise<SceneNode[]> {
   const tiles: SceneNode[] = [];
   for (const [index, shape] of TRAY_SHAPES.entries()) {
     tiles.push({
@@ -32,7 +32,7 @@ async function renderTiles(renderer: CutoutRenderer): Promise<SceneNode[]> {
 }
 
 /** A tap on the tray adds the crown. Then a spoon is dragged from the tray to the shoulder. */
-export async function createAddScene(renderer: CutoutRenderer): Promise<Scene> {
+export async function createAddScene(renderer: FigureRenderer): Promise<Scene> {
   const { body, arm, head, crown } = await renderKing(renderer);
   const [spoonTile, crescentTile] = [getTilePosition(0), getTilePosition(1)];
   const [crownX, crownY] = crown.position;

@@ -9,7 +9,7 @@ import {
   createTrim,
   groupShapes,
 } from '../../lottie/shapes';
-import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import type { FigureRenderer } from '../../photo/figure-renderer';
 import { applyMaterial, KING, SILHOUETTE_COLOR } from '../../pictures/figures';
 import { assembleFigure } from '../../sculptures/assemble-figure';
 import { createHand } from '../hand';
@@ -54,9 +54,9 @@ function createSignedLabel(): SceneNode {
 }
 
 /** A tap on a swatch casts the king in bronze, then the label is signed. */
-export async function createFinishScene(renderer: CutoutRenderer): Promise<Scene> {
-  const king = await renderFigureNode(renderer, assembleFigure(KING, renderer.getGeometry), 3.05);
-  const bronzeParts = assembleFigure(applyMaterial(KING, 'bronze'), renderer.getGeometry);
+export async function createFinishScene(renderer: FigureRenderer): Promise<Scene> {
+  const king = await renderFigureNode(renderer, assembleFigure(KING), 3.05);
+  const bronzeParts = assembleFigure(applyMaterial(KING, 'bronze'));
   const bronzeKing = await renderFigureNode(renderer, bronzeParts, 3.05);
   const swatches: SceneNode[] = [];
   for (const [index, material] of (['patina', 'bronze', 'wood', 'blue'] as const).entries()) {

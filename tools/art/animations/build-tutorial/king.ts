@@ -3,7 +3,7 @@ import { colorTokens } from '@/constants/colors';
 import type { SceneNode } from '../../lottie/encode-animation';
 import type { Keyframes, Point } from '../../lottie/properties';
 import { createEllipse, createFill, createStroke, groupShapes } from '../../lottie/shapes';
-import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import type { FigureRenderer } from '../../photo/figure-renderer';
 import { KING } from '../../pictures/figures';
 import { assembleFigure } from '../../sculptures/assemble-figure';
 import { createGlow } from '../scene-elements';
@@ -18,9 +18,9 @@ export const SHOULDER: Point = [-43, -134];
 
 /** The figure that the Build tutorial assembles. `arm` is relative to `SHOULDER`. */
 export async function renderKing(
-  renderer: CutoutRenderer,
+  renderer: FigureRenderer,
 ): Promise<Record<'body' | 'arm' | 'head' | 'crown', FigureNode>> {
-  const parts = assembleFigure(KING, renderer.getGeometry);
+  const parts = assembleFigure(KING);
   const renderParts = (startIndex: number, endIndex?: number): Promise<FigureNode> =>
     renderFigureNode(renderer, parts.slice(startIndex, endIndex), UNITS_PER_CM);
   const { sprite, position } = await renderParts(ARM_INDEX, ARM_INDEX + 1);

@@ -3,7 +3,7 @@ import { colorTokens } from '@/constants/colors';
 import type { Scene, SceneNode } from '../../lottie/encode-animation';
 import type { Point } from '../../lottie/properties';
 import { createFill, createRectangle, createStroke, groupShapes } from '../../lottie/shapes';
-import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import type { FigureRenderer } from '../../photo/figure-renderer';
 import { createHand, createTapRipple } from '../hand';
 import {
   createPlinth,
@@ -43,7 +43,7 @@ function createActionButtons(): SceneNode[] {
 }
 
 /** A tap on Mirror gives the figure its second arm. */
-export async function createMirrorScene(renderer: CutoutRenderer): Promise<Scene> {
+export async function createMirrorScene(renderer: FigureRenderer): Promise<Scene> {
   const { body, arm, head, crown } = await renderKing(renderer);
   const [buttonX, buttonY] = getTilePosition(MIRROR_BUTTON_INDEX);
   return createTutorialScene([

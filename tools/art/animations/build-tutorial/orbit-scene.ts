@@ -1,6 +1,6 @@
 import type { Scene, SceneNode } from '../../lottie/encode-animation';
 import type { Keyframes, Point } from '../../lottie/properties';
-import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import type { FigureRenderer } from '../../photo/figure-renderer';
 import { createHand } from '../hand';
 import { createArrow, createPlinth, createTutorialScene, showBetween } from '../scene-elements';
 import { mirrorNode, renderKing, SHOULDER } from './king';
@@ -11,7 +11,7 @@ function createOrbitKeyframes<Value>(front: Value, right: Value, left: Value): K
 }
 
 /** A drag beside the figure turns the view. Its flat parts narrow, as they would in 3D. */
-export async function createOrbitScene(renderer: CutoutRenderer): Promise<Scene> {
+export async function createOrbitScene(renderer: FigureRenderer): Promise<Scene> {
   const { body, arm, head, crown } = await renderKing(renderer);
   const leftArm: SceneNode = { position: SHOULDER, children: [arm] };
   const foreshortening = createOrbitKeyframes<Point>([1, 1], [0.55, 1], [0.55, 1]);

@@ -10,7 +10,7 @@ import {
   groupShapes,
   type Shape,
 } from '../../lottie/shapes';
-import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import type { FigureRenderer } from '../../photo/figure-renderer';
 import { createHand, createTapRipple } from '../hand';
 import {
   createArrow,
@@ -47,7 +47,7 @@ function createTurnHandle(): SceneNode {
 }
 
 /** The plus button enlarges the arm, then a drag on the Turn handle swings it about its joint. */
-export async function createTransformScene(renderer: CutoutRenderer): Promise<Scene> {
+export async function createTransformScene(renderer: FigureRenderer): Promise<Scene> {
   const { body, arm, head, crown } = await renderKing(renderer);
   const [handleX, handleY] = TURN_HANDLE_POSITION;
   const selectedArm: SceneNode = {

@@ -1,5 +1,5 @@
-import type { PlacedPart } from '../../photo/figure-view';
-import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import type { FigureRenderer } from '../../photo/figure-renderer';
+import type { PlacedPart } from '../../photo/placed-part';
 import { BIRD } from '../../pictures/figures';
 import { assembleFigure } from '../../sculptures/assemble-figure';
 import { renderFigureNode, type FigureNode } from '../sprites';
@@ -10,10 +10,10 @@ function isTail({ objectId }: PlacedPart): boolean {
 
 /** `shell` is `tail` in the colours of the real object. */
 export async function renderBird(
-  renderer: CutoutRenderer,
+  renderer: FigureRenderer,
   unitsPerCm: number,
 ): Promise<Record<'body' | 'tail' | 'shell', FigureNode>> {
-  const parts = assembleFigure(BIRD, renderer.getGeometry);
+  const parts = assembleFigure(BIRD);
   const bodyParts = parts.filter((part) => !isTail(part));
   const shellParts = parts.filter(isTail).map((part) => ({ ...part, materialId: part.objectId }));
   return {

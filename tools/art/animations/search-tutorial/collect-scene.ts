@@ -9,9 +9,9 @@ import {
   createStroke,
   groupShapes,
 } from '../../lottie/shapes';
-import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import type { ShapeId } from '../../objects/sample-objects';
+import type { FigureRenderer } from '../../photo/figure-renderer';
 import { SILHOUETTE_COLOR } from '../../pictures/figures';
-import type { ShapeId } from '../../sculptures/composition';
 import { createHand, createTapRipple } from '../hand';
 import {
   createCard,
@@ -34,7 +34,7 @@ function getSlotPosition(index: number): Point {
 }
 
 /** The slot after the collected objects is the shell's. */
-async function renderGallerySlots(renderer: CutoutRenderer): Promise<SceneNode[]> {
+async function renderGallerySlots(renderer: FigureRenderer): Promise<SceneNode[]> {
   const shapes: ShapeId[] = [...COLLECTED_SHAPES, 'scallop_shell', ...LOCKED_SHAPES];
   const slots: SceneNode[] = [];
   for (const [index, shape] of shapes.entries()) {
@@ -50,7 +50,7 @@ async function renderGallerySlots(renderer: CutoutRenderer): Promise<SceneNode[]
 }
 
 /** A tap sends the glowing shell to its Gallery slot, and a second tap collects it. */
-export async function createCollectScene(renderer: CutoutRenderer): Promise<Scene> {
+export async function createCollectScene(renderer: FigureRenderer): Promise<Scene> {
   const start: Point = [176, 146];
   const tapPoint: Point = [196, 164];
   const slot = getSlotPosition(COLLECTED_SHAPES.length);

@@ -1,5 +1,5 @@
 import type { Scene, SceneNode } from '../../lottie/encode-animation';
-import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import type { FigureRenderer } from '../../photo/figure-renderer';
 import {
   createGlow,
   createPlinth,
@@ -12,7 +12,7 @@ import {
 import { renderBird } from './bird';
 
 /** A shell lights up in the bronze bird and floats out of it. */
-export async function createHiddenObjectScene(renderer: CutoutRenderer): Promise<Scene> {
+export async function createHiddenObjectScene(renderer: FigureRenderer): Promise<Scene> {
   const { body, tail, shell } = await renderBird(renderer, 3.6);
   const floatingShell: SceneNode = {
     position: { 26: shell.position, 52: [-108, -322], 76: [-108, -314], 100: [-108, -322] },

@@ -11,7 +11,7 @@ import {
   createStroke,
   groupShapes,
 } from '../../lottie/shapes';
-import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import type { FigureRenderer } from '../../photo/figure-renderer';
 import { applyMaterial, KING, SILHOUETTE_COLOR } from '../../pictures/figures';
 import { SOURCE_DIRECTORY } from '../../sample-source';
 import { assembleFigure } from '../../sculptures/assemble-figure';
@@ -96,9 +96,9 @@ function createFootprint(index: number): SceneNode {
 }
 
 /** Footprints lead from the close-up on a hint card to the sculpture that hides the object. */
-export async function createHintScene(renderer: CutoutRenderer): Promise<Scene> {
+export async function createHintScene(renderer: FigureRenderer): Promise<Scene> {
   const { body, tail } = await renderBird(renderer, 2.2);
-  const kingParts = assembleFigure(applyMaterial(KING, 'patina'), renderer.getGeometry);
+  const kingParts = assembleFigure(applyMaterial(KING, 'patina'));
   const king = await renderFigureNode(renderer, kingParts, 1.25);
   const glow = { position: tail.position, opacity: showBetween(42, 114), shapes: [createGlow(72)] };
   return createTutorialScene([

@@ -12,7 +12,7 @@ import {
   groupShapes,
   type Shape,
 } from '../../lottie/shapes';
-import type { CutoutRenderer } from '../../pictures/cutout-renderer';
+import type { FigureRenderer } from '../../photo/figure-renderer';
 import { BIRD } from '../../pictures/figures';
 import { assembleFigure } from '../../sculptures/assemble-figure';
 import {
@@ -84,8 +84,8 @@ function createScanningPhone(plaque: SceneNode): SceneNode {
   };
 }
 
-export async function createScanScene(renderer: CutoutRenderer): Promise<Scene> {
-  const bird = await renderFigureNode(renderer, assembleFigure(BIRD, renderer.getGeometry), 2);
+export async function createScanScene(renderer: FigureRenderer): Promise<Scene> {
+  const bird = await renderFigureNode(renderer, assembleFigure(BIRD), 2);
   const plaque = await renderPlaque(bird.sprite);
   return createTutorialScene([
     {

@@ -1,5 +1,5 @@
-import type { MaterialId } from '@/tools/art/photo/materials';
-import type { PartDefinition, Point } from '@/tools/art/sculptures/composition';
+import type { MaterialId } from '../../photo/materials';
+import type { PartDefinition, Point } from '../composition';
 
 type EyeOptions = Pick<PartDefinition, 'material' | 'mirror'>;
 
@@ -15,7 +15,7 @@ export function createRingEye(
   ];
 }
 
-/** A white ball with a pupil, which `gaze` moves off centre by a share of the ball's radius. */
+/** A white ball with a pupil, which `gaze` moves off centre by a fraction of the ball's radius. */
 export function createBallEye(
   [x, y]: [x: number, y: number],
   size: number,

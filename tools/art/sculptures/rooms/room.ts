@@ -1,5 +1,5 @@
-import type { WallColors } from '@/tools/art/photo/wall';
-import type { Composition } from '@/tools/art/sculptures/composition';
+import type { WallColors } from '../../photo/wall';
+import type { Composition } from '../composition';
 
 export interface Room {
   wall: WallColors;

@@ -28,6 +28,13 @@ const PURPOSE_STRINGS = {
   },
 };
 
+/** Expo writes each value between the quotes of InfoPlist.strings without escaping it. */
+function escapeValues(strings: Record<string, string>): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(strings).map(([key, value]) => [key, value.replace(/["\\]/g, '\\$&')]),
+  );
+}
+
 const config: ExpoConfig = {
   name: APP_NAME,
   slug: 'findling',
@@ -39,7 +46,10 @@ const config: ExpoConfig = {
   backgroundColor: PAGE_COLOR,
   icon: './assets/app-icon/icon.png',
   updates: { enabled: false },
-  locales: { de: { ios: PURPOSE_STRINGS.de }, en: { ios: PURPOSE_STRINGS.en } },
+  locales: {
+    de: { ios: escapeValues(PURPOSE_STRINGS.de) },
+    en: { ios: escapeValues(PURPOSE_STRINGS.en) },
+  },
   android: {
     package: APPLICATION_ID,
     versionCode: BUILD_NUMBER,

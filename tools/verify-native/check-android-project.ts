@@ -5,7 +5,7 @@ import { AndroidConfig } from 'expo/config-plugins';
 
 import type { Check } from './check';
 
-const { Manifest, Paths } = AndroidConfig;
+const { Manifest, Paths, Properties } = AndroidConfig;
 
 function checkAndroidManifest(androidManifest: AndroidConfig.Manifest.AndroidManifest): Check[] {
   const { manifest } = androidManifest;
@@ -77,10 +77,11 @@ function checkAndroidManifest(androidManifest: AndroidConfig.Manifest.AndroidMan
 export async function checkAndroidProject(projectDirectory: string): Promise<Check[]> {
   const manifestPath = await Paths.getAndroidManifestAsync(projectDirectory);
   const mainApplication = await Paths.getMainApplicationAsync(projectDirectory);
-  const gradleProperties: Record<string, string> = Object.fromEntries(
-    readFileSync(path.join(projectDirectory, 'android/gradle.properties'), 'utf8')
-      .split('\n')
-      .map((line) => line.split('=')),
+  const gradleText = readFileSync(path.join(projectDirectory, 'android/gradle.properties'), 'utf8');
+  const gradleProperties = Object.fromEntries(
+    Properties.parsePropertiesFile(gradleText).flatMap((item) =>
+      item.type === 'property' ? [[item.key, item.value]] : [],
+    ),
   );
 
   return [

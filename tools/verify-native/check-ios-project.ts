@@ -99,7 +99,9 @@ export function checkIosProject(projectDirectory: string): Check[] {
     },
     {
       description: 'explains the microphone with the text of app.config.ts',
-      actual: readLocalizedStrings('en').includes(String(info.NSMicrophoneUsageDescription)),
+      actual: readLocalizedStrings('en').includes(
+        JSON.stringify(info.NSMicrophoneUsageDescription),
+      ),
       expected: true,
     },
     {

@@ -39,7 +39,7 @@ test('stores the App Store icon without an alpha channel', async () => {
 });
 
 test.each(['adaptive_foreground', 'adaptive_monochrome'])(
-  'keeps %s inside the safe zone of an adaptive icon',
+  'keeps %s inside the 66 dp safe zone of a 108 dp adaptive icon',
   async (iconName) => {
     expect(await measureContentDiameter(iconName)).toBeLessThanOrEqual(66 / 108);
   },

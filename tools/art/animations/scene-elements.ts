@@ -28,7 +28,7 @@ export function createTutorialScene(nodes: SceneNode[]): Scene {
 }
 
 /** Rises from 0 to 1 after `startFrame` and is back at 0 on `endFrame`. */
-export function showBetween(startFrame: number, endFrame: number): Keyframes<number> {
+export function createFade(startFrame: number, endFrame: number): Keyframes<number> {
   return {
     [startFrame]: 0,
     [startFrame + TRANSITION_FRAME_COUNT]: 1,
@@ -37,10 +37,10 @@ export function showBetween(startFrame: number, endFrame: number): Keyframes<num
   };
 }
 
-/** A scale like `showBetween` that overshoots on the way in. */
-export function popBetween(startFrame: number, endFrame: number): Keyframes<number> {
+/** Like `createFade`, but overshoots to 1.2 as it rises. */
+export function createPop(startFrame: number, endFrame: number): Keyframes<number> {
   const peakFrame = startFrame + TRANSITION_FRAME_COUNT;
-  return { ...showBetween(startFrame, endFrame), [peakFrame]: 1.2, [peakFrame + 5]: 1 };
+  return { ...createFade(startFrame, endFrame), [peakFrame]: 1.2, [peakFrame + 5]: 1 };
 }
 
 export function createSparkle(
@@ -104,6 +104,15 @@ export function createCard(width: number, height: number, cornerRadius: number):
     ),
     groupShapes(createRectangle(width, height, cornerRadius), createFill(colorTokens.card)),
   ];
+}
+
+/** The gold frame of a selected square tile. */
+export function createHighlight(size: number, cornerRadius: number): Shape {
+  return groupShapes(
+    createRectangle(size, size, cornerRadius),
+    createStroke(colorTokens.gold, 3),
+    createFill(colorTokens.goldLight, 0.25),
+  );
 }
 
 export function createCheckBadge(position: Point, scale: Keyframes<number>): SceneNode {

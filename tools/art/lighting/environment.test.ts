@@ -11,6 +11,6 @@ test('decodes as an equirectangular Radiance image', () => {
   expect(decodeEnvironment()).toMatchObject({ width: 128, height: 64 });
 });
 
-test('holds lamps that are brighter than white', () => {
+test('stores lamps with a radiance above 4', () => {
   expect(Math.max(...decodeEnvironment().data)).toBeGreaterThan(4);
 });

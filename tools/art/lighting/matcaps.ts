@@ -62,7 +62,7 @@ function getGlossyLight(normal: Vector3): number {
   );
 }
 
-/** The sharp horizon between a bright ceiling and a dark floor is what makes it read as metal. */
+/** The sharp horizon between a bright ceiling and a dark floor distinguishes metal from gloss. */
 function getMetalLight(normal: Vector3): number {
   const reflection = getReflection(normal);
   const ceiling = getRamp(reflection.y, -0.15, 0.2) * getRamp(reflection.z, -0.8, 0.5);

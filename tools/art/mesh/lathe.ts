@@ -12,8 +12,8 @@ export function createProfile(corners: ProfileCorner[], filletStepCount = 2): Ve
     if (!filletSize) {
       return [point];
     }
-    const [start, end] = [points[index - 1], points[index + 1]].map((neighbour) =>
-      neighbour.clone().sub(point).setLength(filletSize).add(point),
+    const [start, end] = [points[index - 1], points[index + 1]].map((neighbor) =>
+      neighbor.clone().sub(point).setLength(filletSize).add(point),
     );
     return new QuadraticBezierCurve(start, point, end).getPoints(filletStepCount);
   });

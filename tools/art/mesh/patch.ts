@@ -11,6 +11,8 @@ export type Patch = PatchVertex[][];
 
 /** The side of the square that one repeat of a texture covers on a model at its default size. */
 export const TILE_SIZE_CM = 20;
+/** A prime, so that no round coordinate lies on the border between two weld keys. */
+const WELD_STEPS_PER_CM = 9973;
 
 /** Calls `getSample` with `stepCount + 1` evenly spaced fractions from 0 to 1. */
 export function sampleRange<Sample>(
@@ -21,7 +23,7 @@ export function sampleRange<Sample>(
 }
 
 function getWeldKey(vector: Vector2 | Vector3): string {
-  return [...vector].map((component) => Math.round(component * 9973)).join();
+  return [...vector].map((component) => Math.round(component * WELD_STEPS_PER_CM)).join();
 }
 
 /** Omits the triangles that collapse where a row shrinks to a pole. */

@@ -17,6 +17,10 @@ interface Limb {
 const TEXTURE_COLUMN_WIDTH = 5;
 /** Fits the longest limb and both of its cut faces into one tile. */
 const TEXTURE_LENGTH_SCALE = 0.92;
+const RELIEF_RATIO = 0.12;
+const RELIEF_NOISE = { seed: 34, frequency: 12, verticalFrequency: 8, octaveCount: 2 };
+const SEGMENT_COUNT = 12;
+const ROWS_PER_CM = 2.4;
 
 function createPath(...points: Vector3Tuple[]): CatmullRomCurve3 {
   return new CatmullRomCurve3(points.map((point) => new Vector3(...point)));
@@ -79,26 +83,17 @@ function createLimb({ path, baseRadius, tipRadius, textureX }: Limb): Patch {
         textureCenter: new Vector2(textureX, textureY),
         textureDirection: new Vector2(0, 1),
       },
-      12,
+      SEGMENT_COUNT,
     );
     for (const { position, texturePoint } of row) {
-      position.lerp(
-        center,
-        0.12 *
-          sampleNoise(texturePoint, {
-            seed: 34,
-            frequency: 12,
-            verticalFrequency: 8,
-            octaveCount: 2,
-          }),
-      );
+      position.lerp(center, RELIEF_RATIO * sampleNoise(texturePoint, RELIEF_NOISE));
     }
     return row;
   };
   return [
     createRow(0, 0),
     createRow(0, 0.82),
-    ...sampleRange(Math.round(length * 2.4), createRow),
+    ...sampleRange(Math.round(length * ROWS_PER_CM), createRow),
     createRow(1, 0.82),
     createRow(1, 0),
   ];

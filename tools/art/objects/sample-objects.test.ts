@@ -38,14 +38,14 @@ function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-describe.each(Object.entries(SAMPLE_OBJECTS))('%s', (id, object) => {
+describe.each(Object.entries(SAMPLE_OBJECTS))('%s', (_id, object) => {
   const geometry = getObjectGeometry(object);
   const bounds = new Box3().setFromArray(geometry.getAttribute('position').array);
   const triangles = readTriangles(geometry, 'position');
   const uvTriangles = readTriangles(geometry, 'uv');
 
   /** `edgeScales` holds the texture length of each edge divided by its length on the model. */
-  function getAreaShare(isIncluded: (edgeScales: number[]) => boolean): number {
+  function getAreaFraction(isIncluded: (edgeScales: number[]) => boolean): number {
     const includedTriangles = triangles.filter((triangle, index) => {
       const [lengths, uvLengths] = [triangle, uvTriangles[index]].map((corners) =>
         getEdges(corners).map(([start, end]) => start.distanceTo(end)),
@@ -92,14 +92,14 @@ describe.each(Object.entries(SAMPLE_OBJECTS))('%s', (id, object) => {
   });
 
   test('stretches the texture by less than 2:1 on 90% of its area', () => {
-    expect(getAreaShare((scales) => Math.max(...scales) < 2 * Math.min(...scales))).toBeGreaterThan(
-      0.9,
-    );
+    expect(
+      getAreaFraction((scales) => Math.max(...scales) < 2 * Math.min(...scales)),
+    ).toBeGreaterThan(0.9);
   });
 
   test('keeps within a factor of 2 of the shared texel density on 85% of its area', () => {
     expect(
-      getAreaShare((scales) => Math.abs(Math.log2(sumValues(scales) / 3)) < 1),
+      getAreaFraction((scales) => Math.abs(Math.log2(sumValues(scales) / 3)) < 1),
     ).toBeGreaterThan(0.85);
   });
 

@@ -10,6 +10,8 @@ const RIB_COUNT = 13;
 const ROWS_PER_RIB = 6;
 const HALF_ANGLE = 1.02;
 const HINGE_Y = -6.5;
+/** How far the crest of a rib extends beyond the edge of the fan. */
+const RIB_OVERHANG = 0.42;
 const FRONT_FRACTIONS = [0, 0.07, 0.2, 0.37, 0.55, 0.72, 0.87, 0.975, 1];
 const BACK_FRACTIONS = [0.96, 0.8, 0.6, 0.4, 0.2, 0.07, 0];
 
@@ -28,7 +30,7 @@ function getFanLength(spread: number): number {
 function createFanRow(spread: number): PatchVertex[] {
   const ribHeight = getRibHeight(spread);
   const createVertex = (fraction: number, side: number): PatchVertex => {
-    const distance = fraction * (getFanLength(spread) + 0.42 * ribHeight * fraction ** 4);
+    const distance = fraction * (getFanLength(spread) + RIB_OVERHANG * ribHeight * fraction ** 4);
     const x = distance * Math.sin(spread * HALF_ANGLE);
     const y = distance * Math.cos(spread * HALF_ANGLE) + HINGE_Y;
     const dome = 1.8 * (1 - spread ** 2) * Math.sin(Math.PI * fraction ** 0.75 * 0.94);
@@ -78,7 +80,7 @@ export const scallopShell: SampleObject = {
   paintTexture(point) {
     const spread = Math.atan2(point.x, Math.abs(point.y - HINGE_Y)) / HALF_ANGLE;
     const ribHeight = getRibHeight(spread);
-    const fanLength = getFanLength(Math.min(1, Math.abs(spread))) + 0.42 * ribHeight;
+    const fanLength = getFanLength(Math.min(1, Math.abs(spread))) + RIB_OVERHANG * ribHeight;
     const fraction = Math.min(1.05, Math.hypot(point.x, point.y - HINGE_Y) / fanLength);
     const growthPoint = { x: spread * 3, y: fraction * 18 };
     const band = sampleNoise(growthPoint, {

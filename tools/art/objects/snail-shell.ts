@@ -18,6 +18,11 @@ const SPIRAL_LENGTH = SPIRAL_RADIUS / GROWTH_PER_RADIAN;
 const TEXTURE_APEX = new Vector2(-8.5, -9.5);
 const TEXTURE_DIRECTION = new Vector2(0.36, 0.93).normalize();
 
+/** The constant term thickens the first whorls until they fill the centre. */
+function getTubeRadius(growth: number): number {
+  return TUBE_RADIUS * growth + 0.16 * (1 - growth);
+}
+
 function createRow(growth: number, radiusScale = 1, textureGrowth = growth): PatchVertex[] {
   const angle = LIP_ANGLE + Math.log(growth) / GROWTH_PER_RADIAN;
   const radial = new Vector2(Math.cos(angle), Math.sin(angle));
@@ -28,8 +33,7 @@ function createRow(growth: number, radiusScale = 1, textureGrowth = growth): Pat
     {
       center,
       direction,
-      // The constant term thickens the first whorls until they fill the centre.
-      radius: (TUBE_RADIUS * growth + 0.16 * (1 - growth)) * radiusScale,
+      radius: getTubeRadius(growth) * radiusScale,
       textureCenter: TEXTURE_APEX.clone().addScaledVector(
         TEXTURE_DIRECTION,
         SPIRAL_LENGTH * textureGrowth,
@@ -55,7 +59,7 @@ function getShellCoordinates(point: Vector2): { growth: number; latitude: number
   const { along, across } =
     Math.abs(firstPass.across) + 1 < Math.abs(secondPass.across) ? firstPass : secondPass;
   const growth = Math.max(0.01, along / SPIRAL_LENGTH);
-  return { growth, latitude: across / (TUBE_RADIUS * growth + 0.16 * (1 - growth)) };
+  return { growth, latitude: across / getTubeRadius(growth) };
 }
 
 export const snailShell: SampleObject = {

@@ -89,7 +89,7 @@ function paintWood(point: Vector2): Color {
   const warp = sampleNoise(point, { seed: 15, frequency: 3, verticalFrequency: 1, octaveCount: 2 });
   const ringPosition = (14 * point.x) / TILE_SIZE_CM + 2 * warp;
   const ringPhase = ringPosition - Math.floor(ringPosition);
-  const fibre = sampleNoise(point, {
+  const fiber = sampleNoise(point, {
     seed: 16,
     frequency: 100,
     verticalFrequency: 7,
@@ -99,7 +99,7 @@ function paintWood(point: Vector2): Color {
     0xc48d52,
     [0xa26834, 0.4 + 0.5 * warp],
     [0x74431f, 0.65 * getRamp(ringPhase, 0.25, 0.88) * getRamp(ringPhase, 1, 0.88)],
-    [0x5f3718, 0.35 * getRamp(fibre, 0, 0.9)],
+    [0x5f3718, 0.35 * getRamp(fiber, 0, 0.9)],
   );
 }
 

@@ -6,12 +6,12 @@ import { createFill, createRectangle, groupShapes } from '../../lottie/shapes';
 import type { FigureRenderer } from '../../photo/figure-renderer';
 import { createHand, createTapRipple } from '../hand';
 import {
+  createFade,
   createPlinth,
+  createPop,
   createSparkle,
   createTrail,
   createTutorialScene,
-  popBetween,
-  showBetween,
 } from '../scene-elements';
 import { renderObjectSprite } from '../sprites';
 import { createJointDot, renderKing, SHOULDER } from './king';
@@ -47,12 +47,12 @@ export async function createAddScene(renderer: FigureRenderer): Promise<Scene> {
         [66, 322],
         [92, 262],
       ],
-      showBetween(40, 104),
+      createFade(40, 104),
     ),
     {
       position: { 34: [spoonTile[0] + 12, spoonTile[1] + 20], 56: shoulder },
       scale: { 32: 0.45, 44: 1 },
-      opacity: showBetween(28, 117),
+      opacity: createFade(28, 117),
       children: [arm],
     },
     {
@@ -64,13 +64,13 @@ export async function createAddScene(renderer: FigureRenderer): Promise<Scene> {
         {
           sprite: crown.sprite,
           position: { 12: [crownX, crownY - 20], 24: crown.position },
-          scale: popBetween(11, 117),
+          scale: createPop(11, 117),
         },
-        createJointDot(popBetween(52, 104)),
+        createJointDot(createPop(52, 104)),
       ],
     },
-    createSparkle([296, 76], 18, popBetween(20, 108)),
-    createSparkle([66, 104], 12, popBetween(54, 104)),
+    createSparkle([296, 76], 18, createPop(20, 108)),
+    createSparkle([66, 104], 12, createPop(54, 104)),
     // The hand turns so that it does not cover the joint.
     {
       ...createHand(
@@ -80,7 +80,7 @@ export async function createAddScene(renderer: FigureRenderer): Promise<Scene> {
           34: spoonTile,
           56: [shoulder[0] - 34, shoulder[1] - 30],
         },
-        showBetween(0, 88),
+        createFade(0, 88),
         [
           [10, 13],
           [32, 70],

@@ -15,11 +15,11 @@ import { assembleFigure } from '../../sculptures/assemble-figure';
 import { createHand } from '../hand';
 import {
   createCard,
+  createFade,
   createPlinth,
+  createPop,
   createSparkle,
   createTutorialScene,
-  popBetween,
-  showBetween,
 } from '../scene-elements';
 import { renderFigureNode, renderObjectSprite } from '../sprites';
 import { createTray, getTilePosition } from './workshop-elements';
@@ -34,7 +34,7 @@ function createSignedLabel(): SceneNode {
   return {
     position: [302, 318],
     rotation: -4,
-    opacity: showBetween(26, 116),
+    opacity: createFade(26, 116),
     shapes: [
       ...createCard(152, 84, 8),
       groupShapes(
@@ -53,7 +53,7 @@ function createSignedLabel(): SceneNode {
   };
 }
 
-/** A tap on a swatch casts the king in bronze, then the label is signed. */
+/** A tap on a swatch changes the king's surface to bronze, then the label is signed. */
 export async function createFinishScene(renderer: FigureRenderer): Promise<Scene> {
   const king = await renderFigureNode(renderer, assembleFigure(KING), 3.05);
   const bronzeParts = assembleFigure(applyMaterial(KING, 'bronze'));
@@ -70,23 +70,23 @@ export async function createFinishScene(renderer: FigureRenderer): Promise<Scene
       shapes: createPlinth(190, 16),
       children: [
         { ...king, opacity: { 24: 1, 26: 0, 108: 0, 110: 1 } },
-        { ...bronzeKing, opacity: showBetween(18, 117) },
+        { ...bronzeKing, opacity: createFade(18, 117) },
       ],
     },
     createTray(),
     ...swatches,
     {
       position: [swatchX, swatchY],
-      opacity: showBetween(15, 117),
+      opacity: createFade(15, 117),
       shapes: [groupShapes(createEllipse(68), createStroke(colorTokens.text, 3))],
     },
     createSignedLabel(),
-    createSparkle([262, 84], 20, popBetween(22, 108)),
-    createSparkle([304, 142], 11, popBetween(26, 104)),
-    createSparkle([52, 232], 13, popBetween(30, 110)),
+    createSparkle([262, 84], 20, createPop(22, 108)),
+    createSparkle([304, 142], 11, createPop(26, 104)),
+    createSparkle([52, 232], 13, createPop(30, 110)),
     createHand(
       { 0: [swatchX + 50, swatchY - 20], 12: [swatchX + 6, swatchY - 6] },
-      showBetween(0, 38),
+      createFade(0, 38),
       [[16, 19]],
     ),
   ]);

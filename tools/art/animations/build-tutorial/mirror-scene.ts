@@ -2,16 +2,16 @@ import { colorTokens } from '@/constants/colors';
 
 import type { Scene, SceneNode } from '../../lottie/encode-animation';
 import type { Point } from '../../lottie/properties';
-import { createFill, createRectangle, createStroke, groupShapes } from '../../lottie/shapes';
 import type { FigureRenderer } from '../../photo/figure-renderer';
 import { createHand, createTapRipple } from '../hand';
 import {
+  createFade,
+  createHighlight,
   createPlinth,
+  createPop,
   createSparkle,
   createTrail,
   createTutorialScene,
-  popBetween,
-  showBetween,
 } from '../scene-elements';
 import { createJointDot, mirrorNode, renderKing, SHOULDER } from './king';
 import { createIcon, createTray, getTilePosition, PLINTH_POSITION } from './workshop-elements';
@@ -28,16 +28,11 @@ const ACTION_ICONS: Point[][][] = [
 ];
 
 function createActionButtons(): SceneNode[] {
-  const highlight = groupShapes(
-    createRectangle(72, 72, 16),
-    createStroke(colorTokens.gold, 3),
-    createFill(colorTokens.goldLight, 0.25),
-  );
   return ACTION_ICONS.map((lines, index) => ({
     position: getTilePosition(index),
     shapes:
       index === MIRROR_BUTTON_INDEX
-        ? [highlight, createIcon(lines)]
+        ? [createHighlight(72, 16), createIcon(lines)]
         : [createIcon(lines, colorTokens.textSecondary)],
   }));
 }
@@ -56,25 +51,25 @@ export async function createMirrorScene(renderer: FigureRenderer): Promise<Scene
             [0, -334],
             [0, -260],
           ],
-          showBetween(26, 112),
+          createFade(26, 112),
         ),
         { position: SHOULDER, children: [arm] },
-        mirrorNode({ position: SHOULDER, scale: popBetween(34, 116), children: [arm] }),
+        mirrorNode({ position: SHOULDER, scale: createPop(34, 116), children: [arm] }),
         body,
         head,
         crown,
         createJointDot(),
-        mirrorNode(createJointDot(popBetween(32, 116))),
+        mirrorNode(createJointDot(createPop(32, 116))),
       ],
     },
     createTray(),
     ...createActionButtons(),
     createTapRipple([buttonX, buttonY], 28),
-    createSparkle([340, 104], 19, popBetween(40, 108)),
-    createSparkle([338, 196], 11, popBetween(45, 104)),
+    createSparkle([340, 104], 19, createPop(40, 108)),
+    createSparkle([338, 196], 11, createPop(45, 104)),
     createHand(
       { 4: [buttonX + 56, buttonY - 50], 22: [buttonX + 20, buttonY - 10] },
-      showBetween(2, 56),
+      createFade(2, 56),
       [[28, 32]],
     ),
   ]);

@@ -2,7 +2,7 @@ import type { Scene, SceneNode } from '../../lottie/encode-animation';
 import type { Keyframes, Point } from '../../lottie/properties';
 import type { FigureRenderer } from '../../photo/figure-renderer';
 import { createHand } from '../hand';
-import { createArrow, createPlinth, createTutorialScene, showBetween } from '../scene-elements';
+import { createArrow, createFade, createPlinth, createTutorialScene } from '../scene-elements';
 import { mirrorNode, renderKing, SHOULDER } from './king';
 
 /** Values for the view from the front, from one side, from the front and from the other side. */
@@ -40,10 +40,8 @@ export async function createOrbitScene(renderer: FigureRenderer): Promise<Scene>
         ),
       ],
     },
-    createHand(
-      createOrbitKeyframes<Point>([200, 414], [306, 402], [94, 402]),
-      showBetween(0, 119),
-      [[10, 112]],
-    ),
+    createHand(createOrbitKeyframes<Point>([200, 414], [306, 402], [94, 402]), createFade(0, 119), [
+      [10, 112],
+    ]),
   ]);
 }

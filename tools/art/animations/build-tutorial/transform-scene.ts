@@ -15,9 +15,9 @@ import { createHand, createTapRipple } from '../hand';
 import {
   createArrow,
   createCard,
+  createFade,
   createPlinth,
   createTutorialScene,
-  showBetween,
 } from '../scene-elements';
 import { createJointDot, renderKing, SHOULDER } from './king';
 import { createIcon } from './workshop-elements';
@@ -73,14 +73,14 @@ export async function createTransformScene(renderer: FigureRenderer): Promise<Sc
             [-154, -216],
             [-172, -172],
           ],
-          showBetween(40, 102),
+          createFade(40, 102),
         ),
       ],
     },
     createTurnHandle(),
     { position: STEPPER_POSITION, shapes: [...createCard(56, 128, 28), STEPPER_ICON] },
     createTapRipple(PLUS_POSITION, 12),
-    createHand([PLUS_POSITION[0] - 8, PLUS_POSITION[1] + 10], showBetween(0, 36), [
+    createHand([PLUS_POSITION[0] - 8, PLUS_POSITION[1] + 10], createFade(0, 36), [
       [12, 14],
       [22, 24],
     ]),
@@ -90,7 +90,7 @@ export async function createTransformScene(renderer: FigureRenderer): Promise<Sc
         66: [handleX + 12, handleY + 38],
         88: [handleX + 12, handleY + 6],
       },
-      showBetween(34, 104),
+      createFade(34, 104),
       [[44, 92]],
     ),
   ]);

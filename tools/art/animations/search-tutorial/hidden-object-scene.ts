@@ -1,13 +1,13 @@
 import type { Scene, SceneNode } from '../../lottie/encode-animation';
 import type { FigureRenderer } from '../../photo/figure-renderer';
 import {
+  createFade,
   createGlow,
   createPlinth,
+  createPop,
   createSparkle,
   createTrail,
   createTutorialScene,
-  popBetween,
-  showBetween,
 } from '../scene-elements';
 import { renderBird } from './bird';
 
@@ -16,7 +16,7 @@ export async function createHiddenObjectScene(renderer: FigureRenderer): Promise
   const { body, tail, shell } = await renderBird(renderer, 3.6);
   const floatingShell: SceneNode = {
     position: { 26: shell.position, 52: [-108, -322], 76: [-108, -314], 100: [-108, -322] },
-    opacity: showBetween(8, 116),
+    opacity: createFade(8, 116),
     shapes: [createGlow(100)],
     children: [{ sprite: shell.sprite, rotation: { 26: 0, 54: 42 } }],
   };
@@ -31,15 +31,15 @@ export async function createHiddenObjectScene(renderer: FigureRenderer): Promise
             [-118, -246],
             [-116, -266],
           ],
-          showBetween(44, 112),
+          createFade(44, 112),
         ),
         tail,
         floatingShell,
         body,
       ],
     },
-    createSparkle([196, 52], 19, popBetween(44, 106)),
-    createSparkle([34, 160], 13, popBetween(48, 110)),
-    createSparkle([42, 44], 9, popBetween(52, 102)),
+    createSparkle([196, 52], 19, createPop(44, 106)),
+    createSparkle([34, 160], 13, createPop(48, 110)),
+    createSparkle([42, 44], 9, createPop(52, 102)),
   ]);
 }

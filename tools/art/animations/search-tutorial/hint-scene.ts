@@ -17,12 +17,12 @@ import { SOURCE_DIRECTORY } from '../../sample-source';
 import { assembleFigure } from '../../sculptures/assemble-figure';
 import {
   createCard,
+  createFade,
   createGlow,
   createPlinth,
+  createPop,
   createSparkle,
   createTutorialScene,
-  popBetween,
-  showBetween,
 } from '../scene-elements';
 import { renderFigureNode } from '../sprites';
 import { renderBird } from './bird';
@@ -84,7 +84,7 @@ function createFootprint(index: number): SceneNode {
   return {
     position: [78 + 23 * index + 3 * side, 342 - 7 * index + 8 * side],
     rotation: -17,
-    opacity: showBetween(10 + 5 * index, 112),
+    opacity: createFade(10 + 5 * index, 112),
     shapes: [
       groupShapes(
         createEllipse(17, 11, [5, 0]),
@@ -100,13 +100,13 @@ export async function createHintScene(renderer: FigureRenderer): Promise<Scene> 
   const { body, tail } = await renderBird(renderer, 2.2);
   const kingParts = assembleFigure(applyMaterial(KING, 'patina'));
   const king = await renderFigureNode(renderer, kingParts, 1.25);
-  const glow = { position: tail.position, opacity: showBetween(42, 114), shapes: [createGlow(72)] };
+  const glow = { position: tail.position, opacity: createFade(42, 114), shapes: [createGlow(72)] };
   return createTutorialScene([
     { position: [72, 186], shapes: createPlinth(68, 62), children: [king] },
     { position: [292, 244], shapes: createPlinth(116, 84), children: [glow, tail, body] },
     ...Array.from({ length: 6 }, (_, index) => createFootprint(index)),
     createHintCard(await renderCloseUp()),
-    createSparkle([226, 66], 15, popBetween(46, 110)),
-    createSparkle([176, 170], 10, popBetween(50, 106)),
+    createSparkle([226, 66], 15, createPop(46, 110)),
+    createSparkle([176, 170], 10, createPop(50, 106)),
   ]);
 }

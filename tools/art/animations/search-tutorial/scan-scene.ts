@@ -18,11 +18,11 @@ import { assembleFigure } from '../../sculptures/assemble-figure';
 import {
   createCard,
   createCheckBadge,
+  createFade,
   createPlinth,
+  createPop,
   createSparkle,
   createTutorialScene,
-  popBetween,
-  showBetween,
 } from '../scene-elements';
 import { renderFigureNode } from '../sprites';
 
@@ -78,8 +78,8 @@ function createScanningPhone(plaque: SceneNode): SceneNode {
     ],
     children: [
       { ...plaque, scale: { 8: 0.34, 44: 1, 106: 1, 119: 0.34 } },
-      { opacity: showBetween(40, 110), shapes: [createFrame(colorTokens.gold)] },
-      createCheckBadge([0, 128], popBetween(52, 110)),
+      { opacity: createFade(40, 110), shapes: [createFrame(colorTokens.gold)] },
+      createCheckBadge([0, 128], createPop(52, 110)),
     ],
   };
 }
@@ -94,7 +94,7 @@ export async function createScanScene(renderer: FigureRenderer): Promise<Scene> 
       children: [bird, { ...plaque, position: [0, 70], scale: 0.4 }],
     },
     createScanningPhone(plaque),
-    createSparkle([350, 58], 19, popBetween(52, 110)),
-    createSparkle([296, 44], 11, popBetween(56, 108)),
+    createSparkle([350, 58], 19, createPop(52, 110)),
+    createSparkle([296, 44], 11, createPop(56, 108)),
   ]);
 }

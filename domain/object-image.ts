@@ -7,7 +7,8 @@ import { Euler, MathUtils, Quaternion, type Vector3 } from 'three';
 export const OBJECT_IMAGE_FILL_RATIO = 0.9;
 
 const PITCH = MathUtils.degToRad(16);
-const YAW = MathUtils.degToRad(-22);
+/** From about -12° to -33°, a flat front reflects the matcaps' key light and turns white. */
+const YAW = MathUtils.degToRad(-10);
 const SLENDER_ROLL = MathUtils.degToRad(-30);
 const SLENDER_WIDTH_RATIO = 0.4;
 const SLENDER_DEPTH_RATIO = 0.2;

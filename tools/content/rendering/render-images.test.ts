@@ -2,6 +2,8 @@ import sharp from 'sharp';
 import { ConeGeometry, PlaneGeometry, SphereGeometry, TorusGeometry } from 'three';
 import { mergeGeometries } from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 
+import { FINISHES } from '@/domain/content';
+
 import { renderObjectImage, renderSilhouette } from './render-images';
 
 /** `x` and `y` are fractions of the image's side, from the top left. */
@@ -50,4 +52,14 @@ test('maps v = 0 to the top of the texture, as glTF does', async () => {
 
   const { red, blue } = await readPixel(image, 0.5, 0.75);
   expect(red - blue).toBeGreaterThan(100);
+});
+
+test.each(FINISHES)('keeps a flat %s front out of the highlight', async (finish) => {
+  const texture = Buffer.from(
+    '<svg width="8" height="8"><rect width="8" height="8" fill="#808080"/></svg>',
+  );
+
+  const image = await renderObjectImage(new PlaneGeometry(), { texture, finish }, 32);
+
+  expect((await readPixel(image, 0.5, 0.5)).red).toBeLessThanOrEqual(0x80);
 });

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Path, Svg } from 'react-native-svg';
 
 import { colorTokens } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 
 /** Four corners of a square of side 100. */
@@ -16,32 +14,25 @@ export const CORNERS_PATH =
 /** A marker that fills a quarter of the camera's frame spans this share of the window's long side. */
 const MARKER_SIZE_RATIO = 0.44;
 
-/** Shows how large the marker has to be. The dark outline shows against white walls. */
+/**
+ * Shows how large the marker has to be, so it overflows a smaller parent instead of shrinking. The
+ * dark outline shows against white walls.
+ */
 export function Viewfinder(): ReactElement {
   const { width, height } = useSafeAreaFrame();
-  const maxHeight = Math.max(width, height) * MARKER_SIZE_RATIO;
+  const side = Math.min(Math.max(width, height) * MARKER_SIZE_RATIO, width, height);
 
   return (
     <Animated.View
       aria-hidden
+      testID="viewfinder"
       entering={FadeIn.duration(durationsMs.slow)}
-      style={[styles.frame, { maxHeight }]}
+      style={{ width: side, height: side }}
     >
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox="0 0 100 100"
-        fill="none"
-        strokeLinecap="round"
-        style={StyleSheet.absoluteFill}
-      >
+      <Svg width={side} height={side} viewBox="0 0 100 100" fill="none" strokeLinecap="round">
         <Path d={CORNERS_PATH} stroke={colorTokens.text} strokeOpacity={0.25} strokeWidth={2.2} />
         <Path d={CORNERS_PATH} stroke={colorTokens.textOnDark} strokeWidth={1.3} />
       </Svg>
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { flex: 1, marginVertical: spacing.sm },
-});

@@ -73,6 +73,17 @@ test('an object stays tappable through a rotation', async ({ page }) => {
   await expect(page.getByText(`You found: ${object.nameEn}`)).toBeVisible();
 });
 
+test('the viewfinder keeps the size of a detectable marker in landscape', async ({ page }) => {
+  await openApp(page, 'all_collected', { url: '/hunt' });
+  const viewfinder = page.getByTestId('viewfinder');
+  const expectedSize = await viewfinder.boundingBox();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+
+  await expect(viewfinder).toBeInViewport({ ratio: 1 });
+  expect((await viewfinder.boundingBox())!.height).toBeCloseTo(expectedSize!.height);
+});
+
 for (const actionLabel of ['Lose tracking', 'Dim the light']) {
   test(`"${actionLabel}" shows the tracking warning for a few seconds`, async ({ page }) => {
     await openApp(page, 'nothing_found', HUNT);

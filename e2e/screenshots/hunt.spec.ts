@@ -79,6 +79,7 @@ defineScreenshots('hunt nothing to find', async ({ page, t, captureScreen }) => 
   await captureScreen('hunt-no-object-facts');
 
   await openApp(page, 'all_found', { url: '/hunt' });
+  await page.getByText(t('hunt.searching')).waitFor();
   await captureScreen('hunt-all-found');
 });
 

@@ -25,11 +25,11 @@ export const hunt = {
   },
   starting: 'Starting the camera …',
   searching: 'Point at a sculpture’s plaque',
-  preparing: 'Getting plaques ready · {{readyMarkerCount}}/{{markerCount}}',
+  preparing: 'Loading plaques · {{readyMarkerCount}}/{{markerCount}}',
   coaching: {
     title: 'Fill the frame with the pattern',
     message: 'Step closer and hold still.',
-    preparingMessage: 'Step closer. Some plaques aren’t ready yet, but their numbers work.',
+    preparingMessage: 'Step closer. Some plaques are loading.',
     typeNumber: 'Type its number',
   },
   stabilizing: 'Hold still …',
@@ -55,7 +55,7 @@ export const hunt = {
     noDigits: 'Nothing typed yet',
     deleteDigit: 'Delete last digit',
     clear: 'Again',
-    mistyped: 'That number isn’t quite right. Tap “Again”.',
-    unknown: 'No sculpture here has this number. Tap “Again”.',
+    mistyped: 'That number isn’t quite right. Tap\u00A0“Again”.',
+    unknown: 'No sculpture here has this number. Tap\u00A0“Again”.',
   },
 };

@@ -1,28 +1,23 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { CameraProblemNotice } from '@/components/camera-problem-notice';
 import { CameraStatusPill, TrackingWarningPill } from '@/components/camera-status-pill';
 import { playSuccessHaptic } from '@/components/feedback';
 import { navigateBack } from '@/components/navigate-back';
 import { RegistrationProgress } from '@/components/registration-progress';
+import { ScanLayout } from '@/components/scan-layout';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { SheetTitleBar } from '@/components/ui/sheet-title-bar';
-import { Viewfinder } from '@/components/viewfinder';
 import { colorTokens } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
 import { useStores } from '@/context/stores-context';
 import { useArCamera } from '@/hooks/use-ar-camera';
 import { useArState } from '@/hooks/use-ar-state';
-import { useIsLandscape } from '@/hooks/use-is-landscape';
-import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { joinLabels } from '@/locales/join-labels';
 
 import { NextPlaqueCard } from './next-plaque-card';
@@ -33,9 +28,6 @@ import { usePlaqueWalk } from './use-plaque-walk';
 /** Records each plaque that the camera recognises. It marks nothing as seen or found. */
 export function PlaqueWalkScreen(): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const isLandscape = useIsLandscape();
-  const { sidePadding } = useScreenLayout();
   const { arSession, arViews } = useDependencies();
   const { plaqueWalk } = useStores();
   const camera = useArCamera();
@@ -66,23 +58,8 @@ export function PlaqueWalkScreen(): ReactElement {
         <arViews.HuntView key={camera.viewKey} sculptureIds={sculptureIds} isCovered={isCovered} />
       )}
       {!camera.isRunning && <Backdrop variant="presentation" />}
-      <View
-        style={[
-          styles.controls,
-          sidePadding,
-          {
-            paddingTop: insets.top + spacing.sm,
-            paddingBottom: Math.max(insets.bottom, spacing.lg),
-          },
-        ]}
-      >
-        <View style={styles.header}>
-          <IconButton
-            variant="overlay"
-            icon="close"
-            label={t('common.close')}
-            onPress={navigateBack}
-          />
+      <ScanLayout
+        header={
           <Button
             variant="overlay"
             size="medium"
@@ -91,29 +68,24 @@ export function PlaqueWalkScreen(): ReactElement {
             aria-label={t('deviceCheck.walk.openList', counts)}
             onPress={() => setIsListOpen(true)}
           />
-        </View>
-        {camera.problem ? (
-          <ScrollView contentContainerStyle={styles.notice}>
+        }
+        hasViewfinder={camera.isRunning}
+        notice={
+          camera.problem && (
             <CameraProblemNotice problem={camera.problem} camera={camera} purpose="hunt">
               <Button variant="secondary" label={t('common.back')} onPress={navigateBack} />
             </CameraProblemNotice>
-          </ScrollView>
-        ) : (
-          <View style={[styles.panes, isLandscape && styles.landscapePanes]}>
-            <View style={styles.cameraPane}>
-              <Viewfinder />
-            </View>
-            <ScrollView
-              alwaysBounceVertical={false}
-              style={[styles.panelPane, isLandscape && styles.landscapePanelPane]}
-              contentContainerStyle={styles.panels}
-            >
+          )
+        }
+        panels={
+          !camera.problem && (
+            <>
               <WalkStatus />
               <NextPlaqueCard />
-            </ScrollView>
-          </View>
-        )}
-      </View>
+            </>
+          )
+        }
+      />
       {isListOpen && (
         <ModalSheet onClose={closeList}>
           <SheetTitleBar title={t('deviceCheck.walk.listTitle')} onClose={closeList} />
@@ -149,13 +121,4 @@ function WalkStatus(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.text },
-  controls: { flex: 1, gap: spacing.sm },
-  header: { flexDirection: 'row', justifyContent: 'space-between' },
-  notice: { flexGrow: 1, justifyContent: 'center' },
-  panes: { flex: 1, gap: spacing.md },
-  landscapePanes: { flexDirection: 'row' },
-  cameraPane: { flex: 1, justifyContent: 'center' },
-  panelPane: { flexGrow: 0 },
-  landscapePanelPane: { width: '40%', maxHeight: '100%', alignSelf: 'flex-end' },
-  panels: { gap: spacing.md },
 });

@@ -10,6 +10,7 @@ import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 
@@ -19,11 +20,13 @@ export function AllFoundPanel(): ReactElement {
   const { objects } = useContent();
   const { uncollectedCount } = useProgressSummary();
   const hasLargeText = useHasLargeText();
+  // The pictures would make the panel cover the viewfinder.
+  const isCompact = useIsShortScreen() || hasLargeText;
   useReadAloud([t('common.allFound')]);
 
   return (
     <View style={styles.panel}>
-      {!hasLargeText && (
+      {!isCompact && (
         <View aria-hidden style={styles.objects}>
           {objects.map(({ id, image }) => (
             <Image key={id} source={image} contentFit="contain" style={styles.object} />

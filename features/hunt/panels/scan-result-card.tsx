@@ -8,6 +8,7 @@ import { SpokenText } from '@/components/spoken-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { colorTokens } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
@@ -63,7 +64,7 @@ export function ScanResultCard({
             </SpokenText>
           </View>
         </View>
-        <SpokenText variant="callout" color="textSecondary" numberOfLines={hasLargeText ? 2 : 3}>
+        <SpokenText variant="callout" color="textSecondary" numberOfLines={hasLargeText ? 2 : 4}>
           {fact}
         </SpokenText>
         {!foundObject && (
@@ -95,7 +96,8 @@ export function ScanResultCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.lg },
+  // The border separates the card from the white plaque behind it.
+  card: { gap: spacing.sm, padding: spacing.lg, borderWidth: 1, borderColor: colorTokens.border },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   photo: { width: sizes.touchTarget, height: sizes.tile, borderRadius: radii.small },
   titles: { flex: 1 },

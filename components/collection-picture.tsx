@@ -11,7 +11,7 @@ import { Icon, type IconName } from './ui/icon';
 
 /** Shares of the circle's size. */
 const DISC_RATIO = 0.32;
-const ICON_RATIO = 0.2;
+const ICON_RATIO = 0.17;
 
 /** The collection's objects around a gold disc with `icon`. Fills its parent. */
 export function CollectionPicture({ icon }: { icon: IconName }): ReactElement {

@@ -12,7 +12,7 @@ import { CollectionPicture } from './collection-picture';
 
 const ILLUSTRATIONS = {
   welcome: { image: welcomeImage, icon: 'sparkles' },
-  emptyStudio: { image: emptyStudioImage, icon: 'easel' },
+  emptyStudio: { image: emptyStudioImage, icon: 'easel-outline' },
   emptyWorkshop: { image: emptyWorkshopImage, icon: 'search' },
 } as const;
 

@@ -7,7 +7,7 @@ import { durationsMs, STAGGER_MS } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
 
 /** Shares of `size`. */
-const OBJECT_RATIO = 0.19;
+const OBJECT_RATIO = 0.18;
 const RADIUS_RATIO = 0.39;
 
 /** The collection's objects, which appear clockwise. Covers a square parent whose side is `size`. */

@@ -36,5 +36,5 @@ defineScreenshots('home', async ({ page, t, captureScreen }) => {
   await captureScreen('hint-order-found');
 
   await openApp(page, 'all_found');
-  await captureScreen('home-all-found');
+  await captureScreen('home-all-found', 2000);
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/app-text';
 import { GradientFill } from '@/components/ui/gradient-fill';
@@ -20,8 +21,8 @@ import {
 
 /** Shares of a room's shorter side. `wallInset` keeps the walls of the picture visible. */
 const SIDE_RATIOS = { wallInset: 0.035, cornerRadius: 0.07, padding: 0.055, disc: 0.255 };
-/** The details of a larger room stop growing. */
-const MAX_SCALED_SIDE = 260;
+/** A side outside this range counts as the nearer limit. */
+const SIDE_RANGE = { min: 115, max: 260 };
 /** A room's rectangle does not grow with the text. The list repeats it at full size. */
 const MAX_COMPACT_FONT_SCALE = 1.3;
 
@@ -45,7 +46,7 @@ export function PlanRoom({
   const description = useRoomDescription(progress);
   const { nextObject } = progress;
   const hasStartButton = isDetailed && isSelected && canStartInRoom(progress);
-  const side = Math.min(frame.width, frame.height, MAX_SCALED_SIDE);
+  const side = clamp(Math.min(frame.width, frame.height), SIDE_RANGE.min, SIDE_RANGE.max);
   const wallInset = side * SIDE_RATIOS.wallInset;
   const padding = side * SIDE_RATIOS.padding;
   const discSize = side * SIDE_RATIOS.disc;
@@ -84,7 +85,7 @@ export function PlanRoom({
           room={progress.room}
           size="small"
           onStart={onStart}
-          style={[styles.startButton, { left: padding, right: padding, bottom: wallInset }]}
+          style={[styles.startButton, { margin: wallInset, paddingHorizontal: wallInset }]}
         />
       )}
     </View>
@@ -129,5 +130,5 @@ const styles = StyleSheet.create({
   details: { flex: 1, justifyContent: 'space-between' },
   compactLabel: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   compactCount: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  startButton: { position: 'absolute' },
+  startButton: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

@@ -98,7 +98,7 @@ export function NextHint({ object }: NextHintProps): ReactElement {
 const styles = StyleSheet.create({
   picture: { flex: 1 },
   // On a small phone, Home then scrolls instead of showing a tiny sculpture.
-  wholePicture: { minHeight: 210 },
+  wholePicture: { minHeight: 176 },
   pictureControls: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -14,6 +14,6 @@ export const home: typeof english = {
   opensFloorPlan: 'Öffnet den Raumplan',
   startScanning: 'Jetzt scannen',
   allFoundMessage: 'Du hast ein Auge für Kunst. Was machst du aus deinen zwölf Fundstücken?',
-  collectFirst: 'Erst Funde sammeln',
+  collectFirst: 'Funde sammeln',
   openWorkshop: 'Bau deine Figur',
 };

@@ -1,6 +1,7 @@
 import { setWasmUrl } from '@lottiefiles/dotlottie-react';
 import lottiePlayerWasm from '@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm';
 import { Asset } from 'expo-asset';
+import { router } from 'expo-router';
 import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
 import { simulateFontScale } from './simulate-font-scale';
@@ -88,9 +89,18 @@ function dropClickAfterMouseDrag(): void {
   );
 }
 
+/** The listener that expo-router adds on Android and omits in a browser. */
+function navigateBack(): boolean {
+  const canGoBack = router.canGoBack();
+  if (canGoBack) {
+    router.back();
+  }
+  return canGoBack;
+}
+
 /** Replaces react-native-web's BackHandler, which only logs an error. */
 function mapEscapeKeyToBackButton(): void {
-  const listeners = new Set<() => boolean | null | undefined>();
+  const listeners = new Set<() => boolean | null | undefined>([navigateBack]);
   Object.assign(BackHandler, {
     addEventListener: (_eventName: string, listener: () => boolean) => {
       listeners.add(listener);

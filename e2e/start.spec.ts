@@ -39,3 +39,13 @@ test('opens a sheet with reduced motion', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Cancel' })).toBeInViewport();
 });
+
+test('leaves a screen on Escape, as on Android’s back button', async ({ page }) => {
+  await openApp(page, 'in_progress');
+  await tapButton(page, 'Settings');
+  await page.getByRole('heading', { name: 'Settings' }).waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page).toHaveURL('/');
+});

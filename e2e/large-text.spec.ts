@@ -61,6 +61,17 @@ test('the Quiz opens at its question after a scrolled Fact sheet', async ({ page
   await expect(page.getByText(/^Quiz · /)).toBeInViewport({ ratio: 0.9 });
 });
 
+test('the Quiz shows its whole explanation without scrolling', async ({ page }) => {
+  const { sculpture, incorrectAnswer } = getHuntTarget(0);
+  await openApp(page, 'in_progress', { url: `/sculpture/${sculpture.id}` });
+  await tapButton(page, 'Quiz spielen');
+
+  await tapButton(page, incorrectAnswer.de);
+
+  const { explanationDe } = getById(content.quizzes, sculpture.quizId!);
+  await expect(page.getByText(explanationDe)).toBeInViewport({ ratio: 1 });
+});
+
 test('a toast in the Workshop covers no control', async ({ page }) => {
   const { t } = createI18n('de');
   await openApp(page, 'ar_unsupported', { url: '/workshop' });

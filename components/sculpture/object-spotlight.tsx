@@ -53,16 +53,17 @@ export function ObjectSpotlight({
   const hasFlight = isJustFound && !isMotionReduced;
   const circle = object.photoRegion && getRegionCircle(photo, object.photoRegion);
   const left = insets.left + spacing.lg;
-  const cornerTop = insets.top + spacing.md;
-  // The pin is in the top left corner, unless the object is there.
-  const isCornerOccupied =
+  const { width: pinWidth = 0, height: pinHeight = 0 } = pinSize ?? {};
+  const upperTop = insets.top + spacing.md;
+  const lowerTop = container.height - insets.bottom - spacing.sm - pinHeight;
+  // On a small photo, the pin would cover the sculpture's head, so the plinth is preferred.
+  const coversHead = !photo.isFullBleed && left + pinWidth > container.width / 2;
+  const [preferredTop, fallbackTop] = coversHead ? [lowerTop, upperTop] : [upperTop, lowerTop];
+  const coversObject =
     circle !== null &&
-    pinSize !== null &&
-    circle.x - circle.radius < left + pinSize.width &&
-    circle.y - circle.radius < cornerTop + pinSize.height;
-  const top = isCornerOccupied
-    ? container.height - insets.bottom - spacing.md - pinSize.height
-    : cornerTop;
+    circle.x - circle.radius < left + pinWidth &&
+    Math.abs(circle.y - preferredTop - pinHeight / 2) < circle.radius + pinHeight / 2;
+  const top = coversObject ? fallbackTop : preferredTop;
   const maxWidth = container.width - left - insets.right - sizes.touchTarget - spacing.xl;
   const pinImageCircle = {
     x: left + spacing.xs + PIN_IMAGE_SIZE / 2,

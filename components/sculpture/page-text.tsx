@@ -38,10 +38,9 @@ export function PageTitle({ align, children: title }: PageTitleProps): ReactElem
 
 export function PageParagraph({ children: text }: PageTextProps): ReactElement {
   const { isTablet } = useScreenLayout();
-  return <SpokenText style={isTablet && styles.tabletParagraph}>{text}</SpokenText>;
+  return <SpokenText variant={isTablet ? 'lead' : 'body'}>{text}</SpokenText>;
 }
 
 const styles = StyleSheet.create({
   tabletTitle: { fontSize: 40, lineHeight: 48 },
-  tabletParagraph: { fontSize: 20, lineHeight: 31 },
 });

@@ -1,7 +1,6 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,16 +12,18 @@ import type { PhotoInsets } from '@/domain/photo-layout';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
+import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
-const FADE_COLORS = [colorTokens.transparent, colorTokens.card] as const;
+import { PageScrollView } from './page-scroll-view';
+
 /** In portrait, the panel's rounded top lies over this much of the picture. */
 const PANEL_OVERLAP = radii.large;
 
 /** In portrait. At `large`, an upright photo fills the width of a tall phone. */
 const MIN_PICTURE_HEIGHTS = { large: '56%', medium: '45%', small: '30%' } as const;
-/** The picture's width over the panel's. At `narrow`, an upright photo fills a phone's height. */
-const LANDSCAPE_PICTURE_RATIOS = { wide: 1.25, narrow: 0.68 } as const;
+/** At `narrow`, an upright photo fills a phone's height. */
+const LANDSCAPE_PICTURE_WIDTHS = { wide: '55.5%', narrow: '40.5%' } as const;
 
 interface PhotoPageProps {
   /** Fills its pane. */
@@ -31,6 +32,8 @@ interface PhotoPageProps {
   pictureAspectRatio?: number;
   /** True shrinks the picture, in portrait, before the text scrolls. */
   isTextPreferred?: boolean;
+  /** Aligned with the picture's bottom edge. If it is taller, it extends over the panel. */
+  overlay?: ReactNode;
   /** Stays in view below `children`. */
   footer?: ReactNode;
   children: ReactNode;
@@ -52,6 +55,7 @@ export function PhotoPage({
   picture,
   pictureAspectRatio = 1,
   isTextPreferred = false,
+  overlay,
   footer,
   children,
 }: PhotoPageProps): ReactElement {
@@ -60,6 +64,7 @@ export function PhotoPage({
   const isLandscape = useIsLandscape();
   const hasLargeText = useHasLargeText();
   const { isTablet } = useScreenLayout();
+  const [pictureSize, handlePictureLayout] = useLayoutSize();
   const gutter = isTablet ? spacing.section : spacing.xl;
   const sidePadding = {
     paddingLeft: gutter + (isLandscape ? 0 : insets.left),
@@ -68,16 +73,35 @@ export function PhotoPage({
   const paddingBottom = Math.max(insets.bottom + spacing.xs, isTablet ? gutter : spacing.md);
   const photoHeight = useIsShortScreen() || pictureAspectRatio > 1 ? 'medium' : 'large';
   const minHeight = MIN_PICTURE_HEIGHTS[isTextPreferred || hasLargeText ? 'small' : photoHeight];
-  const pictureSize = isLandscape
-    ? { flex: LANDSCAPE_PICTURE_RATIOS[isTablet && !hasLargeText ? 'wide' : 'narrow'] }
-    : { flex: 1, minHeight };
+  const landscapeWidth = LANDSCAPE_PICTURE_WIDTHS[isTablet && !hasLargeText ? 'wide' : 'narrow'];
+  const width = isLandscape ? landscapeWidth : '100%';
 
   return (
     <View style={[styles.page, isLandscape && styles.landscapePage]}>
       {/* In landscape, no status bar colour is legible on both the picture and the panel. */}
       <StatusBar style="light" hidden={isLandscape} />
-      <View style={pictureSize}>
+      <View onLayout={handlePictureLayout} style={isLandscape ? { width } : { flex: 1, minHeight }}>
         {picture}
+      </View>
+      <Animated.View
+        entering={FadeInDown.duration(durationsMs.normal)}
+        style={[styles.panel, isLandscape ? styles.landscapePanel : styles.portraitPanel]}
+      >
+        <PageScrollView
+          style={isLandscape && { marginTop: insets.top }}
+          contentContainerStyle={[
+            styles.content,
+            sidePadding,
+            { paddingTop: gutter },
+            isTablet && styles.tabletContent,
+          ]}
+        >
+          {children}
+        </PageScrollView>
+        <View style={[sidePadding, { paddingBottom }]}>{footer}</View>
+      </Animated.View>
+      <View style={[styles.overlay, { width, minHeight: pictureSize?.height }]}>
+        {overlay}
         <ReadAloudToggle
           variant="overlay"
           style={[
@@ -86,30 +110,6 @@ export function PhotoPage({
           ]}
         />
       </View>
-      <Animated.View
-        entering={FadeInDown.duration(durationsMs.normal)}
-        style={[styles.panel, isLandscape ? styles.landscapePanel : styles.portraitPanel]}
-      >
-        <ScrollView
-          alwaysBounceVertical={false}
-          persistentScrollbar
-          style={isLandscape && { marginTop: insets.top }}
-          contentContainerStyle={[
-            styles.content,
-            sidePadding,
-            { paddingTop: gutter, paddingBottom: footer ? spacing.lg : paddingBottom },
-            isTablet && styles.tabletContent,
-          ]}
-        >
-          {children}
-        </ScrollView>
-        {footer && (
-          <View style={[sidePadding, { paddingBottom }]}>
-            <LinearGradient colors={FADE_COLORS} style={styles.fade} />
-            {footer}
-          </View>
-        )}
-      </Animated.View>
     </View>
   );
 }
@@ -117,6 +117,14 @@ export function PhotoPage({
 const styles = StyleSheet.create({
   page: { flex: 1, overflow: 'hidden', backgroundColor: colorTokens.text },
   landscapePage: { flexDirection: 'row' },
+  overlay: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    maxHeight: '100%',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   toggle: { position: 'absolute' },
   panel: { overflow: 'hidden', backgroundColor: colorTokens.card },
   portraitPanel: {
@@ -128,13 +136,4 @@ const styles = StyleSheet.create({
   landscapePanel: { flex: 1 },
   content: { gap: spacing.md },
   tabletContent: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
-  // Text that continues below the footer fades out, which shows that it scrolls.
-  fade: {
-    position: 'absolute',
-    top: -spacing.xl,
-    left: 0,
-    right: 0,
-    height: spacing.xl,
-    pointerEvents: 'none',
-  },
 });

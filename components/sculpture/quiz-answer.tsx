@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { colorTokens } from '@/constants/colors';
+import type { TextVariant } from '@/constants/fonts';
 import { radii, spacing } from '@/constants/layout';
 
 /** The disc has a fixed size, so that replacing its letter with an icon reflows no text. */
@@ -15,6 +16,7 @@ const MAX_LETTER_FONT_SCALE = 1.4;
 interface QuizAnswerProps {
   letter: string;
   text: string;
+  textVariant: TextVariant;
   /** Null until the visitor picks this answer. */
   verdict: 'correct' | 'incorrect' | null;
   isCompact: boolean;
@@ -25,6 +27,7 @@ interface QuizAnswerProps {
 export function QuizAnswer({
   letter,
   text,
+  textVariant,
   verdict,
   isCompact,
   isDisabled,
@@ -54,7 +57,7 @@ export function QuizAnswer({
         )}
       </View>
       <SpokenText
-        variant="label"
+        variant={textVariant}
         color={isDisabled && !verdict ? 'textSecondary' : 'text'}
         style={styles.text}
       >

@@ -10,8 +10,15 @@ import { colorTokens, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { usePictureInsets } from './photo-page';
+
+const TEXT_VARIANTS = {
+  small: { verdict: 'captionStrong', explanation: 'caption' },
+  regular: { verdict: 'label', explanation: 'callout' },
+  large: { verdict: 'title', explanation: 'lead' },
+} as const;
 
 interface QuizFeedbackProps {
   isCorrect: boolean;
@@ -20,8 +27,8 @@ interface QuizFeedbackProps {
 }
 
 /**
- * Lies over the bottom of the picture, so that it neither moves nor covers an answer. It can be
- * dismissed, because the next attempt may need the part of the photo that it covers.
+ * The `overlay` of the Quiz's page, so that it moves no answer. It can be dismissed, because the
+ * next attempt may need the part of the photo or the question that it covers.
  */
 export function QuizFeedback({
   isCorrect,
@@ -32,55 +39,52 @@ export function QuizFeedback({
   const [isDismissed, setIsDismissed] = useState(false);
   const insets = usePictureInsets();
   const hasLargeText = useHasLargeText();
+  const { isTablet } = useScreenLayout();
+  const variants = TEXT_VARIANTS[hasLargeText ? 'small' : isTablet ? 'large' : 'regular'];
   const color = isCorrect ? 'success' : 'error';
   const backgroundColor = colorTokens[`${color}Background`];
+  const margins = {
+    marginTop: insets.top + spacing.xs,
+    marginBottom: insets.bottom + spacing.sm,
+    marginLeft: insets.left + spacing.sm,
+    marginRight: insets.right + spacing.sm,
+  };
 
   if (isDismissed) {
     return null;
   }
   return (
-    <View testID="quiz-feedback" style={[styles.area, insets]}>
-      <Animated.View
-        entering={FadeInDown.duration(durationsMs.normal)}
-        style={[styles.card, { backgroundColor }]}
+    <Animated.View
+      testID="quiz-feedback"
+      entering={FadeInDown.duration(durationsMs.normal)}
+      style={[styles.card, margins, { backgroundColor }]}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        style={styles.texts}
+        contentContainerStyle={styles.content}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          persistentScrollbar
-          style={styles.texts}
-          contentContainerStyle={styles.content}
-        >
-          <View style={styles.verdictRow}>
-            <Icon name={isCorrect ? 'checkmark-circle' : 'refresh'} size={20} color={color} />
-            <SpokenText
-              variant={hasLargeText ? 'captionStrong' : 'label'}
-              color={color}
-              style={styles.verdict}
-            >
-              {verdict}
-            </SpokenText>
-          </View>
-          <SpokenText variant={hasLargeText ? 'caption' : 'callout'}>{explanation}</SpokenText>
-        </ScrollView>
-        <IconButton
-          variant="raised"
-          icon="image-outline"
-          label={t('facts.showPhoto')}
-          onPress={() => setIsDismissed(true)}
-          style={styles.dismissButton}
-        />
-      </Animated.View>
-    </View>
+        <View style={styles.verdictRow}>
+          <Icon name={isCorrect ? 'checkmark-circle' : 'refresh'} size={20} color={color} />
+          <SpokenText variant={variants.verdict} color={color} style={styles.verdict}>
+            {verdict}
+          </SpokenText>
+        </View>
+        <SpokenText variant={variants.explanation}>{explanation}</SpokenText>
+      </ScrollView>
+      <IconButton
+        variant="raised"
+        icon="close"
+        label={t('facts.hideExplanation')}
+        onPress={() => setIsDismissed(true)}
+        style={styles.dismissButton}
+      />
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: {
-    position: 'absolute',
-    justifyContent: 'flex-end',
-    padding: spacing.sm,
-    pointerEvents: 'box-none',
-  },
   card: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -13,6 +13,7 @@ import type { Quiz, Sculpture } from '@/domain/content';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useReadAloud } from '@/hooks/use-read-aloud';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useLanguage, useLocalizeField } from '@/locales/use-language';
 
 import { PhotoPage, usePictureInsets } from './photo-page';
@@ -21,6 +22,12 @@ import { QuizFeedback } from './quiz-feedback';
 import { SculpturePhoto } from './sculpture-photo';
 
 const ANSWER_LETTERS = 'ABCD';
+const TEXT_VARIANTS = {
+  small: { question: 'label', answer: 'label' },
+  compact: { question: 'headline', answer: 'label' },
+  regular: { question: 'title', answer: 'headline' },
+  large: { question: 'display', answer: 'title' },
+} as const;
 
 interface QuizSheetProps {
   sculpture: Sculpture;
@@ -39,7 +46,9 @@ export function QuizSheet({ sculpture, quiz, onClose }: QuizSheetProps): ReactEl
   const pictureInsets = usePictureInsets();
   const isShortScreen = useIsShortScreen();
   const hasLargeText = useHasLargeText();
-  const regularVariant = isShortScreen ? 'headline' : 'title';
+  const { isTablet } = useScreenLayout();
+  const phoneSize = isShortScreen ? 'compact' : 'regular';
+  const variants = TEXT_VARIANTS[hasLargeText ? 'small' : isTablet ? 'large' : phoneSize];
   const [pickedIndices, setPickedIndices] = useState<readonly number[]>([]);
   const lastPickedIndex = pickedIndices.at(-1);
   const isSolved = lastPickedIndex === quiz.correctIndex;
@@ -75,24 +84,20 @@ export function QuizSheet({ sculpture, quiz, onClose }: QuizSheetProps): ReactEl
     onClose();
   }
 
-  const picture = (
-    <>
-      <SculpturePhoto sculpture={sculpture} insets={pictureInsets} />
-      {lastPickedIndex !== undefined && (
-        <QuizFeedback
-          key={pickedIndices.length}
-          isCorrect={isSolved}
-          verdict={verdict}
-          explanation={explanation}
-        />
-      )}
-    </>
+  const feedback = pickedIndices.length > 0 && (
+    <QuizFeedback
+      key={pickedIndices.length}
+      isCorrect={isSolved}
+      verdict={verdict}
+      explanation={explanation}
+    />
   );
 
   return (
     <ModalLayer onClose={leaveQuiz}>
       <PhotoPage
-        picture={picture}
+        picture={<SculpturePhoto sculpture={sculpture} insets={pictureInsets} />}
+        overlay={feedback}
         isTextPreferred
         footer={
           <Button
@@ -107,7 +112,7 @@ export function QuizSheet({ sculpture, quiz, onClose }: QuizSheetProps): ReactEl
           <AppText variant="overline" color="overline" numberOfLines={1}>
             {t('facts.quiz', { title: localizeField(sculpture, 'title') })}
           </AppText>
-          <SpokenText role="heading" variant={hasLargeText ? 'label' : regularVariant}>
+          <SpokenText role="heading" variant={variants.question}>
             {question}
           </SpokenText>
         </View>
@@ -117,6 +122,7 @@ export function QuizSheet({ sculpture, quiz, onClose }: QuizSheetProps): ReactEl
               key={index}
               letter={ANSWER_LETTERS[index]}
               text={answer}
+              textVariant={variants.answer}
               verdict={pickedIndices.includes(index) ? getVerdict(index) : null}
               isCompact={isShortScreen}
               isDisabled={isSolved}

@@ -106,11 +106,11 @@ describe('the Quiz', () => {
     );
   });
 
-  test('uncovers the photo when the feedback is dismissed', async () => {
+  test('hides the feedback on request', async () => {
     await openQuiz();
     await pressButton(incorrectAnswer.en);
 
-    await pressButton('Show the whole photo');
+    await pressButton('Hide the explanation');
 
     expect(screen.queryByTestId('quiz-feedback')).toBeNull();
   });
@@ -118,7 +118,7 @@ describe('the Quiz', () => {
   test('shows dismissed feedback again when the same answer is picked', async () => {
     await openQuiz();
     await pressButton(incorrectAnswer.en);
-    await pressButton('Show the whole photo');
+    await pressButton('Hide the explanation');
 
     await pressButton(incorrectAnswer.en);
 

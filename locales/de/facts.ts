@@ -7,7 +7,7 @@ export const facts: typeof english = {
   quiz: 'Quiz · {{title}}',
   correct: 'Richtig!',
   incorrect: 'Nicht ganz – noch mal!',
-  showPhoto: 'Ganzes Foto zeigen',
+  hideExplanation: 'Erklärung ausblenden',
   correctAnswer: 'Richtige Antwort',
   incorrectAnswer: 'Falsche Antwort',
 };

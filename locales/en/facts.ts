@@ -5,7 +5,7 @@ export const facts = {
   quiz: 'Quiz · {{title}}',
   correct: 'That’s right!',
   incorrect: 'Not quite – try again',
-  showPhoto: 'Show the whole photo',
+  hideExplanation: 'Hide the explanation',
   correctAnswer: 'Right answer',
   incorrectAnswer: 'Wrong answer',
 };

@@ -1,0 +1,18 @@
+import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+
+import { PageScrollView } from './page-scroll-view';
+
+test.each([
+  ['text follows below', 1, 900, 0],
+  ['the text fits', 0, 400, 0],
+  ['the text is scrolled to its end', 0, 900, 500],
+])('when %s, shows %d chevrons', async (_state, expectedCount, contentHeight, offsetY) => {
+  render(<PageScrollView />);
+  const scrollView = screen.getByTestId('page-scroll-view');
+
+  fireEvent(scrollView, 'layout', { nativeEvent: { layout: { width: 390, height: 400 } } });
+  await fireEventAsync(scrollView, 'contentSizeChange', 390, contentHeight);
+  await fireEventAsync.scroll(scrollView, { nativeEvent: { contentOffset: { y: offsetY } } });
+
+  expect(screen.queryAllByTestId('scroll-indicator')).toHaveLength(expectedCount);
+});

@@ -33,3 +33,5 @@ export const textStyles = {
 export type TextVariant = keyof typeof textStyles;
 
 export const MAX_FONT_SCALE = 2;
+/** `display` text then keeps a long German word in one piece, and is still the largest text. */
+export const MAX_DISPLAY_FONT_SCALE = 1.4;

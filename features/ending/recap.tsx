@@ -41,8 +41,8 @@ export function Recap({ entries }: RecapProps): ReactElement {
             formatRecapEntry(entry) === spokenText && styles.spokenEntry,
           ]}
         >
-          <Icon name={entry.icon} size={18} color="overline" />
-          <AppText variant={hasLargeText ? 'title' : 'display'}>{entry.count}</AppText>
+          {!hasLargeText && <Icon name={entry.icon} size={18} color="overline" />}
+          <AppText variant={hasLargeText ? 'headline' : 'display'}>{entry.count}</AppText>
           <AppText
             variant="caption"
             color="textSecondary"

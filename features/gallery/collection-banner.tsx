@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
 import { OBJECT_COUNT } from '@/domain/content';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 
@@ -22,28 +21,31 @@ export function CollectionBanner({ onCollectAll }: CollectionBannerProps): React
         isHighlighted
         icon="sparkles"
         message={t('gallery.uncollected', { count: uncollectedCount })}
-      >
-        {uncollectedCount > 1 && (
-          <Button size="medium" label={t('gallery.collectAll')} onPress={onCollectAll} />
-        )}
-      </StatusBanner>
+        action={
+          uncollectedCount > 1
+            ? { label: t('gallery.collectAll'), onPress: onCollectAll }
+            : undefined
+        }
+      />
     );
   }
   if (foundCount === OBJECT_COUNT) {
     return (
-      <StatusBanner isHighlighted icon="star" message={t('gallery.complete')}>
-        <Button
-          size="medium"
-          icon="hammer-outline"
-          label={t('gallery.build')}
-          onPress={() => router.navigate('/workshop')}
-        />
-      </StatusBanner>
+      <StatusBanner
+        isHighlighted
+        icon="star"
+        message={t('gallery.complete')}
+        action={{
+          icon: 'hammer-outline',
+          label: t('gallery.build'),
+          onPress: () => router.navigate('/workshop'),
+        }}
+      />
     );
   }
   return (
     <StatusBanner
-      icon="search"
+      icon="bulb-outline"
       message={
         foundCount === 0
           ? t('gallery.nothingFound')

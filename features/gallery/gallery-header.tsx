@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { MAX_DISPLAY_FONT_SCALE } from '@/constants/fonts';
 import { sizes, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { OBJECT_COUNT } from '@/domain/content';
@@ -16,8 +17,6 @@ import { useProgressSummary } from '@/hooks/use-progress-summary';
 import { useSeenCounts } from '@/hooks/use-seen-counts';
 
 const SECTIONS = ['objects', 'sculptures'] as const;
-/** The title shares its row with the count and the map button, and is the largest text anyway. */
-const MAX_TITLE_FONT_SCALE = 1.3;
 
 type GallerySection = (typeof SECTIONS)[number];
 
@@ -52,7 +51,7 @@ export function GalleryHeader({ section, onSectionChange }: GalleryHeaderProps):
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="display" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+        <AppText role="heading" variant="display" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
           {t('common.gallery')}
         </AppText>
         {isSingleRow && sectionControl}

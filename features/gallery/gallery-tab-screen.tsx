@@ -1,5 +1,6 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
@@ -19,10 +20,10 @@ import { CollectionBanner } from './collection-banner';
 import { GalleryHeader } from './gallery-header';
 import { ObjectGrid } from './grid/object-grid';
 import { useGridLayout } from './grid/use-grid-layout';
-import { ModelFailureRow } from './model-failure-row';
 import { BuildInvitationSheet } from './sheets/build-invitation-sheet';
 import { CollectedObjectSheets } from './sheets/collected-object-sheets';
 import { LockedObjectSheet } from './sheets/locked-object-sheet';
+import { StatusBanner } from './status-banner';
 import { useCollectAction } from './use-collect-action';
 import { useScrollToFoundSlot } from './use-scroll-to-found-slot';
 
@@ -36,12 +37,15 @@ type OpenSheet =
 
 /** One list serves both sections, so the header that switches them keeps a screen reader's focus. */
 export function GalleryTabScreen(): ReactElement {
+  const { t } = useTranslation();
   const isAlbum = useLocalSearchParams<{ section?: string }>().section === 'sculptures';
   const insets = useTabScreenInsets();
   const { sidePadding } = useScreenLayout();
   const album = useAlbumList();
   const layout = useGridLayout();
   const modelState = useModelLibrary();
+  // Without its models, the Gallery shows images.
+  const modelLibrary = modelState.status === 'ready' ? modelState.modelLibrary : null;
   const { collectedCount } = useProgressSummary();
   const hasSeenInvitation = usePreferencesStore((state) => state.hasSeenBuildInvitation);
   const listRef = useRef<FlatList<AlbumRow>>(null);
@@ -78,13 +82,19 @@ export function GalleryTabScreen(): ReactElement {
         onSectionChange={(section) => router.setParams({ section })}
       />
       {isAlbum ? <AlbumIntroduction /> : <CollectionBanner onCollectAll={collectAllObjects} />}
-      {!isAlbum && modelState.status === 'failed' && <ModelFailureRow onRetry={modelState.retry} />}
+      {!isAlbum && modelState.status === 'failed' && (
+        <StatusBanner
+          icon="alert-circle-outline"
+          message={t('gallery.modelsFailedTitle')}
+          action={{ label: t('common.retry'), onPress: modelState.retry }}
+        />
+      )}
     </View>
   );
   const objectGrid = (
     <ObjectGrid
       layout={layout}
-      modelLibrary={modelState.status === 'ready' ? modelState.modelLibrary : null}
+      modelLibrary={modelLibrary}
       collectingObjects={collectingObjects}
       isPaused={sheet !== null}
       onSlotPress={handleSlotPress}
@@ -108,7 +118,11 @@ export function GalleryTabScreen(): ReactElement {
       />
       {sheet?.name === 'locked' && <LockedObjectSheet object={sheet.object} onClose={closeSheet} />}
       {sheet?.name === 'collected' && (
-        <CollectedObjectSheets object={sheet.object} modelState={modelState} onClose={closeSheet} />
+        <CollectedObjectSheets
+          object={sheet.object}
+          modelLibrary={modelLibrary}
+          onClose={closeSheet}
+        />
       )}
       {sheet?.name === 'invitation' && <BuildInvitationSheet onClose={closeSheet} />}
     </>

@@ -1,19 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SpokenText } from '@/components/spoken-text';
+import { Button } from '@/components/ui/button';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { colorTokens } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 
 interface StatusBannerProps {
   icon: IconName;
   message: string;
   isHighlighted?: boolean;
-  /** A button. */
-  children?: ReactNode;
+  action?: { label: string; icon?: IconName; onPress: () => void };
 }
 
 /** Says what to do next. Its height is the same without a button, so the grid does not move. */
@@ -21,21 +22,22 @@ export function StatusBanner({
   icon,
   message,
   isHighlighted = false,
-  children,
+  action,
 }: StatusBannerProps): ReactElement {
   const hasLargeText = useHasLargeText();
+  const isStacked = !useIsLandscape() && hasLargeText;
   const color = isHighlighted ? 'overline' : 'textSecondary';
   useReadAloud([message]);
 
   return (
     <View style={[styles.banner, isHighlighted && styles.highlightedBanner]}>
-      <View style={[styles.messageRow, hasLargeText && styles.wideMessageRow]}>
+      <View style={[styles.messageRow, isStacked && styles.stackedMessageRow]}>
         <Icon name={icon} size={18} color={color} />
         <SpokenText variant="captionStrong" color={color} style={styles.message}>
           {message}
         </SpokenText>
       </View>
-      {children}
+      {action && <Button size="medium" {...action} style={isStacked && styles.wideButton} />}
     </View>
   );
 }
@@ -45,23 +47,23 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    padding: spacing.xs,
-    paddingRight: spacing.xs + 2,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.xs + 2,
     borderRadius: radii.large + spacing.xs,
     backgroundColor: colorTokens.tile,
   },
   highlightedBanner: { backgroundColor: colorTokens.goldBackground },
   messageRow: {
     flexGrow: 1,
-    flexBasis: 140,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.md,
+    paddingLeft: spacing.sm + 2,
     paddingRight: spacing.xs,
   },
-  wideMessageRow: { flexBasis: 280 },
+  stackedMessageRow: { flexBasis: '100%', paddingVertical: spacing.xs },
+  wideButton: { flexGrow: 1 },
   message: { flex: 1 },
 });

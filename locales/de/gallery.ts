@@ -19,7 +19,7 @@ export const gallery: typeof english = {
   showsHint: 'Zeigt den Hinweis',
   showsDetails: 'Zeigt das Objekt und seinen Fundort',
   lockedTitle: 'Noch versteckt',
-  isNext: 'Das ist dein nächster Fund',
+  isNext: 'Dein nächster Fund',
   kinds: {
     everyday: 'Alltagsgegenstand',
     natural: 'Naturmaterial',

@@ -17,7 +17,7 @@ export const gallery = {
   showsHint: 'Shows its hint',
   showsDetails: 'Shows the object and where you found it',
   lockedTitle: 'Still hidden',
-  isNext: 'This is your next find',
+  isNext: 'Your next find',
   kinds: { everyday: 'Everyday item', natural: 'Natural material', geometric: 'Geometric form' },
   viewerLabel: '{{name}} in 3D',
   dragToTurn: 'Drag to turn',

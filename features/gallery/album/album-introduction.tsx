@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
@@ -25,14 +24,11 @@ export function AlbumIntroduction(): ReactElement {
   return (
     <>
       {isEmpty && (
-        <StatusBanner icon="images-outline" message={t('album.empty')}>
-          <Button
-            size="medium"
-            icon="scan"
-            label={t('home.startScanning')}
-            onPress={() => router.navigate('/hunt')}
-          />
-        </StatusBanner>
+        <StatusBanner
+          icon="images-outline"
+          message={t('album.empty')}
+          action={{ label: t('home.startScanning'), onPress: () => router.navigate('/hunt') }}
+        />
       )}
       {artistName !== '' && (
         <Touchable

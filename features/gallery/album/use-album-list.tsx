@@ -11,7 +11,7 @@ import { RoomHeading } from './room-heading';
 import { TILE_GAP, TileRow } from './tile-row';
 
 const MIN_WIDE_WIDTH = 560;
-// A room of twelve sculptures fills three narrow or two wide lines.
+// A room of twelve sculptures takes three narrow or two wide lines.
 const COLUMN_COUNTS = { narrow: 5, wide: 8 };
 
 interface AlbumList {

@@ -3,24 +3,24 @@ import { OBJECT_COUNT } from '@/domain/content';
 import { getGridLayout, getSlotPosition } from './grid-layout';
 
 test('has three columns on the smallest phone', () => {
-  expect(getGridLayout(288, 1, 3).columnCount).toBe(3);
+  expect(getGridLayout(288, 1, 'portrait').columnCount).toBe(3);
 });
 
 test('has two columns at font scale 2', () => {
-  expect(getGridLayout(358, 2, 3).columnCount).toBe(2);
+  expect(getGridLayout(358, 2, 'portrait').columnCount).toBe(2);
 });
 
 test('keeps three columns at font scale 2 on a tablet', () => {
-  expect(getGridLayout(568, 2, 3).columnCount).toBe(3);
+  expect(getGridLayout(568, 2, 'portrait').columnCount).toBe(3);
 });
 
 test('has six columns on a phone in landscape', () => {
-  expect(getGridLayout(718, 1, 6).columnCount).toBe(6);
+  expect(getGridLayout(718, 1, 'landscapePhone').columnCount).toBe(6);
 });
 
 test('makes slots taller for larger text', () => {
-  expect(getGridLayout(358, 1.3, 3).slotHeight).toBeGreaterThan(
-    getGridLayout(358, 1, 3).slotHeight,
+  expect(getGridLayout(358, 1.3, 'portrait').slotHeight).toBeGreaterThan(
+    getGridLayout(358, 1, 'portrait').slotHeight,
   );
 });
 
@@ -31,7 +31,7 @@ test.each([
 ])(
   'ends the last slot at the corner of the grid for width %d and fontScale %d',
   (width, fontScale) => {
-    const layout = getGridLayout(width, fontScale, 3);
+    const layout = getGridLayout(width, fontScale, 'portrait');
 
     const { left, top } = getSlotPosition(layout, OBJECT_COUNT - 1);
 

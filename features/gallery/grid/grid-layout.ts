@@ -8,7 +8,6 @@ import { OBJECT_COUNT } from '@/domain/content';
 const COLUMN_COUNTS = [6, 4, 3];
 /** The width that a label needs at font scale 1. Every phone has three until the text grows. */
 const MIN_COLUMN_WIDTH = 82;
-const MAX_PREVIEW_SIZE = 120;
 const GAP_TO_GRID_WIDTH_RATIO = 0.025;
 const LABEL_LINE_COUNT = 2;
 const PREVIEW_TO_SLOT_WIDTH_RATIO = 0.6;
@@ -17,6 +16,12 @@ const FONT_SIZE_TO_SLOT_WIDTH_RATIO = 0.112;
 const NAME_FONT_SIZE_RANGE = [11, 15] as const;
 
 export const SLOT_PADDING = { top: spacing.sm, bottom: spacing.xs } as const;
+
+const GRID_LIMITS = {
+  portrait: { maxColumnCount: 3, maxPreviewSize: 160 },
+  landscapeTablet: { maxColumnCount: 4, maxPreviewSize: 120 },
+  landscapePhone: { maxColumnCount: 6, maxPreviewSize: 120 },
+};
 
 /** Points. A slot holds a square preview above a label of two lines. */
 export interface GridLayout {
@@ -33,8 +38,9 @@ export interface GridLayout {
 export function getGridLayout(
   width: number,
   fontScale: number,
-  maxColumnCount: number,
+  screenShape: keyof typeof GRID_LIMITS,
 ): GridLayout {
+  const { maxColumnCount, maxPreviewSize } = GRID_LIMITS[screenShape];
   const textScale = MathUtils.clamp(fontScale, 1, MAX_FONT_SCALE);
   const columnCount =
     COLUMN_COUNTS.find(
@@ -43,10 +49,7 @@ export function getGridLayout(
   const rowCount = OBJECT_COUNT / columnCount;
   const gap = Math.min(Math.round(width * GAP_TO_GRID_WIDTH_RATIO), spacing.md);
   const slotWidth = (width - gap * (columnCount - 1)) / columnCount;
-  const previewSize = Math.min(
-    Math.round(slotWidth * PREVIEW_TO_SLOT_WIDTH_RATIO),
-    MAX_PREVIEW_SIZE,
-  );
+  const previewSize = Math.min(Math.round(slotWidth * PREVIEW_TO_SLOT_WIDTH_RATIO), maxPreviewSize);
   const nameFontSize = MathUtils.clamp(
     (slotWidth * FONT_SIZE_TO_SLOT_WIDTH_RATIO) / textScale,
     ...NAME_FONT_SIZE_RANGE,

@@ -4,13 +4,14 @@ import { FactSheet } from '@/components/sculpture/fact-sheet';
 import { QuizSheet } from '@/components/sculpture/quiz-sheet';
 import { useContent } from '@/context/dependencies-context';
 import { findById, getById, type CollectibleObject } from '@/domain/content';
-import type { ModelLibraryState } from '@/hooks/use-model-library';
+import type { ModelLibrary } from '@/services/model-library';
 
 import { ObjectDetailSheet } from './object-detail-sheet';
 
 interface CollectedObjectSheetsProps {
   object: CollectibleObject;
-  modelState: ModelLibraryState;
+  /** While it is null, the object's image is shown. */
+  modelLibrary: ModelLibrary | null;
   onClose: () => void;
 }
 

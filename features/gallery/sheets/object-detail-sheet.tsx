@@ -3,23 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TurnHint } from '@/components/figure-viewer/turn-hint';
 import { SpokenText } from '@/components/spoken-text';
 import { Badge } from '@/components/ui/badge';
 import type { IconName } from '@/components/ui/icon';
+import { MAX_DISPLAY_FONT_SCALE } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import type { CollectibleObject, ObjectKind, Sculpture } from '@/domain/content';
-import { ModelFailureRow } from '@/features/gallery/model-failure-row';
 import { useIsScreenVisible } from '@/hooks/use-is-screen-visible';
-import type { ModelLibraryState } from '@/hooks/use-model-library';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useLocalizeField } from '@/locales/use-language';
+import type { ModelLibrary } from '@/services/model-library';
 
 import { ObjectSheet } from './object-sheet';
 import { ObjectViewer } from './object-viewer';
 import { SculptureCard } from './sculpture-card';
-
-/** Keeps a long German name in one piece, and still larger than any other text on the sheet. */
-const MAX_NAME_FONT_SCALE = 1.4;
 
 const KIND_ICONS: Record<ObjectKind, IconName> = {
   everyday: 'cafe',
@@ -30,7 +28,8 @@ const KIND_ICONS: Record<ObjectKind, IconName> = {
 interface ObjectDetailSheetProps {
   object: CollectibleObject;
   sculpture: Sculpture;
-  modelState: ModelLibraryState;
+  /** While it is null, the object's image is shown. */
+  modelLibrary: ModelLibrary | null;
   onOpenFacts: () => void;
   onOpenQuiz: () => void;
   onClose: () => void;
@@ -39,7 +38,7 @@ interface ObjectDetailSheetProps {
 export function ObjectDetailSheet({
   object,
   sculpture,
-  modelState,
+  modelLibrary,
   onOpenFacts,
   onOpenQuiz,
   onClose,
@@ -51,31 +50,27 @@ export function ObjectDetailSheet({
   const kind = t(`gallery.kinds.${object.kind}`);
   useReadAloud([name, kind]);
 
-  const picture =
-    modelState.status === 'ready' ? (
-      <>
-        <ObjectViewer
-          modelLibrary={modelState.modelLibrary}
-          object={object}
-          label={t('gallery.viewerLabel', { name })}
-          isVisible={isScreenVisible}
-        />
-        <View aria-hidden style={styles.dragHint}>
-          <Badge variant="raised" icon="sync" label={t('gallery.dragToTurn')} />
-        </View>
-      </>
-    ) : (
-      <Image source={object.image} contentFit="contain" style={styles.image} />
-    );
+  const picture = modelLibrary ? (
+    <>
+      <ObjectViewer
+        modelLibrary={modelLibrary}
+        object={object}
+        label={t('gallery.viewerLabel', { name })}
+        isVisible={isScreenVisible}
+      />
+      <TurnHint edge="bottom" />
+    </>
+  ) : (
+    <Image source={object.image} contentFit="contain" style={styles.image} />
+  );
 
   return (
     <ObjectSheet picture={picture} onClose={onClose}>
-      {modelState.status === 'failed' && <ModelFailureRow onRetry={modelState.retry} />}
       <View style={styles.titleRow}>
         <SpokenText
           role="heading"
           variant="display"
-          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
           style={styles.name}
         >
           {name}
@@ -92,7 +87,6 @@ export function ObjectDetailSheet({
 }
 
 const styles = StyleSheet.create({
-  dragHint: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, pointerEvents: 'none' },
   image: { flex: 1, margin: spacing.xxl },
   name: { flexShrink: 1 },
   titleRow: {

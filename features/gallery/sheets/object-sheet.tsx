@@ -7,9 +7,11 @@ import { Backdrop } from '@/components/ui/backdrop';
 import { IconButton } from '@/components/ui/icon-button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { radii, spacing } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 
-const PICTURE_TO_SCREEN_HEIGHT_RATIO = 0.36;
+/** In portrait, relative to the screen's height. */
+const PICTURE_HEIGHT_RATIOS = { regular: 0.36, largeText: 0.28 };
 
 interface ObjectSheetProps {
   /** Fills a panel with the stage backdrop. */
@@ -22,7 +24,8 @@ interface ObjectSheetProps {
 export function ObjectSheet({ picture, onClose, children }: ObjectSheetProps): ReactElement {
   const { t } = useTranslation();
   const isLandscape = useIsLandscape();
-  const height = Math.round(useSafeAreaFrame().height * PICTURE_TO_SCREEN_HEIGHT_RATIO);
+  const heightRatio = PICTURE_HEIGHT_RATIOS[useHasLargeText() ? 'largeText' : 'regular'];
+  const height = Math.round(useSafeAreaFrame().height * heightRatio);
 
   return (
     <ModalSheet onClose={onClose}>

@@ -6,6 +6,7 @@ import { openApp, tapButton } from '../support/test';
 const LONGEST_ARTIST_NAME = 'Maximiliane von Wolkenstein II';
 const LONGEST_TITLE = 'Der wundersame Löffelkönig wartet auf den Vollmond';
 const TURN_DURATION_MS = 4000;
+const CAPTION_DURATION_MS = 2000;
 
 async function waitForThumbnails(page: Page, thumbnailCount: number) {
   await expect(page.locator('img[src^="blob:"]').nth(thumbnailCount - 1)).toBeAttached();
@@ -74,7 +75,7 @@ defineScreenshots('studio signing', async ({ page, t, captureScreen }) => {
   await tapButton(page, t('studio.discardConfirmation.keepEditing'));
   await titleInput.fill(LONGEST_TITLE);
   await tapButton(page, t('studio.form.renameSubmit'));
-  await captureScreen('creation-long-names');
+  await captureScreen('creation-long-names', CAPTION_DURATION_MS);
 
   await tapButton(page, t('studio.postcard.title'));
   await waitForFigure(page);
@@ -84,6 +85,12 @@ defineScreenshots('studio signing', async ({ page, t, captureScreen }) => {
   await tapButton(page, t('studio.actions.duplicate'));
   await waitForThumbnails(page, 2);
   await captureScreen('studio-long-names');
+});
+
+defineScreenshots('studio first signature', async ({ page, captureScreen }) => {
+  await openApp(page, 'all_collected', { url: '/sign/creation-1', draftCount: 1 });
+  await waitForFigure(page);
+  await captureScreen('sign-first');
 });
 
 defineScreenshots('studio errors', async ({ page, captureScreen }) => {

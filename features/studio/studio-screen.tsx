@@ -1,13 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { TabScreenHeader } from '@/components/tab-screen-header';
-import { Button } from '@/components/ui/button';
 import { colorTokens } from '@/constants/colors';
 import { useCreationsStore } from '@/context/stores-context';
-import { MAX_CREATION_COUNT, type Creation } from '@/domain/creation';
+import type { Creation } from '@/domain/creation';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useTabScreenInsets } from '@/hooks/use-tab-screen-insets';
 import { useThumbnailRefresh } from '@/hooks/use-thumbnail-refresh';
@@ -17,17 +16,20 @@ import { useCreationActions } from './actions/use-creation-actions';
 import { getCardGrid, GRID_GAP } from './list/card-grid';
 import { CreationCard } from './list/creation-card';
 import { EmptyStudio } from './list/empty-studio';
+import { StudioHeader } from './list/studio-header';
 
 const INITIAL_ROW_COUNT = 3;
 // In screen heights. Each mounted card holds a decoded thumbnail.
 const RENDER_WINDOW_SIZE = 5;
 
 export function StudioScreen(): ReactElement {
-  const { t } = useTranslation();
   const insets = useTabScreenInsets();
-  const { contentWidth, sidePadding } = useScreenLayout();
-  const { fontScale } = useWindowDimensions();
-  const { columnCount, cardWidth } = getCardGrid(contentWidth, fontScale);
+  const { contentWidth, sidePadding, isTablet } = useScreenLayout();
+  const { columnCount, cardWidth, isHorizontal } = getCardGrid({
+    gridWidth: contentWidth,
+    hasLargeText: useHasLargeText(),
+    isLandscapePhone: useIsLandscape() && !isTablet,
+  });
   const dateFormat = useDateFormat('short');
   const creations = useCreationsStore((state) => state.creations);
   // Rows instead of `numColumns`, which can change only by remounting the list on rotation.
@@ -50,23 +52,7 @@ export function StudioScreen(): ReactElement {
         windowSize={RENDER_WINDOW_SIZE}
         contentContainerStyle={[styles.content, sidePadding, { paddingBottom: insets.bottom }]}
         ListHeaderComponent={
-          <TabScreenHeader
-            title={t('common.studio')}
-            subtitle={t('studio.creationCount', {
-              creationCount: creations.length,
-              maxCount: MAX_CREATION_COUNT,
-            })}
-            accessory={
-              creations.length > 0 && (
-                <Button
-                  size="medium"
-                  icon="add"
-                  label={t('studio.newFigure')}
-                  onPress={requestNewFigure}
-                />
-              )
-            }
-          />
+          <StudioHeader creationCount={creations.length} onNewFigure={requestNewFigure} />
         }
         ListEmptyComponent={EmptyStudio}
         renderItem={({ item: row }) => (
@@ -76,6 +62,7 @@ export function StudioScreen(): ReactElement {
                 key={creation.id}
                 creation={creation}
                 width={cardWidth}
+                isHorizontal={isHorizontal}
                 dateFormat={dateFormat}
                 onOpenMenu={setMenuCreation}
               />

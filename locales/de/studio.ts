@@ -42,7 +42,7 @@ export const studio: typeof english = {
     signaturePlaceholder: 'Dein Name',
     characterCount: '{{length}} von {{maxLength}} Zeichen',
     artistName: {
-      suggestions: ['Kunst-Ass', 'Adlerauge', 'Bastelfuchs'],
+      suggestions: ['Kunstprofi', 'Adlerauge', 'Bastelfuchs'],
       label: 'Künstlername',
       placeholder: 'Denk dir einen aus',
       empty: 'Signiere mit einem Künstlernamen.',

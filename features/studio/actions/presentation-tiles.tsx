@@ -57,7 +57,7 @@ function PresentationTile({ gradient, icon, label, onPress }: PresentationTilePr
       label={label}
       feedback="tile"
       onPress={onPress}
-      style={[styles.tile, !hasLargeText && styles.tileInRow]}
+      style={[styles.tile, hasLargeText ? styles.wideTile : styles.tileInRow]}
     >
       <GradientFill name={gradient} />
       <Icon name={icon} size={30} color={color} />
@@ -80,5 +80,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.medium,
     overflow: 'hidden',
   },
+  wideTile: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm },
   tileInRow: { flex: 1 },
 });

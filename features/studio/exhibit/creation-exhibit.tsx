@@ -20,6 +20,7 @@ import { durationsMs } from '@/constants/motion';
 import type { Creation, Part } from '@/domain/creation';
 import { returnToStudio } from '@/features/studio/studio-navigation';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useModelLibrary } from '@/hooks/use-model-library';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
@@ -56,14 +57,16 @@ export function CreationExhibit({
   const isFocused = useIsFocused();
   const captionAnimation = useReducedMotion() ? CAPTION_FADE : CAPTION_SLIDE;
   const justSignedMessage = t('studio.detail.justSigned');
-  // Unlike a figure, the failure notice is wide enough to reach the back button.
-  const figureOffset = modelState.status === 'failed' ? sizes.iconButton : spacing.xxl;
+  const hasFailed = modelState.status === 'failed';
+  // The failure notice would reach the back button, and a badge in large text the figure.
+  const figureOffset = useHasLargeText() || hasFailed ? sizes.iconButton : spacing.xxl;
+  const portraitPanel = [styles.portraitPanel, hasFailed && styles.shortPanel];
   const stagePadding = isLandscape ? { ...sidePadding, paddingRight: spacing.lg } : sidePadding;
   useAnnouncement(isJustSigned ? justSignedMessage : null);
 
   return (
     <View style={[styles.screen, isLandscape && styles.landscapeScreen]}>
-      {isFocused && <StatusBar style="light" />}
+      {isFocused && <StatusBar style="light" hidden={isLandscape} />}
       <View style={styles.stage}>
         <View style={styles.backdrop}>
           <Backdrop variant="presentation" />
@@ -90,7 +93,7 @@ export function CreationExhibit({
         </View>
         {isJustSigned && <Curtain isOpen={modelState.status !== 'loading' && parts !== null} />}
       </View>
-      <View style={[styles.panel, isLandscape ? styles.landscapePanel : styles.portraitPanel]}>
+      <View style={[styles.panel, isLandscape ? styles.landscapePanel : portraitPanel]}>
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={[
@@ -133,6 +136,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.large,
     borderTopRightRadius: radii.large,
   },
+  shortPanel: { maxHeight: '37%' },
   landscapePanel: { width: '50%' },
   panelContent: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingTop: spacing.xl },
 });

@@ -11,6 +11,7 @@ import { usePreferencesStore } from '@/context/stores-context';
 import type { Creation, Part } from '@/domain/creation';
 import { validateName, type CreationNames, type NameError, type NameField } from '@/domain/names';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { DiscardGuard } from './discard-guard';
@@ -48,6 +49,7 @@ export function CreationNameForm({
   const insets = useSafeAreaInsets();
   const { sidePadding } = useScreenLayout();
   const isLandscape = useIsLandscape();
+  const gap = useIsShortScreen() ? spacing.xs : spacing.md;
   const lastArtistName = usePreferencesStore((state) => state.lastArtistName);
   const [initialNames] = useState({
     title: creation.title ?? '',
@@ -130,7 +132,7 @@ export function CreationNameForm({
           onAzimuthChange={storeAzimuth}
           style={isLandscape && styles.pane}
         />
-        <View style={[styles.fields, isLandscape && styles.pane]}>
+        <View style={[styles.fields, { gap }, isLandscape && styles.pane]}>
           <NameInput
             ref={artistNameRef}
             field="artistName"
@@ -165,5 +167,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.lg },
   landscapeContent: { flexDirection: 'row', gap: spacing.xxl },
   pane: { flexGrow: 1, flexBasis: 0, minWidth: 0 },
-  fields: { justifyContent: 'center', gap: spacing.xs },
+  fields: { justifyContent: 'center' },
 });

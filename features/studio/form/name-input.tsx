@@ -67,28 +67,23 @@ export function NameInput({
         style={[styles.input, isFocused && styles.focusedInput, error && styles.invalidInput]}
         {...inputProps}
       />
-      <View style={[styles.field, errorMessage !== null && styles.errorFirst]}>
-        {suggestions}
+      {errorMessage && (
         <View style={styles.textRow}>
-          {errorMessage && (
-            <>
-              <Icon name="alert-circle" size={16} color="error" />
-              <AppText role="alert" variant="caption" color="error" style={styles.rowText}>
-                {errorMessage}
-              </AppText>
-            </>
-          )}
+          <Icon name="alert-circle" size={16} color="error" />
+          <AppText role="alert" variant="caption" color="error" style={styles.rowText}>
+            {errorMessage}
+          </AppText>
         </View>
-      </View>
+      )}
+      {suggestions}
+      {/* Separates the fields, and is replaced by an error without moving the form. */}
+      {!errorMessage && !suggestions && <View style={styles.textRow} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  // An error stands directly below its field, and the empty error row below the suggestions.
-  errorFirst: { flexDirection: 'column-reverse' },
-  // The empty error row keeps its height, so that an error does not move the form.
   textRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,11 +1,13 @@
 import { getCardGrid } from './card-grid';
 
 test.each([
-  [288, 1, 2],
-  [358, 1, 2],
-  [358, 2, 1],
-  [740, 1, 4],
-  [740, 1.5, 2],
-])('at gridWidth %d and fontScale %d has %d columns', (width, fontScale, expectedCount) => {
-  expect(getCardGrid(width, fontScale).columnCount).toBe(expectedCount);
+  ['the smallest phone', { gridWidth: 288 }, 2, false],
+  ['a tablet', { gridWidth: 740 }, 3, false],
+  ['a phone in landscape', { gridWidth: 718, isLandscapePhone: true }, 2, true],
+  ['a phone with large text', { gridWidth: 358, hasLargeText: true }, 1, true],
+  ['a tablet with large text', { gridWidth: 740, hasLargeText: true }, 2, true],
+])('lays out %s', (_screen, options, columnCount, isHorizontal) => {
+  const grid = getCardGrid({ hasLargeText: false, isLandscapePhone: false, ...options });
+
+  expect(grid).toMatchObject({ columnCount, isHorizontal });
 });

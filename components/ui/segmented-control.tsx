@@ -15,6 +15,7 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
   /** `raised` floats over a picture; `inset` lies on a page or a sheet. */
   variant?: 'raised' | 'inset';
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +28,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   variant = 'inset',
+  maxFontScale = variant === 'raised' ? MAX_RAISED_FONT_SCALE : MAX_FONT_SCALE,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
@@ -47,9 +49,7 @@ export function SegmentedControl<Value extends string>({
               <AppText
                 variant="label"
                 color={isChecked ? 'textOnDark' : 'textSecondary'}
-                maxFontSizeMultiplier={
-                  variant === 'raised' ? MAX_RAISED_FONT_SCALE : MAX_FONT_SCALE
-                }
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {option.label}
               </AppText>

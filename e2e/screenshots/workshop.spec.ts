@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
 import { GUIDES } from '../../domain/figure/guides/guides';
 import { defineScreenshots } from '../support/screenshots';
@@ -21,6 +22,12 @@ async function tapRadioAt(page: Page, groupName: string, index: number) {
   await page.getByRole('radiogroup', { name: groupName }).getByRole('radio').nth(index).tap();
 }
 
+async function selectPartAt(page: Page, t: TFunction, index: number) {
+  await openSheet(page, t('workshop.parts'));
+  await tapRadioAt(page, t('workshop.parts'), index);
+  await tapButton(page, t('common.done'));
+}
+
 defineScreenshots('workshop editing', async ({ page, t, captureScreen }) => {
   await openApp(page, 'with_creations', { url: savedWorkUrl });
   await page.getByRole('button', { name: t('workshop.floor.confirm') }).waitFor();
@@ -28,9 +35,7 @@ defineScreenshots('workshop editing', async ({ page, t, captureScreen }) => {
   await page.getByText(t('workshop.floor.detected.title')).waitFor();
   await captureScreen('workshop-ar-floor-detected');
   await tapButton(page, t('workshop.floor.confirm'));
-  await openSheet(page, t('workshop.parts'));
-  await tapRadioAt(page, t('workshop.parts'), 3);
-  await tapButton(page, t('common.done'));
+  await selectPartAt(page, t, 3);
   await captureScreen('workshop-ar-editing');
 
   await tapRadio(page, t('workshop.mode.stage'));
@@ -67,6 +72,10 @@ defineScreenshots('workshop guide', async ({ page, t, captureScreen }) => {
   await openApp(page, 'all_collected', { url, isArSupported: false });
   await captureScreen('workshop-ideas');
 
+  await tapButton(page, t('workshop.ideas.free'));
+  await captureScreen('workshop-free');
+  await tapButton(page, t('workshop.ideas.title'));
+
   await tapButton(page, t('workshop.ideas.bird'));
   await captureScreen('workshop-guide-first');
   for (let slotIndex = 0; slotIndex < GUIDES.bird.length; slotIndex++) {
@@ -79,6 +88,9 @@ defineScreenshots('workshop guide', async ({ page, t, captureScreen }) => {
     }
   }
   await captureScreen('workshop-guide-done');
+  await selectPartAt(page, t, 1);
+  await tapButton(page, t('workshop.view.side'));
+  await captureScreen('workshop-guide-selected');
 
   await openApp(page, 'ar_unsupported', { url });
   await captureScreen('workshop-ideas-three-objects');

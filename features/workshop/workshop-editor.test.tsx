@@ -80,10 +80,19 @@ describe('in AR', () => {
     expect(screen.UNSAFE_root.findAll(({ props }) => !previousProps.has(props))).toHaveLength(0);
   });
 
-  test('disables Undo while it asks for the floor', async () => {
+  test.each(['Undo', 'Finish'])('hides %s while it asks for the floor', async (name) => {
     await openArWithOnePart();
 
     await pressButton(workshop.floor.replace);
+
+    expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen();
+  });
+
+  test('disables Undo while tracking is lost', async () => {
+    const { arControls } = await openArWithOnePart();
+
+    act(arControls.loseTracking);
+    await advanceTime(AR_SETTLE_MS);
 
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
   });

@@ -79,7 +79,7 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
         hasPanel={hasControls}
       />
       <View style={styles.column}>
-        <WorkshopToolbar modeState={modeState} hasPanel={hasControls} />
+        <WorkshopToolbar modeState={modeState} hasPanel={hasControls} hasContent={hasContent} />
         {notice}
         {hasControls && <FigureControls hasContent={hasContent} />}
       </View>

@@ -8,7 +8,7 @@ export const workshop: typeof english = {
   mode: { label: 'Ansicht', stage: '3D', ar: 'AR' },
   useStage: 'In 3D bauen',
   saveStatus: { idle: 'Gespeichert', writing: 'Speichert', failed: 'Nicht gespeichert' },
-  partCount: '{{partCount}}/{{maxPartCount}} Teile',
+  partCount: '{{partCount}}/{{maxPartCount}}\u00a0Teile',
 
   parts: 'Teile',
   duplicate: 'Kopieren',
@@ -30,6 +30,7 @@ export const workshop: typeof english = {
 
   tools: { label: 'Werkzeug', move: 'Bewegen', rotate: 'Drehen', join: 'Aufsetzen' },
   stackOn: 'Auf {{name}} setzen',
+  chooseJoinTarget: 'Tippe auf das Teil, an das es soll.',
   noJoinTarget: 'Es gibt kein anderes Teil, auf das du dieses setzen kannst.',
   sides: {
     label: 'Seite',

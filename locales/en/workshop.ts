@@ -28,6 +28,7 @@ export const workshop = {
 
   tools: { label: 'Tool', move: 'Move', rotate: 'Rotate', join: 'Put on' },
   stackOn: 'Put on {{name}}',
+  chooseJoinTarget: 'Tap the part to put it on.',
   noJoinTarget: 'There is no other part to put this one on.',
   sides: {
     label: 'Side',

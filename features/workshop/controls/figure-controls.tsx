@@ -1,11 +1,11 @@
-import { Image } from 'expo-image';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import emptyWorkshopImage from '@/assets/images/empty_workshop.webp';
 import { TrackingWarningPill } from '@/components/camera-status-pill';
+import { Illustration } from '@/components/illustration';
+import { Icon } from '@/components/ui/icon';
 import { ToastOutlet } from '@/components/ui/toast';
 import { sizes, spacing } from '@/constants/layout';
 import { useDependencies } from '@/context/dependencies-context';
@@ -20,6 +20,7 @@ import { EmptyFigurePrompt } from '@/features/workshop/guides/empty-figure-promp
 import { GuideCard } from '@/features/workshop/guides/guide-card';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
 import { useArState } from '@/hooks/use-ar-state';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 import { PartHandles } from './part-handles';
 import { RoundControl } from './round-control';
@@ -28,7 +29,7 @@ import { SizeControl } from './size-control';
 import { SymmetrySwitch } from './symmetry-switch';
 import { usePanelLayout } from './use-panel-layout';
 
-/** A toast stays below Symmetry and the view buttons, and to the right of the handles. */
+/** A toast stays below Symmetry and the view buttons, and on a short screen right of the handles. */
 const TOAST_OFFSET = { top: 84, left: 80 };
 
 interface FigureControlsProps {
@@ -40,17 +41,18 @@ interface FigureControlsProps {
 export function FigureControls({ hasContent }: FigureControlsProps): ReactElement {
   const editor = useEditor();
   const insets = useSafeAreaInsets();
-  const { isSidePanel, isSymmetrySwitchInPanel } = usePanelLayout();
+  const { isSidePanel, isFigureAreaShort } = usePanelLayout();
+  const isShortScreen = useIsShortScreen();
   const { trackingWarning } = useArState();
   const isAr = useEditorState((state) => state.renderer === 'ar');
   const isEmpty = !useEditorState(hasParts);
   const hasSheet = useEditorState(isSheetOpen);
-  const guide = useEditorState((state) => state.guide);
+  const hasGuide = useEditorState((state) => state.guide !== null);
   const canEditPart = useEditorState(
     (state) => state.selectedPartId !== null && isFigureVisible(state),
   );
   const hasHandles = canEditPart && !isEmpty && !hasSheet;
-  const hasSymmetrySwitch = useEditorState(canUseSymmetry) && !hasSheet && !isSymmetrySwitchInPanel;
+  const hasSymmetrySwitch = useEditorState(canUseSymmetry) && !hasSheet && !isFigureAreaShort;
   const topMargin = hasSymmetrySwitch ? sizes.touchTarget + spacing.md : spacing.sm;
   // Keeps the plinth above the save indicator where the height limits the figure.
   const bottomMargin = isSidePanel ? spacing.lg : 0;
@@ -70,32 +72,34 @@ export function FigureControls({ hasContent }: FigureControlsProps): ReactElemen
   }, [editor, area, topMargin, bottomMargin]);
 
   if (!hasContent) {
-    return <Image source={emptyWorkshopImage} contentFit="contain" style={styles.illustration} />;
+    return <Illustration name="emptyWorkshop" style={styles.illustration} />;
   }
 
   const insetMargins = { marginLeft: insets.left, marginBottom: isSidePanel ? insets.bottom : 0 };
 
   return (
     <>
-      {guide && !hasSheet && <GuideCard guideId={guide.progress.guideId} step={guide.step} />}
+      {!hasSheet && !isFigureAreaShort && <GuideCard />}
       <View
         testID="figure-area"
         onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
         style={[styles.area, insetMargins]}
       >
         {hasSymmetrySwitch && <SymmetrySwitch />}
-        {!guide && isEmpty && <EmptyFigurePrompt isOverCamera={isAr} />}
+        {!hasGuide && isEmpty && <EmptyFigurePrompt isOverCamera={isAr} />}
         {isAr && trackingWarning !== null && <TrackingWarningPill />}
         {!isEmpty && !hasSheet && <SaveIndicator isOverCamera={isAr} />}
         <View style={[styles.sideColumn, styles.left]}>
-          {!isAr && <ResetViewButton />}
           {hasHandles && <PartHandles />}
+          <View style={styles.viewButton}>{!isAr && <ResetViewButton />}</View>
         </View>
         <View style={[styles.sideColumn, styles.right]}>
-          {isAr ? <PlaceAgainButton /> : !isEmpty && <NextSideButton />}
           {hasHandles && <SizeControl />}
+          <View style={styles.viewButton}>
+            {isAr ? <PlaceAgainButton /> : !isEmpty && <NextSideButton />}
+          </View>
         </View>
-        <ToastOutlet style={styles.toast} />
+        <ToastOutlet style={[styles.toast, isShortScreen && { left: TOAST_OFFSET.left }]} />
       </View>
     </>
   );
@@ -110,7 +114,7 @@ function ResetViewButton(): ReactElement | null {
   if (isZoomed) {
     return (
       <RoundControl
-        icon="contract"
+        icon={<Icon name="contract" />}
         label={t('workshop.view.whole')}
         onPress={editor.showWholeFigure}
       />
@@ -118,7 +122,7 @@ function ResetViewButton(): ReactElement | null {
   }
   return isFront ? null : (
     <RoundControl
-      icon="happy-outline"
+      icon={<Icon name="happy-outline" />}
       label={t('workshop.view.front')}
       onPress={editor.showFront}
     />
@@ -131,7 +135,7 @@ function NextSideButton(): ReactElement {
 
   return (
     <RoundControl
-      icon="cube-outline"
+      icon={<Icon name="cube-outline" />}
       label={t('workshop.view.side')}
       isRepeatable
       onPress={showNextSide}
@@ -149,7 +153,13 @@ function PlaceAgainButton(): ReactElement {
     arSession.requestFloorPlane();
   }
 
-  return <RoundControl icon="locate" label={t('workshop.floor.replace')} onPress={requestFloor} />;
+  return (
+    <RoundControl
+      icon={<Icon name="locate" />}
+      label={t('workshop.floor.replace')}
+      onPress={requestFloor}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -161,16 +171,18 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     pointerEvents: 'box-none',
   },
+  // Fills from the bottom, so that on a short screen the view button wraps and the handles stay.
   sideColumn: {
     position: 'absolute',
     top: spacing.sm,
     bottom: spacing.sm,
+    flexDirection: 'column-reverse',
     alignItems: 'center',
-    minWidth: 60,
-    maxWidth: 96,
+    width: '50%',
     pointerEvents: 'box-none',
   },
-  toast: { position: 'absolute', ...TOAST_OFFSET, right: spacing.sm },
-  left: { left: spacing.xs },
-  right: { right: spacing.xs },
+  left: { left: spacing.xs, flexWrap: 'wrap' },
+  right: { right: spacing.xs, flexWrap: 'wrap-reverse' },
+  viewButton: { alignItems: 'center', minWidth: 60, marginBottom: 'auto' },
+  toast: { position: 'absolute', top: TOAST_OFFSET.top, left: spacing.sm, right: spacing.sm },
 });

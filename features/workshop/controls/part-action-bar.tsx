@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MathUtils } from 'three';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { MAX_FONT_SCALE } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { hasParts, isAtPartLimit } from '@/features/workshop/editor/editor-state';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
@@ -14,9 +12,6 @@ import { useEditor, useEditorState } from '@/features/workshop/workshop-context'
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 
 import { usePanelLayout } from './use-panel-layout';
-
-/** The width that the five German labels need at a font scale of 1. */
-const UNSCALED_BAR_WIDTH = 290;
 
 export function PartActionBar(): ReactElement {
   const { t } = useTranslation();
@@ -74,7 +69,7 @@ interface ActionButtonProps {
 function ActionButton({ icon, label, isEnabled, onPress }: ActionButtonProps): ReactElement {
   const color = isEnabled ? 'text' : 'textDisabled';
   const iconSize = useHasLargeText() ? 30 : 24;
-  const fittingFontScale = usePanelLayout().contentWidth / UNSCALED_BAR_WIDTH;
+  const { maxLabelFontScale } = usePanelLayout();
 
   return (
     <Touchable
@@ -86,11 +81,7 @@ function ActionButton({ icon, label, isEnabled, onPress }: ActionButtonProps): R
       style={styles.button}
     >
       <Icon name={icon} size={iconSize} color={color} />
-      <AppText
-        variant="small"
-        color={color}
-        maxFontSizeMultiplier={MathUtils.clamp(fittingFontScale, 1, MAX_FONT_SCALE)}
-      >
+      <AppText variant="small" color={color} maxFontSizeMultiplier={maxLabelFontScale}>
         {label}
       </AppText>
     </Touchable>

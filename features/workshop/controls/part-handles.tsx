@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import { playTickHaptic } from '@/components/feedback';
-import type { IconName } from '@/components/ui/icon';
+import { Icon } from '@/components/ui/icon';
 import { spacing } from '@/constants/layout';
 import type { ScreenPoint } from '@/domain/figure/projection';
 import { snapAngle } from '@/domain/figure/rotation';
@@ -14,6 +14,7 @@ import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import { useSessionHolder, type SessionHolder } from '@/features/workshop/use-session-holder';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
 
+import { RotationIcon } from './rotation-icon';
 import { RoundControl } from './round-control';
 
 const ACTIVATION_DISTANCE = 8;
@@ -23,8 +24,6 @@ const TAP_STEP_COUNT = 3;
 const ORIGIN = { x: 0, y: 0 };
 
 type HandleKind = 'turn' | 'spin' | 'move';
-
-const HANDLE_ICONS: Record<HandleKind, IconName> = { turn: 'refresh', spin: 'sync', move: 'move' };
 
 /** Handles that keep their position on the screen, so that they never cover a part. */
 export function PartHandles(): ReactElement {
@@ -37,19 +36,20 @@ export function PartHandles(): ReactElement {
 
   return (
     <View style={styles.handles}>
-      <Handle kind="turn" onTap={() => stepPart('roll')} />
-      <Handle kind="spin" onTap={() => stepPart('spin')} />
-      <Handle kind="move" onTap={() => editor.setPanelView('parts')} />
+      <Handle kind="turn" icon={<RotationIcon axis="roll" />} onTap={() => stepPart('roll')} />
+      <Handle kind="spin" icon={<RotationIcon axis="yaw" />} onTap={() => stepPart('spin')} />
+      <Handle kind="move" icon={<Icon name="move" />} onTap={() => editor.setPanelView('parts')} />
     </View>
   );
 }
 
 interface HandleProps {
   kind: HandleKind;
+  icon: ReactElement;
   onTap: () => void;
 }
 
-function Handle({ kind, onTap }: HandleProps): ReactElement {
+function Handle({ kind, icon, onTap }: HandleProps): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
   const isActive = useEditorState((state) => state.interaction.kind === kind);
@@ -61,7 +61,7 @@ function Handle({ kind, onTap }: HandleProps): ReactElement {
       <View collapsable={false}>
         <RoundControl
           variant={isActive ? 'activeHandle' : 'handle'}
-          icon={HANDLE_ICONS[kind]}
+          icon={icon}
           label={t(`workshop.handles.${kind}`)}
           isRepeatable={kind !== 'move'}
           onPress={onTap}
@@ -121,5 +121,5 @@ function createAngleSession<Input>(
 }
 
 const styles = StyleSheet.create({
-  handles: { gap: spacing.xs, marginTop: 'auto' },
+  handles: { gap: spacing.xs },
 });

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import type { IconName } from '@/components/ui/icon';
-import { Pill } from '@/components/ui/pill';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
-import { colorTokens } from '@/constants/colors';
+import { colorTokens, shadows } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 
 /** Controls that float beside the figure would cover it at the 200% that other text may reach. */
 export const MAX_FLOATING_FONT_SCALE = 1.3;
 
 interface RoundControlProps extends Omit<TouchableProps, 'children' | 'feedback' | 'style'> {
-  icon: IconName;
+  icon: ReactElement;
   /** `handle` acts on the selected part and is outlined like it; `activeHandle` is being dragged. */
   variant?: 'plain' | 'handle' | 'activeHandle';
 }
@@ -25,11 +23,7 @@ export function RoundControl({
 }: RoundControlProps): ReactElement {
   return (
     <Touchable style={styles.control} {...touchableProps}>
-      <Pill
-        variant={variant === 'activeHandle' ? 'gold' : 'raised'}
-        icon={icon}
-        style={[styles.disc, variant === 'handle' && styles.outline]}
-      />
+      <View style={[styles.disc, styles[variant]]}>{icon}</View>
       <ControlCaption text={touchableProps.label} />
     </Touchable>
   );
@@ -54,8 +48,17 @@ export function ControlCaption({ text }: ControlCaptionProps): ReactElement {
 
 const styles = StyleSheet.create({
   control: { alignItems: 'center', gap: 2 },
-  disc: { width: sizes.iconButton, height: sizes.iconButton },
-  outline: { borderWidth: 2, borderColor: colorTokens.gold },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.iconButton,
+    height: sizes.iconButton,
+    borderRadius: radii.pill,
+    boxShadow: shadows.card,
+  },
+  plain: { backgroundColor: colorTokens.card },
+  handle: { borderWidth: 2, borderColor: colorTokens.gold, backgroundColor: colorTokens.card },
+  activeHandle: { backgroundColor: colorTokens.gold },
   // The background keeps it legible over a part or the camera image.
   caption: {
     paddingHorizontal: spacing.xs + 2,

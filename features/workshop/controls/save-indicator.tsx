@@ -42,6 +42,7 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
       <AppText
         variant="small"
         color={color}
+        align="center"
         maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}
         style={styles.label}
       >

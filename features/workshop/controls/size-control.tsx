@@ -109,6 +109,6 @@ function startRepeatedScaling(editor: Editor, stepCount: number): (() => void) |
 }
 
 const styles = StyleSheet.create({
-  control: { alignItems: 'center', gap: 2, marginTop: 'auto' },
+  control: { alignItems: 'center', gap: 2 },
   stepper: { alignItems: 'center', borderRadius: radii.pill },
 });

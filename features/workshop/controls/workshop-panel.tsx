@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colorTokens, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { canUseSymmetry, isSheetOpen } from '@/features/workshop/editor/editor-state';
+import { GuideCard } from '@/features/workshop/guides/guide-card';
 import { IdeaPicker } from '@/features/workshop/guides/idea-picker';
 import { PartsList } from '@/features/workshop/sheets/parts-list';
 import { SurfacePicker } from '@/features/workshop/sheets/surface-picker';
@@ -23,11 +24,11 @@ interface WorkshopPanelProps {
 /** Holds the ideas or the actions above the tray, or the sheet that replaces them. */
 export function WorkshopPanel({ hasContent }: WorkshopPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isSidePanel, sidePanelWidth, isSymmetrySwitchInPanel } = usePanelLayout();
+  const { isSidePanel, sidePanelWidth, isFigureAreaShort } = usePanelLayout();
   const panelView = useEditorState((state) => state.panelView);
   const isSurfacePickerOpen = useEditorState((state) => state.interaction.kind === 'surface');
   const hasSheet = useEditorState(isSheetOpen);
-  const hasSymmetrySwitch = useEditorState(canUseSymmetry) && isSymmetrySwitchInPanel;
+  const hasSymmetrySwitch = useEditorState(canUseSymmetry) && isFigureAreaShort;
 
   const contentPadding = {
     paddingTop: spacing.sm + (isSidePanel ? insets.top : 0),
@@ -36,17 +37,16 @@ export function WorkshopPanel({ hasContent }: WorkshopPanelProps): ReactElement 
   };
 
   return (
-    <View
-      style={[styles.panel, isSidePanel ? [styles.side, { width: sidePanelWidth }] : styles.bottom]}
-    >
+    <View style={[styles.panel, isSidePanel ? { width: sidePanelWidth } : styles.bottom]}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, contentPadding]}
+        contentContainerStyle={[contentPadding, !hasContent && styles.centered]}
       >
         {isSurfacePickerOpen && <SurfacePicker />}
         {panelView === 'parts' && <PartsList />}
         {hasContent && !hasSheet && (
           <View>
+            {isFigureAreaShort && <GuideCard />}
             {hasSymmetrySwitch && <SymmetrySwitch style={styles.symmetrySwitch} />}
             {panelView === 'ideas' ? <IdeaPicker /> : <PartActionBar />}
             <View style={styles.divider} />
@@ -59,14 +59,9 @@ export function WorkshopPanel({ hasContent }: WorkshopPanelProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    borderTopLeftRadius: radii.large,
-    backgroundColor: colorTokens.card,
-    boxShadow: shadows.floating,
-  },
-  bottom: { maxHeight: '58%', borderTopRightRadius: radii.large },
-  side: { borderBottomLeftRadius: radii.large },
-  content: { flexGrow: 1, justifyContent: 'center' },
+  panel: { backgroundColor: colorTokens.card, boxShadow: shadows.floating },
+  bottom: { maxHeight: '58%', borderTopLeftRadius: radii.large, borderTopRightRadius: radii.large },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   symmetrySwitch: {
     alignSelf: 'center',
     marginBottom: spacing.xs,

@@ -14,30 +14,31 @@ import { hasParts, isFigureVisible, isSheetOpen } from '@/features/workshop/edit
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import type { WorkshopModeState } from '@/features/workshop/use-workshop-mode';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 
 import { usePanelLayout } from './use-panel-layout';
 
-/** Above this font scale, Finish fits into the row only as an icon. */
+/** Above this font scale, Finish fits a phone's row only as an icon. */
 const MAX_FINISH_LABEL_FONT_SCALE = 1.15;
 
 interface WorkshopToolbarProps {
   modeState: WorkshopModeState;
   hasPanel: boolean;
+  /** False when there is neither a part to edit nor an object to add. */
+  hasContent: boolean;
 }
 
-export function WorkshopToolbar({ modeState, hasPanel }: WorkshopToolbarProps): ReactElement {
+export function WorkshopToolbar({
+  modeState,
+  hasPanel,
+  hasContent,
+}: WorkshopToolbarProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isSidePanel, isFigureAreaNarrow } = usePanelLayout();
-  const editor = useEditor();
-  const canEdit = useEditorState(isFigureVisible);
-  const canUndo = useEditorState(
-    ({ history, interaction }) => history.past.length > 0 || interaction.kind === 'surface',
-  );
-  const canRedo = useEditorState((state) => state.history.future.length > 0);
   // A sheet has a Done button of its own, which Finish would be mistaken for.
   const hasSheet = useEditorState(isSheetOpen) && hasPanel;
-  const showEditError = useEditErrorToast();
+  const isEditing = hasPanel && hasContent;
 
   const insetMargins = {
     marginTop: insets.top,
@@ -53,25 +54,8 @@ export function WorkshopToolbar({ modeState, hasPanel }: WorkshopToolbarProps): 
         label={t('common.back')}
         onPress={navigateBack}
       />
-      <View style={styles.history}>
-        <IconButton
-          variant="raised"
-          icon="arrow-undo"
-          label={t('workshop.undo')}
-          isRepeatable
-          disabled={!canEdit || !canUndo}
-          onPress={() => showEditError(editor.undo())}
-        />
-        <IconButton
-          variant="raised"
-          icon="arrow-redo"
-          label={t('workshop.redo')}
-          isRepeatable
-          disabled={!canEdit || !canRedo}
-          onPress={() => showEditError(editor.redo())}
-        />
-      </View>
-      {modeState.isArSupported && !hasSheet && (
+      <View style={styles.history}>{isEditing && <HistoryButtons />}</View>
+      {modeState.isArSupported && hasContent && !hasSheet && (
         <SegmentedControl
           variant="raised"
           label={t('workshop.mode.label')}
@@ -83,18 +67,51 @@ export function WorkshopToolbar({ modeState, hasPanel }: WorkshopToolbarProps): 
           onChange={modeState.requestMode}
         />
       )}
-      {!hasSheet && <FinishButton />}
+      {isEditing && !hasSheet && <FinishButton />}
     </View>
+  );
+}
+
+function HistoryButtons(): ReactElement {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const canEdit = useEditorState(isFigureVisible);
+  const canUndo = useEditorState(
+    ({ history, interaction }) => history.past.length > 0 || interaction.kind === 'surface',
+  );
+  const canRedo = useEditorState((state) => state.history.future.length > 0);
+  const showEditError = useEditErrorToast();
+
+  return (
+    <>
+      <IconButton
+        variant="raised"
+        icon="arrow-undo"
+        label={t('workshop.undo')}
+        isRepeatable
+        disabled={!canEdit || !canUndo}
+        onPress={() => showEditError(editor.undo())}
+      />
+      <IconButton
+        variant="raised"
+        icon="arrow-redo"
+        label={t('workshop.redo')}
+        isRepeatable
+        disabled={!canEdit || !canRedo}
+        onPress={() => showEditError(editor.redo())}
+      />
+    </>
   );
 }
 
 function FinishButton(): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const { isTablet } = useScreenLayout();
   const editor = useEditor();
   const { isFigureAreaNarrow } = usePanelLayout();
   const canFinish = useEditorState(hasParts);
-  const finishVariant = canFinish ? 'primary' : 'secondary';
+  const finishVariant = canFinish ? 'primary' : 'raised';
 
   function finishFigure(): void {
     if (!canFinish) {
@@ -105,7 +122,7 @@ function FinishButton(): ReactElement {
     router.navigate(`/sign/${editor.creationId}`);
   }
 
-  return fontScale > MAX_FINISH_LABEL_FONT_SCALE ? (
+  return fontScale > MAX_FINISH_LABEL_FONT_SCALE && !isTablet ? (
     <IconButton
       variant={finishVariant}
       icon="checkmark"

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReadAloudToggle } from '@/components/read-aloud-toggle';
 import { SpokenText } from '@/components/spoken-text';
@@ -15,7 +14,7 @@ import type { GuideId } from '@/domain/figure/guides/guides';
 import { MAX_FLOATING_FONT_SCALE } from '@/features/workshop/controls/round-control';
 import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
-import { useEditor } from '@/features/workshop/workshop-context';
+import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useReadAloud } from '@/hooks/use-read-aloud';
@@ -24,20 +23,25 @@ import { IdeaPicture } from './idea-picture';
 
 const PICTURE_SIZE = 48;
 
-interface GuideCardProps {
+/** Names the guide's next slot and shows how many are filled. Renders nothing without a guide. */
+export function GuideCard(): ReactElement | null {
+  const guide = useEditorState((state) => state.guide);
+  return guide && <StepCard guideId={guide.progress.guideId} step={guide.step} />;
+}
+
+interface StepCardProps {
   guideId: GuideId;
   /** Null once every slot is filled. */
   step: GuideStep | null;
 }
 
-/** Names the guide's next slot and shows how many are filled. */
-export function GuideCard({ guideId, step }: GuideCardProps): ReactElement {
+function StepCard({ guideId, step }: StepCardProps): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
   const showEditError = useEditErrorToast();
-  const insets = useSafeAreaInsets();
   const hasLargeText = useHasLargeText();
-  const hasPicture = !usePanelLayout().isFigureAreaNarrow && !hasLargeText;
+  const { isFigureAreaNarrow, isFigureAreaShort: isInPanel } = usePanelLayout();
+  const hasPicture = !isFigureAreaNarrow && !isInPanel && !hasLargeText;
 
   const isFirstStep = step?.filledSlotCount === 0;
   const title = step
@@ -51,8 +55,8 @@ export function GuideCard({ guideId, step }: GuideCardProps): ReactElement {
   useReadAloud([title, hint]);
 
   return (
-    <View style={[styles.row, { marginLeft: insets.left }]}>
-      <Card style={styles.card}>
+    <View style={[styles.row, isInPanel && styles.rowInPanel]}>
+      <Card style={[styles.card, isInPanel && styles.cardInPanel]}>
         {hasPicture && (
           <View style={[styles.picture, { backgroundColor: ideaColors[guideId] }]}>
             <IdeaPicture guideId={guideId} width={PICTURE_SIZE} height={PICTURE_SIZE} />
@@ -75,8 +79,8 @@ export function GuideCard({ guideId, step }: GuideCardProps): ReactElement {
         </View>
         <ReadAloudToggle />
         <IconButton
-          variant={step ? 'plain' : 'gold'}
-          icon={step ? 'close' : 'checkmark'}
+          variant="plain"
+          icon="close"
           label={t('workshop.guide.close')}
           onPress={() => showEditError(editor.setGuide(null))}
         />
@@ -131,8 +135,10 @@ const styles = StyleSheet.create({
     padding: spacing.xs + 2,
     borderRadius: radii.medium,
   },
+  rowInPanel: { paddingTop: 0 },
+  cardInPanel: { backgroundColor: colorTokens.goldBackground },
   picture: { padding: spacing.xs, borderRadius: radii.small },
-  texts: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
+  texts: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: 2 },
   progress: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   segment: { flex: 1, height: 7, borderRadius: radii.pill, backgroundColor: colorTokens.border },
   filledSegment: { backgroundColor: colorTokens.gold },

@@ -1,30 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { ideaColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { GUIDE_IDS, type GuideId } from '@/domain/figure/guides/guides';
-import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
+import { TILE_GAP, usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import { useEditor } from '@/features/workshop/workshop-context';
-import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
 import { IdeaPicture } from './idea-picture';
 
 const IDEA_COUNT = GUIDE_IDS.length + 1;
-const IDEA_GAP = 6;
-const MAX_ARCH_WIDTH = 112;
+const MAX_ARCH_HEIGHT = 190;
 const ARCH_HEIGHT_TO_WIDTH_RATIOS = { regular: 1.55, short: 1.2 };
 
 /** The ways to begin an empty figure: each guide, or none. */
 export function IdeaPicker(): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
-  const hasLargeText = useHasLargeText();
   const showEditError = useEditErrorToast();
 
   return (
@@ -32,11 +29,7 @@ export function IdeaPicker(): ReactElement {
       <AppText role="heading" variant="headline" style={styles.heading}>
         {t('workshop.ideas.title')}
       </AppText>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        contentContainerStyle={[styles.row, hasLargeText && styles.spacedRow]}
-      >
+      <View style={styles.row}>
         {GUIDE_IDS.map((guideId) => (
           <IdeaTile
             key={guideId}
@@ -45,7 +38,7 @@ export function IdeaPicker(): ReactElement {
           />
         ))}
         <IdeaTile guideId={null} onPress={() => editor.setPanelView('actions')} />
-      </ScrollView>
+      </View>
     </View>
   );
 }
@@ -57,9 +50,10 @@ interface IdeaTileProps {
 
 function IdeaTile({ guideId, onPress }: IdeaTileProps): ReactElement {
   const { t } = useTranslation();
-  const rowWidth = usePanelLayout().contentWidth - 2 * spacing.lg;
-  const width = Math.min(Math.floor((rowWidth + IDEA_GAP) / IDEA_COUNT) - IDEA_GAP, MAX_ARCH_WIDTH);
-  const height = width * ARCH_HEIGHT_TO_WIDTH_RATIOS[useIsShortScreen() ? 'short' : 'regular'];
+  const { contentWidth, maxLabelFontScale } = usePanelLayout();
+  const width = Math.floor((contentWidth - 2 * spacing.lg + TILE_GAP) / IDEA_COUNT) - TILE_GAP;
+  const heightRatio = ARCH_HEIGHT_TO_WIDTH_RATIOS[useIsShortScreen() ? 'short' : 'regular'];
+  const height = Math.min(width * heightRatio, MAX_ARCH_HEIGHT);
   const ideaId = guideId ?? 'free';
   const label = t(`workshop.ideas.${ideaId}`);
   const archShape = {
@@ -74,7 +68,9 @@ function IdeaTile({ guideId, onPress }: IdeaTileProps): ReactElement {
       <View style={[styles.arch, archShape, { backgroundColor: ideaColors[ideaId] }]}>
         <IdeaPicture guideId={guideId} width={width - spacing.sm} height={height - spacing.lg} />
       </View>
-      <AppText variant="small">{label}</AppText>
+      <AppText variant="small" maxFontSizeMultiplier={maxLabelFontScale}>
+        {label}
+      </AppText>
     </Touchable>
   );
 }
@@ -82,8 +78,7 @@ function IdeaTile({ guideId, onPress }: IdeaTileProps): ReactElement {
 const styles = StyleSheet.create({
   picker: { gap: spacing.sm, paddingVertical: spacing.sm },
   heading: { paddingHorizontal: spacing.lg },
-  row: { flexGrow: 1, justifyContent: 'center', gap: IDEA_GAP, paddingHorizontal: spacing.lg },
-  spacedRow: { gap: spacing.lg },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: TILE_GAP },
   tile: { alignItems: 'center', gap: spacing.xs },
   arch: {
     alignItems: 'center',

@@ -10,12 +10,14 @@ import { findById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 import type { Side } from '@/domain/figure/edits';
 import { getJoinCandidates } from '@/domain/figure/part-tree';
+import { TILE_GAP, usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
 import { ObjectButton } from '@/features/workshop/tray/object-button';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import { usePartName } from '@/features/workshop/use-part-name';
 import { useEditor, useEditorState } from '@/features/workshop/workshop-context';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 
-import { SHEET_ROW_GAP, SheetRow } from './sheet-row';
+import { SheetRow } from './sheet-row';
 import { StepButtons } from './step-buttons';
 import { WorkshopSheet } from './workshop-sheet';
 
@@ -33,6 +35,7 @@ export function PartsList(): ReactElement {
   const parts = useEditorState((state) => state.history.present);
   const selectedPartId = useEditorState((state) => state.selectedPartId);
   const selectedPart = findById(parts, selectedPartId);
+  const { maxLabelFontScale } = usePanelLayout();
   const [tool, setTool] = useState<(typeof TOOLS)[number]>('move');
   const rowRef = useRef<ScrollView>(null);
   const closeList = (): void => editor.setPanelView('actions');
@@ -46,7 +49,7 @@ export function PartsList(): ReactElement {
 
   function scrollToSelectedPart(): void {
     const selectedIndex = parts.findIndex(({ id }) => id === selectedPartId);
-    const x = Math.max(selectedIndex - LEADING_TILE_COUNT, 0) * (sizes.tile + SHEET_ROW_GAP);
+    const x = Math.max(selectedIndex - LEADING_TILE_COUNT, 0) * (sizes.tile + TILE_GAP);
     rowRef.current?.scrollTo({ x, animated: false });
   }
 
@@ -86,10 +89,10 @@ export function PartsList(): ReactElement {
         </SheetRow>
       </View>
       <SegmentedControl
-        variant="inset"
         label={t('workshop.tools.label')}
         options={TOOLS.map((value) => ({ value, label: t(`workshop.tools.${value}`) }))}
         value={tool}
+        maxFontScale={maxLabelFontScale}
         onChange={setTool}
       />
       <View style={styles.tool}>
@@ -111,6 +114,8 @@ function JoinTargets({ partId }: JoinTargetsProps): ReactElement {
   const editor = useEditor();
   const showEditError = useEditErrorToast();
   const parts = useEditorState((state) => state.history.present);
+  const { maxLabelFontScale } = usePanelLayout();
+  const isShortScreen = useIsShortScreen();
   const [side, setSide] = useState<Side>('top');
   const targets = getJoinCandidates(parts, partId);
 
@@ -124,9 +129,12 @@ function JoinTargets({ partId }: JoinTargetsProps): ReactElement {
           label={t('workshop.sides.label')}
           options={SIDES.map((value) => ({ value, label: t(`workshop.sides.${value}`) }))}
           value={side}
+          maxFontScale={maxLabelFontScale}
           onChange={setSide}
+          style={styles.sides}
         />
       </SheetRow>
+      {!isShortScreen && <ToolHint message={t('workshop.chooseJoinTarget')} />}
       <SheetRow>
         {targets.map((target) => (
           <ObjectButton
@@ -160,6 +168,7 @@ function ToolHint({ message }: ToolHintProps): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
+  sides: { flexGrow: 1 },
   // The height of the step buttons, so that a change of selection does not move the figure.
   tool: { justifyContent: 'center', gap: spacing.sm, minHeight: 68 },
 });

@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/layout';
-
-export const SHEET_ROW_GAP = spacing.sm;
+import { TILE_GAP } from '@/features/workshop/controls/use-panel-layout';
 
 interface SheetRowProps {
   ref?: Ref<ScrollView>;
@@ -26,5 +25,5 @@ export function SheetRow(scrollViewProps: SheetRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.xl },
-  content: { gap: SHEET_ROW_GAP, paddingHorizontal: spacing.xl },
+  content: { flexGrow: 1, gap: TILE_GAP, paddingHorizontal: spacing.xl },
 });

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
-import { IconButton } from '@/components/ui/icon-button';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { RotationIcon } from '@/features/workshop/controls/rotation-icon';
+import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
 import { useEditErrorToast } from '@/features/workshop/use-edit-error-toast';
 import { useEditor } from '@/features/workshop/workshop-context';
 
@@ -15,13 +18,19 @@ const STEP_AXES = {
 } as const;
 
 const STEP_ICONS = {
-  right: { decrease: 'arrow-back', increase: 'arrow-forward' },
-  up: { decrease: 'arrow-down', increase: 'arrow-up' },
-  forward: { decrease: 'expand', increase: 'contract' },
-  roll: { decrease: 'arrow-undo-outline', increase: 'arrow-redo-outline' },
-  pitch: { decrease: 'chevron-up', increase: 'chevron-down' },
-  yaw: { decrease: 'return-down-back', increase: 'return-down-forward' },
-} as const;
+  right: { decrease: <Icon name="arrow-back" />, increase: <Icon name="arrow-forward" /> },
+  up: { decrease: <Icon name="arrow-down" />, increase: <Icon name="arrow-up" /> },
+  forward: { decrease: <Icon name="expand" />, increase: <Icon name="contract" /> },
+  roll: {
+    decrease: <RotationIcon axis="roll" isReversed />,
+    increase: <RotationIcon axis="roll" />,
+  },
+  pitch: {
+    decrease: <RotationIcon axis="pitch" isReversed />,
+    increase: <RotationIcon axis="pitch" />,
+  },
+  yaw: { decrease: <RotationIcon axis="yaw" isReversed />, increase: <RotationIcon axis="yaw" /> },
+};
 
 interface StepButtonsProps {
   tool: keyof typeof STEP_AXES;
@@ -31,6 +40,7 @@ interface StepButtonsProps {
 export function StepButtons({ tool }: StepButtonsProps): ReactElement {
   const { t } = useTranslation();
   const editor = useEditor();
+  const { maxLabelFontScale } = usePanelLayout();
   const showEditError = useEditErrorToast();
 
   return (
@@ -39,20 +49,26 @@ export function StepButtons({ tool }: StepButtonsProps): ReactElement {
         <View key={axis} style={styles.axis}>
           <View style={styles.pair}>
             {(['decrease', 'increase'] as const).map((direction) => (
-              <IconButton
+              <Touchable
                 key={direction}
-                variant="plain"
-                icon={STEP_ICONS[axis][direction]}
                 label={t(`workshop.steps.${axis}.${direction}`)}
                 isRepeatable
                 onPress={() => {
                   const stepCount = direction === 'increase' ? 1 : -1;
                   showEditError(editor.editSelectedPart({ type: 'step', axis, stepCount }));
                 }}
-              />
+                style={styles.button}
+              >
+                {STEP_ICONS[axis][direction]}
+              </Touchable>
             ))}
           </View>
-          <AppText aria-hidden variant="small" color="textSecondary">
+          <AppText
+            aria-hidden
+            variant="small"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxLabelFontScale}
+          >
             {t(`workshop.steps.${axis}.caption`)}
           </AppText>
         </View>
@@ -70,5 +86,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.xl,
   },
   axis: { alignItems: 'center', gap: spacing.xs },
+  button: { alignItems: 'center', justifyContent: 'center' },
   pair: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colorTokens.tile },
 });

@@ -9,7 +9,7 @@ import { SheetTitleBar } from '@/components/ui/sheet-title-bar';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Touchable } from '@/components/ui/touchable';
 import { colorTokens } from '@/constants/colors';
-import { radii, spacing } from '@/constants/layout';
+import { radii, sizes, spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { findById, type AssetId } from '@/domain/content';
 import { getSharedSurfaceId } from '@/domain/figure/surfaces';
@@ -21,9 +21,10 @@ import { useLocalizeField } from '@/locales/use-language';
 import { SheetRow } from './sheet-row';
 import { WorkshopSheet } from './workshop-sheet';
 
-/** On a lower screen, or with large text, one row of swatches leaves room for the figure. */
+/** On a shorter screen, or with large text, one row of swatches leaves room for the figure. */
 const MIN_GRID_SCREEN_HEIGHT = 700;
-const SWATCH_SIZE = 52;
+const OUTLINE_WIDTH = 2;
+const GRID_COLUMN_COUNTS = { narrow: 5, wide: 7 };
 
 /** Previews surfaces on the selected part, or on the whole figure when none is selected. */
 export function SurfacePicker(): ReactElement {
@@ -94,6 +95,11 @@ interface SwatchProps {
 }
 
 function Swatch({ label, image, isChecked, isInGrid, onPress }: SwatchProps): ReactElement {
+  const { contentWidth, tileSize, maxLabelFontScale } = usePanelLayout();
+  const size = isInGrid ? sizes.tile : tileSize;
+  const columnCount = GRID_COLUMN_COUNTS[contentWidth > sizes.maxDialogWidth ? 'wide' : 'narrow'];
+  const cellWidth = Math.floor((contentWidth - 2 * spacing.xl) / columnCount);
+
   return (
     <Touchable
       role="radio"
@@ -101,12 +107,14 @@ function Swatch({ label, image, isChecked, isInGrid, onPress }: SwatchProps): Re
       aria-checked={isChecked}
       feedback="tile"
       onPress={onPress}
-      style={[styles.swatch, isInGrid && styles.gridCell]}
+      style={[styles.swatch, isInGrid && { minWidth: cellWidth }]}
     >
-      <View style={[styles.outline, isChecked && styles.checkedOutline]}>
+      <View
+        style={[styles.outline, { width: size, height: size }, isChecked && styles.checkedOutline]}
+      >
         <Image source={image} contentFit="contain" style={styles.image} />
       </View>
-      <AppText variant="small" align="center">
+      <AppText variant="small" align="center" maxFontSizeMultiplier={maxLabelFontScale}>
         {label}
       </AppText>
     </Touchable>
@@ -114,16 +122,14 @@ function Swatch({ label, image, isChecked, isInGrid, onPress }: SwatchProps): Re
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginBottom: spacing.sm },
-  // Five cells of exactly 20% can exceed the row in Yoga's 32-bit arithmetic.
-  gridCell: { minWidth: '19.9%', paddingHorizontal: 0 },
-  swatch: { alignItems: 'center', gap: 2, paddingHorizontal: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs + 2 },
+  swatch: { alignItems: 'center', gap: 2 },
   outline: {
-    padding: 2,
-    borderWidth: 2,
+    padding: OUTLINE_WIDTH,
+    borderWidth: OUTLINE_WIDTH,
     borderColor: colorTokens.transparent,
     borderRadius: radii.pill,
   },
   checkedOutline: { borderColor: colorTokens.text },
-  image: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: radii.pill },
+  image: { flex: 1, borderRadius: radii.pill },
 });

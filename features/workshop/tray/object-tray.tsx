@@ -9,15 +9,13 @@ import { Icon } from '@/components/ui/icon';
 import { colorTokens } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import type { CollectibleObject } from '@/domain/content';
-import { usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
+import { TILE_GAP, usePanelLayout } from '@/features/workshop/controls/use-panel-layout';
 import { isAtPartLimit } from '@/features/workshop/editor/editor-state';
 import { useEditorState } from '@/features/workshop/workshop-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useProgressSummary } from '@/hooks/use-progress-summary';
 
 import { TrayTile } from './tray-tile';
-
-const TILE_GAP = 6;
 
 interface ObjectTrayProps {
   /** A hidden tray keeps its scroll position. */
@@ -62,7 +60,11 @@ function TileList({ objects, isHidden }: TileListProps): ReactElement {
   }, [isSidePanel, step, objects, tileSize, contentWidth]);
 
   return (
-    <View aria-hidden={isHidden} collapsable={false} style={isHidden && styles.collapsed}>
+    <View
+      aria-hidden={isHidden}
+      collapsable={false}
+      style={isHidden ? styles.collapsed : styles.tray}
+    >
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -136,12 +138,13 @@ function EmptyTray({ hasUncollectedObject }: EmptyTrayProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Extends into the panel's padding, so that the ScrollView does not clip a tile's glow.
+  tray: { marginBottom: -spacing.md },
   tiles: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: TILE_GAP,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
   grid: { flexWrap: 'wrap', width: '100%' },

@@ -1,5 +1,6 @@
 import { Vector3 } from 'three';
 
+import { getById } from '@/domain/content';
 import type { Part } from '@/domain/creation';
 
 import {
@@ -17,8 +18,7 @@ import { movePair, settleDrop } from './joining';
 import { findJoint, type Joint } from './joint';
 import { getLegJoint, isLeg } from './legs';
 import { getJoinCandidates, getRise, getSubtree } from './part-tree';
-import { isPartVisible } from './picking';
-import { addPart } from './placement';
+import { addPart, isAddedPartVisible } from './placement';
 import {
   getBuildAxes,
   getFocalLength,
@@ -37,7 +37,7 @@ const MAX_LEVEL_PITCH_SINE = 0.85;
 const CENTER_SNAP_DISTANCE_M = 0.02;
 
 /** Lower than for a tap, because the visitor chose this position. */
-const MIN_VISIBLE_PROBE_COUNT = 2;
+const MIN_VISIBLE_RATIO = 0.4;
 
 export interface DragInput {
   /** In AR the camera keeps moving during a drag. */
@@ -68,17 +68,11 @@ export function beginAddDrag(context: EditContext, objectId: string): PartGestur
   }
 
   function finish(input: DragInput): readonly Part[] {
-    const { cameraPose } = input.viewport;
-    const parts = settleDrop({ ...context, cameraPose }, getPreview(input).parts, partId);
-    const colliders = createColliders(parts, context.getGeometry);
-    // The figure may have risen, and the camera rises with it.
-    const riseM =
-      context.parts.length > 0 ? parts[0].position[1] - context.parts[0].position[1] : 0;
-    const eyePoint = new Vector3(...cameraPose.position).addScaledVector(UP, riseM);
-    const { parentPartId } = getCollider({ ...context, parts }, partId).part;
-    return isPartVisible(colliders, partId, eyePoint, MIN_VISIBLE_PROBE_COUNT)
+    const dropContext = { ...context, cameraPose: input.viewport.cameraPose };
+    const parts = settleDrop(dropContext, getPreview(input).parts, partId);
+    return isAddedPartVisible(dropContext, parts, partId, MIN_VISIBLE_RATIO)
       ? parts
-      : addPart({ ...context, cameraPose }, newPart.part, parentPartId);
+      : addPart(dropContext, newPart.part, getById(parts, partId).parentPartId);
   }
 
   return { partId, preview: (input) => liftPreview(context, getPreview(input), partId), finish };

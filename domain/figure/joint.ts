@@ -148,7 +148,7 @@ export function findOuterPoint(parent: Collider, point: Vector3, direction: Vect
   );
   return (
     castRay(parent, ray) ??
-    getClosestSurfacePoint(parent, getLinePoint(estimateExtent(parent, direction) / 2))
+    getClosestSurfacePoint(parent, getLinePoint(estimateExtent(parent, direction)))
   );
 }
 

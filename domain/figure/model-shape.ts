@@ -2,7 +2,7 @@ import { Box3, Matrix3, Vector3, type BufferGeometry } from 'three';
 
 import { FRONT, UP } from './figure';
 import { memoizeByIdentity } from './memoize-by-identity';
-import { getModelIndex, getSurfaceSamples, type ModelIndex } from './model-index';
+import { getModelIndex, type ModelIndex } from './model-index';
 import { findClosestPoint, findExtremeVertex } from './triangle-tree';
 
 // These compare the standard deviations of the surface along its principal axes.
@@ -12,7 +12,6 @@ const MAX_FLAT_RATIO = 0.6;
 const MIN_LONG_SIZE_RATIO = 1.45;
 
 const POWER_ITERATION_COUNT = 48;
-const MIRROR_SAMPLE_COUNT = 12;
 /** A principal axis this close to a model axis is that axis: the cosine of 6°. */
 const AXIS_SNAP_COSINE = 0.995;
 const MIN_PARALLEL_COSINE = 0.99;
@@ -23,6 +22,8 @@ const END_SECTION_RATIO = 0.3;
 const MAX_THIN_TIP_RATIO = 0.9;
 /** A model whose mean mirror error is below this fraction of its half length is symmetric. */
 const MAX_SYMMETRY_ERROR_RATIO = 0.02;
+/** The errors are estimates, so `front` must have less than this fraction of the error of `side`. */
+const MAX_FRONT_ERROR_RATIO = 0.5;
 
 /** What the rules know about a model. All of it follows from the geometry, in model space. */
 export interface ModelShape {
@@ -54,7 +55,8 @@ export const getModelShape = memoizeByIdentity((geometry: BufferGeometry): Model
   const tip = measureEnd(index, up, 2 * y);
   const sideError = getMirrorError(index, side);
   const isMirroredByFront =
-    sideError > MAX_SYMMETRY_ERROR_RATIO * y && getMirrorError(index, front) < sideError;
+    sideError > MAX_SYMMETRY_ERROR_RATIO * y &&
+    getMirrorError(index, front) < MAX_FRONT_ERROR_RATIO * sideError;
 
   return {
     index,
@@ -177,8 +179,8 @@ function measureEnd(
 
 /** Returns the mean distance of a few reflected surface points from the surface. */
 function getMirrorError(index: ModelIndex, normal: Vector3): number {
-  const distances = getSurfaceSamples(index, MIRROR_SAMPLE_COUNT).map(
-    (sample) => findClosestPoint(index.tree, sample.reflect(normal)).distance,
+  const distances = index.surfaceSamples.map(
+    (sample) => findClosestPoint(index.tree, sample.clone().reflect(normal)).distance,
   );
   return distances.reduce((sum, distance) => sum + distance) / distances.length;
 }

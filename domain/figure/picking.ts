@@ -1,14 +1,12 @@
 import { Ray, type Sphere, type Vector3 } from 'three';
 
 import { castRay, toFigurePoint, type Collider, type SurfacePoint } from './collider';
-import { getSurfaceSamples } from './model-index';
 import { getScreenRay, type ScreenPoint, type Viewport } from './projection';
 
 /** In points. */
 const TOUCH_RADII = [7, 14, 22];
 const TOUCH_RAY_COUNT = 8;
-const VISIBILITY_PROBE_COUNT = 6;
-const MIN_VISIBLE_PROBE_COUNT = 3;
+const MIN_VISIBLE_RATIO = 0.5;
 
 export interface PartHit extends SurfacePoint {
   collider: Collider;
@@ -46,19 +44,20 @@ export function pickPart(colliders: readonly Collider[], ray: Ray): PartHit | nu
   return nearestHit;
 }
 
-/** Returns whether `minProbeCount` of six points on the part `partId` show from `eyePoint`. */
+/** Returns whether at least `minVisibleRatio` of the part `partId` is visible from `eyePoint`. */
 export function isPartVisible(
   colliders: readonly Collider[],
   partId: string,
   eyePoint: Vector3,
-  minProbeCount = MIN_VISIBLE_PROBE_COUNT,
+  minVisibleRatio = MIN_VISIBLE_RATIO,
 ): boolean {
   const collider = colliders.find(({ part }) => part.id === partId)!;
+  const { surfaceSamples } = collider.shape.index;
   let visibleCount = 0;
-  return getSurfaceSamples(collider.shape.index, VISIBILITY_PROBE_COUNT).some((sample) => {
+  return surfaceSamples.some((sample) => {
     const ray = new Ray(eyePoint).lookAt(toFigurePoint(collider, sample));
     visibleCount += pickPart(colliders, ray)?.collider === collider ? 1 : 0;
-    return visibleCount === minProbeCount;
+    return visibleCount >= minVisibleRatio * surfaceSamples.length;
   });
 }
 
@@ -82,7 +81,7 @@ export function pickTouchedPart(
   return null;
 }
 
-/** Returns Infinity on a miss, and a negative distance when `ray` starts inside or past `sphere`. */
+/** Returns Infinity on a miss, and a negative distance when `ray` starts inside `sphere`. */
 function getEntryDistance({ center, radius }: Sphere, { origin, direction }: Ray): number {
   const x = center.x - origin.x;
   const y = center.y - origin.y;
@@ -90,7 +89,8 @@ function getEntryDistance({ center, radius }: Sphere, { origin, direction }: Ray
   const centerDistance = x * direction.x + y * direction.y + z * direction.z;
   const offAxisDistanceSquared = x * x + y * y + z * z - centerDistance * centerDistance;
   const halfChordSquared = radius * radius - offAxisDistanceSquared;
-  return halfChordSquared < 0 ? Infinity : centerDistance - Math.sqrt(halfChordSquared);
+  const isBehind = centerDistance < 0 && centerDistance * centerDistance > halfChordSquared;
+  return halfChordSquared < 0 || isBehind ? Infinity : centerDistance - Math.sqrt(halfChordSquared);
 }
 
 function getCirclePoints({ x, y }: ScreenPoint, radius: number): ScreenPoint[] {

@@ -15,6 +15,8 @@ import {
 
 import { applyEdit } from './edits';
 
+const EYE_POINT = new Vector3(...FRONT_VIEWPORT.cameraPose.position);
+
 function addObject(parts: readonly Part[], objectId: string, supportPartId: string | null) {
   return getEditedParts(buildContext(parts), { type: 'add', objectId, supportPartId });
 }
@@ -24,11 +26,7 @@ function duplicatePart(parts: readonly Part[], partId: string) {
 }
 
 function getLastVisibleFraction(parts: readonly Part[]) {
-  return getVisibleFraction(
-    buildFigure(parts),
-    parts.at(-1)!.id,
-    new Vector3(...FRONT_VIEWPORT.cameraPose.position),
-  );
+  return getVisibleFraction(buildFigure(parts), parts.at(-1)!.id, EYE_POINT);
 }
 
 test('stands the first part in the middle of the plinth', () => {
@@ -51,6 +49,16 @@ test('does not drop a small part into a hollow one', () => {
   const tube = buildCube('tube', [0, 0.1, 0], { objectId: 'tube' });
 
   expect(getLastVisibleFraction(addObject([tube], 'sphere', 'tube'))).toBeGreaterThan(0.5);
+});
+
+test('does not add a part behind its own twin', () => {
+  const front = buildCube('front', [0, 0.05, 0.2], { twinPartId: 'back' });
+  const back = buildCube('back', [0, 0.05, -0.2], { twinPartId: 'front' });
+  const context = buildContext([front, back], { isSymmetryEnabled: true });
+
+  const parts = getEditedParts(context, { type: 'add', objectId: 'cube', supportPartId: 'back' });
+
+  expect(getVisibleFraction(buildFigure(parts), parts[2].id, EYE_POINT)).toBeGreaterThan(0.5);
 });
 
 test('puts each duplicate of one part at a position of its own', () => {

@@ -7,7 +7,6 @@ import {
   createCollider,
   createColliders,
   estimateExtent,
-  getCollider,
   getExtremePoint,
   type Collider,
 } from './collider';
@@ -25,6 +24,7 @@ import {
   type Joint,
 } from './joint';
 import { getLegJoint, getLegs, isLeg } from './legs';
+import { getRise } from './part-tree';
 import { isPartVisible } from './picking';
 import { getBuildAxes } from './projection';
 import { aimMovedPart, aimNewPart, orientPart, placeAtJoint, seatPart } from './seating';
@@ -140,10 +140,7 @@ function addSecondRowLeg(
     context.generateId(),
   );
   const parts = settleDrop(context, addedParts, part.id);
-  const eyePoint = new Vector3(...context.cameraPose.position);
-  return isPartVisible(createColliders(parts, context.getGeometry), part.id, eyePoint)
-    ? parts
-    : null;
+  return isAddedPartVisible(context, parts, part.id) ? parts : null;
 }
 
 function getLegCandidates({ cameraPose }: EditContext, body: Collider): GetJoint[] {
@@ -165,11 +162,11 @@ function addAtFreeJoint(
   aimPart: (joint: Joint) => Collider,
 ): readonly Part[] {
   const colliders = createColliders(context.parts, context.getGeometry);
-  const eyePoint = new Vector3(...context.cameraPose.position);
   const twinId = context.generateId();
-  const insertPart = (placed: Collider, joint: Joint): readonly Part[] => {
+  const insertPart = (placed: Collider, joint: Joint, canAddTwin = true): readonly Part[] => {
     const { part } = closeGap(placed, joint.parent, joint.point);
-    const parts = addTwin({ ...context, parts: [...context.parts, part] }, part.id, twinId, joint);
+    const figure = { ...context, parts: [...context.parts, part] };
+    const parts = canAddTwin ? addTwin(figure, part.id, twinId, joint) : figure.parts;
     return settlePlacement(context, parts, part.id);
   };
 
@@ -183,15 +180,38 @@ function addAtFreeJoint(
     ) {
       continue;
     }
-    if (isPartVisible([placed, ...colliders], placed.part.id, eyePoint)) {
-      return insertPart(placed, joint);
+    const parts = insertPart(placed, joint);
+    if (isAddedPartVisible(context, parts, placed.part.id)) {
+      return parts;
     }
     if (++testCount === MAX_VISIBILITY_TEST_COUNT) {
       break;
     }
   }
-  const joint = getOutlineJoint(context, colliders);
-  return insertPart(placeAtJoint(aimPart(joint), joint), joint);
+  const outlineJoint = getOutlineJoint(context, colliders);
+  const placed = placeAtJoint(aimPart(outlineJoint), outlineJoint);
+  const parts = insertPart(placed, outlineJoint);
+  if (isAddedPartVisible(context, parts, placed.part.id)) {
+    return parts;
+  }
+  // Nothing lies in front of the point nearest to the camera, unless the part gets a twin.
+  const toCamera = new Vector3(...context.cameraPose.forward).negate();
+  const frontJoint = getExtremeJoint(colliders, toCamera);
+  return insertPart(placeAtJoint(aimPart(frontJoint), frontJoint), frontJoint, false);
+}
+
+/** Tests the settled `parts`, because a twin or a moved leg can hide the new part `partId`. */
+export function isAddedPartVisible(
+  context: EditContext,
+  parts: readonly Part[],
+  partId: string,
+  minVisibleRatio?: number,
+): boolean {
+  // The figure may have risen, and the camera rises with it.
+  const riseM = context.parts.length > 0 ? getRise(context.parts, parts, parts[0].id) : 0;
+  const eyePoint = new Vector3(...context.cameraPose.position).addScaledVector(UP, riseM);
+  const colliders = createColliders(parts, context.getGeometry);
+  return isPartVisible(colliders, partId, eyePoint, minVisibleRatio);
 }
 
 function isPositionOccupied(collider: Collider, others: readonly Collider[]): boolean {
@@ -205,16 +225,20 @@ function isPositionOccupied(collider: Collider, others: readonly Collider[]): bo
   );
 }
 
-/** Returns the joint at the top, right or left of the whole figure, where nothing can hide a part. */
-function getOutlineJoint(context: EditContext, colliders: readonly Collider[]): Joint {
-  const up = new Vector3(...context.cameraPose.up);
-  const right = new Vector3(...context.cameraPose.forward).cross(up);
-  const center = colliders[0].sphere.center;
-  const outlines = [up, right, right.clone().negate()].map((normal) => {
-    const { part, coordinate } = findExtremePart(colliders, normal);
-    return { normal, partId: part!.id, distanceM: coordinate - center.dot(normal) };
-  });
-  const { normal, partId } = outlines.sort((a, b) => a.distanceM - b.distanceM)[0];
-  const parent = getCollider(context, partId);
+/** Returns the joint at the top, right or left of the whole figure, nearest its first part. */
+function getOutlineJoint({ cameraPose }: EditContext, colliders: readonly Collider[]): Joint {
+  const up = new Vector3(...cameraPose.up);
+  const right = new Vector3(...cameraPose.forward).cross(up);
+  const getDistance = ({ point, normal }: Joint): number =>
+    point.clone().sub(colliders[0].sphere.center).dot(normal);
+  return [up, right, right.clone().negate()]
+    .map((normal) => getExtremeJoint(colliders, normal))
+    .sort((a, b) => getDistance(a) - getDistance(b))[0];
+}
+
+/** Returns the joint at the point of the whole figure that lies furthest along `normal`. */
+function getExtremeJoint(colliders: readonly Collider[], normal: Vector3): Joint {
+  const { part } = findExtremePart(colliders, normal);
+  const parent = colliders.find((collider) => collider.part === part)!;
   return { parent, point: getExtremePoint(parent, normal), normal };
 }

@@ -13,6 +13,8 @@ import { findDetachedParts, findUngroundedRoots, getVisibleFraction } from './tr
 
 const SEED_COUNT = 4 + Number(process.env.PROPERTY_RUN_MULTIPLIER ?? 1);
 const EDIT_COUNT = 200;
+/** The rules require at least 0.4, which they estimate from 12 points of a coarse mesh. */
+const MIN_VISIBLE_FRACTION = 0.1;
 
 let getGeometry: GetGeometry;
 
@@ -57,11 +59,12 @@ describe.each(Array.from({ length: SEED_COUNT }, (_, index) => `${index}`))('see
   });
 
   // A mirrored copy may be on the far side of its body.
-  test('every added part is visible from the camera', () => {
+  test('at least a tenth of every added part is visible from the camera', () => {
     const isHidden = ({ name, before, after, selectedPartId, eyePoint }: EditRecord) =>
       after.length > before.length &&
       name !== 'mirror' &&
-      getVisibleFraction({ parts: after, getGeometry }, selectedPartId!, eyePoint) === 0;
+      getVisibleFraction({ parts: after, getGeometry }, selectedPartId!, eyePoint) <
+        MIN_VISIBLE_FRACTION;
 
     expect(findViolations(isHidden)).toEqual([]);
   });
@@ -86,7 +89,7 @@ describe.each(Array.from({ length: SEED_COUNT }, (_, index) => `${index}`))('see
     expect(findViolations(({ after }) => after.length > MAX_PART_COUNT)).toEqual([]);
   });
 
-  test('every guide stands with any three finds', () => {
+  test('every guide stands with any three objects', () => {
     const random = createSeededRandom(seed);
     const objectIds = Array.from({ length: 3 }, () => pickItem(OBJECT_IDS, random));
 

@@ -1,4 +1,5 @@
-import { DoubleSide, Ray, Vector3, type BufferGeometry } from 'three';
+import { DoubleSide, Mesh, Ray, Vector3, type BufferGeometry } from 'three';
+import { MeshSurfaceSampler } from 'three/examples/jsm/math/MeshSurfaceSampler.js';
 import { MeshBVH } from 'three-mesh-bvh';
 
 import { getById } from '@/domain/content';
@@ -7,11 +8,12 @@ import type { Figure } from '@/domain/figure/figure';
 import { memoizeByIdentity } from '@/domain/figure/memoize-by-identity';
 import { getPartMatrix } from '@/domain/figure/part-matrix';
 import { getChildren, getSubtree } from '@/domain/figure/part-tree';
+import { createSeededRandom } from '@/tools/seeded-random';
 
 // These measure the drawn meshes, and share no query with the rules, which use coarse ones.
 
 export const MAX_GAP_M = 0.005;
-const VISIBILITY_SAMPLE_COUNT = 64;
+const VISIBILITY_SAMPLE_COUNT = 128;
 
 const getMesh = memoizeByIdentity((source: BufferGeometry) => {
   const geometry = source.clone();
@@ -22,6 +24,19 @@ const getMesh = memoizeByIdentity((source: BufferGeometry) => {
     new Vector3().fromBufferAttribute(positions, index),
   );
   return { geometry, bvh, vertices, verifiedJoins: new Set<string>() };
+});
+
+/** Uniform by area, so that a finely meshed detail counts no more than a plain face. */
+const getSurfacePoints = memoizeByIdentity((geometry: BufferGeometry) => {
+  const random = createSeededRandom('surface');
+  const sampler = new MeshSurfaceSampler(new Mesh(geometry))
+    .setRandomGenerator(() => random(0, 1))
+    .build();
+  return Array.from({ length: VISIBILITY_SAMPLE_COUNT }, () => {
+    const point = new Vector3();
+    sampler.sample(point);
+    return point;
+  });
 });
 
 /** Returns whether the surfaces of `part` and `other` are less than MAX_GAP_M apart. */
@@ -88,11 +103,8 @@ export function getVisibleFraction(
     (bvh.raycastFirst(ray.clone().applyMatrix4(inverse), DoubleSide)?.distance ?? Infinity) *
     part.scale;
 
-  const visibleSamples = Array.from({ length: VISIBILITY_SAMPLE_COUNT }, (_, index) =>
-    target.vertices[Math.floor((index / VISIBILITY_SAMPLE_COUNT) * target.vertices.length)]
-      .clone()
-      .applyMatrix4(getPartMatrix(target.part)),
-  ).filter((sample) => {
+  const visibleSamples = getSurfacePoints(target.geometry).filter((modelPoint) => {
+    const sample = modelPoint.clone().applyMatrix4(getPartMatrix(target.part));
     const ray = new Ray(eyePoint).lookAt(sample);
     const distance = Math.min(getDistance(target, ray), eyePoint.distanceTo(sample));
     return meshes.every((mesh) => mesh === target || getDistance(mesh, ray) > distance + 1e-5);

@@ -105,6 +105,14 @@ test('shrinks a new part that would cover the face that it is dropped on', () =>
   expect(eye.scale).toBeCloseTo(0.6, 1);
 });
 
+test('points a long part that is dropped low on a head forwards, not down', () => {
+  const head = buildCube('head', [0, 0.3, 0], { scale: 2, parentPartId: 'body', order: 1 });
+
+  const [, , nose] = dropObject(buildContext([BODY, head]), 'rod', [0, 0.24, 0.1]);
+
+  expect(getDirection(nose)[2]).toBeGreaterThan(Math.SQRT1_2);
+});
+
 test('drops a part that is released in the air onto the plinth', () => {
   const [, cube] = dropObject(context, 'cube', [0.4, 0.5, 0]);
 

@@ -15,7 +15,7 @@ const LEG_CENTER_SNAP_DISTANCE = 7;
 const END_SNAP_DISTANCE = 16;
 
 /** The outer fraction of a parent's outline in which a drop goes on the rim and not on the face. */
-const RIM_RATIOS = { limb: 0.55, onBody: 0.42, onTop: 0.12, onOtherPart: 0.04 };
+const RIM_RATIOS = { limb: 0.55, underHead: 0.2, onBody: 0.42, onTop: 0.12, onOtherPart: 0.04 };
 /** A rim normal that agrees less than this with the direction from the core is replaced by it. */
 const MIN_OUTWARD_COSINE = 0.3;
 /** A wide part snaps to the centre line from the lesser of these fractions of the two half widths. */
@@ -109,10 +109,12 @@ function isDetail(parent: Collider, collider: Collider): boolean {
 }
 
 function getRimRatio(collider: Collider, { parent, normal }: Joint): number {
+  const isOnRoot = parent.part.parentPartId === null;
   if (collider.shape.kind === 'long') {
-    return RIM_RATIOS.limb;
+    // Low on a part that another carries, a long part is a nose rather than a leg.
+    return !isOnRoot && normal.y < LEG_NORMAL_Y.end ? RIM_RATIOS.underHead : RIM_RATIOS.limb;
   }
-  if (parent.part.parentPartId === null) {
+  if (isOnRoot) {
     return RIM_RATIOS.onBody;
   }
   return normal.equals(UP) ? RIM_RATIOS.onTop : RIM_RATIOS.onOtherPart;

@@ -4,6 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Vector3 } from 'three';
 
+import type { Part } from '@/domain/creation';
 import { projectPoint, type ScreenPoint } from '@/domain/figure/projection';
 import { SETTLE_DURATION_MS } from '@/features/workshop/canvas/display-store';
 import type { StageFrame } from '@/rendering/three/scene/stage-frame';
@@ -70,10 +71,14 @@ export function getDrawnFigure(): DrawnFigure {
   return getCurrentFrame();
 }
 
-/** Returns where the centre of the part at `index` is drawn now. */
+/** Returns where the centre of `part` is drawn now. */
+export function getScreenPoint({ position }: Part): ScreenPoint {
+  const { cameraPose } = getCurrentFrame();
+  return projectPoint({ cameraPose, ...SCREEN_SIZE }, new Vector3(...position))!;
+}
+
 export function getPartPoint(index: number): ScreenPoint {
-  const { parts, cameraPose } = getCurrentFrame();
-  return projectPoint({ cameraPose, ...SCREEN_SIZE }, new Vector3(...parts[index].position))!;
+  return getScreenPoint(getCurrentFrame().parts[index]);
 }
 
 /** Unlike `fireGestureHandler`, this leaves the gesture active until `end` is called. */

@@ -9,6 +9,7 @@ import {
   dragCanvas,
   getDrawnFigure,
   getPartPoint,
+  getScreenPoint,
   OBJECT_NAMES,
   openWorkshop,
   pinchCanvas,
@@ -36,6 +37,16 @@ describe('tap', () => {
     await pressButton('Delete');
 
     expect(getDrawnFigure().parts.map(({ id }) => id)).toEqual(expectedIds);
+  });
+
+  test('on a guide’s ghost blocks the second tap of a double tap', async () => {
+    await openWorkshop(0);
+    await pressButton('Bird');
+    const { x, y } = getScreenPoint(getDrawnFigure().ghostParts![0]);
+
+    startGesture('tap', { x, y, absoluteX: x, absoluteY: y }).end();
+
+    expect(screen.getByTestId('double-tap-blocker', { includeHiddenElements: true })).toBeTruthy();
   });
 
   test('clears the selection in empty space', async () => {

@@ -44,9 +44,11 @@ function createCanvasGesture(editor: Editor): ComposedGesture {
     .maxDistance(PAN_ACTIVATION_DISTANCE)
     .maxDuration(MAX_TAP_DURATION_MS)
     .onStart(({ x, y, absoluteX, absoluteY }) => {
-      // A selection reveals controls, possibly under the finger.
-      registerTap({ x: absoluteX, y: absoluteY }, 'controls');
+      const { history } = editor.getState();
       editor.selectPartAt({ x, y });
+      // A selection reveals controls, and a tap on a ghost the next ghost, possibly under the finger.
+      const hasEdited = editor.getState().history !== history;
+      registerTap({ x: absoluteX, y: absoluteY }, hasEdited ? 'all' : 'controls');
     });
 
   const pan = Gesture.Pan()

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { findById } from '@/domain/content';
 import { getStagePose } from '@/domain/figure/stage-camera';
+import { getGhostParts } from '@/features/workshop/editor/editor-state';
 import { useWorkshop } from '@/features/workshop/workshop-context';
 import type { StageFrame } from '@/rendering/three/scene/stage-frame';
 import { StageCanvas } from '@/rendering/three/stage-canvas';
@@ -27,13 +28,13 @@ export function StageView({ modelLibrary }: StageViewProps): ReactElement {
 }
 
 function getStageFrame(state: DisplayState): StageFrame {
-  const { parts, selectedPartId, isSymmetryEnabled, guide } = state;
+  const { parts, selectedPartId, isSymmetryEnabled } = state;
   const selectedPart = findById(parts, selectedPartId);
   return {
     parts,
     selectedPart,
     twinPart: isSymmetryEnabled ? findById(parts, selectedPart?.twinPartId ?? null) : undefined,
-    ghostParts: guide?.step?.ghostParts ?? [],
+    ghostParts: getGhostParts(state) ?? [],
     cameraPose: getStagePose(state.stageCamera, state.layout.height),
     frontAzimuthRad: state.frontAzimuthRad,
   };

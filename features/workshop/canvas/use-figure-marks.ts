@@ -25,7 +25,8 @@ import type { DisplayState } from './display-store';
 
 /** The joint's dot would cover a smaller part, such as an eye. In points. */
 const MIN_RADIUS_WITH_JOINT = 20;
-const TWIN_BADGE_OFFSET = 12;
+/** From the twin's centre. Its bounding sphere would put the badge far from a long part. */
+const TWIN_BADGE_OFFSET = 30;
 const JOINT_INPUTS = ['parts', 'selectedPartId', 'interaction', 'guide'] as const;
 
 /** Where the flat marks on the figure lie on the screen. */
@@ -87,7 +88,7 @@ function getFigureMarks(
   const planePart = findById(committedParts, state.selectedPartId) ?? committedParts.at(0);
   if (isSymmetryEnabled && planePart) {
     const twin = projectPart(findById(parts, selectedPart?.twinPartId ?? null));
-    marks.twinPoint = twin && { x: twin.x, y: twin.y - twin.radius - TWIN_BADGE_OFFSET };
+    marks.twinPoint = twin && { x: twin.x, y: twin.y - TWIN_BADGE_OFFSET };
     const figure = { parts: committedParts, getGeometry, cameraPose: viewport.cameraPose };
     const plane = getSymmetryPlane(figure, planePart.id);
     marks.symmetryPoint = projectPoint(viewport, plane.coplanarPoint(new Vector3()));

@@ -182,7 +182,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   left: { left: spacing.xs, flexWrap: 'wrap' },
-  right: { right: spacing.xs, flexWrap: 'wrap-reverse' },
+  right: { right: spacing.xs + 2, flexWrap: 'wrap-reverse' },
   viewButton: { alignItems: 'center', minWidth: 60, marginBottom: 'auto' },
   toast: { position: 'absolute', top: TOAST_OFFSET.top, left: spacing.sm, right: spacing.sm },
 });

@@ -8,6 +8,7 @@ import {
   createTestEditor,
   getCommittedParts,
   getPartScreenPoint,
+  getShownParts,
 } from '@/tests/support/create-test-editor';
 
 import { getViewport } from './editor-state';
@@ -121,6 +122,18 @@ describe('a guide', () => {
     editor.beginAdd('rod', { x: 20, y: 200 })?.finish();
 
     expect(getStep()?.filledSlotCount).toBe(1);
+  });
+
+  test('previews an object that is dragged onto the figure in its slot', () => {
+    const { editor } = startGuide();
+    editor.addPart('cube');
+    const [{ id }] = getCommittedParts(editor);
+    const session = editor.beginAdd('rod', getPartScreenPoint(editor, id))!;
+    const previewedParts = getShownParts(editor);
+
+    session.finish();
+
+    expect(getCommittedParts(editor)).toEqual(previewedParts);
   });
 
   test('adds the suggested object on a tap on the ghost', () => {

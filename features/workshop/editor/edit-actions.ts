@@ -9,7 +9,7 @@ import { recordEdit, redoEdit, undoEdit, type History } from '@/domain/figure/hi
 import { pickTouchedPart } from '@/domain/figure/picking';
 import type { ScreenPoint } from '@/domain/figure/projection';
 
-import type { ActionContext, EditorCore } from './editor-core';
+import type { EditorCore } from './editor-core';
 import type { EditError } from './editor-state';
 
 type WithoutPartId<Union> = Union extends { partId: string } ? Omit<Union, 'partId'> : never;
@@ -55,7 +55,7 @@ export function createEditActions(core: EditorCore): EditActions {
       const colliders = createColliders([...context.parts, ...ghostParts], context.getGeometry);
       const part = pickTouchedPart(colliders, context.viewport, point)?.part;
       if (guide && part && ghostParts.includes(part)) {
-        return commitGuideSlot(core, context, guide.progress, part.objectId);
+        return commitGuideSlot(core, fillGuideSlot(context, guide.progress, part.objectId));
       }
       commit({ selectedPartId: part?.id ?? null });
       if (part && wasSurfaceSheetOpen) {
@@ -74,7 +74,7 @@ export function createEditActions(core: EditorCore): EditActions {
       runAction((context) => {
         const { guide, selectedPartId: supportPartId } = store.getState();
         return guide?.step
-          ? commitGuideSlot(core, context, guide.progress, objectId)
+          ? commitGuideSlot(core, fillGuideSlot(context, guide.progress, objectId))
           : commitResult(core, applyEdit(context, { type: 'add', objectId, supportPartId }));
       }),
 
@@ -116,11 +116,8 @@ export function showSurfacePreview({ store, commit }: EditorCore, parts: readonl
 /** Leaves nothing selected, so that the next ghost is the only outlined part. */
 export function commitGuideSlot(
   core: EditorCore,
-  context: ActionContext,
-  previousProgress: GuideProgress,
-  objectId: string,
+  { result, progress }: ReturnType<typeof fillGuideSlot>,
 ): EditError | null {
-  const { result, progress } = fillGuideSlot(context, previousProgress, objectId);
   return commitResult(
     core,
     result.isApplied ? { ...result, selectedPartId: null } : result,

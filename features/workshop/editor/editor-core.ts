@@ -125,7 +125,9 @@ export function createEditorCore(options: EditorOptions): EditorCore {
     if (hasParts(state) !== hasParts(previous) || changes.guideProgress !== undefined) {
       state.panelView = hasParts(state) || state.guide ? 'actions' : 'ideas';
     }
-    if (!state.isZoomed && (history !== previous.history || state.guide !== previous.guide)) {
+    const isFramingStale =
+      history !== previous.history || state.guide !== previous.guide || isGestureActive(previous);
+    if (isFramingStale && !state.isZoomed) {
       state.stageCamera = { ...state.stageCamera, ...getOverviewFraming(state) };
     }
     activeSession = null;

@@ -83,6 +83,12 @@ export function getSelectedPart(state: EditorState): Part | undefined {
   return findById(getCurrentParts(state), state.selectedPartId);
 }
 
+/** Returns undefined while a dragged object shows in the ghost's position. */
+export function getGhostParts(state: EditorState): readonly Part[] | undefined {
+  const isSlotPreviewed = state.interaction.kind === 'add' && getPreview(state)?.jointPoint;
+  return isSlotPreviewed ? undefined : state.guide?.step?.ghostParts;
+}
+
 export function hasParts({ history }: EditorState): boolean {
   return history.present.length > 0;
 }

@@ -48,7 +48,7 @@ describe('a gesture', () => {
     expect(editor.getState()).toMatchObject({ selectedPartId: 'base', history: { past: [] } });
   });
 
-  test('out of the tray adds nothing when it ends over the panel', () => {
+  test('out of the tray adds nothing when it returns to the panel', () => {
     const editor = createTestEditor();
     const session = editor.beginAdd('rod', FREE_POINT)!;
 
@@ -56,6 +56,14 @@ describe('a gesture', () => {
     session.finish();
 
     expect(getShownParts(editor)).toHaveLength(3);
+  });
+
+  test('out of the tray adds its part when it is too short to leave the panel', () => {
+    const editor = createTestEditor();
+
+    editor.beginAdd('rod', TRAY_POINT)!.finish();
+
+    expect(getCommittedParts(editor)).toHaveLength(4);
   });
 
   test('out of the tray adds its part when a rotation moves the panel under the finger', () => {

@@ -10,8 +10,11 @@ import {
   beginSpin,
   beginTurn,
   type DragInput,
+  getJointPoint,
+  type GesturePreview,
   type PartGesture,
 } from '@/domain/figure/gestures';
+import { fillGuideSlot } from '@/domain/figure/guides/guide-steps';
 import { recordEdit } from '@/domain/figure/history';
 import { pickTouchedPart } from '@/domain/figure/picking';
 import { getScreenDistance, projectPoint, type ScreenPoint } from '@/domain/figure/projection';
@@ -26,7 +29,7 @@ const CENTER_GRAB_RADIUS = 26;
 
 /** Each `begin` method returns null when the editor is busy or its part is missing. */
 export interface PartInteractions {
-  /** Drags a new part out of the tray. Finishing over the panel adds nothing. */
+  /** Drags a new part out of the tray. Returning it to the panel adds nothing. */
   beginAdd: (objectId: string, point: ScreenPoint) => GestureSession<ScreenPoint> | null;
   /** Drags the part under a fingertip. */
   beginMoveAt: (point: ScreenPoint) => GestureSession<ScreenPoint> | null;
@@ -105,26 +108,35 @@ export function createPartInteractions(core: EditorCore): PartInteractions {
 
   function beginAdd(objectId: string, point: ScreenPoint): GestureSession<ScreenPoint> | null {
     return beginGesture((context) => {
-      if (getAddError(context, [objectId])) {
-        return null;
-      }
-      const gesture = beginAddDrag(context, objectId);
       // Read now, because a rotation changes the layout before it finishes the gesture.
       const { layout, guide } = store.getState();
+      const slot = guide?.step ? fillGuideSlot(context, guide.progress, objectId) : null;
+      if (getAddError(context, [objectId]) || slot?.result.isApplied === false) {
+        return null;
+      }
+      const drag = beginAddDrag(context, objectId);
+      const gesture = slot?.result.isApplied ? snapToSlot(context, drag, slot.result.parts) : drag;
+      const isOverPanel = ({ x, y }: ScreenPoint): boolean =>
+        x > layout.figureArea.right || y > layout.figureArea.bottom;
+      let hasLeftPanel = false;
 
       function commitDrop(input: DragInput): void {
-        if (input.point.x > layout.figureArea.right || input.point.y > layout.figureArea.bottom) {
+        if (hasLeftPanel && isOverPanel(input.point)) {
           core.cancelInteraction();
-        } else if (!guide?.step) {
+        } else if (slot) {
+          commitGuideSlot(core, slot);
+        } else {
           commitParts(gesture.finish(input));
-        } else if (commitGuideSlot(core, context, guide.progress, objectId)) {
-          core.cancelInteraction();
         }
       }
 
       const session = createPointSession(startPartSession('add', context, gesture, commitDrop));
-      session.update(point);
-      return session;
+      function update(nextPoint: ScreenPoint): void {
+        hasLeftPanel ||= !isOverPanel(nextPoint);
+        session.update(nextPoint);
+      }
+      update(point);
+      return { ...session, update };
     });
   }
 
@@ -169,6 +181,25 @@ export function createPartInteractions(core: EditorCore): PartInteractions {
       }
     },
   };
+}
+
+/** Shows `filledParts`, the figure with the guide's slot filled, wherever `drag` would join. */
+function snapToSlot(
+  context: ActionContext,
+  drag: PartGesture<DragInput>,
+  filledParts: readonly Part[],
+): PartGesture<DragInput> {
+  const partId = filledParts[context.parts.length].id;
+  const jointPoint = getJointPoint({ ...context, parts: filledParts }, partId);
+
+  function preview(input: DragInput): GesturePreview {
+    const dragPreview = drag.preview(input);
+    const parts = dragPreview.parts.map((part) =>
+      part.id === drag.partId ? { ...part, id: partId } : part,
+    );
+    return dragPreview.jointPoint ? { parts: filledParts, jointPoint } : { ...dragPreview, parts };
+  }
+  return { partId, preview, finish: () => filledParts };
 }
 
 function findGrabbedPart(

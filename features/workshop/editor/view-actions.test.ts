@@ -72,6 +72,31 @@ test('leaves a zoomed view when a tap adds a part', () => {
   expect(editor.getState().isZoomed).toBe(false);
 });
 
+describe('a panel that changes its height during a gesture', () => {
+  const layout = { figureArea: { left: 0, top: 100, right: 400, bottom: 400 } };
+
+  test('does not move the figure under the finger', () => {
+    const editor = createTestEditor();
+    const expectedCamera = editor.getState().stageCamera;
+    editor.beginMoveAt(getPartScreenPoint(editor, 'top'));
+
+    editor.updateLayout(layout);
+
+    expect(editor.getState().stageCamera).toBe(expectedCamera);
+  });
+
+  test('reframes the figure when the gesture ends', () => {
+    const editor = createTestEditor();
+    const session = editor.beginOrbit({ x: 0, y: 0 })!;
+    editor.updateLayout(layout);
+
+    session.update({ x: 80, y: 0 });
+    session.finish();
+
+    expect(editor.getState().stageCamera.targetScreenY).toBe(240);
+  });
+});
+
 test('keeps the Surface sheet open while another side is shown', () => {
   const editor = createTestEditor();
   editor.beginSurface();

@@ -20,7 +20,10 @@ const QUARTER_TURN_RAD = Math.PI / 2;
 const FRONT_TOLERANCE_RAD = 0.05;
 
 export interface ViewActions {
-  /** A change of the screen's size, as on rotation, finishes an active gesture. */
+  /**
+   * A change of the screen's size, as on rotation, finishes an active gesture. Any other
+   * change reframes the figure only when the gesture ends.
+   */
   updateLayout: (changes: Partial<EditorLayout>) => void;
   /** A change finishes the active interaction. */
   setRenderer: (renderer: Renderer | null) => void;
@@ -73,9 +76,8 @@ export function createViewActions(core: EditorCore): ViewActions {
       if (isResized && isGestureActive(store.getState())) {
         core.finishInteraction();
       }
-      const state = { ...store.getState(), layout };
-      const stageCamera = { ...state.stageCamera, ...getOverviewFraming(state) };
-      store.setState({ layout, stageCamera, isZoomed: false });
+      store.setState({ layout });
+      showOverview();
     },
 
     setRenderer(renderer) {

@@ -63,3 +63,11 @@ test('a card beyond the render window is reachable by scrolling', async ({ page 
 
   await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
 });
+
+test('the first signature needs no scrolling on the smallest phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openApp(page, 'all_collected', { url: '/sign/creation-1', draftCount: 1 });
+
+  await expect(page.getByRole('button', { name: 'Save to Studio' })).toBeInViewport({ ratio: 1 });
+});

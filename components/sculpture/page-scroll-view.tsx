@@ -52,7 +52,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    bottom: 0,
+    // Covers a last row of pixels that rounding would leave visible.
+    bottom: -1,
     alignItems: 'center',
     paddingTop: spacing.lg,
     pointerEvents: 'none',

@@ -70,7 +70,8 @@ export function PhotoPage({
     paddingLeft: gutter + (isLandscape ? 0 : insets.left),
     paddingRight: gutter + insets.right,
   };
-  const paddingBottom = Math.max(insets.bottom + spacing.xs, isTablet ? gutter : spacing.md);
+  const footerPadding = Math.max(insets.bottom + spacing.xs, isTablet ? gutter : spacing.md);
+  const paddingBottom = footer ? footerPadding : insets.bottom;
   const photoHeight = useIsShortScreen() || pictureAspectRatio > 1 ? 'medium' : 'large';
   const minHeight = MIN_PICTURE_HEIGHTS[isTextPreferred || hasLargeText ? 'small' : photoHeight];
   const landscapeWidth = LANDSCAPE_PICTURE_WIDTHS[isTablet && !hasLargeText ? 'wide' : 'narrow'];

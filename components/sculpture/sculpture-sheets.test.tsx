@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getById, type ContentPackage } from '@/domain/content';
@@ -59,6 +60,15 @@ describe('the Fact sheet after a find', () => {
 
     expect(screen.getByTestId('object-pin', HIDDEN)).toHaveTextContent(object.nameEn);
     expect(screen.queryByTestId('spotlight', HIDDEN)).toBeNull();
+  });
+
+  test('keeps the name label off the top of a small photo', async () => {
+    await openFactSheet(removeOptionalContent(testContent));
+
+    layOutView('sculpture-photo', 320, 200);
+
+    const { top } = StyleSheet.flatten(screen.getByTestId('object-pin', HIDDEN).props.style);
+    expect(top).toBeGreaterThan(100);
   });
 
   test.each([

@@ -16,6 +16,9 @@ import { useRoomName } from '@/hooks/use-room-name';
 import { joinLabels } from '@/locales/join-labels';
 import { useLocalizeField } from '@/locales/use-language';
 
+/** In large text, such a word may not fit beside the heart. */
+const LONG_WORD_PATTERN = /\S{11}/;
+
 interface MuseumLabelProps {
   sculpture: Sculpture;
   isFavorite: boolean;
@@ -27,7 +30,8 @@ export function MuseumLabel({ sculpture, isFavorite }: MuseumLabelProps): ReactE
   const localizeField = useLocalizeField();
   const toggleFavorite = useProgressStore((state) => state.toggleFavorite);
   const roomName = useRoomName(sculpture.roomId);
-  const hasLargeText = useHasLargeText();
+  const title = localizeField(sculpture, 'title');
+  const needsFullWidth = useHasLargeText() && LONG_WORD_PATTERN.test(title);
   const lines = [
     joinLabels([localizeField(sculpture, 'date'), localizeField(sculpture, 'material')]),
     joinLabels([sculpture.dimensions, sculpture.isOnDisplay ? roomName : t('album.notOnDisplay')]),
@@ -40,9 +44,9 @@ export function MuseumLabel({ sculpture, isFavorite }: MuseumLabelProps): ReactE
 
   return (
     <View>
-      <View style={[styles.titleRow, hasLargeText && styles.wrappingRow]}>
+      <View style={[styles.titleRow, needsFullWidth && styles.wrappingRow]}>
         <View style={styles.title}>
-          <PageTitle>{localizeField(sculpture, 'title')}</PageTitle>
+          <PageTitle>{title}</PageTitle>
         </View>
         <Touchable
           role="switch"

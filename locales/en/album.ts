@@ -1,6 +1,6 @@
 export const album = {
   open: 'Open your album',
-  empty: 'Every sculpture you scan goes into your album.',
+  empty: 'What you scan goes into your album.',
   seenCount: '{{seenCount}}/{{totalCount}} seen',
   openFloorPlan: 'Floor plan',
   allWorks: 'All works',

@@ -21,7 +21,7 @@ test('opens from the Objects section', async () => {
 test('says how to fill it while it is empty', async () => {
   await renderApp('nothing_found', { url });
 
-  expect(screen.getByText('Every sculpture you scan goes into your album.')).toBeOnTheScreen();
+  expect(screen.getByText('What you scan goes into your album.')).toBeOnTheScreen();
 });
 
 test('offers no page for an unseen sculpture', async () => {

@@ -62,7 +62,7 @@ export const CreationCard = memo(function CreationCard({
         <View style={[styles.texts, isHorizontal && styles.sideTexts]}>
           <AppText
             variant={isHorizontal ? 'title' : 'label'}
-            numberOfLines={2}
+            numberOfLines={isHorizontal ? 3 : 2}
             maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
           >
             {creation.title ?? t('studio.untitled')}

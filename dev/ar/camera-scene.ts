@@ -3,7 +3,7 @@ import { MathUtils, Quaternion, Vector3 } from 'three';
 import type { CameraPose } from '@/domain/camera-pose';
 import type { Sculpture } from '@/domain/content';
 import type { Viewport } from '@/domain/figure/projection';
-import { getCameraPose } from '@/domain/orbit-camera';
+import { getCameraPose, type OrbitCamera } from '@/domain/orbit-camera';
 import type { Size } from '@/domain/size';
 import { DEFAULT_FOV_DEGREES, getVerticalFov } from '@/domain/tracking/field-of-view';
 import { getMarkerNormal, type MarkerAnchor } from '@/domain/tracking/marker-geometry';
@@ -18,10 +18,18 @@ const TREMOR_PERIOD_MS = 400;
 /** One frame of a 60 Hz camera. */
 const FRAME_DROP_MS = 1000 / 60;
 const TILT_DEGREES = { wall: 90, lectern: 40, plinthTop: 0 };
-// How the visitor looks at a figure of scale 1.
-const FIGURE_CENTER_HEIGHT_M = 0.14;
-const FIGURE_DISTANCE_M = 1.2;
-const FIGURE_ELEVATION_RADIANS = 0.42;
+const FIGURE_ORBIT: Omit<OrbitCamera, 'azimuth'> = {
+  target: [0, 0.14, 0],
+  distance: 1.2,
+  elevation: 0.42,
+};
+const LIFE_SIZE_ORBIT: typeof FIGURE_ORBIT = {
+  target: [0, 0.55, 0],
+  distance: 2.2,
+  elevation: 0.2,
+};
+/** A phone in landscape has half the vertical field of view. */
+const LIFE_SIZE_LANDSCAPE_ORBIT = { ...LIFE_SIZE_ORBIT, distance: 3.4 };
 
 type PlaqueMount = keyof typeof TILT_DEGREES;
 
@@ -103,17 +111,11 @@ export function getHuntScene(
   return createScene(visitor, getScanPose(plaque, visitor, now), [plaque, ...neighbors], now);
 }
 
-/** The visitor steps back from an enlarged figure, and further in landscape. */
-export function getWorkshopScene(visitor: VisitorState, figureScale: number): CameraScene {
+export function getWorkshopScene(visitor: VisitorState, isLifeSize: boolean): CameraScene {
   const { width, height } = visitor.viewSize;
-  const distanceRatio = width > height ? figureScale : Math.sqrt(figureScale);
-  const pose = getCameraPose({
-    target: [0, FIGURE_CENTER_HEIGHT_M * figureScale, 0],
-    distance: FIGURE_DISTANCE_M * distanceRatio,
-    azimuth: visitor.azimuth,
-    elevation: FIGURE_ELEVATION_RADIANS / figureScale,
-  });
-  return createScene(visitor, pose, [], 0);
+  const lifeSizeOrbit = width > height ? LIFE_SIZE_LANDSCAPE_ORBIT : LIFE_SIZE_ORBIT;
+  const orbit = isLifeSize ? lifeSizeOrbit : FIGURE_ORBIT;
+  return createScene(visitor, getCameraPose({ ...orbit, azimuth: visitor.azimuth }), [], 0);
 }
 
 function getScanPose(plaque: MarkerAnchor, visitor: VisitorState, now: number): Pose {

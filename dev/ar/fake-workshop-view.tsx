@@ -50,7 +50,9 @@ export function FakeWorkshopView({ device, ...props }: FakeWorkshopViewProps): R
     <FakeArHost
       device={device}
       testID="fake-workshop-view"
-      getScene={(visitor) => getWorkshopScene(visitor, figureScale)}
+      getScene={(visitor) =>
+        getWorkshopScene(visitor, floorStatus === 'confirmed' && figureScale !== 1)
+      }
       onFrame={showFrame}
     >
       {viewport && (

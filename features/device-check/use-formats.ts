@@ -33,7 +33,7 @@ export function useFormats(): Formats {
       formatSeconds,
       formatDuration: (durationMs) =>
         durationMs < 1000 ? `${Math.ceil(durationMs)}\u00A0ms` : formatSeconds(durationMs),
-      formatTimestamp: (timestamp) => timestampFormat.format(timestamp),
+      formatTimestamp: (timestamp) => timestampFormat.format(timestamp).replaceAll(' ', '\u00A0'),
     };
   }, [locale]);
 }

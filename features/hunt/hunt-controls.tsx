@@ -147,7 +147,7 @@ const styles = StyleSheet.create({
   landscapeCount: { marginLeft: 'auto' },
   progress: { pointerEvents: 'none' },
   // Inside the viewfinder, whose top edge it would otherwise cover.
-  narrowProgress: { marginTop: spacing.lg },
+  narrowProgress: { marginTop: spacing.xxl },
   toast: { position: 'absolute', top: 0, left: 0, right: 0 },
   warning: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
 });

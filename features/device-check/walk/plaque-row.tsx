@@ -10,7 +10,7 @@ import { joinLabels } from '@/locales/join-labels';
 
 import type { Plaque } from './use-plaque-walk';
 
-export const PLAQUE_ICONS = {
+const STATUS_ICONS = {
   recognized: { name: 'checkmark-circle', color: 'success' },
   slow: { name: 'time', color: 'overline' },
   pending: { name: 'ellipse-outline', color: 'textSecondary' },
@@ -34,11 +34,11 @@ export function PlaqueRow({ plaque }: PlaqueRowProps): ReactElement {
       <Image aria-hidden source={sculpture.photo} style={styles.photo} />
       <View style={styles.texts}>
         <AppText variant="label">{title}</AppText>
-        <AppText variant="caption" color={PLAQUE_ICONS[status].color}>
+        <AppText variant="caption" color={STATUS_ICONS[status].color}>
           {resultText}
         </AppText>
       </View>
-      <Icon {...PLAQUE_ICONS[status]} />
+      <Icon {...STATUS_ICONS[status]} />
     </View>
   );
 }

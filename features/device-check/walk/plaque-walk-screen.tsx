@@ -18,11 +18,9 @@ import { useDependencies } from '@/context/dependencies-context';
 import { useStores } from '@/context/stores-context';
 import { useArCamera } from '@/hooks/use-ar-camera';
 import { useArState } from '@/hooks/use-ar-state';
-import { joinLabels } from '@/locales/join-labels';
 
-import { NextPlaqueCard } from './next-plaque-card';
+import { NextPlaqueCard, RecognizedPlaqueCard } from './plaque-cards';
 import { PlaqueList } from './plaque-list';
-import { PLAQUE_ICONS } from './plaque-row';
 import { usePlaqueWalk } from './use-plaque-walk';
 
 /** Records each plaque that the camera recognises. It marks nothing as seen or found. */
@@ -31,7 +29,7 @@ export function PlaqueWalkScreen(): ReactElement {
   const { arSession, arViews } = useDependencies();
   const { plaqueWalk } = useStores();
   const camera = useArCamera();
-  const { readyMarkerCount, markerCount } = useArState();
+  const { readyMarkerCount, markerCount, isMarkerStable } = useArState();
   const { plaques, recognizedCount } = usePlaqueWalk();
   const [sculptureIds] = useState(() => plaques.map(({ sculpture }) => sculpture.id));
   // A sheet, not a route: leaving the screen would end the session and its registered markers.
@@ -69,7 +67,7 @@ export function PlaqueWalkScreen(): ReactElement {
             onPress={() => setIsListOpen(true)}
           />
         }
-        hasViewfinder={camera.isRunning}
+        hasViewfinder={camera.isRunning && !isMarkerStable}
         notice={
           camera.problem && (
             <CameraProblemNotice problem={camera.problem} camera={camera} purpose="hunt">
@@ -109,8 +107,7 @@ function WalkStatus(): ReactElement {
     return <RegistrationProgress />;
   }
   if (plaque && arState.isMarkerStable) {
-    const message = joinLabels([plaque.title, plaque.resultText]);
-    return <CameraStatusPill icon={PLAQUE_ICONS[plaque.status].name} message={message} />;
+    return <RecognizedPlaqueCard plaque={plaque} />;
   }
   if (arState.trackingWarning === 'poorLight') {
     return <TrackingWarningPill />;

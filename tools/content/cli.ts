@@ -79,6 +79,8 @@ function createProgram({ stdout, stderr }: Terminal, onProgress: ProgressListene
     .requiredOption('--title-column <name>', 'the column with the titles')
     .option('--date-column <name>', 'the column with the dates')
     .option('--room-column <name>', 'the column with the rooms')
+    .option('--material-column <name>', 'the column with the materials')
+    .option('--dimensions-column <name>', 'the column with the dimensions')
     .option('--photo-column <name>', "the column with the photos' file names")
     .option('--credit-column <name>', "the column with the photos' credits")
     .option('--filter <COLUMN=VALUE>', 'only rows with this value; can be repeated', appendFilter)

@@ -155,6 +155,15 @@ test('fills in the room, the file name of the photo and its credit', async () =>
   ]);
 });
 
+test('fills in the material and dimensions', async () => {
+  const path = writeTestFile('export.csv', 'Nr,Name,Made,Medium,Size\nA,Owl,,Bronze,14 × 8 cm\n');
+  const options = ['--material-column', 'medium', '--dimensions-column', 'size'];
+
+  await importCatalogue(path, sourceDirectory, ...options);
+
+  expect(await readSculptures()).toMatchObject([{ materialEn: 'Bronze', dimensions: '14 × 8 cm' }]);
+});
+
 test.each(['NULL', '\\N'])("reads a database's %s as an empty cell", async (text) => {
   await importRows(`A,${text},${text}\nB,Owl,\n`);
 

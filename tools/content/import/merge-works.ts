@@ -52,6 +52,8 @@ function getExportTexts(work: CatalogueWork, language: Language): Record<string,
     [`title_${language}`]: work.title,
     [`date_${language}`]: work.date,
     [`room_${language}`]: work.room,
+    [`material_${language}`]: work.material,
+    dimensions: work.dimensions,
     photo: work.photo,
     photo_credit: work.credit,
   });

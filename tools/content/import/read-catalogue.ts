@@ -26,26 +26,30 @@ export interface CatalogueFilter {
   value: string;
 }
 
-export interface CatalogueOptions {
+const WORK_FIELDS = [
+  'id',
+  'title',
+  'date',
+  'room',
+  'material',
+  'dimensions',
+  'photo',
+  'credit',
+] as const;
+
+type WorkField = (typeof WORK_FIELDS)[number];
+
+/** Names the export's column for each field. */
+export interface CatalogueOptions extends Partial<Record<`${WorkField}Column`, string>> {
   idColumn: string;
   titleColumn: string;
-  dateColumn?: string;
-  roomColumn?: string;
-  photoColumn?: string;
-  creditColumn?: string;
   /** A row must match one filter of each column that has any. */
   filter?: CatalogueFilter[];
 }
 
 /** A field is empty where the export has no column for it. */
-export interface CatalogueWork {
+export interface CatalogueWork extends Record<WorkField, string> {
   rowNumber: number;
-  id: string;
-  title: string;
-  date: string;
-  room: string;
-  photo: string;
-  credit: string;
 }
 
 export interface Catalogue {
@@ -62,11 +66,11 @@ export async function readCatalogue(path: string, options: CatalogueOptions): Pr
     const remedy = 'Check the name. Put quotation marks around it if it contains spaces.';
     throw new ContentError([{ file: path, message: 'There is no such file.', remedy }]);
   }
-  const { idColumn, titleColumn, dateColumn, roomColumn, photoColumn, creditColumn } = options;
-  const { filter: filters = [] } = options;
-  const columns = [idColumn, titleColumn, dateColumn, roomColumn, photoColumn, creditColumn]
-    .concat(filters.map(({ column }) => column))
-    .filter((column) => column !== undefined);
+  const { idColumn, titleColumn, dateColumn, filter: filters = [] } = options;
+  const columns = [
+    ...WORK_FIELDS.flatMap((field) => options[`${field}Column`] ?? []),
+    ...filters.map(({ column }) => column),
+  ];
   const table = await readTable(path, { columns: [...new Set(columns)] }, CATALOGUE_LIMITS);
   const { file } = table;
 
@@ -75,19 +79,7 @@ export async function readCatalogue(path: string, options: CatalogueOptions): Pr
   );
   const records =
     visibleRecords.length > 0 ? filterRecords({ ...table, records: visibleRecords }, filters) : [];
-  const works = records.map(({ rowNumber, cells }) => {
-    const getCell = (column?: string): string =>
-      column && !NULL_TEXTS.includes(cells[column]) ? cells[column] : '';
-    return {
-      rowNumber,
-      id: getCell(idColumn),
-      title: getCell(titleColumn),
-      date: getCell(dateColumn),
-      room: getCell(roomColumn),
-      photo: getFileName(getCell(photoColumn)),
-      credit: getCell(creditColumn),
-    };
-  });
+  const works = records.map((record) => createWork(record, options));
   if (!works.some(({ title }) => title)) {
     const remedy = 'Name the column that holds the titles, or export the works again.';
     throw new ContentError([
@@ -107,6 +99,15 @@ export async function readCatalogue(path: string, options: CatalogueOptions): Pr
     hiddenRowCount: table.records.length - visibleRecords.length,
     filteredRowCount: visibleRecords.length - records.length,
   };
+}
+
+function createWork({ rowNumber, cells }: TableRecord, options: CatalogueOptions): CatalogueWork {
+  const entries = WORK_FIELDS.map((field) => {
+    const column = options[`${field}Column`];
+    return [field, column && !NULL_TEXTS.includes(cells[column]) ? cells[column] : ''];
+  });
+  const texts: Record<WorkField, string> = Object.fromEntries(entries);
+  return { ...texts, rowNumber, photo: getFileName(texts.photo) };
 }
 
 function assertWorkCount(file: string, workCount: number): void {

@@ -51,13 +51,14 @@ export function drawCaption(
     { x, y, width, height: CREDIT_HEIGHT },
   );
   const [title, translatedTitle = ''] = getBilingualTexts(plaque, 'title');
-  const date = getBilingualTexts(plaque, 'date').join(' · ');
+  const [date = '', translatedDate = ''] = getBilingualTexts(plaque, 'date');
   drawText(
     document,
     [
       { text: title, font: 'bold', fontSize: 24, color: 'text' },
       { text: translatedTitle, font: 'regular', fontSize: 20, color: 'textSecondary' },
       { text: date, font: 'semibold', fontSize: 13, color: 'overline' },
+      { text: translatedDate, font: 'regular', fontSize: 13, color: 'overline' },
     ],
     {
       x,

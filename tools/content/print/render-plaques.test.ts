@@ -63,6 +63,14 @@ test('prints both titles and the code', async () => {
   );
 });
 
+test('gives each of two different dates its own line', async () => {
+  const dates = { dateDe: '1943, Guss 1944–5', dateEn: '1943, cast 1944–5' };
+
+  expect(await getDrawnTexts(buildJob(dates))).toEqual(
+    expect.arrayContaining([dates.dateDe, dates.dateEn]),
+  );
+});
+
 test("prints the museum's name and the photo's credit", async () => {
   expect(await getDrawnTexts(buildJob({ photoCredit: '© Jo' }))).toEqual(
     expect.arrayContaining(['Museum', '© Jo']),

@@ -21,7 +21,11 @@ function getLeadingRowIndices(page: Page) {
   );
 }
 
-test.beforeEach(({ page }) => openApp(page, 'nothing_found', { url: '/hint-order' }));
+// From Home, because the preview lays out its first frame for a window of width 0.
+test.beforeEach(async ({ page }) => {
+  await openApp(page, 'nothing_found');
+  await tapButton(page, 'Change order');
+});
 
 test('makes an object next by dragging its row to the top', async ({ page }) => {
   const handles = page.getByRole('slider');

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
 import { shadows } from '@/constants/colors';
 import { radii } from '@/constants/layout';
@@ -25,12 +25,14 @@ export function MovableRow({
   isLiftedCopy = false,
   children,
 }: MovableRowProps): ReactElement {
-  // `top` and not a transform: TalkBack orders sibling views by their layout position.
-  const positionStyle = useAnimatedStyle(() => {
+  // In rows and not points, so that a change of `rowPitch` is not animated.
+  const rowOffset = useDerivedValue(() => {
     const state = drag.get();
     const index = getDisplayedIds(rowIds.get(), state, rowPitch).indexOf(rowId);
-    return { top: state?.rowId === rowId ? state.top : withTiming(index * rowPitch, TIMING) };
+    return state?.rowId === rowId ? state.top / rowPitch : withTiming(index, TIMING);
   });
+  // `top` and not a transform: TalkBack orders sibling views by their layout position.
+  const positionStyle = useAnimatedStyle(() => ({ top: rowOffset.get() * rowPitch }));
 
   return (
     <Animated.View

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 import type { Language } from '@/domain/language';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useLanguage } from '@/locales/use-language';
 
@@ -23,6 +24,7 @@ interface LanguagePickerProps {
 export function LanguagePicker({ selectedVariant, onSelect }: LanguagePickerProps): ReactElement {
   const { t } = useTranslation();
   const selectedLanguage = useLanguage();
+  const hasLargeText = useHasLargeText();
   const size = useIsNarrowScreen() ? 'medium' : 'large';
 
   return (
@@ -38,7 +40,7 @@ export function LanguagePicker({ selectedVariant, onSelect }: LanguagePickerProp
             label={label}
             size={size}
             variant={isSelected ? selectedVariant : 'secondary'}
-            icon={isSelected ? 'checkmark-circle' : undefined}
+            icon={isSelected && !hasLargeText ? 'checkmark-circle' : undefined}
             onPress={() => onSelect(language)}
             style={styles.option}
           />

@@ -1,5 +1,5 @@
 import { expect, openApp, tapButton, test } from './support/test';
-import { dragTouch } from './support/touch';
+import { dragTouch, getCenter, tapPoint } from './support/touch';
 
 test('shows the next tutorial card on a swipe', async ({ page }) => {
   await openApp(page, 'nothing_found', { url: '/tutorial/search' });
@@ -49,3 +49,25 @@ test('leaves a screen on Escape, as on Android’s back button', async ({ page }
 
   await expect(page).toHaveURL('/');
 });
+
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 844, height: 390 },
+]) {
+  test(`keeps the artworks on a repeated tap on Reset at width ${viewport.width}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await openApp(page, 'with_creations', { url: '/settings' });
+    await tapButton(page, 'Reset progress');
+    const resetButton = page.getByRole('button', { name: 'Reset', exact: true });
+    await resetButton.tap({ trial: true });
+    const resetPoint = await getCenter(resetButton);
+    await tapPoint(page, resetPoint);
+    await page.getByRole('button', { name: 'Keep artworks' }).tap({ trial: true });
+
+    await tapPoint(page, resetPoint);
+
+    await expect(page.getByText(/artworks are still in the Studio/)).toBeVisible();
+  });
+}

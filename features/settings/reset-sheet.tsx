@@ -8,6 +8,7 @@ import { ModalSheet } from '@/components/ui/modal-sheet';
 import { showToast } from '@/components/ui/toast';
 import { useCreationsStore, usePreferencesStore, useStores } from '@/context/stores-context';
 import { useEraseVisitor } from '@/hooks/use-erase-visitor';
+import { useIsLandscape } from '@/hooks/use-is-landscape';
 
 interface ResetSheetProps {
   onClose: () => void;
@@ -23,6 +24,14 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
   const { previews, postcardLayer } = usePostcardOffer();
   const question = hasCreations ? 'creations' : 'visitor';
   const [isProgressConfirmed, setIsProgressConfirmed] = useState(false);
+  const isLandscape = useIsLandscape();
+  const deleteButton = (
+    <Button
+      variant="destructive"
+      label={t(`settings.reset.${question}.delete`)}
+      onPress={deleteEverything}
+    />
+  );
   const cancelButton = <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />;
 
   function deleteEverything(): void {
@@ -46,7 +55,7 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
     return postcardLayer;
   }
   return (
-    // The key starts the second question at its top, for the eye and for a screen reader.
+    // The key starts the second question at its top, also for a screen reader.
     <ModalSheet key={String(isProgressConfirmed)} onClose={onClose}>
       {isProgressConfirmed && isLoanModeEnabled && previews}
       {isProgressConfirmed ? (
@@ -55,13 +64,11 @@ export function ResetSheet({ onClose }: ResetSheetProps): ReactElement {
           title={t(`settings.reset.${question}.title`)}
           message={t(`settings.reset.${question}.message`)}
         >
-          <Button
-            variant="destructive"
-            label={t(`settings.reset.${question}.delete`)}
-            onPress={deleteEverything}
-          />
+          {/* Never where the first question's confirmation was, so that a repeated tap is safe. */}
+          {!isLandscape && deleteButton}
           <Button label={t(`settings.reset.${question}.keep`)} onPress={resetOnlyProgress} />
           {cancelButton}
+          {isLandscape && deleteButton}
         </Notice>
       ) : (
         <Notice

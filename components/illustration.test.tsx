@@ -1,21 +1,26 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
-import type { ContentPackage } from '@/domain/content';
-import { renderApp } from '@/tests/support/render-app';
+import { DependenciesContext } from '@/context/dependencies-context';
 import { testContent } from '@/tests/support/test-content';
 
-const contentWithoutPlate: ContentPackage = JSON.parse(
-  JSON.stringify(testContent).replaceAll('"plate"', '"horseshoe"'),
-);
+import { Illustration } from './illustration';
 
-test('shows the image when the collection holds the pictured objects', async () => {
-  await renderApp('first_launch');
+function renderIllustration(objects: typeof testContent.objects) {
+  render(
+    <DependenciesContext value={{ content: { ...testContent, objects } } as never}>
+      <Illustration name="welcome" description="A king" style={null} />
+    </DependenciesContext>,
+  );
+}
 
-  expect(screen.getByLabelText(/^A king built from/)).toBeOnTheScreen();
+test('shows the image when the collection holds the pictured objects', () => {
+  renderIllustration(testContent.objects);
+
+  expect(screen.getByLabelText('A king')).toBeOnTheScreen();
 });
 
-test('shows the museum’s objects when a pictured one is missing', async () => {
-  await renderApp('first_launch', { dependencies: { content: contentWithoutPlate } });
+test('shows the museum’s objects when a pictured one is missing', () => {
+  renderIllustration(testContent.objects.filter(({ id }) => id !== 'plate'));
 
   expect(
     screen.getByTestId('collection-picture', { includeHiddenElements: true }),

@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReadAloudToggle } from '@/components/read-aloud-toggle';
+import { PanelScrollView } from '@/components/ui/panel-scroll-view';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
@@ -14,8 +15,6 @@ import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
-
-import { PageScrollView } from './page-scroll-view';
 
 /** In portrait, the panel's rounded top lies over this much of the picture. */
 const PANEL_OVERLAP = radii.large;
@@ -88,7 +87,7 @@ export function PhotoPage({
         entering={FadeInDown.duration(durationsMs.normal)}
         style={[styles.panel, isLandscape ? styles.landscapePanel : styles.portraitPanel]}
       >
-        <PageScrollView
+        <PanelScrollView
           style={isLandscape && { marginTop: insets.top }}
           contentContainerStyle={[
             styles.content,
@@ -98,7 +97,7 @@ export function PhotoPage({
           ]}
         >
           {children}
-        </PageScrollView>
+        </PanelScrollView>
         <View style={[sidePadding, { paddingBottom }]}>{footer}</View>
       </Animated.View>
       <View style={[styles.overlay, { width, minHeight: pictureSize?.height }]}>

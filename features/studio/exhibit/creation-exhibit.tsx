@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   FadeIn,
   FadeInRight,
@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
+import { PanelScrollView } from '@/components/ui/panel-scroll-view';
 import { colorTokens } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
@@ -94,12 +95,11 @@ export function CreationExhibit({
         {isJustSigned && <Curtain isOpen={modelState.status !== 'loading' && parts !== null} />}
       </View>
       <View style={[styles.panel, isLandscape ? styles.landscapePanel : portraitPanel]}>
-        <ScrollView
-          alwaysBounceVertical={false}
+        <PanelScrollView
+          style={{ marginBottom: insets.bottom }}
           contentContainerStyle={[
             styles.panelContent,
             sidePadding,
-            { paddingBottom: insets.bottom + spacing.sm },
             isLandscape && { paddingLeft: spacing.xxl, paddingTop: insets.top + spacing.lg },
           ]}
         >
@@ -107,7 +107,7 @@ export function CreationExhibit({
             <ExhibitCaption creation={creation} parts={parts} />
           </Animated.View>
           {children}
-        </ScrollView>
+        </PanelScrollView>
       </View>
     </View>
   );
@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
   figure: { flex: 1 },
   panel: { backgroundColor: colorTokens.card, overflow: 'hidden' },
   portraitPanel: {
-    maxHeight: '60%',
+    maxHeight: '62%',
     borderTopLeftRadius: radii.large,
     borderTopRightRadius: radii.large,
   },

@@ -2,22 +2,23 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { colorTokens } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
+import { Icon } from './icon';
+
 const FADE_COLORS = [colorTokens.transparent, colorTokens.card, colorTokens.card] as const;
 const BOTTOM_PADDING = spacing.lg;
 
-type PageScrollViewProps = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children'>;
+type PanelScrollViewProps = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children'>;
 
-/** Shows a chevron while text follows below, since the visible text may end with a paragraph. */
-export function PageScrollView({
+/** A scroll view for a white panel, with a chevron while more content follows below. */
+export function PanelScrollView({
   style,
   contentContainerStyle,
   children,
-}: PageScrollViewProps): ReactElement {
+}: PanelScrollViewProps): ReactElement {
   const [viewport, handleLayout] = useLayoutSize();
   const [contentHeight, setContentHeight] = useState(0);
   const [offsetY, setOffsetY] = useState(0);
@@ -26,7 +27,7 @@ export function PageScrollView({
   return (
     <View style={[styles.container, style]}>
       <ScrollView
-        testID="page-scroll-view"
+        testID="panel-scroll-view"
         alwaysBounceVertical={false}
         scrollEventThrottle={16}
         onLayout={handleLayout}

@@ -21,6 +21,8 @@ import type { TutorialCardContent } from './tutorial-cards';
 
 /** Added to the screen's side padding, to leave room for the edges of the neighbouring cards. */
 const CARD_MARGIN = 14;
+/** Less than a card's padding in landscape, so that a neighbour shows none of its text. */
+const MAX_NEIGHBOR_WIDTH = 32;
 const NEIGHBOR_SCALE_REDUCTION = 0.1;
 
 export interface TutorialPagerHandle {
@@ -105,7 +107,8 @@ interface ScaledPageProps extends PropsWithChildren {
 /** Shrinks a neighbouring card and shifts it inward, so that its edge shows beside the current one. */
 function ScaledPage({ index, width, scrolledPages, children }: ScaledPageProps): ReactElement {
   const cardWidth = useScreenLayout().contentWidth - 2 * CARD_MARGIN;
-  const neighborShift = width - cardWidth + (cardWidth * NEIGHBOR_SCALE_REDUCTION) / 2 - spacing.lg;
+  const gap = Math.max(spacing.lg, (width - cardWidth) / 2 - MAX_NEIGHBOR_WIDTH);
+  const neighborShift = width - cardWidth + (cardWidth * NEIGHBOR_SCALE_REDUCTION) / 2 - gap;
 
   const animatedStyle = useAnimatedStyle(() => {
     const pageOffset = clamp(index - scrolledPages.get(), -1, 1);

@@ -30,7 +30,7 @@ export const workshop: typeof english = {
 
   tools: { label: 'Werkzeug', move: 'Bewegen', rotate: 'Drehen', join: 'Aufsetzen' },
   stackOn: 'Auf {{name}} setzen',
-  chooseJoinTarget: 'Tippe auf das Teil, an das es soll.',
+  chooseJoinTarget: 'An welches Teil?',
   noJoinTarget: 'Es gibt kein anderes Teil, auf das du dieses setzen kannst.',
   sides: {
     label: 'Seite',

@@ -28,16 +28,16 @@ export const workshop = {
 
   tools: { label: 'Tool', move: 'Move', rotate: 'Rotate', join: 'Put on' },
   stackOn: 'Put on {{name}}',
-  chooseJoinTarget: 'Tap the part to put it on.',
+  chooseJoinTarget: 'On which part?',
   noJoinTarget: 'There is no other part to put this one on.',
   sides: {
     label: 'Side',
-    top: 'On top',
-    bottom: 'Below',
+    top: 'Top',
+    bottom: 'Bottom',
     left: 'Left',
     right: 'Right',
-    front: 'In front',
-    back: 'Behind',
+    front: 'Front',
+    back: 'Back',
   },
   steps: {
     right: { caption: 'Left · right', decrease: 'Move left', increase: 'Move right' },

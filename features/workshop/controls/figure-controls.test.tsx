@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { matchCloseTo } from '@/tests/support/build-figure';
 import { advanceTime, pressButton } from '@/tests/support/render-app';
+import { testContent } from '@/tests/support/test-content';
 import {
   getDrawnFigure,
   openWorkshop,
@@ -46,6 +47,12 @@ describe('handles', () => {
     dragHandle('move', 60, 0);
 
     expect(getDrawnFigure().parts[0].position[0]).toBeGreaterThan(0.05);
+  });
+
+  test('are hidden during a drag out of the tray', () => {
+    startGesture(`add-${testContent.objects[0].id}`, { absoluteX: 100, absoluteY: 300 });
+
+    expect(screen.queryByRole('button', { name: 'Turn' })).not.toBeOnTheScreen();
   });
 
   test('open the step buttons when Move is tapped', async () => {

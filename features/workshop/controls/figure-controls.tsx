@@ -49,9 +49,10 @@ export function FigureControls({ hasContent }: FigureControlsProps): ReactElemen
   const hasSheet = useEditorState(isSheetOpen);
   const hasGuide = useEditorState((state) => state.guide !== null);
   const canEditPart = useEditorState(
-    (state) => state.selectedPartId !== null && isFigureVisible(state),
+    (state) =>
+      state.selectedPartId !== null && state.interaction.kind !== 'add' && isFigureVisible(state),
   );
-  const hasHandles = canEditPart && !isEmpty && !hasSheet;
+  const hasHandles = canEditPart && !hasSheet;
   const hasSymmetrySwitch = useEditorState(canUseSymmetry) && !hasSheet && !isFigureAreaShort;
   const topMargin = hasSymmetrySwitch ? sizes.touchTarget + spacing.md : spacing.sm;
   // Keeps the plinth above the save indicator where the height limits the figure.

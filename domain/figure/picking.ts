@@ -12,19 +12,23 @@ export interface PartHit extends SurfacePoint {
   collider: Collider;
 }
 
-/** Returns the first part that `ray` hits. */
-export function pickPart(colliders: readonly Collider[], ray: Ray): PartHit | null {
+/** Returns the first part that `ray` hits within `maxDistance`. */
+export function pickPart(
+  colliders: readonly Collider[],
+  ray: Ray,
+  maxDistance = Infinity,
+): PartHit | null {
   const candidates: { collider: Collider; distance: number }[] = [];
   for (const collider of colliders) {
     const distance = getEntryDistance(collider.sphere, ray);
-    if (distance < Infinity) {
+    if (distance < maxDistance) {
       candidates.push({ collider, distance });
     }
   }
   candidates.sort((a, b) => a.distance - b.distance);
 
   let nearestHit: PartHit | null = null;
-  let nearestDistance = Infinity;
+  let nearestDistance = maxDistance;
   for (const { collider, distance } of candidates) {
     // No surface is nearer than its bounding sphere, so the remaining candidates are occluded.
     if (distance >= nearestDistance) {
@@ -52,13 +56,29 @@ export function isPartVisible(
   minVisibleRatio = MIN_VISIBLE_RATIO,
 ): boolean {
   const collider = colliders.find(({ part }) => part.id === partId)!;
+  const others = colliders.filter((other) => other !== collider);
+  const isSampleVisible = (sample: Vector3): boolean => {
+    const point = toFigurePoint(collider, sample);
+    const ray = new Ray(eyePoint).lookAt(point);
+    const occluder = pickPart(others, ray, eyePoint.distanceTo(point));
+    // For a sample on the part's far side, its near side may still lie before the occluder.
+    return !occluder || castRay(collider, ray, occluder.distance) !== null;
+  };
+
   const { surfaceSamples } = collider.shape.index;
+  const minVisibleCount = minVisibleRatio * surfaceSamples.length;
+  const maxHiddenCount = surfaceSamples.length - minVisibleCount;
   let visibleCount = 0;
-  return surfaceSamples.some((sample) => {
-    const ray = new Ray(eyePoint).lookAt(toFigurePoint(collider, sample));
-    visibleCount += pickPart(colliders, ray)?.collider === collider ? 1 : 0;
-    return visibleCount >= minVisibleRatio * surfaceSamples.length;
-  });
+  let hiddenCount = 0;
+  // Each sample costs a pick, so the loop ends as soon as the result is certain.
+  while (visibleCount < minVisibleCount && hiddenCount <= maxHiddenCount) {
+    if (isSampleVisible(surfaceSamples[visibleCount + hiddenCount])) {
+      visibleCount++;
+    } else {
+      hiddenCount++;
+    }
+  }
+  return visibleCount >= minVisibleCount;
 }
 
 /**

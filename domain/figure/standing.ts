@@ -83,11 +83,11 @@ export function findLanding(
     getLowestPoint(collider),
     ...FLANK_DIRECTIONS.map((direction) => getExtremePoint(collider, direction)),
   ]
-    .flatMap((point) => pickPart(candidates, new Ray(point, DOWN)) ?? [])
+    .flatMap((point) => pickPart(candidates, new Ray(point, DOWN), maxDistanceM) ?? [])
     .filter(({ faceNormal }) => faceNormal.y > 0)
     .sort((a, b) => a.distance - b.distance)
     .at(0);
-  if (!hit || hit.distance > maxDistanceM) {
+  if (!hit) {
     return null;
   }
   const offset = new Vector3(0, -hit.distance, 0);

@@ -4,6 +4,7 @@ import type { ReactTestInstance } from 'react-test-renderer';
 
 import { sizes } from '@/constants/layout';
 import { SAMPLE_FIGURES } from '@/dev/sample-figures';
+import { setWindow } from '@/tests/support/device-events';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 import { testContent } from '@/tests/support/test-content';
 
@@ -94,23 +95,35 @@ function listControlViolations({ props }: ReactTestInstance) {
   ].filter(Boolean);
 }
 
-test.each(
-  SCREENS.map(([name, scenario, url, buttonNames = []]) => ({ name, scenario, url, buttonNames })),
-)(
-  '$name gives every control a role, a label, its state and a full touch target',
-  async ({ scenario, url, buttonNames }) => {
-    await renderApp(scenario, { url });
-    await advanceTime(1000);
-    for (const buttonName of buttonNames) {
-      await pressButton(buttonName);
-    }
+describe.each([
+  ['portrait', {}],
+  ['landscape', { width: 844, height: 390 }],
+  ['200% text', { width: 320, height: 568, fontScale: 2 }],
+])('%s', (_layoutName, window) => {
+  test.each(
+    SCREENS.map(([name, scenario, url, buttonNames = []]) => ({
+      name,
+      scenario,
+      url,
+      buttonNames,
+    })),
+  )(
+    '$name gives every control a role, a label, its state and a full touch target',
+    async ({ scenario, url, buttonNames }) => {
+      setWindow(window);
+      await renderApp(scenario, { url });
+      await advanceTime(1000);
+      for (const buttonName of buttonNames) {
+        await pressButton(buttonName);
+      }
 
-    // Pressable passes onClick to its host view.
-    const controls = screen.UNSAFE_root.findAll(
-      ({ type, props }) => typeof type === 'string' && props.onClick && props.accessible,
-    );
+      // Pressable passes onClick to its host view.
+      const controls = screen.UNSAFE_root.findAll(
+        ({ type, props }) => typeof type === 'string' && props.onClick && props.accessible,
+      );
 
-    expect(controls).not.toHaveLength(0);
-    expect(controls.flatMap(listControlViolations)).toEqual([]);
-  },
-);
+      expect(controls).not.toHaveLength(0);
+      expect(controls.flatMap(listControlViolations)).toEqual([]);
+    },
+  );
+});

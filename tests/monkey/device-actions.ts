@@ -4,7 +4,7 @@ import { Dimensions } from 'react-native';
 import type { StorageOperation } from '@/dev/storage/storage-faults';
 import { getById, getDisplayedSculptures } from '@/domain/content';
 import { IDLE_TIMEOUT_MS } from '@/domain/loan';
-import { pressHardwareBack, setAppState } from '@/tests/support/device-events';
+import { pressHardwareBack, setAppState, setWindow } from '@/tests/support/device-events';
 import { advanceTime } from '@/tests/support/render-app';
 
 import { cancelGestures } from './gestures';
@@ -72,7 +72,7 @@ export function rotateDevice(session: Session) {
   const window = Dimensions.get('window');
   const size = { width: window.height, height: window.width };
   logAction(session, `rotate to ${size.width} × ${size.height}`);
-  act(() => Dimensions.set({ window: { ...window, ...size } }));
+  setWindow(size);
   for (const view of screen.queryAllByTestId(/^(workshop-canvas|figure-area)$/)) {
     fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...size } } });
   }

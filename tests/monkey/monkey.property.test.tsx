@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Dimensions } from 'react-native';
 import * as Reanimated from 'react-native-reanimated';
 
 import { JOURNEYS } from './journeys';
@@ -14,7 +13,6 @@ const createSharedValue = Reanimated.useSharedValue;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.UTC(2027, 0, 9) });
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   // Reanimated's mock returns a new value on each render, which would end every drag in Hint Order.
   jest
     .spyOn(require('react-native-reanimated'), 'useSharedValue')

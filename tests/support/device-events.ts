@@ -1,5 +1,13 @@
 import { act } from '@testing-library/react-native';
-import { AppState, BackHandler, type AppStateStatus } from 'react-native';
+import {
+  AppState,
+  BackHandler,
+  Dimensions,
+  type AppStateStatus,
+  type ScaledSize,
+} from 'react-native';
+
+export const PHONE_SIZE = { width: 390, height: 844 };
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 const backListeners = new Set<() => boolean | null | undefined>();
@@ -12,9 +20,15 @@ function createSubscriber<Listener>(listeners: Set<Listener>) {
 }
 
 export function installDeviceEventMocks() {
+  setWindow({});
   AppState.currentState = 'active';
   jest.spyOn(AppState, 'addEventListener').mockImplementation(createSubscriber(appStateListeners));
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation(createSubscriber(backListeners));
+}
+
+/** Omitted values are those of a phone in portrait, with regular text. */
+export function setWindow(overrides: Partial<ScaledSize>) {
+  act(() => Dimensions.set({ window: { ...PHONE_SIZE, scale: 3, fontScale: 1, ...overrides } }));
 }
 
 export async function setAppState(status: AppStateStatus) {

@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { PHONE_PROFILES } from '@/dev/ar/simulated-phone';
 
@@ -12,8 +11,6 @@ export const CAMERA_START_MS = startMs + restartMs + recoveryMs + 100;
 type App = Awaited<ReturnType<typeof renderApp>>;
 
 export async function openHunt(...[scenarioName, options]: Parameters<typeof renderApp>) {
-  // Jest's default is 200% text, at which Hunt shows the riddle only in its sheet.
-  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
   const app = await renderApp(scenarioName, { url: '/hunt', ...options });
   return { ...app, scanSculpture: (sculptureId: string) => scanSculpture(app, sculptureId) };
 }

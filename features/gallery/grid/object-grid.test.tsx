@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { setAppState } from '@/tests/support/device-events';
+import { PHONE_SIZE, setAppState } from '@/tests/support/device-events';
 import { glRecord, layOutCanvas, resetGlRecord } from '@/tests/support/mock-expo-gl';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 import { testContent } from '@/tests/support/test-content';
@@ -12,13 +11,12 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 
 const [collectedObject] = testContent.objects;
 const FRAMES_DURATION_MS = 50;
-const PHONE_FRAME = { x: 0, y: 0, width: 390, height: 844 };
 const HIDDEN = { includeHiddenElements: true };
 
 async function renderGalleryWithCanvas(collectedCount = 1) {
   await renderApp('in_progress', { url: '/gallery', foundCount: collectedCount, collectedCount });
   await screen.findByTestId('scene-canvas', HIDDEN);
-  layOutCanvas(PHONE_FRAME.width, 2 * PHONE_FRAME.height);
+  layOutCanvas(PHONE_SIZE.width, 2 * PHONE_SIZE.height);
   await advanceTime(FRAMES_DURATION_MS);
 }
 
@@ -31,7 +29,6 @@ async function countUpcomingFrames() {
 
 beforeEach(() => {
   jest.mocked(useReducedMotion).mockReturnValue(false);
-  jest.mocked(useSafeAreaFrame).mockReturnValue(PHONE_FRAME);
 });
 
 describe('previews', () => {

@@ -1,5 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
 import { colorTokens } from '@/constants/colors';
@@ -7,26 +8,38 @@ import { spacing } from '@/constants/layout';
 import { useLayoutSize } from '@/hooks/use-layout-size';
 
 import { Icon } from './icon';
+import { Touchable } from './touchable';
 
 const FADE_COLORS = [colorTokens.transparent, colorTokens.card, colorTokens.card] as const;
 const BOTTOM_PADDING = spacing.lg;
+/** The share of the viewport's height that one tap on the chevron scrolls. */
+const SCROLL_STEP_RATIO = 0.7;
 
 type PanelScrollViewProps = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children'>;
 
-/** A scroll view for a white panel, with a chevron while more content follows below. */
+/** A scroll view for a white panel, with a chevron button while more content follows below. */
 export function PanelScrollView({
   style,
   contentContainerStyle,
   children,
 }: PanelScrollViewProps): ReactElement {
+  const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
   const [viewport, handleLayout] = useLayoutSize();
   const [contentHeight, setContentHeight] = useState(0);
   const [offsetY, setOffsetY] = useState(0);
-  const hiddenHeight = viewport ? contentHeight - offsetY - viewport.height : 0;
+  const viewportHeight = viewport?.height ?? Infinity;
+  const hiddenHeight = contentHeight - offsetY - viewportHeight;
+
+  function scrollDown(): void {
+    const stepHeight = Math.min(viewportHeight * SCROLL_STEP_RATIO, hiddenHeight);
+    scrollViewRef.current?.scrollTo({ y: offsetY + stepHeight });
+  }
 
   return (
     <View style={[styles.container, style]}>
       <ScrollView
+        ref={scrollViewRef}
         testID="panel-scroll-view"
         alwaysBounceVertical={false}
         scrollEventThrottle={16}
@@ -38,9 +51,12 @@ export function PanelScrollView({
         {children}
       </ScrollView>
       {hiddenHeight > BOTTOM_PADDING + spacing.xs && (
-        <LinearGradient testID="scroll-indicator" colors={FADE_COLORS} style={styles.indicator}>
-          <Icon name="chevron-down" size={18} color="textSecondary" />
-        </LinearGradient>
+        <View style={styles.indicator}>
+          <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+          <Touchable label={t('common.showMore')} onPress={scrollDown} style={styles.button}>
+            <Icon name="chevron-down" size={18} color="textSecondary" />
+          </Touchable>
+        </View>
       )}
     </View>
   );
@@ -56,7 +72,8 @@ const styles = StyleSheet.create({
     // Covers a last row of pixels that rounding would leave visible.
     bottom: -1,
     alignItems: 'center',
-    paddingTop: spacing.lg,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
+  fade: { ...StyleSheet.absoluteFill, top: spacing.md, pointerEvents: 'none' },
+  button: { alignItems: 'center', justifyContent: 'flex-end' },
 });

@@ -9,6 +9,7 @@ export const common: typeof english = {
   continue: 'Weiter',
   done: 'Fertig',
   skip: 'Überspringen',
+  showMore: 'Mehr zeigen',
   retry: 'Erneut versuchen',
   openSettings: 'Einstellungen öffnen',
   home: 'Start',

@@ -7,6 +7,7 @@ export const common = {
   continue: 'Continue',
   done: 'Done',
   skip: 'Skip',
+  showMore: 'Show more',
   retry: 'Retry',
   openSettings: 'Open settings',
   home: 'Home',

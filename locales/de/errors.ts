@@ -22,7 +22,7 @@ export const errors: typeof english = {
       'Die gespeicherten Daten sind beschädigt. Hilft ein neuer Versuch nicht, lösche sie und fang neu an.',
     unknown: 'Es wurde nichts gelöscht. Versuch es bitte noch einmal.',
     tooNew:
-      'Sie stammen aus einer neueren Version von Findling. Aktualisiere die App, dann sind sie wieder da. Es wurde nichts gelöscht.',
+      'Sie stammen aus einer neueren Version der App. Nach einem Update sind sie wieder da. Es wurde nichts gelöscht.',
     erase: 'Löschen und neu anfangen',
     eraseTitle: 'Alle Funde und Figuren löschen?',
     eraseMessage: 'Das lässt sich nicht rückgängig machen.',

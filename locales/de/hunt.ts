@@ -4,12 +4,12 @@ export const hunt: typeof english = {
   cameraAccess: {
     hunt: {
       title: 'Die Suche braucht deine Kamera',
-      message: 'Findling erkennt damit die Skulpturen. Kein Bild wird gespeichert oder verschickt.',
+      message: 'Die App erkennt damit die Skulpturen. Kein Bild wird gespeichert oder verschickt.',
     },
     workshop: {
       title: 'AR braucht deine Kamera',
       message:
-        'Findling stellt damit deine Figur in den Raum. Kein Bild wird gespeichert oder verschickt.',
+        'Die App stellt damit deine Figur in den Raum. Kein Bild wird gespeichert oder verschickt.',
     },
     denied:
       'Der Kamerazugriff ist aus. Schalte ihn in den Einstellungen ein. Kein Bild wird gespeichert.',

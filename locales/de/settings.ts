@@ -5,7 +5,7 @@ export const settings: typeof english = {
   privacy: 'Datenschutz',
   privacyTitle: 'Deine Werke bleiben bei dir',
   privacyNote:
-    'Findling sammelt keine Daten und sendet nichts. Deine Funde, Quizantworten, Figuren und eingetippten Namen bleiben auf diesem Gerät. Das Kamerabild wird nie gespeichert.',
+    'Die App sammelt keine Daten und sendet nichts. Deine Funde, Quizantworten, Figuren und eingetippten Namen bleiben auf diesem Gerät. Das Kamerabild wird nie gespeichert.',
   arCoreNotice:
     'Diese App nutzt die Google Play-Dienste für AR (ARCore). Sie werden von Google bereitgestellt und unterliegen der Datenschutzerklärung von Google: policies.google.com/privacy',
   aboutSection: 'Über die App',
@@ -14,7 +14,7 @@ export const settings: typeof english = {
   accessibility: 'Erklärung zur Barrierefreiheit',
   imageCredits: 'Bildnachweise',
   licenses: 'Lizenzen',
-  licensesIntroduction: 'Findling nutzt diese Open-Source-Bibliotheken und Schriften.',
+  licensesIntroduction: 'Die App nutzt diese Open-Source-Bibliotheken und Schriften.',
   staff: 'Für das Museumsteam',
   loanMode: 'Leihmodus',
   loanModeDescription:

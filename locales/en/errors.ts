@@ -18,7 +18,7 @@ export const errors = {
     corrupt: 'The saved data is damaged. If trying again does not help, erase it and start again.',
     unknown: 'Nothing has been deleted. Please try again.',
     tooNew:
-      'It was saved by a newer version of Findling. Update the app to get it back. Nothing has been deleted.',
+      'It was saved by a newer version of the app. Update the app to get it back. Nothing has been deleted.',
     erase: 'Erase and start again',
     eraseTitle: 'Erase all finds and figures?',
     eraseMessage: 'This cannot be undone.',

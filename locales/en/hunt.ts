@@ -2,13 +2,12 @@ export const hunt = {
   cameraAccess: {
     hunt: {
       title: 'The hunt needs your camera',
-      message:
-        'Findling uses it to recognise the sculptures. No picture is saved or sent anywhere.',
+      message: 'The app uses it to recognise the sculptures. No picture is saved or sent anywhere.',
     },
     workshop: {
       title: 'AR needs your camera',
       message:
-        'Findling uses it to stand your figure in the room. No picture is saved or sent anywhere.',
+        'The app uses it to stand your figure in the room. No picture is saved or sent anywhere.',
     },
     denied: 'Camera access is off. Turn it on in the settings. No picture is saved.',
     request: 'Turn on the camera',

@@ -3,7 +3,7 @@ export const settings = {
   privacy: 'Privacy',
   privacyTitle: 'Your work stays with you',
   privacyNote:
-    'Findling collects no data and sends nothing. Your finds, quiz answers, figures and the names you type stay on this device. The camera picture is never saved.',
+    'This app collects no data and sends nothing. Your finds, quiz answers, figures and the names you type stay on this device. The camera picture is never saved.',
   arCoreNotice:
     'This app runs on Google Play Services for AR (ARCore), which is provided by Google and governed by the Google Privacy Policy: policies.google.com/privacy',
   aboutSection: 'About the app',
@@ -12,7 +12,7 @@ export const settings = {
   accessibility: 'Accessibility statement',
   imageCredits: 'Image credits',
   licenses: 'Licences',
-  licensesIntroduction: 'Findling is built with these open-source libraries and typefaces.',
+  licensesIntroduction: 'This app is built with these open-source libraries and typefaces.',
   staff: 'For museum staff',
   loanMode: 'Loan mode',
   loanModeDescription:

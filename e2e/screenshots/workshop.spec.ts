@@ -31,7 +31,7 @@ async function selectPartAt(page: Page, t: TFunction, index: number) {
 defineScreenshots('workshop editing', async ({ page, t, captureScreen }) => {
   await openApp(page, 'with_creations', { url: savedWorkUrl });
   await page.getByRole('button', { name: t('workshop.floor.confirm') }).waitFor();
-  await captureScreen('workshop-ar-searching', 300);
+  await captureScreen('workshop-ar-starting', 300);
   await page.getByText(t('workshop.floor.detected.title')).waitFor();
   await captureScreen('workshop-ar-floor-detected');
   await tapButton(page, t('workshop.floor.confirm'));

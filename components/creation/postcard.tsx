@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ModelLoadNotice } from '@/components/model-load-notice';
+import { ScreenStatusBar } from '@/components/screen-status-bar';
 import { AppText } from '@/components/ui/app-text';
 import { Touchable } from '@/components/ui/touchable';
 import { colorTokens } from '@/constants/colors';
@@ -49,7 +49,7 @@ export function Postcard({ creation, onClose }: PostcardProps): ReactElement {
 
   return (
     <View style={styles.postcard}>
-      <StatusBar style="light" />
+      <ScreenStatusBar style="light" />
       <Touchable
         label={t('studio.postcard.close')}
         accessibilityHint={description}

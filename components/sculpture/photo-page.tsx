@@ -1,10 +1,10 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReadAloudToggle } from '@/components/read-aloud-toggle';
+import { ScreenStatusBar } from '@/components/screen-status-bar';
 import { PanelScrollView } from '@/components/ui/panel-scroll-view';
 import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
@@ -79,7 +79,7 @@ export function PhotoPage({
   return (
     <View style={[styles.page, isLandscape && styles.landscapePage]}>
       {/* In landscape, no status bar colour is legible on both the picture and the panel. */}
-      <StatusBar style="light" hidden={isLandscape} />
+      <ScreenStatusBar style="light" hidden={isLandscape} />
       <View onLayout={handlePictureLayout} style={isLandscape ? { width } : { flex: 1, minHeight }}>
         {picture}
       </View>

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AccessibilityInfo, StatusBar } from 'react-native';
 
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 import { testContent } from '@/tests/support/test-content';
@@ -32,6 +33,31 @@ test('completes the write on Retry', async () => {
   await pressButton('Retry');
 
   expect((await restartApp()).preferences.getState().hintOrder[0]).toBe(lastObject.id);
+});
+
+describe('over the camera', () => {
+  function getStatusBarStyles() {
+    return screen.UNSAFE_getAllByType(StatusBar).map(({ props }) => props.barStyle);
+  }
+
+  async function openHuntAfterFailure() {
+    await failHintOrderWrite();
+    await act(async () => router.push('/hunt'));
+  }
+
+  test('keeps the status bar text dark', async () => {
+    await openHuntAfterFailure();
+
+    expect(getStatusBarStyles()).not.toContain('light-content');
+  });
+
+  test('makes the status bar text light again after a successful Retry', async () => {
+    await openHuntAfterFailure();
+
+    await pressButton('Retry');
+
+    expect(getStatusBarStyles()).toContain('light-content');
+  });
 });
 
 describe('for a corrupt database', () => {

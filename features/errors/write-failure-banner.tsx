@@ -14,6 +14,7 @@ import { useWriteQueueStore } from '@/context/stores-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useEraseVisitor } from '@/hooks/use-erase-visitor';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
+import { useHasWriteFailure } from '@/hooks/use-has-write-failure';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
@@ -31,7 +32,7 @@ export function WriteFailureBanner({ children }: PropsWithChildren): ReactElemen
   const isLandscape = useIsLandscape();
   const eraseVisitor = useEraseVisitor();
   const isCorrupt = useWriteQueueStore((state) => state.isDatabaseCorrupt);
-  const isVisible = useWriteQueueStore((state) => state.status === 'failed') || isCorrupt;
+  const isVisible = useHasWriteFailure();
   const retryWrites = useWriteQueueStore((state) => state.retryWrites);
   const [bannerHeight, setBannerHeight] = useState(insets.top);
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);

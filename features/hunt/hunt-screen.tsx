@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ScreenStatusBar } from '@/components/screen-status-bar';
 import { colorTokens } from '@/constants/colors';
 import { useContent } from '@/context/dependencies-context';
 import { getDisplayedSculptures } from '@/domain/content';
@@ -34,7 +34,7 @@ export function HuntScreen({ embeddedScreens }: HuntScreenProps): ReactElement {
 
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar style={embeddedScreen ? 'dark' : 'light'} />}
+      {isFocused && <ScreenStatusBar style={embeddedScreen ? 'dark' : 'light'} />}
       {/* Not collapsable: a change of aria-hidden would otherwise re-parent the AR view. */}
       <View aria-hidden={embeddedScreen !== null} collapsable={false} style={styles.content}>
         <HuntScene hunt={hunt} camera={camera} />

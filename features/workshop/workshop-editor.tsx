@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CameraProblemNotice } from '@/components/camera-problem-notice';
 import { FloorPrompt } from '@/components/floor-prompt';
+import { ScreenStatusBar } from '@/components/screen-status-bar';
 import { Button } from '@/components/ui/button';
 import { colorTokens, gradients } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
@@ -71,7 +71,7 @@ export function WorkshopEditor({ modelLibrary }: WorkshopEditorProps): ReactElem
 
   return (
     <View style={[styles.screen, isLandscape && styles.landscape, isAr && styles.cameraScreen]}>
-      {isVisible && isAr && <StatusBar style="light" />}
+      {isVisible && isAr && <ScreenStatusBar style="light" />}
       <WorkshopCanvas
         modelLibrary={modelLibrary}
         renderer={isAr || (hasContent && !cameraProblem) ? mode : null}

@@ -1,4 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { playSuccessHaptic } from '@/components/feedback';
 import { navigateBack } from '@/components/navigate-back';
 import { RegistrationProgress } from '@/components/registration-progress';
 import { ScanLayout } from '@/components/scan-layout';
+import { ScreenStatusBar } from '@/components/screen-status-bar';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Button } from '@/components/ui/button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
@@ -51,7 +51,7 @@ export function PlaqueWalkScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <StatusBar style="light" />
+      <ScreenStatusBar style="light" />
       {camera.viewKey !== null && (
         <arViews.HuntView key={camera.viewKey} sculptureIds={sculptureIds} isCovered={isCovered} />
       )}

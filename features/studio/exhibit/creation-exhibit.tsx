@@ -1,5 +1,4 @@
 import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenStatusBar } from '@/components/screen-status-bar';
 import { Backdrop } from '@/components/ui/backdrop';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
@@ -67,7 +67,7 @@ export function CreationExhibit({
 
   return (
     <View style={[styles.screen, isLandscape && styles.landscapeScreen]}>
-      {isFocused && <StatusBar style="light" hidden={isLandscape} />}
+      {isFocused && <ScreenStatusBar style="light" hidden={isLandscape} />}
       <View style={styles.stage}>
         <View style={styles.backdrop}>
           <Backdrop variant="presentation" />

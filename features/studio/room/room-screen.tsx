@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { CameraStatusPill, TrackingWarningPill } from '@/components/camera-statu
 import { FloorPrompt } from '@/components/floor-prompt';
 import { ModelLoadNotice } from '@/components/model-load-notice';
 import { navigateBack } from '@/components/navigate-back';
+import { ScreenStatusBar } from '@/components/screen-status-bar';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { colorTokens } from '@/constants/colors';
@@ -96,7 +96,7 @@ function RoomView({ creation, parts }: RoomViewProps): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <StatusBar style="light" />
+      <ScreenStatusBar style="light" />
       {camera.viewKey !== null && parts && (
         <arViews.WorkshopView
           key={camera.viewKey}

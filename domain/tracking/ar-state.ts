@@ -52,7 +52,7 @@ export function getArState(state: TrackingState): ArState {
     isMarkerStable: tracks.current?.isStable ?? false,
     isCoachingVisible: isWithinInterval(
       state.now,
-      state.rest?.since,
+      state.rest?.withoutMarkerSince,
       COACHING_DELAY_MS,
       COACHING_DURATION_MS,
     ),
@@ -69,6 +69,7 @@ export function getNextDeadline(state: TrackingState): number {
   const getDeadlines = (since: number | null | undefined, ...delaysMs: number[]): number[] =>
     delaysMs.map((delayMs) => (since ?? Infinity) + delayMs);
   const warningDelaysMs = [WARNING_DEBOUNCE_MS, WARNING_DEBOUNCE_MS + WARNING_DURATION_MS];
+  const coachingDelaysMs = [COACHING_DELAY_MS, COACHING_DELAY_MS + COACHING_DURATION_MS];
 
   const deadlines = [
     getTrackDeadline(state.tracks.current),
@@ -78,7 +79,7 @@ export function getNextDeadline(state: TrackingState): number {
     ...getDeadlines(state.floor.hit?.lostAt, FLOOR_RETENTION_MS),
     ...getDeadlines(state.loss?.since, ...warningDelaysMs),
     ...getDeadlines(state.poorLightSince, ...warningDelaysMs),
-    ...getDeadlines(state.rest?.since, COACHING_DELAY_MS, COACHING_DELAY_MS + COACHING_DURATION_MS),
+    ...getDeadlines(state.rest?.withoutMarkerSince, ...coachingDelaysMs),
   ];
   return Math.min(...deadlines.filter((deadline) => deadline > state.now));
 }

@@ -150,18 +150,20 @@ function getLoss(state: TrackingState, previousState: TrackingState): TrackingSt
 
 function getRest(state: TrackingState): TrackingState['rest'] {
   const { rest, viewport, now } = state;
-  if (state.isCovered || state.tracks.current) {
+  const track = state.tracks.current;
+  if (state.isCovered || (track?.isStable && track.lostAt === null)) {
     return null;
   }
+  const withoutMarkerSince = track ? null : (rest?.withoutMarkerSince ?? now);
   // The map may differ once tracking returns, so poses are not compared across the gap.
   if (!viewport) {
-    return rest && { ...rest, pose: null };
+    return rest && { ...rest, pose: null, withoutMarkerSince };
   }
   const pose = viewport.cameraPose;
   if (!rest || (rest.pose && hasMoved(rest.pose, pose))) {
-    return { pose, since: now };
+    return { pose, since: now, withoutMarkerSince: track ? null : now };
   }
-  return { ...rest, pose: rest.pose ?? pose };
+  return { ...rest, pose: rest.pose ?? pose, withoutMarkerSince };
 }
 
 function hasMoved(from: CameraPose, to: CameraPose): boolean {

@@ -20,8 +20,14 @@ export interface TrackingState {
   isCovered: boolean;
   /** Null without tracking. Its camera is in world space. */
   viewport: Viewport | null;
-  /** Where the visible camera has rested without a marker. `pose` is null after lost tracking. */
-  rest: { pose: CameraPose | null; since: number } | null;
+  /** Where the visible camera has rested with no stable marker in view. */
+  rest: {
+    /** Null after lost tracking. */
+    pose: CameraPose | null;
+    since: number;
+    /** Null while a marker is recognised, stable or not. */
+    withoutMarkerSince: number | null;
+  } | null;
   /** True on Android, where each added marker restarts the session. */
   restartsPerMarker: boolean;
   schedule: MarkerSchedule;

@@ -17,7 +17,7 @@ export interface ArSession {
   isSupported(): Promise<boolean>;
   /**
    * Fires when a marker becomes stable, after `stableMs` of tracking. `recognitionMs` also counts
-   * the time for which the camera rested before it detected the marker.
+   * the time for which the camera rested before that, including detections that did not settle.
    */
   onMarkerTracked(
     listener: (sculptureId: string, stableMs: number, recognitionMs: number) => void,

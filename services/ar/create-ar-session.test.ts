@@ -45,6 +45,34 @@ test('onMarkerTracked fires once, when the marker becomes stable', () => {
   expect(listener.mock.calls).toEqual([['owl', STABLE_TRACKING_MS, STABLE_TRACKING_MS]]);
 });
 
+test('recognitionMs includes a detection that did not settle', () => {
+  const listener = jest.fn();
+  const { arSession, dispatch } = startSessionAtMarker();
+  arSession.onMarkerTracked(listener);
+  jest.advanceTimersByTime(300);
+  dispatch({ type: 'anchorRemoved', sculptureId: 'owl' });
+  jest.advanceTimersByTime(1000);
+
+  dispatch({ type: 'anchorUpdated', anchor: ANCHOR });
+  jest.advanceTimersByTime(STABLE_TRACKING_MS);
+
+  expect(listener.mock.calls).toEqual([['owl', STABLE_TRACKING_MS, 1300 + STABLE_TRACKING_MS]]);
+});
+
+test("recognitionMs includes the camera's rest during the retention of the previous marker", () => {
+  const listener = jest.fn();
+  const { arSession, dispatch } = startSessionAtMarker();
+  jest.advanceTimersByTime(STABLE_TRACKING_MS);
+  arSession.onMarkerTracked(listener);
+  dispatch({ type: 'anchorRemoved', sculptureId: 'owl' });
+  jest.advanceTimersByTime(1000);
+
+  dispatch({ type: 'anchorUpdated', anchor: { ...ANCHOR, sculptureId: 'fox' } });
+  jest.advanceTimersByTime(STABLE_TRACKING_MS);
+
+  expect(listener.mock.calls).toEqual([['fox', STABLE_TRACKING_MS, 1000 + STABLE_TRACKING_MS]]);
+});
+
 test('onTrackingLost fires when the retention of a lost marker ends', () => {
   const listener = jest.fn();
   const { arSession, dispatch } = startSessionAtMarker();

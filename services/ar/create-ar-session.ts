@@ -18,11 +18,7 @@ export function createArSession(
   isSupported: ArSession['isSupported'],
 ): ArSession {
   const arStateStore = createStore(() => getArState(trackingStore.getState()));
-  let restedBeforeDetectionMs = 0;
-  trackingStore.subscribe((state, { tracks, rest }) => {
-    if (state.tracks.current?.sculptureId !== tracks.current?.sculptureId) {
-      restedBeforeDetectionMs = rest ? state.now - rest.since : 0;
-    }
+  trackingStore.subscribe((state) => {
     const arState = getArState(state);
     if (!shallow(arState, arStateStore.getState())) {
       arStateStore.setState(arState);
@@ -41,7 +37,8 @@ export function createArSession(
         const track = getStableTrack(state);
         if (track && track.sculptureId !== getStableTrack(previousState)?.sculptureId) {
           const stableMs = state.now - track.trackedSince;
-          listener(track.sculptureId, stableMs, restedBeforeDetectionMs + stableMs);
+          const restedMs = previousState.rest ? state.now - previousState.rest.since : 0;
+          listener(track.sculptureId, stableMs, Math.max(restedMs, stableMs));
         }
       }),
 

@@ -30,7 +30,7 @@ async function startWalk(scenarioName = 'nothing_found') {
 
 function getResult({ titleEn }: typeof first) {
   const row = screen.getByRole('listitem', { name: new RegExp(`^${titleEn} · `) });
-  return row.props['aria-label'].split(' · ').slice(1).join(' ').replace('\u00A0', ' ');
+  return row.props['aria-label'].replaceAll('\u00A0', ' ').split(' · ').slice(1).join(' ');
 }
 
 test('shows how quickly the plaque in view was recognised', async () => {

@@ -15,6 +15,11 @@ const UNSUPPORTED_NOTICES = {
     titleKey: 'hunt.unsupported.title',
     messageKey: 'hunt.unsupported.message',
   },
+  plaqueWalk: {
+    icon: 'videocam-off',
+    titleKey: 'deviceCheck.failures.unsupported.cause',
+    messageKey: 'deviceCheck.failures.unsupported.remedy',
+  },
   workshop: {
     icon: 'image',
     titleKey: 'studio.room.unsupportedTitle',
@@ -25,8 +30,8 @@ const UNSUPPORTED_NOTICES = {
 interface CameraProblemNoticeProps {
   problem: CameraProblem;
   camera: ArCamera;
-  /** `hunt` scans plaques, and `workshop` shows a figure. */
-  purpose: 'hunt' | 'workshop';
+  /** `hunt` and the staff's `plaqueWalk` scan plaques, and `workshop` shows a figure. */
+  purpose: keyof typeof UNSUPPORTED_NOTICES;
   /** A button that continues without the camera. */
   children: ReactNode;
 }
@@ -39,6 +44,7 @@ export function CameraProblemNotice({
   children,
 }: CameraProblemNoticeProps): ReactElement {
   const { t } = useTranslation();
+  const accessKey = purpose === 'workshop' ? 'workshop' : 'hunt';
 
   useAnnouncement(problem === 'startFailure' ? t('hunt.startFailure.title') : null);
 
@@ -55,8 +61,8 @@ export function CameraProblemNotice({
       return (
         <SpokenNoticeCard
           icon="camera"
-          title={t(`hunt.cameraAccess.${purpose}.title`)}
-          message={t(`hunt.cameraAccess.${purpose}.message`)}
+          title={t(`hunt.cameraAccess.${accessKey}.title`)}
+          message={t(`hunt.cameraAccess.${accessKey}.message`)}
         >
           <Button label={t('hunt.cameraAccess.request')} onPress={camera.requestAccess} />
           {children}
@@ -66,7 +72,7 @@ export function CameraProblemNotice({
       return (
         <SpokenNoticeCard
           icon="camera"
-          title={t(`hunt.cameraAccess.${purpose}.title`)}
+          title={t(`hunt.cameraAccess.${accessKey}.title`)}
           message={t('hunt.cameraAccess.denied')}
         >
           <Button label={t('common.openSettings')} onPress={camera.openSettings} />

@@ -70,7 +70,7 @@ export function PlaqueWalkScreen(): ReactElement {
         hasViewfinder={camera.isRunning && !isMarkerStable}
         notice={
           camera.problem && (
-            <CameraProblemNotice problem={camera.problem} camera={camera} purpose="hunt">
+            <CameraProblemNotice problem={camera.problem} camera={camera} purpose="plaqueWalk">
               <Button variant="secondary" label={t('common.back')} onPress={navigateBack} />
             </CameraProblemNotice>
           )

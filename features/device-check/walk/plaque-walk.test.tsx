@@ -149,3 +149,9 @@ test('offers the system settings for a denied camera', async () => {
 
   expect(cameraPermission.getOpenSettingsCount()).toBe(1);
 });
+
+test('tells the staff to use another device when AR is unsupported', async () => {
+  await startWalk('ar_unsupported');
+
+  expect(screen.getByText(/For scanning, use another device/)).toBeOnTheScreen();
+});

@@ -5,5 +5,5 @@ export const onboarding: typeof english = {
     'Heute machst du die Kunst. In den Skulpturen um dich herum verstecken sich zwölf Dinge. Finde sie und bau daraus deine eigene Figur.',
   pictureDescription: 'Ein König aus einem Blumentopf, einem Kiesel, einem Teller und zwei Löffeln',
   start: 'Los geht’s',
-  privacyNote: 'Kein Konto. Alles bleibt auf dem Gerät.',
+  privacyNote: 'Kein Konto. Deine Werke bleiben bei dir.',
 };

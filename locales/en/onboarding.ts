@@ -3,5 +3,5 @@ export const onboarding = {
     'Today you are the artist. Twelve things are hiding in the sculptures around you. Find them, then build a figure of your own.',
   pictureDescription: 'A king built from a flowerpot, a pebble, a plate and two spoons',
   start: 'Let’s go',
-  privacyNote: 'No account. It all stays on this device.',
+  privacyNote: 'No account. Your work stays with you.',
 };

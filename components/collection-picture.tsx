@@ -9,7 +9,7 @@ import { ObjectCircle } from './object-circle';
 import { GradientFill } from './ui/gradient-fill';
 import { Icon, type IconName } from './ui/icon';
 
-/** Shares of the circle's size. */
+/** Fractions of the circle's size. */
 const DISC_RATIO = 0.32;
 const ICON_RATIO = 0.17;
 

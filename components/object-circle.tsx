@@ -6,7 +6,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import { durationsMs, STAGGER_MS } from '@/constants/motion';
 import { useContent } from '@/context/dependencies-context';
 
-/** Shares of `size`. */
+/** Fractions of `size`. */
 const OBJECT_RATIO = 0.18;
 const RADIUS_RATIO = 0.39;
 

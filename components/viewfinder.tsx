@@ -11,7 +11,7 @@ export const CORNERS_PATH =
   'M 2 16 V 9 Q 2 2 9 2 H 16 M 84 2 H 91 Q 98 2 98 9 V 16 ' +
   'M 98 84 V 91 Q 98 98 91 98 H 84 M 16 98 H 9 Q 2 98 2 91 V 84';
 
-/** A marker that fills a quarter of the camera's frame spans this share of the window's long side. */
+/** A marker that fills 25% of the camera's frame spans this fraction of the window's long side. */
 const MARKER_SIZE_RATIO = 0.44;
 
 /**

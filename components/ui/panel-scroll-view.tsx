@@ -12,7 +12,7 @@ import { Touchable } from './touchable';
 
 const FADE_COLORS = [colorTokens.transparent, colorTokens.card, colorTokens.card] as const;
 const BOTTOM_PADDING = spacing.lg;
-/** The share of the viewport's height that one tap on the chevron scrolls. */
+/** The fraction of the viewport's height that one tap on the chevron scrolls. */
 const SCROLL_STEP_RATIO = 0.7;
 
 type PanelScrollViewProps = Pick<ScrollViewProps, 'style' | 'contentContainerStyle' | 'children'>;

@@ -7,7 +7,7 @@ import type { TrackingEvent } from '@/domain/tracking/reduce-tracking';
 import type { CameraScene } from './camera-scene';
 
 export const FRAME_INTERVAL_MS = 25;
-/** ARCore first detects a marker that fills this share of the camera's frame. */
+/** ARCore first detects a marker that fills this fraction of the camera's frame. */
 const MIN_FRAME_COVERAGE = 0.25;
 /** The area of a 4:3 frame whose longer side spans 60°, in square metres at a distance of 1 m. */
 const FRAME_AREA_AT_ONE_METER = 1;

@@ -71,8 +71,8 @@ export function getSpinAxis(collider: Collider, joint: Joint | null): Vector3 {
 
 /**
  * A long part pivots at `joint`, and so does a flat one that stands on its base. Any other rotates
- * in place, so that a half turn puts it upside down on its parent and
- * not inside it. Without a joint, a part turns about its centre.
+ * in place, so that a half turn puts it upside down on its parent and not inside it. Without a
+ * joint, a part turns about its centre.
  */
 export function rotateAtJoint(
   collider: Collider,

@@ -46,6 +46,7 @@ export function FloorPlanPanes({ rooms, onStart }: FloorPlanPanesProps): ReactEl
     .filter((progress) => !floor || !progress.room.plan || (hasFloorList && isOnFloor(progress)))
     // Rooms with a locked object come first.
     .sort((first, second) => Math.sign(second.lockedCount) - Math.sign(first.lockedCount));
+  const captionKey = getCaptionKey(rooms, selectedRoom, floor !== undefined && !isLandscape);
 
   // A floor has no name in the content, so its rooms identify it.
   function getFloorLabel({ rooms: floorRooms }: Floor): string {
@@ -97,9 +98,7 @@ export function FloorPlanPanes({ rooms, onStart }: FloorPlanPanesProps): ReactEl
         {floorPicker}
         {!isLandscape && picture}
         <AppText variant="callout" color="textSecondary" align={isLandscape ? 'left' : 'center'}>
-          {t(
-            `floorPlan.captions.${getCaptionKey(rooms, selectedRoom, floor !== undefined && !isLandscape)}`,
-          )}
+          {t(`floorPlan.captions.${captionKey}`)}
         </AppText>
         {listedRooms.map((progress) => (
           <RoomCard key={progress.room.id} progress={progress} onStart={onStart} />

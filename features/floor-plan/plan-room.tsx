@@ -19,7 +19,7 @@ import {
   useRoomDescription,
 } from './room-details';
 
-/** Shares of a room's shorter side. `wallInset` keeps the walls of the picture visible. */
+/** Fractions of a room's shorter side. `wallInset` keeps the walls of the picture visible. */
 const SIDE_RATIOS = { wallInset: 0.035, cornerRadius: 0.07, padding: 0.055, disc: 0.255 };
 /** A side outside this range counts as the nearer limit. */
 const SIDE_RANGE = { min: 115, max: 260 };

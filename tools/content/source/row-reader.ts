@@ -130,8 +130,8 @@ export class RowReader {
   readLength(column: string, range: NumberRange): number {
     const remedy = `Enter centimetres, from ${range.min} to ${range.max}, such as 15 or 12.5.`;
     const parseLength = (text: string): number => parseDecimal(text.replace(/\s*cm$/i, ''));
-    const predicate = 'is not a plausible size in centimetres.';
-    return divideByHundred(this.readNumber(column, range, parseLength, remedy, predicate));
+    const reason = 'is not a plausible size in centimetres.';
+    return divideByHundred(this.readNumber(column, range, parseLength, remedy, reason));
   }
 
   /** Reads a percentage and returns it as a fraction. */
@@ -146,7 +146,7 @@ export class RowReader {
     { min, max }: NumberRange,
     parseText: (text: string) => number,
     remedy: string,
-    predicate = 'is not possible here.',
+    reason = 'is not possible here.',
   ): number {
     const text = this.readText(column, remedy);
     const value = parseText(text);
@@ -154,7 +154,7 @@ export class RowReader {
       return value;
     }
     if (text) {
-      this.reportProblem(column, `"${text}" ${predicate}`, remedy);
+      this.reportProblem(column, `"${text}" ${reason}`, remedy);
     }
     return NaN;
   }

@@ -13,9 +13,15 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { durationsMs } from '@/constants/motion';
 import type { AssetId } from '@/domain/content';
 import type { PhotoCircle } from '@/domain/photo-layout';
+import type { Size } from '@/domain/size';
+
+/** Of the window's long side, which also sizes the object in the camera image. */
+const FOUND_OBJECT_SIZE_RATIO = 0.3;
 
 /** The size at which Hunt's reward leaves a found object in the centre of the screen. */
-export const FOUND_OBJECT_SIZE = 240;
+export function getFoundObjectSize({ width, height }: Size): number {
+  return Math.max(width, height) * FOUND_OBJECT_SIZE_RATIO;
+}
 
 interface FlyingObjectProps {
   image: AssetId;
@@ -28,7 +34,8 @@ export function FlyingObject({ image, target }: FlyingObjectProps): ReactElement
   const frame = useSafeAreaFrame();
   const offsetX = frame.width / 2 - target.x;
   const offsetY = frame.height / 2 - target.y;
-  const targetScale = (2 * target.radius) / FOUND_OBJECT_SIZE;
+  const size = getFoundObjectSize(frame);
+  const targetScale = (2 * target.radius) / size;
   const remainingRatio = useSharedValue(1);
   const opacity = useSharedValue(1);
 
@@ -47,19 +54,16 @@ export function FlyingObject({ image, target }: FlyingObjectProps): ReactElement
       { scale: targetScale + (1 - targetScale) * remainingRatio.get() },
     ],
   }));
-  const position = {
-    left: target.x - FOUND_OBJECT_SIZE / 2,
-    top: target.y - FOUND_OBJECT_SIZE / 2,
-  };
+  const bounds = { left: target.x - size / 2, top: target.y - size / 2, width: size, height: size };
 
   return (
-    <Animated.View testID="flying-object" style={[styles.object, position, flightStyle]}>
+    <Animated.View testID="flying-object" style={[styles.object, bounds, flightStyle]}>
       <Image source={image} style={styles.image} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  object: { position: 'absolute', width: FOUND_OBJECT_SIZE, height: FOUND_OBJECT_SIZE },
+  object: { position: 'absolute' },
   image: { flex: 1 },
 });

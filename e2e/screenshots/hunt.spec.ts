@@ -55,7 +55,8 @@ defineScreenshots('hunt find', async ({ page, language, t, captureScreen }) => {
   await page.clock.resume();
 
   await page.getByRole('button', { name: t('common.continue') }).waitFor();
-  await captureScreen('hunt-facts');
+  // Outlasts the object's flight into the photo.
+  await captureScreen('hunt-facts', 2000);
   await tapButton(page, t('common.continue'));
   await captureScreen('hunt-quiz');
   await tapButton(page, incorrectAnswer[language]);

@@ -11,13 +11,12 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import sparkleBurst from '@/assets/lottie/collect_burst.json';
 import { LottieAnimation } from '@/components/lottie-animation';
-import { FOUND_OBJECT_SIZE } from '@/components/sculpture/flying-object';
+import { getFoundObjectSize } from '@/components/sculpture/flying-object';
 import { colorTokens } from '@/constants/colors';
 import { durationsMs } from '@/constants/motion';
 import type { CollectibleObject } from '@/domain/content';
 import type { ProjectedSphere } from '@/domain/figure/projection';
 
-const BURST_SIZE = 480;
 const START_SCALE = 0.5;
 const START_TILT_DEGREES = -14;
 
@@ -30,6 +29,8 @@ interface FoundRewardProps {
 /** The object jumps forward among sparkles. Fills the window. */
 export function FoundReward({ object, origin }: FoundRewardProps): ReactElement {
   const frame = useSafeAreaFrame();
+  const size = getFoundObjectSize(frame);
+  const burstSize = 2 * size;
   const offsetX = origin ? origin.x - frame.width / 2 : 0;
   const offsetY = origin ? origin.y - frame.height / 2 : 0;
   const remainingRatio = useSharedValue(1);
@@ -51,9 +52,12 @@ export function FoundReward({ object, origin }: FoundRewardProps): ReactElement 
 
   return (
     <View aria-hidden testID="found-reward" style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <LottieAnimation source={sparkleBurst} style={styles.burst} />
+      <LottieAnimation
+        source={sparkleBurst}
+        style={[styles.burst, { width: burstSize, height: burstSize }]}
+      />
       <Animated.View style={jumpStyle}>
-        <Image source={object.image} contentFit="contain" style={styles.object} />
+        <Image source={object.image} contentFit="contain" style={{ width: size, height: size }} />
       </Animated.View>
     </View>
   );
@@ -61,6 +65,5 @@ export function FoundReward({ object, origin }: FoundRewardProps): ReactElement 
 
 const styles = StyleSheet.create({
   scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: colorTokens.scrim },
-  burst: { position: 'absolute', width: BURST_SIZE, height: BURST_SIZE },
-  object: { width: FOUND_OBJECT_SIZE, height: FOUND_OBJECT_SIZE },
+  burst: { position: 'absolute' },
 });

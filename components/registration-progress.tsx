@@ -7,8 +7,15 @@ import { colorTokens } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useArState } from '@/hooks/use-ar-state';
 
+interface RegistrationProgressProps {
+  /** True omits the counts, so that large text fits between the viewfinder's corners. */
+  isCompact?: boolean;
+}
+
 /** Keeps moving while marker registration freezes the camera image. Absent once all are ready. */
-export function RegistrationProgress(): ReactElement | null {
+export function RegistrationProgress({
+  isCompact,
+}: RegistrationProgressProps): ReactElement | null {
   const { t } = useTranslation();
   const { readyMarkerCount, markerCount } = useArState();
 
@@ -19,7 +26,9 @@ export function RegistrationProgress(): ReactElement | null {
     <View style={styles.pill}>
       <ActivityIndicator aria-hidden color={colorTokens.goldLight} />
       <AppText variant="caption" color="textOnDark" style={styles.label}>
-        {t('hunt.preparing', { readyMarkerCount, markerCount })}
+        {isCompact
+          ? t('hunt.preparingShort')
+          : t('hunt.preparing', { readyMarkerCount, markerCount })}
       </AppText>
     </View>
   );

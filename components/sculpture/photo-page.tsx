@@ -92,7 +92,7 @@ export function PhotoPage({
           contentContainerStyle={[
             styles.content,
             sidePadding,
-            { paddingTop: gutter },
+            { paddingTop: hasLargeText ? spacing.md : gutter },
             isTablet && styles.tabletContent,
           ]}
         >

@@ -38,6 +38,7 @@ export function HuntControls({ hunt, camera }: HuntControlsProps): ReactElement 
   const { t } = useTranslation();
   const isLandscape = useIsLandscape();
   const isNarrow = useIsNarrowScreen();
+  const hasLargeText = useHasLargeText();
   const { nextObject, foundCount } = useProgressSummary();
   const hintSize = useHintSize(state);
   const openKeypad = (): void => hunt.openModal({ type: 'keypad' });
@@ -111,7 +112,7 @@ export function HuntControls({ hunt, camera }: HuntControlsProps): ReactElement 
       )}
       {isSearching && !isLandscape && (
         <View style={[styles.progress, isNarrow && styles.narrowProgress]}>
-          <RegistrationProgress />
+          <RegistrationProgress isCompact={hasLargeText} />
         </View>
       )}
       <ToastOutlet style={styles.toast} />

@@ -11,7 +11,7 @@ import { testContent } from '@/tests/support/test-content';
 
 const NO_OBJECT = 'No object here – keep looking';
 const TRACKING_WARNING = 'Move closer / more light';
-const SEARCH_PROMPT = 'Point at a sculpture’s plaque';
+const SEARCH_PROMPT = 'Point at the plaque';
 
 const { objects, sculptures, facts } = testContent;
 const [firstObject] = objects;
@@ -173,7 +173,7 @@ describe('a sculpture with nothing to find', () => {
 
     await scanSculpture(emptySculpture.id);
 
-    expect(screen.getByText('This work is now in your album.')).toBeVisible();
+    expect(screen.getByText('Now in your album.')).toBeVisible();
   });
 
   test('shows a fact when it hides no object', async () => {

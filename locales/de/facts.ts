@@ -6,7 +6,7 @@ export const facts: typeof english = {
   about: 'Über dieses Werk',
   quiz: 'Quiz · {{title}}',
   correct: 'Richtig!',
-  incorrect: 'Nicht ganz – noch mal!',
+  incorrect: 'Nicht ganz – noch\u00A0mal!',
   hideExplanation: 'Erklärung ausblenden',
   correctAnswer: 'Richtige Antwort',
   incorrectAnswer: 'Falsche Antwort',

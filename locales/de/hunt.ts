@@ -29,6 +29,7 @@ export const hunt: typeof english = {
   starting: 'Kamera startet …',
   searching: 'Ziele auf das Schild',
   preparing: 'Schilder laden · {{readyMarkerCount}}/{{markerCount}}',
+  preparingShort: 'Lädt …',
   coaching: {
     title: 'Füll den Rahmen mit dem Muster',
     message: 'Geh näher heran und halte still.',
@@ -40,8 +41,8 @@ export const hunt: typeof english = {
   glowingObject: 'Leuchtendes Objekt',
   tapObject: 'Objekt antippen',
   objectAppeared: 'Bei {{title}} ist etwas versteckt. Tippe auf das Objekt.',
-  noObject: 'Kein Objekt hier – such weiter',
-  inAlbum: 'Das Werk ist jetzt im Album.',
+  noObject: 'Kein Objekt hier – such\u00A0weiter',
+  inAlbum: 'Jetzt im Album.',
   alreadyFound: 'Schon gefunden: {{name}}',
   readMore: 'Weiterlesen',
   dismissCard: 'Alles klar',

@@ -55,16 +55,16 @@ export function ScanResultCard({
             <SpokenText variant="captionStrong" color={foundObject ? 'success' : 'overline'}>
               {status}
             </SpokenText>
-            <SpokenText
-              role="heading"
-              variant={hasLargeText ? 'headline' : 'title'}
-              numberOfLines={2}
-            >
+            <SpokenText role="heading" variant={hasLargeText ? 'label' : 'title'} numberOfLines={2}>
               {title}
             </SpokenText>
           </View>
         </View>
-        <SpokenText variant="callout" color="textSecondary" numberOfLines={hasLargeText ? 2 : 4}>
+        <SpokenText
+          variant={hasLargeText ? 'caption' : 'callout'}
+          color="textSecondary"
+          numberOfLines={4}
+        >
           {fact}
         </SpokenText>
         {!foundObject && (

@@ -91,7 +91,7 @@ describe('start', () => {
 
     emitTrackingState(TRACKING_STATES.normal);
 
-    expect(screen.getByText('Point at a sculpture’s plaque')).toBeVisible();
+    expect(screen.getByText('Point at the plaque')).toBeVisible();
   });
 
   test('mounts a new navigator NAVIGATOR_TEARDOWN_MS after Retry removed the old one', async () => {

@@ -4,6 +4,8 @@ import { FRONT_ANGLES } from '@/domain/orbit-camera';
 import { buildCube, buildFigure, buildTower } from '@/tests/support/build-figure';
 
 import { createColliders, toFigurePoint } from './collider';
+import { estimatePartBounds } from './part-bounds';
+import { getPlinthRadius, PLINTH_HEIGHT_TO_RADIUS_RATIOS } from './plinth';
 import { getScreenDistance, projectPoint } from './projection';
 import { frameFigure, getStagePose, zoomStage, type StageCamera } from './stage-camera';
 
@@ -30,6 +32,21 @@ test.each([0, 1, 2, 3, 4, 5])('frames the whole figure in the area at azimuth %d
 
   expect(pointsOutsideArea).toEqual([]);
 });
+
+test.each([0, -0.2, -0.5])(
+  'keeps the plinth of a part at z = %d above the bottom of the area',
+  (z) => {
+    const cube = buildCube('cube', [0, 0.05, z]);
+    const cubeFigure = buildFigure([cube]);
+    const cubeBounds = estimatePartBounds(cube, cubeFigure.getGeometry(cube.objectId));
+    const radius = getPlinthRadius([cubeBounds], 'low');
+    const frontEdge = new Vector3(0, -radius * PLINTH_HEIGHT_TO_RADIUS_RATIOS.low, radius);
+
+    const framing = frameFigure(cubeFigure, area, 800);
+
+    expect(projectOnStage({ ...FRONT_ANGLES, ...framing }, frontEdge).y).toBeLessThan(area.bottom);
+  },
+);
 
 test('keeps the focus under the fingers while zooming in', () => {
   const zoomedCamera = { ...camera, ...zoomStage(camera, overview, focus, 3) };

@@ -1,10 +1,18 @@
 import { Box3, MathUtils, Vector3 } from 'three';
 
 import type { CameraPose } from '@/domain/camera-pose';
-import { frameBounds, getCameraPose, zoomOrbit, type OrbitCamera } from '@/domain/orbit-camera';
+import {
+  frameBounds,
+  FRONT_ANGLES,
+  getCameraPose,
+  zoomOrbit,
+  type OrbitCamera,
+} from '@/domain/orbit-camera';
 
 import type { Figure } from './figure';
 import { getFigureBounds } from './figure-bounds';
+import { estimatePartBounds } from './part-bounds';
+import { getPlinthRadius, PLINTH_HEIGHT_TO_RADIUS_RATIOS } from './plinth';
 import { getScreenRay, type ScreenRect } from './projection';
 
 /** Its diagonal spans the plinth. A first part can grow in it at the same camera distance. */
@@ -20,13 +28,14 @@ export interface StageCamera extends OrbitCamera {
 
 export type StageFraming = Pick<StageCamera, 'target' | 'distance' | 'targetScreenY'>;
 
-/** Fits the figure and its plinth into `area`, at every azimuth. */
+/** Fits the figure into `area` at every azimuth, and keeps its plinth above the area's bottom. */
 export function frameFigure(
-  { parts, getGeometry }: Figure,
+  figure: Figure,
   area: ScreenRect,
   viewportHeight: number,
 ): StageFraming {
-  const bounds = getFigureBounds(parts, getGeometry).union(MIN_FRAMED_BOUNDS);
+  const bounds = getFigureBounds(figure.parts, figure.getGeometry).union(MIN_FRAMED_BOUNDS);
+  bounds.min.y = -getPlinthDepth(figure, bounds);
   const areaHeight = Math.max(area.bottom - area.top, MIN_AREA_HEIGHT_RATIO * viewportHeight);
   const { target, distance } = frameBounds(bounds, (area.right - area.left) / areaHeight);
   return {
@@ -34,6 +43,16 @@ export function frameFigure(
     distance: (distance * viewportHeight) / areaHeight,
     targetScreenY: area.top + areaHeight / 2,
   };
+}
+
+/** Returns how far below `bounds` the plinth's front edge appears, in metres. */
+function getPlinthDepth({ parts, getGeometry }: Figure, bounds: Box3): number {
+  const partBounds = parts.map((part) => estimatePartBounds(part, getGeometry(part.objectId)));
+  const radius = getPlinthRadius(partBounds, 'low');
+  const centerOffset = bounds.getCenter(new Vector3()).setY(0).length();
+  const framedRadius = bounds.getSize(new Vector3()).setY(0).length() / 2;
+  const overhang = Math.max(radius + centerOffset - framedRadius, 0);
+  return radius * PLINTH_HEIGHT_TO_RADIUS_RATIOS.low + overhang * Math.tan(FRONT_ANGLES.elevation);
 }
 
 export function interpolateFraming(

@@ -6,7 +6,7 @@ import type { Part } from '@/domain/creation';
 import type { ModelLibrary } from '@/services/model-library';
 
 import { createFigureScene, type FigureScene } from './scene/figure-scene';
-import type { PlinthVariant } from './scene/plinth';
+import type { PlinthVariant } from '@/domain/figure/plinth';
 import { SceneCanvas } from './scene-canvas';
 
 interface FigureCanvasProps {

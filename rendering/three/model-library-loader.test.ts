@@ -6,7 +6,7 @@ import {
 } from '@/tests/support/load-test-model-library';
 
 import { createModelLibraryLoader } from './model-library-loader';
-import { getModelSize } from './scene/part-bounds';
+import { getModelSize } from '@/domain/figure/part-bounds';
 
 const [object] = content.objects;
 const [surface] = content.surfaces;

@@ -55,22 +55,15 @@ export function FigureControls({ hasContent }: FigureControlsProps): ReactElemen
   const hasHandles = canEditPart && !hasSheet;
   const hasSymmetrySwitch = useEditorState(canUseSymmetry) && !hasSheet && !isFigureAreaShort;
   const topMargin = hasSymmetrySwitch ? sizes.touchTarget + spacing.md : spacing.sm;
-  // Keeps the plinth above the save indicator where the height limits the figure.
-  const bottomMargin = isSidePanel ? spacing.lg : 0;
   const [area, setArea] = useState<LayoutRectangle | null>(null);
 
   useLayoutEffect(() => {
     if (area) {
       const { x, y, width, height } = area;
-      const figureArea = {
-        left: x,
-        top: y + topMargin,
-        right: x + width,
-        bottom: y + height - bottomMargin,
-      };
+      const figureArea = { left: x, top: y + topMargin, right: x + width, bottom: y + height };
       editor.updateLayout({ figureArea });
     }
-  }, [editor, area, topMargin, bottomMargin]);
+  }, [editor, area, topMargin]);
 
   if (!hasContent) {
     return <Illustration name="emptyWorkshop" style={styles.illustration} />;

@@ -3,8 +3,8 @@ import { Quaternion, Vector3 } from 'three';
 import type { Part } from '@/domain/creation';
 import { UP, type Figure } from '@/domain/figure/figure';
 import { getFigureBounds } from '@/domain/figure/figure-bounds';
+import { getModelSize } from '@/domain/figure/part-bounds';
 import { getObjectImageRotation, OBJECT_IMAGE_FILL_RATIO } from '@/domain/object-image';
-import { getModelSize } from '@/rendering/three/scene/part-bounds';
 
 /** Fractions of the picture's width and height. */
 const LOOSE_PIECES = [

@@ -8,8 +8,8 @@ import { getCameraPose, type OrbitAngles } from '@/domain/orbit-camera';
 import type { Size } from '@/domain/size';
 import type { ModelLibrary } from '@/services/model-library';
 
-import { estimatePartBounds } from './part-bounds';
-import { getPlinthRadius } from './plinth';
+import { estimatePartBounds } from '@/domain/figure/part-bounds';
+import { getPlinthRadius } from '@/domain/figure/plinth';
 
 /** Almost at eye level, as a visitor sees a work on a tall plinth. */
 export const EXHIBIT_ELEVATION_RAD = 0.16;

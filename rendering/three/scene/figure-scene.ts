@@ -7,9 +7,10 @@ import type { ModelLibrary } from '@/services/model-library';
 
 import { createContactShadow } from './contact-shadow';
 import { createFrontMarker } from './front-marker';
-import { estimatePartBounds, getModelSize } from './part-bounds';
+import { estimatePartBounds, getModelSize } from '@/domain/figure/part-bounds';
 import { createPartMarkLayer, type PartMarks } from './part-marks';
-import { createPlinth, getPlinthRadius, type PlinthVariant } from './plinth';
+import { getPlinthRadius, type PlinthVariant } from '@/domain/figure/plinth';
+import { createPlinth } from './plinth';
 import { addPartMesh, createSceneResources } from './scene-resources';
 
 const MIN_NEAR_M = 0.02;

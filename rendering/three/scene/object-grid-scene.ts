@@ -4,7 +4,7 @@ import { getObjectImageRotation, OBJECT_IMAGE_FILL_RATIO } from '@/domain/object
 import type { Size } from '@/domain/size';
 import type { ModelLibrary } from '@/services/model-library';
 
-import { getModelSize } from './part-bounds';
+import { getModelSize } from '@/domain/figure/part-bounds';
 import { getCollectPose, getTurnAngle } from './preview-motion';
 import { createSceneResources } from './scene-resources';
 

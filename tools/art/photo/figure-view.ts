@@ -1,4 +1,4 @@
-import type { PlinthVariant } from '@/rendering/three/scene/plinth';
+import type { PlinthVariant } from '@/domain/figure/plinth';
 
 import type { PlacedPart } from './placed-part';
 

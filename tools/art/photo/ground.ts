@@ -1,8 +1,9 @@
 import { Box3, Group, Vector3, type Material } from 'three';
 
 import { MAX_PART_COUNT } from '@/domain/creation';
+import type { PlinthVariant } from '@/domain/figure/plinth';
 import { createContactShadow } from '@/rendering/three/scene/contact-shadow';
-import { createPlinth, type PlinthVariant } from '@/rendering/three/scene/plinth';
+import { createPlinth } from '@/rendering/three/scene/plinth';
 
 import { getVertices } from './placed-part';
 

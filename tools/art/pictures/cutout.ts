@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import type { PlinthVariant } from '@/rendering/three/scene/plinth';
+import type { PlinthVariant } from '@/domain/figure/plinth';
 
 import type { FigureRenderer } from '../photo/figure-renderer';
 import type { PlacedPart } from '../photo/placed-part';

@@ -1,7 +1,8 @@
 import { Box3, Vector3, type BufferGeometry } from 'three';
 
 import type { Part } from '@/domain/creation';
-import { getPartMatrix } from '@/domain/figure/part-matrix';
+
+import { getPartMatrix } from './part-matrix';
 
 /** A model may be a flat sheet, and the shadow's shader divides by each radius. */
 const MIN_THICKNESS_M = 0.001;

@@ -101,6 +101,7 @@ defineScreenshots('workshop guide', async ({ page, t, captureScreen }) => {
 
 defineScreenshots('workshop limits', async ({ page, t, captureScreen }) => {
   await openApp(page, 'nothing_found', { url });
+  await page.getByText(t('workshop.emptyTray.title')).waitFor();
   await captureScreen('workshop-nothing-found');
   await openApp(page, 'nothing_found', { url, foundCount: 1 });
   await captureScreen('workshop-nothing-collected');

@@ -28,10 +28,10 @@ export const workshop: typeof english = {
   joinedTo: 'Verbunden mit {{name}}',
   notJoined: 'Nicht verbunden',
 
-  tools: { label: 'Werkzeug', move: 'Bewegen', rotate: 'Drehen', join: 'Aufsetzen' },
-  stackOn: 'Auf {{name}} setzen',
+  tools: { label: 'Werkzeug', move: 'Bewegen', rotate: 'Drehen', join: 'Ansetzen' },
+  stackOn: 'An {{name}} ansetzen',
   chooseJoinTarget: 'An welches Teil?',
-  noJoinTarget: 'Es gibt kein anderes Teil, auf das du dieses setzen kannst.',
+  noJoinTarget: 'Es gibt kein anderes Teil, an das du dieses ansetzen kannst.',
   sides: {
     label: 'Seite',
     top: 'Oben',

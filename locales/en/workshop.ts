@@ -45,14 +45,14 @@ export const workshop = {
     forward: { caption: 'Near · far', decrease: 'Move nearer', increase: 'Move further away' },
     roll: { caption: 'Lean', decrease: 'Lean left', increase: 'Lean right' },
     pitch: { caption: 'Tip', decrease: 'Tip backwards', increase: 'Tip forwards' },
-    yaw: { caption: 'Turn', decrease: 'Turn left', increase: 'Turn right' },
+    yaw: { caption: 'Spin', decrease: 'Spin left', increase: 'Spin right' },
   },
 
   errors: {
     moveBlocked: 'This part can’t go any further that way.',
     figureHidden: 'Move your device slowly until your figure appears again.',
     noSelection: 'Choose a part first.',
-    partLimit: 'There is only room for 40 parts. Remove one to add another.',
+    partLimit: 'There is only room for 40 parts. Delete one to add another.',
     objectLocked: 'This object is not in your collection, so you can’t copy it.',
     mirrorOccupied: 'There is no room for a mirror image. Choose a part on one side.',
     lastPart: 'A signed work keeps at least one part. You can delete the work in the Studio.',
@@ -83,7 +83,7 @@ export const workshop = {
     next: 'Now {{slot}}',
     progress: '{{filledSlotCount}} of {{slotCount}}',
     done: 'Well done!',
-    doneHint: 'Now change whatever you like.',
+    doneHint: 'Now make it your own.',
     close: 'Close the idea',
     suggested: 'Fits best',
     slots: {

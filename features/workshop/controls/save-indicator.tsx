@@ -33,7 +33,10 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
 
   const hasLargeText = useHasLargeText();
   const hasIcon = !useIsNarrowScreen() && !hasLargeText;
+  const statusLabel = t(`workshop.saveStatus.${status}`);
   const partCountLabel = t('workshop.partCount', { partCount, maxPartCount: MAX_PART_COUNT });
+  // The failure's label is the longest, and fits one line only without the count.
+  const label = status === 'failed' ? statusLabel : `${statusLabel} · ${partCountLabel}`;
   const color = isOverCamera ? 'textOnDark' : 'textSecondary';
 
   return (
@@ -46,7 +49,7 @@ export function SaveIndicator({ isOverCamera }: SaveIndicatorProps): ReactElemen
         maxFontSizeMultiplier={MAX_FLOATING_FONT_SCALE}
         style={styles.label}
       >
-        {`${t(`workshop.saveStatus.${status}`)} · ${partCountLabel}`}
+        {label}
       </AppText>
     </View>
   );
@@ -64,7 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radii.small,
-    // A wide plinth or a zoomed figure can lie behind the text.
+    // A zoomed figure can lie behind the text.
     backgroundColor: colorTokens.card,
     pointerEvents: 'none',
   },

@@ -54,6 +54,8 @@ function IdeaTile({ guideId, onPress }: IdeaTileProps): ReactElement {
   const width = Math.floor((contentWidth - 2 * spacing.lg + TILE_GAP) / IDEA_COUNT) - TILE_GAP;
   const heightRatio = ARCH_HEIGHT_TO_WIDTH_RATIOS[useIsShortScreen() ? 'short' : 'regular'];
   const height = Math.min(width * heightRatio, MAX_ARCH_HEIGHT);
+  // Keeps the picture's top corners out of the arch's curve.
+  const pictureHeight = height - width / 3;
   const ideaId = guideId ?? 'free';
   const label = t(`workshop.ideas.${ideaId}`);
   const archShape = {
@@ -66,7 +68,7 @@ function IdeaTile({ guideId, onPress }: IdeaTileProps): ReactElement {
   return (
     <Touchable label={label} feedback="tile" onPress={onPress} style={styles.tile}>
       <View style={[styles.arch, archShape, { backgroundColor: ideaColors[ideaId] }]}>
-        <IdeaPicture guideId={guideId} width={width - spacing.sm} height={height - spacing.lg} />
+        <IdeaPicture guideId={guideId} width={width - spacing.sm} height={pictureHeight} />
       </View>
       <AppText variant="small" maxFontSizeMultiplier={maxLabelFontScale}>
         {label}

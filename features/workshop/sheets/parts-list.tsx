@@ -114,8 +114,8 @@ function JoinTargets({ partId }: JoinTargetsProps): ReactElement {
   const editor = useEditor();
   const showEditError = useEditErrorToast();
   const parts = useEditorState((state) => state.history.present);
-  const { maxLabelFontScale } = usePanelLayout();
-  const isShortScreen = useIsShortScreen();
+  const { isSidePanel, maxLabelFontScale } = usePanelLayout();
+  const hasHint = !useIsShortScreen() || isSidePanel;
   const [side, setSide] = useState<Side>('top');
   const targets = getJoinCandidates(parts, partId);
 
@@ -134,7 +134,7 @@ function JoinTargets({ partId }: JoinTargetsProps): ReactElement {
           style={styles.sides}
         />
       </SheetRow>
-      {!isShortScreen && <ToolHint message={t('workshop.chooseJoinTarget')} />}
+      {hasHint && <ToolHint message={t('workshop.chooseJoinTarget')} />}
       <SheetRow>
         {targets.map((target) => (
           <ObjectButton

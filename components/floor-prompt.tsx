@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     backgroundColor: colorTokens.cameraPanel,
   },
   // Leaves the centre of the screen, where the reticle lies, uncovered.
-  sidePanel: { alignSelf: 'flex-end', width: '38%' },
+  sidePanel: { alignSelf: 'flex-end', width: '35%' },
   content: { gap: spacing.xs, padding: spacing.lg },
   button: { marginTop: spacing.sm },
 });

@@ -48,7 +48,7 @@ export const studio = {
     title: {
       suggestions: ['Captain {{objectName}}', 'My Best Friend', 'Dream Creature', 'The Dancer'],
       label: 'Title',
-      placeholder: 'What is your figure called?',
+      placeholder: 'What is it called?',
       empty: 'Give your work a title.',
       tooLong: 'Shorten the title to {{maxLength}} characters.',
     },

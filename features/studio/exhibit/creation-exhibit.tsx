@@ -23,6 +23,7 @@ import { returnToStudio } from '@/features/studio/studio-navigation';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useModelLibrary } from '@/hooks/use-model-library';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
 
@@ -54,14 +55,17 @@ export function CreationExhibit({
   const insets = useSafeAreaInsets();
   const { sidePadding } = useScreenLayout();
   const isLandscape = useIsLandscape();
+  const isShortScreen = useIsShortScreen();
+  const hasLargeText = useHasLargeText();
   const modelState = useModelLibrary();
   const isFocused = useIsFocused();
   const captionAnimation = useReducedMotion() ? CAPTION_FADE : CAPTION_SLIDE;
   const justSignedMessage = t('studio.detail.justSigned');
   const hasFailed = modelState.status === 'failed';
-  // The failure notice would reach the back button, and a badge in large text the figure.
-  const figureOffset = useHasLargeText() || hasFailed ? sizes.iconButton : spacing.xxl;
-  const portraitPanel = [styles.portraitPanel, hasFailed && styles.shortPanel];
+  const isHeightLimited = isShortScreen || hasLargeText;
+  // The failure notice would reach the back button, and a wide badge the figure.
+  const figureOffset = hasFailed || hasLargeText || isJustSigned ? sizes.iconButton : spacing.xxl;
+  const portraitPanel = [styles.portraitPanel, hasFailed && isHeightLimited && styles.shortPanel];
   const stagePadding = isLandscape ? { ...sidePadding, paddingRight: spacing.lg } : sidePadding;
   useAnnouncement(isJustSigned ? justSignedMessage : null);
 

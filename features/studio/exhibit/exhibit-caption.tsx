@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Signature } from '@/components/creation/signature';
 import { AppText } from '@/components/ui/app-text';
+import type { TextVariant } from '@/constants/fonts';
 import { spacing } from '@/constants/layout';
 import { useContent } from '@/context/dependencies-context';
 import { findById } from '@/domain/content';
@@ -34,10 +35,7 @@ export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactE
   return (
     <View style={styles.caption}>
       <View style={[styles.titles, hasLargeText && styles.wideTitles]}>
-        <AppText
-          role="heading"
-          variant={hasLargeText || title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
-        >
+        <AppText role="heading" variant={getTitleVariant(title, hasLargeText)}>
           {title}
         </AppText>
         <AppText variant="callout" color="textSecondary">
@@ -49,6 +47,13 @@ export function ExhibitCaption({ creation, parts }: ExhibitCaptionProps): ReactE
       )}
     </View>
   );
+}
+
+function getTitleVariant(title: string, hasLargeText: boolean): TextVariant {
+  if (title.length > MAX_DISPLAY_TITLE_LENGTH) {
+    return hasLargeText ? 'headline' : 'title';
+  }
+  return hasLargeText ? 'title' : 'display';
 }
 
 /** Returns, for example, "Bronze, 12 parts", or "" when `parts` is empty. */

@@ -26,7 +26,7 @@ export function EmptyStudio(): ReactElement {
       {!hasLargeText && (
         <Illustration
           name="emptyStudio"
-          style={[styles.image, isLandscape && styles.landscapeImage]}
+          style={isLandscape ? styles.landscapeImage : styles.portraitImage}
         />
       )}
       <View
@@ -59,8 +59,8 @@ const styles = StyleSheet.create({
   },
   landscapePanel: { flexDirection: 'row' },
   // Takes only the free height, so that the button stays above the navigation bar.
-  image: { flexGrow: 1, flexBasis: 96, maxHeight: 360 },
-  landscapeImage: { maxWidth: '40%', maxHeight: undefined },
-  landscapeNotice: { flex: 1, minWidth: '55%' },
+  portraitImage: { flexGrow: 1, flexBasis: 96, maxHeight: 360 },
+  landscapeImage: { width: '34%' },
+  landscapeNotice: { flex: 1, minWidth: '60%' },
   notice: { alignSelf: 'center', width: '100%' },
 });

@@ -90,7 +90,7 @@ defineScreenshots('ending', async ({ page, t, captureScreen }) => {
   await openApp(page, 'nothing_found', { foundCount: 3, collectedCount: 1 });
   await tapButton(page, t('common.workshop'));
   await captureScreen('collect-first');
-  await tapButton(page, t('ending.collectInGallery', { count: 2 }));
+  await tapButton(page, t('ending.openGallery'));
   await tapButton(page, t('gallery.collectAll'));
   await page.getByRole('heading', { name: t('gallery.invitationTitle') }).waitFor();
   await captureScreen('gallery-invitation');

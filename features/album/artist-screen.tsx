@@ -17,7 +17,7 @@ import { PictureBackButton } from './picture-back-button';
 import { ShapeList } from './shape-list';
 
 /** A portrait is cropped to fill its pane, and keeps the face. */
-const CROP_POSITION = { top: '25%', left: '50%' } as const;
+const CROP_POSITION = { top: '33%', left: '50%' } as const;
 
 export function ArtistScreen(): ReactElement {
   const { t } = useTranslation();

@@ -31,10 +31,15 @@ export function MuseumLabel({ sculpture, isFavorite }: MuseumLabelProps): ReactE
   const toggleFavorite = useProgressStore((state) => state.toggleFavorite);
   const roomName = useRoomName(sculpture.roomId);
   const title = localizeField(sculpture, 'title');
-  const needsFullWidth = useHasLargeText() && LONG_WORD_PATTERN.test(title);
+  const hasLargeText = useHasLargeText();
+  const needsFullWidth = hasLargeText && LONG_WORD_PATTERN.test(title);
+  const location = sculpture.isOnDisplay ? roomName : t('album.notOnDisplay');
   const lines = [
     joinLabels([localizeField(sculpture, 'date'), localizeField(sculpture, 'material')]),
-    joinLabels([sculpture.dimensions, sculpture.isOnDisplay ? roomName : t('album.notOnDisplay')]),
+    // In large text, a joined line would break inside the room's name.
+    ...(hasLargeText
+      ? [sculpture.dimensions, location]
+      : [joinLabels([sculpture.dimensions, location])]),
   ].filter((line) => line !== '');
 
   function handleHeartPress(): void {
@@ -64,7 +69,7 @@ export function MuseumLabel({ sculpture, isFavorite }: MuseumLabelProps): ReactE
         </Touchable>
       </View>
       {lines.map((line) => (
-        <AppText key={line} variant="callout" color="textSecondary">
+        <AppText key={line} variant={hasLargeText ? 'caption' : 'callout'} color="textSecondary">
           {line}
         </AppText>
       ))}

@@ -20,6 +20,7 @@ import { findById, getById, type Sculpture } from '@/domain/content';
 import { getSculptureFacts } from '@/domain/sculpture-facts';
 import { useHiddenObject } from '@/hooks/use-hidden-object';
 import { useReadAloud } from '@/hooks/use-read-aloud';
+import { useScreenLayout } from '@/hooks/use-screen-layout';
 import { useLocalizeField } from '@/locales/use-language';
 
 import { MuseumLabel } from './museum-label';
@@ -59,6 +60,7 @@ function SculpturePage({ sculpture, isFavorite }: SculpturePageProps): ReactElem
   const content = useContent();
   const localizeField = useLocalizeField();
   const insets = usePictureInsets();
+  const { isTablet } = useScreenLayout();
   const hiddenObject = useHiddenObject(sculpture);
   const [openLayer, setOpenLayer] = useState<'photo' | 'quiz' | null>(null);
   const quiz = findById(content.quizzes, sculpture.quizId);
@@ -98,7 +100,11 @@ function SculpturePage({ sculpture, isFavorite }: SculpturePageProps): ReactElem
 
   return (
     <>
-      <PhotoPage picture={picture} pictureAspectRatio={sculpture.photoAspectRatio}>
+      <PhotoPage
+        picture={picture}
+        pictureAspectRatio={sculpture.photoAspectRatio}
+        isTextPreferred={isTablet}
+      >
         <MuseumLabel sculpture={sculpture} isFavorite={isFavorite} />
         {hiddenObject?.isFound === false && (
           <Badge

@@ -56,7 +56,7 @@ export function CollectFirstScreen({ workshopParameters }: CollectFirstScreenPro
           >
             <Button
               icon="grid"
-              label={t('ending.collectInGallery', { count })}
+              label={t('ending.openGallery')}
               onPress={() => router.dismissTo('/gallery?section=objects')}
             />
             {canBuild && (

@@ -98,7 +98,7 @@ describe('while a find is uncollected', () => {
     await renderApp('in_progress');
     await pressButton('Workshop');
 
-    await pressButton('Collect it in the Gallery');
+    await pressButton('To the Gallery');
 
     expect(screen.getByRole('button', { name: `Collect ${objects[3].nameEn}` })).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, FlatList } from 'react-native';
 
 import collectBurst from '@/assets/lottie/collect_burst.json';
 import { LottieAnimation } from '@/components/lottie-animation';
@@ -156,6 +156,15 @@ describe('the celebration', () => {
     await pressButton('Open the Workshop');
 
     expect(screen).toHavePathname('/workshop');
+  });
+
+  test('scrolls back to the banner with the Build button', async () => {
+    await collectLastObject();
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+    await advanceTime(durationsMs.reward);
+
+    expect(scrollToOffset).toHaveBeenLastCalledWith({ offset: 0 });
   });
 
   test('does not follow the eleventh object', async () => {

@@ -61,6 +61,8 @@ export function GalleryTabScreen(): ReactElement {
     const isFirstInvitation = collectedCount >= MIN_INVITATION_OBJECT_COUNT && !hasSeenInvitation;
     if (isFirstInvitation || collectedCount === OBJECT_COUNT) {
       setOpenSheet({ name: 'invitation' });
+      // The banner shows the next step once the sheet is dismissed.
+      listRef.current?.scrollToOffset({ offset: 0 });
     }
   });
   useScrollToFoundSlot(listRef, layout, isAlbum ? null : (headerSize?.height ?? null));
@@ -86,7 +88,7 @@ export function GalleryTabScreen(): ReactElement {
         <StatusBanner
           icon="alert-circle-outline"
           message={t('gallery.modelsFailedTitle')}
-          action={{ label: t('common.retry'), onPress: modelState.retry }}
+          action={{ label: t('gallery.reloadModels'), onPress: modelState.retry }}
         />
       )}
     </View>

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.sm + 2,
-    paddingRight: spacing.xs,
+    paddingRight: spacing.sm,
   },
   stackedMessageRow: { flexBasis: '100%', paddingVertical: spacing.xs },
   wideButton: { flexGrow: 1 },

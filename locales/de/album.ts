@@ -3,6 +3,7 @@ import type { album as english } from '../en/album';
 export const album: typeof english = {
   open: 'Zu deinem Album',
   empty: 'Was du scannst, kommt in dein Album.',
+  scan: 'Scannen',
   seenCount: '{{seenCount}}/{{totalCount}} gesehen',
   openFloorPlan: 'Raumplan',
   allWorks: 'Alle Werke',

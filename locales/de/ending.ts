@@ -12,5 +12,6 @@ export const ending: typeof english = {
   collectInGallery_other: 'In der Galerie sammeln',
   collectFirstMessage_one: 'Sammle ihn dort ein, dann kannst du damit bauen.',
   collectFirstMessage_other: 'Sammle sie dort ein, dann kannst du damit bauen.',
+  openGallery: 'Zur Galerie',
   buildAnyway: 'Weiter zur Werkstatt',
 };

@@ -1,6 +1,7 @@
 export const album = {
   open: 'Open your album',
   empty: 'What you scan goes into your album.',
+  scan: 'Scan',
   seenCount: '{{seenCount}}/{{totalCount}} seen',
   openFloorPlan: 'Floor plan',
   allWorks: 'All works',

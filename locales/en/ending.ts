@@ -6,9 +6,10 @@ export const ending = {
   sculpturesSeen: 'sculptures seen',
   quizzesRight_one: 'quiz right first time',
   quizzesRight_other: 'quizzes right first time',
-  collectInGallery_one: 'Collect it in the Gallery',
+  collectInGallery_one: 'Collect in the Gallery',
   collectInGallery_other: 'Collect them in the Gallery',
   collectFirstMessage_one: 'Collect it there, and you can build with it.',
   collectFirstMessage_other: 'Collect them there, and you can build with them.',
+  openGallery: 'To the Gallery',
   buildAnyway: 'Go on to the Workshop',
 };

@@ -27,7 +27,7 @@ export function AlbumIntroduction(): ReactElement {
         <StatusBanner
           icon="images-outline"
           message={t('album.empty')}
-          action={{ label: t('home.startScanning'), onPress: () => router.navigate('/hunt') }}
+          action={{ label: t('album.scan'), onPress: () => router.navigate('/hunt') }}
         />
       )}
       {artistName !== '' && (

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Postcard } from '@/components/creation/postcard';
+import { AppText } from '@/components/ui/app-text';
 import { ModalLayer } from '@/components/ui/modal-layer';
 import { Touchable } from '@/components/ui/touchable';
 import { colorTokens } from '@/constants/colors';
-import { radii, spacing } from '@/constants/layout';
+import { radii, sizes, spacing } from '@/constants/layout';
 import { useCreationsStore } from '@/context/stores-context';
 import type { Creation } from '@/domain/creation';
+import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useThumbnailRefresh } from '@/hooks/use-thumbnail-refresh';
 
 import { ARCH_ASPECT_RATIO, ArchPicture } from './arch-picture';
@@ -48,16 +50,25 @@ interface PostcardPreviewsProps {
 
 function PostcardPreviews({ creations, onOpen }: PostcardPreviewsProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const width = hasLargeText ? sizes.touchTarget : PREVIEW_WIDTH;
 
   useThumbnailRefresh();
 
   return (
     <View style={styles.card}>
-      <BilingualText
-        variant="label"
-        otherVariant="caption"
-        translate={(t) => t('loan.postcards.invitation')}
-      />
+      {/* With large text, a second language would push the sheet's buttons out of view. */}
+      {hasLargeText ? (
+        <AppText variant="captionStrong" align="center">
+          {t('loan.postcards.invitation')}
+        </AppText>
+      ) : (
+        <BilingualText
+          variant="label"
+          otherVariant="caption"
+          translate={(t) => t('loan.postcards.invitation')}
+        />
+      )}
       <ScrollView horizontal contentContainerStyle={styles.row}>
         {creations.map((creation, index) => (
           <Touchable
@@ -65,7 +76,7 @@ function PostcardPreviews({ creations, onOpen }: PostcardPreviewsProps): ReactEl
             label={t('loan.postcards.open', { postcardNumber: index + 1 })}
             feedback="tile"
             onPress={() => onOpen(creation)}
-            style={styles.preview}
+            style={{ width, height: width / ARCH_ASPECT_RATIO }}
           >
             <ArchPicture creation={creation} />
           </Touchable>
@@ -83,5 +94,4 @@ const styles = StyleSheet.create({
     backgroundColor: colorTokens.goldBackground,
   },
   row: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  preview: { width: PREVIEW_WIDTH, height: PREVIEW_WIDTH / ARCH_ASPECT_RATIO },
 });

@@ -90,7 +90,9 @@ export function FloorPlanPanes({ rooms, onStart }: FloorPlanPanesProps): ReactEl
 
   return (
     <View style={[styles.panes, sidePadding]}>
-      {isLandscape && picture}
+      {isLandscape && picture && (
+        <View style={[styles.picturePane, { paddingBottom }]}>{picture}</View>
+      )}
       <ScrollView
         style={styles.scrollView}
         contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -134,6 +136,7 @@ function getCaptionKey(
 
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: spacing.xxl },
+  picturePane: { justifyContent: 'center' },
   scrollView: { flex: 1 },
   content: { gap: spacing.md },
 });

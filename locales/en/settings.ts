@@ -32,7 +32,8 @@ export const settings = {
     },
     visitor: {
       title: 'Reset everything else too?',
-      message: 'Your language and artist name are deleted, ready for the next visitor.',
+      message:
+        'This deletes your language and artist name, and gets this device ready for the next visitor.',
       delete: 'Reset everything',
       keep: 'Only my progress',
     },

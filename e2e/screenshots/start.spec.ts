@@ -27,7 +27,7 @@ defineScreenshots('home', async ({ page, t, captureScreen }) => {
   await tapButton(page, t('home.changeOrder'));
   await captureScreen('hint-order');
 
-  const handleCenter = await getCenter(page.getByRole('slider').nth(2));
+  const handleCenter = await getCenter(page.getByRole('slider').nth(1));
   const touch = await startTouch(page, [handleCenter]);
   await touch.moveTo([{ x: handleCenter.x, y: handleCenter.y - 65 }]);
   await captureScreen('hint-order-dragging');

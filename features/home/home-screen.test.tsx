@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 
 import { getById } from '@/domain/content';
 import { removeOptionalContent } from '@/tests/support/content-variants';
+import { setWindow } from '@/tests/support/device-events';
 import { advanceTime, pressButton, renderApp } from '@/tests/support/render-app';
 import { testContent } from '@/tests/support/test-content';
 
@@ -37,6 +38,21 @@ describe('the hint', () => {
 
     expect(queryPhoto()).toBeOnTheScreen();
   });
+
+  test.each([
+    { width: 320, height: 568, expectedRiddleCount: 0 },
+    { width: 375, height: 667, expectedRiddleCount: 1 },
+  ])(
+    'shows $expectedRiddleCount riddle below the whole sculpture at width $width',
+    async ({ width, height, expectedRiddleCount }) => {
+      await renderApp('nothing_found');
+      setWindow({ width, height });
+
+      await pressButton('Show the whole sculpture');
+
+      expect(screen.queryAllByText(object.hintEn)).toHaveLength(expectedRiddleCount);
+    },
+  );
 
   test('starts with a close-up again for the next object', async () => {
     const { stores } = await renderApp('nothing_found');

@@ -14,6 +14,7 @@ import type { CollectibleObject } from '@/domain/content';
 import { useHasLargeText } from '@/hooks/use-has-large-text';
 import { useHint } from '@/hooks/use-hint';
 import { useIsLandscape } from '@/hooks/use-is-landscape';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useIsShortScreen } from '@/hooks/use-is-short-screen';
 import { useReadAloud } from '@/hooks/use-read-aloud';
 import { useScreenLayout } from '@/hooks/use-screen-layout';
@@ -31,16 +32,19 @@ export function NextHint({ object }: NextHintProps): ReactElement {
   const [isWholeSculptureShown, setIsWholeSculptureShown] = useState(false);
   const hasLargeText = useHasLargeText();
   const isShortScreen = useIsShortScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const isLandscape = useIsLandscape();
   const { isTablet } = useScreenLayout();
   const headingVariant = useHeadingVariant();
+  // On a small phone the whole sculpture takes the riddle's space, so that the buttons stay in view.
+  const isRiddleHidden = isWholeSculptureShown && isNarrowScreen && !hasLargeText;
   useReadAloud([lookFor, riddle, roomName]);
 
   const picture = (
     <HintPicture
       object={object}
       isWholeSculptureShown={isWholeSculptureShown}
-      style={[styles.picture, isWholeSculptureShown && styles.wholePicture]}
+      style={styles.picture}
     >
       <View style={styles.pictureControls}>
         <RoomChip roomId={sculpture.roomId} />
@@ -76,9 +80,11 @@ export function NextHint({ object }: NextHintProps): ReactElement {
       <SpokenText variant="overline" color="overline">
         {lookFor}
       </SpokenText>
-      <SpokenText role="heading" variant={headingVariant}>
-        {riddle}
-      </SpokenText>
+      {!isRiddleHidden && (
+        <SpokenText role="heading" variant={headingVariant}>
+          {riddle}
+        </SpokenText>
+      )}
       {/* Where height is scarce, the scan button comes first and stays on the first screen. */}
       {hasLargeText || (isLandscape && isShortScreen) ? (
         <View style={styles.wrappingActions}>
@@ -97,8 +103,6 @@ export function NextHint({ object }: NextHintProps): ReactElement {
 
 const styles = StyleSheet.create({
   picture: { flex: 1 },
-  // On a small phone, Home then scrolls instead of showing a tiny sculpture.
-  wholePicture: { minHeight: 176 },
   pictureControls: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -2,7 +2,7 @@ import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: typeof english = {
   introduction:
-    'Heute machst du die Kunst. In den Skulpturen um dich herum verstecken sich zwölf Dinge. Finde sie und bau daraus deine eigene Figur.',
+    'Heute machst du die Kunst. Zwölf Dinge verstecken sich in den Skulpturen. Finde sie und bau daraus deine eigene Figur.',
   pictureDescription: 'Ein König aus einem Blumentopf, einem Kiesel, einem Teller und zwei Löffeln',
   start: 'Los geht’s',
   privacyNote: 'Kein Konto. Deine Werke bleiben bei dir.',

@@ -65,7 +65,7 @@ const SAMPLE_TEST_PATH = '<rootDir>/tests/content/sample-collection.test.ts';
 module.exports = {
   // With a cold cache, the first test of a worker also transforms the app and its libraries.
   testTimeout: 600_000,
-  // With `--expose-gc`, this collects garbage after each file. A worker otherwise grows to 3 GB and
+  // With `--expose-gc`, this collects garbage after each file. A worker with over 2 GB of heap
   // misses Jest's 500 ms exit timeout, as does one that `workerIdleMemoryLimit` has just restarted.
   logHeapUsage: true,
   projects: [

@@ -88,7 +88,7 @@ export function GalleryTabScreen(): ReactElement {
         <StatusBanner
           icon="alert-circle-outline"
           message={t('gallery.modelsFailedTitle')}
-          action={{ label: t('gallery.reloadModels'), onPress: modelState.retry }}
+          action={{ label: t('common.retry'), onPress: modelState.retry }}
         />
       )}
     </View>

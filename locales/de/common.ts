@@ -10,7 +10,7 @@ export const common: typeof english = {
   done: 'Fertig',
   skip: 'Überspringen',
   showMore: 'Mehr zeigen',
-  retry: 'Noch einmal',
+  retry: 'Noch mal',
   openSettings: 'Einstellungen öffnen',
   home: 'Start',
   hunt: 'Suche',

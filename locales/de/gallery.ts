@@ -41,6 +41,5 @@ export const gallery: typeof english = {
   celebrationDismiss: 'Sammlung ansehen',
   modelsLoading: '3D-Ansicht wird geladen',
   modelsFailedTitle: 'Die 3D-Ansicht lädt nicht',
-  reloadModels: 'Neu laden',
   modelsFailedMessage: 'Deine Objekte und Figuren sind noch da.',
 };

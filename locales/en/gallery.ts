@@ -33,6 +33,5 @@ export const gallery = {
   celebrationDismiss: 'See my collection',
   modelsLoading: 'Loading the 3D view',
   modelsFailedTitle: 'The 3D view didn’t load',
-  reloadModels: 'Retry',
   modelsFailedMessage: 'Your objects and figures are safe.',
 };
